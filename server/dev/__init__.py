@@ -1,0 +1,1 @@
+"""The development server and its fakes. Production code never imports this package."""

@@ -1,0 +1,1 @@
+"""Users, sign-in codes and bearer tokens."""

@@ -1,0 +1,55 @@
+"""The application factory."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from dataclasses import dataclass
+
+from fastapi import FastAPI
+
+from loadstar.accounts.mailer import Mailer
+from loadstar.accounts.routes import router as accounts_router
+from loadstar.core.body_limit import BodyLimitMiddleware
+from loadstar.core.clock import Clock
+from loadstar.core.database import Database
+from loadstar.core.error_handlers import ERROR_RESPONSES, register_error_handlers
+from loadstar.core.health import router as health_router
+from loadstar.core.settings import Settings
+
+
+@dataclass(frozen=True)
+class Services:
+    """The implementations that differ between production, development and tests."""
+
+    clock: Clock
+    mailer: Mailer
+
+
+def create_app(settings: Settings, services: Services) -> FastAPI:
+    app = create_api()
+    app.state.settings = settings
+    app.state.services = services
+    app.state.database = Database(settings)
+    return app
+
+
+def create_api() -> FastAPI:
+    """Return the routes and middleware with no state, which is all that OpenAPI export needs."""
+    app = FastAPI(
+        title="Loadstar",
+        version="1.0.0",
+        lifespan=_manage_lifespan,
+        responses=ERROR_RESPONSES,
+        generate_unique_id_function=lambda route: route.name,
+    )
+    register_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+
+    app.include_router(health_router)
+    app.include_router(accounts_router)
+    return app
+
+
+@asynccontextmanager
+async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    app.state.database.engine.dispose()
