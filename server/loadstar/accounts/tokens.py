@@ -56,4 +56,4 @@ def _decode_token_id(settings: Settings, token: str) -> uuid.UUID:
 
 
 def _load_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.secret_key.get_secret_value(), ALGORITHM)
+    return jwt.Key.from_secret(settings.secret_key.get_secret_value(), ALGORITHM)

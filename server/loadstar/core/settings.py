@@ -21,7 +21,8 @@ class DatabaseSettings(EnvironmentSettings):
     """The subset of the settings that migrations need."""
 
     database_url: str = Field(repr=False)
-    database_pool_size: PositiveInt = 10
+    # The maximum stays below the 40 worker threads, so a request that holds a lock can always run.
+    database_pool_size: int = Field(default=10, ge=1, le=32)
 
     @field_validator("database_url")
     @classmethod

@@ -31,12 +31,15 @@ MESSAGE_TEMPLATES = {
 
 def create_invalid_input_error(errors: Iterable[Mapping[str, Any]]) -> InvalidInputError:
     """Convert the result of `ValidationError.errors()`, keeping the first error of each field."""
+    message = "Check what you entered and try again."
     field_errors: dict[str, str] = {}
     for error in errors:
-        field_path = ".".join(str(segment) for segment in error["loc"])
-        field_errors.setdefault(field_path, _format_message(error))
-    # An error with an empty location applies to the whole body.
-    message = field_errors.pop("", "Check what you entered and try again.")
+        if error["loc"]:
+            field_path = ".".join(str(segment) for segment in error["loc"])
+            field_errors.setdefault(field_path, _format_message(error))
+        elif error["type"] == "value_error":
+            # A model validator's error has no location and applies to the whole body.
+            message = _format_message(error)
     return InvalidInputError(message, field_errors=field_errors)
 
 
