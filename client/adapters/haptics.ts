@@ -1,0 +1,20 @@
+import * as ExpoHaptics from 'expo-haptics';
+
+export type HapticEffect = 'selection' | 'impact' | 'success' | 'warning';
+
+export interface Haptics {
+  play(effect: HapticEffect): void;
+}
+
+const EFFECTS: Record<HapticEffect, () => Promise<void>> = {
+  selection: () => ExpoHaptics.selectionAsync(),
+  impact: () => ExpoHaptics.impactAsync(ExpoHaptics.ImpactFeedbackStyle.Medium),
+  success: () => ExpoHaptics.notificationAsync(ExpoHaptics.NotificationFeedbackType.Success),
+  warning: () => ExpoHaptics.notificationAsync(ExpoHaptics.NotificationFeedbackType.Warning),
+};
+
+export const nativeHaptics: Haptics = {
+  play(effect) {
+    EFFECTS[effect]().catch((error) => console.warn(`Haptic effect "${effect}" failed`, error));
+  },
+};

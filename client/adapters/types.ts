@@ -1,0 +1,21 @@
+import type { AxiosAdapter } from 'axios';
+
+import type { Clock } from './clock';
+import type { Connectivity } from './connectivity';
+import type { Haptics } from './haptics';
+import type { KeepAwake } from './keepAwake';
+import type { SecureStore } from './secureStore';
+import type { KeyValueStorage } from './storage';
+
+/** Everything the app needs from the device. Each entry point supplies its own implementations. */
+export interface Adapters {
+  apiBaseUrl: string;
+  clock: Clock;
+  connectivity: Connectivity;
+  haptics: Haptics;
+  /** Sends every API request; passed to axios as its `adapter` option. */
+  httpTransport: AxiosAdapter;
+  keepAwake: KeepAwake;
+  secureStore: SecureStore;
+  storage: KeyValueStorage;
+}

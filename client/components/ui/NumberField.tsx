@@ -1,0 +1,16 @@
+import { useNumberInput } from '@/hooks/useNumberInput';
+
+import { TextField, type TextFieldProps } from './TextField';
+
+interface NumberFieldProps extends Omit<TextFieldProps, 'value' | 'onChange' | 'onChangeText'> {
+  value: number | null;
+  /** Receives null while the text is empty or not a number. */
+  onChange: (value: number | null) => void;
+  /** Shows a keypad without a decimal separator. */
+  integer?: boolean;
+}
+
+export function NumberField({ value, onChange, integer = false, ...props }: NumberFieldProps) {
+  const inputProps = useNumberInput(value, onChange);
+  return <TextField inputMode={integer ? 'numeric' : 'decimal'} {...inputProps} {...props} />;
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+const NAVIGATION_BUTTONS = {
+  back: { icon: 'chevron-back', label: 'Back' },
+  close: { icon: 'close', label: 'Close' },
+  minimize: { icon: 'chevron-down', label: 'Minimise' },
+} as const;
+
+interface ScreenHeaderProps {
+  title: string;
+  /** Shown above a large title and below a compact one. */
+  subtitle?: ReactNode;
+  /** Selects the compact header with a leading button. Without it the title is large. */
+  navigation?: { type: keyof typeof NAVIGATION_BUTTONS; onPress: () => void };
+  actions?: ReactNode;
+}
+
+export function ScreenHeader({ title, subtitle, navigation, actions }: ScreenHeaderProps) {
+  const subtitleText = subtitle ? (
+    <Text variant="caption" color="muted">
+      {subtitle}
+    </Text>
+  ) : null;
+
+  return (
+    <View className="min-h-14 flex-row items-center gap-3 pt-1">
+      {navigation && (
+        <IconButton {...NAVIGATION_BUTTONS[navigation.type]} onPress={navigation.onPress} />
+      )}
+      <View className="flex-1">
+        {!navigation && subtitleText}
+        <Text role="heading" variant={navigation ? 'heading' : 'display'} numberOfLines={2}>
+          {title}
+        </Text>
+        {navigation && subtitleText}
+      </View>
+      {actions && <View className="flex-row items-center gap-2">{actions}</View>}
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import { Pressable, View } from 'react-native';
+
+import { joinClassNames } from '@/utils/joinClassNames';
+
+import { Text } from './Text';
+
+interface SegmentedControlProps<Value> {
+  /** What a screen reader announces for the group. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+  className?: string;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  className,
+}: SegmentedControlProps<Value>) {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={joinClassNames('flex-row rounded-control bg-inset', className)}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            className="min-h-11 min-w-11 flex-1 p-1 active:opacity-70"
+          >
+            <View
+              className={joinClassNames(
+                'grow items-center justify-center rounded-lg px-1 py-1',
+                isSelected ? 'bg-accent' : 'bg-transparent',
+              )}
+            >
+              <Text
+                variant="bodyStrong"
+                color={isSelected ? 'onAccent' : 'muted'}
+                className="text-center"
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,112 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GUTTER, RADIUS } from '@/constants/layout';
+import { useTheme } from '@/context/ThemeContext';
+import { useBackHandler } from '@/hooks/useBackHandler';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface SheetProps {
+  visible: boolean;
+  /** Called when the user closes the sheet. It must set `visible` to false. */
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  children: ReactNode;
+}
+
+/** A modal bottom sheet, as tall as its content. Content that exceeds the screen scrolls. */
+export function Sheet({ visible, onClose, title, subtitle, children }: SheetProps) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+
+  useBackHandler(visible, onClose);
+
+  useEffect(() => {
+    if (visible === isPresentedRef.current) return;
+    isPresentedRef.current = visible;
+    Keyboard.dismiss();
+    if (visible) modalRef.current?.present();
+    else modalRef.current?.dismiss();
+  }, [visible]);
+
+  function handleDismiss() {
+    // The modal also reports dismissals that were requested through `visible`.
+    if (!isPresentedRef.current) return;
+    isPresentedRef.current = false;
+    Keyboard.dismiss();
+    onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      stackBehavior="push"
+      topInset={insets.top + GUTTER}
+      // The default merges all the content into one element for VoiceOver.
+      accessible={false}
+      backdropComponent={Backdrop}
+      backgroundStyle={{ backgroundColor: colors.surface, borderRadius: RADIUS.sheet }}
+      handleIndicatorStyle={{ backgroundColor: colors.track, width: 40 }}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          className="gap-3 px-4"
+        >
+          <View className="flex-row items-center gap-3">
+            <View className="flex-1">
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text variant="caption" color="muted">
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </View>
+          {children}
+          <BottomSpacer />
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+/** Grows with the keyboard. The sheet follows its content, so any input stays above the keys. */
+function BottomSpacer() {
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  return <View style={{ height: Math.max(insets.bottom, keyboardHeight) + 4 }} />;
+}
+
+function Backdrop({ style, ...props }: BottomSheetBackdropProps) {
+  const { colors } = useTheme();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[style, { backgroundColor: colors.scrim }]}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+/** The localStorage key of the simulated device. End-to-end tests write it before the page loads. */
+const STORAGE_KEY = 'device-settings';
+
+const deviceSettingsSchema = z.object({
+  apiBaseUrl: z.string().default(process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:8000'),
+  isOffline: z.boolean().default(false),
+  clockOffsetMs: z.number().default(0),
+});
+
+export type DeviceSettings = z.infer<typeof deviceSettingsSchema>;
+
+export function getDeviceSettings(): DeviceSettings {
+  return deviceSettingsSchema.parse(JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}'));
+}
+
+export function updateDeviceSettings(changes: Partial<DeviceSettings>): void {
+  localStorage.setItem(STORAGE_KEY, JSON.stringify({ ...getDeviceSettings(), ...changes }));
+  // Browsers send this event to the other documents of the origin only.
+  window.dispatchEvent(new StorageEvent('storage', { key: STORAGE_KEY }));
+}
+
+export function subscribeToDeviceSettings(listener: () => void): () => void {
+  function handleStorage(event: StorageEvent) {
+    if (event.key === STORAGE_KEY) listener();
+  }
+  window.addEventListener('storage', handleStorage);
+  return () => window.removeEventListener('storage', handleStorage);
+}

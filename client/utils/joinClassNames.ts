@@ -1,0 +1,3 @@
+export function joinClassNames(...classNames: (string | false | null | undefined)[]): string {
+  return classNames.filter(Boolean).join(' ');
+}
