@@ -12,14 +12,19 @@ from pydantic import AfterValidator, Field
 from loadstar.core.schemas import RequestSchema, ResponseSchema
 
 CODE_PATTERN = "^[0-9]{6}$"
+INVALID_EMAIL_MESSAGE = "Enter a valid email address."
 
 
 def normalize_email(email: str) -> str:
+    """Return the lowercase ASCII form of `email`, which any SMTP server can deliver."""
     try:
-        address = validate_email(email.strip(), check_deliverability=False)
+        address = validate_email(email.strip(), allow_smtputf8=False, check_deliverability=False)
     except EmailNotValidError as error:
-        raise ValueError("Enter a valid email address.") from error
-    return address.normalized.lower()
+        raise ValueError(INVALID_EMAIL_MESSAGE) from error
+    # In a message header, "=?" starts an RFC 2047 encoded word, which decodes to other text.
+    if "=?" in address.local_part:
+        raise ValueError(INVALID_EMAIL_MESSAGE)
+    return f"{address.ascii_local_part}@{address.ascii_domain}".lower()
 
 
 def validate_code(code: str) -> str:

@@ -59,6 +59,12 @@ def test_email_ignores_case_and_surrounding_whitespace(client, mailer):
     assert response.json()["user"]["email"] == EMAIL
 
 
+def test_international_domain_is_encoded_as_ascii(client, mailer):
+    request_code(client, "ada@Bücher.example.com")
+
+    assert list(mailer.latest_codes) == ["ada@xn--bcher-kva.example.com"]
+
+
 def test_wrong_code_is_reported_on_code_field(client, mailer):
     response = submit_code(client, create_wrong_code(obtain_code(client, mailer)))
 
@@ -138,7 +144,10 @@ def test_responses_do_not_depend_on_account_existence(client, mailer, create_use
     assert collect_responses("known@example.com") == collect_responses("unknown@example.com")
 
 
-@pytest.mark.parametrize("email", ["", "ada", "ada@", "a\x00@example.com", "a\nb@example.com"])
+@pytest.mark.parametrize(
+    "email",
+    ["", "ada", "ada@", "a\x00@example.com", "a\nb@example.com", "=?utf-8?q??=@example.com"],
+)
 def test_invalid_email_is_reported_on_email_field(client, email):
     response = request_code(client, email)
 
