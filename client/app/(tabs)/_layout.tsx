@@ -1,0 +1,15 @@
+import { Tabs } from 'expo-router/js-tabs';
+
+import { TabBar } from '@/components/navigation/TabBar';
+import { useTheme } from '@/context/ThemeContext';
+
+export default function TabsLayout() {
+  const { colors } = useTheme();
+
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.background } }}
+      tabBar={(props) => <TabBar {...props} />}
+    />
+  );
+}

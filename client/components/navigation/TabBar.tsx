@@ -1,0 +1,61 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { Pressable, View } from 'react-native';
+
+import { Icon, Text, type IconName } from '@/components/ui';
+
+interface Tab {
+  routeName: string;
+  label: string;
+  icon: IconName;
+  selectedIcon: IconName;
+}
+
+const TABS: Tab[] = [
+  { routeName: 'index', label: 'Today', icon: 'barbell-outline', selectedIcon: 'barbell' },
+  { routeName: 'plan', label: 'Plan', icon: 'calendar-outline', selectedIcon: 'calendar' },
+  { routeName: 'history', label: 'History', icon: 'time-outline', selectedIcon: 'time' },
+];
+
+const MAX_LABEL_FONT_SCALE = 1.3;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const selectedRouteName = state.routes[state.index]?.name;
+
+  function selectTab(routeName: string) {
+    // Lists scroll to the top on this event when their tab is already selected.
+    const event = navigation.emit({
+      type: 'tabPress',
+      target: state.routes.find((route) => route.name === routeName)?.key,
+      canPreventDefault: true,
+    });
+    if (routeName !== selectedRouteName && !event.defaultPrevented) navigation.navigate(routeName);
+  }
+
+  return (
+    <View
+      role="tablist"
+      className="flex-row border-t border-track bg-surface"
+      style={{ paddingBottom: insets.bottom }}
+    >
+      {TABS.map(({ routeName, label, icon, selectedIcon }) => {
+        const isSelected = routeName === selectedRouteName;
+        const color = isSelected ? 'accent' : 'muted';
+        return (
+          <Pressable
+            key={routeName}
+            role="tab"
+            aria-label={label}
+            aria-selected={isSelected}
+            onPress={() => selectTab(routeName)}
+            className="flex-1 items-center gap-0.5 pb-1 pt-2 active:opacity-60"
+          >
+            <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />
+            <Text variant="labelStrong" color={color} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+              {label}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
