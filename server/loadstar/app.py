@@ -14,6 +14,13 @@ from loadstar.core.database import Database
 from loadstar.core.error_handlers import ERROR_RESPONSES, register_error_handlers
 from loadstar.core.health import router as health_router
 from loadstar.core.settings import Settings
+from loadstar.exercises.routes import router as exercises_router
+from loadstar.onboarding.routes import router as onboarding_router
+from loadstar.profiles.routes import router as profiles_router
+from loadstar.sync.routes import router as sync_router
+from loadstar.training.logs.routes import router as logs_router
+from loadstar.training.plans.routes import router as plans_router
+from loadstar.training.proposals.routes import router as proposals_router
 
 
 @dataclass(frozen=True)
@@ -46,6 +53,13 @@ def create_api() -> FastAPI:
 
     app.include_router(health_router)
     app.include_router(accounts_router)
+    app.include_router(exercises_router)
+    app.include_router(profiles_router)
+    app.include_router(onboarding_router)
+    app.include_router(plans_router)
+    app.include_router(logs_router)
+    app.include_router(proposals_router)
+    app.include_router(sync_router)
     return app
 
 

@@ -1,7 +1,8 @@
 """Sign-in and user operations."""
 
 import uuid
-from datetime import datetime
+from datetime import date, datetime
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
@@ -44,6 +45,10 @@ def get_or_create_user(db: Session, email: str, time_zone: str, now: datetime) -
         .on_conflict_do_nothing(index_elements=[User.email])
     )
     return db.scalars(select(User).filter_by(email=email)).one()
+
+
+def get_local_date(user: User, time: datetime) -> date:
+    return time.astimezone(ZoneInfo(user.time_zone)).date()
 
 
 def lock_user(db: Session, user_id: uuid.UUID) -> None:

@@ -1,7 +1,21 @@
 """Response bodies for the exercise catalogue."""
 
+from typing import Annotated
+
+from pydantic import AfterValidator, Field
+
 from loadstar.core.schemas import ResponseSchema
+from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import Equipment, LoadType, MovementPattern, Muscle
+
+
+def validate_exercise_id(exercise_id: str) -> str:
+    if exercise_id not in load_catalogue():
+        raise ValueError("That exercise isn't in the catalogue.")
+    return exercise_id
+
+
+CatalogueExerciseId = Annotated[str, Field(max_length=80), AfterValidator(validate_exercise_id)]
 
 
 class ExerciseResponse(ResponseSchema):

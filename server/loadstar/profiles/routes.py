@@ -1,0 +1,28 @@
+"""Endpoints for the profile."""
+
+from fastapi import APIRouter
+
+from loadstar.accounts.dependencies import CurrentUser
+from loadstar.core.database import DatabaseSession
+from loadstar.profiles import service
+from loadstar.profiles.models import Profile
+from loadstar.profiles.schemas import ProfileResponse, ProfileUpdateRequest
+
+router = APIRouter(tags=["profile"])
+
+
+@router.get("/profile")
+def get_profile(user: CurrentUser, db: DatabaseSession) -> ProfileResponse | None:
+    """Return the profile, or null before onboarding."""
+    profile = db.get(Profile, user.id)
+    return ProfileResponse.model_validate(profile) if profile else None
+
+
+@router.patch("/profile")
+def update_profile(
+    body: ProfileUpdateRequest, user: CurrentUser, db: DatabaseSession
+) -> ProfileResponse:
+    """Change settings that do not affect the plan. The others change through a proposal."""
+    profile = service.require_profile(db, user.id)
+    profile.height_unit = body.height_unit
+    return ProfileResponse.model_validate(profile)

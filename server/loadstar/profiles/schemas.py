@@ -1,0 +1,28 @@
+"""Request and response bodies for the profile."""
+
+from loadstar.core.schemas import RequestSchema, ResponseSchema
+from loadstar.exercises.types import Equipment, Experience
+from loadstar.profiles.models import Allergen, DietType, HeightUnit, Sex
+from loadstar.training.engine.units import WeightUnit
+
+
+class ProfileUpdateRequest(RequestSchema):
+    height_unit: HeightUnit
+
+
+class ProfileResponse(ResponseSchema):
+    sex: Sex
+    birth_year: int
+    height_cm: float
+    bodyweight_kg: float
+    height_unit: HeightUnit
+    diet_type: DietType
+    allergies: list[Allergen]
+    experience: Experience
+    weekdays: list[int]
+    session_minutes: int
+    equipment: list[Equipment]
+    weight_unit: WeightUnit
+    bar_kg: float
+    max_dumbbell_kg: float | None
+    step_kg_by_exercise: dict[str, float]

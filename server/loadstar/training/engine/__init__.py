@@ -1,0 +1,1 @@
+"""The training rules: pure functions on dataclasses, with no database and no clock."""

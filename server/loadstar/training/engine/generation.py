@@ -1,0 +1,158 @@
+"""Generates a program template that fits the user's days, minutes and equipment."""
+
+import math
+from dataclasses import dataclass, replace
+
+from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.types import Experience, MovementPattern
+from loadstar.training.engine.calibration import estimate_first_target
+from loadstar.training.engine.coverage import can_pull
+from loadstar.training.engine.errors import PlanError
+from loadstar.training.engine.profile import TrainingProfile
+from loadstar.training.engine.resolution import prescribe_slot
+from loadstar.training.engine.selection import select_exercise
+from loadstar.training.engine.splits import FALLBACK_ROLES, Role, get_split
+from loadstar.training.engine.template import (
+    Slot,
+    Template,
+    TemplateDay,
+    TemplateEdit,
+    create_slot,
+    edit_template,
+    sort_compounds_first,
+)
+from loadstar.training.engine.timing import (
+    SECONDS_PER_REP,
+    Prescription,
+    estimate_seconds,
+    get_rest_periods,
+)
+from loadstar.training.engine.volume import count_sets_by_muscle
+from loadstar.training.engine.warmups import WARMUP_RAMP, Warmup
+
+MAIN_EXERCISE_COUNT = 3
+MIN_EXERCISE_COUNT = 2
+MIN_SET_COUNT = 2
+STANDARD_SET_COUNT = 3
+# Time left free each week for accessory sets added later.
+RESERVED_WEEKLY_SET_COUNT = 4
+RESERVED_SET_REPS = 10
+
+
+@dataclass(frozen=True)
+class _VolumeLimits:
+    main_exercise_sets: int
+    session_sets: int
+    weekly_muscle_sets: int
+
+
+_VOLUME_LIMITS = {
+    Experience.NEW: _VolumeLimits(main_exercise_sets=3, session_sets=18, weekly_muscle_sets=15),
+    Experience.INTERMEDIATE: _VolumeLimits(4, 22, 18),
+    Experience.ADVANCED: _VolumeLimits(4, 26, 20),
+}
+
+
+def generate_template(profile: TrainingProfile, edits: tuple[TemplateEdit, ...] = ()) -> Template:
+    """Fill all days together, one role at a time, so that they share the weekly volume evenly."""
+    split = get_split(len(profile.weekdays), can_fill_pull_day=can_pull(profile))
+    week = _WeekBuilder(profile, len(split))
+    roles_by_day = [day.roles for day in split]
+
+    week.add_exercises([roles[:MAIN_EXERCISE_COUNT] for roles in roles_by_day], is_main=True)
+    week.fill_short_days()
+    week.add_sets(STANDARD_SET_COUNT, slot_count=MAIN_EXERCISE_COUNT)
+    week.add_exercises([roles[MAIN_EXERCISE_COUNT:] for roles in roles_by_day], is_main=False)
+    week.add_sets(STANDARD_SET_COUNT)
+    week.add_sets(week.limits.main_exercise_sets, slot_count=2)
+
+    days = (
+        TemplateDay(day.name, sort_compounds_first(slots))
+        for day, slots in zip(split, week.days, strict=True)
+    )
+    template = Template(tuple(days))
+    for edit in edits:
+        template = edit_template(template, edit, profile)
+    return template
+
+
+class _WeekBuilder:
+    """The slots of each day, grown only while they stay within the time and volume limits."""
+
+    def __init__(self, profile: TrainingProfile, day_count: int) -> None:
+        self.profile = profile
+        self.limits = _VOLUME_LIMITS[profile.experience]
+        self.days: list[list[Slot]] = [[] for _ in range(day_count)]
+        rest_seconds = get_rest_periods(profile.session_minutes).accessory_seconds
+        reserved_set_seconds = RESERVED_SET_REPS * SECONDS_PER_REP + rest_seconds
+        reserved_set_count = math.ceil(RESERVED_WEEKLY_SET_COUNT / day_count)
+        self.max_seconds = profile.session_minutes * 60 - reserved_set_count * reserved_set_seconds
+
+    def add_exercises(self, roles_by_day: list[tuple[Role, ...]], *, is_main: bool) -> None:
+        for role_index in range(max(len(roles) for roles in roles_by_day)):
+            for slots, roles in zip(self.days, roles_by_day, strict=True):
+                if role_index < len(roles):
+                    self._add_exercise(slots, roles[role_index], is_main=is_main)
+
+    def fill_short_days(self) -> None:
+        for slots in self.days:
+            for role in FALLBACK_ROLES:
+                if len(slots) < MIN_EXERCISE_COUNT:
+                    self._add_exercise(slots, role, is_main=True)
+            if not slots:
+                raise PlanError(
+                    "That leaves too few exercises to build a plan. "
+                    "Add some equipment or rule out fewer movements."
+                )
+
+    def add_sets(self, max_set_count: int, slot_count: int | None = None) -> None:
+        """Add one set to each of the first `slot_count` slots of every day, or to all slots."""
+        for index in range(slot_count or max(len(slots) for slots in self.days)):
+            for slots in self.days:
+                if index < len(slots) and slots[index].set_count < max_set_count:
+                    self._add_set(slots, index)
+
+    def _add_exercise(self, slots: list[Slot], role: Role, *, is_main: bool) -> None:
+        exercise = select_exercise(
+            role,
+            self.profile,
+            day_exercise_ids={slot.exercise_id for slot in slots},
+            week_exercise_ids={slot.exercise_id for day in self.days for slot in day},
+        )
+        if exercise is None:
+            return
+        slots.append(create_slot(exercise, MIN_SET_COUNT, self.profile))
+        # Main exercises keep a session balanced, so they may use the reserved time.
+        max_seconds = self.profile.session_minutes * 60 if is_main else self.max_seconds
+        if not self._is_within_limits(slots, max_seconds):
+            slots.pop()
+
+    def _add_set(self, slots: list[Slot], index: int) -> None:
+        slot = slots[index]
+        exercise = load_catalogue()[slot.exercise_id]
+        is_deadlift = exercise.movement_pattern == MovementPattern.DEADLIFT
+        if slot.set_count >= STANDARD_SET_COUNT and (is_deadlift or not exercise.is_compound):
+            return
+        slots[index] = replace(slot, set_count=slot.set_count + 1)
+        if not self._is_within_limits(slots, self.max_seconds):
+            slots[index] = slot
+
+    def _is_within_limits(self, slots: list[Slot], max_seconds: int) -> bool:
+        weekly_sets = count_sets_by_muscle(
+            (slot.exercise_id, slot.set_count) for day in self.days for slot in day
+        )
+        return (
+            max(weekly_sets.values()) <= self.limits.weekly_muscle_sets
+            and sum(slot.set_count for slot in slots) <= self.limits.session_sets
+            and estimate_seconds(self._prescribe(slot) for slot in slots) <= max_seconds
+        )
+
+    def _prescribe(self, slot: Slot) -> Prescription:
+        """Assume the full ramp: a light first target needs fewer warm-ups than it soon will."""
+        exercise = load_catalogue()[slot.exercise_id]
+        target = estimate_first_target(exercise, slot.starting_reps, self.profile)
+        prescription = prescribe_slot(slot, target, self.profile)
+        if not (exercise.is_compound and exercise.has_external_load):
+            return prescription
+        warmups = tuple(Warmup(target.kg * fraction, reps) for fraction, reps in WARMUP_RAMP)
+        return replace(prescription, warmups=warmups)

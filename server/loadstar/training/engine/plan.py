@@ -1,0 +1,66 @@
+"""The resolved plan: dated sessions with their exercises and sets."""
+
+import datetime as dt
+from dataclasses import dataclass
+from enum import StrEnum
+from uuid import UUID
+
+from loadstar.training.engine.reasons import Reason
+from loadstar.training.engine.targets import Target
+
+
+class SetKind(StrEnum):
+    WARMUP = "warmup"
+    WORKING = "working"
+
+
+@dataclass(frozen=True)
+class PlannedSet:
+    id: UUID
+    kind: SetKind
+    # Counts from 0 within the exercise, separately for each kind.
+    order: int
+    target_kg: float
+    # 0 for a hold, which has `target_duration_seconds` instead.
+    target_reps: int
+    target_duration_seconds: int | None
+
+
+@dataclass(frozen=True)
+class PlannedExercise:
+    exercise_id: str
+    reason: Reason
+    # The first working set asks for as many good reps as are comfortable, and for RIR.
+    is_calibration: bool
+    rest_seconds: int
+    warmup_rest_seconds: int
+    # Loadable weights are `min_kg` plus whole steps. For a barbell, `min_kg` is the bar.
+    min_kg: float
+    step_kg: float
+    # Warm-ups first.
+    sets: tuple[PlannedSet, ...]
+
+    @property
+    def working_set_count(self) -> int:
+        return sum(planned_set.kind == SetKind.WORKING for planned_set in self.sets)
+
+
+@dataclass(frozen=True)
+class ResolvedSession:
+    id: UUID
+    sequence: int
+    date: dt.date
+    name: str
+    is_started: bool
+    estimated_minutes: int
+    # Working sets removed to meet the time limit.
+    trimmed_set_count: int
+    exercises: tuple[PlannedExercise, ...]
+
+
+@dataclass(frozen=True)
+class ResolvedPlan:
+    # Those in progress first, then in date order.
+    sessions: tuple[ResolvedSession, ...]
+    # For every exercise in an unstarted session.
+    targets: dict[str, Target]

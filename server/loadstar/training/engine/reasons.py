@@ -1,0 +1,113 @@
+"""Puts the rule behind a target into the user's words."""
+
+from dataclasses import dataclass
+from enum import StrEnum
+
+from loadstar.exercises.types import Exercise, LoadType
+from loadstar.training.engine.history import PerformedSet
+from loadstar.training.engine.loads import is_heavier
+from loadstar.training.engine.targets import Target, TargetRule
+from loadstar.training.engine.units import WeightUnit, format_weight, format_weight_number
+
+# The app's highest choice is "3+".
+OPEN_ENDED_RIR = 3
+
+
+class Trend(StrEnum):
+    NEW = "new"
+    UP = "up"
+    DOWN = "down"
+    SAME = "same"
+
+
+@dataclass(frozen=True)
+class Reason:
+    rule: TargetRule
+    text: str
+    # Whether the target is harder (UP) or easier (DOWN) than the last set performed.
+    trend: Trend
+    # The size of that change for a badge, such as "2.5" or "1 rep".
+    change_label: str | None
+
+
+@dataclass(frozen=True)
+class _Change:
+    trend: Trend
+    label: str | None
+    phrase: str
+
+
+def explain_target(exercise: Exercise, target: Target, unit: WeightUnit) -> Reason:
+    if target.source_set is None:
+        return Reason(target.rule, _describe_first_estimate(exercise), Trend.NEW, None)
+    change = _describe_change(exercise, target, target.source_set, unit)
+    cause = _describe_cause(exercise, target, target.source_set, unit)
+    return Reason(target.rule, f"{change.phrase}: {cause}", change.trend, change.label)
+
+
+def _describe_first_estimate(exercise: Exercise) -> str:
+    if exercise.has_external_load:
+        return "First time: a cautious estimate from your size and experience"
+    return "First time: a starting point for your experience"
+
+
+def _describe_change(
+    exercise: Exercise, target: Target, source_set: PerformedSet, unit: WeightUnit
+) -> _Change:
+    difference_kg = abs(target.kg - source_set.kg)
+    if exercise.bodyweight_ratios is not None and is_heavier(difference_kg, 0):
+        label = format_weight_number(difference_kg, unit)
+        weight = format_weight(difference_kg, unit)
+        is_more = target.kg > source_set.kg
+        if exercise.load_type == LoadType.ASSISTED:
+            if is_more:
+                return _Change(Trend.DOWN, label, f"{weight} more assistance")
+            return _Change(Trend.UP, label, f"{weight} less assistance")
+        if is_more:
+            return _Change(Trend.UP, label, f"Up {weight}")
+        return _Change(Trend.DOWN, label, f"Down {weight}")
+
+    if target.rule == TargetRule.REP_PROGRESSION:
+        label = _format_reps(exercise, target.reps - source_set.reps)
+        return _Change(Trend.UP, label, f"Up {label}")
+    if target.reps < source_set.target_reps:
+        label = _format_reps(exercise, source_set.target_reps - target.reps)
+        return _Change(Trend.DOWN, label, f"Down {label}")
+    return _Change(Trend.SAME, None, "Same weight" if exercise.has_external_load else "Same again")
+
+
+def _describe_cause(
+    exercise: Exercise, target: Target, source_set: PerformedSet, unit: WeightUnit
+) -> str:
+    match target.rule:
+        case TargetRule.FIRST_ESTIMATE | TargetRule.CALIBRATION:
+            first_set = f"{format_weight(source_set.kg, unit)} × {source_set.reps}"
+            return f"based on your first set, {first_set}"
+        case TargetRule.WEIGHT_PROGRESSION | TargetRule.REP_PROGRESSION:
+            return _describe_success(exercise, source_set)
+        case TargetRule.PROGRESSION_LIMIT:
+            return "you've outgrown this one, so try a harder swap"
+        case TargetRule.REPEAT_AT_ZERO_RIR:
+            return "last time took everything you had"
+        case TargetRule.REPEAT_AFTER_MISS:
+            return f"another go at {_format_reps(exercise, target.reps)}"
+        case TargetRule.STALL:
+            return "a reset to build back up after two tough sessions"
+        case TargetRule.REPEAT_AFTER_BREAK | TargetRule.REDUCTION_AFTER_BREAK:
+            return "easing back in after a break from this one"
+
+
+def _describe_success(exercise: Exercise, source_set: PerformedSet) -> str:
+    if exercise.load_type == LoadType.HOLD:
+        return f"you held it for {_format_reps(exercise, source_set.reps)}"
+    if source_set.rir is None:
+        return f"you got {_format_reps(exercise, source_set.reps)}"
+    if source_set.rir >= OPEN_ENDED_RIR:
+        return f"you had {OPEN_ENDED_RIR}+ reps to spare"
+    return f"you had {_format_reps(exercise, source_set.rir)} to spare"
+
+
+def _format_reps(exercise: Exercise, count: int) -> str:
+    if exercise.load_type == LoadType.HOLD:
+        return f"{count} s"
+    return "1 rep" if count == 1 else f"{count} reps"

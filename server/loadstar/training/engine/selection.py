@@ -1,0 +1,60 @@
+"""Chooses the exercise for a role in the split."""
+
+from collections.abc import Collection
+
+from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.types import Exercise, Experience, LoadType, MovementPattern
+from loadstar.training.engine.calibration import estimate_unrounded_kg
+from loadstar.training.engine.loads import is_heavier
+from loadstar.training.engine.profile import TrainingProfile, is_eligible, suits_experience
+from loadstar.training.engine.splits import Role
+
+# A barbell exercise estimated below this fraction of the empty bar is never generated.
+MIN_FRACTION_OF_BAR = 0.7
+
+
+def list_candidates(pattern: MovementPattern, profile: TrainingProfile) -> list[Exercise]:
+    """The exercises that the generator may use for `pattern`, best first."""
+    candidates = [
+        exercise
+        for exercise in load_catalogue().values()
+        if exercise.movement_pattern == pattern
+        and is_eligible(exercise, profile)
+        and suits_experience(exercise, profile.experience)
+        and not is_below_bar(exercise, profile, MIN_FRACTION_OF_BAR)
+    ]
+    return sorted(candidates, key=lambda item: (is_below_bar(item, profile), item.priority))
+
+
+def select_exercise(
+    role: Role,
+    profile: TrainingProfile,
+    day_exercise_ids: Collection[str],
+    week_exercise_ids: Collection[str],
+) -> Exercise | None:
+    candidates = [
+        exercise
+        for pattern in role.patterns
+        for exercise in list_candidates(pattern, profile)
+        if exercise.id not in day_exercise_ids
+    ]
+    if not candidates:
+        return None
+    best = candidates[0]
+    # Novices learn faster by repeating the same compound lifts.
+    if not role.is_variation or (best.is_compound and profile.experience == Experience.NEW):
+        return best
+    variations = (
+        exercise
+        for exercise in candidates
+        if exercise.id not in week_exercise_ids
+        and exercise.movement_pattern == best.movement_pattern
+        and (exercise.has_external_load or not best.has_external_load)
+    )
+    return next(variations, best)
+
+
+def is_below_bar(exercise: Exercise, profile: TrainingProfile, fraction: float = 1) -> bool:
+    return exercise.load_type == LoadType.BARBELL and is_heavier(
+        profile.load_settings.bar_kg * fraction, estimate_unrounded_kg(exercise, profile)
+    )

@@ -1,0 +1,30 @@
+"""A target, with the rule and the inputs that produced it."""
+
+from dataclasses import dataclass
+from enum import StrEnum
+
+from loadstar.training.engine.history import PerformedSet
+
+
+class TargetRule(StrEnum):
+    FIRST_ESTIMATE = "first_estimate"
+    CALIBRATION = "calibration"
+    WEIGHT_PROGRESSION = "weight_progression"
+    REP_PROGRESSION = "rep_progression"
+    PROGRESSION_LIMIT = "progression_limit"
+    REPEAT_AT_ZERO_RIR = "repeat_at_zero_rir"
+    REPEAT_AFTER_MISS = "repeat_after_miss"
+    STALL = "stall"
+    REPEAT_AFTER_BREAK = "repeat_after_break"
+    REDUCTION_AFTER_BREAK = "reduction_after_break"
+
+
+@dataclass(frozen=True)
+class Target:
+    """For a hold, `reps` is seconds. For an assisted exercise, `kg` is the assistance."""
+
+    kg: float
+    reps: int
+    rule: TargetRule
+    # The logged set that the rule was applied to; None for a first estimate.
+    source_set: PerformedSet | None = None

@@ -1,0 +1,98 @@
+"""The program template, and exercise edits to one of its days."""
+
+from dataclasses import dataclass, replace
+
+from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.types import Exercise
+from loadstar.training.engine.operations import (
+    AddExercise,
+    ExerciseOperation,
+    ModifyExercise,
+    RemoveExercise,
+    ReplaceExercise,
+)
+from loadstar.training.engine.profile import TrainingProfile, is_eligible
+
+
+@dataclass(frozen=True)
+class Slot:
+    exercise_id: str
+    set_count: int
+    # Where progression starts. Seconds for a hold.
+    starting_reps: int
+    # The exercises that session overrides replaced in this slot, oldest first.
+    replaced_exercise_ids: tuple[str, ...] = ()
+
+
+@dataclass(frozen=True)
+class TemplateDay:
+    name: str
+    slots: tuple[Slot, ...]
+
+    def get_slot(self, exercise_id: str) -> Slot | None:
+        return next((slot for slot in self.slots if slot.exercise_id == exercise_id), None)
+
+
+@dataclass(frozen=True)
+class TemplateEdit:
+    operation: ExerciseOperation
+    # None applies the operation to every day.
+    day_name: str | None
+
+
+@dataclass(frozen=True)
+class Template:
+    """The days in rotation order, with `edits` already applied."""
+
+    days: tuple[TemplateDay, ...]
+    # The user's lasting edits, replayed when the days are generated again.
+    edits: tuple[TemplateEdit, ...] = ()
+
+    def get_day(self, sequence: int) -> TemplateDay:
+        return self.days[sequence % len(self.days)]
+
+
+def create_slot(exercise: Exercise, set_count: int, profile: TrainingProfile) -> Slot:
+    return Slot(exercise.id, set_count, exercise.starting_reps[profile.experience])
+
+
+def sort_compounds_first(slots: list[Slot]) -> tuple[Slot, ...]:
+    catalogue = load_catalogue()
+    return tuple(sorted(slots, key=lambda slot: not catalogue[slot.exercise_id].is_compound))
+
+
+def edit_template(template: Template, edit: TemplateEdit, profile: TrainingProfile) -> Template:
+    days = []
+    for day in template.days:
+        is_affected = edit.day_name in (None, day.name)
+        edited_day = edit_day(day, edit.operation, profile) if is_affected else day
+        slots = tuple(replace(slot, replaced_exercise_ids=()) for slot in edited_day.slots)
+        days.append(TemplateDay(day.name, slots))
+    return Template(tuple(days), (*template.edits, edit))
+
+
+def edit_day(
+    day: TemplateDay, operation: ExerciseOperation, profile: TrainingProfile
+) -> TemplateDay:
+    """Apply `operation`, or return `day` unchanged if the operation no longer applies to it."""
+    slots = list(day.slots)
+    slot = day.get_slot(operation.exercise_id)
+    match operation:
+        case AddExercise() if slot is None:
+            exercise = load_catalogue()[operation.exercise_id]
+            if is_eligible(exercise, profile):
+                slots.append(create_slot(exercise, operation.set_count, profile))
+        case RemoveExercise() if slot and len(slots) > 1:
+            slots.remove(slot)
+        case ModifyExercise() if slot:
+            slots[slots.index(slot)] = replace(slot, set_count=operation.set_count)
+        case ReplaceExercise() if slot:
+            replacement = load_catalogue()[operation.replacement_id]
+            if day.get_slot(replacement.id):
+                slots.remove(slot)
+            elif is_eligible(replacement, profile):
+                slots[slots.index(slot)] = replace(
+                    create_slot(replacement, slot.set_count, profile),
+                    replaced_exercise_ids=(*slot.replaced_exercise_ids, slot.exercise_id),
+                )
+    return TemplateDay(day.name, sort_compounds_first(slots))

@@ -1,0 +1,21 @@
+"""Weekly working sets per muscle."""
+
+from collections import defaultdict
+from collections.abc import Iterable
+
+from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.types import Muscle
+
+SECONDARY_MUSCLE_WEIGHT = 0.5
+
+
+def count_sets_by_muscle(set_counts: Iterable[tuple[str, int]]) -> defaultdict[Muscle, float]:
+    """`set_counts` holds (exercise id, working set count) pairs."""
+    catalogue = load_catalogue()
+    totals: defaultdict[Muscle, float] = defaultdict(float)
+    for exercise_id, set_count in set_counts:
+        exercise = catalogue[exercise_id]
+        totals[exercise.primary_muscle] += set_count
+        for muscle in exercise.secondary_muscles:
+            totals[muscle] += set_count * SECONDARY_MUSCLE_WEIGHT
+    return totals

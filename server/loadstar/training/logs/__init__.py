@@ -1,0 +1,1 @@
+"""What the user has performed: logged sets and finished sessions."""

@@ -1,0 +1,55 @@
+"""The table of logged sets."""
+
+import uuid
+from datetime import datetime
+from enum import StrEnum
+
+from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from loadstar.core.columns import SyncedMixin, UserId, UuidPrimaryKey, create_enum_type
+from loadstar.core.database import Base
+from loadstar.training.engine.plan import SetKind
+
+
+class SetSource(StrEnum):
+    PHONE = "phone"
+    WATCH = "watch"
+
+
+class LoggedSet(SyncedMixin, Base):
+    __tablename__ = "logged_sets"
+    __table_args__ = (
+        Index(
+            "ix_logged_sets_working_history",
+            "user_id",
+            "exercise_id",
+            "logged_at",
+            postgresql_include=["session_id", "kg", "reps"],
+            postgresql_where=text("kind = 'working' AND NOT is_deleted"),
+        ),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[UserId] = mapped_column(index=True)
+    session_id: Mapped[uuid.UUID] = mapped_column(
+        ForeignKey("planned_sessions.id", ondelete="CASCADE"), index=True
+    )
+    # Not a foreign key: the planned set may have left the plan before this log arrives.
+    planned_set_id: Mapped[uuid.UUID | None]
+    exercise_id: Mapped[str]
+    kind: Mapped[SetKind] = mapped_column(create_enum_type(SetKind))
+    order: Mapped[int]
+    kg: Mapped[float]
+    reps: Mapped[int]
+    duration_seconds: Mapped[int | None]
+    rir: Mapped[int | None]
+    is_failed_attempt: Mapped[bool]
+    # A copy of the target that the set was lifted against.
+    target_kg: Mapped[float]
+    target_reps: Mapped[int]
+    target_duration_seconds: Mapped[int | None]
+    logged_at: Mapped[datetime]
+    source: Mapped[SetSource] = mapped_column(create_enum_type(SetSource))
+    heart_rate_bpm: Mapped[int | None]
+    is_deleted: Mapped[bool]

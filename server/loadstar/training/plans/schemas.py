@@ -1,0 +1,57 @@
+"""Response bodies for the plan."""
+
+import datetime as dt
+import uuid
+
+from pydantic import Field
+
+from loadstar.core.schemas import ResponseSchema
+from loadstar.training.engine.plan import PlannedExercise
+from loadstar.training.logs.schemas import LoggedSetResponse
+from loadstar.training.plans.models import SessionStatus
+
+
+class SessionContent(ResponseSchema):
+    name: str
+    date: dt.date
+    estimated_minutes: int
+    trimmed_set_count: int = Field(description="Working sets removed to meet the time limit.")
+    exercises: tuple[PlannedExercise, ...]
+
+
+class SessionResponse(SessionContent):
+    id: uuid.UUID
+    status: SessionStatus
+    revision: int
+    block_number: int
+    week_in_block: int
+    started_at: dt.datetime | None
+    finished_at: dt.datetime | None
+    logged_sets: list[LoggedSetResponse]
+
+
+class PreviousSet(ResponseSchema):
+    kg: float
+    reps: int
+    duration_seconds: int | None
+
+
+class ExerciseResults(ResponseSchema):
+    """An exercise's results, leaving out any session that is in progress."""
+
+    last_date: dt.date
+    last_sets: list[PreviousSet] = Field(description="The working sets of that date, in order.")
+    best_kg: float | None = Field(description="Null if no weight has been lifted.")
+    best_e1rm_kg: float | None = Field(description="From working sets of up to 12 reps.")
+
+
+class PlanResponse(ResponseSchema):
+    today: dt.date
+    sessions: list[SessionResponse] = Field(
+        description="This week's finished sessions, those in progress and the next 21 days, "
+        "by date. The first `planned` one is always the next to perform."
+    )
+    results_by_exercise: dict[str, ExerciseResults] = Field(
+        description="Keyed by exercise id. An exercise that was never performed is absent."
+    )
+    notices: list[str] = Field(description="What the equipment cannot train.")

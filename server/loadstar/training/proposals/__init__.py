@@ -1,0 +1,1 @@
+"""Requested plan changes, which apply only on approval."""

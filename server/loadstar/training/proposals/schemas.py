@@ -1,0 +1,30 @@
+"""Request and response bodies for proposals."""
+
+import datetime as dt
+import uuid
+from typing import Annotated
+
+from pydantic import Field
+
+from loadstar.core.schemas import RequestSchema, ResponseSchema
+from loadstar.training.engine.comparison import Comparison
+from loadstar.training.engine.operations import DiffScope, Operation
+from loadstar.training.proposals.models import ProposalStatus
+
+MAX_OPERATION_COUNT = 10
+
+
+class ProposalRequest(RequestSchema):
+    scope: DiffScope = Field(description="`session` is today only; `template` is from now on.")
+    session_id: uuid.UUID | None = Field(description="Required by exercise operations.")
+    operations: list[Annotated[Operation, Field(discriminator="kind")]] = Field(
+        min_length=1, max_length=MAX_OPERATION_COUNT
+    )
+
+
+class ProposalResponse(ResponseSchema):
+    id: uuid.UUID
+    status: ProposalStatus
+    scope: DiffScope
+    comparison: Comparison
+    created_at: dt.datetime
