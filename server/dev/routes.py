@@ -7,7 +7,7 @@ from fastapi import APIRouter, Depends, Request
 from pydantic import AwareDatetime
 
 from dev.fakes import AdjustableClock, ConsoleMailer
-from dev.seed import TEST_LOGINS
+from dev.seed import TEST_LOGINS, seed_user_with_history
 from loadstar.accounts.schemas import Email, TimeZone, TokenResponse, UserResponse
 from loadstar.accounts.service import get_or_create_user
 from loadstar.accounts.tokens import issue_token
@@ -31,6 +31,7 @@ class SignInRequest(RequestSchema):
     email: Email
     # Applies only when the account is created.
     time_zone: TimeZone = "UTC"
+    has_history: bool = False
 
 
 class CodeResponse(ResponseSchema):
@@ -67,6 +68,8 @@ def sign_in(
     if not body.email.endswith(TEST_EMAIL_SUFFIX):
         message = f"Use an address that ends in {TEST_EMAIL_SUFFIX}."
         raise InvalidInputError(message, field_errors={"email": message})
+    if body.has_history:
+        seed_user_with_history(db, body.email, now)
     user = get_or_create_user(db, body.email, body.time_zone, now)
     token = issue_token(db, settings, user, now)
     return TokenResponse(token=token, user=UserResponse.model_validate(user))
