@@ -1,0 +1,106 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type {
+  ExerciseResponse,
+  ExerciseResults,
+  PlannedExercise,
+  WeightUnit,
+} from '@/api/generated';
+import { Sheet, Text } from '@/components/ui';
+import { MUSCLE_LABELS } from '@/constants/labels';
+import { formatPrescription, hasWeight } from '@/utils/prescription';
+import { formatEstimatedWeight, formatWeight } from '@/utils/weight';
+
+import { ExerciseThumbnail } from './ExerciseThumbnail';
+import { StatTile } from './StatTile';
+import { TargetTable } from './TargetTable';
+
+interface ExerciseSheetProps {
+  visible: boolean;
+  onClose: () => void;
+  plannedExercise: PlannedExercise;
+  exercise: ExerciseResponse;
+  /** Undefined for an exercise that was never performed. */
+  results: ExerciseResults | undefined;
+  unit: WeightUnit;
+  /** Buttons, laid out in a row below the reason. */
+  actions?: ReactNode;
+}
+
+export function ExerciseSheet({
+  visible,
+  onClose,
+  plannedExercise,
+  exercise,
+  results,
+  unit,
+  actions,
+}: ExerciseSheetProps) {
+  const muscles = [exercise.primary_muscle, ...exercise.secondary_muscles];
+
+  return (
+    <Sheet
+      visible={visible}
+      onClose={onClose}
+      title={exercise.name}
+      subtitle={muscles.map((muscle) => MUSCLE_LABELS[muscle]).join(' · ')}
+    >
+      <View className="flex-row items-center gap-3">
+        <ExerciseThumbnail muscle={exercise.primary_muscle} size={72} />
+        <View className="flex-1 gap-0.5">
+          <Text variant="heading">
+            {formatPrescription(plannedExercise, exercise, unit, { includeWarmups: false })}
+          </Text>
+          <Text color="muted">{plannedExercise.reason.text}</Text>
+        </View>
+      </View>
+      {actions && <View className="flex-row flex-wrap gap-2">{actions}</View>}
+      <TargetTable
+        plannedExercise={plannedExercise}
+        exercise={exercise}
+        results={results}
+        unit={unit}
+      />
+      {plannedExercise.is_calibration && hasWeight(exercise) && (
+        <Text variant="caption" color="muted">
+          On the first set, do as many good reps as feel comfortable. The rest adjust to match.
+        </Text>
+      )}
+      {results && <BestResults results={results} unit={unit} />}
+      <CueList cues={exercise.cues} />
+    </Sheet>
+  );
+}
+
+function BestResults({ results, unit }: { results: ExerciseResults; unit: WeightUnit }) {
+  if (results.best_kg === null) return null;
+  return (
+    <View className="flex-row gap-2">
+      <StatTile label="Heaviest" value={formatWeight(results.best_kg, unit)} />
+      {results.best_e1rm_kg !== null && (
+        <StatTile label="Estimated max" value={formatEstimatedWeight(results.best_e1rm_kg, unit)} />
+      )}
+    </View>
+  );
+}
+
+function CueList({ cues }: { cues: string[] }) {
+  return (
+    <View className="gap-2 pb-2 pt-1">
+      <Text role="heading" variant="heading">
+        How to do it
+      </Text>
+      {cues.map((cue, index) => (
+        <View key={cue} className="flex-row items-start gap-3">
+          <View className="min-h-6 min-w-6 items-center justify-center rounded-full bg-accent-tint">
+            <Text variant="labelStrong" color="accent">
+              {index + 1}
+            </Text>
+          </View>
+          <Text className="flex-1 pt-px">{cue}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}

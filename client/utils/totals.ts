@@ -1,0 +1,37 @@
+import type {
+  ExerciseResponse,
+  LoggedSetResponse,
+  PlannedExercise,
+  SetKind,
+} from '@/api/generated';
+
+type WeightedSet = Pick<LoggedSetResponse, 'exercise_id' | 'kind' | 'kg' | 'reps'>;
+
+export function getWorkingSets<T extends { kind: SetKind }>(sets: readonly T[]): T[] {
+  return sets.filter((set) => set.kind === 'working');
+}
+
+export function getWarmupSets<T extends { kind: SetKind }>(sets: readonly T[]): T[] {
+  return sets.filter((set) => set.kind === 'warmup');
+}
+
+export function countPlannedWorkingSets(exercises: readonly PlannedExercise[]): number {
+  return getWorkingSets(exercises.flatMap((exercise) => exercise.sets)).length;
+}
+
+function calculateSetKg(set: WeightedSet, exercise: ExerciseResponse | undefined): number {
+  if (!exercise || exercise.load_type === 'assisted') return 0;
+  const sideCount = exercise.is_unilateral ? 2 : 1;
+  return set.kg * set.reps * exercise.implement_count * sideCount;
+}
+
+/** Sums load × reps over working sets, counting both implements and both sides. */
+export function calculateTotalKg(
+  sets: readonly WeightedSet[],
+  catalogue: Readonly<Record<string, ExerciseResponse | undefined>>,
+): number {
+  return getWorkingSets(sets).reduce(
+    (totalKg, set) => totalKg + calculateSetKg(set, catalogue[set.exercise_id]),
+    0,
+  );
+}
