@@ -4,7 +4,7 @@ import type { Connectivity } from '@/adapters/connectivity';
 import type { KeyValueStorage } from '@/adapters/storage';
 import type { Adapters } from '@/adapters/types';
 
-import { getDeviceSettings, subscribeToDeviceSettings } from './deviceSettings';
+import { getDeviceSettings, getDeviceTime, subscribeToDeviceSettings } from './deviceSettings';
 
 /** Stores each item in localStorage under `prefix`, so that it survives a reload. */
 function createBrowserStorage(prefix: string): KeyValueStorage {
@@ -35,7 +35,7 @@ const sendUnlessOffline: AxiosAdapter = (config) =>
 export function createBrowserAdapters(): Adapters {
   return {
     apiBaseUrl: getDeviceSettings().apiBaseUrl,
-    clock: { now: () => new Date(Date.now() + getDeviceSettings().clockOffsetMs) },
+    clock: { now: getDeviceTime },
     connectivity: fakeConnectivity,
     haptics: { play: () => {} },
     httpTransport: sendUnlessOffline,

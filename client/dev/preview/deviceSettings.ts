@@ -28,3 +28,7 @@ export function subscribeToDeviceSettings(listener: () => void): () => void {
   window.addEventListener('storage', handleStorage);
   return () => window.removeEventListener('storage', handleStorage);
 }
+
+export function getDeviceTime(): Date {
+  return new Date(Date.now() + getDeviceSettings().clockOffsetMs);
+}

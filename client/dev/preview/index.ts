@@ -7,5 +7,13 @@ import { createAppRoot } from '@/createAppRoot';
 import { createServices } from '@/services';
 
 import { createBrowserAdapters } from './browserAdapters';
+import { Workbench } from './panel/Workbench';
 
-registerRootComponent(createAppRoot(createServices(createBrowserAdapters())));
+const MAX_PHONE_WIDTH = 500;
+
+function startApp(): void {
+  registerRootComponent(createAppRoot(createServices(createBrowserAdapters())));
+}
+
+if (window.innerWidth > MAX_PHONE_WIDTH) registerRootComponent(Workbench);
+else startApp();

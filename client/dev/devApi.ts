@@ -1,0 +1,26 @@
+import axios from 'axios';
+
+export interface TestLogin {
+  email: string;
+  label: string;
+}
+
+/** Returns a client for the development server's /dev endpoints. */
+export function createDevApi(apiBaseUrl: string) {
+  const client = axios.create({ baseURL: `${apiBaseUrl}/dev`, timeout: 10_000 });
+
+  return {
+    async listLogins() {
+      return (await client.get<TestLogin[]>('/logins')).data;
+    },
+    async getLatestCode(email: string) {
+      return (await client.get<{ code: string }>('/codes/latest', { params: { email } })).data.code;
+    },
+    /** Sets the server's clock. A null `time` restores the system time. */
+    async setClock(time: Date | null) {
+      await client.put('/clock', { now: time });
+    },
+  };
+}
+
+export type DevApi = ReturnType<typeof createDevApi>;

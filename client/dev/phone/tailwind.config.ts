@@ -1,0 +1,2 @@
+// The Tailwind CLI reads its config from the working directory.
+export { default } from '../../tailwind.config';

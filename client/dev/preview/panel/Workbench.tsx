@@ -1,0 +1,92 @@
+import './panel.css';
+
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useRef, useState, useSyncExternalStore } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { COLOR_TOKENS, THEME_COLORS, toCssName } from '@/constants/colors';
+
+import { createDevApi } from '../../devApi';
+import {
+  getDeviceSettings,
+  subscribeToDeviceSettings,
+  updateDeviceSettings,
+} from '../deviceSettings';
+import { ClockSection } from './ClockSection';
+import { CodeSection } from './CodeSection';
+import { LoginsSection } from './LoginsSection';
+
+const SCREEN_SIZES = ['360 × 640', '390 × 844', '430 × 932'];
+
+const queryClient = new QueryClient();
+
+/**
+ * The phone frame and the device panel. The app runs in an iframe, so that its window size and
+ * its modals are the phone's. The two documents share the device settings through localStorage.
+ */
+export function Workbench() {
+  const frameRef = useRef<HTMLIFrameElement>(null);
+  const [screenSize, setScreenSize] = useState('390 × 844');
+  const isOffline = useSyncExternalStore(
+    subscribeToDeviceSettings,
+    () => getDeviceSettings().isOffline,
+  );
+  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+
+  const devApi = createDevApi(getDeviceSettings().apiBaseUrl);
+  const [width, height] = screenSize.split(' × ');
+  const colorVariables = Object.fromEntries(
+    COLOR_TOKENS.map((token) => [`--${toCssName(token)}`, THEME_COLORS[colorScheme][token]]),
+  );
+
+  function restartApp(search = '') {
+    frameRef.current?.contentWindow?.location.replace(`/${search}`);
+  }
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      <main className="workbench" style={{ ...colorVariables, colorScheme }}>
+        <div className="phone">
+          <iframe
+            ref={frameRef}
+            title="Loadstar"
+            src={location.href}
+            width={width}
+            height={height}
+          />
+        </div>
+        <aside className="panel" aria-label="Device panel">
+          <section>
+            <h2>Device</h2>
+            <label className="row">
+              <input
+                type="checkbox"
+                checked={isOffline}
+                onChange={(event) => updateDeviceSettings({ isOffline: event.target.checked })}
+              />
+              Offline
+            </label>
+            <div className="row">
+              <select
+                aria-label="Screen size"
+                value={screenSize}
+                onChange={(event) => setScreenSize(event.target.value)}
+              >
+                {SCREEN_SIZES.map((size) => (
+                  <option key={size}>{size}</option>
+                ))}
+              </select>
+              <button onClick={() => restartApp()}>Restart app</button>
+            </div>
+          </section>
+          <LoginsSection
+            devApi={devApi}
+            onSelect={(email) => restartApp(`?${new URLSearchParams({ login: email })}`)}
+          />
+          <CodeSection devApi={devApi} />
+          <ClockSection devApi={devApi} onChange={restartApp} />
+        </aside>
+      </main>
+    </QueryClientProvider>
+  );
+}
