@@ -1,8 +1,18 @@
 import type { Adapters } from '@/adapters/types';
+import { connectDeviceEvents } from '@/api/queryClient';
+import { AuthStore } from '@/auth/AuthStore';
 
-/** The adapters, and the long-lived objects built on them. None of them needs a React tree. */
-export type Services = Adapters;
+/**
+ * The adapters, and the long-lived objects built on them. None of them needs a React tree.
+ * Objects that belong to one user are on `auth.getAccount()`.
+ */
+export interface Services extends Adapters {
+  auth: AuthStore;
+}
 
 export function createServices(adapters: Adapters): Services {
-  return { ...adapters };
+  connectDeviceEvents(adapters.connectivity);
+  const auth = new AuthStore(adapters);
+  void auth.restore();
+  return { ...adapters, auth };
 }

@@ -7,6 +7,7 @@ import * as SplashScreen from 'expo-splash-screen';
 
 import { RootNavigator } from '@/components/navigation/RootNavigator';
 import { DISPLAY_FONT } from '@/constants/typography';
+import { AccountProvider } from '@/context/AccountContext';
 import { UiProviders } from '@/context/UiProviders';
 
 void SplashScreen.preventAutoHideAsync();
@@ -21,8 +22,10 @@ export default function RootLayout() {
   if (!areFontsLoaded && !fontError) return null;
 
   return (
-    <UiProviders>
-      <RootNavigator />
-    </UiProviders>
+    <AccountProvider>
+      <UiProviders>
+        <RootNavigator />
+      </UiProviders>
+    </AccountProvider>
   );
 }

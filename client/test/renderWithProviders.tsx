@@ -1,22 +1,26 @@
 import { render } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
 
+import { AccountProvider } from '@/context/AccountContext';
 import { ServicesProvider } from '@/context/ServicesContext';
 import { UiProviders } from '@/context/UiProviders';
 import { createServices, type Services } from '@/services';
 
 import { createFakeAdapters } from './fakeAdapters';
 
-export function renderWithProviders(
+export async function renderWithProviders(
   element: ReactElement,
   services: Services = createServices(createFakeAdapters()),
 ) {
   function Providers({ children }: { children: ReactNode }) {
     return (
       <ServicesProvider value={services}>
-        <UiProviders>{children}</UiProviders>
+        <AccountProvider>
+          <UiProviders>{children}</UiProviders>
+        </AccountProvider>
       </ServicesProvider>
     );
   }
+  await services.auth.restore();
   return render(element, { wrapper: Providers });
 }

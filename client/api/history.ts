@@ -1,0 +1,35 @@
+import { infiniteQueryOptions, useInfiniteQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import type { Account } from '@/auth/account';
+import { useAccount } from '@/context/AccountContext';
+import { mergeHistory, type HistoryData } from '@/sync/mergeHistory';
+import { useOutboxItems } from '@/sync/useOutboxState';
+
+import { listHistory } from './generated';
+import { usePlanQuery } from './plan';
+import { queryKeys } from './queryKeys';
+
+export function getHistoryQueryOptions({ apiClient }: Account) {
+  return infiniteQueryOptions({
+    queryKey: queryKeys.history,
+    queryFn: async ({ pageParam }) =>
+      (await listHistory({ client: apiClient, query: { cursor: pageParam } })).data,
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.next_cursor,
+  });
+}
+
+/** The data lists the loaded finished sessions, newest first, merged with the outbox. */
+export function useHistoryQuery() {
+  const items = useOutboxItems();
+  const plan = usePlanQuery().data;
+  return useInfiniteQuery({
+    ...getHistoryQueryOptions(useAccount()),
+    select: useCallback(
+      (history: HistoryData) =>
+        mergeHistory(history, items, plan).pages.flatMap((page) => page.sessions),
+      [items, plan],
+    ),
+  });
+}

@@ -1,0 +1,119 @@
+import { z } from 'zod';
+
+import type { Adapters } from '@/adapters/types';
+import { createApiClient, type ApiClient } from '@/api/apiClient';
+import { createToken, requestCode, revokeToken, type TokenResponse } from '@/api/generated';
+import { zUserResponse } from '@/api/generated/zod.gen';
+import { createStoredValue, type StoredValue } from '@/storage/storedValue';
+import { getDeviceTimeZone } from '@/utils/getDeviceTimeZone';
+import { Store } from '@/utils/Store';
+import { TaskQueue } from '@/utils/TaskQueue';
+
+import { openAccount, type Account } from './account';
+
+export type AuthState =
+  | { status: 'restoring' }
+  | { status: 'restoreFailed' }
+  /** `expiredEmail` is set when the server ended the sign-in, and null when the user did. */
+  | { status: 'signedOut'; expiredEmail: string | null }
+  | { status: 'signedIn'; account: Account };
+
+// `token` is null once the server has refused it.
+const credentialsSchema = z.object({ token: z.string().nullable(), user: zUserResponse });
+
+export class AuthStore extends Store<AuthState> {
+  private readonly tasks = new TaskQueue();
+  private readonly credentials: StoredValue<z.infer<typeof credentialsSchema>>;
+  private readonly anonymousClient: ApiClient;
+  private activeToken: string | null = null;
+
+  constructor(private readonly adapters: Adapters) {
+    super({ status: 'restoring' });
+    this.anonymousClient = createApiClient(adapters);
+    this.credentials = createStoredValue(adapters.secureStore, {
+      key: 'credentials',
+      version: 1,
+      schema: credentialsSchema,
+    });
+  }
+
+  getAccount(): Account | null {
+    const state = this.getState();
+    return state.status === 'signedIn' ? state.account : null;
+  }
+
+  /** Resumes the last sign-in from storage, without the network. Never rejects. */
+  restore(): Promise<void> {
+    return this.tasks.run(async () => {
+      if (this.getAccount()) return;
+      try {
+        const stored = await this.credentials.read();
+        if (stored?.token) await this.activateAccount({ token: stored.token, user: stored.user });
+        else this.setState({ status: 'signedOut', expiredEmail: stored?.user.email ?? null });
+      } catch (error) {
+        console.warn('Restoring the sign-in failed', error);
+        this.setState({ status: 'restoreFailed' });
+      }
+    });
+  }
+
+  async requestCode(email: string): Promise<void> {
+    await requestCode({ client: this.anonymousClient, body: { email } });
+  }
+
+  async signInWithCode(email: string, code: string): Promise<void> {
+    const body = { email, code, time_zone: getDeviceTimeZone() };
+    const { data } = await createToken({ client: this.anonymousClient, body });
+    await this.signIn(data);
+  }
+
+  /** Signs in with a response of `POST /auth/token`, in place of any current account. */
+  signIn(response: TokenResponse): Promise<void> {
+    return this.tasks.run(async () => {
+      await this.credentials.write(response);
+      await this.deactivateAccount(null);
+      await this.activateAccount(response);
+    });
+  }
+
+  /** Removes the token and the cache from the device. The outbox stays for the next sign-in. */
+  signOut(): Promise<void> {
+    return this.tasks.run(async () => {
+      const account = this.getAccount();
+      if (!account) return;
+      await this.credentials.remove();
+      await this.deactivateAccount(null);
+      revokeToken({ client: account.apiClient }).catch((error) =>
+        console.warn('Revoking the token failed', error),
+      );
+      await account.cache.removeStoredQueries();
+    });
+  }
+
+  private expireSignIn({ token, user }: TokenResponse): Promise<void> {
+    return this.tasks.run(async () => {
+      // A late 401 for an earlier token must not end the current sign-in.
+      if (token !== this.activeToken) return;
+      await this.deactivateAccount(user.email);
+      await this.credentials.write({ token: null, user });
+    });
+  }
+
+  private async activateAccount(response: TokenResponse): Promise<void> {
+    const account = await openAccount(this.adapters, response, () => {
+      this.expireSignIn(response).catch((error) =>
+        console.warn('Storing the expired sign-in failed', error),
+      );
+    });
+    this.activeToken = response.token;
+    this.setState({ status: 'signedIn', account });
+  }
+
+  private async deactivateAccount(expiredEmail: string | null): Promise<void> {
+    const account = this.getAccount();
+    if (!account) return;
+    this.activeToken = null;
+    this.setState({ status: 'signedOut', expiredEmail });
+    await account.close();
+  }
+}

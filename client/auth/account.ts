@@ -1,0 +1,64 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { KeyValueStorage } from '@/adapters/storage';
+import type { Adapters } from '@/adapters/types';
+import { createApiClient, type ApiClient } from '@/api/apiClient';
+import type { TokenResponse, UserResponse } from '@/api/generated';
+import { PersistedCache } from '@/api/PersistedCache';
+import { createQueryClient } from '@/api/queryClient';
+import { createScopedStorage } from '@/storage/scopedStorage';
+import { Outbox } from '@/sync/Outbox';
+import { OutboxQueue } from '@/sync/OutboxQueue';
+import { OutboxSender } from '@/sync/OutboxSender';
+import { OutboxStorage } from '@/sync/OutboxStorage';
+import { updateCache } from '@/sync/updateCache';
+
+/**
+ * Everything that belongs to one signed-in user. Each sign-in opens a new Account that shares
+ * nothing with the last, so a late response can never reach another user's data.
+ */
+export interface Account {
+  user: Pick<UserResponse, 'id' | 'email'>;
+  apiClient: ApiClient;
+  queryClient: QueryClient;
+  cache: PersistedCache;
+  outbox: Outbox;
+  /** Holds only this user's keys. */
+  storage: KeyValueStorage;
+  close(): Promise<void>;
+}
+
+/** Loads the account from storage. It never waits for the network. */
+export async function openAccount(
+  adapters: Adapters,
+  { token, user }: TokenResponse,
+  onUnauthorized: () => void,
+): Promise<Account> {
+  const storage = createScopedStorage(adapters.storage, `account.${user.id}`);
+  const apiClient = createApiClient(adapters, { token, onUnauthorized });
+  const queryClient = createQueryClient();
+  const cache = new PersistedCache(queryClient, createScopedStorage(storage, 'cache'));
+
+  const queue = new OutboxQueue(new OutboxStorage(storage, adapters.secureStore, user.id));
+  const sender = new OutboxSender(queue, apiClient, async (appliedItems) => {
+    await updateCache(queryClient, appliedItems);
+    await cache.save();
+  });
+  const outbox = new Outbox(queue, sender);
+
+  await cache.open();
+  await outbox.open();
+
+  return {
+    user,
+    apiClient,
+    queryClient,
+    cache,
+    outbox,
+    storage,
+    async close() {
+      await outbox.close();
+      await cache.close();
+    },
+  };
+}

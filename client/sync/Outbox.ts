@@ -1,0 +1,103 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+
+import type { LoggedSetResponse, SessionLogData, SessionResponse } from '@/api/generated';
+import { Store } from '@/utils/Store';
+
+import type { OutboxItem, OutboxWrite } from './outboxItem';
+import type { OutboxQueue } from './OutboxQueue';
+import type { OutboxSender, SenderState } from './OutboxSender';
+
+export interface OutboxState extends SenderState {
+  items: readonly OutboxItem[];
+}
+
+function createSetWrite(set: LoggedSetResponse, isDeleted: boolean): OutboxWrite {
+  const { id, revision, ...data } = set;
+  return {
+    entity: 'logged_set',
+    id,
+    base_revision: revision,
+    data: { ...data, is_deleted: isDeleted },
+  };
+}
+
+/**
+ * One account's offline writes; see docs/sync.md. Each write resolves once it is in storage and in
+ * the state, and rejects if storage fails. None waits for the network.
+ */
+export class Outbox extends Store<OutboxState> {
+  private unsubscribers: (() => void)[] = [];
+
+  constructor(
+    private readonly queue: OutboxQueue,
+    private readonly sender: OutboxSender,
+  ) {
+    super({ items: queue.getState(), ...sender.getState() });
+  }
+
+  async open(): Promise<void> {
+    const updateState = () =>
+      this.setState({ items: this.queue.getState(), ...this.sender.getState() });
+    const flushIfActive = (isActive: boolean) => {
+      if (isActive) void this.flush();
+    };
+
+    await this.queue.open();
+    updateState();
+    this.unsubscribers = [
+      this.queue.subscribe(updateState),
+      this.sender.subscribe(updateState),
+      onlineManager.subscribe(flushIfActive),
+      focusManager.subscribe(flushIfActive),
+    ];
+    void this.flush();
+  }
+
+  /** Stops sending. The items stay in storage until the same user signs in again. */
+  async close(): Promise<void> {
+    this.sender.close();
+    await this.queue.close();
+    this.unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }
+
+  /** Tries to send the waiting items now. Never rejects. */
+  flush(): Promise<void> {
+    return this.sender.flush();
+  }
+
+  /** Saves a new set (`revision` 0) or an edited one. */
+  saveSet(set: LoggedSetResponse): Promise<void> {
+    return this.write(createSetWrite(set, false));
+  }
+
+  deleteSet(set: LoggedSetResponse): Promise<void> {
+    // The server never stored a new set that it rejected, and would reject its tombstone too.
+    const item = this.queue.findItem(set.id);
+    const isUnknownToServer = item?.problem?.status === 'rejected' && item.base_revision === 0;
+    return isUnknownToServer ? this.queue.remove(set.id) : this.write(createSetWrite(set, true));
+  }
+
+  /** Starts, finishes or, with the status `planned`, discards `session`. */
+  async saveSession(session: SessionResponse, data: SessionLogData): Promise<void> {
+    // A new start replaces a queued discard, so each set needs a tombstone of its own.
+    if (data.status === 'planned') {
+      for (const set of session.logged_sets) await this.deleteSet(set);
+    }
+    await this.write({ entity: 'session', id: session.id, base_revision: session.revision, data });
+  }
+
+  /** Sends an item that needs attention again. After a conflict it overwrites the server's value. */
+  resendItem(item: OutboxItem): Promise<void> {
+    return this.write({ ...item, base_revision: item.problem?.revision ?? item.base_revision });
+  }
+
+  /** Drops an item that needs attention, so that screens show the server's value again. */
+  discardItem(item: OutboxItem): Promise<void> {
+    return this.queue.remove(item.id);
+  }
+
+  private async write(write: OutboxWrite): Promise<void> {
+    await this.queue.enqueue(write);
+    void this.flush();
+  }
+}

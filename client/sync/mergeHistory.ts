@@ -1,0 +1,58 @@
+import type { InfiniteData } from '@tanstack/react-query';
+
+import type {
+  FinishedSessionResponse,
+  HistoryPageResponse,
+  PlanResponse,
+  SessionResponse,
+} from '@/api/generated';
+
+import { applySetItem } from './mergeSets';
+import type { OutboxItem } from './outboxItem';
+
+export type HistoryData = InfiniteData<HistoryPageResponse>;
+
+function getFinishedSession(session: SessionResponse): FinishedSessionResponse | null {
+  const { id, revision, name, date, started_at, finished_at, logged_sets } = session;
+  if (!started_at || !finished_at) return null;
+  return { id, revision, name, date, started_at, finished_at, logged_sets };
+}
+
+function applySetItems(
+  session: FinishedSessionResponse,
+  items: readonly OutboxItem[],
+): FinishedSessionResponse {
+  const setItems = items
+    .filter((item) => item.entity === 'logged_set')
+    .filter((item) => item.data.session_id === session.id);
+  if (setItems.length === 0) return session;
+  return { ...session, logged_sets: setItems.reduce(applySetItem, session.logged_sets) };
+}
+
+function compareNewestFirst(first: FinishedSessionResponse, second: FinishedSessionResponse) {
+  return Date.parse(second.started_at) - Date.parse(first.started_at);
+}
+
+/** Returns `history` with `items` applied. Newly finished sessions are taken from `mergedPlan`. */
+export function mergeHistory(
+  history: HistoryData,
+  items: readonly OutboxItem[],
+  mergedPlan: PlanResponse | undefined,
+): HistoryData {
+  if (items.length === 0) return history;
+
+  const listedIds = new Set(history.pages.flatMap((page) => page.sessions.map(({ id }) => id)));
+  const newSessions = (mergedPlan?.sessions ?? [])
+    .filter(({ id }) => !listedIds.has(id) && items.some((item) => item.id === id))
+    .map(getFinishedSession)
+    .filter((session) => session !== null);
+
+  const pages = history.pages.map((page, index) => {
+    const sessions = page.sessions.map((session) => applySetItems(session, items));
+    return {
+      ...page,
+      sessions: index === 0 ? [...newSessions, ...sessions].sort(compareNewestFirst) : sessions,
+    };
+  });
+  return { ...history, pages };
+}

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import { zLoggedSetResponse, zSessionLogData } from '@/api/generated/zod.gen';
+
+const problemSchema = z.object({
+  status: z.enum(['conflict', 'rejected']),
+  /** Written for the user. */
+  message: z.string(),
+  /** The revision that the server holds. Set for a conflict. */
+  revision: z.int().nullable(),
+});
+
+const headerSchema = z.object({
+  /** The id of the record. The outbox holds one item for each record. */
+  id: z.uuid(),
+  sequence: z.int().positive(),
+  base_revision: z.int().nonnegative(),
+  /** Set while the item needs attention. Such an item is shown, but not sent. */
+  problem: problemSchema.nullable(),
+});
+
+// Without the request schema's ranges: an out-of-range set is editable, not corrupt.
+const setDataSchema = zLoggedSetResponse
+  .omit({ id: true, revision: true })
+  .extend({ is_deleted: z.boolean() });
+
+export const outboxItemSchema = z.discriminatedUnion('entity', [
+  headerSchema.extend({ entity: z.literal('logged_set'), data: setDataSchema }),
+  headerSchema.extend({ entity: z.literal('session'), data: zSessionLogData }),
+]);
+
+export type OutboxItem = z.infer<typeof outboxItemSchema>;
+export type OutboxSetItem = Extract<OutboxItem, { entity: 'logged_set' }>;
+export type OutboxSessionItem = Extract<OutboxItem, { entity: 'session' }>;
+export type OutboxProblem = z.infer<typeof problemSchema>;
+
+type WriteOf<Item> = Item extends OutboxItem ? Omit<Item, 'sequence' | 'problem'> : never;
+
+/** An item before the queue has numbered it. */
+export type OutboxWrite = WriteOf<OutboxItem>;
+
+export function getSessionId(item: OutboxItem): string {
+  return item.entity === 'session' ? item.id : item.data.session_id;
+}
