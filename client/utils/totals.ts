@@ -28,10 +28,10 @@ function calculateSetKg(set: WeightedSet, exercise: ExerciseResponse | undefined
 /** Sums load × reps over working sets, counting both implements and both sides. */
 export function calculateTotalKg(
   sets: readonly WeightedSet[],
-  catalogue: Readonly<Record<string, ExerciseResponse | undefined>>,
+  catalogue: ReadonlyMap<string, ExerciseResponse>,
 ): number {
   return getWorkingSets(sets).reduce(
-    (totalKg, set) => totalKg + calculateSetKg(set, catalogue[set.exercise_id]),
+    (totalKg, set) => totalKg + calculateSetKg(set, catalogue.get(set.exercise_id)),
     0,
   );
 }
