@@ -47,3 +47,8 @@ export function getErrorMessage(error: unknown): string {
   if (error instanceof ApiError) return error.message;
   return error instanceof StorageWriteError ? STORAGE_MESSAGE : UNEXPECTED_MESSAGE;
 }
+
+/** Returns the server's message for the request field `name`, if `error` has one. */
+export function getFieldError(error: unknown, name: string): string | undefined {
+  return error instanceof ApiError ? error.fieldErrors[name] : undefined;
+}

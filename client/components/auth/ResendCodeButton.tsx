@@ -1,0 +1,48 @@
+import { useEffect, useState } from 'react';
+
+import { useRequestCodeMutation } from '@/api/signIn';
+import { Button } from '@/components/ui';
+import { useServices } from '@/context/ServicesContext';
+
+interface ResendCodeButtonProps {
+  email: string;
+  onSent: () => void;
+  onError: (error: Error) => void;
+}
+
+const RESEND_DELAY_MS = 30_000;
+
+export function ResendCodeButton({ email, onSent, onError }: ResendCodeButtonProps) {
+  const { clock } = useServices();
+  const requestCode = useRequestCodeMutation();
+  const [nowMs, setNowMs] = useState(() => clock.now().getTime());
+  // A deadline, unlike a counter, stays right while the user is in their mail app.
+  const [deadlineMs, setDeadlineMs] = useState(nowMs + RESEND_DELAY_MS);
+  const remainingSeconds = Math.ceil((deadlineMs - nowMs) / 1000);
+  const isWaiting = remainingSeconds > 0;
+
+  useEffect(() => {
+    if (!isWaiting) return;
+    const interval = setInterval(() => setNowMs(clock.now().getTime()), 1000);
+    return () => clearInterval(interval);
+  }, [clock, isWaiting]);
+
+  function handleSent() {
+    const sentAtMs = clock.now().getTime();
+    setNowMs(sentAtMs);
+    setDeadlineMs(sentAtMs + RESEND_DELAY_MS);
+    onSent();
+  }
+
+  return (
+    <Button
+      label={isWaiting ? `Send a new code in ${remainingSeconds} s` : 'Send a new code'}
+      variant="secondary"
+      size="small"
+      icon="refresh"
+      disabled={isWaiting}
+      loading={requestCode.isPending}
+      onPress={() => requestCode.mutate(email, { onSuccess: handleSent, onError })}
+    />
+  );
+}

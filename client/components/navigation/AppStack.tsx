@@ -1,0 +1,32 @@
+import { Stack } from 'expo-router';
+
+import { useTheme } from '@/context/ThemeContext';
+
+interface AppStackProps {
+  area: 'signIn' | 'onboarding' | 'main';
+}
+
+/** Every top-level route must be listed in one area. A route that is not listed has no guard. */
+export function AppStack({ area }: AppStackProps) {
+  const { colors } = useTheme();
+
+  return (
+    <Stack
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+    >
+      <Stack.Protected guard={area === 'signIn'}>
+        <Stack.Screen name="(auth)/sign-in" />
+      </Stack.Protected>
+      <Stack.Protected guard={area === 'onboarding'}>
+        <Stack.Screen name="onboarding" />
+      </Stack.Protected>
+      <Stack.Protected guard={area === 'main'}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="session" options={{ animation: 'slide_from_bottom' }} />
+        <Stack.Screen name="history/[id]" />
+        <Stack.Screen name="settings" />
+        <Stack.Screen name="sync" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+
+import { useCatalogue } from '@/api/exercises';
+import { usePlanQuery } from '@/api/plan';
+import { useWeightUnit } from '@/api/profile';
+import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
+import { Icon, Text } from '@/components/ui';
+import { describeItem } from '@/sync/describeItem';
+import type { OutboxItem } from '@/sync/outboxItem';
+
+export function OutboxItemRow({ item }: { item: OutboxItem }) {
+  const catalogue = useCatalogue();
+  const sessions = usePlanQuery().data?.sessions ?? [];
+  const unit = useWeightUnit();
+  const { title, detail } = describeItem(item, { catalogue, sessions, unit });
+  const exercise = item.entity === 'logged_set' ? catalogue.get(item.data.exercise_id) : undefined;
+
+  return (
+    <View accessible className="flex-row items-center gap-3">
+      {exercise ? (
+        <ExerciseThumbnail muscle={exercise.primary_muscle} />
+      ) : (
+        <View className="h-11 w-11 items-center justify-center rounded-control bg-accent-tint">
+          <Icon name="barbell" color="accent" />
+        </View>
+      )}
+      <View className="flex-1">
+        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="caption" color="muted">
+          {detail}
+        </Text>
+      </View>
+    </View>
+  );
+}

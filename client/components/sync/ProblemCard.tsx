@@ -1,0 +1,50 @@
+import { View } from 'react-native';
+
+import { Banner, Button, Card } from '@/components/ui';
+import type { OutboxItem, OutboxProblem, OutboxSetItem } from '@/sync/outboxItem';
+
+import { OutboxItemRow } from './OutboxItemRow';
+
+interface ProblemCardProps {
+  item: OutboxItem;
+  problem: OutboxProblem;
+  onEdit: (item: OutboxSetItem) => void;
+  onResend: (item: OutboxItem) => void;
+  onDiscard: (item: OutboxItem) => void;
+}
+
+export function ProblemCard({ item, problem, onEdit, onResend, onDiscard }: ProblemCardProps) {
+  const isConflict = problem.status === 'conflict';
+
+  return (
+    <Card className="gap-3">
+      <OutboxItemRow item={item} />
+      <Banner tone="warning" message={problem.message} />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          label="Discard"
+          variant="secondary"
+          size="medium"
+          className="grow"
+          onPress={() => onDiscard(item)}
+        />
+        {item.entity === 'logged_set' && !item.data.is_deleted && (
+          <Button
+            label="Edit"
+            variant={isConflict ? 'secondary' : 'primary'}
+            size="medium"
+            className="grow"
+            onPress={() => onEdit(item)}
+          />
+        )}
+        <Button
+          label={isConflict ? 'Keep mine' : 'Try again'}
+          variant={isConflict ? 'primary' : 'secondary'}
+          size="medium"
+          className="grow"
+          onPress={() => onResend(item)}
+        />
+      </View>
+    </Card>
+  );
+}

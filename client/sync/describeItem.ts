@@ -1,0 +1,46 @@
+import type { Catalogue } from '@/api/exercises';
+import type { SessionStatus, WeightUnit } from '@/api/generated';
+import { formatShortDate, getLocalDate } from '@/utils/dates';
+import { formatSet } from '@/utils/prescription';
+
+import type { OutboxItem } from './outboxItem';
+
+export interface ItemDescription {
+  title: string;
+  detail: string;
+}
+
+interface DescriptionContext {
+  catalogue: Catalogue;
+  sessions: readonly { id: string; name: string }[];
+  unit: WeightUnit;
+}
+
+const SESSION_ACTIONS: Record<SessionStatus, string> = {
+  planned: 'Discarded',
+  in_progress: 'Started',
+  done: 'Finished',
+};
+
+/** Returns `item` in the user's words. */
+export function describeItem(
+  item: OutboxItem,
+  { catalogue, sessions, unit }: DescriptionContext,
+): ItemDescription {
+  if (item.entity === 'session') {
+    return {
+      title: sessions.find(({ id }) => id === item.id)?.name ?? 'Session',
+      detail: `${SESSION_ACTIONS[item.data.status]} · ${formatShortDate(item.data.date)}`,
+    };
+  }
+
+  const { data } = item;
+  const exercise = catalogue.get(data.exercise_id);
+  const parts = [
+    data.is_deleted && 'Deleted',
+    data.kind === 'warmup' && 'Warm-up',
+    exercise && formatSet(data, exercise, unit),
+    formatShortDate(getLocalDate(new Date(data.logged_at))),
+  ];
+  return { title: exercise?.name ?? 'Set', detail: parts.filter(Boolean).join(' · ') };
+}
