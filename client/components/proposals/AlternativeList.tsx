@@ -1,0 +1,73 @@
+import { View } from 'react-native';
+
+import { useCatalogue } from '@/api/exercises';
+import type { Alternative, ExerciseResponse } from '@/api/generated';
+import { useWeightUnit } from '@/api/profile';
+import { PlannedExerciseRow } from '@/components/exercises/PlannedExerciseRow';
+import { Badge, EmptyState, Icon, Skeleton } from '@/components/ui';
+import { formatPrescription } from '@/utils/prescription';
+
+interface AlternativeListProps {
+  /** The closest first. */
+  alternatives: Alternative[];
+  onSelect: (exercise: ExerciseResponse) => void;
+}
+
+const SKELETON_ROW_COUNT = 8;
+
+export function AlternativeList({ alternatives, onSelect }: AlternativeListProps) {
+  const catalogue = useCatalogue();
+  const unit = useWeightUnit();
+
+  if (alternatives.length === 0) {
+    return (
+      <EmptyState
+        icon="swap-horizontal"
+        title="Nothing else fits"
+        message="Your equipment has no other way to train this. Add some in Settings for more choice."
+      />
+    );
+  }
+  return (
+    <View className="gap-1">
+      {alternatives.map(({ exercise: planned, note }, index) => {
+        const exercise = catalogue.get(planned.exercise_id);
+        if (!exercise) return null;
+        const target = formatPrescription(planned, exercise, unit, { includeWarmups: false });
+        return (
+          <PlannedExerciseRow
+            key={exercise.id}
+            plannedExercise={planned}
+            exercise={exercise}
+            unit={unit}
+            subtitle={`${target} · ${note}`}
+            trailing={
+              index === 0 ? (
+                <Badge label="Best" tone="accent" />
+              ) : (
+                <Icon name="chevron-forward" size={18} color="muted" />
+              )
+            }
+            onPress={() => onSelect(exercise)}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+export function AlternativeListSkeleton() {
+  return (
+    <View accessible aria-busy aria-label="Finding alternatives" className="gap-1">
+      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+        <View key={index} className="flex-row items-center gap-3 py-[5px]">
+          <Skeleton className="h-11 w-11" />
+          <View className="flex-1 gap-2">
+            <Skeleton className="h-4 w-1/2" />
+            <Skeleton className="h-3 w-3/4" />
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}

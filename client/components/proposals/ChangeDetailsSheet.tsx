@@ -1,0 +1,64 @@
+import { View } from 'react-native';
+
+import type { ExerciseChange } from '@/api/generated';
+import { Sheet, Text } from '@/components/ui';
+
+import { ChangeRow } from './ChangeRow';
+import { compareSets, describeChange, type DisplayContext } from './describeChange';
+
+interface ChangeDetailsSheetProps {
+  changes: ExerciseChange[];
+  context: DisplayContext;
+  visible: boolean;
+  onClose: () => void;
+}
+
+export function ChangeDetailsSheet({ changes, context, ...props }: ChangeDetailsSheetProps) {
+  return (
+    <Sheet title="Set by set" {...props}>
+      {changes.map((change, index) => (
+        <View key={index} className="gap-2 pb-2">
+          <ChangeRow
+            {...describeChange(change, context)}
+            detail={[...new Set(change.session_names)].join(', ')}
+          />
+          <SetTable change={change} context={context} />
+        </View>
+      ))}
+    </Sheet>
+  );
+}
+
+function SetTable({ change, context }: { change: ExerciseChange; context: DisplayContext }) {
+  return (
+    <View className="gap-1.5 rounded-control bg-inset px-3 py-2.5">
+      <View aria-hidden className="flex-row gap-2">
+        <View className="w-[26%]" />
+        <Text variant="label" color="muted" className="flex-1">
+          Before
+        </Text>
+        <Text variant="label" color="muted" className="flex-1">
+          After
+        </Text>
+      </View>
+      {compareSets(change, context).map(({ label, before, after }) => (
+        <View
+          key={label}
+          accessible
+          aria-label={`${label}: ${before ?? 'none'} before, ${after ?? 'none'} after`}
+          className="flex-row gap-2"
+        >
+          <Text variant="caption" color="muted" className="w-[26%]">
+            {label}
+          </Text>
+          <Text variant="caption" color="muted" tabular className="flex-1">
+            {before ?? '–'}
+          </Text>
+          <Text variant={before === after ? 'caption' : 'captionStrong'} tabular className="flex-1">
+            {after ?? '–'}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
