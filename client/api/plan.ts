@@ -11,7 +11,11 @@ import { getPlan, type ExerciseResponse, type PlanResponse } from './generated';
 import { queryKeys } from './queryKeys';
 
 /** The plan as the server knows it. Screens use `usePlanQuery`. */
-export function getPlanQueryOptions({ apiClient, queryClient, outbox }: Account) {
+export function getPlanQueryOptions({
+  apiClient,
+  queryClient,
+  outbox,
+}: Pick<Account, 'apiClient' | 'queryClient' | 'outbox'>) {
   return queryOptions({
     queryKey: queryKeys.plan,
     async queryFn(): Promise<PlanResponse> {

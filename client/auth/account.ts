@@ -6,6 +6,7 @@ import { createApiClient, type ApiClient } from '@/api/apiClient';
 import type { TokenResponse, UserResponse } from '@/api/generated';
 import { PersistedCache } from '@/api/PersistedCache';
 import { createQueryClient } from '@/api/queryClient';
+import { SessionStore } from '@/session/SessionStore';
 import { createScopedStorage } from '@/storage/scopedStorage';
 import { Outbox } from '@/sync/Outbox';
 import { OutboxQueue } from '@/sync/OutboxQueue';
@@ -23,6 +24,7 @@ export interface Account {
   queryClient: QueryClient;
   cache: PersistedCache;
   outbox: Outbox;
+  sessionStore: SessionStore;
   /** Holds only this user's keys. */
   storage: KeyValueStorage;
   close(): Promise<void>;
@@ -45,9 +47,12 @@ export async function openAccount(
     await cache.save();
   });
   const outbox = new Outbox(queue, sender);
+  const { clock } = adapters;
+  const sessionStore = new SessionStore({ apiClient, clock, outbox, queryClient, storage });
 
   await cache.open();
   await outbox.open();
+  await sessionStore.open();
 
   return {
     user,
@@ -55,8 +60,10 @@ export async function openAccount(
     queryClient,
     cache,
     outbox,
+    sessionStore,
     storage,
     async close() {
+      await sessionStore.close();
       await outbox.close();
       await cache.close();
     },

@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 
 import { TabBar } from '@/components/navigation/TabBar';
+import { RunningSessionBar } from '@/components/session/RunningSessionBar';
 import { useTheme } from '@/context/ThemeContext';
 
 export default function TabsLayout() {
@@ -9,7 +10,12 @@ export default function TabsLayout() {
   return (
     <Tabs
       screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.background } }}
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => (
+        <>
+          <RunningSessionBar />
+          <TabBar {...props} />
+        </>
+      )}
     />
   );
 }

@@ -3,6 +3,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { getErrorMessage } from '@/api/errors';
 import { useExercisesQuery } from '@/api/exercises';
 import { useProfileQuery } from '@/api/profile';
+import { SessionMonitor } from '@/components/session/SessionMonitor';
 import { BackgroundRefresh } from '@/components/sync/BackgroundRefresh';
 import { Button, ErrorState, Logo, Screen } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
@@ -20,6 +21,7 @@ export function AccountNavigator() {
     return (
       <>
         {profile.data && <BackgroundRefresh />}
+        <SessionMonitor />
         <AppStack area={profile.data ? 'main' : 'onboarding'} />
       </>
     );

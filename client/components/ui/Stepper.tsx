@@ -18,7 +18,8 @@ interface StepperProps {
   value: number | null;
   /** Receives null while the text is empty or not a number. */
   onChange: (value: number | null) => void;
-  step: number;
+  /** The amount that the buttons add or subtract, or a handler that sets the next value itself. */
+  step: number | ((direction: 1 | -1) => void);
   /** `min` and `max` bound the buttons only. A typed value is kept, for the caller to validate. */
   min: number;
   max: number;
@@ -48,9 +49,10 @@ export function Stepper({
   const inputProps = useNumberInput(value, onChange);
   const validBorder = isFocused ? 'border-accent' : 'border-transparent';
 
-  function changeValueBy(delta: number) {
-    const rounded = Math.round(((value ?? 0) + delta) * 100) / 100;
+  function stepValue(direction: 1 | -1) {
     haptics.play('selection');
+    if (typeof step === 'function') return step(direction);
+    const rounded = Math.round(((value ?? 0) + direction * step) * 100) / 100;
     onChange(Math.min(max, Math.max(min, rounded)));
   }
 
@@ -66,7 +68,7 @@ export function Stepper({
           icon="remove"
           label={`Decrease ${label}`}
           disabled={value !== null && value <= min}
-          onPress={() => changeValueBy(-step)}
+          onPress={() => stepValue(-1)}
         />
         <View className="min-w-0 flex-1 pb-1.5">
           <Text
@@ -105,7 +107,7 @@ export function Stepper({
           icon="add"
           label={`Increase ${label}`}
           disabled={value !== null && value >= max}
-          onPress={() => changeValueBy(step)}
+          onPress={() => stepValue(1)}
         />
       </View>
       <FieldError message={error} />

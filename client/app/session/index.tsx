@@ -1,0 +1,20 @@
+import { Redirect, useRouter } from 'expo-router';
+
+import { NoSessionScreen } from '@/components/session/NoSessionScreen';
+import { SessionScreen } from '@/components/session/SessionScreen';
+import { useSessionSummary, useSessionValue } from '@/session/hooks';
+
+export default function SessionRoute() {
+  const router = useRouter();
+  const sessionId = useSessionValue((session) => session.id);
+  const summary = useSessionSummary();
+
+  function closeScreen() {
+    if (router.canGoBack()) router.back();
+    else router.replace('/');
+  }
+
+  if (sessionId) return <SessionScreen sessionId={sessionId} onClose={closeScreen} />;
+  if (summary) return <Redirect href="/session/summary" />;
+  return <NoSessionScreen onClose={() => router.dismissTo('/')} />;
+}

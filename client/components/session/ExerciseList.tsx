@@ -1,0 +1,21 @@
+import { useWeightUnit } from '@/api/profile';
+import { useSessionExercise, useSessionValue } from '@/session/hooks';
+
+import { CompactExerciseCard } from './CompactExerciseCard';
+import { ExpandedExerciseCard } from './ExpandedExerciseCard';
+
+/** Each card subscribes to its own exercise, so logging a set renders no other. */
+export function ExerciseList() {
+  const exerciseIds = useSessionValue((session) => session.exerciseIds);
+  return exerciseIds?.map((id) => <ExerciseCard key={id} exerciseId={id} />);
+}
+
+function ExerciseCard({ exerciseId }: { exerciseId: string }) {
+  const unit = useWeightUnit();
+  const exercise = useSessionExercise(exerciseId);
+  const isExpanded = useSessionValue((session) => session.expandedExerciseId === exerciseId);
+
+  if (!exercise) return null;
+  if (isExpanded) return <ExpandedExerciseCard exercise={exercise} unit={unit} />;
+  return <CompactExerciseCard exercise={exercise} unit={unit} />;
+}

@@ -1,0 +1,74 @@
+import { View } from 'react-native';
+
+import type { ExerciseResponse, WeightUnit } from '@/api/generated';
+import { Badge, Card, Icon, Text } from '@/components/ui';
+import type { ExerciseSummary, PersonalRecord } from '@/session/summary';
+import { joinClassNames } from '@/utils/joinClassNames';
+import { formatSet } from '@/utils/prescription';
+import { formatEstimatedWeight } from '@/utils/weight';
+
+interface RecordsCardProps {
+  exercises: ExerciseSummary[];
+  unit: WeightUnit;
+}
+
+/** Renders nothing without a record. */
+export function RecordsCard({ exercises, unit }: RecordsCardProps) {
+  const rows = exercises.flatMap(({ details, record }) =>
+    record ? [<RecordRow key={details.id} exercise={details} record={record} unit={unit} />] : [],
+  );
+  if (rows.length === 0) return null;
+
+  return (
+    <Card className="gap-3">
+      <Text role="heading" variant="heading">
+        Records
+      </Text>
+      {rows}
+    </Card>
+  );
+}
+
+interface RecordRowProps {
+  exercise: ExerciseResponse;
+  record: PersonalRecord;
+  unit: WeightUnit;
+}
+
+function RecordRow({ exercise, record, unit }: RecordRowProps) {
+  const { set, e1rmKg, previousE1rmKg } = record;
+  const isFirst = previousE1rmKg === null;
+
+  return (
+    <View accessible className="flex-row items-center gap-3">
+      <View
+        className={joinClassNames(
+          'h-11 w-11 items-center justify-center rounded-control',
+          isFirst ? 'bg-accent-tint' : 'bg-warning-tint',
+        )}
+      >
+        <Icon name={isFirst ? 'flag' : 'trophy'} size={22} color={isFirst ? 'accent' : 'warning'} />
+      </View>
+      <View className="flex-1">
+        <Text variant="bodyStrong">{exercise.name}</Text>
+        <Text variant="caption" color="muted">
+          {formatSet(set, exercise, unit)}
+        </Text>
+        <Text variant="caption" color="muted">
+          Estimated max {formatEstimatedWeight(e1rmKg, unit)}
+        </Text>
+      </View>
+      {isFirst ? (
+        <Badge label="First record" tone="accent" className="max-w-[40%]" />
+      ) : (
+        <Badge
+          label={formatEstimatedWeight(e1rmKg - previousE1rmKg, unit)}
+          aria-label={`Up ${formatEstimatedWeight(e1rmKg - previousE1rmKg, unit)}`}
+          icon="arrow-up"
+          tone="warning"
+          className="max-w-[40%]"
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,62 @@
+import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
+
+import { Button, Card, Text } from '@/components/ui';
+import { useSessionValue } from '@/session/hooks';
+
+import { useRevealExercise } from './SessionScrollView';
+import { useSetWrites } from './useSetWrites';
+
+interface SessionFooterProps {
+  onFinish: () => void;
+  onDiscard: () => void;
+}
+
+export function SessionFooter({ onFinish, onDiscard }: SessionFooterProps) {
+  const completingSetId = useSessionValue((session) =>
+    session.currentSet ? null : session.lastLoggedSet?.id,
+  );
+
+  return (
+    <>
+      {completingSetId && <CompletionCard lastSetId={completingSetId} onFinish={onFinish} />}
+      <Button
+        label="Discard session"
+        icon="trash-outline"
+        variant="secondary"
+        size="small"
+        className="mt-2 self-center"
+        onPress={onDiscard}
+      />
+    </>
+  );
+}
+
+function CompletionCard({ lastSetId, onFinish }: { lastSetId: string; onFinish: () => void }) {
+  const revealExercise = useRevealExercise();
+  const { undoSet } = useSetWrites();
+  const cardRef = useRef<View>(null);
+
+  useEffect(() => revealExercise(cardRef.current, null), [revealExercise]);
+
+  return (
+    <View ref={cardRef} collapsable={false}>
+      <Card highlighted className="gap-3">
+        <View>
+          <Text role="heading" variant="title">
+            That’s the last set
+          </Text>
+          <Text color="muted">Finish to see how it went, or open an exercise to add more.</Text>
+        </View>
+        <Button label="Finish session" icon="flag" onPress={onFinish} />
+        <Button
+          label="Undo last set"
+          variant="ghost"
+          size="small"
+          className="-my-2"
+          onPress={() => void undoSet(lastSetId)}
+        />
+      </Card>
+    </View>
+  );
+}

@@ -1,0 +1,72 @@
+import { View } from 'react-native';
+
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { Button, Icon, ScreenHeader, Text } from '@/components/ui';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useSessionValue } from '@/session/hooks';
+import { useOutboxState } from '@/sync/useOutboxState';
+
+import { ElapsedDigits } from './TimerDigits';
+
+interface SessionHeaderProps {
+  onMinimize: () => void;
+  onFinish: () => void;
+}
+
+export function SessionHeader({ onMinimize, onFinish }: SessionHeaderProps) {
+  const name = useSessionValue((session) => session.name);
+  const startedAt = useSessionValue((session) => session.startedAt);
+  const isComplete = useSessionValue((session) => session.currentSet === null);
+  if (name === null || startedAt === null) return null;
+
+  return (
+    <>
+      <ScreenHeader
+        title={name}
+        navigation={{ type: 'minimize', onPress: onMinimize }}
+        subtitle={
+          <>
+            <ElapsedDigits startedAt={startedAt} variant="caption" color="muted" /> · <SetCount />
+          </>
+        }
+        actions={
+          <Button
+            label="Finish"
+            variant={isComplete ? 'primary' : 'secondary'}
+            size="small"
+            onPress={onFinish}
+          />
+        }
+      />
+      <SaveStatus />
+    </>
+  );
+}
+
+function SetCount() {
+  const text = useSessionValue(
+    (session) => `${session.loggedSetCount} of ${session.totalSetCount} sets`,
+  );
+  return (
+    <Text tabular variant="caption" color="muted">
+      {text}
+    </Text>
+  );
+}
+
+/** One quiet line while the server is out of reach. Only a refused write gets the banner. */
+function SaveStatus() {
+  const isOnline = useIsOnline();
+  const { items, hasSendFailed } = useOutboxState();
+
+  if (items.some((item) => item.problem)) return <SyncBanner />;
+  if (isOnline && !(hasSendFailed && items.length > 0)) return null;
+  return (
+    <View role="status" className="flex-row items-center justify-center gap-1.5 pt-0.5">
+      <Icon name="cloud-offline-outline" size={14} color="muted" />
+      <Text variant="label" color="muted" className="shrink">
+        Offline · sets are saved on this phone
+      </Text>
+    </View>
+  );
+}

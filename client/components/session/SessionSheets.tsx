@@ -1,0 +1,77 @@
+import { createContext, use, useCallback, useState, type ReactNode } from 'react';
+
+import type { LoggedSetResponse } from '@/api/generated';
+import { useWeightUnit } from '@/api/profile';
+import { ExerciseSheet } from '@/components/exercises/ExerciseSheet';
+import { SwapSheet } from '@/components/proposals/SwapSheet';
+import { SetEditorSheet } from '@/components/sets/SetEditorSheet';
+import { useSessionExercise, useSessionStore } from '@/session/hooks';
+
+type SheetRequest =
+  { type: 'exercise' | 'swap'; exerciseId: string } | { type: 'set'; loggedSet: LoggedSetResponse };
+
+const OpenSheetContext = createContext<(request: SheetRequest) => void>(() => undefined);
+
+export function useOpenSheet() {
+  return use(OpenSheetContext);
+}
+
+interface SessionSheetsProps {
+  sessionId: string;
+  children: ReactNode;
+}
+
+/** Hosts the sheets outside the exercise cards, which unmount when an exercise is swapped. */
+export function SessionSheets({ sessionId, children }: SessionSheetsProps) {
+  const store = useSessionStore();
+  // A request outlives its sheet, whose content stays on screen while it animates out.
+  const [request, setRequest] = useState<SheetRequest | null>(null);
+  const [isVisible, setIsVisible] = useState(false);
+  const openSheet = useCallback((nextRequest: SheetRequest) => {
+    setRequest(nextRequest);
+    setIsVisible(true);
+  }, []);
+  const sheetProps = { visible: isVisible, onClose: () => setIsVisible(false) };
+
+  return (
+    <OpenSheetContext value={openSheet}>
+      {children}
+      {request?.type === 'exercise' && (
+        <SessionExerciseSheet exerciseId={request.exerciseId} {...sheetProps} />
+      )}
+      {request?.type === 'swap' && (
+        <SwapSheet
+          sessionId={sessionId}
+          exerciseId={request.exerciseId}
+          onSwapped={(replacementId) => store.adoptSwap(replacementId)}
+          {...sheetProps}
+        />
+      )}
+      {request?.type === 'set' && (
+        <SetEditorSheet set={isVisible ? request.loggedSet : null} onClose={sheetProps.onClose} />
+      )}
+    </OpenSheetContext>
+  );
+}
+
+interface SessionExerciseSheetProps {
+  exerciseId: string;
+  visible: boolean;
+  onClose: () => void;
+}
+
+function SessionExerciseSheet({ exerciseId, ...sheetProps }: SessionExerciseSheetProps) {
+  const unit = useWeightUnit();
+  const exercise = useSessionExercise(exerciseId);
+  if (!exercise?.planned) return null;
+
+  return (
+    <ExerciseSheet
+      plannedExercise={exercise.planned}
+      exercise={exercise.details}
+      results={exercise.results}
+      unit={unit}
+      {...sheetProps}
+    />
+  );
+}

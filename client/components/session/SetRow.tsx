@@ -1,0 +1,157 @@
+import { Pressable, View } from 'react-native';
+
+import type { ExerciseResponse, WeightUnit } from '@/api/generated';
+import {
+  formatRir,
+  getCountUnitLabel,
+  getSetName,
+  getWeightUnitLabel,
+} from '@/components/sets/setLabels';
+import { IconButton, Text, type TextProps } from '@/components/ui';
+import type { SessionSet } from '@/session/types';
+import { joinClassNames } from '@/utils/joinClassNames';
+import { formatCompactSet, formatSet, hasWeight } from '@/utils/prescription';
+import { parseSetInput } from '@/utils/setInput';
+import { formatWeightNumber } from '@/utils/weight';
+
+const COLUMNS = {
+  number: 'w-8 text-center',
+  previous: 'flex-1',
+  weight: 'w-[72px] text-center',
+  count: 'w-12 text-center',
+  wideCount: 'w-[120px] text-center',
+  rir: 'w-9 text-center',
+};
+// The columns have fixed widths. A row's label and its editor carry the same values at full scale.
+const MAX_CELL_FONT_SCALE = 1.3;
+
+const STATUS_BUTTONS = {
+  pending: { verb: 'Log', icon: 'checkmark', variant: 'secondary', color: 'muted' },
+  logged: { verb: 'Undo', icon: 'checkmark', variant: 'primary', color: 'onAccent' },
+  skipped: { verb: 'Restore', icon: 'arrow-undo-outline', variant: 'ghost', color: 'muted' },
+} as const;
+
+interface TableProps {
+  exercise: ExerciseResponse;
+  unit: WeightUnit;
+}
+
+function Cell({ column, ...props }: TextProps & { column: keyof typeof COLUMNS }) {
+  return (
+    <Text
+      tabular
+      variant="caption"
+      color="muted"
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+      className={COLUMNS[column]}
+      {...props}
+    />
+  );
+}
+
+export function SetTableHeader({ exercise, unit }: TableProps) {
+  const countLabel = getCountUnitLabel(exercise);
+  return (
+    <View aria-hidden className="flex-row pb-0.5 pl-1 pr-[52px]">
+      <Cell column="number">Set</Cell>
+      <Cell column="previous">Last time</Cell>
+      {hasWeight(exercise) ? (
+        <>
+          <Cell column="weight">{getWeightUnitLabel(exercise, unit)}</Cell>
+          <Cell column="count">Reps</Cell>
+        </>
+      ) : (
+        <Cell column="wideCount">{countLabel.charAt(0).toUpperCase() + countLabel.slice(1)}</Cell>
+      )}
+      <Cell column="rir">{exercise.load_type === 'hold' ? '' : 'RIR'}</Cell>
+    </View>
+  );
+}
+
+function describeSet(set: SessionSet, exercise: ExerciseResponse, unit: WeightUnit): string {
+  if (set.status === 'skipped') return `${getSetName(set)}, skipped`;
+  const result = parseSetInput(set.input, exercise);
+  return [
+    getSetName(set),
+    set.status === 'logged' && 'logged',
+    result && formatSet(result, exercise, unit),
+    set.input.rir !== null && `${formatRir(set.input.rir)} to spare`,
+    set.previousSet && `last time ${formatSet(set.previousSet, exercise, unit)}`,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+function ValueCells({ set, exercise, unit }: TableProps & { set: SessionSet }) {
+  const { kg, reps, duration_seconds: durationSeconds, rir } = set.input;
+  return (
+    <>
+      {hasWeight(exercise) && (
+        <Cell column="weight" variant="value" color="text">
+          {kg === null ? '–' : formatWeightNumber(kg, unit)}
+        </Cell>
+      )}
+      <Cell
+        column={hasWeight(exercise) ? 'count' : 'wideCount'}
+        variant="value"
+        color={set.input.is_failed_attempt ? 'warning' : 'text'}
+      >
+        {durationSeconds ?? reps ?? '–'}
+      </Cell>
+      <Cell column="rir">{rir === null ? '' : formatRir(rir)}</Cell>
+    </>
+  );
+}
+
+interface SetRowProps extends TableProps {
+  set: SessionSet;
+  onPress: () => void;
+  /** Logs a pending set, undoes a logged one or restores a skipped one. */
+  onToggle: () => void;
+}
+
+export function SetRow({ set, exercise, unit, onPress, onToggle }: SetRowProps) {
+  const { verb, ...buttonProps } = STATUS_BUTTONS[set.status];
+  const isWarmup = set.kind === 'warmup';
+  const previousText = set.previousSet ? formatCompactSet(set.previousSet, exercise, unit) : '–';
+
+  return (
+    <View
+      className={joinClassNames(
+        'flex-row items-center rounded-control pr-2',
+        set.status === 'logged' ? 'bg-accent-tint' : 'bg-transparent',
+      )}
+    >
+      <Pressable
+        role="button"
+        aria-label={describeSet(set, exercise, unit)}
+        accessibilityHint={set.status === 'logged' ? 'Corrects or deletes it' : 'Makes it current'}
+        onPress={onPress}
+        className="min-h-[52px] flex-1 flex-row items-center pl-1 active:opacity-60"
+      >
+        {isWarmup ? (
+          <Cell column="number">W{set.order + 1}</Cell>
+        ) : (
+          <Cell column="number" variant="body" color={set.status === 'skipped' ? 'muted' : 'text'}>
+            {set.order + 1}
+          </Cell>
+        )}
+        {set.status === 'skipped' ? (
+          <Cell column="previous">Skipped</Cell>
+        ) : (
+          <>
+            <Cell column="previous">{isWarmup ? '' : previousText}</Cell>
+            <ValueCells set={set} exercise={exercise} unit={unit} />
+          </>
+        )}
+      </Pressable>
+      <IconButton
+        shape="square"
+        label={`${verb} ${getSetName(set).toLowerCase()}`}
+        onPress={onToggle}
+        {...buttonProps}
+      />
+    </View>
+  );
+}

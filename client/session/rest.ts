@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+import type { LoggedSetResponse, PlannedExercise } from '@/api/generated';
+
+export const restSchema = z.object({
+  /** The set that started the rest. */
+  loggedSetId: z.string(),
+  deadlineMs: z.number(),
+  durationMs: z.number(),
+});
+
+export type Rest = z.infer<typeof restSchema>;
+
+export function createRest(loggedSet: LoggedSetResponse, exercise: PlannedExercise): Rest {
+  const isWarmup = loggedSet.kind === 'warmup';
+  const durationMs = (isWarmup ? exercise.warmup_rest_seconds : exercise.rest_seconds) * 1000;
+  const deadlineMs = Date.parse(loggedSet.logged_at) + durationMs;
+  return { loggedSetId: loggedSet.id, deadlineMs, durationMs };
+}
+
+export function getRemainingSeconds(rest: Rest, now: Date): number {
+  return Math.max(0, Math.ceil((rest.deadlineMs - now.getTime()) / 1000));
+}
+
+/** Moves the deadline. Returns null if the rest has ended, or ends as a result. */
+export function adjustRest(rest: Rest, deltaSeconds: number, now: Date): Rest | null {
+  const adjustedRest = {
+    ...rest,
+    deadlineMs: rest.deadlineMs + deltaSeconds * 1000,
+    durationMs: rest.durationMs + deltaSeconds * 1000,
+  };
+  const hasEnded = [rest, adjustedRest].some((each) => getRemainingSeconds(each, now) === 0);
+  return hasEnded ? null : adjustedRest;
+}

@@ -1,0 +1,61 @@
+import type {
+  ExerciseResponse,
+  ExerciseResults,
+  LoggedSetResponse,
+  PlannedExercise,
+  PlannedSet,
+  PreviousSet,
+  SetKind,
+} from '@/api/generated';
+import type { SetInput } from '@/utils/setInput';
+
+import type { Rest } from './rest';
+
+export type SetTarget = Pick<PlannedSet, 'target_kg' | 'target_reps' | 'target_duration_seconds'>;
+
+export interface SessionSet {
+  /** Identifies the set within its session, before and after it is logged. */
+  key: string;
+  exerciseId: string;
+  /** Null for a set that the user added. */
+  plannedSetId: string | null;
+  kind: SetKind;
+  order: number;
+  status: 'pending' | 'logged' | 'skipped';
+  target: SetTarget;
+  /** The logged values, or else the values that logging the set would store. */
+  input: SetInput;
+  loggedSet: LoggedSetResponse | null;
+  previousSet: PreviousSet | null;
+}
+
+export interface SessionExercise {
+  id: string;
+  details: ExerciseResponse;
+  /** Null for an exercise that left the plan after some of its sets were logged. */
+  planned: PlannedExercise | null;
+  /** The results before this session. */
+  results: ExerciseResults | undefined;
+  sets: SessionSet[];
+  /** The heaviest weight lifted, including in this session. */
+  bestKg: number | null;
+  /** Whether the next working set is the first ever, which sets the weight of the others. */
+  needsCalibration: boolean;
+  isRecalibrated: boolean;
+}
+
+export interface ActiveSession {
+  id: string;
+  name: string;
+  startedAt: string;
+  exercises: SessionExercise[];
+  exerciseIds: string[];
+  /** Null when every set is logged or skipped. */
+  currentSet: SessionSet | null;
+  expandedExerciseId: string | null;
+  lastLoggedSet: LoggedSetResponse | null;
+  /** Both counts cover working sets only and leave out skipped ones. */
+  loggedSetCount: number;
+  totalSetCount: number;
+  rest: Rest | null;
+}
