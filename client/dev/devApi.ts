@@ -1,5 +1,8 @@
 import axios from 'axios';
 
+import type { TokenResponse } from '@/api/generated';
+import { getDeviceTimeZone } from '@/utils/getDeviceTimeZone';
+
 export interface TestLogin {
   email: string;
   label: string;
@@ -12,6 +15,10 @@ export function createDevApi(apiBaseUrl: string) {
   return {
     async listLogins() {
       return (await client.get<TestLogin[]>('/logins')).data;
+    },
+    async createToken(email: string) {
+      const body = { email, time_zone: getDeviceTimeZone() };
+      return (await client.post<TokenResponse>('/sign-in', body)).data;
     },
     async getLatestCode(email: string) {
       return (await client.get<{ code: string }>('/codes/latest', { params: { email } })).data.code;

@@ -5,6 +5,8 @@ import { createNativeAdapters } from '@/adapters/native';
 import { createAppRoot } from '@/createAppRoot';
 import { createServices } from '@/services';
 
+import { registerTestLogins } from './registerTestLogins';
+
 const API_PORT = 8000;
 
 /** The development API runs on the computer that serves this bundle. */
@@ -16,4 +18,7 @@ function getDevApiBaseUrl(): string {
 
 const services = createServices(createNativeAdapters(getDevApiBaseUrl()));
 
+registerTestLogins(services).catch((error) =>
+  console.warn(`Listing test logins at ${services.apiBaseUrl} failed. Reload to retry.`, error),
+);
 registerRootComponent(createAppRoot(services));
