@@ -1,0 +1,110 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useCatalogue } from '@/api/exercises';
+import type { PlannedExercise, SessionResponse } from '@/api/generated';
+import { usePlanQuery } from '@/api/plan';
+import { useWeightUnit } from '@/api/profile';
+import { LoadStepSheet } from '@/components/proposals/LoadStepSheet';
+import { SwapSheet } from '@/components/proposals/SwapSheet';
+import { Button } from '@/components/ui';
+import { hasWeight } from '@/utils/prescription';
+
+import { ExerciseSheet } from './ExerciseSheet';
+import { PlannedExerciseRow } from './PlannedExerciseRow';
+
+type SheetName = 'details' | 'swap' | 'load_step';
+
+interface SessionExerciseListProps {
+  session: SessionResponse;
+  /** Replaces each row's trend badge. */
+  renderTrailing?: (plannedExercise: PlannedExercise) => ReactNode;
+}
+
+/** A session's exercises. Each opens its details, from which it can be swapped or adjusted. */
+export function SessionExerciseList({ session, renderTrailing }: SessionExerciseListProps) {
+  const catalogue = useCatalogue();
+  const unit = useWeightUnit();
+  const { data: plan } = usePlanQuery();
+  // Outlives the open sheet, which needs its content while it animates out.
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+
+  const exercise = selectedId === null ? undefined : catalogue.get(selectedId);
+  const selectedPlannedExercise = session.exercises.find((item) => item.exercise_id === selectedId);
+
+  function openDetails(exerciseId: string) {
+    setSelectedId(exerciseId);
+    setOpenSheet('details');
+  }
+
+  function closeSheet() {
+    setOpenSheet(null);
+  }
+
+  return (
+    <View>
+      {session.exercises.map((plannedExercise) => {
+        const rowExercise = catalogue.get(plannedExercise.exercise_id);
+        if (!rowExercise) return null;
+        return (
+          <PlannedExerciseRow
+            key={rowExercise.id}
+            plannedExercise={plannedExercise}
+            exercise={rowExercise}
+            unit={unit}
+            trailing={renderTrailing?.(plannedExercise)}
+            onPress={() => openDetails(rowExercise.id)}
+          />
+        );
+      })}
+      {exercise && selectedPlannedExercise && (
+        <ExerciseSheet
+          visible={openSheet === 'details'}
+          onClose={closeSheet}
+          plannedExercise={selectedPlannedExercise}
+          exercise={exercise}
+          results={plan?.results_by_exercise[exercise.id]}
+          unit={unit}
+          actions={
+            <>
+              <Button
+                label="Swap"
+                icon="swap-horizontal"
+                variant="secondary"
+                size="medium"
+                className="grow"
+                onPress={() => setOpenSheet('swap')}
+              />
+              {hasWeight(exercise) && (
+                <Button
+                  label="Weight step"
+                  icon="options-outline"
+                  variant="secondary"
+                  size="medium"
+                  className="grow"
+                  onPress={() => setOpenSheet('load_step')}
+                />
+              )}
+            </>
+          }
+        />
+      )}
+      {exercise && (
+        <SwapSheet
+          sessionId={session.id}
+          exerciseId={exercise.id}
+          visible={openSheet === 'swap'}
+          onClose={closeSheet}
+        />
+      )}
+      {exercise && hasWeight(exercise) && (
+        <LoadStepSheet
+          exerciseId={exercise.id}
+          visible={openSheet === 'load_step'}
+          onClose={closeSheet}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { useCatalogue } from '@/api/exercises';
+import type { FinishedSessionResponse } from '@/api/generated';
+import { useWeightUnit } from '@/api/profile';
+import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
+import { DateTile } from '@/components/plan/DateTile';
+import { Card, Icon, Text } from '@/components/ui';
+
+import { groupSetsByExercise } from './grouping';
+import { calculateSessionTotals, formatSessionTotals } from './sessionTotals';
+import { UnsyncedLabel } from './UnsyncedLabel';
+
+const MAX_THUMBNAIL_COUNT = 6;
+
+export const FinishedSessionCard = memo(function FinishedSessionCard({
+  session,
+}: {
+  session: FinishedSessionResponse;
+}) {
+  const catalogue = useCatalogue();
+  const unit = useWeightUnit();
+  const exercises = groupSetsByExercise(session.logged_sets).flatMap(
+    ({ exerciseId }) => catalogue.get(exerciseId) ?? [],
+  );
+  const hiddenCount = exercises.length - MAX_THUMBNAIL_COUNT;
+
+  return (
+    <Card
+      padded={false}
+      className="mb-3 flex-row items-start gap-3 p-3"
+      onPress={() => router.push(`/history/${session.id}`)}
+    >
+      <DateTile date={session.date} />
+      <View className="flex-1 gap-2">
+        <View className="min-h-12 flex-row items-center gap-2">
+          <View className="flex-1">
+            <Text variant="heading">{session.name}</Text>
+            <Text variant="caption" color="muted">
+              {formatSessionTotals(calculateSessionTotals([session], catalogue), unit)}
+            </Text>
+          </View>
+          <Icon name="chevron-forward" size={18} color="muted" />
+        </View>
+        <View aria-hidden className="flex-row flex-wrap items-center gap-1">
+          {exercises.slice(0, MAX_THUMBNAIL_COUNT).map((exercise) => (
+            <ExerciseThumbnail key={exercise.id} muscle={exercise.primary_muscle} size={32} />
+          ))}
+          {hiddenCount > 0 && (
+            <Text variant="labelStrong" color="muted">
+              +{hiddenCount}
+            </Text>
+          )}
+        </View>
+        <UnsyncedLabel sessionId={session.id} />
+      </View>
+    </Card>
+  );
+});

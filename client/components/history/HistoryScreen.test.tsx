@@ -1,0 +1,55 @@
+import { act, screen } from '@testing-library/react-native';
+
+import {
+  createFinishedSession,
+  createLoggedSet,
+  createPlan,
+  createSession,
+} from '@/test/factories';
+import { renderWithProviders } from '@/test/renderWithProviders';
+import { createSignedInServices } from '@/test/signedInServices';
+
+import { HistoryScreen } from './HistoryScreen';
+
+jest.mock('expo-router', () => {
+  const mockRouter = { push: jest.fn(), navigate: jest.fn() };
+  return { router: mockRouter, useRouter: () => mockRouter, useScrollToTop: jest.fn() };
+});
+
+it('lists a session under its month with its totals', async () => {
+  const { services } = await createSignedInServices({ history: [createFinishedSession()] });
+
+  await renderWithProviders(<HistoryScreen />, services);
+
+  expect(screen.getByText('January 2027')).toBeOnTheScreen();
+  expect(screen.getByText('45 min · 1 set · 500 kg')).toBeOnTheScreen();
+});
+
+it('leads to Today when no session has sets', async () => {
+  const history = [createFinishedSession({ logged_sets: [] })];
+  const { services } = await createSignedInServices({ history });
+
+  await renderWithProviders(<HistoryScreen />, services);
+
+  expect(screen.getByRole('button', { name: 'Go to Today' })).toBeOnTheScreen();
+});
+
+it('marks a session finished offline as saved on this phone', async () => {
+  const session = createSession();
+  const { services, account } = await createSignedInServices({
+    plan: createPlan({ sessions: [session] }),
+  });
+  await renderWithProviders(<HistoryScreen />, services);
+
+  await act(async () => {
+    await account.outbox.saveSet(createLoggedSet({ session_id: session.id }));
+    await account.outbox.saveSession(session, {
+      status: 'done',
+      date: session.date,
+      started_at: '2027-01-13T09:00:00Z',
+      finished_at: '2027-01-13T09:40:00Z',
+    });
+  });
+
+  expect(await screen.findByText('Saved on this phone')).toBeOnTheScreen();
+});

@@ -1,0 +1,99 @@
+import { router, useScrollToTop } from 'expo-router';
+import { useMemo, useRef } from 'react';
+import { SectionList, View } from 'react-native';
+
+import { getErrorMessage } from '@/api/errors';
+import type { FinishedSessionResponse } from '@/api/generated';
+import { useHistoryQuery } from '@/api/history';
+import { ListSkeleton } from '@/components/plan/ListSkeleton';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { Banner, EmptyState, ErrorState, Screen, ScreenHeader } from '@/components/ui';
+import { GUTTER } from '@/constants/layout';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+
+import { FinishedSessionCard } from './FinishedSessionCard';
+import { groupSessionsByMonth, type MonthSection } from './grouping';
+import { MonthHeader } from './MonthHeader';
+
+type HistoryQuery = ReturnType<typeof useHistoryQuery>;
+
+export function HistoryScreen() {
+  const query = useHistoryQuery();
+  const refreshControl = usePullToRefresh(query.refetch);
+  const sections = useMemo(() => groupSessionsByMonth(query.data ?? []), [query.data]);
+  const listRef = useRef<SectionList<FinishedSessionResponse, MonthSection>>(null);
+  useScrollToTop(listRef);
+
+  function fetchOlderSessions() {
+    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
+      void query.fetchNextPage();
+    }
+  }
+
+  return (
+    <Screen hasTabBar scroll={false} header={<ScreenHeader title="History" />}>
+      <SectionList
+        ref={listRef}
+        sections={sections}
+        stickySectionHeadersEnabled
+        renderItem={({ item }) => (
+          <View className="px-4">
+            <FinishedSessionCard session={item} />
+          </View>
+        )}
+        renderSectionHeader={({ section }) => (
+          <MonthHeader
+            section={section}
+            isComplete={!query.hasNextPage || section.key !== sections.at(-1)?.key}
+          />
+        )}
+        ListHeaderComponent={
+          <View className="px-4">
+            <SyncBanner />
+          </View>
+        }
+        ListEmptyComponent={<EmptyHistory query={query} />}
+        ListFooterComponent={sections.length > 0 ? <OlderSessionsStatus query={query} /> : null}
+        onEndReached={fetchOlderSessions}
+        refreshControl={refreshControl}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: GUTTER }}
+      />
+    </Screen>
+  );
+}
+
+function EmptyHistory({ query }: { query: HistoryQuery }) {
+  if (query.data) {
+    return (
+      <EmptyState
+        icon="time-outline"
+        title="No sessions yet"
+        message="Every session you finish is kept here, set by set."
+        action={{ label: 'Go to Today', onPress: () => router.navigate('/') }}
+      />
+    );
+  }
+  if (query.error) {
+    return (
+      <ErrorState message={getErrorMessage(query.error)} onRetry={() => void query.refetch()} />
+    );
+  }
+  return <ListSkeleton label="Loading your history" rowCount={6} className="px-4 pt-2" />;
+}
+
+function OlderSessionsStatus({ query }: { query: HistoryQuery }) {
+  if (query.isFetchingNextPage) {
+    return <ListSkeleton label="Loading older sessions" rowCount={2} className="px-4" />;
+  }
+  if (!query.isFetchNextPageError) return null;
+  return (
+    <View className="px-4">
+      <Banner
+        icon="cloud-offline-outline"
+        title="Older sessions didn’t load"
+        message={getErrorMessage(query.error)}
+        action={{ label: 'Retry', onPress: () => void query.fetchNextPage() }}
+      />
+    </View>
+  );
+}

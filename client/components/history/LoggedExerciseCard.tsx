@@ -1,0 +1,97 @@
+import { Pressable, View } from 'react-native';
+
+import { useCatalogue } from '@/api/exercises';
+import type { LoggedSetResponse } from '@/api/generated';
+import { useWeightUnit } from '@/api/profile';
+import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
+import { formatRir, getSetName } from '@/components/sets/setLabels';
+import { Card, Icon, Text } from '@/components/ui';
+import { formatCount } from '@/utils/formatCount';
+import { formatSet } from '@/utils/prescription';
+import { calculateTotalKg, getWorkingSets } from '@/utils/totals';
+import { formatTotalWeight } from '@/utils/weight';
+
+import type { ExerciseGroup } from './grouping';
+
+interface LoggedExerciseCardProps {
+  group: ExerciseGroup;
+  onSelectSet: (set: LoggedSetResponse) => void;
+}
+
+export function LoggedExerciseCard({ group, onSelectSet }: LoggedExerciseCardProps) {
+  const catalogue = useCatalogue();
+  const unit = useWeightUnit();
+  const exercise = catalogue.get(group.exerciseId);
+  if (!exercise) return null;
+
+  const workingSetCount = getWorkingSets(group.sets).length;
+  const totalKg = calculateTotalKg(group.sets, catalogue);
+
+  return (
+    <Card padded={false} className="px-4 pb-1 pt-4">
+      <View className="flex-row items-center gap-3 pb-3">
+        <ExerciseThumbnail muscle={exercise.primary_muscle} />
+        <View className="flex-1">
+          <Text role="heading" variant="heading">
+            {exercise.name}
+          </Text>
+          <Text variant="caption" color="muted">
+            {workingSetCount > 0 ? formatCount(workingSetCount, 'set') : 'Warm-up only'}
+            {totalKg > 0 && ` · ${formatTotalWeight(totalKg, unit)}`}
+          </Text>
+        </View>
+      </View>
+      {group.sets.map((set) => (
+        <LoggedSetRow
+          key={set.id}
+          set={set}
+          exerciseName={exercise.name}
+          result={formatSet(set, exercise, unit)}
+          onPress={() => onSelectSet(set)}
+        />
+      ))}
+    </Card>
+  );
+}
+
+interface LoggedSetRowProps {
+  set: LoggedSetResponse;
+  exerciseName: string;
+  result: string;
+  onPress: () => void;
+}
+
+function LoggedSetRow({ set, exerciseName, result, onPress }: LoggedSetRowProps) {
+  const isWarmup = set.kind === 'warmup';
+  const rirText = set.rir === null ? null : `${formatRir(set.rir)} to spare`;
+  const note = isWarmup ? 'Warm-up' : rirText;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={[exerciseName, getSetName(set), result, rirText].filter(Boolean).join(', ')}
+      accessibilityHint="Corrects or deletes the set"
+      onPress={onPress}
+      className="min-h-11 flex-row items-center gap-3 border-t border-inset py-1.5 active:opacity-60"
+    >
+      <Text tabular variant="captionStrong" color="muted" className="w-11 text-center">
+        {isWarmup ? 'W' : set.order + 1}
+      </Text>
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text
+          tabular
+          variant={isWarmup ? 'body' : 'bodyStrong'}
+          color={isWarmup ? 'muted' : 'text'}
+        >
+          {result}
+        </Text>
+        {note && (
+          <Text variant="caption" color="muted">
+            {note}
+          </Text>
+        )}
+      </View>
+      <Icon name="create-outline" size={18} color="muted" />
+    </Pressable>
+  );
+}

@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+
+import { useCatalogue } from '@/api/exercises';
+import { useWeightUnit } from '@/api/profile';
+import { Text } from '@/components/ui';
+import { formatCount } from '@/utils/formatCount';
+import { formatTotalWeight } from '@/utils/weight';
+
+import type { MonthSection } from './grouping';
+import { calculateSessionTotals } from './sessionTotals';
+
+interface MonthHeaderProps {
+  section: MonthSection;
+  /** False when a later page may hold more of the month, which would make its totals wrong. */
+  isComplete: boolean;
+}
+
+export function MonthHeader({ section, isComplete }: MonthHeaderProps) {
+  const unit = useWeightUnit();
+  const { totalKg } = calculateSessionTotals(section.data, useCatalogue());
+
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 bg-background px-4 py-2">
+      <Text role="heading" variant="heading">
+        {section.key}
+      </Text>
+      {isComplete && (
+        <Text variant="caption" color="muted">
+          {formatCount(section.data.length, 'session')}
+          {totalKg > 0 && ` · ${formatTotalWeight(totalKg, unit)}`}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ExerciseResponse, SessionResponse, WeightUnit } from '@/api/generated';
+import { formatMinutes, getDurationMinutes } from '@/utils/dates';
+import { formatCount } from '@/utils/formatCount';
+import { calculateTotalKg, getWorkingSets } from '@/utils/totals';
+import { formatTotalWeight } from '@/utils/weight';
+
+export type SessionLog = Pick<SessionResponse, 'started_at' | 'finished_at' | 'logged_sets'>;
+
+export interface SessionTotals {
+  /** Finished sessions only. */
+  minutes: number;
+  workingSetCount: number;
+  totalKg: number;
+}
+
+function getSessionMinutes({ started_at, finished_at }: SessionLog): number {
+  return started_at && finished_at ? getDurationMinutes(started_at, finished_at) : 0;
+}
+
+export function calculateSessionTotals(
+  sessions: readonly SessionLog[],
+  catalogue: ReadonlyMap<string, ExerciseResponse>,
+): SessionTotals {
+  const sets = sessions.flatMap((session) => session.logged_sets);
+  return {
+    minutes: sessions.reduce((minutes, session) => minutes + getSessionMinutes(session), 0),
+    workingSetCount: getWorkingSets(sets).length,
+    totalKg: calculateTotalKg(sets, catalogue),
+  };
+}
+
+/** "44 min · 13 sets · 5,240 kg". The weight is omitted when it is 0. */
+export function formatSessionTotals(totals: SessionTotals, unit: WeightUnit): string {
+  const parts = [formatMinutes(totals.minutes), formatCount(totals.workingSetCount, 'set')];
+  if (totals.totalKg > 0) parts.push(formatTotalWeight(totals.totalKg, unit));
+  return parts.join(' · ');
+}

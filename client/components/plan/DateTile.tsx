@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui';
+import { formatDate, formatLongDate } from '@/utils/dates';
+import { joinClassNames } from '@/utils/joinClassNames';
+
+const VARIANTS = {
+  default: { background: 'bg-inset', weekday: 'muted', day: 'text' },
+  today: { background: 'bg-accent', weekday: 'onAccent', day: 'onAccent' },
+  plain: { background: 'bg-transparent', weekday: 'muted', day: 'muted' },
+} as const;
+
+interface DateTileProps {
+  date: string;
+  variant?: keyof typeof VARIANTS;
+}
+
+export function DateTile({ date, variant = 'default' }: DateTileProps) {
+  const { background, weekday, day } = VARIANTS[variant];
+
+  return (
+    <View
+      accessible
+      aria-label={formatLongDate(date)}
+      className={joinClassNames(
+        'min-w-12 items-center rounded-control px-1.5 pb-0.5 pt-1.5',
+        background,
+      )}
+    >
+      <Text variant="labelStrong" color={weekday}>
+        {formatDate(date, 'EEE')}
+      </Text>
+      <Text variant="heading" color={day}>
+        {formatDate(date, 'd')}
+      </Text>
+    </View>
+  );
+}

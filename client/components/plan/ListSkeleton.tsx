@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+
+import { Card, Skeleton } from '@/components/ui';
+import { joinClassNames } from '@/utils/joinClassNames';
+
+interface ListSkeletonProps {
+  /** What a screen reader announces. */
+  label: string;
+  rowCount: number;
+  className?: string;
+}
+
+/** The loading state of a list of cards that each have a tile and two lines of text. */
+export function ListSkeleton({ label, rowCount, className }: ListSkeletonProps) {
+  return (
+    <View accessible aria-busy aria-label={label} className={joinClassNames('gap-3', className)}>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <Card key={index} padded={false} className="p-3">
+          <RowSkeleton />
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+export function RowSkeleton() {
+  return (
+    <View className="flex-row items-center gap-3">
+      <Skeleton className="h-11 w-11" />
+      <View className="flex-1 gap-2">
+        <Skeleton className="h-4 w-2/5" />
+        <Skeleton className="h-3 w-3/5" />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,88 @@
+import { useRef } from 'react';
+import { View } from 'react-native';
+
+import { getErrorMessage } from '@/api/errors';
+import { usePlanQuery } from '@/api/plan';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import {
+  Banner,
+  ErrorState,
+  Screen,
+  ScreenHeader,
+  Text,
+  type ScreenScrollRef,
+} from '@/components/ui';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useToday } from '@/hooks/useToday';
+
+import { listWeekDays, listWeekStarts, scheduleSessions, selectWeekStart } from './calendar';
+import { ListSkeleton } from './ListSkeleton';
+import { NoSessionsState } from './NoSessionsState';
+import { PlanWeek } from './PlanWeek';
+import { WeekSwitcher } from './WeekSwitcher';
+
+interface PlanScreenProps {
+  /** The day to expand and scroll to. A date outside the plan is ignored. */
+  date: string | undefined;
+  /** The Monday of the week to show, which takes precedence over the week of `date`. */
+  week: string | undefined;
+  onWeekChange: (weekStart: string) => void;
+}
+
+export function PlanScreen({ date, week, onWeekChange }: PlanScreenProps) {
+  const today = useToday();
+  const { data: plan, error, isFetching, refetch } = usePlanQuery();
+  const refreshControl = usePullToRefresh(refetch);
+  const scrollRef = useRef<ScreenScrollRef>(null);
+  const sessions = plan ? scheduleSessions(plan.sessions, today) : [];
+
+  if (!plan || sessions.length === 0) {
+    return (
+      <Screen hasTabBar header={<ScreenHeader title="Plan" />} refreshControl={refreshControl}>
+        {plan && <NoSessionsState isRefreshing={isFetching} onRefresh={() => void refetch()} />}
+        {!plan && error && (
+          <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />
+        )}
+        {!plan && !error && <ListSkeleton label="Loading your plan" rowCount={7} />}
+      </Screen>
+    );
+  }
+
+  const weekStarts = listWeekStarts(today, plan.today);
+  const weekStart = selectWeekStart(weekStarts, week ?? date ?? sessions[0]?.date) ?? today;
+  const days = listWeekDays(sessions, weekStart);
+
+  return (
+    <Screen
+      hasTabBar
+      scrollRef={scrollRef}
+      refreshControl={refreshControl}
+      header={
+        <View className="gap-1">
+          <ScreenHeader title="Plan" />
+          <WeekSwitcher
+            weekStarts={weekStarts}
+            weekStart={weekStart}
+            session={days.flatMap((day) => day.sessions).at(-1)}
+            onChange={onWeekChange}
+          />
+        </View>
+      }
+    >
+      <SyncBanner />
+      <PlanWeek
+        key={`${weekStart}/${date}`}
+        days={days}
+        today={today}
+        initialDate={date}
+        onInitialDayLayout={(y) => scrollRef.current?.scrollTo({ y })}
+      />
+      <Text variant="caption" color="muted" className="px-3">
+        Later targets update as you log sets, so each session builds on the one before.
+      </Text>
+      {plan.notices.map((notice) => (
+        <Banner key={notice} icon="barbell-outline" message={notice} />
+      ))}
+    </Screen>
+  );
+}

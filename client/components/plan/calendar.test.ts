@@ -1,0 +1,77 @@
+import { createLoggedSet, createSession } from '@/test/factories';
+
+import { listWeekStarts, scheduleSessions, selectWeekStart } from './calendar';
+
+const MONDAY = '2027-01-11';
+const TUESDAY = '2027-01-12';
+const WEDNESDAY = '2027-01-13';
+const FRIDAY = '2027-01-15';
+
+describe('scheduleSessions', () => {
+  const rotation = [
+    createSession({ name: 'A', date: MONDAY }),
+    createSession({ name: 'B', date: WEDNESDAY }),
+    createSession({ name: 'C', date: FRIDAY }),
+  ];
+
+  function getDatesByName(...args: Parameters<typeof scheduleSessions>) {
+    return Object.fromEntries(scheduleSessions(...args).map(({ name, date }) => [name, date]));
+  }
+
+  it('keeps the dates of a current plan', () => {
+    expect(getDatesByName(rotation, MONDAY)).toEqual({ A: MONDAY, B: WEDNESDAY, C: FRIDAY });
+  });
+
+  it('moves a past session to today', () => {
+    expect(getDatesByName(rotation, TUESDAY)).toEqual({ A: TUESDAY, B: WEDNESDAY, C: FRIDAY });
+  });
+
+  it('keeps the rotation order when a past session takes a training day', () => {
+    expect(getDatesByName(rotation, WEDNESDAY)).toEqual({ A: WEDNESDAY, B: FRIDAY });
+  });
+
+  it('schedules nothing more on a day with a started session', () => {
+    const started = createSession({ name: 'Started', date: WEDNESDAY, status: 'in_progress' });
+
+    expect(getDatesByName([started, ...rotation], WEDNESDAY)).toEqual({
+      Started: WEDNESDAY,
+      A: FRIDAY,
+    });
+  });
+
+  it('offers the next session tomorrow when every cached date has passed', () => {
+    const done = createSession({
+      name: 'Done',
+      date: '2027-03-01',
+      status: 'done',
+      logged_sets: [createLoggedSet()],
+    });
+
+    expect(getDatesByName([...rotation, done], '2027-03-01').A).toBe('2027-03-02');
+  });
+
+  it('omits a finished session without sets', () => {
+    expect(scheduleSessions([createSession({ status: 'done' })], WEDNESDAY)).toEqual([]);
+  });
+});
+
+describe('listWeekStarts', () => {
+  it.each([
+    ['omits a partly planned last week', WEDNESDAY, [MONDAY, '2027-01-18', '2027-01-25']],
+    ['shortens as the cache ages', '2027-01-03', [MONDAY, '2027-01-18']],
+    ['always includes this week', '2026-11-01', [MONDAY]],
+  ])('%s', (_, planDate, expected) => {
+    expect(listWeekStarts(WEDNESDAY, planDate)).toEqual(expected);
+  });
+});
+
+describe('selectWeekStart', () => {
+  it.each([
+    ['2027-01-24', '2027-01-18'],
+    ['2027-06-01', MONDAY],
+    ['not a date', MONDAY],
+    [undefined, MONDAY],
+  ])('selects for %s the week of %s', (date, expected) => {
+    expect(selectWeekStart([MONDAY, '2027-01-18'], date)).toBe(expected);
+  });
+});

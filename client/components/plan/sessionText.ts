@@ -1,0 +1,15 @@
+import type { SessionResponse } from '@/api/generated';
+import { formatMinutes } from '@/utils/dates';
+import { formatCount } from '@/utils/formatCount';
+import { countPlannedWorkingSets } from '@/utils/totals';
+
+/** "Block 2, week 3" */
+export function formatBlockPosition(session: SessionResponse): string {
+  return `Block ${session.block_number}, week ${session.week_in_block}`;
+}
+
+/** "13 sets · 44 min" */
+export function formatWorkload(session: SessionResponse): string {
+  const setCount = countPlannedWorkingSets(session.exercises);
+  return `${formatCount(setCount, 'set')} · ${formatMinutes(session.estimated_minutes)}`;
+}

@@ -1,0 +1,54 @@
+import { View } from 'react-native';
+
+import type { SessionResponse } from '@/api/generated';
+import { SessionExerciseList } from '@/components/exercises/SessionExerciseList';
+import { StartSessionButton } from '@/components/plan/StartSessionButton';
+import { Badge, Card, ProgressBar, Text } from '@/components/ui';
+import { useActiveSession, useSessionExercise } from '@/session/hooks';
+import { formatCount } from '@/utils/formatCount';
+import { getWorkingSets } from '@/utils/totals';
+
+export function ActiveSessionCard({ session }: { session: SessionResponse }) {
+  const activeSession = useActiveSession();
+
+  return (
+    <Card className="gap-3">
+      <View>
+        <Text variant="captionStrong" color="accent">
+          In progress
+        </Text>
+        <Text role="heading" variant="title">
+          {session.name}
+        </Text>
+        {activeSession && (
+          <View className="gap-2">
+            <Text variant="caption" color="muted">
+              {activeSession.loggedSetCount} of {formatCount(activeSession.totalSetCount, 'set')}
+            </Text>
+            <ProgressBar
+              label="Session progress"
+              progress={activeSession.loggedSetCount / Math.max(1, activeSession.totalSetCount)}
+            />
+          </View>
+        )}
+      </View>
+      <StartSessionButton sessionId={session.id} label="Resume session" />
+      <SessionExerciseList
+        session={session}
+        renderTrailing={(plannedExercise) => (
+          <ExerciseProgressBadge exerciseId={plannedExercise.exercise_id} />
+        )}
+      />
+    </Card>
+  );
+}
+
+function ExerciseProgressBadge({ exerciseId }: { exerciseId: string }) {
+  const workingSets = getWorkingSets(useSessionExercise(exerciseId)?.sets ?? []);
+  const loggedCount = workingSets.filter((set) => set.status === 'logged').length;
+  const pendingCount = workingSets.filter((set) => set.status === 'pending').length;
+
+  if (loggedCount === 0) return null;
+  if (pendingCount === 0) return <Badge label="Done" icon="checkmark" tone="accent" />;
+  return <Badge label={`${loggedCount} of ${loggedCount + pendingCount}`} />;
+}

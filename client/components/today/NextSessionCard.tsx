@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { useCatalogue } from '@/api/exercises';
+import type { SessionResponse } from '@/api/generated';
+import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
+import { SessionExerciseList } from '@/components/exercises/SessionExerciseList';
+import { formatWorkload } from '@/components/plan/sessionText';
+import { StartSessionButton } from '@/components/plan/StartSessionButton';
+import { TrimmedSetsNote } from '@/components/plan/TrimmedSetsNote';
+import { Card, Icon, Text } from '@/components/ui';
+import { formatRelativeDate } from '@/utils/dates';
+
+/** A session due on a later day. It starts out collapsed, which keeps "Start now" in view. */
+export function NextSessionCard({ session, today }: { session: SessionResponse; today: string }) {
+  const catalogue = useCatalogue();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const exercises = session.exercises.flatMap((item) => catalogue.get(item.exercise_id) ?? []);
+
+  return (
+    <Card className="gap-3">
+      <Pressable
+        role="button"
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        className="gap-3 active:opacity-60"
+      >
+        <View className="flex-row items-center gap-3">
+          <View className="flex-1">
+            <Text variant="captionStrong" color="accent">
+              Up next · {formatRelativeDate(session.date, today)}
+            </Text>
+            <Text variant="title">{session.name}</Text>
+            <Text variant="caption" color="muted">
+              {formatWorkload(session)}
+            </Text>
+          </View>
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="muted" />
+        </View>
+        {!isExpanded && (
+          <View className="flex-row flex-wrap gap-1.5">
+            {exercises.map((exercise) => (
+              <ExerciseThumbnail key={exercise.id} muscle={exercise.primary_muscle} />
+            ))}
+          </View>
+        )}
+      </Pressable>
+      {isExpanded && (
+        <>
+          <SessionExerciseList session={session} />
+          <TrimmedSetsNote setCount={session.trimmed_set_count} />
+        </>
+      )}
+      <StartSessionButton sessionId={session.id} label="Start now" variant="secondary" />
+    </Card>
+  );
+}

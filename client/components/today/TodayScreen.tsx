@@ -1,0 +1,115 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { getErrorMessage } from '@/api/errors';
+import { usePlanQuery } from '@/api/plan';
+import { listWeekDays, scheduleSessions } from '@/components/plan/calendar';
+import { NoSessionsState } from '@/components/plan/NoSessionsState';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { Card, ErrorState, IconButton, Screen, ScreenHeader } from '@/components/ui';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useToday } from '@/hooks/useToday';
+import { formatLongDate } from '@/utils/dates';
+
+import { ActiveSessionCard } from './ActiveSessionCard';
+import { DoneSessionCard } from './DoneSessionCard';
+import { NextSessionCard } from './NextSessionCard';
+import { StatusHeading } from './StatusHeading';
+import { TodaySkeleton } from './TodaySkeleton';
+import { getTodayState } from './todayState';
+import { TrainingDay } from './TrainingDay';
+import { WeekStrip } from './WeekStrip';
+import { WeekSummaryCard } from './WeekSummaryCard';
+
+export function TodayScreen() {
+  const today = useToday();
+  const { data: plan, error, isFetching, refetch } = usePlanQuery();
+  const refreshControl = usePullToRefresh(refetch);
+  const header = <TodayHeader today={today} />;
+
+  if (!plan) {
+    return (
+      <Screen hasTabBar header={header}>
+        {error ? (
+          <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />
+        ) : (
+          <TodaySkeleton />
+        )}
+      </Screen>
+    );
+  }
+
+  const sessions = scheduleSessions(plan.sessions, today);
+  const state = getTodayState(sessions, today);
+  const days = listWeekDays(sessions, today);
+  const weekSessions = days.flatMap((day) => day.sessions);
+
+  const stripAndBanner = (
+    <View className="gap-3">
+      <WeekStrip days={days} today={today} />
+      <SyncBanner />
+    </View>
+  );
+  const weekSummary = weekSessions.length > 0 && <WeekSummaryCard weekSessions={weekSessions} />;
+
+  if (state.kind === 'training') {
+    return (
+      <Screen hasTabBar header={header} scroll={false}>
+        <TrainingDay
+          session={state.session}
+          above={stripAndBanner}
+          below={weekSummary}
+          refreshControl={refreshControl}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen hasTabBar header={header} refreshControl={refreshControl}>
+      {stripAndBanner}
+      {state.kind === 'in_progress' && <ActiveSessionCard session={state.session} />}
+      {state.kind === 'done' &&
+        state.finishedSessions.map((session) => (
+          <DoneSessionCard key={session.id} session={session} />
+        ))}
+      {state.kind === 'rest' && <RestDayCard />}
+      {state.kind !== 'in_progress' &&
+        (state.nextSession ? (
+          <NextSessionCard session={state.nextSession} today={today} />
+        ) : (
+          <NoSessionsState isRefreshing={isFetching} onRefresh={() => void refetch()} />
+        ))}
+      {weekSummary}
+    </Screen>
+  );
+}
+
+function TodayHeader({ today }: { today: string }) {
+  return (
+    <ScreenHeader
+      title="Today"
+      subtitle={formatLongDate(today)}
+      actions={
+        <IconButton
+          icon="settings-outline"
+          label="Settings"
+          onPress={() => router.push('/settings')}
+        />
+      }
+    />
+  );
+}
+
+function RestDayCard() {
+  return (
+    <Card>
+      <StatusHeading
+        icon="moon"
+        tone="info"
+        title="Rest day"
+        message="Recovery is part of the plan."
+      />
+    </Card>
+  );
+}
