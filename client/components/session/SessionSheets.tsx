@@ -43,7 +43,7 @@ export function SessionSheets({ sessionId, children }: SessionSheetsProps) {
         <SwapSheet
           sessionId={sessionId}
           exerciseId={request.exerciseId}
-          onSwapped={(replacementId) => store.adoptSwap(replacementId)}
+          onApproved={(replacementId) => store.adoptSwap(replacementId)}
           {...sheetProps}
         />
       )}

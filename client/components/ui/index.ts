@@ -21,6 +21,6 @@ export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
 export { Skeleton } from './Skeleton';
 export { Stepper } from './Stepper';
-export { Text } from './Text';
+export { Text, type TextProps } from './Text';
 export { TextField } from './TextField';
 export type { Tone } from './tones';
