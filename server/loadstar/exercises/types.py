@@ -121,6 +121,8 @@ class Exercise:
     # The generator programs the exercise only for this range of experience.
     min_experience: Experience = Experience.NEW
     max_experience: Experience = Experience.ADVANCED
+    # Not generated for a novice with a high BMI, whose own weight makes it too hard.
+    is_hard_at_high_bmi: bool = False
     # Reps are performed once per side.
     is_unilateral: bool = False
     # 2 when a dumbbell or kettlebell is held in each hand.

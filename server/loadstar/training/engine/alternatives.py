@@ -9,7 +9,7 @@ from loadstar.training.engine.diffs import apply_diff
 from loadstar.training.engine.errors import PlanError
 from loadstar.training.engine.operations import Diff, DiffScope, ReplaceExercise
 from loadstar.training.engine.plan import PlannedExercise
-from loadstar.training.engine.profile import TrainingProfile, is_eligible, suits_experience
+from loadstar.training.engine.profile import TrainingProfile, is_eligible, suits_ability
 from loadstar.training.engine.resolution import resolve_session
 from loadstar.training.engine.schedule import ScheduledSession, get_open_session
 from loadstar.training.engine.selection import is_below_bar
@@ -59,7 +59,7 @@ def _rank_replacements(
     def get_rank(other: Exercise) -> tuple[int, ...]:
         return (
             other.id != preferred_id,
-            not suits_experience(other, profile.experience) or is_below_bar(other, profile),
+            not suits_ability(other, profile) or is_below_bar(other, profile),
             other.is_compound != exercise.is_compound,
             exercise.has_external_load and not other.has_external_load,
             other.movement_pattern != exercise.movement_pattern,

@@ -3,11 +3,10 @@
 from loadstar.exercises.types import Exercise
 from loadstar.training.engine.history import PerformedSet, estimate_one_rep_max
 from loadstar.training.engine.loads import LoadScale, get_load_scale
-from loadstar.training.engine.profile import TrainingProfile
+from loadstar.training.engine.profile import HIGH_BMI, TrainingProfile
 from loadstar.training.engine.targets import Target, TargetRule
 
 FIRST_ESTIMATE_FACTOR = 0.8
-MAX_BMI = 30
 CALIBRATION_FRACTION = 0.75
 MAX_CALIBRATION_REPS = 20
 # At this rep count, CALIBRATION_FRACTION of the Epley estimate equals the weight lifted.
@@ -21,7 +20,7 @@ def estimate_unrounded_kg(exercise: Exercise, profile: TrainingProfile) -> float
     # The cap and the factor make a load easier, but would make an assisted exercise harder.
     if not exercise.has_external_load:
         return profile.bodyweight_kg * ratio
-    bodyweight_kg = min(profile.bodyweight_kg, MAX_BMI * (profile.height_cm / 100) ** 2)
+    bodyweight_kg = min(profile.bodyweight_kg, HIGH_BMI * (profile.height_cm / 100) ** 2)
     return bodyweight_kg * ratio * FIRST_ESTIMATE_FACTOR
 
 

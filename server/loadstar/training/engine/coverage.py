@@ -1,22 +1,22 @@
 """What a user's equipment cannot train."""
 
+from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import MovementPattern, Muscle
 from loadstar.training.engine.profile import TrainingProfile
 from loadstar.training.engine.selection import list_candidates
 
+PULL_PATTERNS = (MovementPattern.HORIZONTAL_PULL, MovementPattern.VERTICAL_PULL)
+
 
 def can_pull(profile: TrainingProfile) -> bool:
-    return bool(
-        list_candidates(MovementPattern.HORIZONTAL_PULL, profile)
-        or list_candidates(MovementPattern.VERTICAL_PULL, profile)
-    )
+    return any(list_candidates(pattern, profile) for pattern in PULL_PATTERNS)
 
 
 def describe_equipment_gaps(profile: TrainingProfile) -> list[str]:
     trainable_muscles = {
         exercise.primary_muscle
-        for pattern in MovementPattern
-        for exercise in list_candidates(pattern, profile)
+        for exercise in load_catalogue().values()
+        if profile.equipment.issuperset(exercise.required_equipment)
     }
     untrainable_muscles = [muscle for muscle in Muscle if muscle not in trainable_muscles]
 

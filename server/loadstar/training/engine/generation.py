@@ -1,6 +1,5 @@
 """Generates a program template that fits the user's days, minutes and equipment."""
 
-import math
 from dataclasses import dataclass, replace
 
 from loadstar.exercises.catalogue import load_catalogue
@@ -23,33 +22,38 @@ from loadstar.training.engine.template import (
 )
 from loadstar.training.engine.timing import (
     SECONDS_PER_REP,
-    Prescription,
     estimate_seconds,
     get_rest_periods,
 )
 from loadstar.training.engine.volume import count_sets_by_muscle
-from loadstar.training.engine.warmups import WARMUP_RAMP, Warmup
 
 MAIN_EXERCISE_COUNT = 3
+LEAD_EXERCISE_COUNT = 2
 MIN_EXERCISE_COUNT = 2
 MIN_SET_COUNT = 2
 STANDARD_SET_COUNT = 3
 # Time left free each week for accessory sets added later.
 RESERVED_WEEKLY_SET_COUNT = 4
 RESERVED_SET_REPS = 10
+# A light first target needs fewer warm-ups than the weight that the user soon reaches.
+EXPECTED_WEIGHT_GROWTH = 2
 
 
 @dataclass(frozen=True)
 class _VolumeLimits:
-    main_exercise_sets: int
+    lead_exercise_sets: int
     session_sets: int
     weekly_muscle_sets: int
 
 
 _VOLUME_LIMITS = {
-    Experience.NEW: _VolumeLimits(main_exercise_sets=3, session_sets=18, weekly_muscle_sets=15),
-    Experience.INTERMEDIATE: _VolumeLimits(4, 22, 18),
-    Experience.ADVANCED: _VolumeLimits(4, 26, 20),
+    Experience.NEW: _VolumeLimits(lead_exercise_sets=3, session_sets=20, weekly_muscle_sets=15),
+    Experience.INTERMEDIATE: _VolumeLimits(
+        lead_exercise_sets=4, session_sets=26, weekly_muscle_sets=18
+    ),
+    Experience.ADVANCED: _VolumeLimits(
+        lead_exercise_sets=4, session_sets=28, weekly_muscle_sets=20
+    ),
 }
 
 
@@ -64,7 +68,7 @@ def generate_template(profile: TrainingProfile, edits: tuple[TemplateEdit, ...] 
     week.add_sets(STANDARD_SET_COUNT, slot_count=MAIN_EXERCISE_COUNT)
     week.add_exercises([roles[MAIN_EXERCISE_COUNT:] for roles in roles_by_day], is_main=False)
     week.add_sets(STANDARD_SET_COUNT)
-    week.add_sets(week.limits.main_exercise_sets, slot_count=2)
+    week.add_sets(week.limits.lead_exercise_sets, slot_count=LEAD_EXERCISE_COUNT)
 
     days = (
         TemplateDay(day.name, sort_compounds_first(slots))
@@ -83,10 +87,7 @@ class _WeekBuilder:
         self.profile = profile
         self.limits = _VOLUME_LIMITS[profile.experience]
         self.days: list[list[Slot]] = [[] for _ in range(day_count)]
-        rest_seconds = get_rest_periods(profile.session_minutes).accessory_seconds
-        reserved_set_seconds = RESERVED_SET_REPS * SECONDS_PER_REP + rest_seconds
-        reserved_set_count = math.ceil(RESERVED_WEEKLY_SET_COUNT / day_count)
-        self.max_seconds = profile.session_minutes * 60 - reserved_set_count * reserved_set_seconds
+        self._seconds_by_slot: dict[Slot, int] = {}
 
     def add_exercises(self, roles_by_day: list[tuple[Role, ...]], *, is_main: bool) -> None:
         for role_index in range(max(len(roles) for roles in roles_by_day)):
@@ -123,36 +124,43 @@ class _WeekBuilder:
             return
         slots.append(create_slot(exercise, MIN_SET_COUNT, self.profile))
         # Main exercises keep a session balanced, so they may use the reserved time.
-        max_seconds = self.profile.session_minutes * 60 if is_main else self.max_seconds
-        if not self._is_within_limits(slots, max_seconds):
+        if not self._is_within_limits() or not (is_main or self._has_reserved_time()):
             slots.pop()
 
     def _add_set(self, slots: list[Slot], index: int) -> None:
         slot = slots[index]
         exercise = load_catalogue()[slot.exercise_id]
         is_deadlift = exercise.movement_pattern == MovementPattern.DEADLIFT
-        if slot.set_count >= STANDARD_SET_COUNT and (is_deadlift or not exercise.is_compound):
+        if is_deadlift and slot.set_count >= STANDARD_SET_COUNT:
             return
         slots[index] = replace(slot, set_count=slot.set_count + 1)
-        if not self._is_within_limits(slots, self.max_seconds):
+        if not self._is_within_limits() or not self._has_reserved_time():
             slots[index] = slot
 
-    def _is_within_limits(self, slots: list[Slot], max_seconds: int) -> bool:
+    def _is_within_limits(self) -> bool:
         weekly_sets = count_sets_by_muscle(
-            (slot.exercise_id, slot.set_count) for day in self.days for slot in day
+            (slot.exercise_id, slot.set_count) for slots in self.days for slot in slots
         )
-        return (
-            max(weekly_sets.values()) <= self.limits.weekly_muscle_sets
-            and sum(slot.set_count for slot in slots) <= self.limits.session_sets
-            and estimate_seconds(self._prescribe(slot) for slot in slots) <= max_seconds
+        return max(weekly_sets.values()) <= self.limits.weekly_muscle_sets and all(
+            sum(slot.set_count for slot in slots) <= self.limits.session_sets
+            and self._get_spare_seconds(slots) >= 0
+            for slots in self.days
         )
 
-    def _prescribe(self, slot: Slot) -> Prescription:
-        """Assume the full ramp: a light first target needs fewer warm-ups than it soon will."""
-        exercise = load_catalogue()[slot.exercise_id]
-        target = estimate_first_target(exercise, slot.starting_reps, self.profile)
-        prescription = prescribe_slot(slot, target, self.profile)
-        if not (exercise.is_compound and exercise.has_external_load):
-            return prescription
-        warmups = tuple(Warmup(target.kg * fraction, reps) for fraction, reps in WARMUP_RAMP)
-        return replace(prescription, warmups=warmups)
+    def _has_reserved_time(self) -> bool:
+        rest_seconds = get_rest_periods(self.profile.session_minutes).accessory_seconds
+        set_seconds = RESERVED_SET_REPS * SECONDS_PER_REP + rest_seconds
+        spare_set_count = sum(self._get_spare_seconds(slots) // set_seconds for slots in self.days)
+        return spare_set_count >= RESERVED_WEEKLY_SET_COUNT
+
+    def _get_spare_seconds(self, slots: list[Slot]) -> int:
+        return self.profile.session_minutes * 60 - sum(map(self._estimate_seconds, slots))
+
+    def _estimate_seconds(self, slot: Slot) -> int:
+        if slot not in self._seconds_by_slot:
+            exercise = load_catalogue()[slot.exercise_id]
+            target = estimate_first_target(exercise, slot.starting_reps, self.profile)
+            target = replace(target, kg=target.kg * EXPECTED_WEIGHT_GROWTH)
+            prescription = prescribe_slot(slot, target, self.profile)
+            self._seconds_by_slot[slot] = estimate_seconds([prescription])
+        return self._seconds_by_slot[slot]

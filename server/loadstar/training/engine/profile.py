@@ -5,6 +5,9 @@ from dataclasses import dataclass
 from loadstar.exercises.types import Equipment, Exercise, Experience
 from loadstar.training.engine.loads import LoadSettings
 
+HIGH_BMI = 30
+_EXPERIENCE_RANKS = {experience: rank for rank, experience in enumerate(Experience)}
+
 
 @dataclass(frozen=True)
 class TrainingProfile:
@@ -27,10 +30,14 @@ def is_eligible(exercise: Exercise, profile: TrainingProfile) -> bool:
     )
 
 
-def suits_experience(exercise: Exercise, experience: Experience) -> bool:
-    levels = list(Experience)
+def suits_ability(exercise: Exercise, profile: TrainingProfile) -> bool:
+    """Whether `exercise` is neither too hard nor too easy to offer unprompted."""
+    if exercise.is_hard_at_high_bmi and profile.experience == Experience.NEW:
+        bmi = profile.bodyweight_kg / (profile.height_cm / 100) ** 2
+        if bmi >= HIGH_BMI:
+            return False
     return (
-        levels.index(exercise.min_experience)
-        <= levels.index(experience)
-        <= levels.index(exercise.max_experience)
+        _EXPERIENCE_RANKS[exercise.min_experience]
+        <= _EXPERIENCE_RANKS[profile.experience]
+        <= _EXPERIENCE_RANKS[exercise.max_experience]
     )

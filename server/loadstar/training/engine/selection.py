@@ -6,7 +6,7 @@ from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import Exercise, Experience, LoadType, MovementPattern
 from loadstar.training.engine.calibration import estimate_unrounded_kg
 from loadstar.training.engine.loads import is_heavier
-from loadstar.training.engine.profile import TrainingProfile, is_eligible, suits_experience
+from loadstar.training.engine.profile import TrainingProfile, is_eligible, suits_ability
 from loadstar.training.engine.splits import Role
 
 # A barbell exercise estimated below this fraction of the empty bar is never generated.
@@ -20,7 +20,7 @@ def list_candidates(pattern: MovementPattern, profile: TrainingProfile) -> list[
         for exercise in load_catalogue().values()
         if exercise.movement_pattern == pattern
         and is_eligible(exercise, profile)
-        and suits_experience(exercise, profile.experience)
+        and suits_ability(exercise, profile)
         and not is_below_bar(exercise, profile, MIN_FRACTION_OF_BAR)
     ]
     return sorted(candidates, key=lambda item: (is_below_bar(item, profile), item.priority))
@@ -41,15 +41,16 @@ def select_exercise(
     if not candidates:
         return None
     best = candidates[0]
-    # Novices learn faster by repeating the same compound lifts.
-    if not role.is_variation or (best.is_compound and profile.experience == Experience.NEW):
+    # Novices learn the barbell lifts faster by repeating them.
+    is_learning = best.load_type == LoadType.BARBELL and profile.experience == Experience.NEW
+    if not role.is_variation or is_learning:
         return best
     variations = (
         exercise
         for exercise in candidates
         if exercise.id not in week_exercise_ids
         and exercise.movement_pattern == best.movement_pattern
-        and (exercise.has_external_load or not best.has_external_load)
+        and (exercise.has_external_load or exercise.load_type == best.load_type)
     )
     return next(variations, best)
 
