@@ -54,7 +54,7 @@ def calculate_next_target(
     elif days_since_last_set >= REPEAT_AFTER_DAYS:
         rule = TargetRule.REPEAT_AFTER_BREAK
     else:
-        return progress_target(exercise, last_set, profile.load_settings)
+        return progress_target(exercise, last_set, starting_reps, profile.load_settings)
     kg = scale.round_to_nearest(_get_repeat_kg(exercise, last_set))
     return Target(kg, last_set.target_reps, rule, last_set)
 

@@ -19,7 +19,9 @@ HOLD_INCREMENT_SECONDS = 5
 HOLD_LIMIT_SECONDS = 90
 
 
-def progress_target(exercise: Exercise, last_set: PerformedSet, settings: LoadSettings) -> Target:
+def progress_target(
+    exercise: Exercise, last_set: PerformedSet, starting_reps: int, settings: LoadSettings
+) -> Target:
     if exercise.load_type == LoadType.HOLD:
         return _add_reps(last_set, 0, HOLD_INCREMENT_SECONDS, HOLD_LIMIT_SECONDS)
     if exercise.load_type == LoadType.ASSISTED:
@@ -28,7 +30,13 @@ def progress_target(exercise: Exercise, last_set: PerformedSet, settings: LoadSe
         return _add_reps(last_set, 0, 1, EXTENDED_REP_LIMIT)
     if _progresses_reps_first(exercise, settings):
         return _add_reps_then_weight(exercise, last_set, settings)
-    return _add_weight(exercise, last_set, settings)
+    min_kg = get_load_scale(exercise, settings).min_kg
+    if is_heavier(last_set.kg, min_kg):
+        return _add_weight(exercise, last_set, last_set.target_reps, settings)
+    # A reduction at the lightest weight removes reps, which return before the weight rises.
+    if last_set.reps < starting_reps:
+        return _add_reps(last_set, min_kg, 1, starting_reps)
+    return _add_weight(exercise, last_set, max(last_set.target_reps, starting_reps), settings)
 
 
 def _progresses_reps_first(exercise: Exercise, settings: LoadSettings) -> bool:
@@ -38,12 +46,14 @@ def _progresses_reps_first(exercise: Exercise, settings: LoadSettings) -> bool:
     )
 
 
-def _add_weight(exercise: Exercise, last_set: PerformedSet, settings: LoadSettings) -> Target:
+def _add_weight(
+    exercise: Exercise, last_set: PerformedSet, reps: int, settings: LoadSettings
+) -> Target:
     increment_kg = get_increment_kg(exercise, settings.weight_unit)
     kg = get_load_scale(exercise, settings).round_down(last_set.kg + increment_kg)
     has_increased = is_heavier(kg, last_set.kg)
     rule = TargetRule.WEIGHT_PROGRESSION if has_increased else TargetRule.PROGRESSION_LIMIT
-    return Target(kg, last_set.target_reps, rule, last_set)
+    return Target(kg, reps, rule, last_set)
 
 
 def _add_reps(last_set: PerformedSet, kg: float, increment: int, limit: int) -> Target:
