@@ -1,0 +1,92 @@
+import { useEffect, useRef } from 'react';
+
+import { getErrorMessage } from '@/api/errors';
+import { useCompleteOnboardingMutation } from '@/api/onboarding';
+import { Banner, Button, Screen, type ScreenScrollRef } from '@/components/ui';
+import { useBackHandler } from '@/hooks/useBackHandler';
+
+import { StepContent } from './StepContent';
+import { StepHeader } from './StepHeader';
+import { STEPS } from './steps';
+import { useDraft, type Draft } from './useDraft';
+import { useOnboardingForm } from './useOnboardingForm';
+import { WeekPreview } from './WeekPreview';
+
+export function OnboardingScreen() {
+  const { isLoading, initialDraft, saveDraft } = useDraft();
+
+  if (isLoading) return <Screen>{null}</Screen>;
+  return <OnboardingSteps initialDraft={initialDraft} saveDraft={saveDraft} />;
+}
+
+interface OnboardingStepsProps {
+  initialDraft: Draft | null;
+  saveDraft: (draft: Draft | null) => void;
+}
+
+function OnboardingSteps({ initialDraft, saveDraft }: OnboardingStepsProps) {
+  const form = useOnboardingForm(initialDraft, saveDraft);
+  const { step, stepIndex, request } = form;
+  const completion = useCompleteOnboardingMutation({ onSuccess: () => saveDraft(null) });
+  const isCompleting = completion.isPending || completion.isSuccess;
+  const scrollRef = useRef<ScreenScrollRef>(null);
+
+  function goBack() {
+    if (isCompleting) return;
+    completion.reset();
+    form.openPreviousStep();
+  }
+
+  useBackHandler(stepIndex > 0, goBack);
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [stepIndex]);
+
+  const header = <StepHeader stepIndex={stepIndex} stepCount={STEPS.length + 1} onBack={goBack} />;
+
+  if (step) {
+    const label = stepIndex === STEPS.length - 1 ? 'Build my week' : 'Continue';
+    return (
+      <Screen
+        scrollRef={scrollRef}
+        header={header}
+        footer={<Button label={label} onPress={form.openNextStep} />}
+      >
+        <StepContent key={stepIndex} title={step.title} description={step.description}>
+          <step.Fields control={form.control} />
+        </StepContent>
+      </Screen>
+    );
+  }
+
+  const footer = request && (
+    <>
+      {completion.error && <Banner tone="danger" message={getErrorMessage(completion.error)} />}
+      <Button
+        label="Start training"
+        icon="play"
+        loading={isCompleting}
+        onPress={() => completion.mutate(request)}
+      />
+    </>
+  );
+  return (
+    <Screen scrollRef={scrollRef} header={header} footer={footer}>
+      <StepContent
+        key={stepIndex}
+        title="Your first week"
+        description="Weights are a careful first guess. They adjust as soon as you log a set."
+      >
+        {request ? (
+          <WeekPreview request={request} />
+        ) : (
+          <Banner
+            tone="warning"
+            message="One of your answers needs another look. Go back to fix it."
+          />
+        )}
+      </StepContent>
+    </Screen>
+  );
+}

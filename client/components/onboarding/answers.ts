@@ -1,0 +1,94 @@
+import * as z from 'zod';
+
+import type { Equipment, OnboardingRequest } from '@/api/generated';
+import { zOnboardingRequest } from '@/api/generated/zod.gen';
+
+import { createResolver } from './createResolver';
+import {
+  BODYWEIGHT_KG_RANGE,
+  MAX_DUMBBELL_KG_RANGE,
+  MIN_AGE,
+  MIN_BIRTH_YEAR,
+  SCHEDULE_MESSAGES,
+  describeHeightRange,
+  describeWeightRange,
+} from './limits';
+import { getDefaultWeekdays } from './weekdays';
+
+const { shape } = zOnboardingRequest;
+
+/** The request's fields while they are being edited, when any may be missing or out of range. */
+export const answersSchema = zOnboardingRequest.extend({
+  sex: shape.sex.nullable(),
+  birth_year: z.number().nullable(),
+  height_cm: z.number().nullable(),
+  bodyweight_kg: z.number().nullable(),
+  experience: shape.experience.nullable(),
+  weekdays: z.array(shape.weekdays.element),
+  session_minutes: z.number().nullable(),
+  equipment: shape.equipment.nullable(),
+  max_dumbbell_kg: z.number().nullable(),
+});
+
+export type Answers = z.infer<typeof answersSchema>;
+
+const POUND_REGIONS = ['US', 'CA', 'LR', 'MM', 'PR'];
+const FOOT_REGIONS = [...POUND_REGIONS, 'GB', 'IE'];
+const DEFAULT_DAY_COUNT = 3;
+const DEFAULT_SESSION_MINUTES = 60;
+
+/** `locale` is a BCP 47 tag such as "en-US", whose region selects the units. */
+export function createDefaultAnswers(locale: string): Answers {
+  const region = locale.split('-').find((subtag) => /^[A-Z]{2}$/.test(subtag)) ?? '';
+  return {
+    sex: null,
+    birth_year: null,
+    height_cm: null,
+    bodyweight_kg: null,
+    height_unit: FOOT_REGIONS.includes(region) ? 'ft_in' : 'cm',
+    weight_unit: POUND_REGIONS.includes(region) ? 'lb' : 'kg',
+    experience: null,
+    weekdays: getDefaultWeekdays(DEFAULT_DAY_COUNT),
+    session_minutes: DEFAULT_SESSION_MINUTES,
+    equipment: null,
+    max_dumbbell_kg: null,
+    diet_type: 'omnivore',
+    allergies: [],
+    disliked_exercise_ids: [],
+  };
+}
+
+/** The heaviest dumbbell is hidden without dumbbells, and must then be neither checked nor sent. */
+export function getEffectiveMaxDumbbellKg(values: {
+  equipment: Equipment[] | null;
+  max_dumbbell_kg: number | null;
+}): number | null {
+  return values.equipment?.includes('dumbbells') ? values.max_dumbbell_kg : null;
+}
+
+export function createRequestSchema(currentYear: number): z.ZodType<OnboardingRequest, Answers> {
+  return z.preprocess(
+    (answers: Answers) => ({ ...answers, max_dumbbell_kg: getEffectiveMaxDumbbellKg(answers) }),
+    zOnboardingRequest.extend({ birth_year: shape.birth_year.lte(currentYear - MIN_AGE) }),
+  );
+}
+
+function describeBirthYearError(birthYear: number | null, currentYear: number): string {
+  const isPastYear = birthYear !== null && birthYear >= MIN_BIRTH_YEAR && birthYear <= currentYear;
+  return isPastYear && currentYear - birthYear < MIN_AGE
+    ? `Loadstar is for ages ${MIN_AGE} and up.`
+    : 'Enter the year you were born, like 1995.';
+}
+
+export function createAnswersResolver(currentYear: number) {
+  return createResolver(createRequestSchema(currentYear), (answers) => ({
+    ...SCHEDULE_MESSAGES,
+    sex: 'Choose one to continue.',
+    birth_year: describeBirthYearError(answers.birth_year, currentYear),
+    height_cm: describeHeightRange(answers.height_unit),
+    bodyweight_kg: describeWeightRange(BODYWEIGHT_KG_RANGE, answers.weight_unit),
+    experience: 'Choose the one that’s closest.',
+    equipment: 'Choose what you have, or “No equipment”.',
+    max_dumbbell_kg: describeWeightRange(MAX_DUMBBELL_KG_RANGE, answers.weight_unit),
+  }));
+}

@@ -1,0 +1,68 @@
+import type { Equipment, ExerciseResponse } from '@/api/generated';
+
+const MAX_RESULT_COUNT = 12;
+const MAX_SUGGESTION_COUNT = 6;
+
+/** Movements that are often avoided, with some for every kind of equipment. */
+const SUGGESTED_EXERCISE_IDS = [
+  'deadlift',
+  'back_squat',
+  'bulgarian_split_squat',
+  'overhead_press',
+  'pull_up',
+  'dumbbell_lunge',
+  'dumbbell_shoulder_press',
+  'kettlebell_swing',
+  'reverse_lunge',
+  'push_up',
+  'plank',
+  'split_squat',
+  'pike_push_up',
+];
+
+function isAvailable(exercise: ExerciseResponse, equipment: readonly Equipment[]): boolean {
+  return exercise.required_equipment.every((item) => equipment.includes(item));
+}
+
+export function listSuggestions(
+  exercises: readonly ExerciseResponse[],
+  equipment: readonly Equipment[],
+): ExerciseResponse[] {
+  return SUGGESTED_EXERCISE_IDS.flatMap((id) => exercises.find((item) => item.id === id) ?? [])
+    .filter((exercise) => isAvailable(exercise, equipment))
+    .slice(0, MAX_SUGGESTION_COUNT);
+}
+
+function splitWords(text: string): string[] {
+  return text.toLowerCase().match(/[a-z0-9]+/g) ?? [];
+}
+
+function removePluralEnding(word: string): string {
+  return word.length > 2 ? word.replace(/s$/, '') : word;
+}
+
+/** Ignores case and punctuation, so that "pullup" matches "Pull-up". */
+function containsTerms(name: string, terms: string[]): boolean {
+  const compactName = splitWords(name).join('');
+  return terms.every((term) => compactName.includes(term));
+}
+
+/** Searches names and aliases. Exercises that `equipment` allows rank first, then name matches. */
+export function searchExercises(
+  exercises: readonly ExerciseResponse[],
+  query: string,
+  equipment: readonly Equipment[],
+): ExerciseResponse[] {
+  const terms = splitWords(query).map(removePluralEnding);
+  if (terms.length === 0) return [];
+
+  return exercises
+    .filter(({ name, aliases }) => [name, ...aliases].some((text) => containsTerms(text, terms)))
+    .sort(
+      (first, second) =>
+        Number(isAvailable(second, equipment)) - Number(isAvailable(first, equipment)) ||
+        Number(containsTerms(second.name, terms)) - Number(containsTerms(first.name, terms)) ||
+        first.name.length - second.name.length,
+    )
+    .slice(0, MAX_RESULT_COUNT);
+}

@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { useCatalogue } from '@/api/exercises';
+import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
+import { Banner, Chip, OptionCard, Text, TextField } from '@/components/ui';
+import { MUSCLE_LABELS } from '@/constants/labels';
+import { toggleItem } from '@/utils/toggleItem';
+
+import { listSuggestions, searchExercises } from '../exerciseSearch';
+import { FieldGroup } from '../fields/FieldGroup';
+import { MAX_DISLIKE_COUNT } from '../limits';
+import type { StepProps } from './types';
+
+export function AvoidStep({ control }: StepProps) {
+  const exercises = [...useCatalogue().values()];
+  const equipment = useWatch({ control, name: 'equipment' }) ?? [];
+  const { field } = useController({ control, name: 'disliked_exercise_ids' });
+  const selectedIds = field.value;
+  const [query, setQuery] = useState('');
+  const isSearching = query.trim() !== '';
+  const isAtLimit = selectedIds.length >= MAX_DISLIKE_COUNT;
+  const selectedExercises = exercises.filter(({ id }) => selectedIds.includes(id));
+  const options = isSearching
+    ? searchExercises(exercises, query, equipment)
+    : listSuggestions(exercises, equipment);
+
+  function toggleExercise(exerciseId: string) {
+    field.onChange(toggleItem(selectedIds, exerciseId));
+  }
+
+  return (
+    <>
+      <TextField
+        label="Search exercises"
+        icon="search"
+        placeholder="Lunge, dip, RDL…"
+        autoCapitalize="none"
+        autoCorrect={false}
+        clearButtonMode="while-editing"
+        returnKeyType="search"
+        value={query}
+        onChangeText={setQuery}
+      />
+      {isAtLimit && (
+        <Banner message={`That’s the limit of ${MAX_DISLIKE_COUNT}. Remove one to add another.`} />
+      )}
+      <FieldGroup label={isSearching ? 'Results' : 'Often left out'}>
+        <View className="gap-2">
+          {options.map(({ id, name, primary_muscle }) => (
+            <OptionCard
+              key={id}
+              role="checkbox"
+              title={name}
+              description={MUSCLE_LABELS[primary_muscle]}
+              leading={<ExerciseThumbnail muscle={primary_muscle} size={40} />}
+              selected={selectedIds.includes(id)}
+              disabled={isAtLimit && !selectedIds.includes(id)}
+              onPress={() => toggleExercise(id)}
+            />
+          ))}
+          {isSearching && options.length === 0 && (
+            <Text color="muted">No exercise by that name. Try a single word, like “squat”.</Text>
+          )}
+        </View>
+      </FieldGroup>
+      {selectedExercises.length > 0 && (
+        <FieldGroup label="Left out of your plan">
+          <View className="flex-row flex-wrap gap-x-2">
+            {selectedExercises.map(({ id, name }) => (
+              <Chip
+                key={id}
+                label={name}
+                aria-label={`Allow ${name} again`}
+                icon="close"
+                onPress={() => toggleExercise(id)}
+              />
+            ))}
+          </View>
+        </FieldGroup>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ComponentType } from 'react';
+
+import type { Answers } from '../answers';
+import { AboutStep } from './AboutStep';
+import { AvoidStep } from './AvoidStep';
+import { BodyStep } from './BodyStep';
+import { EquipmentStep } from './EquipmentStep';
+import { ExperienceStep } from './ExperienceStep';
+import { FoodStep } from './FoodStep';
+import { ScheduleStep } from './ScheduleStep';
+import type { StepProps } from './types';
+
+interface Step {
+  title: string;
+  /** Why the question is asked. */
+  description: string;
+  /** Validated before the next step opens. */
+  fieldNames: (keyof Answers)[];
+  Fields: ComponentType<StepProps>;
+}
+
+/** Drafts store an index into this list, so reordering it requires a new draft version. */
+export const STEPS: Step[] = [
+  {
+    title: 'First, about you',
+    description: 'A few quick questions, and your first week is ready to lift.',
+    fieldNames: ['sex', 'birth_year'],
+    Fields: AboutStep,
+  },
+  {
+    title: 'Your body',
+    description: 'This sets safe starting weights. Your first sets fine-tune them.',
+    fieldNames: ['height_cm', 'bodyweight_kg'],
+    Fields: BodyStep,
+  },
+  {
+    title: 'Lifted before?',
+    description: 'Not sure? Pick the lower one. Your weights catch up quickly.',
+    fieldNames: ['experience'],
+    Fields: ExperienceStep,
+  },
+  {
+    title: 'When do you train?',
+    description: 'Pick a week you can keep. If a day slips, that session simply comes next.',
+    fieldNames: ['weekdays', 'session_minutes'],
+    Fields: ScheduleStep,
+  },
+  {
+    title: 'Your equipment',
+    description: 'You’ll only get exercises you have the kit for.',
+    fieldNames: ['equipment', 'max_dumbbell_kg'],
+    Fields: EquipmentStep,
+  },
+  {
+    title: 'Anything to avoid?',
+    description: 'Optional. Whatever you tick stays out of your plan.',
+    fieldNames: ['disliked_exercise_ids'],
+    Fields: AvoidStep,
+  },
+  {
+    title: 'How do you eat?',
+    description: 'Last one: your diet, and anything you’re allergic to.',
+    fieldNames: ['diet_type', 'allergies'],
+    Fields: FoodStep,
+  },
+];

@@ -1,0 +1,9 @@
+import type { Control } from 'react-hook-form';
+
+import type { OnboardingRequest } from '@/api/generated';
+
+import type { Answers } from '../answers';
+
+export interface StepProps {
+  control: Control<Answers, unknown, OnboardingRequest>;
+}

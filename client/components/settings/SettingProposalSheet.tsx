@@ -1,0 +1,45 @@
+import type { ProposalRequest } from '@/api/generated';
+import { ProposalReview } from '@/components/proposals/ProposalReview';
+import { Sheet } from '@/components/ui';
+
+export interface SettingChange {
+  /** The proposal card's title. */
+  title: string;
+  operation: ProposalRequest['operations'][number];
+}
+
+interface SettingProposalSheetProps {
+  /** Keep it set while the sheet closes, or the card disappears during the animation. */
+  change: SettingChange | null;
+  visible: boolean;
+  onApproved: () => void;
+  onClose: () => void;
+}
+
+export function SettingProposalSheet({
+  change,
+  visible,
+  onApproved,
+  onClose,
+}: SettingProposalSheetProps) {
+  return (
+    <Sheet
+      visible={visible}
+      onClose={onClose}
+      title="Review changes"
+      subtitle="Nothing changes until you approve."
+    >
+      {change && (
+        <ProposalReview
+          title={change.title}
+          request={{ scope: 'template', session_id: null, operations: [change.operation] }}
+          onApproved={() => {
+            onClose();
+            onApproved();
+          }}
+          onDeclined={onClose}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,67 @@
+import Constants from 'expo-constants';
+import { useRouter } from 'expo-router';
+import { View } from 'react-native';
+
+import type { ProfileResponse } from '@/api/generated';
+import { describeEquipment } from '@/components/onboarding/equipmentPresets';
+import { ListGroup, ListRow, Logo, Screen, ScreenHeader, Text } from '@/components/ui';
+import { useTheme } from '@/context/ThemeContext';
+import { formatWeekdays } from '@/utils/formatWeekdays';
+
+import { AccountGroup } from './AccountGroup';
+import { ChoiceRow } from './ChoiceRow';
+import { UnitsGroup } from './UnitsGroup';
+
+const THEME_OPTIONS = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+] as const;
+
+export function SettingsScreen({ profile }: { profile: ProfileResponse }) {
+  const router = useRouter();
+  const { preference, setPreference } = useTheme();
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title="Settings"
+          navigation={{ type: 'back', onPress: () => router.dismissTo('/') }}
+        />
+      }
+    >
+      <ListGroup title="Training">
+        <ListRow
+          icon="calendar-outline"
+          title="Schedule"
+          subtitle={`${formatWeekdays(profile.weekdays)} · ${profile.session_minutes} min`}
+          onPress={() => router.push('/settings/schedule')}
+        />
+        <ListRow
+          icon="barbell-outline"
+          title="Equipment"
+          subtitle={describeEquipment(profile.equipment)}
+          onPress={() => router.push('/settings/equipment')}
+        />
+      </ListGroup>
+      <UnitsGroup profile={profile} />
+      <ListGroup title="Appearance">
+        <ChoiceRow
+          title="Theme"
+          icon="contrast-outline"
+          options={THEME_OPTIONS}
+          value={preference}
+          onChange={setPreference}
+        />
+      </ListGroup>
+      <AccountGroup />
+      <View className="items-center gap-1 pt-3">
+        <Logo size={32} />
+        <Text variant="caption" color="muted">
+          Loadstar {Constants.expoConfig?.version}
+        </Text>
+      </View>
+    </Screen>
+  );
+}

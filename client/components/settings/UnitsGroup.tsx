@@ -1,0 +1,57 @@
+import { getErrorMessage } from '@/api/errors';
+import type { HeightUnit, ProfileResponse, WeightUnit } from '@/api/generated';
+import { useUpdateProfileMutation } from '@/api/profile';
+import { HEIGHT_UNIT_OPTIONS, WEIGHT_UNIT_OPTIONS } from '@/components/onboarding/unitOptions';
+import { ListGroup } from '@/components/ui';
+import { useToast } from '@/context/ToastContext';
+
+import { ChoiceRow } from './ChoiceRow';
+import { SettingProposalSheet } from './SettingProposalSheet';
+import { useSettingProposal } from './useSettingProposal';
+
+const WEIGHT_UNIT_NAMES: Record<WeightUnit, string> = { kg: 'kilograms', lb: 'pounds' };
+
+export function UnitsGroup({ profile }: { profile: ProfileResponse }) {
+  const showToast = useToast();
+  const update = useUpdateProfileMutation();
+  const { proposeChange, sheetProps } = useSettingProposal();
+
+  function proposeWeightUnit(unit: WeightUnit) {
+    proposeChange({
+      title: `Lift in ${WEIGHT_UNIT_NAMES[unit]}`,
+      operation: { kind: 'change_units', weight_unit: unit },
+    });
+  }
+
+  function saveHeightUnit(unit: HeightUnit) {
+    update.mutate(
+      { height_unit: unit },
+      { onError: (error) => showToast({ type: 'error', message: getErrorMessage(error) }) },
+    );
+  }
+
+  return (
+    <>
+      <ListGroup title="Units">
+        <ChoiceRow
+          title="Weight"
+          icon="scale-outline"
+          options={WEIGHT_UNIT_OPTIONS}
+          value={profile.weight_unit}
+          onChange={proposeWeightUnit}
+        />
+        <ChoiceRow
+          title="Height"
+          icon="body-outline"
+          options={HEIGHT_UNIT_OPTIONS}
+          value={update.isPending ? update.variables.height_unit : profile.height_unit}
+          onChange={saveHeightUnit}
+        />
+      </ListGroup>
+      <SettingProposalSheet
+        {...sheetProps}
+        onApproved={() => showToast({ type: 'success', message: 'Weight unit saved' })}
+      />
+    </>
+  );
+}
