@@ -2,6 +2,7 @@
 
 import datetime as dt
 import math
+from dataclasses import replace
 
 from loadstar.exercises.types import Exercise, LoadType
 from loadstar.training.engine.calibration import (
@@ -32,7 +33,7 @@ def calculate_next_target(
         return estimate_first_target(exercise, starting_reps, profile)
 
     scale = get_load_scale(exercise, profile.load_settings)
-    last_set = history.recent[0].sets[-1]
+    last_set = _get_last_set(exercise, history.recent, scale)
     days_since_last_set = (session_date - history.recent[0].date).days
     needs_calibration = _needs_calibration(exercise, history.recent)
 
@@ -57,6 +58,19 @@ def calculate_next_target(
         return progress_target(exercise, last_set, starting_reps, profile.load_settings)
     kg = scale.round_to_nearest(_get_repeat_kg(exercise, last_set))
     return Target(kg, last_set.target_reps, rule, last_set)
+
+
+def _get_last_set(
+    exercise: Exercise, recent: tuple[Performance, ...], scale: LoadScale
+) -> PerformedSet:
+    """A first session's later sets count against the calibrated weight, also when offline."""
+    first_set, *later_sets = recent[0].sets
+    if not later_sets:
+        return first_set
+    if len(recent) > 1 or not exercise.has_external_load:
+        return later_sets[-1]
+    calibrated = calibrate_target(first_set, first_set.target_reps, scale)
+    return replace(later_sets[-1], target_kg=calibrated.kg)
 
 
 def _needs_calibration(exercise: Exercise, recent: tuple[Performance, ...]) -> bool:

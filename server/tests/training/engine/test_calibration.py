@@ -83,6 +83,17 @@ def test_first_set_under_10_reps_with_reps_in_reserve_progresses(reps, rir):
     assert calculate_target("back_squat", history).kg == 102.5
 
 
+@pytest.mark.parametrize(("first_set_rir", "expected_kg"), [(2, 100), (0, 87.5)])
+def test_short_set_in_an_offline_first_session_keeps_the_calibration(first_set_rir, expected_kg):
+    # Offline, every set carries the first estimate as its target.
+    sets = [
+        create_working_set(100, 5, first_set_rir, target_kg=57.5, target_reps=5),
+        create_working_set(100, 4, target_kg=57.5, target_reps=5),
+    ]
+
+    assert calculate_target("back_squat", create_history(sets)).kg == expected_kg
+
+
 def test_later_set_of_the_first_session_decides_the_next_target():
     sets = [create_working_set(60, 20, target_reps=5), create_working_set(75, 5, rir=2)]
 
