@@ -14,6 +14,7 @@ from loadstar.app import Services, create_app
 from loadstar.core.database import Base, Database
 from loadstar.core.settings import Settings
 from tests.fakes import FakeClock, FakeMailer
+from tests.training.helpers import FakePhone
 
 START_TIME = datetime(2027, 1, 11, 9, tzinfo=UTC)  # A Monday.
 
@@ -108,3 +109,44 @@ def user_client(create_user_client, user):
 def other_user_client(create_user_client):
     """A client signed in as a second user."""
     return create_user_client()
+
+
+@pytest.fixture(scope="session")
+def shared_app(settings):
+    """Unlike `app`, keeps its routes, connections and compiled statements between tests."""
+    app = create_app(settings, Services(clock=FakeClock(START_TIME), mailer=FakeMailer()))
+    yield app
+    app.state.database.engine.dispose()
+
+
+@pytest.fixture
+def create_phone(shared_app, db, settings, clock, mailer, create_user):
+    """A factory of phones signed in as `user`, or as a new user when it is omitted."""
+    shared_app.state.services = Services(clock=clock, mailer=mailer)
+
+    def create(user=None):
+        token = issue_token(db, settings, user or create_user(), clock.now())
+        db.commit()
+        client = TestClient(shared_app, headers={"Authorization": f"Bearer {token}"})
+        return FakePhone(client, clock)
+
+    return create
+
+
+@pytest.fixture
+def new_phone(create_phone, user):
+    """The phone of `user`, before onboarding."""
+    return create_phone(user)
+
+
+@pytest.fixture
+def phone(new_phone):
+    """The phone of `user`, onboarded with a full gym for Monday, Wednesday and Friday."""
+    new_phone.onboard()
+    return new_phone
+
+
+@pytest.fixture
+def first_session(phone):
+    """Today's session on `phone`, as it was planned at onboarding."""
+    return phone.get_next_session()

@@ -86,7 +86,7 @@ def edit_day(
             slots.remove(slot)
         case ModifyExercise() if slot:
             slots[slots.index(slot)] = replace(slot, set_count=operation.set_count)
-        case ReplaceExercise() if slot:
+        case ReplaceExercise() if slot and operation.replacement_id != slot.exercise_id:
             replacement = load_catalogue()[operation.replacement_id]
             if day.get_slot(replacement.id):
                 slots.remove(slot)

@@ -1,0 +1,75 @@
+from loadstar.exercises.catalogue import load_catalogue
+from tests.training.helpers import (
+    create_schedule_change,
+    get_exercise,
+    list_exercise_ids,
+    list_sets,
+    list_weights,
+)
+
+
+def count_working_sets(session, *, is_compound):
+    return sum(
+        len(list_sets(exercise))
+        for exercise in session["exercises"]
+        if load_catalogue()[exercise["exercise_id"]].is_compound == is_compound
+    )
+
+
+def test_acceptance_check_1_barbell_and_rack_plan_needs_no_bench(new_phone):
+    new_phone.onboard(equipment=["barbell", "rack"])
+
+    exercise_ids = list_exercise_ids(*new_phone.list_sessions())
+
+    required = {code for item in exercise_ids for code in load_catalogue()[item].required_equipment}
+    assert required == {"barbell", "rack"}
+
+
+def test_acceptance_check_2_squat_progresses_with_history(phone, clock):
+    phone.perform_squats({"kg": 97.5, "rir": 2}, {"kg": 97.5, "rir": 2})
+    clock.advance(days=7)
+
+    phone.perform_squats({"kg": 100, "reps": 5, "rir": 2})
+
+    squat = phone.get_next_exercise("back_squat")
+    assert set(list_weights(squat)) == {102.5}
+    assert list_weights(squat, "warmup") == [40, 62.5, 82.5]
+
+
+def test_acceptance_check_2_squat_progresses_on_a_new_account(phone):
+    phone.perform_squats({"kg": 100, "reps": 5, "rir": 2})
+
+    squat = phone.get_next_exercise("back_squat")
+    assert set(list_weights(squat)) == {102.5}
+    assert list_weights(squat, "warmup") == [40, 62.5, 82.5]
+
+
+def test_acceptance_check_3_first_set_calibrates_the_remaining_sets(phone, first_session):
+    phone.sync(phone.create_set(first_session, "bench_press", kg=60, reps=10))
+
+    bench_press = get_exercise(phone.get_session(first_session), "bench_press")
+    assert set(list_weights(bench_press)[1:]) == {60}
+
+
+def test_acceptance_check_3_first_set_calibrates_the_next_session(phone):
+    phone.perform_squats({"kg": 60, "reps": 10, "rir": 2})
+
+    assert phone.get_next_weight("back_squat") == 60
+
+
+def test_acceptance_check_9_accessory_sets_are_removed_to_meet_the_time_limit(phone):
+    phone.change_plan(create_schedule_change(session_minutes=45))
+    before = phone.get_next_session()
+    # Ten sets of ten or more reps, with their rest, take over ten minutes.
+    addition = {"kind": "add_exercise", "exercise_id": "barbell_shrug", "set_count": 10}
+
+    phone.change_plan(addition, scope="session", session=before)
+
+    after = phone.get_session(before)
+    requested_set_count = count_working_sets(before, is_compound=False) + 10
+    assert after["estimated_minutes"] <= 45
+    assert after["trimmed_set_count"] > 0
+    assert count_working_sets(after, is_compound=False) < requested_set_count
+    assert count_working_sets(after, is_compound=True) == count_working_sets(
+        before, is_compound=True
+    )
