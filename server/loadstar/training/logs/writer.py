@@ -77,7 +77,7 @@ class LogWriter:
             self._discard_session(session)
             return session
 
-        started_at = self._correct_time(data.started_at)
+        started_at = self._correct_time(data.started_at, session.started_at)
         local_date = get_local_date(self._user, started_at)
         # The phone's date wins, because the phone may have been in another time zone.
         date = data.date if abs(data.date - local_date) <= CLOCK_TOLERANCE else local_date
@@ -102,9 +102,7 @@ class LogWriter:
             self._db.add(logged_set)
         else:
             self._mark_changed(logged_set)
-        for name, value in data:
-            setattr(logged_set, name, value)
-        logged_set.logged_at = self._correct_time(data.logged_at)
+        self._update_set(logged_set, data)
         self._mark_changed(logged_set)
 
         if not logged_set.is_deleted:
@@ -120,8 +118,22 @@ class LogWriter:
         """Update the targets and the schedule for everything that was written."""
         for exercise_id in sorted(self._changed_exercise_ids):
             rebuild_history(self._db, self._user.id, exercise_id)
-        if self._changed_exercise_ids or self._has_changed_session:
+        if self._has_changed_session:
             refresh_plan(self._db, self._user, self._now)
+        elif self._changed_exercise_ids:
+            refresh_plan(
+                self._db, self._user, self._now, only_exercise_ids=self._changed_exercise_ids
+            )
+
+    def _update_set(self, logged_set: LoggedSet, data: LoggedSetData) -> None:
+        values = dict(data)
+        values["logged_at"] = self._correct_time(data.logged_at, logged_set.logged_at)
+        # The sending phone may not have seen the watch's data that was merged into the set.
+        if logged_set.source == SetSource.WATCH:
+            values["source"] = SetSource.WATCH
+            values["heart_rate_bpm"] = data.heart_rate_bpm or logged_set.heart_rate_bpm
+        for name, value in values.items():
+            setattr(logged_set, name, value)
 
     def _start_session(
         self, session: PlannedSession, started_at: dt.datetime, date: dt.date
@@ -170,9 +182,10 @@ class LogWriter:
         if logged_set.kind == SetKind.WORKING:
             self._changed_exercise_ids.add(logged_set.exercise_id)
 
-    def _correct_time(self, time: dt.datetime) -> dt.datetime:
+    def _correct_time(self, time: dt.datetime, stored_time: dt.datetime | None) -> dt.datetime:
+        """Replace an implausible `time` with `stored_time`, or with now for a new record."""
         earliest, latest = self._user.created_at - CLOCK_TOLERANCE, self._now + CLOCK_TOLERANCE
-        return time if earliest <= time <= latest else self._now
+        return time if earliest <= time <= latest else stored_time or self._now
 
     @staticmethod
     def _get_duration(started_at: dt.datetime, finished_at: dt.datetime) -> dt.timedelta:
