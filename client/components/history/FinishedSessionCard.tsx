@@ -5,15 +5,13 @@ import { View } from 'react-native';
 import { useCatalogue } from '@/api/exercises';
 import type { FinishedSessionResponse } from '@/api/generated';
 import { useWeightUnit } from '@/api/profile';
-import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
+import { ThumbnailRow } from '@/components/exercises/ThumbnailRow';
 import { DateTile } from '@/components/plan/DateTile';
 import { Card, Icon, Text } from '@/components/ui';
 
 import { groupSetsByExercise } from './grouping';
 import { calculateSessionTotals, formatSessionTotals } from './sessionTotals';
 import { UnsyncedLabel } from './UnsyncedLabel';
-
-const MAX_THUMBNAIL_COUNT = 6;
 
 export const FinishedSessionCard = memo(function FinishedSessionCard({
   session,
@@ -25,7 +23,6 @@ export const FinishedSessionCard = memo(function FinishedSessionCard({
   const exercises = groupSetsByExercise(session.logged_sets).flatMap(
     ({ exerciseId }) => catalogue.get(exerciseId) ?? [],
   );
-  const hiddenCount = exercises.length - MAX_THUMBNAIL_COUNT;
 
   return (
     <Card
@@ -44,16 +41,7 @@ export const FinishedSessionCard = memo(function FinishedSessionCard({
           </View>
           <Icon name="chevron-forward" size={18} color="muted" />
         </View>
-        <View aria-hidden className="flex-row flex-wrap items-center gap-1">
-          {exercises.slice(0, MAX_THUMBNAIL_COUNT).map((exercise) => (
-            <ExerciseThumbnail key={exercise.id} muscle={exercise.primary_muscle} size={32} />
-          ))}
-          {hiddenCount > 0 && (
-            <Text variant="labelStrong" color="muted">
-              +{hiddenCount}
-            </Text>
-          )}
-        </View>
+        <ThumbnailRow exercises={exercises} size={34} />
         <UnsyncedLabel sessionId={session.id} />
       </View>
     </Card>

@@ -29,9 +29,9 @@ export function calculateSessionTotals(
   };
 }
 
-/** "44 min · 13 sets · 5,240 kg". The weight is omitted when it is 0. */
+/** "13 sets · 44 min · 5,240 kg". The weight is omitted when it is 0. */
 export function formatSessionTotals(totals: SessionTotals, unit: WeightUnit): string {
-  const parts = [formatMinutes(totals.minutes), formatCount(totals.workingSetCount, 'set')];
+  const parts = [formatCount(totals.workingSetCount, 'set'), formatMinutes(totals.minutes)];
   if (totals.totalKg > 0) parts.push(formatTotalWeight(totals.totalKg, unit));
   return parts.join(' · ');
 }

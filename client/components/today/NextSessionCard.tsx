@@ -3,8 +3,8 @@ import { Pressable, View } from 'react-native';
 
 import { useCatalogue } from '@/api/exercises';
 import type { SessionResponse } from '@/api/generated';
-import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
 import { SessionExerciseList } from '@/components/exercises/SessionExerciseList';
+import { ThumbnailRow } from '@/components/exercises/ThumbnailRow';
 import { formatWorkload } from '@/components/plan/sessionText';
 import { StartSessionButton } from '@/components/plan/StartSessionButton';
 import { TrimmedSetsNote } from '@/components/plan/TrimmedSetsNote';
@@ -37,13 +37,7 @@ export function NextSessionCard({ session, today }: { session: SessionResponse; 
           </View>
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="muted" />
         </View>
-        {!isExpanded && (
-          <View className="flex-row flex-wrap gap-1.5">
-            {exercises.map((exercise) => (
-              <ExerciseThumbnail key={exercise.id} muscle={exercise.primary_muscle} />
-            ))}
-          </View>
-        )}
+        {!isExpanded && <ThumbnailRow exercises={exercises} size={44} />}
       </Pressable>
       {isExpanded && (
         <>
