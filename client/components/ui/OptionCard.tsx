@@ -38,6 +38,7 @@ export function OptionCard({
   return (
     <Pressable
       role={role}
+      aria-label={description ? `${title}, ${description}` : title}
       aria-checked={selected}
       disabled={disabled}
       onPress={onPress}
