@@ -1,4 +1,5 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
 import * as z from 'zod';
 
 import { useAccount } from '@/context/AccountContext';
@@ -13,11 +14,10 @@ export type Draft = z.infer<typeof draftSchema>;
 /** The account's unfinished onboarding. A storage failure costs the draft and blocks nothing. */
 export function useDraft() {
   const { storage } = useAccount();
-  const storedDraft = createStoredValue(storage, {
-    key: 'onboarding-draft',
-    version: 1,
-    schema: draftSchema,
-  });
+  const storedDraft = useMemo(
+    () => createStoredValue(storage, { key: 'onboarding-draft', version: 1, schema: draftSchema }),
+    [storage],
+  );
   const query = useQuery({
     queryKey: ['onboardingDraft'],
     queryFn: () => storedDraft.read(),
@@ -25,11 +25,15 @@ export function useDraft() {
     staleTime: 'static',
     retry: false,
   });
-  const { mutate: saveDraft } = useMutation({
-    mutationFn: (draft: Draft | null) => (draft ? storedDraft.write(draft) : storedDraft.remove()),
-    // Mutations that share a scope run in order.
-    scope: { id: 'onboardingDraft' },
-  });
+
+  /** Null removes the draft. */
+  const saveDraft = useCallback(
+    (draft: Draft | null) => {
+      const write = draft ? storedDraft.write(draft) : storedDraft.remove();
+      write.catch((error) => console.warn('Saving the onboarding draft failed', error));
+    },
+    [storedDraft],
+  );
 
   return { isLoading: query.isPending, initialDraft: query.data ?? null, saveDraft };
 }

@@ -75,8 +75,7 @@ function LoadStepEditor({ exerciseId, onClose }: Omit<LoadStepSheetProps, 'visib
       }}
       onApproved={handleApproved}
       onDeclined={onClose}
-    >
-      {stepPicker}
-    </ProposalReview>
+      header={stepPicker}
+    />
   );
 }

@@ -19,8 +19,9 @@ interface ProposalReviewProps {
   /** Called once the plan and profile caches contain the change. */
   onApproved: () => void;
   onDeclined: () => void;
-  /** Controls that vary `request`. They appear above the card and are locked during approval. */
-  children?: ReactNode;
+  /** Controls above and below the card. They are locked during approval. */
+  header?: ReactNode;
+  footer?: ReactNode;
 }
 
 /** Shows the proposal for `request`. Unmounting it declines a proposal that is still pending. */
@@ -29,7 +30,8 @@ export function ProposalReview({
   request,
   onApproved,
   onDeclined,
-  children,
+  header,
+  footer,
 }: ProposalReviewProps) {
   const { haptics } = useServices();
   const catalogue = useCatalogue();
@@ -85,13 +87,10 @@ export function ProposalReview({
   }
 
   return (
-    <>
-      {children && (
-        <View className="gap-3" style={{ pointerEvents: review.isApproving ? 'none' : 'auto' }}>
-          {children}
-        </View>
-      )}
+    <View className="gap-3" style={{ pointerEvents: review.isApproving ? 'none' : 'auto' }}>
+      {header}
       {renderContent()}
-    </>
+      {footer}
+    </View>
   );
 }

@@ -91,19 +91,18 @@ function SwapReview({
   }
 
   return (
-    <>
-      <ProposalReview
-        title={scope === 'session' ? (session?.name ?? 'This session') : 'Your whole plan'}
-        request={{
-          scope,
-          session_id: sessionId,
-          operations: [
-            { kind: 'replace_exercise', exercise_id: exerciseId, replacement_id: replacement.id },
-          ],
-        }}
-        onApproved={handleApproved}
-        onDeclined={onClose}
-      >
+    <ProposalReview
+      title={scope === 'session' ? (session?.name ?? 'This session') : 'Every week'}
+      request={{
+        scope,
+        session_id: sessionId,
+        operations: [
+          { kind: 'replace_exercise', exercise_id: exerciseId, replacement_id: replacement.id },
+        ],
+      }}
+      onApproved={handleApproved}
+      onDeclined={onClose}
+      header={
         <SegmentedControl
           label="How long the swap lasts"
           options={[
@@ -113,8 +112,10 @@ function SwapReview({
           value={scope}
           onChange={setScope}
         />
-      </ProposalReview>
-      <Button label="Choose another exercise" variant="ghost" size="medium" onPress={onBack} />
-    </>
+      }
+      footer={
+        <Button label="Choose another exercise" variant="ghost" size="medium" onPress={onBack} />
+      }
+    />
   );
 }

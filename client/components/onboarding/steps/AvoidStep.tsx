@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { useCatalogue } from '@/api/exercises';
+import type { ExerciseResponse } from '@/api/generated';
 import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
 import { Banner, Chip, OptionCard, Text, TextField } from '@/components/ui';
 import { MUSCLE_LABELS } from '@/constants/labels';
@@ -14,14 +15,15 @@ import { MAX_DISLIKE_COUNT } from '../limits';
 import type { StepProps } from './types';
 
 export function AvoidStep({ control }: StepProps) {
-  const exercises = [...useCatalogue().values()];
+  const catalogue = useCatalogue();
+  const exercises = [...catalogue.values()];
   const equipment = useWatch({ control, name: 'equipment' }) ?? [];
   const { field } = useController({ control, name: 'disliked_exercise_ids' });
   const selectedIds = field.value;
   const [query, setQuery] = useState('');
   const isSearching = query.trim() !== '';
   const isAtLimit = selectedIds.length >= MAX_DISLIKE_COUNT;
-  const selectedExercises = exercises.filter(({ id }) => selectedIds.includes(id));
+  const selectedExercises = selectedIds.flatMap((id) => catalogue.get(id) ?? []).reverse();
   const options = isSearching
     ? searchExercises(exercises, query, equipment)
     : listSuggestions(exercises, equipment);
@@ -32,17 +34,20 @@ export function AvoidStep({ control }: StepProps) {
 
   return (
     <>
-      <TextField
-        label="Search exercises"
-        icon="search"
-        placeholder="Lunge, dip, RDL…"
-        autoCapitalize="none"
-        autoCorrect={false}
-        clearButtonMode="while-editing"
-        returnKeyType="search"
-        value={query}
-        onChangeText={setQuery}
-      />
+      <View className="-mb-3 gap-1">
+        <TextField
+          label="Search exercises"
+          icon="search"
+          placeholder="Lunge, dip, RDL…"
+          autoCapitalize="none"
+          autoCorrect={false}
+          clearButtonMode="while-editing"
+          returnKeyType="search"
+          value={query}
+          onChangeText={setQuery}
+        />
+        <SelectedExercises exercises={selectedExercises} onRemove={toggleExercise} />
+      </View>
       {isAtLimit && (
         <Banner message={`That’s the limit of ${MAX_DISLIKE_COUNT}. Remove one to add another.`} />
       )}
@@ -65,21 +70,39 @@ export function AvoidStep({ control }: StepProps) {
           )}
         </View>
       </FieldGroup>
-      {selectedExercises.length > 0 && (
-        <FieldGroup label="Left out of your plan">
-          <View className="flex-row flex-wrap gap-x-2">
-            {selectedExercises.map(({ id, name }) => (
-              <Chip
-                key={id}
-                label={name}
-                aria-label={`Allow ${name} again`}
-                icon="close"
-                onPress={() => toggleExercise(id)}
-              />
-            ))}
-          </View>
-        </FieldGroup>
-      )}
     </>
+  );
+}
+
+interface SelectedExercisesProps {
+  exercises: ExerciseResponse[];
+  onRemove: (exerciseId: string) => void;
+}
+
+/** One row of constant height, so that a selection never moves the options below it. */
+function SelectedExercises({ exercises, onRemove }: SelectedExercisesProps) {
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      className="-mx-4"
+      contentContainerClassName="min-h-11 items-center gap-2 px-4"
+    >
+      {exercises.length === 0 && (
+        <Text variant="caption" color="muted">
+          Nothing left out so far.
+        </Text>
+      )}
+      {exercises.map(({ id, name }) => (
+        <Chip
+          key={id}
+          label={name}
+          aria-label={`Allow ${name} again`}
+          icon="close"
+          onPress={() => onRemove(id)}
+        />
+      ))}
+    </ScrollView>
   );
 }
