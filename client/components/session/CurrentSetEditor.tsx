@@ -52,7 +52,7 @@ export function CurrentSetEditor({ exercise, set, unit, onReveal }: CurrentSetEd
       aria-label="Current set"
       className="my-0.5 gap-2 rounded-card border-[1.5px] border-accent p-2.5"
     >
-      <View className="min-h-9 flex-row flex-wrap items-center justify-between gap-x-2 px-0.5">
+      <View className="min-h-9 flex-row flex-wrap content-center items-center justify-between gap-x-2 px-0.5">
         <View>
           <Text role="heading" variant="bodyStrong">
             {getSetName(set)}

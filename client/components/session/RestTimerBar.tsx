@@ -3,7 +3,6 @@ import Animated, { FadeInDown, FadeOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/ui';
-import { GUTTER } from '@/constants/layout';
 import { useTheme } from '@/context/ThemeContext';
 import { useSessionStore, useSessionValue } from '@/session/hooks';
 
@@ -37,15 +36,18 @@ export function RestTimerBar() {
       exiting={FadeOutDown.duration(160)}
       style={{
         position: 'absolute',
-        left: GUTTER,
-        right: GUTTER,
-        bottom: insets.bottom + BAR_MARGIN,
+        left: 0,
+        right: 0,
+        bottom: 0,
+        paddingBottom: insets.bottom + BAR_MARGIN,
       }}
     >
+      {/* Hides the list where it would show below the bar. */}
+      <View className="absolute inset-x-0 bottom-0 top-12 bg-background" />
       <View
         role="group"
         aria-label="Rest timer"
-        className="justify-center gap-1.5 rounded-sheet bg-overlay px-4 pb-1"
+        className="mx-4 justify-center gap-1.5 rounded-sheet bg-overlay px-4 pb-1"
         style={{ height: BAR_HEIGHT, boxShadow: `0 8px 24px -6px ${colors.scrim}` }}
       >
         <View className="flex-row items-center gap-2">

@@ -16,10 +16,10 @@ import { formatWeightNumber } from '@/utils/weight';
 
 const COLUMNS = {
   number: 'w-8 text-center',
-  previous: 'flex-1',
-  weight: 'w-[72px] text-center',
+  previous: 'flex-1 pl-1',
+  weight: 'w-16 text-center',
   count: 'w-12 text-center',
-  wideCount: 'w-[120px] text-center',
+  wideCount: 'w-28 text-center',
   rir: 'w-9 text-center',
 };
 // The columns have fixed widths. A row's label and its editor carry the same values at full scale.
