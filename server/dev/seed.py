@@ -58,6 +58,6 @@ def seed_user_with_history(db: Session, email: str, now: datetime) -> User:
     if db.get(Profile, user.id) is None:
         complete_onboarding(db, user, GYM_USER_ANSWERS, start)
         simulated_user = SimulatedUser(db, user, seed=1)
-        for day_index in range(HISTORY_DAYS):
-            simulated_user.train_on(start.date() + timedelta(days=day_index))
+        for day_index in range(0, HISTORY_DAYS, 7):
+            simulated_user.train(start.date() + timedelta(days=day_index), day_count=7)
     return user

@@ -9,7 +9,6 @@ from zoneinfo import ZoneInfo
 from sqlalchemy.orm import Session
 
 from loadstar.accounts.models import User
-from loadstar.accounts.service import get_local_date
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.sync.schemas import LoggedSetItem, SessionItem, SyncItem, SyncStatus
 from loadstar.sync.service import sync_items
@@ -22,10 +21,10 @@ from loadstar.training.plans.schemas import SessionResponse
 from loadstar.training.plans.service import get_plan
 
 START_TIME = dt.time(18)
-ATTENDANCE_RATE = 0.93
-INITIAL_RIR = 6
-STRENGTH_GAIN_PER_SESSION = 0.012
-MAX_STRENGTH_GAIN = 1.5
+MAX_SESSION_DURATION = dt.timedelta(hours=2)
+INITIAL_RIR = 8
+STRENGTH_GAIN_PER_SESSION = 0.018
+MAX_STRENGTH_GAIN = 1.8
 MAX_REPORTED_RIR = 3
 
 
@@ -39,36 +38,42 @@ class SimulatedUser:
         self._initial_strength: dict[str, float] = {}
         self._strength: dict[str, float] = {}
 
-    def train_on(self, date: dt.date) -> int:
-        """Perform the session planned for `date`, if any, and return the number of sets logged."""
-        started_at = dt.datetime.combine(date, START_TIME, ZoneInfo(self._user.time_zone))
-        plan = get_plan(self._db, self._user, started_at)
-        session = next(item for item in plan.sessions if item.status == SessionStatus.PLANNED)
-        if session.date != date or self._random.random() > ATTENDANCE_RATE:
-            return 0
+    def train(self, start_date: dt.date, day_count: int = 1) -> int:
+        """Follow the plan for `day_count` days, sync once, and return the number of sets."""
+        end_date = start_date + dt.timedelta(days=day_count - 1)
+        plan = get_plan(self._db, self._user, self._get_start_time(start_date))
+        items: list[SyncItem] = []
+        for session in plan.sessions:
+            if session.status == SessionStatus.PLANNED and session.date <= end_date:
+                items += self._perform_session(session)
 
+        sync_time = self._get_start_time(end_date) + MAX_SESSION_DURATION
+        for result in sync_items(self._db, self._user, self._device_id, items, sync_time):
+            if result.status != SyncStatus.APPLIED:
+                raise RuntimeError(f"Sync refused a simulated item: {result}")
+        return sum(isinstance(item, LoggedSetItem) for item in items)
+
+    def _get_start_time(self, date: dt.date) -> dt.datetime:
+        return dt.datetime.combine(date, START_TIME, ZoneInfo(self._user.time_zone))
+
+    def _perform_session(self, session: SessionResponse) -> list[SyncItem]:
+        started_at = self._get_start_time(session.date)
         finished_at = started_at + dt.timedelta(minutes=session.estimated_minutes)
-        items = self._perform_sets(session, started_at, finished_at)
-        set_count = len(items)
+        set_items = self._perform_sets(session, started_at, finished_at)
         data = SessionLogData(
             status=SessionStatus.DONE,
-            date=get_local_date(self._user, started_at),
+            date=session.date,
             started_at=started_at,
             finished_at=finished_at,
         )
-        items.append(
-            SessionItem(
-                entity="session",
-                id=session.id,
-                sequence=next(self._sequences),
-                base_revision=session.revision,
-                data=data,
-            )
+        session_item = SessionItem(
+            entity="session",
+            id=session.id,
+            sequence=next(self._sequences),
+            base_revision=session.revision,
+            data=data,
         )
-        for result in sync_items(self._db, self._user, self._device_id, items, finished_at):
-            if result.status != SyncStatus.APPLIED:
-                raise RuntimeError(f"Sync refused a simulated item: {result}")
-        return set_count
+        return [*set_items, session_item]
 
     def _perform_sets(
         self, session: SessionResponse, started_at: dt.datetime, finished_at: dt.datetime

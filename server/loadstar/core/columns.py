@@ -5,7 +5,17 @@ from enum import StrEnum
 from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, Dialect, Enum, ForeignKey, Text, TypeDecorator, cast
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    Dialect,
+    Enum,
+    ForeignKey,
+    Text,
+    TypeDecorator,
+    cast,
+    type_coerce,
+)
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -26,7 +36,10 @@ def create_enum_type(enum_class: type[StrEnum]) -> Enum:
 
 
 class TypedJson(TypeDecorator[T], Generic[T]):
-    """A JSONB column holding an immutable value. Assign a new value to change it."""
+    """A JSONB column holding an immutable value. Assign a new value to change it.
+
+    Values cross the driver as text, which Pydantic handles much faster than dicts.
+    """
 
     impl = JSONB(none_as_null=True)
     cache_ok = True
@@ -35,21 +48,23 @@ class TypedJson(TypeDecorator[T], Generic[T]):
         super().__init__()
         self.adapter = adapter
 
-    def process_bind_param(self, value: T | None, _dialect: Dialect) -> object:
-        return None if value is None else self.adapter.dump_python(value, mode="json")
+    def bind_expression(self, parameter: BindParameter[T]) -> ColumnElement[Any]:
+        return cast(type_coerce(parameter, _JsonText(self.adapter)), JSONB)
 
     def column_expression(self, column: ColumnElement[Any]) -> ColumnElement[T]:
-        # Pydantic parses JSON text about twice as fast as it validates the driver's dicts.
-        return cast(column, _TypedJsonText(self.adapter))
+        return cast(column, _JsonText(self.adapter))
 
 
-class _TypedJsonText(TypeDecorator[T], Generic[T]):
+class _JsonText(TypeDecorator[T], Generic[T]):
     impl = Text
     cache_ok = True
 
     def __init__(self, adapter: TypeAdapter[T]) -> None:
         super().__init__()
         self.adapter = adapter
+
+    def process_bind_param(self, value: T | None, _dialect: Dialect) -> str | None:
+        return None if value is None else self.adapter.dump_json(value).decode()
 
     def process_result_value(self, value: str | None, _dialect: Dialect) -> T | None:
         return None if value is None else self.adapter.validate_json(value)

@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from loadstar.training.plans.models import PlanDecision
 from tests.accounts.helpers import run_concurrently
-from tests.training.helpers import get_exercise, list_weights
+from tests.training.helpers import create_swap, get_exercise, list_weights
 
 
 def load_decision_reasons(db):
@@ -162,3 +162,14 @@ def test_best_e1rm_ignores_sets_above_12_reps(phone):
     results = phone.get("/plan")["results_by_exercise"]["back_squat"]
 
     assert results["best_e1rm_kg"] == pytest.approx(120)
+
+
+def test_target_swapped_in_mid_session_has_a_decision(phone, first_session, db):
+    phone.sync(phone.create_start(first_session))
+
+    phone.change_plan(
+        create_swap("bench_press", "band_chest_press"), scope="session", session=first_session
+    )
+
+    exercise = get_exercise(phone.get_session(first_session), "band_chest_press")
+    assert load_decision_reasons(db).get("band_chest_press") == [exercise["reason"]["text"]]

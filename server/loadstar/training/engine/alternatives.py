@@ -10,7 +10,7 @@ from loadstar.training.engine.errors import PlanError
 from loadstar.training.engine.operations import Diff, DiffScope, ReplaceExercise
 from loadstar.training.engine.plan import PlannedExercise
 from loadstar.training.engine.profile import TrainingProfile, is_eligible, suits_ability
-from loadstar.training.engine.resolution import resolve_session
+from loadstar.training.engine.resolution import calculate_targets, resolve_session
 from loadstar.training.engine.schedule import ScheduledSession, get_open_session
 from loadstar.training.engine.selection import is_below_bar
 from loadstar.training.engine.state import PlanState
@@ -82,7 +82,7 @@ def _rank_replacements(
 def _find_planned_exercise(
     state: PlanState, session: ScheduledSession, exercise_id: str
 ) -> PlannedExercise | None:
-    exercises = resolve_session(state, session, targets={}).exercises
+    exercises = resolve_session(state, session, calculate_targets(state, [session])).exercises
     return next((item for item in exercises if item.exercise_id == exercise_id), None)
 
 

@@ -1,7 +1,8 @@
 """The part of a user's log that targets and records depend on."""
 
 import datetime as dt
-from dataclasses import dataclass, replace
+from collections.abc import Iterable
+from dataclasses import dataclass
 from uuid import UUID
 
 # Stall detection reads three sessions; a fourth may be in progress.
@@ -39,11 +40,15 @@ class Bests:
     kg: float = 0
     e1rm_kg: float = 0
 
-    def include_set(self, kg: float, reps: int) -> "Bests":
-        if reps == 0:
-            return self
-        e1rm_kg = estimate_one_rep_max(kg, reps) if reps <= MAX_RECORD_REPS else 0
-        return Bests(max(self.kg, kg), max(self.e1rm_kg, e1rm_kg))
+    def include_sets(self, results: Iterable[tuple[float, int]]) -> "Bests":
+        """`results` holds (kg, reps) pairs."""
+        best_kg, best_e1rm_kg = self.kg, self.e1rm_kg
+        for kg, reps in results:
+            if reps > 0:
+                best_kg = max(best_kg, kg)
+            if 0 < reps <= MAX_RECORD_REPS:
+                best_e1rm_kg = max(best_e1rm_kg, estimate_one_rep_max(kg, reps))
+        return Bests(best_kg, best_e1rm_kg)
 
 
 @dataclass(frozen=True)
@@ -58,14 +63,12 @@ class ExerciseHistory:
 
     def exclude_sessions(self, session_ids: set[UUID]) -> "ExerciseHistory":
         recent = tuple(item for item in self.recent if item.session_id not in session_ids)
-        return replace(self, recent=recent)
+        return ExerciseHistory(recent, self.older_bests)
 
     def calculate_bests(self) -> Bests:
-        bests = self.older_bests
-        for performance in self.recent:
-            for performed_set in performance.sets:
-                bests = bests.include_set(performed_set.kg, performed_set.reps)
-        return bests
+        return self.older_bests.include_sets(
+            {(item.kg, item.reps) for performance in self.recent for item in performance.sets}
+        )
 
 
 EMPTY_HISTORY = ExerciseHistory()

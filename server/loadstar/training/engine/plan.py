@@ -62,5 +62,5 @@ class ResolvedSession:
 class ResolvedPlan:
     # Those in progress first, then in date order.
     sessions: tuple[ResolvedSession, ...]
-    # For every exercise in an unstarted session.
+    # The next target of every exercise in `sessions`.
     targets: dict[str, Target]

@@ -1,11 +1,13 @@
 """Resolves template, overrides and history into dated sessions and sets."""
 
+from collections.abc import Iterable, Mapping
 from dataclasses import replace
 from uuid import UUID, uuid5
 
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import LoadType
 from loadstar.training.engine.calibration import calibrate_target
+from loadstar.training.engine.history import ExerciseHistory
 from loadstar.training.engine.loads import get_load_scale
 from loadstar.training.engine.next_target import calculate_next_target
 from loadstar.training.engine.plan import (
@@ -33,26 +35,32 @@ from loadstar.training.engine.warmups import build_warmups
 
 def resolve_plan(state: PlanState) -> ResolvedPlan:
     """The same `state` always gives the same sessions and sets, with the same ids."""
+    scheduled = schedule_sessions(state)
+    targets = calculate_targets(state, scheduled)
+    sessions = tuple(resolve_session(state, session, targets) for session in scheduled)
+    return ResolvedPlan(sessions, targets)
+
+
+def calculate_targets(state: PlanState, sessions: Iterable[ScheduledSession]) -> dict[str, Target]:
+    """Each exercise's next target, as of its first unstarted session. Later ones repeat it."""
     targets: dict[str, Target] = {}
-    sessions = [resolve_session(state, session, targets) for session in schedule_sessions(state)]
-    return ResolvedPlan(tuple(sessions), targets)
+    for session in sorted(sessions, key=lambda session: session.is_started):
+        for slot in session.day.slots:
+            if slot.exercise_id not in targets:
+                history = state.get_history(slot.exercise_id)
+                targets[slot.exercise_id] = _calculate_target(state, session, slot, history)
+    return targets
 
 
 def resolve_session(
-    state: PlanState, session: ScheduledSession, targets: dict[str, Target]
+    state: PlanState, session: ScheduledSession, targets: Mapping[str, Target]
 ) -> ResolvedSession:
-    """`targets` holds the targets of earlier unstarted sessions, and receives this session's.
-
-    Later sessions repeat an exercise's next target until it has been performed.
-    """
-    prescriptions = []
-    for slot in session.day.slots:
-        if session.is_started:
-            prescriptions.append(_prescribe_started_slot(state, session, slot))
-            continue
-        if slot.exercise_id not in targets:
-            targets[slot.exercise_id] = _calculate_target(state, session, slot)
-        prescriptions.append(prescribe_slot(slot, targets[slot.exercise_id], state.profile))
+    prescriptions = [
+        _prescribe_started_slot(state, session, slot)
+        if session.is_started
+        else prescribe_slot(slot, targets[slot.exercise_id], state.profile)
+        for slot in session.day.slots
+    ]
     return _build_session(state, session, prescriptions)
 
 
@@ -63,8 +71,9 @@ def prescribe_slot(slot: Slot, target: Target, profile: TrainingProfile) -> Pres
     return Prescription(exercise, target, warmups, slot.set_count, rest_seconds)
 
 
-def _calculate_target(state: PlanState, session: ScheduledSession, slot: Slot) -> Target:
-    history = state.get_history(slot.exercise_id).exclude_sessions({session.id})
+def _calculate_target(
+    state: PlanState, session: ScheduledSession, slot: Slot, history: ExerciseHistory
+) -> Target:
     exercise = load_catalogue()[slot.exercise_id]
     return calculate_next_target(exercise, slot.starting_reps, history, state.profile, session.date)
 
@@ -78,7 +87,9 @@ def _prescribe_started_slot(
         if performance := state.get_history(exercise_id).get_performance(session.id):
             performed_set_count += len(performance.sets)
     remaining_slot = replace(slot, set_count=max(1, slot.set_count - performed_set_count))
-    return prescribe_slot(remaining_slot, _calculate_target(state, session, slot), state.profile)
+    history = state.get_history(slot.exercise_id).exclude_sessions({session.id})
+    target = _calculate_target(state, session, slot, history)
+    return prescribe_slot(remaining_slot, target, state.profile)
 
 
 def _build_session(

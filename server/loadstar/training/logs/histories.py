@@ -80,7 +80,4 @@ def _load_bests(db: Session, condition: ColumnElement[bool]) -> Bests:
     rows = db.execute(
         select(func.max(LoggedSet.kg), LoggedSet.reps).where(condition).group_by(LoggedSet.reps)
     )
-    bests = Bests()
-    for kg, reps in rows:
-        bests = bests.include_set(kg, reps)
-    return bests
+    return Bests().include_sets((kg, reps) for kg, reps in rows)

@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from sqlalchemy import and_, func, or_, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, defer
 
 from loadstar.accounts.models import User
 from loadstar.accounts.service import get_local_date
@@ -102,6 +102,7 @@ def _load_current_sessions(
                 ),
             )
         )
+        .options(defer(PlannedSession.exercises))
         .order_by(PlannedSession.sequence)
     ).all()
 

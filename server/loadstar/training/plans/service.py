@@ -2,7 +2,7 @@
 
 import datetime as dt
 import uuid
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 
 from sqlalchemy import and_, or_, select
 from sqlalchemy.orm import Session
@@ -48,10 +48,12 @@ def start_program(db: Session, user: User, profile: TrainingProfile, now: dt.dat
     refresh_plan(db, user, now)
 
 
-def refresh_plan(db: Session, user: User, now: dt.datetime) -> None:
+def refresh_plan(
+    db: Session, user: User, now: dt.datetime, *, only_exercise_ids: Collection[str] | None = None
+) -> None:
     """Resolve the plan for the current date and history. Requires the lock on `user`."""
     stored = load_plan(db, user, now)
-    save_plan(db, stored, stored.state, now)
+    save_plan(db, stored, stored.state, now, only_exercise_ids=only_exercise_ids)
 
 
 def get_plan(db: Session, user: User, now: dt.datetime) -> PlanResponse:
