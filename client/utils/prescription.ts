@@ -66,6 +66,12 @@ export function formatCompactSet(set: SetValues, exercise: ExerciseLoad, unit: W
   return `${formatWeightNumber(set.kg, unit)} × ${set.reps}`;
 }
 
+/** "3 warm-ups", or null if there are none. */
+export function formatWarmupCount(plannedExercise: Pick<PlannedExercise, 'sets'>): string | null {
+  const warmupCount = getWarmupSets(plannedExercise.sets).length;
+  return warmupCount > 0 ? formatCount(warmupCount, 'warm-up') : null;
+}
+
 /** "3 × 5 · 102.5 kg · 3 warm-ups". The target shown is that of the last working set. */
 export function formatPrescription(
   plannedExercise: Pick<PlannedExercise, 'sets'>,
@@ -78,11 +84,10 @@ export function formatPrescription(
   if (!lastSet) return '';
 
   const target = getTargetValues(lastSet);
-  const warmupCount = includeWarmups ? getWarmupSets(plannedExercise.sets).length : 0;
   return [
     appendSide(`${workingSets.length} × ${formatRepsOrSeconds(target)}`, exercise),
     formatLoad(target.kg, exercise, unit),
-    warmupCount > 0 && formatCount(warmupCount, 'warm-up'),
+    includeWarmups && formatWarmupCount(plannedExercise),
   ]
     .filter(Boolean)
     .join(' · ');

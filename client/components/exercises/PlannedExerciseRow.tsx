@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import type { ExerciseResponse, PlannedExercise, WeightUnit } from '@/api/generated';
 import { Text } from '@/components/ui';
-import { formatPrescription } from '@/utils/prescription';
+import { formatPrescription, formatWarmupCount } from '@/utils/prescription';
 
 import { ExerciseThumbnail } from './ExerciseThumbnail';
 import { TrendBadge } from './TrendBadge';
@@ -25,18 +25,31 @@ export function PlannedExerciseRow({
   plannedExercise,
   exercise,
   unit,
-  subtitle = formatPrescription(plannedExercise, exercise, unit),
+  subtitle,
   trailing = <TrendBadge reason={plannedExercise.reason} />,
   onPress,
 }: PlannedExerciseRowProps) {
+  const prescription = formatPrescription(plannedExercise, exercise, unit, {
+    includeWarmups: false,
+  });
+  const warmupText = subtitle === undefined ? formatWarmupCount(plannedExercise) : null;
   const content = (
     <>
       <ExerciseThumbnail muscle={exercise.primary_muscle} />
       <View className="flex-1">
         <Text variant="bodyStrong">{exercise.name}</Text>
-        <Text variant="caption" color="muted">
-          {subtitle}
-        </Text>
+        {/* Separate texts, so that a line wraps before the warm-ups and not at their hyphen. */}
+        <View className="flex-row flex-wrap">
+          <Text variant="caption" color="muted">
+            {subtitle ?? prescription}
+            {warmupText && ' · '}
+          </Text>
+          {warmupText && (
+            <Text variant="caption" color="muted">
+              {warmupText}
+            </Text>
+          )}
+        </View>
       </View>
       {trailing}
     </>

@@ -15,7 +15,7 @@ export function ThumbnailRow({ exercises, size }: { exercises: ExerciseResponse[
   const hiddenCount = exercises.length - visibleExercises.length;
 
   return (
-    <View aria-hidden className="flex-row gap-1.5">
+    <View aria-hidden className="flex-row flex-wrap gap-1.5">
       {visibleExercises.map((exercise) => (
         <ExerciseThumbnail key={exercise.id} muscle={exercise.primary_muscle} size={size} />
       ))}

@@ -68,7 +68,7 @@ function EmptyHistory({ query }: { query: HistoryQuery }) {
       <EmptyState
         icon="time-outline"
         title="No sessions yet"
-        message="Every session you finish is kept here, set by set."
+        message="Finish your first session and it appears here, with every set you logged."
         action={{ label: 'Go to Today', onPress: () => router.navigate('/') }}
       />
     );

@@ -75,7 +75,7 @@ function SessionDetails({ sessionId, session }: { sessionId: string; session: Se
             <UnsyncedLabel sessionId={sessionId} />
           </Card>
           <Text variant="caption" color="muted" className="px-1">
-            Tap a set to correct or delete it. Your targets follow.
+            Tap a set to correct or delete it.
           </Text>
           {groups.map((group) => (
             <LoggedExerciseCard key={group.exerciseId} group={group} onSelectSet={setEditedSet} />

@@ -10,6 +10,9 @@ const VARIANTS = {
   plain: { background: 'bg-transparent', weekday: 'muted', day: 'muted' },
 } as const;
 
+// Keeps every tile the same width, so that the rows of a list align.
+const MAX_WEEKDAY_FONT_SCALE = 1.3;
+
 interface DateTileProps {
   date: string;
   variant?: keyof typeof VARIANTS;
@@ -27,7 +30,7 @@ export function DateTile({ date, variant = 'default' }: DateTileProps) {
         background,
       )}
     >
-      <Text variant="labelStrong" color={weekday}>
+      <Text variant="labelStrong" color={weekday} maxFontSizeMultiplier={MAX_WEEKDAY_FONT_SCALE}>
         {formatDate(date, 'EEE')}
       </Text>
       <Text variant="heading" color={day}>

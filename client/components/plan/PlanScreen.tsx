@@ -52,6 +52,11 @@ export function PlanScreen({ date, week, onWeekChange }: PlanScreenProps) {
   const weekStart = selectWeekStart(weekStarts, week ?? date ?? sessions[0]?.date) ?? today;
   const days = listWeekDays(sessions, weekStart);
 
+  function changeWeek(newWeekStart: string) {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    onWeekChange(newWeekStart);
+  }
+
   return (
     <Screen
       hasTabBar
@@ -64,7 +69,7 @@ export function PlanScreen({ date, week, onWeekChange }: PlanScreenProps) {
             weekStarts={weekStarts}
             weekStart={weekStart}
             session={days.flatMap((day) => day.sessions).at(-1)}
-            onChange={onWeekChange}
+            onChange={changeWeek}
           />
         </View>
       }

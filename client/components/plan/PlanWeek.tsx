@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useRef, useState } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
 
 import { Icon, Text } from '@/components/ui';
 
@@ -12,24 +12,27 @@ interface PlanWeekProps {
   today: string;
   /** The day whose session starts out expanded. */
   initialDate: string | undefined;
-  /** Reports the position of `initialDate`, relative to the first day. */
+  /** Called once, with the position of `initialDate` in the parent view. */
   onInitialDayLayout: (offsetY: number) => void;
 }
 
 export function PlanWeek({ days, today, initialDate, onInitialDayLayout }: PlanWeekProps) {
   const [expandedDate, setExpandedDate] = useState(initialDate);
+  const hasReportedLayoutRef = useRef(false);
+
+  function reportInitialDayLayout(event: LayoutChangeEvent) {
+    if (hasReportedLayoutRef.current) return;
+    hasReportedLayoutRef.current = true;
+    onInitialDayLayout(event.nativeEvent.layout.y);
+  }
 
   return (
-    <View className="gap-1.5">
+    <>
       {days.map(({ date, sessions }) => (
         <View
           key={date}
-          className="gap-1.5"
-          onLayout={
-            date === initialDate
-              ? (event) => onInitialDayLayout(event.nativeEvent.layout.y)
-              : undefined
-          }
+          className="-my-0.5 gap-2"
+          onLayout={date === initialDate ? reportInitialDayLayout : undefined}
         >
           {sessions.length === 0 && <RestDayRow date={date} isToday={date === today} />}
           {sessions.map((session) => (
@@ -43,7 +46,7 @@ export function PlanWeek({ days, today, initialDate, onInitialDayLayout }: PlanW
           ))}
         </View>
       ))}
-    </View>
+    </>
   );
 }
 
