@@ -98,6 +98,7 @@ export class Outbox extends Store<OutboxState> {
 
   private async write(write: OutboxWrite): Promise<void> {
     await this.queue.enqueue(write);
-    void this.flush();
+    // Offline, an attempt would serialise the whole queue for nothing. Reconnecting sends it.
+    if (onlineManager.isOnline()) void this.flush();
   }
 }

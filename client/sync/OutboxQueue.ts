@@ -44,12 +44,19 @@ export class OutboxQueue extends Store<readonly OutboxItem[]> {
     });
   }
 
-  /** Removes `sentItem`. If a newer write has replaced it, bases that write on `revision`. */
-  acknowledge(sentItem: OutboxItem, revision: number): Promise<void> {
+  /**
+   * Removes `appliedItems`, whose `base_revision` is their new revision. A newer write that has
+   * replaced one of them stays, and is based on that revision.
+   */
+  acknowledge(appliedItems: readonly OutboxItem[]): Promise<void> {
     return this.runChange(async () => {
-      const item = this.findItem(sentItem.id);
-      if (item?.sequence === sentItem.sequence) await this.removeItem(item.id);
-      else if (item) await this.saveItem({ ...item, base_revision: revision });
+      const finishedIds: string[] = [];
+      for (const { id, sequence, base_revision } of appliedItems) {
+        const item = this.findItem(id);
+        if (item?.sequence === sequence) finishedIds.push(id);
+        else if (item) await this.saveItem({ ...item, base_revision });
+      }
+      await this.removeItems(finishedIds);
     });
   }
 
@@ -62,7 +69,7 @@ export class OutboxQueue extends Store<readonly OutboxItem[]> {
   }
 
   remove(id: string): Promise<void> {
-    return this.runChange(() => this.removeItem(id));
+    return this.runChange(() => this.removeItems([id]));
   }
 
   private runChange(change: () => Promise<void>): Promise<void> {
@@ -78,8 +85,8 @@ export class OutboxQueue extends Store<readonly OutboxItem[]> {
     this.setState(items.sort((first, second) => first.sequence - second.sequence));
   }
 
-  private async removeItem(id: string): Promise<void> {
-    await this.storage.removeItem(id);
-    this.setState(this.getState().filter((item) => item.id !== id));
+  private async removeItems(ids: string[]): Promise<void> {
+    await Promise.all(ids.map((id) => this.storage.removeItem(id)));
+    this.setState(this.getState().filter((item) => !ids.includes(item.id)));
   }
 }

@@ -109,6 +109,6 @@ export class OutboxSender extends Store<SenderState> {
     if (appliedItems.length === 0) return;
 
     await this.onApplied(appliedItems);
-    for (const item of appliedItems) await this.queue.acknowledge(item, item.base_revision);
+    await this.queue.acknowledge(appliedItems);
   }
 }

@@ -15,7 +15,7 @@ const deviceSchema = z.object({ id: z.uuid(), lastSequence: z.int().nonnegative(
 
 type Device = z.infer<typeof deviceSchema>;
 
-/** The stored form of one account's outbox. Calls must not overlap; `OutboxQueue` orders them. */
+/** The stored form of one account's outbox. `OutboxQueue` orders the calls. */
 export class OutboxStorage {
   private readonly itemStorage: KeyValueStorage;
   private readonly corruptStorage: KeyValueStorage;

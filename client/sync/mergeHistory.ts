@@ -7,7 +7,7 @@ import type {
   SessionResponse,
 } from '@/api/generated';
 
-import { applySetItem } from './mergeSets';
+import { mergeSets } from './mergeSets';
 import type { OutboxItem } from './outboxItem';
 
 export type HistoryData = InfiniteData<HistoryPageResponse>;
@@ -16,17 +16,6 @@ function getFinishedSession(session: SessionResponse): FinishedSessionResponse |
   const { id, revision, name, date, started_at, finished_at, logged_sets } = session;
   if (!started_at || !finished_at) return null;
   return { id, revision, name, date, started_at, finished_at, logged_sets };
-}
-
-function applySetItems(
-  session: FinishedSessionResponse,
-  items: readonly OutboxItem[],
-): FinishedSessionResponse {
-  const setItems = items
-    .filter((item) => item.entity === 'logged_set')
-    .filter((item) => item.data.session_id === session.id);
-  if (setItems.length === 0) return session;
-  return { ...session, logged_sets: setItems.reduce(applySetItem, session.logged_sets) };
 }
 
 function compareNewestFirst(first: FinishedSessionResponse, second: FinishedSessionResponse) {
@@ -48,7 +37,10 @@ export function mergeHistory(
     .filter((session) => session !== null);
 
   const pages = history.pages.map((page, index) => {
-    const sessions = page.sessions.map((session) => applySetItems(session, items));
+    const sessions = page.sessions.map((session) => ({
+      ...session,
+      logged_sets: mergeSets(session, items),
+    }));
     return {
       ...page,
       sessions: index === 0 ? [...newSessions, ...sessions].sort(compareNewestFirst) : sessions,

@@ -7,17 +7,22 @@ import type {
 } from '@/api/generated';
 import { calculateE1rm } from '@/utils/e1rm';
 
-import { applySetItem } from './mergeSets';
+import { mergeSets } from './mergeSets';
 import { getSessionId, type OutboxItem } from './outboxItem';
 
 const LOAD_TYPES_WITHOUT_RECORDS: LoadType[] = ['assisted', 'bodyweight', 'band', 'hold'];
 
-function applyItem(session: SessionResponse, item: OutboxItem): SessionResponse {
-  if (item.entity === 'logged_set') {
-    return { ...session, logged_sets: applySetItem(session.logged_sets, item) };
+function mergeSession(session: SessionResponse, items: readonly OutboxItem[]): SessionResponse {
+  const sets = mergeSets(session, items);
+  const item = items.find(({ id }) => id === session.id);
+  if (item?.entity !== 'session') {
+    return sets === session.logged_sets ? session : { ...session, logged_sets: sets };
   }
+
   const revision = item.base_revision;
-  if (item.data.status !== 'planned') return { ...session, ...item.data, revision };
+  if (item.data.status !== 'planned') {
+    return { ...session, ...item.data, revision, logged_sets: sets };
+  }
   return {
     ...session,
     revision,
@@ -72,11 +77,7 @@ export function mergePlan(
 ): PlanResponse {
   if (items.length === 0) return plan;
 
-  const sessions = sortByDate(
-    plan.sessions.map((session) =>
-      items.filter((item) => getSessionId(item) === session.id).reduce(applyItem, session),
-    ),
-  );
+  const sessions = sortByDate(plan.sessions.map((session) => mergeSession(session, items)));
 
   const changedIds = new Set(items.map(getSessionId));
   const resultsByExercise = { ...plan.results_by_exercise };

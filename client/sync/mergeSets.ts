@@ -1,6 +1,6 @@
 import type { LoggedSetResponse } from '@/api/generated';
 
-import type { OutboxSetItem } from './outboxItem';
+import type { OutboxItem, OutboxSetItem } from './outboxItem';
 
 export function getItemSet({ id, base_revision, data }: OutboxSetItem): LoggedSetResponse {
   const { is_deleted: _isDeleted, ...values } = data;
@@ -11,13 +11,22 @@ function compareSets(first: LoggedSetResponse, second: LoggedSetResponse): numbe
   return Date.parse(first.logged_at) - Date.parse(second.logged_at) || first.order - second.order;
 }
 
-/** Returns `sets` with `item` applied, in the server's order. */
-export function applySetItem(sets: LoggedSetResponse[], item: OutboxSetItem): LoggedSetResponse[] {
-  const otherSets = sets.filter((set) => set.id !== item.id);
-  if (item.data.is_deleted) return otherSets;
+/** Returns the sets of `session` with its items applied, in the server's order. */
+export function mergeSets(
+  session: { id: string; logged_sets: LoggedSetResponse[] },
+  items: readonly OutboxItem[],
+): LoggedSetResponse[] {
+  const setItems = items
+    .filter((item) => item.entity === 'logged_set')
+    .filter((item) => item.data.session_id === session.id);
+  if (setItems.length === 0) return session.logged_sets;
 
-  // The server keeps one log for each planned set.
-  const plannedSetId = item.data.planned_set_id;
-  const keptSets = otherSets.filter((set) => !plannedSetId || set.planned_set_id !== plannedSetId);
-  return [...keptSets, getItemSet(item)].sort(compareSets);
+  const changedIds = new Set(setItems.map(({ id }) => id));
+  const sets = [
+    ...session.logged_sets.filter(({ id }) => !changedIds.has(id)),
+    ...setItems.filter(({ data }) => !data.is_deleted).map(getItemSet),
+  ];
+  // Like the server, keep only the later of two logs of one planned set.
+  const uniqueSets = new Map(sets.map((set) => [set.planned_set_id ?? set.id, set]));
+  return [...uniqueSets.values()].sort(compareSets);
 }

@@ -8,11 +8,9 @@ import { createServices, type Services } from '@/services';
 
 import { createFakeAdapters } from './fakeAdapters';
 
-export async function renderWithProviders(
-  element: ReactElement,
-  services: Services = createServices(createFakeAdapters()),
-) {
-  function Providers({ children }: { children: ReactNode }) {
+/** Returns the `wrapper` option for `render` and `renderHook`. */
+export function createProviders(services: Services) {
+  return function Providers({ children }: { children: ReactNode }) {
     return (
       <ServicesProvider value={services}>
         <AccountProvider>
@@ -20,7 +18,13 @@ export async function renderWithProviders(
         </AccountProvider>
       </ServicesProvider>
     );
-  }
+  };
+}
+
+export async function renderWithProviders(
+  element: ReactElement,
+  services: Services = createServices(createFakeAdapters()),
+) {
   await services.auth.restore();
-  return render(element, { wrapper: Providers });
+  return render(element, { wrapper: createProviders(services) });
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useRequestCodeMutation } from '@/api/signIn';
-import { Button } from '@/components/ui';
+import { Button, Text } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 
 interface ResendCodeButtonProps {
@@ -34,13 +34,19 @@ export function ResendCodeButton({ email, onSent, onError }: ResendCodeButtonPro
     onSent();
   }
 
+  if (isWaiting) {
+    return (
+      <Text variant="caption" color="muted" tabular className="min-h-11 py-3 text-center">
+        You can ask for a new code in {remainingSeconds} s
+      </Text>
+    );
+  }
   return (
     <Button
-      label={isWaiting ? `Send a new code in ${remainingSeconds} s` : 'Send a new code'}
+      label="Send a new code"
       variant="secondary"
       size="small"
       icon="refresh"
-      disabled={isWaiting}
       loading={requestCode.isPending}
       onPress={() => requestCode.mutate(email, { onSuccess: handleSent, onError })}
     />

@@ -25,10 +25,8 @@ export function SignInHero() {
             r={45.5}
             fill="none"
             stroke={colors.accent}
-            strokeWidth={1.6}
-            strokeLinecap="round"
-            strokeDasharray="200 286"
-            transform="rotate(-90 50 50)"
+            strokeWidth={0.6}
+            opacity={0.5}
           />
         </Svg>
         <View className="absolute">
