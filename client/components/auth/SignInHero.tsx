@@ -4,13 +4,16 @@ import Svg, { Circle } from 'react-native-svg';
 import { Logo, Text } from '@/components/ui';
 import { useTheme } from '@/context/ThemeContext';
 
-const MAX_PLATE_SIZE = 248;
-const PLATE_HEIGHT_RATIO = 0.27;
+const MIN_PLATE_SIZE = 88;
+const MAX_PLATE_SIZE = 232;
+// The height of the rest of the screen, including one banner.
+const RESERVED_HEIGHT = 540;
 
 /** The logo at the centre of a weight plate, above the app's name. */
 export function SignInHero() {
   const { colors } = useTheme();
-  const size = Math.min(useWindowDimensions().height * PLATE_HEIGHT_RATIO, MAX_PLATE_SIZE);
+  const freeHeight = useWindowDimensions().height - RESERVED_HEIGHT;
+  const size = Math.min(Math.max(freeHeight, MIN_PLATE_SIZE), MAX_PLATE_SIZE);
 
   return (
     <View className="grow items-center justify-center py-4">

@@ -7,6 +7,7 @@ import { createSignedInServices } from '@/test/signedInServices';
 
 import { AccountNavigator } from './AccountNavigator';
 
+jest.mock('@/components/sync/BackgroundRefresh', () => ({ BackgroundRefresh: () => null }));
 jest.mock('./AppStack', () => {
   const { Text } = jest.requireActual('react-native');
   return { AppStack: ({ area }: { area: string }) => <Text>{area}</Text> };
