@@ -30,6 +30,13 @@ describe('logging', () => {
     expect(getSession().loggedSetCount).toBe(1);
   });
 
+  it('ignores an action that arrives after the session was abandoned', async () => {
+    const { store, clock, getCurrentSet } = await startTestSession();
+    clock.advanceBy(6 * HOUR_MS);
+
+    expect(await store.logSet(getCurrentSet().key)).toBe('stale');
+  });
+
   it('leaves the set pending, with no rest, when storage fails', async () => {
     const { store, services, getCurrentSet, getSession } = await startTestSession();
     await store.waitForStorage();

@@ -41,7 +41,7 @@ export interface LogOptions {
   isWeightConfirmed?: boolean;
 }
 
-/** `stale`: the set is not pending in the running session. Only `logged` writes anything. */
+/** `stale`: the set is not pending, or its session is over. Only `logged` writes anything. */
 export type LogOutcome = 'logged' | 'stale' | 'invalid' | 'needsConfirmation';
 
 interface Dependencies {
@@ -144,6 +144,7 @@ export class SessionStore extends Store<SessionSnapshot> {
       );
       const set = exercise?.sets.find(({ key }) => key === setKey);
       if (!session || !exercise || set?.status !== 'pending') return 'stale';
+      if (this.sessionState?.lastActionAtMs && this.isSessionAbandoned(loggedAt)) return 'stale';
 
       const input = { ...set.input, is_failed_attempt: isFailedAttempt };
       const result = parseSetInput(input, exercise.details);
@@ -206,10 +207,10 @@ export class SessionStore extends Store<SessionSnapshot> {
     });
   }
 
-  private isSessionAbandoned(): boolean {
+  private isSessionAbandoned(now = this.dependencies.clock.now()): boolean {
     const session = this.getRunningSession();
     if (!session || !this.sessionState || !this.getState().session) return false;
-    return isAbandoned(this.sessionState, session, this.dependencies.clock.now());
+    return isAbandoned(this.sessionState, session, now);
   }
 
   /** Resolves to whether the server answered. */

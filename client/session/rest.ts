@@ -22,6 +22,11 @@ export function getRemainingSeconds(rest: Rest, now: Date): number {
   return Math.max(0, Math.ceil((rest.deadlineMs - now.getTime()) / 1000));
 }
 
+/** From 1 at the start of the rest to 0 at its deadline. */
+export function getRemainingFraction(rest: Rest, now: Date): number {
+  return Math.min(1, Math.max(0, (rest.deadlineMs - now.getTime()) / rest.durationMs));
+}
+
 /** Moves the deadline. Returns null if the rest has ended, or ends as a result. */
 export function adjustRest(rest: Rest, deltaSeconds: number, now: Date): Rest | null {
   const adjustedRest = {

@@ -27,7 +27,10 @@ function describeProgress({ sets, planned, details }: SessionExercise, unit: Wei
   const loggedSets = getLoggedSets(workingSets);
   const pendingCount = getPendingSets(workingSets).length;
 
-  if (!planned) return `Swapped out after ${formatCount(sets.length, 'set')}`;
+  if (!planned) {
+    const work = loggedSets.length > 0 ? formatCount(loggedSets.length, 'set') : 'warming up';
+    return `Swapped out after ${work}`;
+  }
   if (loggedSets.length === 0) {
     if (pendingCount === 0) return 'Skipped';
     return formatPrescription(planned, details, unit, { includeWarmups: false });

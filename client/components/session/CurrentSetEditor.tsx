@@ -8,11 +8,13 @@ import { getFailedAttemptLabel, getSetName } from '@/components/sets/setLabels';
 import { WeightConfirmDialog } from '@/components/sets/WeightConfirmDialog';
 import { Button, Icon, IconButton, Text } from '@/components/ui';
 import { useSessionStore } from '@/session/hooks';
+import { getLoggedSets } from '@/session/sessionSets';
 import type { LogOptions } from '@/session/SessionStore';
 import type { SessionExercise, SessionSet } from '@/session/types';
 import { getDefaultLoadScale } from '@/utils/loadScale';
 import { formatCompactSet } from '@/utils/prescription';
 import { listInvalidFields } from '@/utils/setInput';
+import { getWorkingSets } from '@/utils/totals';
 
 import { useSetWrites } from './useSetWrites';
 
@@ -33,10 +35,11 @@ export function CurrentSetEditor({ exercise, set, unit, onReveal }: CurrentSetEd
   const [unconfirmedLog, setUnconfirmedLog] = useState<LogOptions | null>(null);
   const { details } = exercise;
   const { kg } = set.input;
+  const hint = set.kind === 'working' ? getCalibrationHint(exercise) : undefined;
   const scale = exercise.planned ?? getDefaultLoadScale(unit);
   const isWeightValid = kg !== null && !listInvalidFields(set.input, details).includes('kg');
 
-  useEffect(() => onReveal(editorRef.current), [onReveal, areOptionsVisible, isSubmitted]);
+  useEffect(() => onReveal(editorRef.current), [onReveal, areOptionsVisible, isSubmitted, hint]);
 
   async function submitSet(options: LogOptions) {
     setUnconfirmedLog(null);
@@ -67,7 +70,7 @@ export function CurrentSetEditor({ exercise, set, unit, onReveal }: CurrentSetEd
           <PlateList kg={kg} scale={scale} unit={unit} />
         )}
       </View>
-      {exercise.needsCalibration && set.kind === 'working' && <CalibrationHint />}
+      {hint && <CalibrationHint text={hint} />}
       <SetFields
         exercise={details}
         kind={set.kind}
@@ -124,12 +127,23 @@ export function CurrentSetEditor({ exercise, set, unit, onReveal }: CurrentSetEd
   );
 }
 
-function CalibrationHint() {
+/** Asks for the calibration set, then explains the weight of the set that follows it. */
+function getCalibrationHint(exercise: SessionExercise): string | undefined {
+  if (exercise.needsCalibration) {
+    return 'Do as many good reps as feel comfortable, then pick your reps to spare.';
+  }
+  const loggedCount = getLoggedSets(getWorkingSets(exercise.sets)).length;
+  return exercise.isRecalibrated && loggedCount === 1
+    ? 'This weight is based on your first set.'
+    : undefined;
+}
+
+function CalibrationHint({ text }: { text: string }) {
   return (
     <View className="flex-row items-center gap-2 rounded-control bg-info-tint px-2.5 py-2">
       <Icon name="speedometer-outline" size={18} color="info" />
       <Text variant="caption" className="flex-1">
-        Do as many good reps as feel comfortable, then tell us how many you had to spare.
+        {text}
       </Text>
     </View>
   );

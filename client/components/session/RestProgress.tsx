@@ -1,41 +1,27 @@
 import { useEffect } from 'react';
-import { AppState, View } from 'react-native';
-import Animated, {
-  Easing,
-  ReduceMotion,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
-import type { Rest } from '@/session/rest';
+import { getRemainingFraction, type Rest } from '@/session/rest';
 
-/** Empties towards the deadline on the UI thread, without rendering again. */
+// The fill moves about a point in this time, so drawing every frame would only cost battery.
+const UPDATE_INTERVAL_MS = 250;
+
+/** Empties towards the deadline through a shared value, without rendering again. */
 export function RestProgress({ rest }: { rest: Rest }) {
   const { clock } = useServices();
   const { colors } = useTheme();
-  const remainingFraction = useSharedValue(1);
+  const remainingFraction = useSharedValue(getRemainingFraction(rest, clock.now()));
   const fillStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: remainingFraction.get() }] }));
 
   useEffect(() => {
-    function animateToDeadline() {
-      const remainingMs = Math.max(0, rest.deadlineMs - clock.now().getTime());
-      remainingFraction.set(Math.min(1, remainingMs / rest.durationMs));
-      remainingFraction.set(
-        // The movement is the information: reduced motion would empty the bar at once.
-        withTiming(0, {
-          duration: remainingMs,
-          easing: Easing.linear,
-          reduceMotion: ReduceMotion.Never,
-        }),
-      );
-    }
-    animateToDeadline();
-    // The animation clock stops while the device sleeps.
-    const subscription = AppState.addEventListener('change', animateToDeadline);
-    return () => subscription.remove();
+    const intervalId = setInterval(
+      () => remainingFraction.set(getRemainingFraction(rest, clock.now())),
+      UPDATE_INTERVAL_MS,
+    );
+    return () => clearInterval(intervalId);
   }, [clock, remainingFraction, rest]);
 
   return (

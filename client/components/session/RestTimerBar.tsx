@@ -43,7 +43,7 @@ export function RestTimerBar() {
       }}
     >
       {/* Hides the list where it would show below the bar. */}
-      <View className="absolute inset-x-0 bottom-0 top-12 bg-background" />
+      <View className="absolute inset-x-0 -bottom-4 top-12 bg-background" />
       <View
         role="group"
         aria-label="Rest timer"

@@ -5,6 +5,7 @@ import { getSetName } from '@/components/sets/setLabels';
 import { Icon, Text } from '@/components/ui';
 import { useActiveSession } from '@/session/hooks';
 import type { ActiveSession } from '@/session/types';
+import { formatCount } from '@/utils/formatCount';
 
 import { ElapsedDigits, RestDigits } from './TimerDigits';
 
@@ -50,7 +51,9 @@ export function RunningSessionBar() {
             <ElapsedDigits startedAt={session.startedAt} color="overlayText" {...digitsProps} />
           )}
           <Text variant="label" color="overlayMuted" {...TEXT_PROPS}>
-            {session.rest ? 'Rest' : `${session.loggedSetCount} of ${session.totalSetCount} sets`}
+            {session.rest
+              ? 'Rest'
+              : `${session.loggedSetCount} of ${formatCount(session.totalSetCount, 'set')}`}
           </Text>
         </View>
       </Pressable>

@@ -44,7 +44,7 @@ function CompletionCard({ lastSetId, onFinish }: { lastSetId: string; onFinish: 
       <Card highlighted className="gap-3">
         <View>
           <Text role="heading" variant="title">
-            That’s the last set
+            No sets to go
           </Text>
           <Text color="muted">Finish to see how it went, or open an exercise to add more.</Text>
         </View>

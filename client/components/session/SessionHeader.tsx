@@ -5,6 +5,7 @@ import { Button, Icon, ScreenHeader, Text } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSessionValue } from '@/session/hooks';
 import { useOutboxState } from '@/sync/useOutboxState';
+import { formatCount } from '@/utils/formatCount';
 
 import { ElapsedDigits } from './TimerDigits';
 
@@ -45,7 +46,7 @@ export function SessionHeader({ onMinimize, onFinish }: SessionHeaderProps) {
 
 function SetCount() {
   const text = useSessionValue(
-    (session) => `${session.loggedSetCount} of ${session.totalSetCount} sets`,
+    (session) => `${session.loggedSetCount} of ${formatCount(session.totalSetCount, 'set')}`,
   );
   return (
     <Text tabular variant="caption" color="muted">

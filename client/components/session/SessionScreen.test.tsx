@@ -11,7 +11,8 @@ import { SessionScreen } from './SessionScreen';
 
 jest.mock('expo-router', () => ({ useRouter: () => ({}) }));
 
-beforeEach(() => jest.useFakeTimers());
+// Faked microtasks run between Jest picking an interval and calling it, and may clear it.
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
 afterEach(() => jest.useRealTimers());
 
 async function renderSession(options?: Parameters<typeof startTestSession>[0]) {
