@@ -11,17 +11,22 @@ import {
   listAlternatives,
   type ProposalRequest,
 } from './generated';
+import { getPlanQueryOptions } from './plan';
+import { getProfileQueryOptions } from './profile';
 import { queryKeys } from './queryKeys';
 
 /** The result describes the plan at one moment: it is fetched once per use and never reused. */
 const SINGLE_USE_OPTIONS = { gcTime: 0, staleTime: 'static', retry: false } as const;
 
-async function refetchPlanAndProfile({ queryClient }: Account): Promise<void> {
-  await Promise.all(
-    [queryKeys.plan, queryKeys.profile].map((queryKey) =>
-      queryClient.invalidateQueries({ queryKey, refetchType: 'all' }, { throwOnError: true }),
-    ),
-  );
+async function refetchPlanAndProfile(account: Account): Promise<void> {
+  const { queryClient } = account;
+  // A request that is already in flight may predate the approval.
+  await queryClient.cancelQueries({ queryKey: queryKeys.plan });
+  await queryClient.cancelQueries({ queryKey: queryKeys.profile });
+  await Promise.all([
+    queryClient.fetchQuery({ ...getPlanQueryOptions(account), staleTime: 0 }),
+    queryClient.fetchQuery({ ...getProfileQueryOptions(account), staleTime: 0 }),
+  ]);
 }
 
 export function useAlternativesQuery(sessionId: string, exerciseId: string) {

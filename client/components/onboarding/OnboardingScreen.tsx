@@ -26,10 +26,11 @@ interface OnboardingStepsProps {
 
 function OnboardingSteps({ initialDraft, saveDraft }: OnboardingStepsProps) {
   const form = useOnboardingForm(initialDraft, saveDraft);
-  const { step, stepIndex, request } = form;
+  const { step, stepIndex, request, isLastFieldInvalid } = form;
   const completion = useCompleteOnboardingMutation({ onSuccess: () => saveDraft(null) });
   const isCompleting = completion.isPending || completion.isSuccess;
   const scrollRef = useRef<ScreenScrollRef>(null);
+  const headingHeightRef = useRef(0);
 
   function goBack() {
     if (isCompleting) return;
@@ -43,6 +44,11 @@ function OnboardingSteps({ initialDraft, saveDraft }: OnboardingStepsProps) {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [stepIndex]);
 
+  // On a short screen the last field's message is behind the footer.
+  useEffect(() => {
+    if (isLastFieldInvalid) scrollRef.current?.scrollToEnd();
+  }, [isLastFieldInvalid]);
+
   const header = <StepHeader stepIndex={stepIndex} stepCount={STEPS.length + 1} onBack={goBack} />;
 
   if (step) {
@@ -53,8 +59,18 @@ function OnboardingSteps({ initialDraft, saveDraft }: OnboardingStepsProps) {
         header={header}
         footer={<Button label={label} onPress={form.openNextStep} />}
       >
-        <StepContent key={stepIndex} title={step.title} description={step.description}>
-          <step.Fields control={form.control} />
+        <StepContent
+          key={stepIndex}
+          title={step.title}
+          description={step.description}
+          onHeadingLayout={(height) => {
+            headingHeightRef.current = height;
+          }}
+        >
+          <step.Fields
+            control={form.control}
+            scrollToFields={() => scrollRef.current?.scrollTo({ y: headingHeightRef.current })}
+          />
         </StepContent>
       </Screen>
     );

@@ -11,7 +11,7 @@ import type { Draft } from './useDraft';
 /** A `stepIndex` of `STEPS.length` is the preview of the first week. */
 export function useOnboardingForm(initialDraft: Draft | null, saveDraft: (draft: Draft) => void) {
   const currentYear = useServices().clock.now().getFullYear();
-  const { control, trigger, getFieldState } = useForm({
+  const { control, trigger, getFieldState, formState } = useForm({
     resolver: createAnswersResolver(currentYear),
     defaultValues:
       initialDraft?.answers ?? createDefaultAnswers(Intl.DateTimeFormat().resolvedOptions().locale),
@@ -19,6 +19,7 @@ export function useOnboardingForm(initialDraft: Draft | null, saveDraft: (draft:
   const answers = useWatch({ control, compute: (values) => values });
   const [stepIndex, setStepIndex] = useState(Math.min(initialDraft?.stepIndex ?? 0, STEPS.length));
   const step = STEPS[stepIndex];
+  const lastFieldName = step?.fieldNames.at(-1);
 
   useEffect(() => {
     saveDraft({ stepIndex, answers });
@@ -43,6 +44,7 @@ export function useOnboardingForm(initialDraft: Draft | null, saveDraft: (draft:
     control,
     stepIndex,
     step,
+    isLastFieldInvalid: lastFieldName !== undefined && lastFieldName in formState.errors,
     /** Undefined while any answer is invalid. */
     request: createRequestSchema(currentYear).safeParse(answers).data,
     openNextStep,

@@ -14,7 +14,7 @@ import { FieldGroup } from '../fields/FieldGroup';
 import { MAX_DISLIKE_COUNT } from '../limits';
 import type { StepProps } from './types';
 
-export function AvoidStep({ control }: StepProps) {
+export function AvoidStep({ control, scrollToFields }: StepProps) {
   const catalogue = useCatalogue();
   const exercises = [...catalogue.values()];
   const equipment = useWatch({ control, name: 'equipment' }) ?? [];
@@ -44,7 +44,10 @@ export function AvoidStep({ control }: StepProps) {
           clearButtonMode="while-editing"
           returnKeyType="search"
           value={query}
-          onChangeText={setQuery}
+          onChangeText={(text) => {
+            setQuery(text);
+            scrollToFields();
+          }}
         />
         <SelectedExercises exercises={selectedExercises} onRemove={toggleExercise} />
       </View>

@@ -53,7 +53,7 @@ export const STEPS: Step[] = [
   },
   {
     title: 'Anything to avoid?',
-    description: 'Optional. Whatever you tick stays out of your plan.',
+    description: 'Optional. These stay out of your plan.',
     fieldNames: ['disliked_exercise_ids'],
     Fields: AvoidStep,
   },

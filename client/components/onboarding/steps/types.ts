@@ -6,4 +6,6 @@ import type { Answers } from '../answers';
 
 export interface StepProps {
   control: Control<Answers, unknown, OnboardingRequest>;
+  /** Scrolls the step's heading away, to make room above the keyboard. */
+  scrollToFields: () => void;
 }
