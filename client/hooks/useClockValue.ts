@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useReducer } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 
@@ -13,5 +13,12 @@ function subscribeToTicks(listener: () => void): () => void {
 /** Renders again when `select` changes. It must round the time, for example to whole seconds. */
 export function useClockValue(select: (now: Date) => number): number {
   const { clock } = useServices();
-  return useSyncExternalStore(subscribeToTicks, () => select(clock.now()));
+  const [, requestRender] = useReducer((count: number) => count + 1, 0);
+  const value = select(clock.now());
+  useEffect(() =>
+    subscribeToTicks(() => {
+      if (select(clock.now()) !== value) requestRender();
+    }),
+  );
+  return value;
 }

@@ -23,3 +23,11 @@ test('an error is shown as an alert', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent('Enter 30 to 300 kg');
 });
+
+test('text that is not a number gets an error', async () => {
+  await renderWithProviders(<NumberField label="Weight" value={null} onChange={jest.fn()} />);
+
+  await fireEvent.changeText(screen.getByLabelText('Weight'), '1.2.3');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter a number.');
+});

@@ -12,5 +12,15 @@ interface NumberFieldProps extends Omit<TextFieldProps, 'value' | 'onChange' | '
 
 export function NumberField({ value, onChange, integer = false, ...props }: NumberFieldProps) {
   const inputProps = useNumberInput(value, onChange);
-  return <TextField inputMode={integer ? 'numeric' : 'decimal'} {...inputProps} {...props} />;
+  // A form cannot tell such text from an empty field, which may be valid.
+  const isUnparsable = value === null && /[^\s.,]/.test(inputProps.value);
+  const error = props.error ?? (isUnparsable ? 'Enter a number.' : undefined);
+  return (
+    <TextField
+      inputMode={integer ? 'numeric' : 'decimal'}
+      {...inputProps}
+      {...props}
+      error={error}
+    />
+  );
 }
