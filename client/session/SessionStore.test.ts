@@ -1,6 +1,7 @@
 import { getMergedPlan } from '@/api/plan';
 import { createLoggedSet, createPlan, createPlannedExercise } from '@/test/factories';
 import { BENCH, receiveSession, restartApp, SQUAT, startTestSession } from '@/test/sessionFixtures';
+import { applyAllItems } from '@/test/syncResponses';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -210,6 +211,19 @@ describe('ending', () => {
     await store.startSession(session.id);
 
     expect(getSession()).toMatchObject({ loggedSetCount: 0, totalSetCount: 6, rest: null });
+  });
+
+  it('deletes the synced sets when a restart replaces a queued discard', async () => {
+    const { store, server, account, session, getCurrentSet, getSession } = await startTestSession();
+    server.on('POST /sync', applyAllItems);
+    await store.logSet(getCurrentSet().key);
+    await account.outbox.flush();
+    server.disconnect('POST /sync');
+    await store.discardSession();
+
+    await store.startSession(session.id);
+
+    expect(getSession()).toMatchObject({ loggedSetCount: 0, lastLoggedSet: null });
   });
 
   it('finishes a session untouched for six hours at the time of its last set', async () => {

@@ -1,5 +1,6 @@
 import type { SyncRequest } from '@/api/generated';
 import { getMergedPlan } from '@/api/plan';
+import { queryKeys } from '@/api/queryKeys';
 import { StorageWriteError } from '@/storage/storedValue';
 import { createDeferred } from '@/test/createDeferred';
 import {
@@ -100,6 +101,36 @@ describe('writing', () => {
     await outbox.saveSession(session, SESSION_START);
 
     expect(getVisibleSets(account)).toEqual([]);
+  });
+
+  test('a discard queues no tombstone for a synced set', async () => {
+    const { outbox, session, set } = await setUpOutbox();
+    const startedSession = { ...session, logged_sets: [{ ...set, revision: 1 }] };
+
+    await outbox.saveSession(startedSession, { ...SESSION_START, status: 'planned' });
+
+    expect(outbox.getState().items).toMatchObject([{ entity: 'session' }]);
+  });
+
+  test('a discard drops the queued edit of a synced set', async () => {
+    const { outbox, session, set } = await setUpOutbox();
+    const editedSet = { ...set, revision: 1, kg: 95 };
+    await outbox.saveSet(editedSet);
+
+    const startedSession = { ...session, logged_sets: [editedSet] };
+    await outbox.saveSession(startedSession, { ...SESSION_START, status: 'planned' });
+
+    expect(outbox.getState().items).toMatchObject([{ entity: 'session' }]);
+  });
+
+  test('a queued discard does not hide a session that another device finished', async () => {
+    const { account, outbox, plan, session, set } = await setUpOutbox();
+    await outbox.saveSession(session, { ...SESSION_START, status: 'planned' });
+
+    const finishedSession = { ...session, ...SESSION_FINISH, logged_sets: [set] };
+    account.queryClient.setQueryData(queryKeys.plan, { ...plan, sessions: [finishedSession] });
+
+    expect(getMergedPlan(account)?.sessions).toEqual([finishedSession]);
   });
 });
 

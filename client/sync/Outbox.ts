@@ -79,10 +79,7 @@ export class Outbox extends Store<OutboxState> {
 
   /** Starts, finishes or, with the status `planned`, discards `session`. */
   async saveSession(session: SessionResponse, data: SessionLogData): Promise<void> {
-    // A new start replaces a queued discard, so each set needs a tombstone of its own.
-    if (data.status === 'planned') {
-      for (const set of session.logged_sets) await this.deleteSet(set);
-    }
+    if (data.status === 'planned') await this.cancelSetWrites(session.logged_sets);
     await this.write({ entity: 'session', id: session.id, base_revision: session.revision, data });
   }
 
@@ -94,6 +91,16 @@ export class Outbox extends Store<OutboxState> {
   /** Drops an item that needs attention, so that screens show the server's value again. */
   discardItem(item: OutboxItem): Promise<void> {
     return this.queue.remove(item.id);
+  }
+
+  /** Synced sets get no tombstone: they must survive if the server refuses the discard. */
+  private async cancelSetWrites(sets: readonly LoggedSetResponse[]): Promise<void> {
+    for (const set of sets) {
+      const item = this.queue.findItem(set.id);
+      if (!item) continue;
+      // A new set needs a tombstone, because a request without a response may have stored it.
+      await (item.base_revision === 0 ? this.deleteSet(set) : this.queue.remove(set.id));
+    }
   }
 
   private async write(write: OutboxWrite): Promise<void> {

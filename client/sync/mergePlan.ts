@@ -23,6 +23,8 @@ function mergeSession(session: SessionResponse, items: readonly OutboxItem[]): S
   if (item.data.status !== 'planned') {
     return { ...session, ...item.data, revision, logged_sets: sets };
   }
+  // The server refuses to discard a finished session.
+  if (session.status === 'done') return { ...session, logged_sets: sets };
   return {
     ...session,
     revision,
