@@ -19,6 +19,7 @@ from loadstar.sync.schemas import (
     SyncResult,
     SyncStatus,
 )
+from loadstar.training.logs.models import LoggedSet
 from loadstar.training.logs.writer import LogWriter
 
 CONFLICT_MESSAGE = "This was also changed on another device."
@@ -53,7 +54,7 @@ def _sync_item(writer: LogWriter, device_id: uuid.UUID, item: SyncItem | Invalid
         existing = _get_row(writer, item)
         if existing and is_already_applied(existing, device_id, item):
             return SyncResult(status=SyncStatus.APPLIED, revision=existing.revision)
-        if existing and is_conflict(existing, device_id, item):
+        if existing and _needs_resolution(existing, device_id, item):
             return SyncResult(
                 status=SyncStatus.CONFLICT, revision=existing.revision, message=CONFLICT_MESSAGE
             )
@@ -62,6 +63,14 @@ def _sync_item(writer: LogWriter, device_id: uuid.UUID, item: SyncItem | Invalid
         return _build_rejection(error)
     record_write(row, device_id, item)
     return SyncResult(status=SyncStatus.APPLIED, revision=row.revision)
+
+
+def _needs_resolution(row: SyncedMixin, device_id: uuid.UUID, item: SyncItem) -> bool:
+    """Whether `item` conflicts with `row`. Two deletions of one set agree."""
+    if isinstance(row, LoggedSet) and isinstance(item, LoggedSetItem):
+        is_deleted_by_both = row.is_deleted and item.data.is_deleted
+        return not is_deleted_by_both and is_conflict(row, device_id, item)
+    return is_conflict(row, device_id, item)
 
 
 def _get_row(writer: LogWriter, item: SyncItem) -> SyncedMixin | None:

@@ -56,6 +56,24 @@ def test_restart_after_a_discard_keeps_only_the_new_sets(phone, first_session):
     assert [item["kg"] for item in phone.get_logged_sets(first_session)] == [60]
 
 
+def test_deleting_a_set_of_a_discarded_session_is_not_a_conflict(phone, first_session):
+    start, logged_set = phone.create_start(first_session), phone.create_set(first_session)
+    phone.sync(start, logged_set, phone.create_edit(start, status="planned"))
+
+    results = phone.send(phone.create_edit(logged_set, base_revision=1, is_deleted=True))
+
+    assert list_statuses(results) == ["applied"]
+
+
+def test_new_set_reopens_a_discarded_session(phone, first_session):
+    start = phone.create_start(first_session)
+    phone.sync(start, phone.create_edit(start, status="planned"))
+
+    phone.sync(phone.create_set(first_session))
+
+    assert phone.get_session(first_session)["status"] == "in_progress"
+
+
 @pytest.mark.parametrize("status", ["planned", "in_progress"])
 def test_finished_session_cannot_be_reopened(phone, first_session, status):
     phone.perform_squats({})
