@@ -18,6 +18,8 @@ export class ApiError extends Error {
     readonly code: string,
     message: string,
     readonly fieldErrors: Record<string, string> = {},
+    /** The response's `Retry-After`, or 0 if it has none in seconds. */
+    readonly retryAfterSeconds = 0,
   ) {
     super(message);
   }
@@ -37,9 +39,16 @@ export function createApiError({ response }: AxiosError): ApiError {
 
   // A proxy's error page does not have the API's error body.
   const body = zErrorResponse.safeParse(response.data).data;
+  const retryAfterSeconds = Number(response.headers['retry-after']) || 0;
   return body
-    ? new ApiError(response.status, body.code, body.message, body.field_errors)
-    : new ApiError(response.status, 'unexpected_response', UNEXPECTED_MESSAGE);
+    ? new ApiError(response.status, body.code, body.message, body.field_errors, retryAfterSeconds)
+    : new ApiError(
+        response.status,
+        'unexpected_response',
+        UNEXPECTED_MESSAGE,
+        {},
+        retryAfterSeconds,
+      );
 }
 
 /** Returns the text to show for any error thrown by a query, a mutation or a storage write. */

@@ -61,6 +61,19 @@ test('the retry delay doubles', async () => {
   expect(getSyncBodies(server)).toHaveLength(4);
 });
 
+test('a retry waits for Retry-After', async () => {
+  const { server, outbox, set } = await setUpOutbox();
+  server.on('POST /sync', () => {
+    throw new FakeHttpError(429, {}, { 'retry-after': '30' });
+  });
+  await outbox.saveSet(set);
+
+  await jest.advanceTimersByTimeAsync(29_000);
+  expect(getSyncBodies(server)).toHaveLength(1);
+  await jest.advanceTimersByTimeAsync(1_000);
+  expect(getSyncBodies(server)).toHaveLength(2);
+});
+
 test('a long queue is sent in batches of 500, in sequence order', async () => {
   const connectivity = new FakeConnectivity(false);
   const { server, outbox, session } = await setUpOutbox({ adapters: { connectivity } });

@@ -18,11 +18,14 @@ export type AppliedItemsHandler = (items: OutboxItem[]) => Promise<void>;
 
 const FIRST_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 120_000;
+const MAX_RETRY_AFTER_MS = 3_600_000;
 
-function getRetryDelayMs(failureCount: number): number {
+function getRetryDelayMs(failureCount: number, error: unknown): number {
+  const retryAfterMs = error instanceof ApiError ? error.retryAfterSeconds * 1000 : 0;
   const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
   // Jitter keeps phones from returning all at once after an outage.
-  return delayMs * (0.75 + Math.random() * 0.25);
+  const backoffMs = delayMs * (0.75 + Math.random() * 0.25);
+  return Math.max(backoffMs, Math.min(retryAfterMs, MAX_RETRY_AFTER_MS));
 }
 
 function createProblem({ status, message, revision, field_errors }: SyncResult): OutboxProblem {
@@ -80,7 +83,8 @@ export class OutboxSender extends Store<SenderState> {
       if (this.isClosed) return;
       if (!(error instanceof ApiError)) console.warn('Syncing the outbox failed', error);
       this.failureCount += 1;
-      this.retryTimer = setTimeout(() => void this.flush(), getRetryDelayMs(this.failureCount));
+      const delayMs = getRetryDelayMs(this.failureCount, error);
+      this.retryTimer = setTimeout(() => void this.flush(), delayMs);
     }
     this.setState({ isSending: false, hasSendFailed: this.failureCount > 0 });
   }

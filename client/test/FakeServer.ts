@@ -15,6 +15,7 @@ export class FakeHttpError extends Error {
   constructor(
     readonly status: number,
     body: Partial<ErrorResponse> = {},
+    readonly headers: Record<string, string> = {},
   ) {
     super(`HTTP ${status}`);
     this.body = { code: 'error', message: 'The request failed.', field_errors: {}, ...body };
@@ -68,7 +69,7 @@ export class FakeServer {
       return createResponse(200, await handler(request));
     } catch (error) {
       if (!(error instanceof FakeHttpError)) throw error;
-      const response = createResponse(error.status, error.body);
+      const response = { ...createResponse(error.status, error.body), headers: error.headers };
       throw new AxiosError(error.message, AxiosError.ERR_BAD_RESPONSE, config, null, response);
     }
   };
