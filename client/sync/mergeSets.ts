@@ -25,7 +25,7 @@ export function mergeSets(
   const sets = [
     ...session.logged_sets.filter(({ id }) => !changedIds.has(id)),
     ...setItems.filter(({ data }) => !data.is_deleted).map(getItemSet),
-  ];
+  ].sort(compareSets);
   // Like the server, keep only the later of two logs of one planned set.
   const uniqueSets = new Map(sets.map((set) => [set.planned_set_id ?? set.id, set]));
   return [...uniqueSets.values()].sort(compareSets);
