@@ -43,6 +43,11 @@ export default defineConfig(
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
+    files: ['e2e/**'],
+    // Playwright reads a fixture's dependencies from its destructured parameter, even if empty.
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ['client/**/*.{ts,tsx}'],
     ignores: ['client/dev/**', ...TEST_FILES],
     rules: {

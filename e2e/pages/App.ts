@@ -1,0 +1,32 @@
+import type { Page } from '@playwright/test';
+
+import type { Server } from '../support/Server';
+import { HistoryPage } from './HistoryPage';
+import { OnboardingPage } from './OnboardingPage';
+import { PlanPage } from './PlanPage';
+import { Region } from './Region';
+import { SessionPage } from './SessionPage';
+import { SettingsPage } from './SettingsPage';
+import { SignInPage } from './SignInPage';
+import { SwapSheet } from './SwapSheet';
+import { TodayPage } from './TodayPage';
+
+export class App extends Region {
+  readonly history = new HistoryPage(this.root);
+  readonly onboarding = new OnboardingPage(this.root);
+  readonly plan = new PlanPage(this.root);
+  readonly session = new SessionPage(this.root);
+  readonly settings = new SettingsPage(this.root);
+  readonly signIn: SignInPage;
+  readonly swap = new SwapSheet(this.root);
+  readonly today = new TodayPage(this.root);
+
+  constructor(page: Page, server: Server) {
+    super(page);
+    this.signIn = new SignInPage(page, server);
+  }
+
+  async openTab(name: string): Promise<void> {
+    await this.root.getByRole('tab', { name, exact: true }).click();
+  }
+}

@@ -1,0 +1,6 @@
+import { ExerciseListPage } from './ExerciseListPage';
+
+export class TodayPage extends ExerciseListPage {
+  readonly startButton = this.getButton('Start session');
+  readonly resumeButton = this.getButton('Resume session');
+}

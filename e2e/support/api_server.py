@@ -1,0 +1,37 @@
+"""Serves the development API on a temporary database and a free port, until stdin closes."""
+
+import signal
+import socket
+import sys
+import threading
+
+import uvicorn
+
+from dev.app import DevSettings, create_dev_app
+from dev.databases import create_temporary_database
+
+
+def stop_at_end_of_input(server: uvicorn.Server) -> None:
+    """The pipe also closes when the parent process is killed, so the database is still dropped."""
+    sys.stdin.read()
+    server.should_exit = True
+
+
+def main() -> None:
+    # The default handler would exit without running the context managers below.
+    signal.signal(signal.SIGTERM, lambda *_: sys.exit())
+    with (
+        create_temporary_database() as database_url,
+        socket.create_server(("127.0.0.1", 0)) as listener,
+    ):
+        app = create_dev_app(DevSettings(database_url=database_url))
+        # A keep-alive timeout during a test would race with the reuse of its connection.
+        server = uvicorn.Server(uvicorn.Config(app, log_level="warning", timeout_keep_alive=3600))
+        threading.Thread(target=stop_at_end_of_input, args=[server], daemon=True).start()
+        sys.stdout.write(f"http://127.0.0.1:{listener.getsockname()[1]}\n")
+        sys.stdout.flush()
+        server.run(sockets=[listener])
+
+
+if __name__ == "__main__":
+    main()

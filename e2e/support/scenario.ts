@@ -1,0 +1,27 @@
+import type { OnboardingRequest } from '../../client/api/generated';
+
+/** Every test starts at this time. With `DEFAULT_ANSWERS` it is the day of "Full body A". */
+export const FIRST_MONDAY = new Date('2026-03-02T09:00:00Z');
+export const FIRST_TUESDAY = new Date('2026-03-03T09:00:00Z');
+
+/** Gives a first session that opens with a back squat, then a bench press. */
+export const DEFAULT_ANSWERS: OnboardingRequest = {
+  sex: 'male',
+  birth_year: 1994,
+  height_cm: 180,
+  bodyweight_kg: 82,
+  height_unit: 'cm',
+  weight_unit: 'kg',
+  experience: 'intermediate',
+  weekdays: [0, 2, 4],
+  session_minutes: 45,
+  equipment: ['barbell', 'bench', 'rack'],
+  max_dumbbell_kg: null,
+  diet_type: 'omnivore',
+  allergies: [],
+  disliked_exercise_ids: [],
+};
+
+export function addSeconds(time: Date, seconds: number): Date {
+  return new Date(time.getTime() + seconds * 1000);
+}
