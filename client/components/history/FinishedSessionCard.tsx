@@ -8,9 +8,9 @@ import { useWeightUnit } from '@/api/profile';
 import { ThumbnailRow } from '@/components/exercises/ThumbnailRow';
 import { DateTile } from '@/components/plan/DateTile';
 import { Card, Icon, Text } from '@/components/ui';
+import { calculateSessionTotals, formatSessionTotals } from '@/utils/sessionTotals';
 
 import { groupSetsByExercise } from './grouping';
-import { calculateSessionTotals, formatSessionTotals } from './sessionTotals';
 import { UnsyncedLabel } from './UnsyncedLabel';
 
 export const FinishedSessionCard = memo(function FinishedSessionCard({

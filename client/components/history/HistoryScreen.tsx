@@ -5,9 +5,15 @@ import { SectionList, View } from 'react-native';
 import { getErrorMessage } from '@/api/errors';
 import type { FinishedSessionResponse } from '@/api/generated';
 import { useHistoryQuery } from '@/api/history';
-import { ListSkeleton } from '@/components/plan/ListSkeleton';
 import { SyncBanner } from '@/components/sync/SyncBanner';
-import { Banner, EmptyState, ErrorState, Screen, ScreenHeader } from '@/components/ui';
+import {
+  Banner,
+  EmptyState,
+  ErrorState,
+  ListSkeleton,
+  Screen,
+  ScreenHeader,
+} from '@/components/ui';
 import { GUTTER } from '@/constants/layout';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 

@@ -4,10 +4,10 @@ import { useCatalogue } from '@/api/exercises';
 import { useWeightUnit } from '@/api/profile';
 import { Text } from '@/components/ui';
 import { formatCount } from '@/utils/formatCount';
+import { calculateSessionTotals } from '@/utils/sessionTotals';
 import { formatTotalWeight } from '@/utils/weight';
 
 import type { MonthSection } from './grouping';
-import { calculateSessionTotals } from './sessionTotals';
 
 interface MonthHeaderProps {
   section: MonthSection;

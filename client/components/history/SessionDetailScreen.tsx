@@ -3,15 +3,22 @@ import { useState } from 'react';
 
 import { getErrorMessage } from '@/api/errors';
 import type { LoggedSetResponse } from '@/api/generated';
-import { ListSkeleton } from '@/components/plan/ListSkeleton';
 import { SetEditorSheet } from '@/components/sets/SetEditorSheet';
-import { Card, EmptyState, ErrorState, Screen, ScreenHeader, Text } from '@/components/ui';
+import {
+  Card,
+  EmptyState,
+  ErrorState,
+  ListSkeleton,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '@/components/ui';
 import { formatDate } from '@/utils/dates';
+import type { SessionLog } from '@/utils/sessionTotals';
 
 import { groupSetsByExercise } from './grouping';
 import { LoggedExerciseCard } from './LoggedExerciseCard';
 import { SessionStats } from './SessionStats';
-import type { SessionLog } from './sessionTotals';
 import { UnsyncedLabel } from './UnsyncedLabel';
 import { useFinishedSession } from './useFinishedSession';
 

@@ -4,9 +4,8 @@ import { useCatalogue } from '@/api/exercises';
 import { useWeightUnit } from '@/api/profile';
 import { StatTile } from '@/components/exercises/StatTile';
 import { formatMinutes } from '@/utils/dates';
+import { calculateSessionTotals, type SessionLog } from '@/utils/sessionTotals';
 import { formatTotalWeight } from '@/utils/weight';
-
-import { calculateSessionTotals, type SessionLog } from './sessionTotals';
 
 export function SessionStats({ session }: { session: SessionLog }) {
   const unit = useWeightUnit();

@@ -7,6 +7,7 @@ import { SyncBanner } from '@/components/sync/SyncBanner';
 import {
   Banner,
   ErrorState,
+  ListSkeleton,
   Screen,
   ScreenHeader,
   Text,
@@ -16,7 +17,6 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useToday } from '@/hooks/useToday';
 
 import { listWeekDays, listWeekStarts, scheduleSessions, selectWeekStart } from './calendar';
-import { ListSkeleton } from './ListSkeleton';
 import { NoSessionsState } from './NoSessionsState';
 import { PlanWeek } from './PlanWeek';
 import { WeekSwitcher } from './WeekSwitcher';

@@ -5,9 +5,9 @@ import { useCatalogue } from '@/api/exercises';
 import type { SessionResponse } from '@/api/generated';
 import { useWeightUnit } from '@/api/profile';
 import { SessionExerciseList } from '@/components/exercises/SessionExerciseList';
-import { calculateSessionTotals, formatSessionTotals } from '@/components/history/sessionTotals';
 import { Card, Icon, Text } from '@/components/ui';
 import { useActiveSession } from '@/session/hooks';
+import { calculateSessionTotals, formatSessionTotals } from '@/utils/sessionTotals';
 
 import { DateTile } from './DateTile';
 import { formatWorkload } from './sessionText';

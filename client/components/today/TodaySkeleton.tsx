@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 
-import { RowSkeleton } from '@/components/plan/ListSkeleton';
-import { Card, Skeleton } from '@/components/ui';
+import { Card, RowSkeleton, Skeleton } from '@/components/ui';
 import { DAYS_PER_WEEK } from '@/utils/dates';
 
 const EXERCISE_ROW_COUNT = 4;

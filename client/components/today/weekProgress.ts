@@ -1,5 +1,5 @@
 import type { ExerciseResponse, SessionResponse } from '@/api/generated';
-import { calculateSessionTotals, type SessionTotals } from '@/components/history/sessionTotals';
+import { calculateSessionTotals, type SessionTotals } from '@/utils/sessionTotals';
 import { countPlannedWorkingSets, getWorkingSets } from '@/utils/totals';
 
 export interface WeekProgress extends SessionTotals {

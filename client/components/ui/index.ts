@@ -11,6 +11,7 @@ export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { ListGroup } from './ListGroup';
 export { ListRow } from './ListRow';
+export { ListSkeleton, RowSkeleton } from './ListSkeleton';
 export { Logo } from './Logo';
 export { NumberField } from './NumberField';
 export { OptionCard } from './OptionCard';

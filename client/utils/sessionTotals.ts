@@ -1,8 +1,9 @@
 import type { ExerciseResponse, SessionResponse, WeightUnit } from '@/api/generated';
-import { formatMinutes, getDurationMinutes } from '@/utils/dates';
-import { formatCount } from '@/utils/formatCount';
-import { calculateTotalKg, getWorkingSets } from '@/utils/totals';
-import { formatTotalWeight } from '@/utils/weight';
+
+import { formatMinutes, getDurationMinutes } from './dates';
+import { formatCount } from './formatCount';
+import { calculateTotalKg, getWorkingSets } from './totals';
+import { formatTotalWeight } from './weight';
 
 export type SessionLog = Pick<SessionResponse, 'started_at' | 'finished_at' | 'logged_sets'>;
 

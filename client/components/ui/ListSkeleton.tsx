@@ -1,7 +1,9 @@
 import { View } from 'react-native';
 
-import { Card, Skeleton } from '@/components/ui';
 import { joinClassNames } from '@/utils/joinClassNames';
+
+import { Card } from './Card';
+import { Skeleton } from './Skeleton';
 
 interface ListSkeletonProps {
   /** What a screen reader announces. */
