@@ -11,7 +11,7 @@ export type Catalogue = ReadonlyMap<string, ExerciseResponse>;
 
 const STALE_TIME_MS = 60 * 60 * 1000;
 
-export function getExercisesQueryOptions({ apiClient }: Account) {
+function getExercisesQueryOptions({ apiClient }: Account) {
   return queryOptions({
     queryKey: queryKeys.exercises,
     queryFn: async () => (await listExercises({ client: apiClient })).data,

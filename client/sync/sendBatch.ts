@@ -9,7 +9,7 @@ export interface ItemResult {
   result: SyncResult;
 }
 
-export const MAX_BATCH_SIZE = 500;
+const MAX_BATCH_SIZE = 500;
 // The server accepts 1 MB. Items are ASCII today; the margin covers the envelope and other text.
 export const MAX_BATCH_LENGTH = 750_000;
 

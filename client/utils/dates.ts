@@ -19,7 +19,7 @@ export function addDaysToDate(date: string, dayCount: number): string {
   return getLocalDate(addDays(parseISO(date), dayCount));
 }
 
-export function countDaysBetween(startDate: string, endDate: string): number {
+function countDaysBetween(startDate: string, endDate: string): number {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
 }
 

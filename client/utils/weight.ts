@@ -36,7 +36,7 @@ export function formatWeight(kg: number, unit: WeightUnit): string {
 }
 
 /** "12,480" */
-export function formatTotalWeightNumber(kg: number, unit: WeightUnit): string {
+function formatTotalWeightNumber(kg: number, unit: WeightUnit): string {
   return Math.round(convertFromKg(kg, unit)).toLocaleString('en-GB');
 }
 

@@ -10,7 +10,7 @@ export interface CalendarDay {
   sessions: SessionResponse[];
 }
 
-export function isEmptyFinishedSession(session: SessionResponse): boolean {
+function isEmptyFinishedSession(session: SessionResponse): boolean {
   return session.status === 'done' && session.logged_sets.length === 0;
 }
 
