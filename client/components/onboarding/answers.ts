@@ -1,9 +1,10 @@
 import * as z from 'zod';
 
-import type { Equipment, OnboardingRequest } from '@/api/generated';
+import type { OnboardingRequest } from '@/api/generated';
 import { zOnboardingRequest } from '@/api/generated/zod.gen';
 
-import { createResolver } from './createResolver';
+import { getEffectiveMaxDumbbellKg } from '@/components/profile/equipmentPresets';
+import { createResolver } from '@/utils/createResolver';
 import {
   BODYWEIGHT_KG_RANGE,
   MAX_DUMBBELL_KG_RANGE,
@@ -12,8 +13,8 @@ import {
   SCHEDULE_MESSAGES,
   describeHeightRange,
   describeWeightRange,
-} from './limits';
-import { getDefaultWeekdays } from './weekdays';
+} from '@/components/profile/limits';
+import { getDefaultWeekdays } from '@/components/profile/weekdays';
 
 const { shape } = zOnboardingRequest;
 
@@ -56,14 +57,6 @@ export function createDefaultAnswers(locale: string): Answers {
     allergies: [],
     disliked_exercise_ids: [],
   };
-}
-
-/** The heaviest dumbbell is hidden without dumbbells, and must then be neither checked nor sent. */
-export function getEffectiveMaxDumbbellKg(values: {
-  equipment: Equipment[] | null;
-  max_dumbbell_kg: number | null;
-}): number | null {
-  return values.equipment?.includes('dumbbells') ? values.max_dumbbell_kg : null;
 }
 
 export function createRequestSchema(currentYear: number): z.ZodType<OnboardingRequest, Answers> {

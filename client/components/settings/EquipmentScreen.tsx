@@ -3,17 +3,16 @@ import * as z from 'zod';
 
 import type { Equipment, ProfileResponse } from '@/api/generated';
 import { zChangeEquipment } from '@/api/generated/zod.gen';
-import { getEffectiveMaxDumbbellKg } from '@/components/onboarding/answers';
-import { createResolver } from '@/components/onboarding/createResolver';
-import { findPreset } from '@/components/onboarding/equipmentPresets';
-import { EquipmentField } from '@/components/onboarding/fields/EquipmentField';
-import { MaxDumbbellField } from '@/components/onboarding/fields/MaxDumbbellField';
-import { WeightField } from '@/components/onboarding/fields/WeightField';
+import { createResolver } from '@/utils/createResolver';
+import { getEffectiveMaxDumbbellKg, findPreset } from '@/components/profile/equipmentPresets';
+import { EquipmentField } from '@/components/profile/EquipmentField';
+import { MaxDumbbellField } from '@/components/profile/MaxDumbbellField';
+import { WeightField } from '@/components/profile/WeightField';
 import {
   BAR_KG_RANGE,
   MAX_DUMBBELL_KG_RANGE,
   describeWeightRange,
-} from '@/components/onboarding/limits';
+} from '@/components/profile/limits';
 
 import { LoadStepsGroup } from './LoadStepsGroup';
 import { SettingFormScreen } from './SettingFormScreen';

@@ -3,10 +3,10 @@ import * as z from 'zod';
 
 import type { ProfileResponse } from '@/api/generated';
 import { zChangeSchedule } from '@/api/generated/zod.gen';
-import { createResolver } from '@/components/onboarding/createResolver';
-import { SessionMinutesField } from '@/components/onboarding/fields/SessionMinutesField';
-import { WeekdaysField } from '@/components/onboarding/fields/WeekdaysField';
-import { SCHEDULE_MESSAGES } from '@/components/onboarding/limits';
+import { createResolver } from '@/utils/createResolver';
+import { SessionMinutesField } from '@/components/profile/SessionMinutesField';
+import { WeekdaysField } from '@/components/profile/WeekdaysField';
+import { SCHEDULE_MESSAGES } from '@/components/profile/limits';
 import { Text } from '@/components/ui';
 
 import { SettingFormScreen } from './SettingFormScreen';

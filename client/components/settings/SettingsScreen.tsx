@@ -3,7 +3,7 @@ import { useRouter } from 'expo-router';
 import { View } from 'react-native';
 
 import type { ProfileResponse } from '@/api/generated';
-import { describeEquipment } from '@/components/onboarding/equipmentPresets';
+import { describeEquipment } from '@/components/profile/equipmentPresets';
 import { ListGroup, ListRow, Logo, Screen, ScreenHeader, Text } from '@/components/ui';
 import { useTheme } from '@/context/ThemeContext';
 import { formatWeekdays } from '@/utils/formatWeekdays';

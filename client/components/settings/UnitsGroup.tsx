@@ -1,7 +1,7 @@
 import { getErrorMessage } from '@/api/errors';
 import type { HeightUnit, ProfileResponse, WeightUnit } from '@/api/generated';
 import { useUpdateProfileMutation } from '@/api/profile';
-import { HEIGHT_UNIT_OPTIONS, WEIGHT_UNIT_OPTIONS } from '@/components/onboarding/unitOptions';
+import { HEIGHT_UNIT_OPTIONS, WEIGHT_UNIT_OPTIONS } from '@/components/profile/unitOptions';
 import { ListGroup } from '@/components/ui';
 import { useToast } from '@/context/ToastContext';
 

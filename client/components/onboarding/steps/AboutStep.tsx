@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Sex } from '@/api/generated';
 import { NumberField, OptionCard } from '@/components/ui';
 
-import { FieldGroup } from '../fields/FieldGroup';
+import { FieldGroup } from '@/components/profile/FieldGroup';
 import type { StepProps } from './types';
 
 const SEX_OPTIONS = [

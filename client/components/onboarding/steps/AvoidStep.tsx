@@ -10,8 +10,8 @@ import { MUSCLE_LABELS } from '@/constants/labels';
 import { toggleItem } from '@/utils/toggleItem';
 
 import { listSuggestions, searchExercises } from '../exerciseSearch';
-import { FieldGroup } from '../fields/FieldGroup';
-import { MAX_DISLIKE_COUNT } from '../limits';
+import { FieldGroup } from '@/components/profile/FieldGroup';
+import { MAX_DISLIKE_COUNT } from '@/components/profile/limits';
 import type { StepProps } from './types';
 
 export function AvoidStep({ control, scrollToFields }: StepProps) {

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { Card, NumberField, SegmentedControl, Text } from '@/components/ui';
 
-import { ImperialHeightField } from '../fields/ImperialHeightField';
-import { WeightField } from '../fields/WeightField';
-import { HEIGHT_UNIT_OPTIONS, WEIGHT_UNIT_OPTIONS } from '../unitOptions';
+import { ImperialHeightField } from '@/components/profile/ImperialHeightField';
+import { WeightField } from '@/components/profile/WeightField';
+import { HEIGHT_UNIT_OPTIONS, WEIGHT_UNIT_OPTIONS } from '@/components/profile/unitOptions';
 import type { StepProps } from './types';
 
 const HEADER_CLASS_NAME = 'flex-row flex-wrap items-center justify-between gap-2';

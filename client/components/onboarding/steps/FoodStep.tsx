@@ -6,7 +6,7 @@ import { zAllergen } from '@/api/generated/zod.gen';
 import { Chip, OptionCard, type IconName } from '@/components/ui';
 import { toggleItem } from '@/utils/toggleItem';
 
-import { FieldGroup } from '../fields/FieldGroup';
+import { FieldGroup } from '@/components/profile/FieldGroup';
 import type { StepProps } from './types';
 
 const DIET_OPTIONS: { value: DietType; title: string; icon: IconName }[] = [

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { FieldError, NumberField } from '@/components/ui';
 
-import { INCHES_PER_FOOT, convertFromCm, convertToCm, type ImperialHeight } from '../height';
+import { INCHES_PER_FOOT, convertFromCm, convertToCm, type ImperialHeight } from './height';
 
 interface ImperialHeightFieldProps {
   initialCm: number | null;

@@ -26,3 +26,11 @@ export function findPreset(equipment: readonly Equipment[]): EquipmentPreset | u
 export function describeEquipment(equipment: readonly Equipment[]): string {
   return findPreset(equipment)?.label ?? equipment.map((item) => EQUIPMENT_LABELS[item]).join(', ');
 }
+
+/** The heaviest dumbbell is hidden without dumbbells, and must then be neither checked nor sent. */
+export function getEffectiveMaxDumbbellKg(values: {
+  equipment: Equipment[] | null;
+  max_dumbbell_kg: number | null;
+}): number | null {
+  return values.equipment?.includes('dumbbells') ? values.max_dumbbell_kg : null;
+}

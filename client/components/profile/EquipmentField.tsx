@@ -7,7 +7,7 @@ import { EQUIPMENT_LABELS } from '@/constants/labels';
 import { joinClassNames } from '@/utils/joinClassNames';
 import { toggleItem } from '@/utils/toggleItem';
 
-import { EQUIPMENT_PRESETS, findPreset } from '../equipmentPresets';
+import { EQUIPMENT_PRESETS, findPreset } from './equipmentPresets';
 import { EquipmentIcon } from './EquipmentIcon';
 import { FieldGroup } from './FieldGroup';
 

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Chip, Stepper } from '@/components/ui';
 
-import { SESSION_MINUTES_RANGE } from '../limits';
+import { SESSION_MINUTES_RANGE } from './limits';
 import { FieldGroup } from './FieldGroup';
 
 interface SessionMinutesFieldProps {
