@@ -1,0 +1,23 @@
+import { test } from './fixtures';
+
+test('history', async ({ app, capture, device, server }) => {
+  await device.launchAppAs(await server.createUserWithHistory(), '/history');
+  await capture('history', app.getHeading('February 2026'));
+
+  await app.history.openSession('Full body A');
+  await capture('history-detail', app.history.getSet('Back squat', 'Set 1'));
+
+  const editor = await app.history.openSetEditor('Back squat', 'Set 1');
+  await capture('history-edit-set', editor.root);
+});
+
+test('history-empty', async ({ app, capture, device, user }) => {
+  await device.launchAppAs(user, '/history');
+  await capture('history-empty', app.getText('No sessions yet'));
+});
+
+test('history-error', async ({ app, capture, device, user }) => {
+  await device.refuseRequests('/history*');
+  await device.launchAppAs(user, '/history');
+  await capture('history-error', app.getButton('Retry'));
+});

@@ -1,0 +1,21 @@
+import { test } from './fixtures';
+
+test.beforeEach(async ({ device, server }) => {
+  await device.launchAppAs(await server.signIn());
+});
+
+test('onboarding', async ({ app, capture }) => {
+  await app.onboarding.answerAllSteps((stepName) =>
+    capture(`onboarding-${stepName}`, app.getButton(/^(Continue|Build my week)$/)),
+  );
+  await capture('onboarding-week', app.getText('Full body A'));
+});
+
+test('onboarding-errors', async ({ app, capture, device }) => {
+  await app.getButton('Continue').click();
+  await capture('onboarding-invalid', app.getText('Choose one to continue.'));
+
+  await device.refuseRequests('/onboarding/preview');
+  await app.onboarding.answerAllSteps();
+  await capture('onboarding-week-error', app.getText('Your week didn’t load'));
+});

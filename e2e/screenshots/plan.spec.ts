@@ -1,0 +1,15 @@
+import { test } from './fixtures';
+
+test('plan', async ({ app, capture, device, server }) => {
+  await device.launchAppAs(await server.createUserWithHistory(), '/plan');
+  await capture('plan', app.plan.getSession('Full body A'));
+
+  await app.plan.expandSessionOfNextWeek('Full body A');
+  await capture('plan-expanded', app.plan.getExercise('Back squat'));
+});
+
+test('plan-loading', async ({ capture, device, page, user }) => {
+  await device.stallRequests('/plan');
+  await device.launchAppAs(user, '/plan');
+  await capture('plan-loading', page.getByLabel('Loading your plan'));
+});

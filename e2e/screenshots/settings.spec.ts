@@ -1,0 +1,38 @@
+import { test } from './fixtures';
+
+test.beforeEach(async ({ app, device, user }) => {
+  await device.launchAppAs(user);
+  await app.settings.open();
+});
+
+test('settings', async ({ app, capture }) => {
+  await capture('settings', app.settings.getRow('Schedule'));
+
+  await app.getRadio('lb').click();
+  await capture('settings-units-card', app.getButton('Approve'));
+  await app.getButton('Decline').click();
+  await app.settings.proposal.root.waitFor({ state: 'hidden' });
+
+  await capture('settings-account', app.settings.getRow('Sign out'), { scroll: true });
+  await app.settings.getRow('Sign out').click();
+  await capture('settings-sign-out', app.getDialog('Sign out?').root);
+});
+
+test('settings-schedule', async ({ app, capture }) => {
+  await app.settings.getRow('Schedule').click();
+  await capture('settings-schedule', app.getRadio('4'));
+
+  await app.getRadio('4').click();
+  await app.getButton('Review changes').click();
+  await capture('settings-schedule-card', app.getButton('Approve'));
+});
+
+test('settings-equipment', async ({ app, capture }) => {
+  await app.settings.getRow('Equipment').click();
+  await capture('settings-equipment', app.getRadio('Full gym'));
+  await capture('settings-equipment-bar', app.getField('Bar weight'), { scroll: true });
+
+  await app.getRadio('Full gym').click();
+  await app.getButton('Back').click();
+  await capture('settings-unsaved', app.getDialog('Discard your changes?').root);
+});

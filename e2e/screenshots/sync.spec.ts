@@ -1,0 +1,26 @@
+import { expect } from '../support/fixtures';
+import { test } from './fixtures';
+
+test('sync', async ({ app, capture, device, user }) => {
+  await device.launchAppAs(user);
+  await app.today.startButton.click();
+  await app.session.skipWarmups();
+  await app.session.logSet({ weight: '60', reps: '8' });
+  await expect.poll(() => user.listLoggedSets()).toHaveLength(1);
+  await app.getText(/based on your first set, 60 kg/).waitFor();
+
+  await device.setOffline(true);
+  await app.session.getLoggedSet('Set 1').click();
+  await app.getSheet('Back squat').getField('Reps').fill('9');
+  await app.getButton('Save set').click();
+  await app.session.minimize();
+  await app.getButton('View').click();
+  await capture('sync-waiting', app.getHeading('Waiting to sync'));
+
+  for (const set of await user.listLoggedSets()) await user.updateSet(set, { reps: 7 });
+  await device.setOffline(false);
+  await capture('sync-conflict', app.getHeading('Needs attention'));
+
+  await app.getButton('Keep mine').click();
+  await capture('sync-done', app.getText('Everything is synced'));
+});

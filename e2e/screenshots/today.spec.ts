@@ -1,0 +1,43 @@
+import { FIRST_TUESDAY } from '../support/scenario';
+import { test } from './fixtures';
+
+test('today-first-session', async ({ app, capture, device, user }) => {
+  await device.launchAppAs(user);
+  await capture('today-first-session', app.today.startButton);
+});
+
+test('today', async ({ app, capture, device, server }) => {
+  await device.launchAppAs(await server.createUserWithHistory());
+  await capture('today', app.today.startButton);
+
+  await device.setOffline(true);
+  await capture('today-offline', app.getText(/^Offline/));
+  await device.setOffline(false);
+
+  await app.today.startButton.click();
+  await app.session.skipWarmups();
+  await app.session.logSet();
+  await app.session.minimize();
+  await capture('today-in-progress', app.today.resumeButton);
+
+  await app.today.resumeButton.click();
+  await app.session.finishEarly();
+  await app.session.closeSummary();
+  await capture('today-done', app.getHeading('Done for today'));
+
+  await device.setTime(FIRST_TUESDAY);
+  await device.launchApp();
+  await capture('today-rest', app.getHeading('Rest day'));
+});
+
+test('today-loading', async ({ capture, device, page, user }) => {
+  await device.stallRequests('/plan');
+  await device.launchAppAs(user);
+  await capture('today-loading', page.getByLabel('Loading today’s session'));
+});
+
+test('today-error', async ({ app, capture, device, user }) => {
+  await device.refuseRequests('/plan');
+  await device.launchAppAs(user);
+  await capture('today-error', app.getButton('Retry'));
+});
