@@ -5,9 +5,11 @@ import logging
 from loadstar.accounts.mailer import SmtpMailer
 from loadstar.app import Services, create_app
 from loadstar.core.clock import SystemClock
+from loadstar.core.process import freeze_startup_objects
 from loadstar.core.settings import Settings, SmtpSettings
 
 logging.basicConfig(level=logging.INFO, format="%(asctime)s %(levelname)s %(name)s %(message)s")
 
 clock = SystemClock()
 app = create_app(Settings(), Services(clock=clock, mailer=SmtpMailer(SmtpSettings(), clock)))
+freeze_startup_objects()
