@@ -1,4 +1,4 @@
-"""Create the tables for profiles, memory, plans, logged sets and proposals."""
+"""Create the tables for profiles, memory, training and the coach."""
 
 import sqlalchemy as sa
 from alembic import op
