@@ -43,9 +43,14 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("kind", sa.String(32), nullable=False),
+        sa.Column("status", sa.String(32), nullable=False),
         sa.Column("text", sa.String(), nullable=False),
-        sa.Column("disliked_exercise_id", sa.String(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_on", sa.Date(), nullable=True),
+        sa.Column("body_region", sa.String(32), nullable=True),
+        sa.Column("disliked_exercise_ids", postgresql.ARRAY(sa.String()), nullable=False),
+        sa.Column("liked_exercise_ids", postgresql.ARRAY(sa.String()), nullable=False),
+        sa.Column("blocked_weekdays", postgresql.ARRAY(sa.Integer()), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_memory_items_user_id"), ondelete="CASCADE"
         ),
@@ -127,6 +132,7 @@ def upgrade() -> None:
         sa.Column("weekdays", postgresql.ARRAY(sa.Integer()), nullable=False),
         sa.Column("session_minutes", sa.Integer(), nullable=False),
         sa.Column("equipment", postgresql.ARRAY(sa.String(32)), nullable=False),
+        sa.Column("is_glp1_mode", sa.Boolean(), nullable=False),
         sa.Column("weight_unit", sa.String(32), nullable=False),
         sa.Column("bar_kg", sa.Double(), nullable=False),
         sa.Column("max_dumbbell_kg", sa.Double(), nullable=True),
