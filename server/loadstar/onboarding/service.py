@@ -9,6 +9,7 @@ from loadstar.accounts.models import User
 from loadstar.accounts.service import get_local_date, lock_user
 from loadstar.core.errors import ConflictError, InvalidInputError
 from loadstar.exercises.catalogue import load_catalogue
+from loadstar.memory.plan_memory import PlanMemory
 from loadstar.memory.service import add_dislike
 from loadstar.onboarding.schemas import OnboardingRequest, WeekPreviewResponse
 from loadstar.profiles.models import Profile
@@ -28,7 +29,7 @@ def preview_first_week(
     user: User, request: OnboardingRequest, now: datetime
 ) -> WeekPreviewResponse:
     profile = build_training_profile(
-        _build_profile(user, request, now), frozenset(request.disliked_exercise_ids)
+        _build_profile(user, request, now), PlanMemory(frozenset(request.disliked_exercise_ids))
     )
     state = PlanState(uuid.uuid4(), get_local_date(user, now), profile, generate_template(profile))
     sessions = resolve_plan(state).sessions[: len(profile.weekdays)]
@@ -50,7 +51,7 @@ def complete_onboarding(
     disliked_exercise_ids = frozenset(request.disliked_exercise_ids)
     for exercise_id in sorted(disliked_exercise_ids):
         add_dislike(db, user.id, load_catalogue()[exercise_id], now)
-    start_program(db, user, build_training_profile(profile, disliked_exercise_ids), now)
+    start_program(db, user, build_training_profile(profile, PlanMemory(disliked_exercise_ids)), now)
     return profile
 
 
@@ -71,6 +72,7 @@ def _build_profile(user: User, request: OnboardingRequest, now: datetime) -> Pro
         weekdays=sorted(request.weekdays),
         session_minutes=request.session_minutes,
         equipment=sorted(set(request.equipment)),
+        is_glp1_mode=False,
         weight_unit=request.weight_unit,
         bar_kg=get_default_bar_kg(request.weight_unit),
         max_dumbbell_kg=request.max_dumbbell_kg,

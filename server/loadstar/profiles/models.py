@@ -59,6 +59,7 @@ class Profile(Base):
     weekdays: Mapped[list[int]] = mapped_column(ARRAY(Integer))
     session_minutes: Mapped[int]
     equipment: Mapped[list[Equipment]] = mapped_column(ARRAY(create_enum_type(Equipment)))
+    is_glp1_mode: Mapped[bool]
     weight_unit: Mapped[WeightUnit] = mapped_column(create_enum_type(WeightUnit))
     bar_kg: Mapped[float]
     max_dumbbell_kg: Mapped[float | None]

@@ -22,6 +22,7 @@ class ProfileResponse(ResponseSchema):
     weekdays: list[int]
     session_minutes: int
     equipment: list[Equipment]
+    is_glp1_mode: bool
     weight_unit: WeightUnit
     bar_kg: float
     max_dumbbell_kg: float | None

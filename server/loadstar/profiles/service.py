@@ -5,6 +5,7 @@ import uuid
 from sqlalchemy.orm import Session
 
 from loadstar.core.errors import ConflictError
+from loadstar.memory.plan_memory import PlanMemory
 from loadstar.profiles.models import Profile
 from loadstar.training.engine.loads import LoadSettings
 from loadstar.training.engine.profile import TrainingProfile
@@ -24,9 +25,7 @@ def require_profile(db: Session, user_id: uuid.UUID) -> Profile:
     return profile
 
 
-def build_training_profile(
-    profile: Profile, disliked_exercise_ids: frozenset[str]
-) -> TrainingProfile:
+def build_training_profile(profile: Profile, memory: PlanMemory) -> TrainingProfile:
     return TrainingProfile(
         experience=profile.experience,
         height_cm=profile.height_cm,
@@ -40,7 +39,11 @@ def build_training_profile(
             max_dumbbell_kg=profile.max_dumbbell_kg,
             step_kg_by_exercise=profile.step_kg_by_exercise,
         ),
-        disliked_exercise_ids=disliked_exercise_ids,
+        disliked_exercise_ids=memory.disliked_exercise_ids,
+        liked_exercise_ids=memory.liked_exercise_ids,
+        injured_regions=memory.injured_regions,
+        blocked_weekdays=memory.blocked_weekdays,
+        is_glp1_mode=profile.is_glp1_mode,
     )
 
 
@@ -49,6 +52,7 @@ def update_plan_settings(profile: Profile, training_profile: TrainingProfile) ->
     profile.weekdays = list(training_profile.weekdays)
     profile.session_minutes = training_profile.session_minutes
     profile.equipment = sorted(training_profile.equipment)
+    profile.is_glp1_mode = training_profile.is_glp1_mode
     profile.weight_unit = settings.weight_unit
     profile.bar_kg = settings.bar_kg
     profile.max_dumbbell_kg = settings.max_dumbbell_kg

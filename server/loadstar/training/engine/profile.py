@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from loadstar.exercises.types import Equipment, Exercise, Experience
+from loadstar.exercises.types import BodyRegion, Equipment, Exercise, Experience
 from loadstar.training.engine.loads import LoadSettings
 
 HIGH_BMI = 30
@@ -19,7 +19,12 @@ class TrainingProfile:
     session_minutes: int
     equipment: frozenset[Equipment]
     load_settings: LoadSettings
+    is_glp1_mode: bool = False
+    # From memory. These guide changes to the plan, and never change a planned set by themselves.
     disliked_exercise_ids: frozenset[str] = frozenset()
+    liked_exercise_ids: frozenset[str] = frozenset()
+    injured_regions: frozenset[BodyRegion] = frozenset()
+    blocked_weekdays: frozenset[int] = frozenset()
 
 
 def is_eligible(exercise: Exercise, profile: TrainingProfile) -> bool:
@@ -28,6 +33,10 @@ def is_eligible(exercise: Exercise, profile: TrainingProfile) -> bool:
         profile.equipment.issuperset(exercise.required_equipment)
         and exercise.id not in profile.disliked_exercise_ids
     )
+
+
+def is_paused(exercise: Exercise, profile: TrainingProfile) -> bool:
+    return not profile.injured_regions.isdisjoint(exercise.body_regions)
 
 
 def suits_ability(exercise: Exercise, profile: TrainingProfile) -> bool:

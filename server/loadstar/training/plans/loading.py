@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session, defer
 
 from loadstar.accounts.models import User
 from loadstar.accounts.service import get_local_date
-from loadstar.memory.service import get_disliked_exercise_ids
+from loadstar.memory.plan_memory import load_plan_memory
 from loadstar.profiles.models import Profile
 from loadstar.profiles.service import NotOnboardedError, build_training_profile
 from loadstar.training.engine.schedule import ONE_DAY, get_week_start
@@ -63,7 +63,7 @@ def load_plan(db: Session, user: User, now: dt.datetime) -> StoredPlan:
     state = PlanState(
         program_id=program.id,
         today=today,
-        profile=build_training_profile(profile, get_disliked_exercise_ids(db, user.id)),
+        profile=build_training_profile(profile, load_plan_memory(db, user.id)),
         template=program.template,
         overrides=_load_overrides(db, user.id),
         histories={exercise_id: row.history for exercise_id, row in exercise_states.items()},

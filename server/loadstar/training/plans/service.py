@@ -11,7 +11,7 @@ from loadstar.accounts.models import User
 from loadstar.accounts.service import get_local_date, lock_user
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import Exercise, LoadType
-from loadstar.memory.service import get_disliked_exercise_ids
+from loadstar.memory.plan_memory import load_plan_memory
 from loadstar.profiles.service import build_training_profile, require_profile
 from loadstar.training.engine.coverage import describe_equipment_gaps
 from loadstar.training.engine.generation import generate_template
@@ -67,9 +67,7 @@ def get_plan(db: Session, user: User, now: dt.datetime) -> PlanResponse:
     logged_sets = get_logged_sets_by_session(
         db, [session.id for session in sessions if session.status != SessionStatus.PLANNED]
     )
-    profile = build_training_profile(
-        require_profile(db, user.id), get_disliked_exercise_ids(db, user.id)
-    )
+    profile = build_training_profile(require_profile(db, user.id), load_plan_memory(db, user.id))
     return PlanResponse(
         today=today,
         sessions=[
