@@ -42,6 +42,12 @@ class Allergen(StrEnum):
     SESAME = "sesame"
 
 
+class CoachPersona(StrEnum):
+    WARM = "warm"
+    CLINICAL = "clinical"
+    LOUD = "loud"
+
+
 class Profile(Base):
     __tablename__ = "profiles"
 
@@ -54,6 +60,10 @@ class Profile(Base):
     diet_type: Mapped[DietType] = mapped_column(create_enum_type(DietType))
     allergies: Mapped[list[Allergen]] = mapped_column(ARRAY(create_enum_type(Allergen)))
     experience: Mapped[Experience] = mapped_column(create_enum_type(Experience))
+    coach_persona: Mapped[CoachPersona] = mapped_column(
+        create_enum_type(CoachPersona), default=CoachPersona.WARM
+    )
+    has_voice_cues: Mapped[bool] = mapped_column(default=True)
 
     # The remaining columns shape the plan, and change only through an approved proposal.
     weekdays: Mapped[list[int]] = mapped_column(ARRAY(Integer))

@@ -4,6 +4,7 @@ from fastapi import APIRouter
 
 from loadstar.accounts.dependencies import CurrentUser
 from loadstar.core.database import DatabaseSession
+from loadstar.events.publishing import EventTopic, publish_event
 from loadstar.profiles import service
 from loadstar.profiles.models import Profile
 from loadstar.profiles.schemas import ProfileResponse, ProfileUpdateRequest
@@ -24,5 +25,7 @@ def update_profile(
 ) -> ProfileResponse:
     """Change settings that do not affect the plan. The others change through a proposal."""
     profile = service.require_profile(db, user.id)
-    profile.height_unit = body.height_unit
+    for name, value in body.model_dump(exclude_none=True).items():
+        setattr(profile, name, value)
+    publish_event(db, user.id, EventTopic.PROFILE)
     return ProfileResponse.model_validate(profile)

@@ -2,12 +2,16 @@
 
 from loadstar.core.schemas import RequestSchema, ResponseSchema
 from loadstar.exercises.types import Equipment, Experience
-from loadstar.profiles.models import Allergen, DietType, HeightUnit, Sex
+from loadstar.profiles.models import Allergen, CoachPersona, DietType, HeightUnit, Sex
 from loadstar.training.engine.units import WeightUnit
 
 
 class ProfileUpdateRequest(RequestSchema):
-    height_unit: HeightUnit
+    """A field that is absent or null keeps its value."""
+
+    height_unit: HeightUnit | None = None
+    coach_persona: CoachPersona | None = None
+    has_voice_cues: bool | None = None
 
 
 class ProfileResponse(ResponseSchema):
@@ -19,6 +23,8 @@ class ProfileResponse(ResponseSchema):
     diet_type: DietType
     allergies: list[Allergen]
     experience: Experience
+    coach_persona: CoachPersona
+    has_voice_cues: bool
     weekdays: list[int]
     session_minutes: int
     equipment: list[Equipment]

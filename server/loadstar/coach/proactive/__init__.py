@@ -1,0 +1,1 @@
+"""The messages that the coach sends unprompted."""

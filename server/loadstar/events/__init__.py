@@ -1,0 +1,1 @@
+"""Live updates: tells the connected phones of a user what to refetch."""

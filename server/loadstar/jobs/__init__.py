@@ -1,0 +1,1 @@
+"""Work that runs for each user at a local time."""

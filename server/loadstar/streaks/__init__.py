@@ -1,0 +1,1 @@
+"""The count of active days since the last missed session."""
