@@ -48,6 +48,16 @@ export default function createConfig(): ExpoConfig {
       'expo-font',
       ['expo-dev-client', { addGeneratedScheme: variant === 'development' }],
       ['expo-secure-store', { faceIDPermission: false }],
+      'expo-background-task',
+      // Android draws only the icon's alpha channel.
+      ['expo-notifications', { icon: './assets/adaptive-icon.png', color: light.accent }],
+      [
+        'expo-speech-recognition',
+        {
+          microphonePermission: 'Loadstar uses the microphone when you dictate to your coach.',
+          speechRecognitionPermission: 'Loadstar turns what you dictate into a message.',
+        },
+      ],
       [
         'expo-splash-screen',
         {

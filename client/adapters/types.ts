@@ -1,21 +1,29 @@
 import type { AxiosAdapter } from 'axios';
 
+import type { BackgroundTask } from './backgroundTask';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { Haptics } from './haptics';
 import type { KeepAwake } from './keepAwake';
+import type { Notifications } from './notifications';
 import type { SecureStore } from './secureStore';
+import type { SocketTransport } from './socket';
+import type { SpeechRecognition } from './speechRecognition';
 import type { KeyValueStorage } from './storage';
 
 /** Everything the app needs from the device. Each entry point supplies its own implementations. */
 export interface Adapters {
   apiBaseUrl: string;
+  backgroundTask: BackgroundTask;
   clock: Clock;
   connectivity: Connectivity;
   haptics: Haptics;
   /** Sends every API request; passed to axios as its `adapter` option. */
   httpTransport: AxiosAdapter;
   keepAwake: KeepAwake;
+  notifications: Notifications;
   secureStore: SecureStore;
+  socketTransport: SocketTransport;
+  speechRecognition: SpeechRecognition;
   storage: KeyValueStorage;
 }

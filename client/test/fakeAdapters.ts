@@ -5,6 +5,10 @@ import type { Connectivity } from '@/adapters/connectivity';
 import type { KeyValueStorage } from '@/adapters/storage';
 import type { Adapters } from '@/adapters/types';
 
+import { FakeNotifications } from './FakeNotifications';
+import { FakeSocketServer } from './FakeSocketServer';
+import { FakeSpeechRecognition } from './FakeSpeechRecognition';
+
 export function createFakeStorage(initialItems: Record<string, string> = {}): KeyValueStorage {
   const items = new Map(Object.entries(initialItems));
   return {
@@ -52,13 +56,17 @@ export class FakeConnectivity implements Connectivity {
 export function createFakeAdapters(overrides: Partial<Adapters> = {}): Adapters {
   return {
     apiBaseUrl: 'https://api.loadstar.test',
+    backgroundTask: { register: jest.fn() },
     clock: new FakeClock(),
     connectivity: new FakeConnectivity(),
     haptics: { play: jest.fn() },
     httpTransport: (config) =>
       Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config)),
     keepAwake: { activate: jest.fn(), deactivate: jest.fn() },
+    notifications: new FakeNotifications(),
     secureStore: createFakeStorage(),
+    socketTransport: new FakeSocketServer().transport,
+    speechRecognition: new FakeSpeechRecognition(),
     storage: createFakeStorage(),
     ...overrides,
   };

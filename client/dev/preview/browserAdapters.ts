@@ -1,10 +1,15 @@
 import { AxiosError, getAdapter, type AxiosAdapter } from 'axios';
 
+import type { BackgroundTask } from '@/adapters/backgroundTask';
 import type { Connectivity } from '@/adapters/connectivity';
+import { openWebSocket, type SocketTransport } from '@/adapters/socket';
 import type { KeyValueStorage } from '@/adapters/storage';
 import type { Adapters } from '@/adapters/types';
 
+import { subscribeToDeviceCommands } from './deviceCommands';
 import { getDeviceSettings, getDeviceTime, subscribeToDeviceSettings } from './deviceSettings';
+import { fakeNotifications } from './fakeNotifications';
+import { fakeSpeechRecognition } from './fakeSpeechRecognition';
 
 /** Stores each item in localStorage under `prefix`, so that it survives a reload. */
 function createBrowserStorage(prefix: string): KeyValueStorage {
@@ -32,15 +37,50 @@ const sendUnlessOffline: AxiosAdapter = (config) =>
     ? Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config))
     : getAdapter('xhr')(config);
 
+/** Fails to connect while offline, and loses the connection on going offline. */
+const openSocketUnlessOffline: SocketTransport = (url, handlers) => {
+  if (getDeviceSettings().isOffline) {
+    const timer = setTimeout(handlers.onClose);
+    return { send: () => {}, close: () => clearTimeout(timer) };
+  }
+
+  const socket = openWebSocket(url, { ...handlers, onClose: disconnect });
+  const unsubscribe = subscribeToDeviceSettings(() => {
+    if (getDeviceSettings().isOffline) disconnect();
+  });
+  function close() {
+    unsubscribe();
+    socket.close();
+  }
+  function disconnect() {
+    close();
+    handlers.onClose();
+  }
+  return { send: socket.send, close };
+};
+
+const fakeBackgroundTask: BackgroundTask = {
+  register(task) {
+    subscribeToDeviceCommands((command) => {
+      if (command.type !== 'runBackgroundTask') return;
+      task().catch((error) => console.warn('The background task failed', error));
+    });
+  },
+};
+
 export function createBrowserAdapters(): Adapters {
   return {
     apiBaseUrl: getDeviceSettings().apiBaseUrl,
+    backgroundTask: fakeBackgroundTask,
     clock: { now: getDeviceTime },
     connectivity: fakeConnectivity,
     haptics: { play: () => {} },
     httpTransport: sendUnlessOffline,
     keepAwake: { activate: () => {}, deactivate: () => {} },
+    notifications: fakeNotifications,
     secureStore: createBrowserStorage('secure:'),
+    socketTransport: openSocketUnlessOffline,
+    speechRecognition: fakeSpeechRecognition,
     storage: createBrowserStorage('storage:'),
   };
 }

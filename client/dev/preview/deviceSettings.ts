@@ -3,13 +3,28 @@ import { z } from 'zod';
 /** The localStorage key of the simulated device. End-to-end tests write it before the page loads. */
 const STORAGE_KEY = 'device-settings';
 
+const permissionSchema = z.enum(['undetermined', 'granted', 'denied']).default('undetermined');
+
+const notificationSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  body: z.string(),
+  route: z.string(),
+  timeMs: z.number(),
+});
+
 const deviceSettingsSchema = z.object({
   apiBaseUrl: z.string().default(process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:8000'),
   isOffline: z.boolean().default(false),
   clockOffsetMs: z.number().default(0),
+  notificationPermission: permissionSchema,
+  microphonePermission: permissionSchema,
+  transcript: z.string().default('I only have 30 minutes today'),
+  notifications: z.array(notificationSchema).default([]),
 });
 
 export type DeviceSettings = z.infer<typeof deviceSettingsSchema>;
+export type PermissionSetting = Extract<keyof DeviceSettings, `${string}Permission`>;
 
 export function getDeviceSettings(): DeviceSettings {
   return deviceSettingsSchema.parse(JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}'));

@@ -1,20 +1,19 @@
 import './panel.css';
 
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useRef, useState, useSyncExternalStore } from 'react';
+import { useRef, useState } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { COLOR_TOKENS, THEME_COLORS, toCssName } from '@/constants/colors';
 
 import { createDevApi } from '../../devApi';
-import {
-  getDeviceSettings,
-  subscribeToDeviceSettings,
-  updateDeviceSettings,
-} from '../deviceSettings';
+import { updateDeviceSettings } from '../deviceSettings';
 import { ClockSection } from './ClockSection';
 import { CodeSection } from './CodeSection';
 import { LoginsSection } from './LoginsSection';
+import { NotificationsSection } from './NotificationsSection';
+import { PermissionsSection } from './PermissionsSection';
+import { useDeviceSettings } from './useDeviceSettings';
 
 const SCREEN_SIZES = ['360 × 640', '390 × 844', '430 × 932'];
 
@@ -27,13 +26,10 @@ const queryClient = new QueryClient();
 export function Workbench() {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [screenSize, setScreenSize] = useState('390 × 844');
-  const isOffline = useSyncExternalStore(
-    subscribeToDeviceSettings,
-    () => getDeviceSettings().isOffline,
-  );
+  const { apiBaseUrl, isOffline } = useDeviceSettings();
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
 
-  const devApi = createDevApi(getDeviceSettings().apiBaseUrl);
+  const devApi = createDevApi(apiBaseUrl);
   const [width, height] = screenSize.split(' × ');
   const colorVariables = Object.fromEntries(
     COLOR_TOKENS.map((token) => [`--${toCssName(token)}`, THEME_COLORS[colorScheme][token]]),
@@ -85,6 +81,8 @@ export function Workbench() {
           />
           <CodeSection devApi={devApi} />
           <ClockSection devApi={devApi} onChange={restartApp} />
+          <PermissionsSection onChange={restartApp} />
+          <NotificationsSection />
         </aside>
       </main>
     </QueryClientProvider>

@@ -56,6 +56,8 @@
   display: grid;
   gap: 12px;
   width: 320px;
+  max-height: calc(100vh - 32px);
+  overflow-y: auto;
 }
 
 .panel * {
@@ -99,6 +101,19 @@
 
 .panel form.row button {
   flex: none;
+}
+
+.panel .field > span {
+  flex: 0 0 104px;
+}
+
+.panel .notification {
+  text-align: left;
+}
+
+.panel button:disabled {
+  opacity: 0.6;
+  pointer-events: none;
 }
 
 .panel button {

@@ -1,0 +1,51 @@
+import type { PermissionState } from '@/adapters/permission';
+
+import { updateDeviceSettings, type PermissionSetting } from '../deviceSettings';
+import { useDeviceSettings } from './useDeviceSettings';
+
+const PERMISSIONS: { setting: PermissionSetting; label: string }[] = [
+  { setting: 'notificationPermission', label: 'Notifications' },
+  { setting: 'microphonePermission', label: 'Microphone' },
+];
+
+const STATE_LABELS: Record<PermissionState, string> = {
+  undetermined: 'Not asked',
+  granted: 'Allowed',
+  denied: 'Denied',
+};
+
+/** `onChange` restarts the app, which reads its permissions when it enters the foreground. */
+export function PermissionsSection({ onChange }: { onChange: () => void }) {
+  const settings = useDeviceSettings();
+
+  return (
+    <section>
+      <h2>Permissions</h2>
+      {PERMISSIONS.map(({ setting, label }) => (
+        <label key={setting} className="row field">
+          <span>{label}</span>
+          <select
+            value={settings[setting]}
+            onChange={(event) => {
+              updateDeviceSettings({ [setting]: event.target.value });
+              onChange();
+            }}
+          >
+            {Object.entries(STATE_LABELS).map(([state, stateLabel]) => (
+              <option key={state} value={state}>
+                {stateLabel}
+              </option>
+            ))}
+          </select>
+        </label>
+      ))}
+      <label className="row field">
+        <span>Dictation hears</span>
+        <input
+          value={settings.transcript}
+          onChange={(event) => updateDeviceSettings({ transcript: event.target.value })}
+        />
+      </label>
+    </section>
+  );
+}
