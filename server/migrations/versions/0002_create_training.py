@@ -28,6 +28,43 @@ def upgrade() -> None:
         op.f("ix_change_proposals_user_id"), "change_proposals", ["user_id"], unique=False
     )
     op.create_table(
+        "coach_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("role", sa.String(32), nullable=False),
+        sa.Column("kind", sa.String(32), nullable=False),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reply_to_id", sa.Uuid(), nullable=True),
+        sa.Column("quick_replies", postgresql.JSONB(), nullable=False),
+        sa.Column("links", postgresql.JSONB(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_coach_messages_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_coach_messages")),
+    )
+    op.create_index(
+        op.f("ix_coach_messages_reply_to_id"), "coach_messages", ["reply_to_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_coach_messages_user_id_sequence"),
+        "coach_messages",
+        ["user_id", "sequence"],
+        unique=False,
+    )
+    op.create_table(
+        "coach_threads",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_read_sequence", sa.BigInteger(), nullable=False),
+        sa.Column("dialogue", postgresql.JSONB(), nullable=False),
+        sa.Column("template_use_counts", postgresql.JSONB(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_coach_threads_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_coach_threads")),
+    )
+    op.create_table(
         "exercise_states",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("exercise_id", sa.String(), nullable=False),
@@ -129,6 +166,8 @@ def upgrade() -> None:
         sa.Column("diet_type", sa.String(32), nullable=False),
         sa.Column("allergies", postgresql.ARRAY(sa.String(32)), nullable=False),
         sa.Column("experience", sa.String(32), nullable=False),
+        sa.Column("coach_persona", sa.String(32), nullable=False),
+        sa.Column("has_voice_cues", sa.Boolean(), nullable=False),
         sa.Column("weekdays", postgresql.ARRAY(sa.Integer()), nullable=False),
         sa.Column("session_minutes", sa.Integer(), nullable=False),
         sa.Column("equipment", postgresql.ARRAY(sa.String(32)), nullable=False),
@@ -241,5 +280,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_memory_items_user_id"), table_name="memory_items")
     op.drop_table("memory_items")
     op.drop_table("exercise_states")
+    op.drop_table("coach_threads")
+    op.drop_index(op.f("ix_coach_messages_user_id_sequence"), table_name="coach_messages")
+    op.drop_index(op.f("ix_coach_messages_reply_to_id"), table_name="coach_messages")
+    op.drop_table("coach_messages")
     op.drop_index(op.f("ix_change_proposals_user_id"), table_name="change_proposals")
     op.drop_table("change_proposals")
