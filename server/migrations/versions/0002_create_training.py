@@ -76,6 +76,27 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "exercise_id", name=op.f("pk_exercise_states")),
     )
     op.create_table(
+        "job_runs",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("job_name", sa.String(), nullable=False),
+        sa.Column("period", sa.Date(), nullable=False),
+        sa.Column("local_time", sa.Time(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_job_runs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "job_name", "period", name=op.f("pk_job_runs")),
+    )
+    op.create_index(
+        op.f("ix_job_runs_due_at"),
+        "job_runs",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("finished_at IS NULL"),
+    )
+    op.create_table(
         "memory_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -279,6 +300,12 @@ def downgrade() -> None:
     op.drop_table("plan_decisions")
     op.drop_index(op.f("ix_memory_items_user_id"), table_name="memory_items")
     op.drop_table("memory_items")
+    op.drop_index(
+        op.f("ix_job_runs_due_at"),
+        table_name="job_runs",
+        postgresql_where=sa.text("finished_at IS NULL"),
+    )
+    op.drop_table("job_runs")
     op.drop_table("exercise_states")
     op.drop_table("coach_threads")
     op.drop_index(op.f("ix_coach_messages_user_id_sequence"), table_name="coach_messages")
