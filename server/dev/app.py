@@ -22,9 +22,9 @@ class DevSettings(Settings):
     code_request_limit_per_client: PositiveInt = 100_000
 
 
-def create_dev_app(settings: Settings | None = None) -> ASGIApp:
+def create_dev_app(settings: Settings | None = None, *, should_run_jobs: bool = True) -> ASGIApp:
     services = Services(clock=AdjustableClock(), mailer=ConsoleMailer())
-    app = create_app(settings or DevSettings(), services)
+    app = create_app(settings or DevSettings(), services, should_run_jobs=should_run_jobs)
     app.include_router(dev_router)
     # Wrapping the application, unlike add_middleware, also adds the headers to 500 responses.
     return CORSMiddleware(

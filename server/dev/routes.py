@@ -12,10 +12,11 @@ from loadstar.accounts.schemas import Email, TimeZone, TokenResponse, UserRespon
 from loadstar.accounts.service import get_or_create_user
 from loadstar.accounts.tokens import issue_token
 from loadstar.core.clock import Now
-from loadstar.core.database import DatabaseSession
+from loadstar.core.database import AppDatabase, DatabaseSession
 from loadstar.core.errors import InvalidInputError, NotFoundError
 from loadstar.core.schemas import RequestSchema, ResponseSchema
 from loadstar.core.settings import AppSettings
+from loadstar.jobs.runner import run_due_jobs
 
 TEST_EMAIL_SUFFIX = "@example.com"
 
@@ -44,6 +45,10 @@ class ClockRequest(RequestSchema):
 
 class ClockResponse(ResponseSchema):
     now: datetime
+
+
+class JobsResponse(ResponseSchema):
+    run_count: int
 
 
 async def get_adjustable_clock(request: Request) -> AdjustableClock:
@@ -95,3 +100,11 @@ def set_clock(
 ) -> ClockResponse:
     clock.set_time(body.now)
     return ClockResponse(now=clock.now())
+
+
+@router.post("/jobs/run")
+def run_jobs(
+    database: AppDatabase, clock: Annotated[AdjustableClock, Depends(get_adjustable_clock)]
+) -> JobsResponse:
+    """Run the due jobs without waiting for the scheduler's next tick."""
+    return JobsResponse(run_count=run_due_jobs(database.session_factory, clock))

@@ -5,16 +5,21 @@ from contextlib import asynccontextmanager
 from dataclasses import dataclass
 
 from fastapi import FastAPI
+from fastapi.concurrency import run_in_threadpool
 
 from loadstar.accounts.mailer import Mailer
 from loadstar.accounts.routes import router as accounts_router
+from loadstar.coach.routes import router as coach_router
 from loadstar.core.body_limit import BodyLimitMiddleware
 from loadstar.core.clock import Clock
 from loadstar.core.database import Database
 from loadstar.core.error_handlers import ERROR_RESPONSES, register_error_handlers
 from loadstar.core.health import router as health_router
 from loadstar.core.settings import Settings
+from loadstar.events.hub import EventHub
+from loadstar.events.routes import router as events_router
 from loadstar.exercises.routes import router as exercises_router
+from loadstar.jobs.scheduler import JobScheduler
 from loadstar.onboarding.routes import router as onboarding_router
 from loadstar.profiles.routes import router as profiles_router
 from loadstar.sync.routes import router as sync_router
@@ -31,11 +36,13 @@ class Services:
     mailer: Mailer
 
 
-def create_app(settings: Settings, services: Services) -> FastAPI:
+def create_app(settings: Settings, services: Services, *, should_run_jobs: bool = False) -> FastAPI:
     app = create_api()
     app.state.settings = settings
     app.state.services = services
     app.state.database = Database(settings)
+    app.state.event_hub = EventHub(settings.database_url)
+    app.state.should_run_jobs = should_run_jobs
     return app
 
 
@@ -60,10 +67,19 @@ def create_api() -> FastAPI:
     app.include_router(logs_router)
     app.include_router(proposals_router)
     app.include_router(sync_router)
+    app.include_router(events_router)
+    app.include_router(coach_router)
     return app
 
 
 @asynccontextmanager
 async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    scheduler = None
+    if app.state.should_run_jobs:
+        scheduler = JobScheduler(app.state.database, app.state.services.clock)
+        scheduler.start()
     yield
+    if scheduler:
+        await run_in_threadpool(scheduler.stop)
+    await app.state.event_hub.stop()
     app.state.database.engine.dispose()

@@ -11,5 +11,7 @@ from loadstar.core.settings import Settings, SmtpSettings
 logging.basicConfig(level=logging.INFO, format="%(asctime)s %(levelname)s %(name)s %(message)s")
 
 clock = SystemClock()
-app = create_app(Settings(), Services(clock=clock, mailer=SmtpMailer(SmtpSettings(), clock)))
+settings = Settings()
+services = Services(clock=clock, mailer=SmtpMailer(SmtpSettings(), clock))
+app = create_app(settings, services, should_run_jobs=True)
 freeze_startup_objects()

@@ -13,6 +13,7 @@ from loadstar.accounts.tokens import issue_token
 from loadstar.app import Services, create_app
 from loadstar.core.database import Base, Database
 from loadstar.core.settings import Settings
+from loadstar.jobs.runner import run_due_jobs
 from tests.fakes import FakeClock, FakeMailer
 from tests.training.helpers import FakePhone
 
@@ -150,3 +151,9 @@ def phone(new_phone):
 def first_session(phone):
     """Today's session on `phone`, as it was planned at onboarding."""
     return phone.get_next_session()
+
+
+@pytest.fixture
+def run_jobs(database, clock):
+    """Runs the jobs that are due on `clock`, as a tick of the scheduler does."""
+    return lambda: run_due_jobs(database.session_factory, clock)

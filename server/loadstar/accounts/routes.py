@@ -58,7 +58,7 @@ def get_user(user: CurrentUser) -> UserResponse:
 
 
 @router.patch("/me")
-def update_user(body: UserUpdateRequest, user: CurrentUser) -> UserResponse:
+def update_user(body: UserUpdateRequest, user: CurrentUser, db: DatabaseSession) -> UserResponse:
     """Change the time zone that defines the user's calendar days."""
-    user.time_zone = body.time_zone
+    service.set_time_zone(db, user, body.time_zone)
     return UserResponse.model_validate(user)

@@ -12,6 +12,7 @@ from loadstar.accounts import codes, rate_limits, tokens
 from loadstar.accounts.models import AuthToken, RateLimitWindow, SignInChallenge, User
 from loadstar.accounts.schemas import TokenRequest, TokenResponse, UserResponse
 from loadstar.core.settings import Settings
+from loadstar.jobs.queue import reschedule_runs
 
 PRUNE_BATCH_SIZE = 100
 
@@ -32,7 +33,7 @@ def complete_sign_in(
 ) -> TokenResponse:
     codes.redeem_code(db, settings, request.email, request.code, now)
     user = get_or_create_user(db, request.email, request.time_zone, now)
-    user.time_zone = request.time_zone
+    set_time_zone(db, user, request.time_zone)
     token = tokens.issue_token(db, settings, user, now)
     return TokenResponse(token=token, user=UserResponse.model_validate(user))
 
@@ -45,6 +46,13 @@ def get_or_create_user(db: Session, email: str, time_zone: str, now: datetime) -
         .on_conflict_do_nothing(index_elements=[User.email])
     )
     return db.scalars(select(User).filter_by(email=email)).one()
+
+
+def set_time_zone(db: Session, user: User, time_zone: str) -> None:
+    if time_zone != user.time_zone:
+        lock_user(db, user.id)
+        user.time_zone = time_zone
+        reschedule_runs(db, user)
 
 
 def get_local_date(user: User, time: datetime) -> date:

@@ -14,6 +14,7 @@ from sqlalchemy.orm import Session
 from loadstar.accounts.models import AuthToken, User
 from loadstar.core.errors import UnauthorizedError
 from loadstar.core.settings import Settings
+from loadstar.events.publishing import EventTopic, publish_event
 
 ALGORITHM = "HS256"
 IDLE_TIMEOUT = timedelta(days=180)
@@ -43,7 +44,10 @@ def authenticate_token(db: Session, settings: Settings, token: str, now: datetim
 
 
 def revoke_token(db: Session, settings: Settings, token: str) -> None:
-    db.execute(delete(AuthToken).filter_by(id=_decode_token_id(settings, token)))
+    token_id = _decode_token_id(settings, token)
+    user_id = db.scalar(delete(AuthToken).filter_by(id=token_id).returning(AuthToken.user_id))
+    if user_id:
+        publish_event(db, user_id, EventTopic.REVOCATION)
 
 
 def _decode_token_id(settings: Settings, token: str) -> uuid.UUID:

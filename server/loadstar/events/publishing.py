@@ -14,6 +14,10 @@ class EventTopic(StrEnum):
     PLAN = "plan"
     MEMORY = "memory"
     PROFILE = "profile"
+    # One of the user's tokens was revoked. Sockets check theirs and forward nothing.
+    REVOCATION = "revocation"
+    # Never published: the hub delivers it whenever it starts to listen.
+    READY = "ready"
 
 
 def publish_event(db: Session, user_id: uuid.UUID, topic: EventTopic) -> None:

@@ -9,6 +9,7 @@ from loadstar.accounts.models import User
 from loadstar.accounts.service import get_local_date, lock_user
 from loadstar.core.errors import ConflictError, InvalidInputError
 from loadstar.exercises.catalogue import load_catalogue
+from loadstar.jobs.runner import schedule_jobs
 from loadstar.memory.plan_memory import PlanMemory
 from loadstar.memory.service import add_dislike
 from loadstar.onboarding.schemas import OnboardingRequest, WeekPreviewResponse
@@ -52,6 +53,7 @@ def complete_onboarding(
     for exercise_id in sorted(disliked_exercise_ids):
         add_dislike(db, user.id, load_catalogue()[exercise_id], now)
     start_program(db, user, build_training_profile(profile, PlanMemory(disliked_exercise_ids)), now)
+    schedule_jobs(db, user, now)
     return profile
 
 

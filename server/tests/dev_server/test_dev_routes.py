@@ -12,7 +12,7 @@ FUTURE_TIME = datetime(2040, 6, 1, 12, tzinfo=UTC)
 
 @pytest.fixture
 def dev_client(db, settings):
-    with TestClient(create_dev_app(settings)) as client:
+    with TestClient(create_dev_app(settings, should_run_jobs=False)) as client:
         yield client
 
 

@@ -1,0 +1,96 @@
+"""The WebSocket that names what changed. docs/jobs.md describes its frames."""
+
+import asyncio
+import uuid
+from enum import IntEnum
+
+import anyio
+from fastapi import APIRouter, WebSocket, WebSocketDisconnect, WebSocketException, status
+from fastapi.concurrency import run_in_threadpool
+from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError
+
+from loadstar.accounts.tokens import authenticate_token
+from loadstar.core.clock import get_now
+from loadstar.core.database import get_database
+from loadstar.core.errors import UnauthorizedError
+from loadstar.core.schemas import RequestSchema
+from loadstar.core.settings import get_settings
+from loadstar.events.hub import EventHub, Subscription
+from loadstar.events.publishing import EventTopic
+
+TOKEN_TIMEOUT_SECONDS = 10
+PING_INTERVAL_SECONDS = 30
+# A revocation may have been among the events that were missed before READY.
+REAUTHENTICATION_TOPICS = frozenset({EventTopic.READY, EventTopic.REVOCATION})
+
+router = APIRouter()
+
+
+class CloseCode(IntEnum):
+    INVALID_FRAME = 4400
+    UNAUTHORIZED = 4401
+    TOKEN_TIMEOUT = 4408
+
+
+class TokenFrame(RequestSchema):
+    token: str
+
+
+@router.websocket("/events")
+async def stream_events(websocket: WebSocket) -> None:
+    hub: EventHub = websocket.app.state.event_hub
+    await websocket.accept()
+    try:
+        token = await _receive_token(websocket)
+        with hub.subscribe(await _authenticate_socket(websocket, token)) as subscription:
+            async with anyio.create_task_group() as task_group:
+                task_group.start_soon(_send_events, websocket, token, subscription)
+                while True:
+                    await _receive_frame(websocket)
+    except* WebSocketDisconnect:
+        pass
+    except* UnauthorizedError:
+        await websocket.close(CloseCode.UNAUTHORIZED)
+    except* OperationalError:
+        await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
+
+
+async def _receive_frame(websocket: WebSocket) -> str:
+    """Return the frame's text, which is empty for a binary frame."""
+    message = await websocket.receive()
+    if message["type"] == "websocket.disconnect":
+        raise WebSocketDisconnect(message["code"])
+    return message.get("text") or ""
+
+
+async def _receive_token(websocket: WebSocket) -> str:
+    try:
+        async with asyncio.timeout(TOKEN_TIMEOUT_SECONDS):
+            return TokenFrame.model_validate_json(await _receive_frame(websocket)).token
+    except TimeoutError:
+        raise WebSocketException(CloseCode.TOKEN_TIMEOUT) from None
+    except ValidationError:
+        raise WebSocketException(CloseCode.INVALID_FRAME) from None
+
+
+async def _authenticate_socket(websocket: WebSocket, token: str) -> uuid.UUID:
+    """Uses a transaction of its own, so that an open socket holds no pooled connection."""
+    database = await get_database(websocket)
+    settings, now = await get_settings(websocket), await get_now(websocket)
+    async with database.open_transaction() as db:
+        user = await run_in_threadpool(authenticate_token, db, settings, token, now)
+        return user.id
+
+
+async def _send_events(websocket: WebSocket, token: str, subscription: Subscription) -> None:
+    while True:
+        topics = await subscription.take_topics(PING_INTERVAL_SECONDS)
+        if not topics:
+            await websocket.send_json({"type": "ping"})
+        if topics & REAUTHENTICATION_TOPICS:
+            await _authenticate_socket(websocket, token)
+        if EventTopic.READY in topics:
+            await websocket.send_json({"type": "ready"})
+        for topic in sorted(topics - REAUTHENTICATION_TOPICS):
+            await websocket.send_json({"type": "change", "topic": topic})

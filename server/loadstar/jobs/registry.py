@@ -1,0 +1,5 @@
+"""Every scheduled job."""
+
+from loadstar.jobs.queue import Job
+
+JOBS: tuple[Job, ...] = ()
