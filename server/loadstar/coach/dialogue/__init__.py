@@ -1,0 +1,1 @@
+"""Turns a message and the conversation before it into replies."""

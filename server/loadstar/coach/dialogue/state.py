@@ -1,0 +1,32 @@
+"""What the coach keeps between two messages."""
+
+from dataclasses import dataclass
+from typing import Self
+
+from loadstar.coach.replies import Question, QuickReply, Reply, Request
+
+
+@dataclass(frozen=True)
+class DialogueState:
+    # The request that the latest reply answered, which "make it 4" amends.
+    last_request: Request | None = None
+    # Requests of the same message that wait for the answer to `question`.
+    deferred_requests: tuple[Request, ...] = ()
+    # These mirror the fields of the latest `Reply`.
+    question: Question | None = None
+    quick_replies: tuple[QuickReply, ...] = ()
+    yes_reply: QuickReply | None = None
+    no_reply: QuickReply | None = None
+    exercise_id: str | None = None
+    explanation: str | None = None
+
+    @classmethod
+    def from_reply(cls, reply: Reply) -> Self:
+        return cls(
+            question=reply.question,
+            quick_replies=reply.quick_replies,
+            yes_reply=reply.yes_reply,
+            no_reply=reply.no_reply,
+            exercise_id=reply.exercise_id,
+            explanation=reply.explanation,
+        )

@@ -1,0 +1,1 @@
+"""One function per intent, from a command to a reply."""

@@ -1,0 +1,75 @@
+"""What a handler receives and returns."""
+
+import uuid
+from dataclasses import dataclass
+from enum import StrEnum
+
+from loadstar.coach.interpretation.types import Command, ExerciseMention, Intent, Slots
+from loadstar.exercises.types import Exercise
+from loadstar.training.proposals.models import ChangeProposal
+
+
+@dataclass(frozen=True)
+class Request(Command):
+    """A command, with the choices that the user can only make by answering the coach."""
+
+    # The user has accepted a warning about this request.
+    is_confirmed: bool = False
+    is_full_rest: bool | None = None
+    memory_item_id: uuid.UUID | None = None
+
+
+def create_request(intent: Intent, slots: Slots | None = None, text: str = "") -> Request:
+    return Request(intent, slots or Slots(), text, confidence=1)
+
+
+def create_mention(exercise: Exercise) -> ExerciseMention:
+    return ExerciseMention(exercise.name, (exercise.id,))
+
+
+@dataclass(frozen=True)
+class QuickReply:
+    """A chip. Choosing it runs `request` without interpretation."""
+
+    label: str
+    # None drops the subject.
+    request: Request | None
+
+
+class LinkKind(StrEnum):
+    MEMORY = "memory"
+    EXERCISE = "exercise"
+    PLAN = "plan"
+    HISTORY = "history"
+    SETTINGS = "settings"
+
+
+@dataclass(frozen=True)
+class Link:
+    kind: LinkKind
+    label: str
+    exercise_id: str | None = None
+
+
+@dataclass(frozen=True)
+class Question:
+    """`request` runs again once the answer has supplied the `Slots` field `slot_name`."""
+
+    request: Request
+    slot_name: str
+
+
+@dataclass(frozen=True)
+class Reply:
+    text: str
+    quick_replies: tuple[QuickReply, ...] = ()
+    links: tuple[Link, ...] = ()
+    proposal: ChangeProposal | None = None
+    question: Question | None = None
+    # What a typed "yes" and "no" choose, when `text` ends in a yes-or-no question.
+    yes_reply: QuickReply | None = None
+    no_reply: QuickReply | None = None
+    # The exercise that "it" means in the next message.
+    exercise_id: str | None = None
+    # The answer to a following "why?". It is stored, so it must not quote a memory item.
+    explanation: str | None = None

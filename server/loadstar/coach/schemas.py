@@ -1,0 +1,69 @@
+"""Request and response bodies for the conversation."""
+
+import datetime as dt
+import uuid
+
+from pydantic import Field, field_validator
+
+from loadstar.coach.models import MessageKind, MessageRole
+from loadstar.coach.replies import LinkKind
+from loadstar.core.schemas import RequestSchema, ResponseSchema
+from loadstar.training.proposals.schemas import ProposalResponse
+
+MAX_BODY_LENGTH = 2000
+
+
+class SendMessageRequest(RequestSchema):
+    id: uuid.UUID = Field(description="Sending an id again returns the first result.")
+    body: str = Field(min_length=1, max_length=MAX_BODY_LENGTH)
+    quick_reply_message_id: uuid.UUID | None = Field(
+        default=None, description="For a tapped quick reply, the message that offered it."
+    )
+
+    @field_validator("body")
+    @classmethod
+    def validate_body(cls, body: str) -> str:
+        if "\0" in body:
+            raise ValueError("That message has a character we can’t read. Try typing it again.")
+        if not body.strip():
+            raise ValueError("Write a message first.")
+        return body.strip()
+
+
+class MarkReadRequest(RequestSchema):
+    message_id: uuid.UUID = Field(description="The newest message that the user has seen.")
+
+
+class LinkResponse(ResponseSchema):
+    kind: LinkKind
+    label: str
+    exercise_id: str | None
+
+
+class MessageResponse(ResponseSchema):
+    id: uuid.UUID
+    role: MessageRole
+    kind: MessageKind
+    body: str
+    created_at: dt.datetime
+    quick_replies: list[str] = Field(
+        description="Labels to send as `body`. Empty on all but the newest message."
+    )
+    links: list[LinkResponse]
+    proposal: ProposalResponse | None
+
+
+class MessagePageResponse(ResponseSchema):
+    messages: list[MessageResponse] = Field(description="Newest first.")
+    next_cursor: uuid.UUID | None
+    unread_count: int
+    starters: list[str] = Field(description="Quick replies that can be sent at any time.")
+
+
+class ExchangeResponse(ResponseSchema):
+    message: MessageResponse
+    replies: list[MessageResponse] = Field(description="Oldest first.")
+
+
+class UnreadCountResponse(ResponseSchema):
+    unread_count: int
