@@ -14,15 +14,22 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("status", sa.String(32), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.String(), nullable=False),
         sa.Column("diff", postgresql.JSONB(), nullable=False),
         sa.Column("comparison", postgresql.JSONB(), nullable=False),
         sa.Column("fingerprint", sa.String(), nullable=False),
+        sa.Column("applied_change", postgresql.JSONB(), nullable=True),
+        sa.Column("memory_item_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_change_proposals_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_change_proposals")),
+    )
+    op.create_index(
+        op.f("ix_change_proposals_message_id"), "change_proposals", ["message_id"], unique=False
     )
     op.create_index(
         op.f("ix_change_proposals_user_id"), "change_proposals", ["user_id"], unique=False
@@ -146,6 +153,7 @@ def upgrade() -> None:
         sa.Column("date", sa.Date(), nullable=False),
         sa.Column("name", sa.String(), nullable=False),
         sa.Column("status", sa.String(32), nullable=False),
+        sa.Column("adjustments", postgresql.ARRAY(sa.String(32)), nullable=False),
         sa.Column("estimated_minutes", sa.Integer(), nullable=False),
         sa.Column("trimmed_set_count", sa.Integer(), nullable=False),
         sa.Column("exercises", postgresql.JSONB(), nullable=False),
@@ -207,6 +215,8 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("template", postgresql.JSONB(), nullable=False),
+        sa.Column("overrides", postgresql.JSONB(), nullable=False),
+        sa.Column("notices", postgresql.ARRAY(sa.String()), nullable=False),
         sa.Column("start_date", sa.Date(), nullable=False),
         sa.Column("resolved_date", sa.Date(), nullable=False),
         sa.ForeignKeyConstraint(
@@ -260,28 +270,9 @@ def upgrade() -> None:
         postgresql_include=["session_id", "kg", "reps"],
         postgresql_where=sa.text("kind = 'working' AND NOT is_deleted"),
     )
-    op.create_table(
-        "plan_overrides",
-        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
-        sa.Column("session_id", sa.Uuid(), nullable=False),
-        sa.Column("operation", postgresql.JSONB(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["session_id"],
-            ["planned_sessions.id"],
-            name=op.f("fk_plan_overrides_session_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_plan_overrides")),
-    )
-    op.create_index(
-        op.f("ix_plan_overrides_session_id"), "plan_overrides", ["session_id"], unique=False
-    )
 
 
 def downgrade() -> None:
-    op.drop_index(op.f("ix_plan_overrides_session_id"), table_name="plan_overrides")
-    op.drop_table("plan_overrides")
     op.drop_index(
         "ix_logged_sets_working_history",
         table_name="logged_sets",
@@ -312,4 +303,5 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_coach_messages_reply_to_id"), table_name="coach_messages")
     op.drop_table("coach_messages")
     op.drop_index(op.f("ix_change_proposals_user_id"), table_name="change_proposals")
+    op.drop_index(op.f("ix_change_proposals_message_id"), table_name="change_proposals")
     op.drop_table("change_proposals")
