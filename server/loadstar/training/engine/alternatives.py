@@ -4,16 +4,16 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from loadstar.exercises.catalogue import load_catalogue
-from loadstar.exercises.types import Exercise, MovementPattern
+from loadstar.exercises.types import Exercise
 from loadstar.training.engine.diffs import apply_diff
 from loadstar.training.engine.errors import PlanError
 from loadstar.training.engine.operations import Diff, DiffScope, ReplaceExercise
 from loadstar.training.engine.plan import PlannedExercise
-from loadstar.training.engine.profile import TrainingProfile, is_eligible, suits_ability
-from loadstar.training.engine.resolution import calculate_targets, resolve_session
+from loadstar.training.engine.prescribing import calculate_targets
+from loadstar.training.engine.resolution import resolve_session
 from loadstar.training.engine.schedule import ScheduledSession, get_open_session
-from loadstar.training.engine.selection import is_below_bar
 from loadstar.training.engine.state import PlanState
+from loadstar.training.engine.substitution import rank_replacements
 from loadstar.training.engine.targets import TargetRule
 
 MAX_ALTERNATIVE_COUNT = 8
@@ -37,7 +37,7 @@ def list_alternatives(state: PlanState, session_id: UUID, exercise_id: str) -> l
     preferred_id = exercise.harder_variant_id if is_outgrown else None
 
     alternatives = []
-    for other in _rank_replacements(exercise, state.profile, preferred_id):
+    for other in rank_replacements(exercise, session.profile, preferred_id):
         if session.day.get_slot(other.id):
             continue
         operation = ReplaceExercise("replace_exercise", exercise.id, other.id)
@@ -49,34 +49,6 @@ def list_alternatives(state: PlanState, session_id: UUID, exercise_id: str) -> l
         if len(alternatives) == MAX_ALTERNATIVE_COUNT:
             break
     return alternatives
-
-
-def _rank_replacements(
-    exercise: Exercise, profile: TrainingProfile, preferred_id: str | None
-) -> list[Exercise]:
-    """Eligible exercises with the same movement or primary muscle, the closest first."""
-
-    def get_rank(other: Exercise) -> tuple[int, ...]:
-        return (
-            other.id != preferred_id,
-            not suits_ability(other, profile) or is_below_bar(other, profile),
-            other.is_compound != exercise.is_compound,
-            exercise.has_external_load and not other.has_external_load,
-            other.movement_pattern != exercise.movement_pattern,
-            other.priority,
-        )
-
-    replacements = [
-        other
-        for other in load_catalogue().values()
-        if other.movement_pattern != MovementPattern.OLYMPIC_LIFT
-        and is_eligible(other, profile)
-        and (
-            other.movement_pattern == exercise.movement_pattern
-            or other.primary_muscle == exercise.primary_muscle
-        )
-    ]
-    return sorted(replacements, key=get_rank)
 
 
 def _find_planned_exercise(

@@ -1,36 +1,44 @@
 """The before and after that a proposal card shows."""
 
+import datetime as dt
 from dataclasses import dataclass
-from enum import StrEnum
-from statistics import mean
 
-from loadstar.exercises.catalogue import load_catalogue
+from loadstar.training.engine import operations as ops
 from loadstar.training.engine.coverage import describe_equipment_gaps
-from loadstar.training.engine.operations import Diff, DiffScope, ReplaceExercise
-from loadstar.training.engine.plan import PlannedExercise, ResolvedSession
-from loadstar.training.engine.resolution import resolve_plan
+from loadstar.training.engine.diffs.periods import end_life_mode
+from loadstar.training.engine.exercise_changes import ExerciseChange, list_exercise_changes
+from loadstar.training.engine.operations import Diff, DiffScope
+from loadstar.training.engine.overrides import (
+    Deload,
+    get_life_mode_on,
+    get_unfinished_life_mode,
+    select_overrides,
+)
+from loadstar.training.engine.plan import ResolvedSession
+from loadstar.training.engine.prescribing import calculate_targets
+from loadstar.training.engine.profile import TrainingProfile
+from loadstar.training.engine.resolution import resolve_session
+from loadstar.training.engine.schedule import (
+    ScheduledSession,
+    schedule_sample_week,
+    schedule_sessions,
+)
 from loadstar.training.engine.state import PlanState
 
 
-class ChangeKind(StrEnum):
-    REPLACED = "replaced"
-    ADDED = "added"
-    REMOVED = "removed"
-    MODIFIED = "modified"
-
-
 @dataclass(frozen=True)
-class ExerciseChange:
-    kind: ChangeKind
-    session_names: tuple[str, ...]
-    before: PlannedExercise | None
-    after: PlannedExercise | None
+class SessionSummary:
+    name: str
+    # Both leave out paused exercises.
+    working_set_count: int
+    estimated_minutes: int
 
 
 @dataclass(frozen=True)
 class PlanSummary:
     """One session for a session-scoped diff, otherwise one week."""
 
+    sessions: tuple[SessionSummary, ...]
     session_names: tuple[str, ...]
     working_set_count: int
     minutes_per_session: int
@@ -38,140 +46,117 @@ class PlanSummary:
 
 
 @dataclass(frozen=True)
+class SessionDateChange:
+    session_name: str
+    before: dt.date
+    # None if the session is skipped.
+    after: dt.date | None
+
+
+@dataclass(frozen=True)
 class Comparison:
     before: PlanSummary
     after: PlanSummary
     changes: tuple[ExerciseChange, ...]
+    # The diff's session first, then any others of the same week that it displaces.
+    date_changes: tuple[SessionDateChange, ...]
     # What the equipment cannot train, where the diff is the cause.
     notices: tuple[str, ...]
 
 
-@dataclass(frozen=True)
-class _Occurrence:
-    session_name: str
-    exercise: PlannedExercise
-
-
 def compare_plans(before: PlanState, after: PlanState, diff: Diff) -> Comparison:
-    sessions_before = _select_sessions(before, diff)
-    sessions_after = _select_sessions(after, diff)
-    existing_notices = describe_equipment_gaps(before.profile)
+    sample_date = _get_sample_date(before, after, diff)
+    if any(isinstance(operation, ops.StartLifeMode) for operation in diff.operations):
+        # A changed life mode is shown beside the usual week too.
+        before = end_life_mode(before)
+    sessions_before, profile_before = _resolve_sessions(before, diff, sample_date)
+    sessions_after, profile_after = _resolve_sessions(after, diff, sample_date)
+
+    changes_dates = any(
+        isinstance(item, ops.MoveSession | ops.SkipSession) for item in diff.operations
+    )
+    existing_notices = describe_equipment_gaps(profile_before)
     return Comparison(
         before=_summarize(before, sessions_before),
         after=_summarize(after, sessions_after),
-        changes=_list_changes(sessions_before, sessions_after, diff),
+        changes=list_exercise_changes(sessions_before, sessions_after, diff)
+        if sessions_after
+        else (),
+        date_changes=_list_date_changes(before, after, diff) if changes_dates else (),
         notices=tuple(
             notice
-            for notice in describe_equipment_gaps(after.profile)
+            for notice in describe_equipment_gaps(profile_after)
             if notice not in existing_notices
         ),
     )
 
 
-def _select_sessions(state: PlanState, diff: Diff) -> list[ResolvedSession]:
+def _get_sample_date(before: PlanState, after: PlanState, diff: Diff) -> dt.date | None:
+    """A date inside the period that `diff` starts or ends, if there is one."""
+    for operation in diff.operations:
+        if isinstance(operation, ops.StartDeload):
+            return select_overrides(after.overrides, Deload)[-1].start_date
+        if isinstance(operation, ops.StartLifeMode | ops.EndLifeMode):
+            state = after if isinstance(operation, ops.StartLifeMode) else before
+            if life_mode := get_unfinished_life_mode(state.overrides, state.today):
+                return max(life_mode.start_date, state.today)
+    return None
+
+
+def _resolve_sessions(
+    state: PlanState, diff: Diff, sample_date: dt.date | None
+) -> tuple[list[ResolvedSession], TrainingProfile]:
+    """The sessions that the card shows, and the profile that they are planned for."""
+    scheduled = schedule_sessions(state)
+    if sample_date is None:
+        selected = _select_sessions(scheduled, diff)
+    else:
+        life_mode = get_life_mode_on(state.overrides, sample_date)
+        is_resting = life_mode is not None and life_mode.is_full_rest
+        selected = [] if is_resting else schedule_sample_week(state, sample_date)
+        scheduled = selected
+    targets = calculate_targets(state, scheduled)
+    sessions = [resolve_session(state, session, targets) for session in selected]
+    return sessions, selected[-1].profile if selected else state.profile
+
+
+def _select_sessions(sessions: list[ScheduledSession], diff: Diff) -> list[ScheduledSession]:
     """The diff's session and, for template scope, the next session of each other template day."""
-    sessions = resolve_plan(state).sessions
-    selected = {session.name: session for session in sessions if session.id == diff.session_id}
+    selected = {session.day.name: session for session in sessions if session.id == diff.session_id}
     if diff.scope == DiffScope.TEMPLATE:
         for session in sessions:
             if not session.is_started:
-                selected.setdefault(session.name, session)
+                selected.setdefault(session.day.name, session)
     return list(selected.values())
 
 
 def _summarize(state: PlanState, sessions: list[ResolvedSession]) -> PlanSummary:
+    summaries = tuple(
+        SessionSummary(
+            session.name,
+            sum(item.working_set_count for item in session.exercises if not item.is_paused),
+            session.estimated_minutes,
+        )
+        for session in sessions
+    )
+    total_minutes = sum(summary.estimated_minutes for summary in summaries)
     return PlanSummary(
-        session_names=tuple(session.name for session in sessions),
-        working_set_count=sum(
-            exercise.working_set_count for session in sessions for exercise in session.exercises
-        ),
-        minutes_per_session=round(mean(session.estimated_minutes for session in sessions)),
+        sessions=summaries,
+        session_names=tuple(summary.name for summary in summaries),
+        working_set_count=sum(summary.working_set_count for summary in summaries),
+        minutes_per_session=round(total_minutes / max(1, len(summaries))),
         weekdays=state.profile.weekdays,
     )
 
 
-def _list_changes(
-    sessions_before: list[ResolvedSession], sessions_after: list[ResolvedSession], diff: Diff
-) -> tuple[ExerciseChange, ...]:
-    removed, added = _list_occurrences(sessions_before), _list_occurrences(sessions_after)
-    pairs: list[tuple[_Occurrence | None, _Occurrence | None]] = []
-    for old, new in _match_occurrences(removed, added, diff):
-        removed.remove(old)
-        added.remove(new)
-        if _describe_sets(old.exercise) != _describe_sets(new.exercise):
-            pairs.append((old, new))
-    pairs += [(None, new) for new in added]
-    pairs += [(old, None) for old in removed]
-
-    # The same change on several days is listed once.
-    changes: dict[object, ExerciseChange] = {}
-    for old_occurrence, new_occurrence in pairs:
-        change = _build_change(old_occurrence, new_occurrence)
-        key = (_describe_sets(change.before), _describe_sets(change.after))
-        if existing := changes.get(key):
-            names = existing.session_names + change.session_names
-            change = ExerciseChange(existing.kind, names, existing.before, existing.after)
-        changes[key] = change
-    return tuple(sorted(changes.values(), key=lambda item: list(ChangeKind).index(item.kind)))
-
-
-def _list_occurrences(sessions: list[ResolvedSession]) -> list[_Occurrence]:
-    return [
-        _Occurrence(session.name, exercise)
-        for session in sessions
-        for exercise in session.exercises
-    ]
-
-
-def _match_occurrences(
-    before: list[_Occurrence], after: list[_Occurrence], diff: Diff
-) -> list[tuple[_Occurrence, _Occurrence]]:
-    """Pair each old occurrence with the new one that most plainly succeeds it."""
-    catalogue = load_catalogue()
-    replacement_ids = {
-        operation.replacement_id
-        for operation in diff.operations
-        if isinstance(operation, ReplaceExercise)
-    }
-    candidates = []
-    for old_index, old in enumerate(before):
-        for new_index, new in enumerate(after):
-            old_exercise = catalogue[old.exercise.exercise_id]
-            new_exercise = catalogue[new.exercise.exercise_id]
-            is_same_session = old.session_name == new.session_name
-            similarity = (
-                old_exercise.id == new_exercise.id,
-                is_same_session and old_exercise.movement_pattern == new_exercise.movement_pattern,
-                is_same_session and old_exercise.primary_muscle == new_exercise.primary_muscle,
-                is_same_session and new_exercise.id in replacement_ids,
-            )
-            if any(similarity):
-                candidates.append((similarity, old_index, new_index))
-
-    new_index_by_old_index: dict[int, int] = {}
-    for _, old_index, new_index in sorted(candidates, key=lambda item: item[0], reverse=True):
-        if new_index not in new_index_by_old_index.values():
-            new_index_by_old_index.setdefault(old_index, new_index)
-    return [(before[old], after[new]) for old, new in sorted(new_index_by_old_index.items())]
-
-
-def _build_change(old: _Occurrence | None, new: _Occurrence | None) -> ExerciseChange:
-    if old and new:
-        is_same_exercise = old.exercise.exercise_id == new.exercise.exercise_id
-        kind = ChangeKind.MODIFIED if is_same_exercise else ChangeKind.REPLACED
-    else:
-        kind = ChangeKind.ADDED if new else ChangeKind.REMOVED
-    session_names = tuple(item.session_name for item in (new, old) if item)[:1]
-    return ExerciseChange(
-        kind, session_names, old.exercise if old else None, new.exercise if new else None
-    )
-
-
-def _describe_sets(exercise: PlannedExercise | None) -> object:
-    """A hashable value that is equal for two occurrences that prescribe the same work."""
-    if exercise is None:
-        return None
-    return exercise.exercise_id, tuple(
-        (item.kind, item.target_kg, item.target_reps, item.target_duration_seconds)
-        for item in exercise.sets
+def _list_date_changes(
+    before: PlanState, after: PlanState, diff: Diff
+) -> tuple[SessionDateChange, ...]:
+    new_dates = {session.id: session.date for session in schedule_sessions(after)}
+    moved = [item for item in schedule_sessions(before) if new_dates.get(item.id) != item.date]
+    moved.sort(key=lambda session: session.id != diff.session_id)
+    return tuple(
+        SessionDateChange(session.day.name, session.date, new_dates.get(session.id))
+        for session in moved[: len(before.template.days)]
+        if session.id == diff.session_id or session.id in new_dates
     )

@@ -7,8 +7,8 @@ from loadstar.exercises.types import Experience, MovementPattern
 from loadstar.training.engine.calibration import estimate_first_target
 from loadstar.training.engine.coverage import can_pull
 from loadstar.training.engine.errors import PlanError
+from loadstar.training.engine.prescribing import prescribe_slot
 from loadstar.training.engine.profile import TrainingProfile
-from loadstar.training.engine.resolution import prescribe_slot
 from loadstar.training.engine.selection import select_exercise
 from loadstar.training.engine.splits import FALLBACK_ROLES, Role, get_split
 from loadstar.training.engine.template import (

@@ -33,6 +33,8 @@ class Performance:
     session_id: UUID
     date: dt.date
     sets: tuple[PerformedSet, ...]
+    is_lightened: bool = False
+    is_life_mode: bool = False
 
 
 @dataclass(frozen=True)
@@ -53,10 +55,14 @@ class Bests:
 
 @dataclass(frozen=True)
 class ExerciseHistory:
-    # At most RECENT_SESSION_COUNT, newest first.
+    # Newest first: RECENT_SESSION_COUNT sessions, plus the lightened ones among them.
     recent: tuple[Performance, ...] = ()
     # Covers every session older than those in `recent`.
     older_bests: Bests = Bests()
+
+    @property
+    def last_session_id(self) -> UUID | None:
+        return self.recent[0].session_id if self.recent else None
 
     def get_performance(self, session_id: UUID) -> Performance | None:
         return next((item for item in self.recent if item.session_id == session_id), None)

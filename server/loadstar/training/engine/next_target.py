@@ -1,6 +1,7 @@
 """Selects the rule that sets an exercise's next target from its history."""
 
 import datetime as dt
+import itertools
 import math
 from dataclasses import replace
 
@@ -11,14 +12,14 @@ from loadstar.training.engine.calibration import (
     is_load_confirmed,
 )
 from loadstar.training.engine.history import ExerciseHistory, Performance, PerformedSet
-from loadstar.training.engine.loads import LoadScale, get_load_scale, is_heavier
+from loadstar.training.engine.loads import LoadScale, get_load_scale
 from loadstar.training.engine.profile import TrainingProfile
 from loadstar.training.engine.progression import progress_target
+from loadstar.training.engine.reduction import reduce_target
 from loadstar.training.engine.targets import Target, TargetRule
 
 REPEAT_AFTER_DAYS = 14
 REDUCE_AFTER_DAYS = 28
-REDUCTION_FRACTION = 0.1
 STALL_MISS_COUNT = 2
 
 
@@ -29,30 +30,31 @@ def calculate_next_target(
     profile: TrainingProfile,
     session_date: dt.date,
 ) -> Target:
-    if not history.recent:
+    recent = tuple(performance for performance in history.recent if not performance.is_lightened)
+    if not recent:
         return estimate_first_target(exercise, starting_reps, profile)
 
     scale = get_load_scale(exercise, profile.load_settings)
-    last_set = _get_last_set(exercise, history.recent, scale)
-    days_since_last_set = (session_date - history.recent[0].date).days
-    needs_calibration = _needs_calibration(exercise, history.recent)
+    last_set = _get_last_set(exercise, recent, scale)
+    break_days = _count_break_days(history, session_date)
+    needs_calibration = _needs_calibration(exercise, recent)
 
-    if days_since_last_set >= REDUCE_AFTER_DAYS:
+    if break_days >= REDUCE_AFTER_DAYS:
         kg = _get_repeat_kg(exercise, last_set)
         if needs_calibration:
             kg = min(kg, calibrate_target(last_set, starting_reps, scale).kg)
-        return _reduce_target(exercise, kg, last_set, scale, TargetRule.REDUCTION_AFTER_BREAK)
+        return _build_reduction(exercise, kg, last_set, scale, TargetRule.REDUCTION_AFTER_BREAK)
     if needs_calibration:
         return calibrate_target(last_set, starting_reps, scale)
-    if _is_stalled(exercise, history.recent):
+    if _is_stalled(exercise, recent):
         kg = _get_repeat_kg(exercise, last_set)
-        return _reduce_target(exercise, kg, last_set, scale, TargetRule.STALL)
+        return _build_reduction(exercise, kg, last_set, scale, TargetRule.STALL)
 
     if last_set.is_miss:
         rule = TargetRule.REPEAT_AFTER_MISS
     elif last_set.rir == 0:
         rule = TargetRule.REPEAT_AT_ZERO_RIR
-    elif days_since_last_set >= REPEAT_AFTER_DAYS:
+    elif break_days >= REPEAT_AFTER_DAYS:
         rule = TargetRule.REPEAT_AFTER_BREAK
     else:
         return progress_target(exercise, last_set, starting_reps, profile.load_settings)
@@ -92,6 +94,8 @@ def _is_stalled(exercise: Exercise, recent: tuple[Performance, ...]) -> bool:
     counted = recent[:-1] if exercise.has_external_load else recent
     if len(counted) < STALL_MISS_COUNT:
         return False
+    if counted[0].is_life_mode or counted[1].is_life_mode:
+        return False
     last_set, previous_set = counted[0].sets[-1], counted[1].sets[-1]
     is_same_weight = math.isclose(
         _get_repeat_kg(exercise, last_set), _get_repeat_kg(exercise, previous_set), abs_tol=0.01
@@ -101,17 +105,21 @@ def _is_stalled(exercise: Exercise, recent: tuple[Performance, ...]) -> bool:
     return last_set.is_miss and previous_set.is_miss and is_same_weight and not was_reduced
 
 
-def _reduce_target(
+def _build_reduction(
     exercise: Exercise, kg: float, last_set: PerformedSet, scale: LoadScale, rule: TargetRule
 ) -> Target:
-    """Make `kg` 10% easier, by at least one step. With no easier weight, reduce the reps."""
-    if exercise.load_type == LoadType.ASSISTED:
-        more_assistance_kg = scale.round_to_nearest(kg * (1 + REDUCTION_FRACTION))
-        assistance_kg = max(more_assistance_kg, scale.get_next_heavier(kg))
-        return Target(assistance_kg, last_set.target_reps, rule, last_set)
-    if exercise.has_external_load and is_heavier(kg, scale.min_kg):
-        lighter_kg = scale.round_to_nearest(kg * (1 - REDUCTION_FRACTION))
-        reduced_kg = min(lighter_kg, scale.get_next_lighter(kg))
-        return Target(reduced_kg, last_set.target_reps, rule, last_set)
-    reps = min(last_set.reps, math.floor(last_set.target_reps * (1 - REDUCTION_FRACTION)))
-    return Target(scale.min_kg, max(1, reps), rule, last_set)
+    """A reduction in reps goes no higher than the reps that were performed."""
+    target = reduce_target(exercise, Target(kg, last_set.target_reps, rule, last_set), scale)
+    if target.reps < last_set.target_reps:
+        return replace(target, reps=max(1, min(target.reps, last_set.reps)))
+    return target
+
+
+def _count_break_days(history: ExerciseHistory, session_date: dt.date) -> int:
+    """The longest gap since the last full session. A lightened session interrupts a break."""
+    dates = [session_date]
+    for performance in history.recent:
+        dates.append(performance.date)
+        if not performance.is_lightened:
+            break
+    return max((later - earlier).days for later, earlier in itertools.pairwise(dates))

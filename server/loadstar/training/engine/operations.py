@@ -1,5 +1,6 @@
 """The typed diff: every way in which a plan can be changed."""
 
+import datetime as dt
 from dataclasses import dataclass
 from enum import StrEnum
 from typing import Annotated, Literal
@@ -7,7 +8,8 @@ from uuid import UUID
 
 from annotated_types import Interval, Len, MaxLen
 
-from loadstar.exercises.types import Equipment
+from loadstar.exercises.types import BodyRegion, Equipment
+from loadstar.training.engine.adjustments import LifeModeKind
 from loadstar.training.engine.units import WeightUnit
 
 ExerciseId = Annotated[str, Len(1, 80)]
@@ -42,9 +44,97 @@ class ReplaceExercise:
 
 @dataclass(frozen=True)
 class ModifyExercise:
+    """New `reps` with no `kg` keep the effort the same. For a hold, `reps` is seconds."""
+
     kind: Literal["modify_exercise"]
     exercise_id: ExerciseId
-    set_count: SetCount
+    set_count: SetCount | None = None
+    reps: Annotated[int, Interval(ge=1, le=300)] | None = None
+    kg: Annotated[float, Interval(ge=0, le=500)] | None = None
+
+
+@dataclass(frozen=True)
+class ExcludeExercises:
+    """Takes the exercises out of the whole plan. Approval stores them as dislikes."""
+
+    kind: Literal["exclude_exercises"]
+    exercise_ids: Annotated[list[ExerciseId], Len(1, 100)]
+    should_replace: bool
+
+
+@dataclass(frozen=True)
+class ShortenSession:
+    kind: Literal["shorten_session"]
+    minutes: Annotated[int, Interval(ge=10, le=120)]
+
+
+@dataclass(frozen=True)
+class LightenSession:
+    kind: Literal["lighten_session"]
+
+
+@dataclass(frozen=True)
+class LimitEquipment:
+    """`equipment` is everything that is available for the session."""
+
+    kind: Literal["limit_equipment"]
+    equipment: EquipmentList
+
+
+@dataclass(frozen=True)
+class MoveSession:
+    kind: Literal["move_session"]
+    date: dt.date
+
+
+@dataclass(frozen=True)
+class SkipSession:
+    kind: Literal["skip_session"]
+
+
+@dataclass(frozen=True)
+class StartDeload:
+    """Seven lighter days, from the next unstarted session."""
+
+    kind: Literal["start_deload"]
+
+
+@dataclass(frozen=True)
+class CoverInjury:
+    kind: Literal["cover_injury"]
+    body_region: BodyRegion
+
+
+@dataclass(frozen=True)
+class EndInjuryCover:
+    """Brings back the exercises that load `body_region`, 10% lower."""
+
+    kind: Literal["end_injury_cover"]
+    body_region: BodyRegion
+
+
+@dataclass(frozen=True)
+class StartLifeMode:
+    """Replaces a running or planned life mode. `end_date` is the first normal day."""
+
+    kind: Literal["start_life_mode"]
+    mode: LifeModeKind
+    start_date: dt.date
+    end_date: dt.date
+    # None keeps the user's own equipment.
+    equipment: EquipmentList | None
+    is_full_rest: bool
+
+
+@dataclass(frozen=True)
+class EndLifeMode:
+    kind: Literal["end_life_mode"]
+
+
+@dataclass(frozen=True)
+class ChangeGlp1Mode:
+    kind: Literal["change_glp1_mode"]
+    is_enabled: bool
 
 
 @dataclass(frozen=True)
@@ -80,8 +170,13 @@ class ChangeLoadStep:
 
 
 ExerciseOperation = AddExercise | RemoveExercise | ReplaceExercise | ModifyExercise
-SettingsOperation = ChangeSchedule | ChangeEquipment | ChangeUnits | ChangeLoadStep
-Operation = ExerciseOperation | SettingsOperation
+SettingsOperation = ChangeSchedule | ChangeEquipment | ChangeUnits | ChangeLoadStep | ChangeGlp1Mode
+# Session scope only.
+SessionOperation = ShortenSession | LightenSession | LimitEquipment | MoveSession | SkipSession
+PeriodOperation = StartDeload | CoverInjury | EndInjuryCover | StartLifeMode | EndLifeMode
+Operation = (
+    ExerciseOperation | SessionOperation | SettingsOperation | PeriodOperation | ExcludeExercises
+)
 
 
 class DiffScope(StrEnum):
@@ -92,6 +187,6 @@ class DiffScope(StrEnum):
 @dataclass(frozen=True)
 class Diff:
     scope: DiffScope
-    # The session that the change was requested from. Required by exercise operations.
+    # The session that the change was requested from. Required by exercise and session operations.
     session_id: UUID | None
     operations: tuple[Operation, ...]

@@ -5,6 +5,8 @@ from dataclasses import dataclass
 from enum import StrEnum
 from uuid import UUID
 
+from loadstar.exercises.types import BodyRegion
+from loadstar.training.engine.adjustments import Adjustment
 from loadstar.training.engine.reasons import Reason
 from loadstar.training.engine.targets import Target
 
@@ -32,6 +34,9 @@ class PlannedExercise:
     reason: Reason
     # The first working set asks for as many good reps as are comfortable, and for RIR.
     is_calibration: bool
+    # The exercise loads an injured region. Its sets stay in the plan, and are not performed.
+    is_paused: bool
+    paused_region: BodyRegion | None
     rest_seconds: int
     warmup_rest_seconds: int
     # Loadable weights are `min_kg` plus whole steps. For a barbell, `min_kg` is the bar.
@@ -52,6 +57,8 @@ class ResolvedSession:
     date: dt.date
     name: str
     is_started: bool
+    adjustments: tuple[Adjustment, ...]
+    # Leaves out paused exercises.
     estimated_minutes: int
     # Working sets removed to meet the time limit.
     trimmed_set_count: int

@@ -28,7 +28,7 @@ def progress_target(
         return _reduce_assistance(exercise, last_set, settings)
     if not exercise.has_external_load:
         return _add_reps(last_set, 0, 1, EXTENDED_REP_LIMIT)
-    if _progresses_reps_first(exercise, settings):
+    if progresses_reps_first(exercise, settings):
         return _add_reps_then_weight(exercise, last_set, settings)
     min_kg = get_load_scale(exercise, settings).min_kg
     if is_heavier(last_set.kg, min_kg):
@@ -39,7 +39,7 @@ def progress_target(
     return _add_weight(exercise, last_set, max(last_set.target_reps, starting_reps), settings)
 
 
-def _progresses_reps_first(exercise: Exercise, settings: LoadSettings) -> bool:
+def progresses_reps_first(exercise: Exercise, settings: LoadSettings) -> bool:
     step_kg = get_load_scale(exercise, settings).step_kg
     return exercise.load_type == LoadType.DUMBBELL or is_heavier(
         step_kg, get_increment_kg(exercise, settings.weight_unit)

@@ -12,6 +12,16 @@ from loadstar.training.engine.units import WeightUnit, format_weight, format_wei
 # The app's highest choice is "3+".
 OPEN_ENDED_RIR = 3
 
+_FIXED_CAUSES = {
+    TargetRule.PROGRESSION_LIMIT: "you've outgrown this one, so try a harder swap",
+    TargetRule.REPEAT_AT_ZERO_RIR: "last time took everything you had",
+    TargetRule.STALL: "a reset to build back up after two tough sessions",
+    TargetRule.REPEAT_AFTER_BREAK: "easing back in after a break from this one",
+    TargetRule.REDUCTION_AFTER_BREAK: "easing back in after a break from this one",
+    TargetRule.REDUCTION_AFTER_INJURY: "easing back in after your injury",
+    TargetRule.USER_REQUEST: "the target you asked for",
+}
+
 
 class Trend(StrEnum):
     NEW = "new"
@@ -38,6 +48,12 @@ class _Change:
 
 
 def explain_target(exercise: Exercise, target: Target, unit: WeightUnit) -> Reason:
+    if target.rule == TargetRule.LIGHTENED:
+        return Reason(
+            target.rule, "Lighter on purpose: your usual target will be waiting", Trend.SAME, None
+        )
+    if target.source_set is None and target.rule == TargetRule.USER_REQUEST:
+        return Reason(target.rule, "First time: the target you asked for", Trend.NEW, None)
     if target.source_set is None:
         return Reason(target.rule, _describe_first_estimate(exercise), Trend.NEW, None)
     change = _describe_change(exercise, target, target.source_set, unit)
@@ -67,7 +83,8 @@ def _describe_change(
             return _Change(Trend.UP, label, f"Up {weight}")
         return _Change(Trend.DOWN, label, f"Down {weight}")
 
-    if target.rule == TargetRule.REP_PROGRESSION:
+    has_more_reps = target.reps > max(source_set.reps, source_set.target_reps)
+    if target.rule == TargetRule.REP_PROGRESSION or has_more_reps:
         label = _format_reps(exercise, target.reps - source_set.reps)
         return _Change(Trend.UP, label, f"Up {label}")
     if target.reps < source_set.target_reps:
@@ -80,21 +97,16 @@ def _describe_cause(
     exercise: Exercise, target: Target, source_set: PerformedSet, unit: WeightUnit
 ) -> str:
     match target.rule:
-        case TargetRule.FIRST_ESTIMATE | TargetRule.CALIBRATION:
+        case TargetRule.CALIBRATION:
             first_set = f"{format_weight(source_set.kg, unit)} × {source_set.reps}"
             return f"based on your first set, {first_set}"
         case TargetRule.WEIGHT_PROGRESSION | TargetRule.REP_PROGRESSION:
             return _describe_success(exercise, source_set)
-        case TargetRule.PROGRESSION_LIMIT:
-            return "you've outgrown this one, so try a harder swap"
-        case TargetRule.REPEAT_AT_ZERO_RIR:
-            return "last time took everything you had"
         case TargetRule.REPEAT_AFTER_MISS:
             return f"another go at {_format_reps(exercise, target.reps)}"
-        case TargetRule.STALL:
-            return "a reset to build back up after two tough sessions"
-        case TargetRule.REPEAT_AFTER_BREAK | TargetRule.REDUCTION_AFTER_BREAK:
-            return "easing back in after a break from this one"
+        case TargetRule.REP_RANGE_CHANGE:
+            return f"adjusted for sets of {target.reps}"
+    return _FIXED_CAUSES[target.rule]
 
 
 def _describe_success(exercise: Exercise, source_set: PerformedSet) -> str:

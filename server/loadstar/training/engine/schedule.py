@@ -1,4 +1,4 @@
-"""Assigns the rotation of template days to calendar dates.
+"""Assigns the rotation of template days to dates, and applies the overrides to each session.
 
 A session is identified by its sequence number in the rotation, not by its date. Unstarted sessions
 fill the coming training dates in order, so a missed session is the next one offered.
@@ -6,18 +6,27 @@ fill the coming training dates in order, so a missed session is the next one off
 
 import datetime as dt
 import itertools
-from collections.abc import Collection
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from uuid import UUID, uuid5
 
+from loadstar.training.engine.adjustments import Adjustment, LifeModeKind
+from loadstar.training.engine.dates import list_training_dates
 from loadstar.training.engine.errors import PlanError
+from loadstar.training.engine.overrides import (
+    DateChange,
+    Deload,
+    InjuryCover,
+    LifeMode,
+    Restriction,
+    SessionEdit,
+    SessionLimit,
+    get_life_mode_on,
+    select_overrides,
+)
+from loadstar.training.engine.profile import TrainingProfile
 from loadstar.training.engine.state import PlanState
+from loadstar.training.engine.substitution import restrict_day, restrict_profile
 from loadstar.training.engine.template import TemplateDay, edit_day
-
-HORIZON_DAYS = 21
-WEEKS_PER_BLOCK = 4
-MAX_FULL_BODY_DAY_COUNT = 3
-ONE_DAY = dt.timedelta(days=1)
 
 
 @dataclass(frozen=True)
@@ -28,43 +37,30 @@ class ScheduledSession:
     is_started: bool
     # With the session's overrides applied.
     day: TemplateDay
-
-
-@dataclass(frozen=True)
-class BlockPosition:
-    block_number: int
-    week_in_block: int
-
-
-def get_week_start(date: dt.date) -> dt.date:
-    return date - dt.timedelta(days=date.weekday())
-
-
-def get_block_position(program_start: dt.date, date: dt.date) -> BlockPosition:
-    week_index = max(0, (date - get_week_start(program_start)).days // 7)
-    block_index, week_index_in_block = divmod(week_index, WEEKS_PER_BLOCK)
-    return BlockPosition(block_index + 1, week_index_in_block + 1)
+    # The user's profile with the equipment and the minutes that this session has.
+    profile: TrainingProfile
+    adjustments: tuple[Adjustment, ...]
+    # Working sets that edits to this session added, or removed if negative.
+    added_set_count: int
 
 
 def schedule_sessions(state: PlanState) -> list[ScheduledSession]:
     """The sessions in progress, then the unstarted ones in date order."""
+    builder = _SessionBuilder(state)
     sessions = [
-        _schedule_session(state, started.sequence, started.date, started.template_day)
+        builder.build_session(started.sequence, started.date, started.template_day)
         for started in state.started_sessions
         if started.template_day
     ]
-    started_sequences = {started.sequence for started in state.started_sessions}
-    sequences = (
-        sequence
-        for sequence in itertools.count(state.first_unstarted_sequence)
-        if sequence not in started_sequences
-    )
-    started_dates = [started.date for started in state.started_sessions]
-    dates = list_training_dates(state.profile.weekdays, state.today, started_dates)
-    return sessions + [
-        _schedule_session(state, sequence, date, None)
-        for date, sequence in zip(dates, sequences, strict=False)
-    ]
+    sessions += [builder.build_session(sequence, date) for date, sequence in _assign_dates(state)]
+    return _mark_return_from_illness(state, sessions)
+
+
+def schedule_sample_week(state: PlanState, date: dt.date) -> list[ScheduledSession]:
+    """One session for each template day, as each would be if it fell on `date`."""
+    builder = _SessionBuilder(state)
+    # Negative sequence numbers belong to no real session, so no edit applies to them.
+    return [builder.build_session(index, date) for index in range(-len(state.template.days), 0)]
 
 
 def get_open_session(state: PlanState, session_id: UUID | None) -> ScheduledSession:
@@ -74,35 +70,114 @@ def get_open_session(state: PlanState, session_id: UUID | None) -> ScheduledSess
     raise PlanError("That session is no longer open to changes.")
 
 
-def list_training_dates(
-    weekdays: Collection[int], today: dt.date, started_dates: Collection[dt.date]
-) -> list[dt.date]:
-    """The dates from `today` to the horizon that still need a session."""
-    unavailable_dates = set(started_dates)
-    if len(weekdays) <= MAX_FULL_BODY_DAY_COUNT:
-        # A full-body session on a rest day replaces the next day's, to keep a day of recovery.
-        unavailable_dates |= {
-            date + ONE_DAY for date in started_dates if date.weekday() not in weekdays
-        }
-    horizon = (today + offset * ONE_DAY for offset in range(HORIZON_DAYS + 1))
-    dates = [
-        date for date in horizon if date.weekday() in weekdays and date not in unavailable_dates
+def _assign_dates(state: PlanState) -> list[tuple[dt.date, int]]:
+    """(date, sequence) for each unstarted session, in date order."""
+    started_dates = [started.date for started in state.started_sessions]
+    dates = list_training_dates(state.profile.weekdays, state.today, started_dates, state.overrides)
+    closed = {started.sequence for started in state.started_sessions} | state.skipped_sequences
+
+    new_dates = {
+        change.sequence: change.new_date
+        for change in select_overrides(state.overrides, DateChange)
+        if change.sequence >= state.first_unstarted_sequence and change.sequence not in closed
+    }
+    closed |= {sequence for sequence, date in new_dates.items() if date is None}
+    moved = {date: sequence for sequence, date in new_dates.items() if date in dates}
+    rotation = (
+        sequence
+        for sequence in itertools.count(state.first_unstarted_sequence)
+        if sequence not in closed and sequence not in moved.values()
+    )
+    return [(date, moved[date] if date in moved else next(rotation)) for date in dates]
+
+
+def _mark_return_from_illness(
+    state: PlanState, sessions: list[ScheduledSession]
+) -> list[ScheduledSession]:
+    """Lighten the first session after the latest illness, unless one has been performed since."""
+    life_modes = select_overrides(state.overrides, LifeMode)
+    end_dates = [item.end_date for item in life_modes if item.mode == LifeModeKind.ILLNESS]
+    if not end_dates:
+        return sessions
+    first = next((session for session in sessions if session.date >= max(end_dates)), None)
+    has_returned = first is None or any(
+        performance.date >= max(end_dates) and performance.session_id != first.id
+        for history in state.histories.values()
+        for performance in history.recent
+    )
+    return [
+        replace(session, adjustments=(*session.adjustments, Adjustment.RETURN_FROM_ILLNESS))
+        if session is first and not has_returned
+        else session
+        for session in sessions
     ]
 
-    # Sessions started ahead of schedule replace the week's earliest remaining dates.
-    week_start = get_week_start(today)
-    week_session_count = sum(get_week_start(date) == week_start for date in started_dates)
-    week_date_count = sum(get_week_start(date) == week_start for date in dates)
-    surplus_count = week_session_count + week_date_count - len(weekdays)
-    return dates[max(0, min(surplus_count, week_date_count)) :]
 
+class _SessionBuilder:
+    def __init__(self, state: PlanState) -> None:
+        self._state = state
+        # Substitution searches the catalogue, and the same day recurs every week.
+        self._restricted_days: dict[tuple[TemplateDay, tuple[Restriction, ...]], TemplateDay] = {}
 
-def _schedule_session(
-    state: PlanState, sequence: int, date: dt.date, started_day: TemplateDay | None
-) -> ScheduledSession:
-    session_id = uuid5(state.program_id, str(sequence))
-    day = started_day or state.template.get_day(sequence)
-    for override in state.overrides:
-        if override.session_id == session_id:
-            day = edit_day(day, override.operation, state.profile)
-    return ScheduledSession(session_id, sequence, date, started_day is not None, day)
+    def build_session(
+        self, sequence: int, date: dt.date, started_day: TemplateDay | None = None
+    ) -> ScheduledSession:
+        state = self._state
+        session_id = uuid5(state.program_id, str(sequence))
+        limits = select_overrides(state.overrides, SessionLimit)
+        limits = [limit for limit in limits if limit.session_id == session_id]
+        restrictions = self._list_restrictions(date, limits)
+        restricted_profile = restrict_profile(state.profile, restrictions)
+
+        day = started_day or state.template.get_day(sequence)
+        if restrictions:
+            if (day, restrictions) not in self._restricted_days:
+                self._restricted_days[day, restrictions] = restrict_day(day, restricted_profile)
+            day = self._restricted_days[day, restrictions]
+        unedited_set_count = day.set_count
+        for edit in select_overrides(state.overrides, SessionEdit):
+            if edit.session_id == session_id:
+                day = edit_day(day, edit.operation, restricted_profile)
+
+        minute_limits = [limit.max_minutes for limit in limits if limit.max_minutes]
+        profile = replace(
+            state.profile,
+            equipment=restricted_profile.equipment,
+            session_minutes=min([state.profile.session_minutes, *minute_limits[-1:]]),
+        )
+        return ScheduledSession(
+            id=session_id,
+            sequence=sequence,
+            date=date,
+            is_started=started_day is not None,
+            day=day,
+            profile=profile,
+            adjustments=self._list_adjustments(date, limits),
+            added_set_count=day.set_count - unedited_set_count,
+        )
+
+    def _list_restrictions(
+        self, date: dt.date, limits: list[SessionLimit]
+    ) -> tuple[Restriction, ...]:
+        life_mode = get_life_mode_on(self._state.overrides, date)
+        restrictions = [
+            *(cover.restriction for cover in select_overrides(self._state.overrides, InjuryCover)),
+            life_mode.restriction if life_mode else None,
+            *(limit.restriction for limit in limits),
+        ]
+        return tuple(restriction for restriction in restrictions if restriction)
+
+    def _list_adjustments(
+        self, date: dt.date, limits: list[SessionLimit]
+    ) -> tuple[Adjustment, ...]:
+        deloads = select_overrides(self._state.overrides, Deload)
+        applies = {
+            Adjustment.DELOAD: any(item.start_date <= date < item.end_date for item in deloads),
+            Adjustment.LOW_ENERGY: any(limit.is_low_energy for limit in limits),
+            Adjustment.SHORTENED: any(limit.max_minutes for limit in limits),
+            Adjustment.LIMITED_EQUIPMENT: any(limit.restriction for limit in limits),
+        }
+        adjustments = [adjustment for adjustment, is_applied in applies.items() if is_applied]
+        if life_mode := get_life_mode_on(self._state.overrides, date):
+            adjustments.insert(0, Adjustment(life_mode.mode))
+        return tuple(adjustments)

@@ -23,7 +23,14 @@ def list_candidates(pattern: MovementPattern, profile: TrainingProfile) -> list[
         and suits_ability(exercise, profile)
         and not is_below_bar(exercise, profile, MIN_FRACTION_OF_BAR)
     ]
-    return sorted(candidates, key=lambda item: (is_below_bar(item, profile), item.priority))
+    return sorted(
+        candidates,
+        key=lambda item: (
+            is_below_bar(item, profile),
+            item.id not in profile.liked_exercise_ids,
+            item.priority,
+        ),
+    )
 
 
 def select_exercise(

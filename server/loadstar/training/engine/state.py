@@ -2,21 +2,15 @@
 
 import datetime as dt
 from collections.abc import Mapping
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from uuid import UUID
 
+from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.types import BodyRegion, Equipment
 from loadstar.training.engine.history import EMPTY_HISTORY, ExerciseHistory
-from loadstar.training.engine.operations import ExerciseOperation
-from loadstar.training.engine.profile import TrainingProfile
+from loadstar.training.engine.overrides import Override, Restriction
+from loadstar.training.engine.profile import TrainingProfile, is_paused
 from loadstar.training.engine.template import Template, TemplateDay
-
-
-@dataclass(frozen=True)
-class Override:
-    """An edit to one session. It changes neither the template nor another override."""
-
-    session_id: UUID
-    operation: ExerciseOperation
 
 
 @dataclass(frozen=True)
@@ -41,6 +35,27 @@ class PlanState:
     # At least those in progress, those since last Sunday and those after
     # `first_unstarted_sequence`.
     started_sessions: tuple[StartedSession, ...] = ()
+    skipped_sequences: frozenset[int] = frozenset()
 
     def get_history(self, exercise_id: str) -> ExerciseHistory:
         return self.histories.get(exercise_id, EMPTY_HISTORY)
+
+    def add_overrides(self, *overrides: Override) -> "PlanState":
+        return replace(self, overrides=(*self.overrides, *overrides))
+
+    def remove_overrides(self, *overrides: Override) -> "PlanState":
+        remaining = tuple(override for override in self.overrides if override not in overrides)
+        return replace(self, overrides=remaining)
+
+    def create_restriction(
+        self,
+        *,
+        equipment: frozenset[Equipment] | None = None,
+        body_regions: frozenset[BodyRegion] = frozenset(),
+    ) -> Restriction:
+        """A restriction whose substitutes avoid the user's present dislikes and injuries."""
+        paused_ids = (
+            item.id for item in load_catalogue().values() if is_paused(item, self.profile)
+        )
+        excluded_ids = self.profile.disliked_exercise_ids.union(paused_ids)
+        return Restriction(equipment, body_regions, excluded_ids)

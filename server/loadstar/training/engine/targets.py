@@ -17,6 +17,10 @@ class TargetRule(StrEnum):
     STALL = "stall"
     REPEAT_AFTER_BREAK = "repeat_after_break"
     REDUCTION_AFTER_BREAK = "reduction_after_break"
+    REDUCTION_AFTER_INJURY = "reduction_after_injury"
+    LIGHTENED = "lightened"
+    REP_RANGE_CHANGE = "rep_range_change"
+    USER_REQUEST = "user_request"
 
 
 @dataclass(frozen=True)

@@ -20,7 +20,7 @@ class Slot:
     set_count: int
     # Where progression starts. Seconds for a hold.
     starting_reps: int
-    # The exercises that session overrides replaced in this slot, oldest first.
+    # The exercises that overrides replaced in this slot, oldest first.
     replaced_exercise_ids: tuple[str, ...] = ()
 
 
@@ -28,6 +28,10 @@ class Slot:
 class TemplateDay:
     name: str
     slots: tuple[Slot, ...]
+
+    @property
+    def set_count(self) -> int:
+        return sum(slot.set_count for slot in self.slots)
 
     def get_slot(self, exercise_id: str) -> Slot | None:
         return next((slot for slot in self.slots if slot.exercise_id == exercise_id), None)
@@ -54,6 +58,13 @@ class Template:
 
 def create_slot(exercise: Exercise, set_count: int, profile: TrainingProfile) -> Slot:
     return Slot(exercise.id, set_count, exercise.starting_reps[profile.experience])
+
+
+def replace_slot_exercise(slot: Slot, exercise: Exercise, profile: TrainingProfile) -> Slot:
+    replaced_ids = (*slot.replaced_exercise_ids, slot.exercise_id)
+    return replace(
+        create_slot(exercise, slot.set_count, profile), replaced_exercise_ids=replaced_ids
+    )
 
 
 def sort_compounds_first(slots: list[Slot]) -> tuple[Slot, ...]:
@@ -85,14 +96,15 @@ def edit_day(
         case RemoveExercise() if slot and len(slots) > 1:
             slots.remove(slot)
         case ModifyExercise() if slot:
-            slots[slots.index(slot)] = replace(slot, set_count=operation.set_count)
+            slots[slots.index(slot)] = replace(
+                slot,
+                set_count=operation.set_count or slot.set_count,
+                starting_reps=operation.reps or slot.starting_reps,
+            )
         case ReplaceExercise() if slot and operation.replacement_id != slot.exercise_id:
             replacement = load_catalogue()[operation.replacement_id]
             if day.get_slot(replacement.id):
                 slots.remove(slot)
             elif is_eligible(replacement, profile):
-                slots[slots.index(slot)] = replace(
-                    create_slot(replacement, slot.set_count, profile),
-                    replaced_exercise_ids=(*slot.replaced_exercise_ids, slot.exercise_id),
-                )
+                slots[slots.index(slot)] = replace_slot_exercise(slot, replacement, profile)
     return TemplateDay(day.name, sort_compounds_first(slots))

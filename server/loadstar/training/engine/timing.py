@@ -52,6 +52,10 @@ def get_rest_seconds(exercise: Exercise, session_minutes: int) -> int:
     return periods.compound_seconds
 
 
+def count_sets(prescriptions: Iterable[Prescription]) -> int:
+    return sum(item.set_count for item in prescriptions)
+
+
 def estimate_seconds(prescriptions: Iterable[Prescription]) -> int:
     total_seconds = 0
     for item in prescriptions:
@@ -73,11 +77,11 @@ def estimate_minutes(prescriptions: Iterable[Prescription]) -> int:
 
 
 def trim_to_time_limit(
-    prescriptions: Sequence[Prescription], session_minutes: int
+    prescriptions: Sequence[Prescription], session_minutes: int, *, keeps_compounds: bool = False
 ) -> list[Prescription]:
     trimmed = list(prescriptions)
     while estimate_minutes(trimmed) > session_minutes:
-        index, reduced = next(_list_reductions(trimmed))
+        index, reduced = next(_list_reductions(trimmed, keeps_compounds=keeps_compounds))
         if reduced.set_count == 0:
             del trimmed[index]
         else:
@@ -85,7 +89,9 @@ def trim_to_time_limit(
     return trimmed
 
 
-def _list_reductions(prescriptions: list[Prescription]) -> Iterator[tuple[int, Prescription]]:
+def _list_reductions(
+    prescriptions: list[Prescription], *, keeps_compounds: bool
+) -> Iterator[tuple[int, Prescription]]:
     """Every single reduction as (index, reduced prescription), the least costly first."""
     last_to_first = list(enumerate(prescriptions))[::-1]
     for index, item in last_to_first:
@@ -94,8 +100,18 @@ def _list_reductions(prescriptions: list[Prescription]) -> Iterator[tuple[int, P
     for index, item in last_to_first[:-1]:
         if item.warmups:
             yield index, replace(item, warmups=item.warmups[1:])
-    for index, item in last_to_first:
-        if item.set_count > MIN_COMPOUND_SET_COUNT:
-            yield index, replace(item, set_count=item.set_count - 1)
-    for index, item in last_to_first:
+    for min_set_count in (
+        (MIN_COMPOUND_SET_COUNT, 1) if keeps_compounds else (MIN_COMPOUND_SET_COUNT,)
+    ):
+        yield from (
+            (index, replace(item, set_count=item.set_count - 1))
+            for index, item in last_to_first
+            if item.set_count > min_set_count
+        )
+    for index, item in last_to_first[:-1]:
         yield index, replace(item, set_count=0)
+    # One exercise remains, and is too long by itself.
+    _, first = last_to_first[-1]
+    if first.set_count > 1:
+        yield 0, replace(first, set_count=first.set_count - 1)
+    yield 0, replace(first, warmups=first.warmups[1:])

@@ -1,12 +1,13 @@
 """Rebuilds the per-exercise history that the engine reads from the logged sets."""
 
-import datetime as dt
 import uuid
+from dataclasses import replace
 
 from sqlalchemy import ColumnElement, and_, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from loadstar.training.engine.adjustments import LIFE_MODE_ADJUSTMENTS, LIGHTENING_ADJUSTMENTS
 from loadstar.training.engine.history import (
     RECENT_SESSION_COUNT,
     Bests,
@@ -50,6 +51,7 @@ def _load_recent_performances(
         select(
             LoggedSet.session_id,
             PlannedSession.date,
+            PlannedSession.adjustments,
             LoggedSet.order,
             LoggedSet.kg,
             func.coalesce(LoggedSet.duration_seconds, LoggedSet.reps),
@@ -62,17 +64,22 @@ def _load_recent_performances(
         .order_by(LoggedSet.logged_at.desc(), LoggedSet.order.desc())
         .limit(RECENT_SESSION_COUNT * MAX_SETS_PER_EXERCISE)
     )
-    sets_by_session: dict[tuple[uuid.UUID, dt.date], list[PerformedSet]] = {}
-    for session_id, date, order, kg, reps, rir, target_kg, target_reps in rows:
-        key = (session_id, date)
-        if key not in sets_by_session and len(sets_by_session) == RECENT_SESSION_COUNT:
-            break
+    performances: dict[uuid.UUID, Performance] = {}
+    for session_id, date, adjustments, order, kg, reps, rir, target_kg, target_reps in rows:
+        if session_id not in performances:
+            if sum(not item.is_lightened for item in performances.values()) == RECENT_SESSION_COUNT:
+                break
+            performances[session_id] = Performance(
+                session_id,
+                date,
+                sets=(),
+                is_lightened=not LIGHTENING_ADJUSTMENTS.isdisjoint(adjustments),
+                is_life_mode=not LIFE_MODE_ADJUSTMENTS.isdisjoint(adjustments),
+            )
+        performance = performances[session_id]
         performed_set = PerformedSet(order, kg, reps or 0, rir, target_kg, target_reps or 0)
-        sets_by_session.setdefault(key, []).insert(0, performed_set)
-    return tuple(
-        Performance(session_id, date, tuple(sets))
-        for (session_id, date), sets in sets_by_session.items()
-    )
+        performances[session_id] = replace(performance, sets=(performed_set, *performance.sets))
+    return tuple(performances.values())
 
 
 def _load_bests(db: Session, condition: ColumnElement[bool]) -> Bests:

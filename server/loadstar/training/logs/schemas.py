@@ -2,7 +2,7 @@
 
 import datetime as dt
 import uuid
-from typing import Annotated, Self
+from typing import Annotated, Literal, Self
 
 from pydantic import AwareDatetime, Field, model_validator
 
@@ -58,7 +58,9 @@ class LoggedSetData(RequestSchema):
 
 
 class SessionLogData(RequestSchema):
-    status: SessionStatus = Field(description="`planned` discards the session and its sets.")
+    status: Literal[SessionStatus.PLANNED, SessionStatus.IN_PROGRESS, SessionStatus.DONE] = Field(
+        description="`planned` discards the session and its sets."
+    )
     date: dt.date = Field(description="The local date on which the session started.")
     started_at: AwareDatetime
     finished_at: AwareDatetime | None

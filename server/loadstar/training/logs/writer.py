@@ -108,7 +108,7 @@ class LogWriter:
         if not logged_set.is_deleted:
             self._merge_duplicate(session, logged_set)
             # A set can arrive before the start of its session.
-            if session.status == SessionStatus.PLANNED:
+            if session.started_at is None:
                 date = get_local_date(self._user, logged_set.logged_at)
                 self._start_session(session, logged_set.logged_at, date)
                 self._has_changed_session = True
@@ -138,7 +138,7 @@ class LogWriter:
     def _start_session(
         self, session: PlannedSession, started_at: dt.datetime, date: dt.date
     ) -> None:
-        if session.status == SessionStatus.PLANNED:
+        if session.started_at is None:
             template = require_program(self._db, self._user.id).template
             session.template_day = template.get_day(session.sequence)
             session.status = SessionStatus.IN_PROGRESS

@@ -18,6 +18,7 @@ from loadstar.training.plans.models import PlanDecision
 
 TIME_LIMIT_RULE = "time_limit"
 APPROVAL_RULE = "approved_proposal"
+UNDO_RULE = "undone_proposal"
 
 
 class DecisionLog:
@@ -81,6 +82,15 @@ class DecisionLog:
             inputs={"proposal_id": proposal_id, "diff": diff},
             before=comparison.before,
             after=comparison.after,
+        )
+
+    def record_undo(self, proposal_id: uuid.UUID, comparison: Comparison) -> None:
+        self._add(
+            UNDO_RULE,
+            "You undid this change",
+            inputs={"proposal_id": proposal_id},
+            before=comparison.after,
+            after=comparison.before,
         )
 
     def _add(

@@ -13,12 +13,11 @@ from loadstar.accounts.service import get_local_date
 from loadstar.memory.plan_memory import load_plan_memory
 from loadstar.profiles.models import Profile
 from loadstar.profiles.service import NotOnboardedError, build_training_profile
-from loadstar.training.engine.schedule import ONE_DAY, get_week_start
-from loadstar.training.engine.state import Override, PlanState, StartedSession
+from loadstar.training.engine.dates import ONE_DAY, get_week_start
+from loadstar.training.engine.state import PlanState, StartedSession
 from loadstar.training.plans.models import (
     ExerciseState,
     PlannedSession,
-    PlanOverride,
     Program,
     SessionStatus,
 )
@@ -65,13 +64,16 @@ def load_plan(db: Session, user: User, now: dt.datetime) -> StoredPlan:
         today=today,
         profile=build_training_profile(profile, load_plan_memory(db, user.id)),
         template=program.template,
-        overrides=_load_overrides(db, user.id),
+        overrides=program.overrides,
         histories={exercise_id: row.history for exercise_id, row in exercise_states.items()},
         first_unstarted_sequence=_get_first_unstarted_sequence(sessions),
         started_sessions=tuple(
             StartedSession(session.sequence, session.date, session.template_day)
             for session in sessions
-            if session.status != SessionStatus.PLANNED
+            if session.status in (SessionStatus.IN_PROGRESS, SessionStatus.DONE)
+        ),
+        skipped_sequences=frozenset(
+            session.sequence for session in sessions if session.status == SessionStatus.SKIPPED
         ),
     )
     sessions_by_id = {session.id: session for session in sessions}
@@ -112,13 +114,3 @@ def _get_first_unstarted_sequence(sessions: Sequence[PlannedSession]) -> int:
         if session.status == SessionStatus.PLANNED:
             return session.sequence
     return sessions[-1].sequence + 1 if sessions else 0
-
-
-def _load_overrides(db: Session, user_id: uuid.UUID) -> tuple[Override, ...]:
-    rows = db.scalars(
-        select(PlanOverride)
-        .join(PlannedSession)
-        .where(PlannedSession.user_id == user_id, PlannedSession.status.in_(OPEN_STATUSES))
-        .order_by(PlanOverride.id)
-    )
-    return tuple(Override(row.session_id, row.operation) for row in rows)

@@ -1,19 +1,19 @@
 """Tables for the plan."""
 
 import datetime as dt
-import uuid
 from enum import StrEnum
 from typing import Any
 
 from pydantic import TypeAdapter
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index, UniqueConstraint
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import BigInteger, Identity, Index, String, UniqueConstraint
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from loadstar.core.columns import SyncedMixin, TypedJson, UserId, UuidPrimaryKey, create_enum_type
 from loadstar.core.database import Base
+from loadstar.training.engine.adjustments import Adjustment
 from loadstar.training.engine.history import ExerciseHistory
-from loadstar.training.engine.operations import ExerciseOperation
+from loadstar.training.engine.overrides import Override
 from loadstar.training.engine.plan import PlannedExercise
 from loadstar.training.engine.targets import Target
 from loadstar.training.engine.template import Template, TemplateDay
@@ -23,6 +23,7 @@ class SessionStatus(StrEnum):
     PLANNED = "planned"
     IN_PROGRESS = "in_progress"
     DONE = "done"
+    SKIPPED = "skipped"
 
 
 class Program(Base):
@@ -31,6 +32,12 @@ class Program(Base):
     id: Mapped[UuidPrimaryKey]
     user_id: Mapped[UserId] = mapped_column(unique=True)
     template: Mapped[Template] = mapped_column(TypedJson(TypeAdapter(Template)))
+    # Oldest first.
+    overrides: Mapped[tuple[Override, ...]] = mapped_column(
+        TypedJson(TypeAdapter(tuple[Override, ...])), default=()
+    )
+    # What the equipment cannot train.
+    notices: Mapped[list[str]] = mapped_column(ARRAY(String), default=list)
     # The first training date, from whose week blocks are counted.
     start_date: Mapped[dt.date]
     # The user's local date when the sessions were last resolved.
@@ -51,6 +58,7 @@ class PlannedSession(SyncedMixin, Base):
     date: Mapped[dt.date]
     name: Mapped[str]
     status: Mapped[SessionStatus] = mapped_column(create_enum_type(SessionStatus))
+    adjustments: Mapped[list[Adjustment]] = mapped_column(ARRAY(create_enum_type(Adjustment)))
     estimated_minutes: Mapped[int]
     trimmed_set_count: Mapped[int]
     exercises: Mapped[tuple[PlannedExercise, ...]] = mapped_column(
@@ -62,18 +70,6 @@ class PlannedSession(SyncedMixin, Base):
     finished_at: Mapped[dt.datetime | None]
     # A session that left the schedule is kept, because a phone may have started it offline.
     is_deleted: Mapped[bool] = mapped_column(default=False)
-
-
-class PlanOverride(Base):
-    __tablename__ = "plan_overrides"
-
-    # Increases with time, which gives the order of application.
-    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
-    session_id: Mapped[uuid.UUID] = mapped_column(
-        ForeignKey("planned_sessions.id", ondelete="CASCADE"), index=True
-    )
-    operation: Mapped[ExerciseOperation] = mapped_column(TypedJson(TypeAdapter(ExerciseOperation)))
-    created_at: Mapped[dt.datetime]
 
 
 class ExerciseState(Base):

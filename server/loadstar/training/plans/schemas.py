@@ -6,6 +6,8 @@ import uuid
 from pydantic import Field
 
 from loadstar.core.schemas import ResponseSchema
+from loadstar.exercises.types import Equipment
+from loadstar.training.engine.adjustments import Adjustment, LifeModeKind
 from loadstar.training.engine.plan import PlannedExercise
 from loadstar.training.logs.schemas import LoggedSetResponse
 from loadstar.training.plans.models import SessionStatus
@@ -22,6 +24,7 @@ class SessionContent(ResponseSchema):
 class SessionResponse(SessionContent):
     id: uuid.UUID
     status: SessionStatus
+    adjustments: list[Adjustment]
     revision: int
     block_number: int
     week_in_block: int
@@ -45,6 +48,14 @@ class ExerciseResults(ResponseSchema):
     best_e1rm_kg: float | None = Field(description="From working sets of up to 12 reps.")
 
 
+class LifeModeResponse(ResponseSchema):
+    mode: LifeModeKind
+    start_date: dt.date
+    end_date: dt.date = Field(description="The first day of the usual plan.")
+    is_full_rest: bool
+    equipment: list[Equipment] | None = Field(description="Null for the user's own equipment.")
+
+
 class PlanResponse(ResponseSchema):
     today: dt.date
     sessions: list[SessionResponse] = Field(
@@ -55,3 +66,4 @@ class PlanResponse(ResponseSchema):
         description="Keyed by exercise id. An exercise that was never performed is absent."
     )
     notices: list[str] = Field(description="What the equipment cannot train.")
+    life_mode: LifeModeResponse | None = Field(description="Running, or yet to start.")

@@ -11,17 +11,15 @@ from loadstar.accounts.models import User
 from loadstar.accounts.service import get_local_date, lock_user
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import Exercise, LoadType
-from loadstar.memory.plan_memory import load_plan_memory
-from loadstar.profiles.service import build_training_profile, require_profile
-from loadstar.training.engine.coverage import describe_equipment_gaps
-from loadstar.training.engine.generation import generate_template
-from loadstar.training.engine.history import ExerciseHistory
-from loadstar.training.engine.profile import TrainingProfile
-from loadstar.training.engine.schedule import (
+from loadstar.training.engine.dates import (
     get_block_position,
     get_week_start,
     list_training_dates,
 )
+from loadstar.training.engine.generation import generate_template
+from loadstar.training.engine.history import ExerciseHistory
+from loadstar.training.engine.overrides import LifeMode, get_unfinished_life_mode
+from loadstar.training.engine.profile import TrainingProfile
 from loadstar.training.logs.queries import get_logged_sets_by_session
 from loadstar.training.logs.schemas import LoggedSetResponse
 from loadstar.training.plans.loading import OPEN_STATUSES, load_plan, require_program
@@ -29,6 +27,7 @@ from loadstar.training.plans.models import ExerciseState, PlannedSession, Progra
 from loadstar.training.plans.saving import save_plan
 from loadstar.training.plans.schemas import (
     ExerciseResults,
+    LifeModeResponse,
     PlanResponse,
     PreviousSet,
     SessionResponse,
@@ -67,7 +66,7 @@ def get_plan(db: Session, user: User, now: dt.datetime) -> PlanResponse:
     logged_sets = get_logged_sets_by_session(
         db, [session.id for session in sessions if session.status != SessionStatus.PLANNED]
     )
-    profile = build_training_profile(require_profile(db, user.id), load_plan_memory(db, user.id))
+    life_mode = get_unfinished_life_mode(program.overrides, today)
     return PlanResponse(
         today=today,
         sessions=[
@@ -75,7 +74,19 @@ def get_plan(db: Session, user: User, now: dt.datetime) -> PlanResponse:
             for session in sessions
         ],
         results_by_exercise=_load_exercise_results(db, user.id, sessions),
-        notices=describe_equipment_gaps(profile),
+        notices=program.notices,
+        life_mode=life_mode and _build_life_mode_response(life_mode),
+    )
+
+
+def _build_life_mode_response(life_mode: LifeMode) -> LifeModeResponse:
+    equipment = life_mode.restriction.equipment if life_mode.restriction else None
+    return LifeModeResponse(
+        mode=life_mode.mode,
+        start_date=life_mode.start_date,
+        end_date=life_mode.end_date,
+        is_full_rest=life_mode.is_full_rest,
+        equipment=None if equipment is None else sorted(equipment),
     )
 
 
@@ -102,6 +113,7 @@ def _build_session_response(
         name=session.name,
         date=session.date,
         status=session.status,
+        adjustments=session.adjustments,
         revision=session.revision,
         block_number=position.block_number,
         week_in_block=position.week_in_block,

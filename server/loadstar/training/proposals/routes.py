@@ -10,7 +10,7 @@ from loadstar.core.database import DatabaseSession
 from loadstar.training.engine.alternatives import Alternative
 from loadstar.training.engine.operations import Diff
 from loadstar.training.proposals import service
-from loadstar.training.proposals.schemas import ProposalRequest, ProposalResponse
+from loadstar.training.proposals.schemas import ProposalRequest, ProposalResponse, RebuildRequest
 
 router = APIRouter(tags=["proposals"])
 
@@ -46,3 +46,20 @@ def decline_proposal(
 ) -> ProposalResponse:
     """Decline the proposal if it is pending."""
     return ProposalResponse.model_validate(service.decline_proposal(db, user, proposal_id, now))
+
+
+@router.post("/proposals/{proposal_id}/undo")
+def undo_proposal(
+    proposal_id: uuid.UUID, user: CurrentUser, db: DatabaseSession, now: Now
+) -> ProposalResponse:
+    """Reverse an approved proposal. Refused once one of its sets has been logged."""
+    return ProposalResponse.model_validate(service.undo_proposal(db, user, proposal_id, now))
+
+
+@router.post("/proposals/{proposal_id}/rebuild", status_code=status.HTTP_201_CREATED)
+def rebuild_proposal(
+    proposal_id: uuid.UUID, body: RebuildRequest, user: CurrentUser, db: DatabaseSession, now: Now
+) -> ProposalResponse:
+    """Replace a pending or stale proposal with the same request against the current plan."""
+    proposal = service.rebuild_proposal(db, user, proposal_id, body.scope, now)
+    return ProposalResponse.model_validate(proposal)

@@ -16,15 +16,23 @@ MAX_OPERATION_COUNT = 10
 
 class ProposalRequest(RequestSchema):
     scope: DiffScope = Field(description="`session` is today only; `template` is from now on.")
-    session_id: uuid.UUID | None = Field(description="Required by exercise operations.")
+    session_id: uuid.UUID | None = Field(description="Required by exercise and session operations.")
     operations: list[Annotated[Operation, Field(discriminator="kind")]] = Field(
         min_length=1, max_length=MAX_OPERATION_COUNT
     )
 
 
+class RebuildRequest(RequestSchema):
+    scope: DiffScope | None = Field(default=None, description="Null keeps the scope.")
+
+
 class ProposalResponse(ResponseSchema):
     id: uuid.UUID
     status: ProposalStatus
+    title: str
     scope: DiffScope
+    session_id: uuid.UUID | None
+    can_change_scope: bool
+    can_undo: bool
     comparison: Comparison
     created_at: dt.datetime

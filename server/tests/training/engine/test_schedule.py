@@ -2,7 +2,7 @@ import datetime as dt
 
 import pytest
 
-from loadstar.training.engine.schedule import get_block_position, list_training_dates
+from loadstar.training.engine.dates import get_block_position, list_training_dates
 from tests.training.factories import MONDAY
 
 

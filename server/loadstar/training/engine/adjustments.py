@@ -1,0 +1,34 @@
+"""The ways in which a session can differ from the usual plan."""
+
+from enum import StrEnum
+
+
+class LifeModeKind(StrEnum):
+    TRAVEL = "travel"
+    ILLNESS = "illness"
+    BUSY = "busy"
+
+
+class Adjustment(StrEnum):
+    TRAVEL = "travel"
+    ILLNESS = "illness"
+    BUSY = "busy"
+    RETURN_FROM_ILLNESS = "return_from_illness"
+    DELOAD = "deload"
+    LOW_ENERGY = "low_energy"
+    SHORTENED = "shortened"
+    LIMITED_EQUIPMENT = "limited_equipment"
+
+
+# A miss in such a session never counts towards a stall.
+LIFE_MODE_ADJUSTMENTS = frozenset(Adjustment(kind) for kind in LifeModeKind)
+# Such a session is 10% lighter, and never moves a target.
+LIGHTENING_ADJUSTMENTS = frozenset(
+    {Adjustment.RETURN_FROM_ILLNESS, Adjustment.DELOAD, Adjustment.LOW_ENERGY}
+)
+# The share of the usual working sets that remains. Of several, the lowest applies.
+SET_FRACTIONS = {
+    **dict.fromkeys(LIFE_MODE_ADJUSTMENTS, 0.6),
+    Adjustment.DELOAD: 0.6,
+    Adjustment.LOW_ENERGY: 0.75,
+}

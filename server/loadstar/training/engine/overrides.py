@@ -1,0 +1,153 @@
+"""Records layered over the template. None changes the template or another override.
+
+Date ranges include `start_date` and exclude `end_date`, which is the first normal day.
+"""
+
+import datetime as dt
+from collections.abc import Iterable
+from dataclasses import dataclass
+from typing import Literal, TypeVar
+from uuid import UUID
+
+from loadstar.exercises.types import BodyRegion, Equipment
+from loadstar.training.engine.adjustments import LifeModeKind
+from loadstar.training.engine.operations import ExerciseOperation
+
+
+@dataclass(frozen=True)
+class Restriction:
+    """Exercises that it rules out are substituted automatically."""
+
+    # None leaves the user's own equipment.
+    equipment: frozenset[Equipment] | None = None
+    body_regions: frozenset[BodyRegion] = frozenset()
+    # Never chosen as substitutes. A copy, so that later memory changes no planned set.
+    excluded_exercise_ids: frozenset[str] = frozenset()
+
+
+@dataclass(frozen=True)
+class SessionEdit:
+    session_id: UUID
+    operation: ExerciseOperation
+    kind: Literal["session_edit"] = "session_edit"
+
+
+@dataclass(frozen=True)
+class SessionLimit:
+    session_id: UUID
+    max_minutes: int | None = None
+    is_low_energy: bool = False
+    restriction: Restriction | None = None
+    kind: Literal["session_limit"] = "session_limit"
+
+
+@dataclass(frozen=True)
+class DateChange:
+    """Moves the session numbered `sequence` to `new_date`, or skips it if that is None."""
+
+    sequence: int
+    # None if the session trades places with others, which leaves no date free.
+    freed_date: dt.date | None
+    new_date: dt.date | None
+    kind: Literal["date_change"] = "date_change"
+
+
+@dataclass(frozen=True)
+class RequestedTarget:
+    """For one session, or with no `session_id` until the exercise is next performed."""
+
+    exercise_id: str
+    kg: float
+    reps: int
+    session_id: UUID | None
+    # The exercise's latest session at the time of the request.
+    last_performed_session_id: UUID | None
+    kind: Literal["requested_target"] = "requested_target"
+
+
+@dataclass(frozen=True)
+class Deload:
+    start_date: dt.date
+    end_date: dt.date
+    kind: Literal["deload"] = "deload"
+
+
+@dataclass(frozen=True)
+class LifeMode:
+    mode: LifeModeKind
+    start_date: dt.date
+    end_date: dt.date
+    is_full_rest: bool
+    restriction: Restriction | None
+    kind: Literal["life_mode"] = "life_mode"
+
+
+@dataclass(frozen=True)
+class InjuryCover:
+    """Substitutes for the exercises that load `body_region`, until the user approves the return."""
+
+    body_region: BodyRegion
+    restriction: Restriction
+    kind: Literal["injury_cover"] = "injury_cover"
+
+
+@dataclass(frozen=True)
+class InjuryReturn:
+    """Exercises that load `body_region` restart 10% lower, unless performed since `date`."""
+
+    body_region: BodyRegion
+    date: dt.date
+    kind: Literal["injury_return"] = "injury_return"
+
+
+Override = (
+    SessionEdit
+    | SessionLimit
+    | DateChange
+    | RequestedTarget
+    | Deload
+    | LifeMode
+    | InjuryCover
+    | InjuryReturn
+)
+T = TypeVar("T", bound=Override)
+
+# Dated overrides outlive their dates, because the weeks after them depend on them.
+RETENTION = dt.timedelta(days=60)
+
+
+def select_overrides(overrides: Iterable[Override], override_type: type[T]) -> list[T]:
+    return [override for override in overrides if isinstance(override, override_type)]
+
+
+def get_life_mode_on(overrides: Iterable[Override], date: dt.date) -> LifeMode | None:
+    life_modes = select_overrides(overrides, LifeMode)
+    return next((item for item in life_modes if item.start_date <= date < item.end_date), None)
+
+
+def get_unfinished_life_mode(overrides: Iterable[Override], today: dt.date) -> LifeMode | None:
+    """The life mode that is running or yet to start. There is at most one."""
+    life_modes = select_overrides(overrides, LifeMode)
+    return next((item for item in life_modes if today < item.end_date), None)
+
+
+def prune_overrides(
+    overrides: Iterable[Override], today: dt.date, open_session_ids: set[UUID]
+) -> tuple[Override, ...]:
+    """Drop the overrides that can no longer affect a plan."""
+
+    def is_expired(override: Override) -> bool:
+        match override:
+            case SessionEdit() | SessionLimit() | RequestedTarget():
+                return override.session_id not in {None, *open_session_ids}
+            case DateChange():
+                dates = (date for date in (override.freed_date, override.new_date) if date)
+                return max(dates) + RETENTION < today
+            case Deload() | LifeMode():
+                return override.end_date + RETENTION < today
+            case InjuryReturn():
+                return override.date + RETENTION < today
+            case InjuryCover():
+                return False
+
+    return tuple(override for override in overrides if not is_expired(override))

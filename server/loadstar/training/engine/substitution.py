@@ -1,0 +1,111 @@
+"""Ranks replacements for an exercise, and substitutes those that a restriction rules out."""
+
+from collections.abc import Iterable
+from dataclasses import replace
+
+from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.types import Exercise, MovementPattern
+from loadstar.training.engine.overrides import Restriction
+from loadstar.training.engine.profile import TrainingProfile, is_eligible, is_paused, suits_ability
+from loadstar.training.engine.selection import is_below_bar, select_exercise
+from loadstar.training.engine.splits import FALLBACK_ROLES
+from loadstar.training.engine.template import (
+    Slot,
+    TemplateDay,
+    create_slot,
+    replace_slot_exercise,
+    sort_compounds_first,
+)
+
+
+def rank_replacements(
+    exercise: Exercise, profile: TrainingProfile, preferred_id: str | None = None
+) -> list[Exercise]:
+    """Eligible, unpaused exercises with the same movement or primary muscle, the closest first."""
+
+    def get_rank(other: Exercise) -> tuple[int, ...]:
+        return (
+            other.id != preferred_id,
+            not _is_suitable(other, profile),
+            other.is_compound != exercise.is_compound,
+            other.id not in profile.liked_exercise_ids,
+            exercise.has_external_load and not other.has_external_load,
+            other.movement_pattern != exercise.movement_pattern,
+            other.priority,
+        )
+
+    replacements = [
+        other
+        for other in load_catalogue().values()
+        if (
+            other.movement_pattern == exercise.movement_pattern
+            or other.primary_muscle == exercise.primary_muscle
+        )
+        and other.id != exercise.id
+        and other.movement_pattern != MovementPattern.OLYMPIC_LIFT
+        and is_eligible(other, profile)
+        and not is_paused(other, profile)
+    ]
+    return sorted(replacements, key=get_rank)
+
+
+def find_substitute(
+    exercise: Exercise, profile: TrainingProfile, taken_ids: set[str]
+) -> Exercise | None:
+    """The best replacement that suits the user. An accessory never becomes a compound."""
+    substitutes = (
+        other
+        for other in rank_replacements(exercise, profile)
+        if other.id not in taken_ids
+        and _is_suitable(other, profile)
+        and (exercise.is_compound or not other.is_compound)
+    )
+    return next(substitutes, None)
+
+
+def restrict_profile(
+    profile: TrainingProfile, restrictions: Iterable[Restriction]
+) -> TrainingProfile:
+    """`profile` with `restrictions` in place of its memory. The last equipment list applies."""
+    restrictions = list(restrictions)
+    equipment_lists = [item.equipment for item in restrictions if item.equipment is not None]
+    return replace(
+        profile,
+        equipment=equipment_lists[-1] if equipment_lists else profile.equipment,
+        injured_regions=frozenset().union(*(item.body_regions for item in restrictions)),
+        disliked_exercise_ids=frozenset().union(
+            *(item.excluded_exercise_ids for item in restrictions)
+        ),
+        liked_exercise_ids=frozenset(),
+    )
+
+
+def restrict_day(day: TemplateDay, profile: TrainingProfile) -> TemplateDay:
+    """With no substitute, an exercise is dropped for missing equipment but kept for an injury."""
+    taken_ids = {slot.exercise_id for slot in day.slots}
+    slots: list[Slot] = []
+    for slot in day.slots:
+        exercise = load_catalogue()[slot.exercise_id]
+        has_equipment = profile.equipment.issuperset(exercise.required_equipment)
+        if has_equipment and not is_paused(exercise, profile):
+            slots.append(slot)
+        elif substitute := find_substitute(exercise, profile, taken_ids):
+            taken_ids.add(substitute.id)
+            slots.append(replace_slot_exercise(slot, substitute, profile))
+        elif has_equipment:
+            slots.append(slot)
+    return TemplateDay(day.name, sort_compounds_first(slots or [_select_fallback(day, profile)]))
+
+
+def _select_fallback(day: TemplateDay, profile: TrainingProfile) -> Slot:
+    unrestricted = replace(profile, disliked_exercise_ids=frozenset())
+    exercises = (
+        select_exercise(role, candidate_profile, (), ())
+        for candidate_profile in (profile, unrestricted)
+        for role in FALLBACK_ROLES
+    )
+    return create_slot(next(filter(None, exercises)), day.slots[0].set_count, profile)
+
+
+def _is_suitable(exercise: Exercise, profile: TrainingProfile) -> bool:
+    return suits_ability(exercise, profile) and not is_below_bar(exercise, profile)

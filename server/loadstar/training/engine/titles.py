@@ -1,0 +1,71 @@
+"""The heading of a proposal card."""
+
+import datetime as dt
+
+from loadstar.exercises.catalogue import load_catalogue
+from loadstar.training.engine import operations as ops
+from loadstar.training.engine.adjustments import LifeModeKind
+from loadstar.training.engine.operations import Diff
+
+_LIFE_MODE_TITLES = {
+    LifeModeKind.TRAVEL: "Travel plan",
+    LifeModeKind.ILLNESS: "Recovery plan",
+    LifeModeKind.BUSY: "Busy plan",
+}
+_FIXED_TITLES: dict[type, str] = {
+    ops.ExcludeExercises: "Rule these out",
+    ops.ChangeEquipment: "New equipment",
+    ops.LightenSession: "A lighter session",
+    ops.LimitEquipment: "Different equipment",
+    ops.SkipSession: "Skip a session",
+    ops.StartDeload: "A lighter week",
+    ops.EndLifeMode: "Back to your usual plan",
+}
+_EXERCISE_VERBS: dict[type, str] = {
+    ops.AddExercise: "Add",
+    ops.RemoveExercise: "Drop",
+    ops.ReplaceExercise: "Swap",
+    ops.ModifyExercise: "Change",
+    ops.ChangeLoadStep: "Weight step for",
+}
+
+
+def write_title(diff: Diff, today: dt.date) -> str:
+    titles = {_write_operation_title(operation, today) for operation in diff.operations}
+    return titles.pop() if len(titles) == 1 else "Plan changes"
+
+
+def _write_operation_title(operation: ops.Operation, today: dt.date) -> str:
+    if isinstance(operation, ops.ExerciseOperation | ops.ChangeLoadStep):
+        return f"{_EXERCISE_VERBS[type(operation)]} {_get_name(operation.exercise_id)}"
+    if isinstance(operation, ops.CoverInjury | ops.EndInjuryCover):
+        region = operation.body_region.replace("_", " ")
+        is_start = isinstance(operation, ops.CoverInjury)
+        return f"Work around your {region}" if is_start else f"Ease your {region} back in"
+    match operation:
+        case ops.ExcludeExercises(exercise_ids=[exercise_id]):
+            return f"Drop {_get_name(exercise_id)}"
+        case ops.ChangeSchedule():
+            return f"{len(operation.weekdays)} days · {operation.session_minutes} min"
+        case ops.ChangeUnits():
+            return f"Switch to {operation.weight_unit}"
+        case ops.ChangeGlp1Mode():
+            return f"GLP-1 mode {'on' if operation.is_enabled else 'off'}"
+        case ops.ShortenSession():
+            return f"Done in {operation.minutes} minutes"
+        case ops.MoveSession():
+            return f"Move to {_format_date(operation.date, today)}"
+        case ops.StartLifeMode():
+            name = "Full rest" if operation.is_full_rest else _LIFE_MODE_TITLES[operation.mode]
+            return f"{name} · until {_format_date(operation.end_date, today)}"
+    return _FIXED_TITLES[type(operation)]
+
+
+def _get_name(exercise_id: str) -> str:
+    name = load_catalogue()[exercise_id].name
+    is_proper_name = name.startswith(("Romanian", "Bulgarian", "Arnold", "Smith", "Nordic"))
+    return name if is_proper_name or not name[1].islower() else name[0].lower() + name[1:]
+
+
+def _format_date(date: dt.date, today: dt.date) -> str:
+    return f"{date:%a}" if (date - today).days < 7 else f"{date.day} {date:%b}"

@@ -1,0 +1,44 @@
+"""Decides whether an approved proposal can be undone."""
+
+import datetime as dt
+
+from sqlalchemy import exists, select
+from sqlalchemy.orm import Session
+
+from loadstar.training.engine.choices import undo_change
+from loadstar.training.engine.errors import PlanError
+from loadstar.training.engine.operations import DiffScope
+from loadstar.training.engine.state import PlanState
+from loadstar.training.logs.models import LoggedSet
+from loadstar.training.plans.models import PlannedSession
+from loadstar.training.proposals.models import ChangeProposal
+
+
+def build_undone_state(db: Session, state: PlanState, proposal: ChangeProposal) -> PlanState:
+    """`state` without `proposal`. Raises PlanError if it can no longer be undone."""
+    if proposal.applied_change is None or proposal.resolved_at is None:
+        raise PlanError("This can no longer be undone.")
+    if _has_logged_set(db, proposal, proposal.resolved_at):
+        raise PlanError("You've already trained with this change, so it can't be undone.")
+    return undo_change(state, proposal.applied_change)
+
+
+def _has_logged_set(db: Session, proposal: ChangeProposal, approved_at: dt.datetime) -> bool:
+    """Whether a set that the proposal planned has been logged. With no such sets, any counts."""
+    query = (
+        select(LoggedSet.id)
+        .join(PlannedSession)
+        .where(
+            PlannedSession.user_id == proposal.user_id,
+            # Bounds the search by index; a session may have started before the approval.
+            PlannedSession.started_at >= approved_at - dt.timedelta(days=1),
+            LoggedSet.logged_at >= approved_at,
+            ~LoggedSet.is_deleted,
+        )
+    )
+    changes = proposal.comparison.changes
+    if exercise_ids := [change.after.exercise_id for change in changes if change.after]:
+        query = query.where(LoggedSet.exercise_id.in_(exercise_ids))
+    if proposal.scope == DiffScope.SESSION and changes:
+        query = query.where(LoggedSet.session_id == proposal.diff.session_id)
+    return bool(db.scalar(select(exists(query))))
