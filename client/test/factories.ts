@@ -37,6 +37,8 @@ export function createProfile(overrides: Partial<ProfileResponse> = {}): Profile
     bar_kg: 20,
     max_dumbbell_kg: null,
     step_kg_by_exercise: {},
+    coach_persona: 'warm',
+    has_voice_cues: true,
     ...overrides,
   };
 }
@@ -83,6 +85,8 @@ export function createPlannedExercise(overrides: Partial<PlannedExercise> = {}):
       change_label: '2.5',
     },
     is_calibration: false,
+    is_paused: false,
+    paused_region: null,
     rest_seconds: 150,
     warmup_rest_seconds: 45,
     min_kg: 20,
@@ -92,6 +96,10 @@ export function createPlannedExercise(overrides: Partial<PlannedExercise> = {}):
   };
 }
 
+export function createPausedExercise(overrides: Partial<PlannedExercise> = {}): PlannedExercise {
+  return createPlannedExercise({ is_paused: true, paused_region: 'knee', ...overrides });
+}
+
 export function createSession(overrides: Partial<SessionResponse> = {}): SessionResponse {
   return {
     id: createId(),
@@ -99,6 +107,7 @@ export function createSession(overrides: Partial<SessionResponse> = {}): Session
     name: 'Full body A',
     date: TODAY,
     status: 'planned',
+    adjustments: [],
     estimated_minutes: 44,
     trimmed_set_count: 0,
     block_number: 1,
@@ -158,6 +167,7 @@ export function createPlan(overrides: Partial<PlanResponse> = {}): PlanResponse 
     sessions: [createSession()],
     results_by_exercise: {},
     notices: [],
+    life_mode: null,
     ...overrides,
   };
 }

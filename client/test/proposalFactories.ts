@@ -1,4 +1,4 @@
-import type { Comparison, ExerciseChange, ProposalResponse } from '@/api/generated';
+import type { Comparison, ExerciseChange, PlanSummary, ProposalResponse } from '@/api/generated';
 import { createId } from '@/utils/createId';
 
 import { createExercise, createPlannedExercise, createPlannedSet } from './factories';
@@ -30,12 +30,22 @@ export function createExerciseChange(overrides: Partial<ExerciseChange> = {}): E
   };
 }
 
-export function createComparison(overrides: Partial<Comparison> = {}): Comparison {
-  const summary = { session_names: ['Full body A'], weekdays: [0, 2, 4] };
+function createPlanSummary(setCount: number, minutes: number): PlanSummary {
   return {
-    before: { ...summary, working_set_count: 13, minutes_per_session: 44 },
-    after: { ...summary, working_set_count: 12, minutes_per_session: 38 },
+    sessions: [{ name: 'Full body A', working_set_count: setCount, estimated_minutes: minutes }],
+    session_names: ['Full body A'],
+    working_set_count: setCount,
+    minutes_per_session: minutes,
+    weekdays: [0, 2, 4],
+  };
+}
+
+export function createComparison(overrides: Partial<Comparison> = {}): Comparison {
+  return {
+    before: createPlanSummary(13, 44),
+    after: createPlanSummary(12, 38),
     changes: [createExerciseChange()],
+    date_changes: [],
     notices: [],
     ...overrides,
   };
@@ -45,7 +55,11 @@ export function createProposal(overrides: Partial<ProposalResponse> = {}): Propo
   return {
     id: createId(),
     status: 'pending',
+    title: 'Swap back squat',
     scope: 'session',
+    session_id: null,
+    can_change_scope: false,
+    can_undo: false,
     comparison: createComparison(),
     created_at: '2027-01-13T09:41:00Z',
     ...overrides,
