@@ -9,25 +9,22 @@ import {
   createProposal,
   declineProposal,
   listAlternatives,
+  rebuildProposal,
+  undoProposal,
+  type DiffScope,
   type ProposalRequest,
+  type ProposalResponse,
 } from './generated';
-import { getPlanQueryOptions } from './plan';
-import { getProfileQueryOptions } from './profile';
 import { queryKeys } from './queryKeys';
+import { refetchAfterPlanChange } from './refetchAfterPlanChange';
 
 /** The result describes the plan at one moment: it is fetched once per use and never reused. */
 const SINGLE_USE_OPTIONS = { gcTime: 0, staleTime: 'static', retry: false } as const;
 
-async function refetchPlanAndProfile(account: Account): Promise<void> {
-  const { queryClient } = account;
-  // A request that is already in flight may predate the approval.
-  await queryClient.cancelQueries({ queryKey: queryKeys.plan });
-  await queryClient.cancelQueries({ queryKey: queryKeys.profile });
-  await Promise.all([
-    queryClient.fetchQuery({ ...getPlanQueryOptions(account), staleTime: 0 }),
-    queryClient.fetchQuery({ ...getProfileQueryOptions(account), staleTime: 0 }),
-  ]);
-}
+export type ProposalAction =
+  | { type: 'approve' | 'decline' | 'undo' }
+  /** Replaces the proposal with a new one for the current plan. `scope` defaults to its own. */
+  | { type: 'rebuild'; scope?: DiffScope };
 
 export function useAlternativesQuery(sessionId: string, exerciseId: string) {
   const { apiClient, outbox } = useAccount();
@@ -65,30 +62,39 @@ export function useProposalQuery(request: ProposalRequest) {
   });
 }
 
-/** Succeeds once the plan and profile caches are fresh. Approval is idempotent, so a retry is safe. */
-export function useApproveProposalMutation() {
-  const account = useAccount();
+async function sendAction(
+  { apiClient: client, outbox }: Account,
+  proposalId: string,
+  action: ProposalAction,
+): Promise<ProposalResponse> {
+  const options = { client, path: { proposal_id: proposalId } };
+  if (action.type === 'decline') return (await declineProposal(options)).data;
 
-  return useMutation({
-    mutationFn: async (proposalId: string) => {
-      await account.outbox.flush();
-      const path = { proposal_id: proposalId };
-      const { data: proposal } = await approveProposal({ client: account.apiClient, path });
-      await refetchPlanAndProfile(account);
-      return proposal;
-    },
-  });
+  // The server validates the other actions against the logged sets.
+  await outbox.flush();
+  switch (action.type) {
+    case 'approve':
+      return (await approveProposal(options)).data;
+    case 'undo':
+      return (await undoProposal(options)).data;
+    case 'rebuild':
+      return (await rebuildProposal({ ...options, body: { scope: action.scope } })).data;
+  }
 }
 
-export function useDeclineProposalMutation() {
+/** Succeeds once the caches reflect the result. Approve, decline and undo are idempotent. */
+export function useProposalActionMutation() {
   const account = useAccount();
 
   return useMutation({
-    mutationFn: async (proposalId: string) => {
-      const path = { proposal_id: proposalId };
-      const { data: proposal } = await declineProposal({ client: account.apiClient, path });
-      // An earlier approval was applied, but its response was lost.
-      if (proposal.status === 'approved') await refetchPlanAndProfile(account);
+    mutationFn: async ({ proposalId, action }: { proposalId: string; action: ProposalAction }) => {
+      const proposal = await sendAction(account, proposalId, action);
+      // A decline also returns "approved" if the response to an earlier approval was lost.
+      if (proposal.status === 'approved' || proposal.status === 'undone') {
+        await refetchAfterPlanChange(account);
+      } else {
+        void account.queryClient.invalidateQueries({ queryKey: queryKeys.coachMessages });
+      }
       return proposal;
     },
   });

@@ -173,7 +173,7 @@ describe('server plan', () => {
     const { store, account, session, getCurrentSet } = await startTestSession();
     receiveSession(account, { ...session, exercises: benchOnly });
 
-    store.adoptSwap(BENCH.id);
+    store.adoptPlan();
 
     expect(getCurrentSet().plannedSetId).toBe(benchOnly[0]?.sets[0]?.id);
   });

@@ -108,13 +108,12 @@ export class SessionStore extends Store<SessionSnapshot> {
     if (state !== this.sessionState) this.update({ ...state, lastActionAtMs: now.getTime() });
   }
 
-  /** Adopts the plan's exercises after an approved swap, and opens the replacement. */
-  adoptSwap(replacementId: string): void {
+  /** Adopts the plan's exercises after the user changed the plan, even if the start is unsynced. */
+  adoptPlan(): void {
     const plan = getMergedPlan(this.dependencies);
     const session = this.getRunningSession();
     if (!this.sessionState || !plan || !session) return;
     this.update(adoptExercises(this.sessionState, session, plan.results_by_exercise));
-    this.dispatch({ type: 'openExercise', exerciseId: replacementId });
   }
 
   /** Does nothing while a session is running. */

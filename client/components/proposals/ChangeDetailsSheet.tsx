@@ -1,35 +1,44 @@
 import { View } from 'react-native';
 
-import type { ExerciseChange } from '@/api/generated';
+import type { ProposalResponse } from '@/api/generated';
 import { Sheet, Text } from '@/components/ui';
 
 import { ChangeRow } from './ChangeRow';
-import { compareSets, describeChange, type DisplayContext } from './describeChange';
+import {
+  compareSets,
+  describeChange,
+  type ComparisonRow,
+  type DisplayContext,
+} from './describeChange';
+import { compareSessions } from './describeSchedule';
 
 interface ChangeDetailsSheetProps {
-  changes: ExerciseChange[];
+  proposal: ProposalResponse;
   context: DisplayContext;
   visible: boolean;
   onClose: () => void;
 }
 
-export function ChangeDetailsSheet({ changes, context, ...props }: ChangeDetailsSheetProps) {
+export function ChangeDetailsSheet({ proposal, context, ...props }: ChangeDetailsSheetProps) {
   return (
-    <Sheet title="Set by set" {...props}>
-      {changes.map((change, index) => (
+    <Sheet title="Set by set" subtitle={proposal.title} {...props}>
+      <View className="pb-2">
+        <ComparisonTable rows={compareSessions(proposal.comparison)} />
+      </View>
+      {proposal.comparison.changes.map((change, index) => (
         <View key={index} className="gap-2 pb-2">
           <ChangeRow
             {...describeChange(change, context)}
             detail={[...new Set(change.session_names)].join(', ')}
           />
-          <SetTable change={change} context={context} />
+          <ComparisonTable rows={compareSets(change, context)} />
         </View>
       ))}
     </Sheet>
   );
 }
 
-function SetTable({ change, context }: { change: ExerciseChange; context: DisplayContext }) {
+function ComparisonTable({ rows }: { rows: ComparisonRow[] }) {
   return (
     <View className="gap-1.5 rounded-control bg-inset px-3 py-2.5">
       <View aria-hidden className="flex-row gap-2">
@@ -41,7 +50,7 @@ function SetTable({ change, context }: { change: ExerciseChange; context: Displa
           After
         </Text>
       </View>
-      {compareSets(change, context).map(({ label, before, after }) => (
+      {rows.map(({ label, before, after }) => (
         <View
           key={label}
           accessible

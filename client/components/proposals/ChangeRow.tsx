@@ -10,6 +10,7 @@ const ICONS = {
   removed: { name: 'close-circle-outline', color: 'warning' },
   adjusted: { name: 'options-outline', color: 'info' },
   rescheduled: { name: 'calendar-outline', color: 'info' },
+  skipped: { name: 'play-skip-forward-outline', color: 'warning' },
   unchanged: { name: 'checkmark-circle-outline', color: 'muted' },
 } as const;
 

@@ -61,7 +61,6 @@ function LoadStepEditor({ exerciseId, onClose }: Omit<LoadStepSheetProps, 'visib
   if (step === initialStep) return stepPicker;
   return (
     <ProposalReview
-      title={step === null ? 'Default step' : `Steps of ${step} ${unit}`}
       request={{
         scope: 'template',
         session_id: null,

@@ -3,10 +3,9 @@ import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import { useCatalogue } from '@/api/exercises';
-import type { ProposalRequest } from '@/api/generated';
+import type { ProposalRequest, ProposalResponse } from '@/api/generated';
 import { useWeightUnit } from '@/api/profile';
 import { EmptyState, ErrorState } from '@/components/ui';
-import { useServices } from '@/context/ServicesContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { ProposalCard } from './ProposalCard';
@@ -14,10 +13,9 @@ import { ProposalCardSkeleton } from './ProposalCardSkeleton';
 import { useProposalReview } from './useProposalReview';
 
 interface ProposalReviewProps {
-  title: string;
   request: ProposalRequest;
   /** Called once the plan and profile caches contain the change. */
-  onApproved: () => void;
+  onApproved: (proposal: ProposalResponse) => void;
   onDeclined: () => void;
   /** Controls above and below the card. They are locked during approval. */
   header?: ReactNode;
@@ -26,25 +24,20 @@ interface ProposalReviewProps {
 
 /** Shows the proposal for `request`. Unmounting it declines a proposal that is still pending. */
 export function ProposalReview({
-  title,
   request,
   onApproved,
   onDeclined,
   header,
   footer,
 }: ProposalReviewProps) {
-  const { haptics } = useServices();
   const catalogue = useCatalogue();
   const isOnline = useIsOnline();
   // Approval can change the profile's unit while the card still shows the old plan.
   const [unitBefore] = useState(useWeightUnit());
   const unitChange = request.operations.find((operation) => operation.kind === 'change_units');
   const units = { before: unitBefore, after: unitChange?.weight_unit ?? unitBefore };
-  const review = useProposalReview(request, () => {
-    haptics.play('success');
-    onApproved();
-  });
-  const { proposal, error, isBuilding } = review;
+  const review = useProposalReview(request, { onApproved, onDeclined });
+  const { proposal, error, isBuilding, pendingAction } = review;
 
   function renderContent() {
     if (!isOnline && (!proposal || isBuilding)) {
@@ -64,30 +57,26 @@ export function ProposalReview({
           title="That didn’t work"
           icon="alert-circle-outline"
           message={getErrorMessage(error)}
-          onRetry={review.rebuildProposal}
+          onRetry={review.retryBuild}
         />
       );
     }
     return (
       <ProposalCard
-        title={title}
         proposal={proposal}
         context={{ catalogue, units }}
-        isApproving={review.isApproving}
-        isRebuilding={isBuilding}
+        pendingAction={isBuilding ? 'rebuild' : pendingAction}
         errorMessage={error ? getErrorMessage(error) : undefined}
-        onApprove={() => review.approveProposal(proposal.id)}
-        onDecline={() => {
-          review.declineProposal(proposal.id);
-          onDeclined();
-        }}
-        onRebuild={review.rebuildProposal}
+        onAction={review.runAction}
       />
     );
   }
 
   return (
-    <View className="gap-3" style={{ pointerEvents: review.isApproving ? 'none' : 'auto' }}>
+    <View
+      className="gap-3"
+      style={{ pointerEvents: pendingAction === 'approve' ? 'none' : 'auto' }}
+    >
       {header}
       {renderContent()}
       {footer}

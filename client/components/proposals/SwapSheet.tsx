@@ -2,16 +2,14 @@ import { useState } from 'react';
 
 import { getErrorMessage } from '@/api/errors';
 import { useCatalogue } from '@/api/exercises';
-import type { DiffScope, ExerciseResponse } from '@/api/generated';
-import { usePlanQuery } from '@/api/plan';
+import type { ExerciseResponse, ProposalResponse } from '@/api/generated';
 import { useAlternativesQuery } from '@/api/proposals';
-import { Button, EmptyState, ErrorState, SegmentedControl, Sheet } from '@/components/ui';
-import { useToast } from '@/context/ToastContext';
+import { Button, EmptyState, ErrorState, Sheet } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useToday } from '@/hooks/useToday';
 
 import { AlternativeList, AlternativeListSkeleton } from './AlternativeList';
 import { ProposalReview } from './ProposalReview';
+import { useUndoToast } from './useUndoToast';
 
 interface SwapSheetProps {
   sessionId: string;
@@ -78,23 +76,18 @@ function SwapReview({
   onApproved,
   onClose,
 }: SwapReviewProps) {
-  const showToast = useToast();
-  const today = useToday();
-  const session = usePlanQuery().data?.sessions.find(({ id }) => id === sessionId);
-  const [scope, setScope] = useState<DiffScope>('session');
-  const isToday = session && (session.status === 'in_progress' || session.date <= today);
+  const showUndoToast = useUndoToast();
 
-  function handleApproved() {
-    showToast({ type: 'success', message: `Swapped to ${replacement.name}` });
+  function handleApproved(proposal: ProposalResponse) {
+    showUndoToast(`Swapped to ${replacement.name}`, proposal);
     onApproved?.(replacement.id);
     onClose();
   }
 
   return (
     <ProposalReview
-      title={scope === 'session' ? (session?.name ?? 'This session') : 'Every week'}
       request={{
-        scope,
+        scope: 'session',
         session_id: sessionId,
         operations: [
           { kind: 'replace_exercise', exercise_id: exerciseId, replacement_id: replacement.id },
@@ -102,17 +95,6 @@ function SwapReview({
       }}
       onApproved={handleApproved}
       onDeclined={onClose}
-      header={
-        <SegmentedControl
-          label="How long the swap lasts"
-          options={[
-            { value: 'session', label: isToday ? 'Today only' : 'This session only' },
-            { value: 'template', label: 'From now on' },
-          ]}
-          value={scope}
-          onChange={setScope}
-        />
-      }
       footer={
         <Button label="Choose another exercise" variant="ghost" size="medium" onPress={onBack} />
       }

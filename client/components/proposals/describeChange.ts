@@ -20,7 +20,7 @@ export interface ChangeDescription {
   detail: string;
 }
 
-export interface SetComparison {
+export interface ComparisonRow {
   label: string;
   before: string | null;
   after: string | null;
@@ -105,7 +105,7 @@ export function describeChange(change: ExerciseChange, context: DisplayContext):
   throw new Error(`A "${change.kind}" change must have "before" or "after".`);
 }
 
-function pairSets(label: string, before: string[] = [], after: string[] = []): SetComparison[] {
+function pairSets(label: string, before: string[] = [], after: string[] = []): ComparisonRow[] {
   return Array.from({ length: Math.max(before.length, after.length) }, (_, index) => ({
     label: `${label} ${index + 1}`,
     before: before[index] ?? null,
@@ -114,7 +114,7 @@ function pairSets(label: string, before: string[] = [], after: string[] = []): S
 }
 
 /** One row per set, warm-ups first. A side that lacks the set is null. */
-export function compareSets(change: ExerciseChange, context: DisplayContext): SetComparison[] {
+export function compareSets(change: ExerciseChange, context: DisplayContext): ComparisonRow[] {
   const { before, after } = describeBothSides(change, context);
   return [
     ...pairSets('Warm-up', before?.warmups, after?.warmups),

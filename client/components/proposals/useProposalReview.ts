@@ -1,60 +1,48 @@
 import { useEffect, useRef } from 'react';
 
-import type { ProposalRequest, ProposalResponse } from '@/api/generated';
-import {
-  useApproveProposalMutation,
-  useDeclineProposalMutation,
-  useProposalQuery,
-} from '@/api/proposals';
+import type { ProposalRequest } from '@/api/generated';
+import { useProposalActionMutation, useProposalQuery, type ProposalAction } from '@/api/proposals';
+
+import { useProposalActions, type ProposalCallbacks } from './useProposalActions';
 
 /**
  * Builds a proposal for `request` and tracks the answer. One that is still unanswered when
  * `request` changes or the component unmounts is declined.
  */
-export function useProposalReview(request: ProposalRequest, onApproved: () => void) {
+export function useProposalReview(
+  request: ProposalRequest,
+  { onApproved, onDeclined }: Required<ProposalCallbacks>,
+) {
   const query = useProposalQuery(request);
-  const approval = useApproveProposalMutation();
-  const { mutate: sendDecline, variables: declinedId } = useDeclineProposalMutation();
-  const answeredIdRef = useRef<string | null>(null);
-  const proposalId = query.data?.id;
+  const actions = useProposalActions(query.data, { onApproved });
+  const { mutate: sendAction } = useProposalActionMutation();
+  const answeredIdRef = useRef<string | undefined>(undefined);
+  const proposalId = actions.proposal?.id;
+
+  useEffect(() => {
+    if (actions.error) answeredIdRef.current = undefined;
+  }, [actions.error]);
 
   useEffect(() => {
     return () => {
-      if (proposalId && answeredIdRef.current !== proposalId) sendDecline(proposalId);
+      if (!proposalId || answeredIdRef.current === proposalId) return;
+      sendAction({ proposalId, action: { type: 'decline' } });
     };
-  }, [proposalId, sendDecline]);
+  }, [proposalId, sendAction]);
 
-  function approveProposal(id: string) {
-    answeredIdRef.current = id;
-    approval.mutate(id, {
-      onSuccess: ({ status }) => {
-        if (status === 'approved') onApproved();
-      },
-      onError: () => {
-        answeredIdRef.current = null;
-      },
-    });
-  }
-
-  /** Does not wait for the server: an undelivered decline leaves the plan unchanged too. */
-  function declineProposal(id: string) {
-    answeredIdRef.current = id;
-    sendDecline(id);
-  }
-
-  function getCurrentProposal(): ProposalResponse | undefined {
-    if (!query.data) return undefined;
-    if (declinedId === proposalId) return { ...query.data, status: 'declined' };
-    return approval.data?.id === proposalId ? approval.data : query.data;
+  function runAction(action: ProposalAction) {
+    answeredIdRef.current = proposalId;
+    actions.runAction(action);
+    // Does not wait for the server: an undelivered decline leaves the plan unchanged too.
+    if (action.type === 'decline') onDeclined();
   }
 
   return {
-    proposal: getCurrentProposal(),
-    error: query.error ?? (approval.variables === proposalId ? approval.error : null),
-    isApproving: approval.isPending,
+    proposal: actions.proposal,
+    pendingAction: actions.pendingAction,
+    error: query.error ?? actions.error,
     isBuilding: query.isFetching || query.isPlaceholderData,
-    approveProposal,
-    declineProposal,
-    rebuildProposal: () => void query.refetch(),
+    runAction,
+    retryBuild: () => void query.refetch(),
   };
 }

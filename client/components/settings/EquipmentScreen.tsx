@@ -4,7 +4,7 @@ import * as z from 'zod';
 import type { Equipment, ProfileResponse } from '@/api/generated';
 import { zChangeEquipment } from '@/api/generated/zod.gen';
 import { createResolver } from '@/utils/createResolver';
-import { getEffectiveMaxDumbbellKg, findPreset } from '@/components/profile/equipmentPresets';
+import { getEffectiveMaxDumbbellKg } from '@/components/profile/equipmentPresets';
 import { EquipmentField } from '@/components/profile/EquipmentField';
 import { MaxDumbbellField } from '@/components/profile/MaxDumbbellField';
 import { WeightField } from '@/components/profile/WeightField';
@@ -51,14 +51,7 @@ export function EquipmentScreen({ profile }: { profile: ProfileResponse }) {
   const maxDumbbell = useController({ control: form.control, name: 'max_dumbbell_kg' });
 
   return (
-    <SettingFormScreen
-      title="Equipment"
-      form={form}
-      createChange={(operation) => ({
-        title: findPreset(operation.equipment)?.label ?? 'Your equipment',
-        operation,
-      })}
-    >
+    <SettingFormScreen title="Equipment" form={form}>
       <EquipmentField value={equipment.value} onChange={equipment.onChange} />
       {equipment.value.includes('barbell') && (
         <WeightField

@@ -34,14 +34,7 @@ export function ScheduleScreen({ profile }: { profile: ProfileResponse }) {
   const minutes = useController({ control: form.control, name: 'session_minutes' });
 
   return (
-    <SettingFormScreen
-      title="Schedule"
-      form={form}
-      createChange={(operation) => ({
-        title: `${operation.weekdays.length} days · ${operation.session_minutes} min`,
-        operation,
-      })}
-    >
+    <SettingFormScreen title="Schedule" form={form}>
       <Text color="muted">Your sessions are rebuilt to fit. Every lift keeps its progress.</Text>
       <WeekdaysField {...weekdays.field} error={weekdays.fieldState.error?.message} />
       <SessionMinutesField {...minutes.field} error={minutes.fieldState.error?.message} />

@@ -11,18 +11,16 @@ import { SettingProposalSheet, type SettingChange } from './SettingProposalSheet
 import { UnsavedChangesDialog } from './UnsavedChangesDialog';
 import { useSettingProposal } from './useSettingProposal';
 
-interface SettingFormScreenProps<Values extends FieldValues, Output> {
+interface SettingFormScreenProps<Values extends FieldValues, Output extends SettingChange> {
   title: string;
   form: UseFormReturn<Values, unknown, Output>;
-  createChange: (output: Output) => SettingChange;
   children: ReactNode;
 }
 
 /** The frame of a setting that changes the plan, and so is saved by approving a proposal. */
-export function SettingFormScreen<Values extends FieldValues, Output>({
+export function SettingFormScreen<Values extends FieldValues, Output extends SettingChange>({
   title,
   form,
-  createChange,
   children,
 }: SettingFormScreenProps<Values, Output>) {
   const router = useRouter();
@@ -62,7 +60,7 @@ export function SettingFormScreen<Values extends FieldValues, Output>({
           <Button
             label="Review changes"
             disabled={!isDirty || !isOnline}
-            onPress={form.handleSubmit((output) => proposeChange(createChange(output)))}
+            onPress={form.handleSubmit(proposeChange)}
           />
         </>
       }

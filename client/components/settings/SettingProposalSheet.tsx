@@ -2,11 +2,7 @@ import type { ProposalRequest } from '@/api/generated';
 import { ProposalReview } from '@/components/proposals/ProposalReview';
 import { Sheet } from '@/components/ui';
 
-export interface SettingChange {
-  /** The proposal card's title. */
-  title: string;
-  operation: ProposalRequest['operations'][number];
-}
+export type SettingChange = ProposalRequest['operations'][number];
 
 interface SettingProposalSheetProps {
   /** Keep it set while the sheet closes, or the card disappears during the animation. */
@@ -31,8 +27,7 @@ export function SettingProposalSheet({
     >
       {change && (
         <ProposalReview
-          title={change.title}
-          request={{ scope: 'template', session_id: null, operations: [change.operation] }}
+          request={{ scope: 'template', session_id: null, operations: [change] }}
           onApproved={() => {
             onClose();
             onApproved();

@@ -9,18 +9,13 @@ import { ChoiceRow } from './ChoiceRow';
 import { SettingProposalSheet } from './SettingProposalSheet';
 import { useSettingProposal } from './useSettingProposal';
 
-const WEIGHT_UNIT_NAMES: Record<WeightUnit, string> = { kg: 'kilograms', lb: 'pounds' };
-
 export function UnitsGroup({ profile }: { profile: ProfileResponse }) {
   const showToast = useToast();
   const update = useUpdateProfileMutation();
   const { proposeChange, sheetProps } = useSettingProposal();
 
   function proposeWeightUnit(unit: WeightUnit) {
-    proposeChange({
-      title: `Lift in ${WEIGHT_UNIT_NAMES[unit]}`,
-      operation: { kind: 'change_units', weight_unit: unit },
-    });
+    proposeChange({ kind: 'change_units', weight_unit: unit });
   }
 
   function saveHeightUnit(unit: HeightUnit) {

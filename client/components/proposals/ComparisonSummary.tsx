@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { Pressable, View } from 'react-native';
+
+import type { Comparison, ProposalResponse } from '@/api/generated';
+import { Banner, Text } from '@/components/ui';
+
+import { ChangeDetailsSheet } from './ChangeDetailsSheet';
+import { ChangeRow } from './ChangeRow';
+import { ComparisonTile } from './ComparisonTile';
+import { describeChange, type DisplayContext } from './describeChange';
+import { describeScheduleChanges } from './describeSchedule';
+
+const MAX_CHANGE_ROW_COUNT = 3;
+
+interface ComparisonProps {
+  proposal: ProposalResponse;
+  context: DisplayContext;
+}
+
+export function ComparisonSummary({ proposal, context }: ComparisonProps) {
+  const { comparison } = proposal;
+  const { changes, date_changes: dateChanges, notices } = comparison;
+  const scheduleRows = describeScheduleChanges(comparison);
+  const isDateChangeOnly = dateChanges.length > 0 && changes.length === 0;
+
+  return (
+    <View className="gap-3">
+      {!isDateChangeOnly && <TotalTiles proposal={proposal} />}
+      {scheduleRows.map((row, index) => (
+        <ChangeRow key={index} {...row} />
+      ))}
+      {changes.slice(0, MAX_CHANGE_ROW_COUNT).map((change, index) => (
+        <ChangeRow key={index} {...describeChange(change, context)} />
+      ))}
+      {changes.length === 0 && !isDateChangeOnly && <NoChangesRow comparison={comparison} />}
+      <DetailsLink proposal={proposal} context={context} />
+      {notices.map((notice) => (
+        <Banner key={notice} tone="warning" message={notice} />
+      ))}
+    </View>
+  );
+}
+
+function TotalTiles({ proposal }: { proposal: ProposalResponse }) {
+  const { before, after } = proposal.comparison;
+  const isWholePlan = proposal.scope === 'template';
+
+  return (
+    <View className="flex-row gap-2">
+      <ComparisonTile
+        label={isWholePlan ? 'Sets a week' : 'Sets'}
+        before={before.working_set_count}
+        after={after.working_set_count}
+      />
+      <ComparisonTile
+        label={isWholePlan ? 'Minutes a session' : 'Minutes'}
+        before={before.minutes_per_session}
+        after={after.minutes_per_session}
+      />
+    </View>
+  );
+}
+
+function NoChangesRow({ comparison }: { comparison: Comparison }) {
+  if (comparison.after.sessions.length === 0) {
+    return <ChangeRow type="skipped" title="No sessions" detail="Your plan waits for you." />;
+  }
+  return (
+    <ChangeRow
+      type="unchanged"
+      title="Same exercises and sets"
+      detail="Your next targets stay as they are."
+    />
+  );
+}
+
+/** Opens the set-by-set comparison. Renders nothing if no exercise changes. */
+export function DetailsLink({ proposal, context }: ComparisonProps) {
+  const [isDetailsVisible, setIsDetailsVisible] = useState(false);
+  const changeCount = proposal.comparison.changes.length;
+  if (changeCount === 0) return null;
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        onPress={() => setIsDetailsVisible(true)}
+        className="-my-3 min-h-11 justify-center active:opacity-60"
+      >
+        <Text variant="bodyStrong" color="accent">
+          {changeCount > 1 ? `See all ${changeCount} changes` : 'See it set by set'}
+        </Text>
+      </Pressable>
+      <ChangeDetailsSheet
+        proposal={proposal}
+        context={context}
+        visible={isDetailsVisible}
+        onClose={() => setIsDetailsVisible(false)}
+      />
+    </>
+  );
+}
