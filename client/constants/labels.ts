@@ -1,4 +1,4 @@
-import type { Equipment, Muscle } from '@/api/generated';
+import type { BodyRegion, Equipment, Muscle } from '@/api/generated';
 
 export const MUSCLE_LABELS: Record<Muscle, string> = {
   chest: 'Chest',
@@ -23,6 +23,23 @@ export const EQUIPMENT_LABELS: Record<Equipment, string> = {
   pullup_bar: 'Pull-up bar',
   bands: 'Bands',
   kettlebell: 'Kettlebell',
+};
+
+/** The regions that lifters report most often come first. */
+export const BODY_REGION_LABELS: Record<BodyRegion, string> = {
+  shoulder: 'Shoulder',
+  knee: 'Knee',
+  lower_back: 'Lower back',
+  elbow: 'Elbow',
+  wrist: 'Wrist',
+  hip: 'Hip',
+  neck: 'Neck',
+  upper_back: 'Upper back',
+  chest: 'Chest',
+  abdomen: 'Abs',
+  thigh: 'Thigh',
+  calf: 'Calf',
+  ankle: 'Ankle',
 };
 
 /** Indexed by the API's weekday, where 0 is Monday. */

@@ -26,7 +26,8 @@ function getNextOrder(exercise: SessionExercise): number {
 }
 
 export function canAddSet(exercise: SessionExercise): boolean {
-  return exercise.planned !== null && getNextOrder(exercise) < MAX_SETS_PER_EXERCISE;
+  if (exercise.planned === null || exercise.isPaused) return false;
+  return getNextOrder(exercise) < MAX_SETS_PER_EXERCISE;
 }
 
 function openExercise(state: SessionState, exerciseId: string): SessionState {

@@ -36,6 +36,7 @@ function buildExercise(context: ExerciseContext, details: ExerciseResponse): Ses
     bestKg: hasExternalLoad(details) && bestKg > 0 ? bestKg : null,
     needsCalibration: Boolean(context.planned?.is_calibration) && workingSets.length === 0,
     isRecalibrated: isRecalibrated(context),
+    isPaused: context.planned?.is_paused ?? false,
   };
 }
 
@@ -67,9 +68,9 @@ export function buildActiveSession(
   });
   const exerciseIds = exercises.map((exercise) => exercise.id);
   const currentSet = findCurrentSet(state, exercises);
-  const pinnedExerciseId = exerciseIds.find(
-    (id) => state.isExercisePinned && id === state.currentExerciseId,
-  );
+  const pinnedExerciseId = exercises.find(
+    ({ id, sets }) => state.isExercisePinned && id === state.currentExerciseId && sets.length > 0,
+  )?.id;
   const workingSets = getWorkingSets(exercises.flatMap((exercise) => exercise.sets));
 
   return {

@@ -29,7 +29,10 @@ export function isRecalibrated({ state, exerciseId, planned }: ExerciseContext):
   return planned?.reason.rule === 'calibration' && state.results[exerciseId] === undefined;
 }
 
-/** The planned and added sets, each with its log, and then any log that matches neither. */
+/**
+ * The planned and added sets, each with its log, and then any log that matches neither. A paused
+ * exercise has only its logs.
+ */
 function listSlots({ state, exerciseId, planned, loggedSets }: ExerciseContext): SetSlot[] {
   const slots = new Map<string, SetSlot>();
   function addSlot(kind: SetKind, order: number, target: SetTarget, plannedSetId: string | null) {
@@ -38,8 +41,9 @@ function listSlots({ state, exerciseId, planned, loggedSets }: ExerciseContext):
     slots.set(key, { key, plannedSetId, kind, order, target: getTarget(target), loggedSet: null });
   }
 
-  planned?.sets.forEach((set) => addSlot(set.kind, set.order, set, set.id));
-  const lastPlannedSet = planned?.sets.at(-1);
+  const plannedSets = planned && !planned.is_paused ? planned.sets : [];
+  plannedSets.forEach((set) => addSlot(set.kind, set.order, set, set.id));
+  const lastPlannedSet = plannedSets.at(-1);
   for (const addedSet of state.addedSets) {
     if (lastPlannedSet && addedSet.exerciseId === exerciseId) {
       addSlot('working', addedSet.order, lastPlannedSet, null);

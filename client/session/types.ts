@@ -42,6 +42,8 @@ export interface SessionExercise {
   /** Whether the next working set is the first ever, which sets the weight of the others. */
   needsCalibration: boolean;
   isRecalibrated: boolean;
+  /** Whether it loads an injured body region. `sets` then holds only the logged sets. */
+  isPaused: boolean;
 }
 
 export interface ActiveSession {
@@ -50,11 +52,11 @@ export interface ActiveSession {
   startedAt: string;
   exercises: SessionExercise[];
   exerciseIds: string[];
-  /** Null when every set is logged or skipped. */
+  /** Null when every set is logged, skipped or paused. */
   currentSet: SessionSet | null;
   expandedExerciseId: string | null;
   lastLoggedSet: LoggedSetResponse | null;
-  /** Both counts cover working sets only and leave out skipped ones. */
+  /** Both counts cover working sets only and leave out skipped and paused ones. */
   loggedSetCount: number;
   totalSetCount: number;
   rest: Rest | null;

@@ -15,8 +15,10 @@ export function getWarmupSets<T extends { kind: SetKind }>(sets: readonly T[]): 
   return sets.filter((set) => set.kind === 'warmup');
 }
 
+/** Leaves out paused exercises. */
 export function countPlannedWorkingSets(exercises: readonly PlannedExercise[]): number {
-  return getWorkingSets(exercises.flatMap((exercise) => exercise.sets)).length;
+  const activeExercises = exercises.filter((exercise) => !exercise.is_paused);
+  return getWorkingSets(activeExercises.flatMap((exercise) => exercise.sets)).length;
 }
 
 function calculateSetKg(set: WeightedSet, exercise: ExerciseResponse | undefined): number {

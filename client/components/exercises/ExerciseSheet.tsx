@@ -7,12 +7,14 @@ import type {
   PlannedExercise,
   WeightUnit,
 } from '@/api/generated';
-import { Sheet, Text } from '@/components/ui';
-import { MUSCLE_LABELS } from '@/constants/labels';
+import { Banner, Sheet, Text } from '@/components/ui';
 import { formatPrescription, hasWeight } from '@/utils/prescription';
 import { formatEstimatedWeight, formatWeight } from '@/utils/weight';
 
+import { CueList } from './CueList';
 import { ExerciseThumbnail } from './ExerciseThumbnail';
+import { formatMuscles } from './formatMuscles';
+import { describePause } from './pausedExercises';
 import { StatTile } from './StatTile';
 import { TargetTable } from './TargetTable';
 
@@ -37,14 +39,12 @@ export function ExerciseSheet({
   unit,
   actions,
 }: ExerciseSheetProps) {
-  const muscles = [exercise.primary_muscle, ...exercise.secondary_muscles];
-
   return (
     <Sheet
       visible={visible}
       onClose={onClose}
       title={exercise.name}
-      subtitle={muscles.map((muscle) => MUSCLE_LABELS[muscle]).join(' · ')}
+      subtitle={formatMuscles(exercise)}
     >
       <View className="flex-row items-center gap-3">
         <ExerciseThumbnail muscle={exercise.primary_muscle} size={72} />
@@ -55,6 +55,14 @@ export function ExerciseSheet({
           <Text color="muted">{plannedExercise.reason.text}</Text>
         </View>
       </View>
+      {plannedExercise.is_paused && (
+        <Banner
+          tone="warning"
+          icon="pause-circle"
+          title={describePause(plannedExercise)}
+          message="It’s left out of your sessions until you say it’s better. Your progress is kept."
+        />
+      )}
       {actions && <View className="flex-row flex-wrap gap-2">{actions}</View>}
       <TargetTable
         plannedExercise={plannedExercise}
@@ -81,26 +89,6 @@ function BestResults({ results, unit }: { results: ExerciseResults; unit: Weight
       {results.best_e1rm_kg !== null && (
         <StatTile label="Estimated max" value={formatEstimatedWeight(results.best_e1rm_kg, unit)} />
       )}
-    </View>
-  );
-}
-
-function CueList({ cues }: { cues: string[] }) {
-  return (
-    <View className="gap-2 pb-2 pt-1">
-      <Text role="heading" variant="heading">
-        How to do it
-      </Text>
-      {cues.map((cue, index) => (
-        <View key={cue} className="flex-row items-start gap-3">
-          <View className="min-h-6 min-w-6 items-center justify-center rounded-full bg-accent-tint">
-            <Text variant="labelStrong" color="accent">
-              {index + 1}
-            </Text>
-          </View>
-          <Text className="flex-1 pt-px">{cue}</Text>
-        </View>
-      ))}
     </View>
   );
 }

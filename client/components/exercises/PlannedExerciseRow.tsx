@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { ExerciseResponse, PlannedExercise, WeightUnit } from '@/api/generated';
-import { Text } from '@/components/ui';
+import { Icon, Text } from '@/components/ui';
 import { formatPrescription, formatWarmupCount } from '@/utils/prescription';
 
 import { ExerciseThumbnail } from './ExerciseThumbnail';
+import { describePause } from './pausedExercises';
 import { TrendBadge } from './TrendBadge';
 
 interface PlannedExerciseRowProps {
@@ -33,7 +34,9 @@ export function PlannedExerciseRow({
     includeWarmups: false,
   });
   const warmupText = subtitle === undefined ? formatWarmupCount(plannedExercise) : null;
-  const content = (
+  const content = plannedExercise.is_paused ? (
+    <PausedContent plannedExercise={plannedExercise} exercise={exercise} />
+  ) : (
     <>
       <ExerciseThumbnail muscle={exercise.primary_muscle} />
       <View className="flex-1">
@@ -60,5 +63,25 @@ export function PlannedExerciseRow({
     <Pressable role="button" onPress={onPress} className={`${ROW_CLASS_NAME} active:opacity-60`}>
       {content}
     </Pressable>
+  );
+}
+
+function PausedContent({
+  plannedExercise,
+  exercise,
+}: Pick<PlannedExerciseRowProps, 'plannedExercise' | 'exercise'>) {
+  return (
+    <>
+      <ExerciseThumbnail muscle={exercise.primary_muscle} isMuted />
+      <View className="flex-1">
+        <Text variant="bodyStrong" color="muted">
+          {exercise.name}
+        </Text>
+        <Text variant="caption" color="warning">
+          {describePause(plannedExercise)}
+        </Text>
+      </View>
+      <Icon name="pause-circle-outline" size={24} color="warning" />
+    </>
   );
 }

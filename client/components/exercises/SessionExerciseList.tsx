@@ -2,18 +2,20 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useCatalogue } from '@/api/exercises';
-import type { PlannedExercise, SessionResponse } from '@/api/generated';
+import type { BodyRegion, PlannedExercise, SessionResponse } from '@/api/generated';
 import { usePlanQuery } from '@/api/plan';
 import { useWeightUnit } from '@/api/profile';
 import { LoadStepSheet } from '@/components/proposals/LoadStepSheet';
+import { ReplacementsSheet } from '@/components/proposals/ReplacementsSheet';
 import { SwapSheet } from '@/components/proposals/SwapSheet';
 import { Button } from '@/components/ui';
 import { hasWeight } from '@/utils/prescription';
 
 import { ExerciseSheet } from './ExerciseSheet';
+import { listPausedRegions } from './pausedExercises';
 import { PlannedExerciseRow } from './PlannedExerciseRow';
 
-type SheetName = 'details' | 'swap' | 'load_step';
+type SheetName = 'details' | 'swap' | 'load_step' | 'replacements';
 
 interface SessionExerciseListProps {
   session: SessionResponse;
@@ -28,14 +30,31 @@ export function SessionExerciseList({ session, renderTrailing }: SessionExercise
   const { data: plan } = usePlanQuery();
   // Outlives the open sheet, which needs its content while it animates out.
   const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [selectedRegions, setSelectedRegions] = useState<BodyRegion[]>([]);
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
 
   const exercise = selectedId === null ? undefined : catalogue.get(selectedId);
   const selectedPlannedExercise = session.exercises.find((item) => item.exercise_id === selectedId);
+  const pausedRegions = listPausedRegions(session.exercises);
+  const replacementsButton = (
+    <Button
+      label="Get replacements"
+      icon="swap-horizontal"
+      variant="secondary"
+      size="medium"
+      className="grow"
+      onPress={openReplacements}
+    />
+  );
 
   function openDetails(exerciseId: string) {
     setSelectedId(exerciseId);
     setOpenSheet('details');
+  }
+
+  function openReplacements() {
+    setSelectedRegions(pausedRegions);
+    setOpenSheet('replacements');
   }
 
   function closeSheet() {
@@ -58,6 +77,7 @@ export function SessionExerciseList({ session, renderTrailing }: SessionExercise
           />
         );
       })}
+      {pausedRegions.length > 0 && <View className="pt-2">{replacementsButton}</View>}
       {exercise && selectedPlannedExercise && (
         <ExerciseSheet
           visible={openSheet === 'details'}
@@ -67,29 +87,39 @@ export function SessionExerciseList({ session, renderTrailing }: SessionExercise
           results={plan?.results_by_exercise[exercise.id]}
           unit={unit}
           actions={
-            <>
-              <Button
-                label="Swap"
-                icon="swap-horizontal"
-                variant="secondary"
-                size="medium"
-                className="grow"
-                onPress={() => setOpenSheet('swap')}
-              />
-              {hasWeight(exercise) && (
+            selectedPlannedExercise.is_paused ? (
+              replacementsButton
+            ) : (
+              <>
                 <Button
-                  label="Weight step"
-                  icon="options-outline"
+                  label="Swap"
+                  icon="swap-horizontal"
                   variant="secondary"
                   size="medium"
                   className="grow"
-                  onPress={() => setOpenSheet('load_step')}
+                  onPress={() => setOpenSheet('swap')}
                 />
-              )}
-            </>
+                {hasWeight(exercise) && (
+                  <Button
+                    label="Weight step"
+                    icon="options-outline"
+                    variant="secondary"
+                    size="medium"
+                    className="grow"
+                    onPress={() => setOpenSheet('load_step')}
+                  />
+                )}
+              </>
+            )
           }
         />
       )}
+      <ReplacementsSheet
+        sessionId={session.id}
+        bodyRegions={selectedRegions}
+        visible={openSheet === 'replacements'}
+        onClose={closeSheet}
+      />
       {exercise && (
         <SwapSheet
           sessionId={session.id}

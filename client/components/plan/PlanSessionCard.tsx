@@ -9,6 +9,7 @@ import { Card, Icon, Text } from '@/components/ui';
 import { useActiveSession } from '@/session/hooks';
 import { calculateSessionTotals, formatSessionTotals } from '@/utils/sessionTotals';
 
+import { AdjustmentBadges } from './AdjustmentBadges';
 import { DateTile } from './DateTile';
 import { formatWorkload } from './sessionText';
 import { StartSessionButton } from './StartSessionButton';
@@ -47,6 +48,7 @@ export function PlanSessionCard({ session, isToday, isExpanded, onToggle }: Plan
               ? formatSessionTotals(calculateSessionTotals([session], catalogue), unit)
               : formatWorkload(session)}
           </Text>
+          {!isDone && <AdjustmentBadges session={session} />}
         </View>
         <Icon name={isDone ? 'chevron-forward' : toggleIcon} size={18} color="muted" />
       </Pressable>
@@ -76,7 +78,7 @@ function SessionAction({ session, isToday }: { session: SessionResponse; isToday
   const activeSession = useActiveSession();
 
   if (session.status === 'in_progress') {
-    return <StartSessionButton sessionId={session.id} label="Resume session" />;
+    return <StartSessionButton session={session} label="Resume session" />;
   }
   if (activeSession) {
     return (
@@ -87,7 +89,7 @@ function SessionAction({ session, isToday }: { session: SessionResponse; isToday
   }
   return (
     <StartSessionButton
-      sessionId={session.id}
+      session={session}
       label={isToday ? 'Start session' : 'Start now'}
       variant={isToday ? 'primary' : 'secondary'}
     />

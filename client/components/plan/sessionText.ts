@@ -1,4 +1,5 @@
 import type { SessionResponse } from '@/api/generated';
+import { isEveryExercisePaused } from '@/components/exercises/pausedExercises';
 import { formatMinutes } from '@/utils/dates';
 import { formatCount } from '@/utils/formatCount';
 import { countPlannedWorkingSets } from '@/utils/totals';
@@ -10,6 +11,7 @@ export function formatBlockPosition(session: SessionResponse): string {
 
 /** "13 sets · 44 min" */
 export function formatWorkload(session: SessionResponse): string {
+  if (isEveryExercisePaused(session.exercises)) return 'All paused';
   const setCount = countPlannedWorkingSets(session.exercises);
   return `${formatCount(setCount, 'set')} · ${formatMinutes(session.estimated_minutes)}`;
 }

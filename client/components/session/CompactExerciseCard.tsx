@@ -27,9 +27,9 @@ function describeProgress({ sets, planned, details }: SessionExercise, unit: Wei
   const loggedSets = getLoggedSets(workingSets);
   const pendingCount = getPendingSets(workingSets).length;
 
-  if (!planned) {
+  if (!planned || planned.is_paused) {
     const work = loggedSets.length > 0 ? formatCount(loggedSets.length, 'set') : 'warming up';
-    return `Swapped out after ${work}`;
+    return `${planned ? 'Paused' : 'Swapped out'} after ${work}`;
   }
   if (loggedSets.length === 0) {
     if (pendingCount === 0) return 'Skipped';

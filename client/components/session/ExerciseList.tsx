@@ -3,6 +3,7 @@ import { useSessionExercise, useSessionValue } from '@/session/hooks';
 
 import { CompactExerciseCard } from './CompactExerciseCard';
 import { ExpandedExerciseCard } from './ExpandedExerciseCard';
+import { PausedExerciseCard } from './PausedExerciseCard';
 
 /** Each card subscribes to its own exercise, so logging a set renders no other. */
 export function ExerciseList() {
@@ -16,6 +17,9 @@ function ExerciseCard({ exerciseId }: { exerciseId: string }) {
   const isExpanded = useSessionValue((session) => session.expandedExerciseId === exerciseId);
 
   if (!exercise) return null;
+  if (exercise.planned?.is_paused && exercise.sets.length === 0) {
+    return <PausedExerciseCard planned={exercise.planned} details={exercise.details} />;
+  }
   if (isExpanded) return <ExpandedExerciseCard exercise={exercise} unit={unit} />;
   return <CompactExerciseCard exercise={exercise} unit={unit} />;
 }

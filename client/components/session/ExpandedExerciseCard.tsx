@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import type { WeightUnit } from '@/api/generated';
 import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
+import { describePause } from '@/components/exercises/pausedExercises';
 import { Button, Card, IconButton, Text } from '@/components/ui';
 import { canAddSet } from '@/session/actions';
 import { useSessionStore, useSessionValue } from '@/session/hooks';
@@ -97,6 +98,13 @@ export function ExpandedExerciseCard({ exercise, unit }: ExpandedExerciseCardPro
   );
 }
 
+function describeTarget({ planned }: SessionExercise): string {
+  if (!planned) return 'Swapped out. These sets still count.';
+  return planned.is_paused
+    ? `${describePause(planned)}. These sets still count.`
+    : planned.reason.text;
+}
+
 function ExerciseHeading({ exercise, canSwap }: { exercise: SessionExercise; canSwap: boolean }) {
   const openSheet = useOpenSheet();
   const { details, planned } = exercise;
@@ -118,7 +126,7 @@ function ExerciseHeading({ exercise, canSwap }: { exercise: SessionExercise; can
             color={exercise.isRecalibrated ? 'accent' : 'muted'}
             aria-live="polite"
           >
-            {planned?.reason.text ?? 'Swapped out. These sets still count.'}
+            {describeTarget(exercise)}
           </Text>
         </View>
       </Pressable>

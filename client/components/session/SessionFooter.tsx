@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
-import { Button, Card, Text } from '@/components/ui';
+import { Banner, Button, Card, Text } from '@/components/ui';
 import { useSessionValue } from '@/session/hooks';
 
 import { useRevealExercise } from './SessionScrollView';
@@ -16,9 +16,18 @@ export function SessionFooter({ onFinish, onDiscard }: SessionFooterProps) {
   const completingSetId = useSessionValue((session) =>
     session.currentSet ? null : session.lastLoggedSet?.id,
   );
+  const isAllPaused = useSessionValue(
+    ({ exercises, lastLoggedSet }) => !lastLoggedSet && exercises.every(({ isPaused }) => isPaused),
+  );
 
   return (
     <>
+      {isAllPaused && (
+        <Banner
+          title="Every lift here is paused"
+          message="Tap Replace to train around it, or discard the session and rest. It stays in your plan."
+        />
+      )}
       {completingSetId && <CompletionCard lastSetId={completingSetId} onFinish={onFinish} />}
       <Button
         label="Discard session"

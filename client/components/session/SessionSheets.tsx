@@ -1,14 +1,17 @@
 import { createContext, use, useCallback, useState, type ReactNode } from 'react';
 
-import type { LoggedSetResponse } from '@/api/generated';
+import type { BodyRegion, LoggedSetResponse } from '@/api/generated';
 import { useWeightUnit } from '@/api/profile';
 import { ExerciseSheet } from '@/components/exercises/ExerciseSheet';
+import { ReplacementsSheet } from '@/components/proposals/ReplacementsSheet';
 import { SwapSheet } from '@/components/proposals/SwapSheet';
 import { SetEditorSheet } from '@/components/sets/SetEditorSheet';
 import { useSessionExercise, useSessionStore } from '@/session/hooks';
 
 type SheetRequest =
-  { type: 'exercise' | 'swap'; exerciseId: string } | { type: 'set'; loggedSet: LoggedSetResponse };
+  | { type: 'exercise' | 'swap'; exerciseId: string }
+  | { type: 'set'; loggedSet: LoggedSetResponse }
+  | { type: 'replacements'; bodyRegions: BodyRegion[] };
 
 const OpenSheetContext = createContext<(request: SheetRequest) => void>(() => undefined);
 
@@ -43,7 +46,14 @@ export function SessionSheets({ sessionId, children }: SessionSheetsProps) {
         <SwapSheet
           sessionId={sessionId}
           exerciseId={request.exerciseId}
-          onApproved={(replacementId) => store.adoptSwap(replacementId)}
+          onApproved={(exerciseId) => store.dispatch({ type: 'openExercise', exerciseId })}
+          {...sheetProps}
+        />
+      )}
+      {request?.type === 'replacements' && (
+        <ReplacementsSheet
+          sessionId={sessionId}
+          bodyRegions={request.bodyRegions}
           {...sheetProps}
         />
       )}

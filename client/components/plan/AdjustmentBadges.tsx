@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+
+import type { Adjustment, SessionResponse } from '@/api/generated';
+import { Badge, type IconName } from '@/components/ui';
+
+const BADGES: Record<Adjustment, { label: string; icon: IconName }> = {
+  travel: { label: 'Travel plan', icon: 'airplane-outline' },
+  illness: { label: 'Recovery plan', icon: 'medkit-outline' },
+  busy: { label: 'Busy plan', icon: 'briefcase-outline' },
+  return_from_illness: { label: 'Easing back in', icon: 'leaf-outline' },
+  deload: { label: 'Lighter week', icon: 'leaf-outline' },
+  low_energy: { label: 'Lighter', icon: 'battery-half-outline' },
+  shortened: { label: 'Shortened', icon: 'timer-outline' },
+  limited_equipment: { label: 'Less equipment', icon: 'barbell-outline' },
+};
+
+/** How the session differs from the usual plan. Renders nothing if it does not. */
+export function AdjustmentBadges({ session }: { session: SessionResponse }) {
+  const pausedCount = session.exercises.filter((exercise) => exercise.is_paused).length;
+  if (session.adjustments.length === 0 && pausedCount === 0) return null;
+
+  return (
+    <View className="flex-row flex-wrap gap-1.5 pt-1.5">
+      {session.adjustments.map((adjustment) => (
+        <Badge key={adjustment} tone="info" {...BADGES[adjustment]} />
+      ))}
+      {pausedCount > 0 && <Badge tone="warning" icon="pause" label={`${pausedCount} paused`} />}
+    </View>
+  );
+}
