@@ -24,6 +24,7 @@ export function AppStack({ area }: AppStackProps) {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="session" options={{ animation: 'slide_from_bottom' }} />
         <Stack.Screen name="history/[id]" />
+        <Stack.Screen name="memory" />
         <Stack.Screen name="settings" />
         <Stack.Screen name="sync" />
       </Stack.Protected>

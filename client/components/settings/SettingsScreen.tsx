@@ -10,6 +10,7 @@ import { formatWeekdays } from '@/utils/formatWeekdays';
 
 import { AccountGroup } from './AccountGroup';
 import { ChoiceRow } from './ChoiceRow';
+import { NotificationsGroup } from './NotificationsGroup';
 import { UnitsGroup } from './UnitsGroup';
 
 const THEME_OPTIONS = [
@@ -44,8 +45,15 @@ export function SettingsScreen({ profile }: { profile: ProfileResponse }) {
           subtitle={describeEquipment(profile.equipment)}
           onPress={() => router.push('/settings/equipment')}
         />
+        <ListRow
+          icon="bookmark-outline"
+          title="Memory"
+          subtitle="Injuries, limits and dislikes"
+          onPress={() => router.push('/memory')}
+        />
       </ListGroup>
       <UnitsGroup profile={profile} />
+      <NotificationsGroup />
       <ListGroup title="Appearance">
         <ChoiceRow
           title="Theme"

@@ -1,7 +1,9 @@
 import { View } from 'react-native';
 
 import type { SessionResponse } from '@/api/generated';
+import { AdjustButton } from '@/components/adjust/AdjustProvider';
 import { SessionExerciseList } from '@/components/exercises/SessionExerciseList';
+import { AdjustmentBadges } from '@/components/plan/AdjustmentBadges';
 import { StartSessionButton } from '@/components/plan/StartSessionButton';
 import { Badge, Card, ProgressBar, Text } from '@/components/ui';
 import { useActiveSession, useSessionExercise } from '@/session/hooks';
@@ -14,12 +16,17 @@ export function ActiveSessionCard({ session }: { session: SessionResponse }) {
   return (
     <Card className="gap-3">
       <View>
-        <Text variant="captionStrong" color="accent">
-          In progress
-        </Text>
-        <Text role="heading" variant="title">
-          {session.name}
-        </Text>
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <Text variant="captionStrong" color="accent">
+              In progress
+            </Text>
+            <Text role="heading" variant="title">
+              {session.name}
+            </Text>
+          </View>
+          <AdjustButton session={session} />
+        </View>
         {activeSession && (
           <View className="gap-2">
             <Text variant="caption" color="muted">
@@ -31,8 +38,9 @@ export function ActiveSessionCard({ session }: { session: SessionResponse }) {
             />
           </View>
         )}
+        <AdjustmentBadges session={session} />
       </View>
-      <StartSessionButton sessionId={session.id} label="Resume session" />
+      <StartSessionButton session={session} label="Resume session" />
       <SessionExerciseList
         session={session}
         renderTrailing={(plannedExercise) => (

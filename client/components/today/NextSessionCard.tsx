@@ -3,8 +3,11 @@ import { Pressable, View } from 'react-native';
 
 import { useCatalogue } from '@/api/exercises';
 import type { SessionResponse } from '@/api/generated';
+import { AdjustButton } from '@/components/adjust/AdjustProvider';
+import { isEveryExercisePaused } from '@/components/exercises/pausedExercises';
 import { SessionExerciseList } from '@/components/exercises/SessionExerciseList';
 import { ThumbnailRow } from '@/components/exercises/ThumbnailRow';
+import { AdjustmentBadges } from '@/components/plan/AdjustmentBadges';
 import { formatWorkload } from '@/components/plan/sessionText';
 import { StartSessionButton } from '@/components/plan/StartSessionButton';
 import { TrimmedSetsNote } from '@/components/plan/TrimmedSetsNote';
@@ -14,7 +17,7 @@ import { formatRelativeDate } from '@/utils/dates';
 /** A session due on a later day. It starts out collapsed, which keeps "Start now" in view. */
 export function NextSessionCard({ session, today }: { session: SessionResponse; today: string }) {
   const catalogue = useCatalogue();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(isEveryExercisePaused(session.exercises));
   const exercises = session.exercises.flatMap((item) => catalogue.get(item.exercise_id) ?? []);
 
   return (
@@ -34,6 +37,7 @@ export function NextSessionCard({ session, today }: { session: SessionResponse; 
             <Text variant="caption" color="muted">
               {formatWorkload(session)}
             </Text>
+            <AdjustmentBadges session={session} />
           </View>
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="muted" />
         </View>
@@ -45,7 +49,12 @@ export function NextSessionCard({ session, today }: { session: SessionResponse; 
           <TrimmedSetsNote setCount={session.trimmed_set_count} />
         </>
       )}
-      <StartSessionButton sessionId={session.id} label="Start now" variant="secondary" />
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <StartSessionButton session={session} label="Start now" variant="secondary" />
+        </View>
+        <AdjustButton session={session} size="large" />
+      </View>
     </Card>
   );
 }

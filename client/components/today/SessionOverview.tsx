@@ -1,7 +1,9 @@
 import { View } from 'react-native';
 
 import type { SessionResponse } from '@/api/generated';
+import { AdjustButton } from '@/components/adjust/AdjustProvider';
 import { SessionExerciseList } from '@/components/exercises/SessionExerciseList';
+import { AdjustmentBadges } from '@/components/plan/AdjustmentBadges';
 import { formatBlockPosition, formatWorkload } from '@/components/plan/sessionText';
 import { TrimmedSetsNote } from '@/components/plan/TrimmedSetsNote';
 import { Text } from '@/components/ui';
@@ -11,12 +13,25 @@ export function SessionOverview({ session }: { session: SessionResponse }) {
   return (
     <View className="gap-2">
       <View>
-        <Text role="heading" variant="title">
-          {session.name}
-        </Text>
-        <Text variant="caption" color="muted">
-          {formatBlockPosition(session)} · {formatWorkload(session)}
-        </Text>
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <Text role="heading" variant="title">
+              {session.name}
+            </Text>
+            {/* Separate texts, so that a narrow screen wraps between them. */}
+            <View className="flex-row flex-wrap">
+              <Text variant="caption" color="muted">
+                {formatBlockPosition(session)}
+                {' · '}
+              </Text>
+              <Text variant="caption" color="muted">
+                {formatWorkload(session)}
+              </Text>
+            </View>
+          </View>
+          <AdjustButton session={session} />
+        </View>
+        <AdjustmentBadges session={session} />
       </View>
       <SessionExerciseList session={session} />
       <TrimmedSetsNote setCount={session.trimmed_set_count} />

@@ -3,6 +3,8 @@ import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import { usePlanQuery } from '@/api/plan';
+import { AdjustProvider } from '@/components/adjust/AdjustProvider';
+import { InjuryChecks } from '@/components/memory/InjuryChecks';
 import { listWeekDays, scheduleSessions } from '@/components/plan/calendar';
 import { NoSessionsState } from '@/components/plan/NoSessionsState';
 import { SyncBanner } from '@/components/sync/SyncBanner';
@@ -15,6 +17,7 @@ import { ActiveSessionCard } from './ActiveSessionCard';
 import { DoneSessionCard } from './DoneSessionCard';
 import { NextSessionCard } from './NextSessionCard';
 import { StatusHeading } from './StatusHeading';
+import { StreakPill } from './StreakPill';
 import { TodaySkeleton } from './TodaySkeleton';
 import { getTodayState } from './todayState';
 import { TrainingDay } from './TrainingDay';
@@ -22,6 +25,14 @@ import { WeekStrip } from './WeekStrip';
 import { WeekSummaryCard } from './WeekSummaryCard';
 
 export function TodayScreen() {
+  return (
+    <AdjustProvider>
+      <TodayContent />
+    </AdjustProvider>
+  );
+}
+
+function TodayContent() {
   const today = useToday();
   const { data: plan, error, isFetching, refetch } = usePlanQuery();
   const refreshControl = usePullToRefresh(refetch);
@@ -48,6 +59,7 @@ export function TodayScreen() {
     <View className="gap-3">
       <WeekStrip days={days} today={today} />
       <SyncBanner />
+      <InjuryChecks />
     </View>
   );
   const weekSummary = weekSessions.length > 0 && <WeekSummaryCard weekSessions={weekSessions} />;
@@ -91,11 +103,14 @@ function TodayHeader({ today }: { today: string }) {
       title="Today"
       subtitle={formatLongDate(today)}
       actions={
-        <IconButton
-          icon="settings-outline"
-          label="Settings"
-          onPress={() => router.push('/settings')}
-        />
+        <>
+          <StreakPill />
+          <IconButton
+            icon="settings-outline"
+            label="Settings"
+            onPress={() => router.push('/settings')}
+          />
+        </>
       }
     />
   );

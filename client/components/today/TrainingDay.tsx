@@ -23,7 +23,7 @@ export function TrainingDay({ session, above, below, refreshControl }: TrainingD
   const [aboveHeight, setAboveHeight] = useState(0);
   const [overviewHeight, setOverviewHeight] = useState(0);
   const isPinned = aboveHeight + overviewHeight + BUTTON_AND_SPACING_HEIGHT > viewportHeight;
-  const startButton = <StartSessionButton sessionId={session.id} label="Start session" />;
+  const startButton = <StartSessionButton session={session} label="Start session" />;
 
   return (
     <View

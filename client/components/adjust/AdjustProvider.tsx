@@ -1,0 +1,48 @@
+import { createContext, use, useCallback, useState, type ReactNode } from 'react';
+
+import type { SessionResponse } from '@/api/generated';
+import { Button } from '@/components/ui';
+
+import { AdjustSheet } from './AdjustSheet';
+
+const OpenAdjustContext = createContext<((session: SessionResponse) => void) | null>(null);
+
+/** Hosts the sheet outside the session's card, which unmounts when the session is moved or skipped. */
+export function AdjustProvider({ children }: { children: ReactNode }) {
+  // Outlives the open sheet, which needs its content while it animates out.
+  const [session, setSession] = useState<SessionResponse | null>(null);
+  const [isVisible, setIsVisible] = useState(false);
+  const openAdjust = useCallback((nextSession: SessionResponse) => {
+    setSession(nextSession);
+    setIsVisible(true);
+  }, []);
+
+  return (
+    <OpenAdjustContext value={openAdjust}>
+      {children}
+      {session && (
+        <AdjustSheet session={session} visible={isVisible} onClose={() => setIsVisible(false)} />
+      )}
+    </OpenAdjustContext>
+  );
+}
+
+interface AdjustButtonProps {
+  session: SessionResponse;
+  size?: 'small' | 'large';
+}
+
+export function AdjustButton({ session, size = 'small' }: AdjustButtonProps) {
+  const openAdjust = use(OpenAdjustContext);
+  if (!openAdjust) throw new Error('AdjustButton must be rendered inside AdjustProvider.');
+
+  return (
+    <Button
+      label="Adjust"
+      icon="options-outline"
+      variant="secondary"
+      size={size}
+      onPress={() => openAdjust(session)}
+    />
+  );
+}
