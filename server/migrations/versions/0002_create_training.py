@@ -44,6 +44,7 @@ def upgrade() -> None:
         sa.Column("body", sa.String(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("reply_to_id", sa.Uuid(), nullable=True),
+        sa.Column("is_streak_prompt", sa.Boolean(), nullable=False),
         sa.Column("quick_replies", postgresql.JSONB(), nullable=False),
         sa.Column("links", postgresql.JSONB(), nullable=False),
         sa.ForeignKeyConstraint(
@@ -226,6 +227,20 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", name=op.f("uq_programs_user_id")),
     )
     op.create_table(
+        "sent_prompts",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.String(32), nullable=False),
+        sa.Column("subject", sa.String(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_sent_prompts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "kind", "subject", "date", name=op.f("pk_sent_prompts")),
+    )
+    op.create_index(
+        op.f("ix_sent_prompts_user_id_date"), "sent_prompts", ["user_id", "date"], unique=False
+    )
+    op.create_table(
         "logged_sets",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -270,9 +285,30 @@ def upgrade() -> None:
         postgresql_include=["session_id", "kg", "reps"],
         postgresql_where=sa.text("kind = 'working' AND NOT is_deleted"),
     )
+    op.create_table(
+        "missed_sessions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["planned_sessions.id"],
+            name=op.f("fk_missed_sessions_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_missed_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "date", name=op.f("pk_missed_sessions")),
+    )
+    op.create_index(
+        op.f("ix_missed_sessions_session_id"), "missed_sessions", ["session_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_missed_sessions_session_id"), table_name="missed_sessions")
+    op.drop_table("missed_sessions")
     op.drop_index(
         "ix_logged_sets_working_history",
         table_name="logged_sets",
@@ -282,6 +318,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_logged_sets_user_id"), table_name="logged_sets")
     op.drop_index(op.f("ix_logged_sets_session_id"), table_name="logged_sets")
     op.drop_table("logged_sets")
+    op.drop_index(op.f("ix_sent_prompts_user_id_date"), table_name="sent_prompts")
+    op.drop_table("sent_prompts")
     op.drop_table("programs")
     op.drop_table("profiles")
     op.drop_index(op.f("ix_planned_sessions_user_id_status_date"), table_name="planned_sessions")
