@@ -47,6 +47,21 @@ def create_equipment_change(equipment=tuple(Equipment), bar_kg=20, max_dumbbell_
     }
 
 
+def create_life_mode(mode="busy", end_date="2027-01-18", **fields):
+    return {
+        "kind": "start_life_mode",
+        "mode": mode,
+        "start_date": "2027-01-11",
+        "end_date": end_date,
+        "equipment": None,
+        "is_full_rest": False,
+    } | fields
+
+
+def count_working_sets(*sessions):
+    return sum(len(list_sets(item)) for session in sessions for item in session["exercises"])
+
+
 def list_exercise_ids(*sessions):
     return [exercise["exercise_id"] for session in sessions for exercise in session["exercises"]]
 

@@ -20,3 +20,8 @@ def format_weight_number(kg: float, unit: WeightUnit) -> str:
 
 def format_weight(kg: float, unit: WeightUnit) -> str:
     return f"{format_weight_number(kg, unit)} {unit}"
+
+
+def format_estimated_weight(kg: float, unit: WeightUnit) -> str:
+    """With at most one decimal, for a calculated weight such as an e1RM."""
+    return f"{round(kg / convert_to_kg(1, unit), 1):g} {unit}"

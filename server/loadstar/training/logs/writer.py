@@ -62,6 +62,9 @@ class LogWriter:
             raise NotFoundError("This session isn't part of your plan.")
         return self._sessions[session_id]
 
+    def list_sessions(self) -> list[PlannedSession]:
+        return list(self._sessions.values())
+
     def get_set(self, set_id: uuid.UUID) -> LoggedSet | None:
         logged_set = self._sets.get(set_id)
         if logged_set and logged_set.user_id != self._user.id:

@@ -17,6 +17,7 @@ from loadstar.training.engine.state import PlanState
 from loadstar.training.engine.targets import Target
 from loadstar.training.plans.decisions import DecisionLog
 from loadstar.training.plans.loading import OPEN_STATUSES, StoredPlan
+from loadstar.training.plans.missed_sessions import record_missed_sessions
 from loadstar.training.plans.models import (
     ExerciseState,
     PlannedSession,
@@ -37,6 +38,7 @@ def save_plan(
     The caller must have taken the lock on the user before it loaded `stored`. If nothing but the
     history of `only_exercise_ids` has changed, the sessions without them are left as they are.
     """
+    record_missed_sessions(db, stored)
     scheduled = schedule_sessions(state)
     targets = calculate_targets(state, scheduled)
     decisions = DecisionLog(db, stored.program.user_id, state, now)

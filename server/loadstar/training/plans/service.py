@@ -55,13 +55,18 @@ def refresh_plan(
     save_plan(db, stored, stored.state, now, only_exercise_ids=only_exercise_ids)
 
 
-def get_plan(db: Session, user: User, now: dt.datetime) -> PlanResponse:
-    today = get_local_date(user, now)
+def require_current_program(db: Session, user: User, now: dt.datetime) -> Program:
+    """Return the program, first resolving its sessions if that has not happened today."""
     program = require_program(db, user.id)
-    if program.resolved_date != today:
+    if program.resolved_date != get_local_date(user, now):
         lock_user(db, user.id)
         refresh_plan(db, user, now)
+    return program
 
+
+def get_plan(db: Session, user: User, now: dt.datetime) -> PlanResponse:
+    today = get_local_date(user, now)
+    program = require_current_program(db, user, now)
     sessions = _load_visible_sessions(db, user.id, today)
     logged_sets = get_logged_sets_by_session(
         db, [session.id for session in sessions if session.status != SessionStatus.PLANNED]

@@ -3,6 +3,7 @@
 import datetime as dt
 from dataclasses import replace
 
+from hypothesis import HealthCheck, settings
 from hypothesis import strategies as st
 
 from loadstar.exercises.catalogue import load_catalogue
@@ -16,6 +17,14 @@ from loadstar.training.engine.profile import TrainingProfile, is_eligible
 from loadstar.training.engine.schedule import schedule_sessions
 from loadstar.training.engine.units import WeightUnit
 from tests.training.factories import LB, MONDAY, create_history, create_state
+
+seeded = settings(
+    max_examples=40,
+    derandomize=True,
+    database=None,
+    deadline=None,
+    suppress_health_check=[HealthCheck.too_slow],
+)
 
 WEEKDAYS = st.sets(st.integers(0, 6), min_size=2, max_size=6)
 MINUTES = st.integers(20, 120)

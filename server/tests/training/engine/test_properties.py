@@ -2,7 +2,7 @@ import datetime as dt
 from dataclasses import replace
 
 import pytest
-from hypothesis import HealthCheck, given, settings
+from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from loadstar.exercises.catalogue import load_catalogue
@@ -15,16 +15,9 @@ from tests.training.engine.strategies import (
     draw_exercise_diff,
     draw_new_state,
     draw_used_state,
+    seeded,
 )
 from tests.training.factories import LB, create_state
-
-seeded = settings(
-    max_examples=40,
-    derandomize=True,
-    database=None,
-    deadline=None,
-    suppress_health_check=[HealthCheck.too_slow],
-)
 
 LEG_PATTERNS = {"squat", "lunge", "deadlift", "hinge", "hip_thrust"}
 PUSH_PATTERNS = {"horizontal_push", "incline_push", "vertical_push", "dip"}

@@ -13,6 +13,7 @@ from loadstar.training.engine.operations import (
     Operation,
     PeriodOperation,
     SessionOperation,
+    SettingsOperation,
 )
 from loadstar.training.engine.state import PlanState
 
@@ -33,7 +34,8 @@ def _apply_operation(state: PlanState, diff: Diff, operation: Operation) -> Plan
         return apply_session_operation(state, diff.session_id, operation)
 
     if diff.scope != DiffScope.TEMPLATE:
-        raise PlanError("That change applies to your whole plan, not to one session.")
+        subject = "Settings apply" if isinstance(operation, SettingsOperation) else "That applies"
+        raise PlanError(f"{subject} to your whole plan, not to one session.")
     if isinstance(operation, ExcludeExercises):
         return apply_exclusion(state, operation)
     if isinstance(operation, PeriodOperation):
