@@ -1,6 +1,7 @@
 import type { Adapters } from '@/adapters/types';
 import { connectDeviceEvents } from '@/api/queryClient';
 import { AuthStore } from '@/auth/AuthStore';
+import { runBackgroundSync } from '@/sync/backgroundSync';
 
 /**
  * The adapters, and the long-lived objects built on them. None of them needs a React tree.
@@ -14,5 +15,6 @@ export function createServices(adapters: Adapters): Services {
   connectDeviceEvents(adapters.connectivity);
   const auth = new AuthStore(adapters);
   void auth.restore();
+  adapters.backgroundTask.register(() => runBackgroundSync(auth));
   return { ...adapters, auth };
 }

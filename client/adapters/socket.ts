@@ -2,7 +2,7 @@ export interface SocketHandlers {
   onOpen(): void;
   onMessage(text: string): void;
   /** Called when the connection fails or is lost, but not after `Socket.close`. */
-  onClose(): void;
+  onClose(code?: number): void;
 }
 
 export interface Socket {
@@ -17,7 +17,7 @@ export const openWebSocket: SocketTransport = (url, { onOpen, onMessage, onClose
   webSocket.onopen = () => onOpen();
   webSocket.onmessage = (event) => onMessage(String(event.data));
   // An error is always followed by this event.
-  webSocket.onclose = () => onClose();
+  webSocket.onclose = (event) => onClose(event.code);
 
   return {
     send: (text) => webSocket.send(text),

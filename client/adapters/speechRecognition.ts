@@ -47,6 +47,7 @@ export const nativeSpeechRecognition: SpeechRecognition = {
 
   start({ onTranscript, onEnd }) {
     let failure: RecognitionFailure | null = null;
+    let hasEnded = false;
     const subscriptions = [
       ExpoSpeechRecognitionModule.addListener('result', ({ results: [result] }) => {
         if (result) onTranscript(result.transcript);
@@ -56,6 +57,7 @@ export const nativeSpeechRecognition: SpeechRecognition = {
       }),
       // The module emits "end" after an error too.
       ExpoSpeechRecognitionModule.addListener('end', () => {
+        hasEnded = true;
         removeListeners();
         onEnd(failure);
       }),
@@ -72,6 +74,7 @@ export const nativeSpeechRecognition: SpeechRecognition = {
     return {
       stop: () => ExpoSpeechRecognitionModule.stop(),
       cancel() {
+        if (hasEnded) return;
         removeListeners();
         ExpoSpeechRecognitionModule.abort();
       },

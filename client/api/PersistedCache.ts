@@ -8,8 +8,10 @@ import { TaskQueue } from '@/utils/TaskQueue';
 import {
   zHistoryPageResponse,
   zListExercisesResponse,
+  zMessagePageResponse,
   zPlanResponse,
   zProfileResponse,
+  zStreakResponse,
 } from './generated/zod.gen';
 import { queryKeys } from './queryKeys';
 
@@ -21,18 +23,23 @@ interface PersistedQuery {
 
 const CACHE_VERSION = 1;
 
-const firstHistoryPageSchema = z
-  .object({ pages: z.array(zHistoryPageResponse), pageParams: z.array(z.uuid().nullable()) })
-  .transform(({ pages, pageParams }) => ({
-    pages: pages.slice(0, 1),
-    pageParams: pageParams.slice(0, 1),
-  }));
+/** Keeps only the first page of an infinite query. */
+function createFirstPageSchema(pageSchema: z.ZodType) {
+  return z
+    .object({ pages: z.array(pageSchema), pageParams: z.array(z.uuid().nullable()) })
+    .transform(({ pages, pageParams }) => ({
+      pages: pages.slice(0, 1),
+      pageParams: pageParams.slice(0, 1),
+    }));
+}
 
 const PERSISTED_QUERIES: PersistedQuery[] = [
   { queryKey: queryKeys.profile, schema: zProfileResponse },
   { queryKey: queryKeys.exercises, schema: zListExercisesResponse },
   { queryKey: queryKeys.plan, schema: zPlanResponse },
-  { queryKey: queryKeys.history, schema: firstHistoryPageSchema },
+  { queryKey: queryKeys.history, schema: createFirstPageSchema(zHistoryPageResponse) },
+  { queryKey: queryKeys.coachMessages, schema: createFirstPageSchema(zMessagePageResponse) },
+  { queryKey: queryKeys.streak, schema: zStreakResponse },
 ];
 
 /**

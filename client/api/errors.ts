@@ -51,6 +51,11 @@ export function createApiError({ response }: AxiosError): ApiError {
       );
 }
 
+/** Whether the server refused the request itself, so that neither time nor a sign-in will help. */
+export function isRefusal(error: unknown): error is ApiError {
+  return error instanceof ApiError && !error.isTransient && error.status !== 401;
+}
+
 /** Returns the text to show for any error thrown by a query, a mutation or a storage write. */
 export function getErrorMessage(error: unknown): string {
   if (error instanceof ApiError) return error.message;

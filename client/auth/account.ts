@@ -6,8 +6,12 @@ import { createApiClient, type ApiClient } from '@/api/apiClient';
 import type { TokenResponse, UserResponse } from '@/api/generated';
 import { PersistedCache } from '@/api/PersistedCache';
 import { createQueryClient } from '@/api/queryClient';
+import { MessageDraft } from '@/coach/MessageDraft';
+import { MessageOutbox } from '@/coach/MessageOutbox';
+import { Notifier } from '@/notifications/Notifier';
 import { SessionStore } from '@/session/SessionStore';
 import { createScopedStorage } from '@/storage/scopedStorage';
+import { LiveUpdates } from '@/sync/LiveUpdates';
 import { Outbox } from '@/sync/Outbox';
 import { OutboxQueue } from '@/sync/OutboxQueue';
 import { OutboxSender } from '@/sync/OutboxSender';
@@ -25,6 +29,10 @@ export interface Account {
   cache: PersistedCache;
   outbox: Outbox;
   sessionStore: SessionStore;
+  messageOutbox: MessageOutbox;
+  messageDraft: MessageDraft;
+  liveUpdates: LiveUpdates;
+  notifier: Notifier;
   /** Holds only this user's keys. */
   storage: KeyValueStorage;
   close(): Promise<void>;
@@ -49,10 +57,24 @@ export async function openAccount(
   const outbox = new Outbox(queue, sender);
   const { clock } = adapters;
   const sessionStore = new SessionStore({ apiClient, clock, outbox, queryClient, storage });
+  const messageOutbox = new MessageOutbox({
+    apiClient,
+    cache,
+    clock,
+    outbox,
+    queryClient,
+    storage,
+  });
+  const messageDraft = new MessageDraft(storage);
+  const liveUpdates = new LiveUpdates({ ...adapters, outbox, queryClient, token, onUnauthorized });
+  const notifier = new Notifier({ ...adapters, outbox, queryClient, storage });
 
   await cache.open();
   await outbox.open();
   await sessionStore.open();
+  await messageOutbox.open();
+  await messageDraft.open();
+  notifier.open();
 
   return {
     user,
@@ -61,8 +83,15 @@ export async function openAccount(
     cache,
     outbox,
     sessionStore,
+    messageOutbox,
+    messageDraft,
+    liveUpdates,
+    notifier,
     storage,
     async close() {
+      liveUpdates.stop();
+      await messageOutbox.close();
+      await notifier.close();
       await sessionStore.close();
       await outbox.close();
       await cache.close();

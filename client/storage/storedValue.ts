@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { KeyValueStorage } from '@/adapters/storage';
+import { parseJson } from '@/utils/parseJson';
 
 export interface StoredValue<Value> {
   /** Resolves to null if the value is absent, corrupt or of another version. */
@@ -25,14 +26,6 @@ export class StorageWriteError extends Error {
 
 export class ValueTooLargeError extends StorageWriteError {
   override name = 'ValueTooLargeError';
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }
 
 /** Returns typed access to one key, which holds `{"version": ..., "value": ...}` as JSON. */

@@ -1,11 +1,12 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { onlineManager } from '@tanstack/react-query';
 
 import type { LoggedSetResponse, SessionLogData, SessionResponse } from '@/api/generated';
 import { Store } from '@/utils/Store';
 
 import type { OutboxItem, OutboxWrite } from './outboxItem';
 import type { OutboxQueue } from './OutboxQueue';
-import type { OutboxSender, SenderState } from './OutboxSender';
+import type { OutboxSender } from './OutboxSender';
+import type { SenderState } from './RetryingSender';
 
 export interface OutboxState extends SenderState {
   items: readonly OutboxItem[];
@@ -35,27 +36,24 @@ export class Outbox extends Store<OutboxState> {
     super({ items: queue.getState(), ...sender.getState() });
   }
 
+  /** Identifies this phone's writes to the server. */
+  get deviceId(): string {
+    return this.queue.deviceId;
+  }
+
   async open(): Promise<void> {
     const updateState = () =>
       this.setState({ items: this.queue.getState(), ...this.sender.getState() });
-    const flushIfActive = (isActive: boolean) => {
-      if (isActive) void this.flush();
-    };
 
     await this.queue.open();
     updateState();
-    this.unsubscribers = [
-      this.queue.subscribe(updateState),
-      this.sender.subscribe(updateState),
-      onlineManager.subscribe(flushIfActive),
-      focusManager.subscribe(flushIfActive),
-    ];
-    void this.flush();
+    this.unsubscribers = [this.queue.subscribe(updateState), this.sender.subscribe(updateState)];
+    this.sender.start();
   }
 
   /** Stops sending. The items stay in storage until the same user signs in again. */
   async close(): Promise<void> {
-    this.sender.close();
+    this.sender.stop();
     await this.queue.close();
     this.unsubscribers.forEach((unsubscribe) => unsubscribe());
   }

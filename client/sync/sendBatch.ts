@@ -1,5 +1,5 @@
 import type { ApiClient } from '@/api/apiClient';
-import { ApiError } from '@/api/errors';
+import { isRefusal } from '@/api/errors';
 import { syncItems, type SyncResult } from '@/api/generated';
 
 import type { OutboxItem } from './outboxItem';
@@ -23,10 +23,6 @@ export function selectBatch(items: readonly OutboxItem[]): OutboxItem[] {
     batch.push(item);
   }
   return batch;
-}
-
-function isRefusal(error: unknown): error is ApiError {
-  return error instanceof ApiError && !error.isTransient && error.status !== 401;
 }
 
 /** Returns a result for each item, or rejects if the batch should be sent again later. */

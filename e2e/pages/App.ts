@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { Server } from '../support/Server';
+import { CoachPage } from './CoachPage';
 import { HistoryPage } from './HistoryPage';
 import { OnboardingPage } from './OnboardingPage';
 import { PlanPage } from './PlanPage';
@@ -12,6 +13,7 @@ import { SwapSheet } from './SwapSheet';
 import { TodayPage } from './TodayPage';
 
 export class App extends Region {
+  readonly coach = new CoachPage(this.root);
   readonly history = new HistoryPage(this.root);
   readonly onboarding = new OnboardingPage(this.root);
   readonly plan = new PlanPage(this.root);
@@ -27,6 +29,6 @@ export class App extends Region {
   }
 
   async openTab(name: string): Promise<void> {
-    await this.root.getByRole('tab', { name, exact: true }).click();
+    await this.root.getByRole('tab', { name }).click();
   }
 }

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import type { DeviceCommand } from '../../client/dev/preview/deviceCommands';
 import type { Server } from './Server';
 import type { User } from './User';
 
@@ -10,6 +11,18 @@ interface DeviceSettings {
   apiBaseUrl: string;
   isOffline: boolean;
   clockOffsetMs: number;
+  notificationPermission: PermissionState;
+  microphonePermission: PermissionState;
+  transcript: string;
+}
+
+type PermissionState = 'undetermined' | 'granted' | 'denied';
+
+interface DeviceNotification {
+  title: string;
+  body: string;
+  route: string;
+  timeMs: number;
 }
 
 /** The phone that the browser preview simulates. */
@@ -23,7 +36,10 @@ export class Device {
 
   async initialize(time: Date): Promise<void> {
     // Metro would otherwise reload the page when a source file changes.
-    await this.page.routeWebSocket(/.*/, () => {});
+    await this.page.routeWebSocket(
+      (url) => url.pathname !== '/events',
+      () => {},
+    );
     await this.page.route(BLANK_PATH, (route) => route.fulfill({ contentType: 'text/html' }));
     await this.killApp();
     await this.updateSettings({ apiBaseUrl: this.server.url });
@@ -77,7 +93,22 @@ export class Device {
     await this.page.route(this.server.url + pathGlob, () => {});
   }
 
-  private async updateSettings(changes: Partial<DeviceSettings>): Promise<void> {
+  /** Lists the delivered and the scheduled notifications, newest first. */
+  listNotifications(): Promise<DeviceNotification[]> {
+    return this.page.evaluate(
+      () => JSON.parse(localStorage.getItem('device-settings') ?? '{}').notifications ?? [],
+    );
+  }
+
+  /** The commands are in client/dev/preview/deviceCommands.ts. */
+  async sendCommand(command: DeviceCommand): Promise<void> {
+    await this.page.evaluate(
+      (message) => new BroadcastChannel('device-commands').postMessage(message),
+      command,
+    );
+  }
+
+  async updateSettings(changes: Partial<DeviceSettings>): Promise<void> {
     await this.page.evaluate((values) => {
       const key = 'device-settings';
       const settings = { ...JSON.parse(localStorage.getItem(key) ?? '{}'), ...values };

@@ -11,6 +11,7 @@ import { useTheme } from '@/context/ThemeContext';
 import { useToast } from '@/context/ToastContext';
 
 import { AppStack } from './AppStack';
+import { NotificationRouter } from './NotificationRouter';
 
 /** Shows the signed-in routes once the profile and the catalogue are cached or fetched. */
 export function AccountNavigator() {
@@ -23,6 +24,7 @@ export function AccountNavigator() {
         {profile.data && <BackgroundRefresh />}
         <SessionMonitor />
         <AppStack area={profile.data ? 'main' : 'onboarding'} />
+        {profile.data && <NotificationRouter />}
       </>
     );
   }

@@ -1,7 +1,10 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { Pressable, View } from 'react-native';
 
+import { useUnreadCount } from '@/api/coach';
 import { Icon, Text, type IconName } from '@/components/ui';
+
+import { UnreadBadge } from './UnreadBadge';
 
 interface Tab {
   routeName: string;
@@ -13,6 +16,12 @@ interface Tab {
 const TABS: Tab[] = [
   { routeName: 'index', label: 'Today', icon: 'barbell-outline', selectedIcon: 'barbell' },
   { routeName: 'plan', label: 'Plan', icon: 'calendar-outline', selectedIcon: 'calendar' },
+  {
+    routeName: 'coach',
+    label: 'Coach',
+    icon: 'chatbubble-ellipses-outline',
+    selectedIcon: 'chatbubble-ellipses',
+  },
   { routeName: 'history', label: 'History', icon: 'time-outline', selectedIcon: 'time' },
 ];
 
@@ -20,6 +29,7 @@ const MAX_LABEL_FONT_SCALE = 1.3;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const selectedRouteName = state.routes[state.index]?.name;
+  const unreadCount = useUnreadCount();
 
   function selectTab(routeName: string) {
     // Lists scroll to the top on this event when their tab is already selected.
@@ -40,16 +50,20 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       {TABS.map(({ routeName, label, icon, selectedIcon }) => {
         const isSelected = routeName === selectedRouteName;
         const color = isSelected ? 'accent' : 'muted';
+        const hasBadge = routeName === 'coach' && !isSelected && unreadCount > 0;
         return (
           <Pressable
             key={routeName}
             role="tab"
-            aria-label={label}
+            aria-label={hasBadge ? `${label}, ${unreadCount} unread` : label}
             aria-selected={isSelected}
             onPress={() => selectTab(routeName)}
             className="flex-1 items-center gap-0.5 pb-1 pt-2 active:opacity-60"
           >
-            <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />
+            <View>
+              <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />
+              {hasBadge && <UnreadBadge count={unreadCount} />}
+            </View>
             <Text variant="labelStrong" color={color} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
               {label}
             </Text>

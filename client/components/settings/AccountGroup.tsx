@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
+import { useQueuedMessages } from '@/coach/hooks';
 import { ListGroup, ListRow } from '@/components/ui';
 import { useAccount } from '@/context/AccountContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -14,6 +15,7 @@ export function AccountGroup() {
   const router = useRouter();
   const { user } = useAccount();
   const { items } = useOutboxState();
+  const queuedMessages = useQueuedMessages();
   const isOnline = useIsOnline();
   const activeSession = useActiveSession();
   const [isSignOutVisible, setIsSignOutVisible] = useState(false);
@@ -37,7 +39,7 @@ export function AccountGroup() {
       </ListGroup>
       <SignOutDialog
         visible={isSignOutVisible}
-        message={describeSignOut(items.length, activeSession?.name ?? null)}
+        message={describeSignOut(items.length, activeSession?.name ?? null, queuedMessages.length)}
         onCancel={() => setIsSignOutVisible(false)}
       />
     </>

@@ -2,15 +2,24 @@ import type { OutboxItem } from '@/sync/outboxItem';
 import { formatCount } from '@/utils/formatCount';
 
 /** What the user should know before signing out. */
-export function describeSignOut(unsyncedCount: number, activeSessionName: string | null): string {
+export function describeSignOut(
+  unsyncedCount: number,
+  activeSessionName: string | null,
+  unsentMessageCount = 0,
+): string {
   const warnings: string[] = [];
   if (activeSessionName) {
     warnings.push(`${activeSessionName} is still running. Sign in again to finish it.`);
   }
-  if (unsyncedCount > 0) {
-    const [verb, subject] = unsyncedCount === 1 ? ['hasn’t', 'It stays'] : ['haven’t', 'They stay'];
+  const totalCount = unsyncedCount + unsentMessageCount;
+  if (totalCount > 0) {
+    const counts = [
+      unsyncedCount > 0 && formatCount(unsyncedCount, 'change'),
+      unsentMessageCount > 0 && `${formatCount(unsentMessageCount, 'message')} to your coach`,
+    ];
+    const [verb, subject] = totalCount === 1 ? ['hasn’t', 'It stays'] : ['haven’t', 'They stay'];
     warnings.push(
-      `${formatCount(unsyncedCount, 'change')} ${verb} synced yet. ${subject} on this phone until you sign in here again with this account.`,
+      `${counts.filter(Boolean).join(' and ')} ${verb} synced yet. ${subject} on this phone until you sign in here again with this account.`,
     );
   }
   return warnings.join('\n\n') || 'Your plan and history are saved to your account.';

@@ -4,15 +4,18 @@ import { useEffect, useRef } from 'react';
 import { getHistoryQueryOptions } from '@/api/history';
 import { getPlanQueryOptions } from '@/api/plan';
 import { queryKeys } from '@/api/queryKeys';
+import { getStreakQueryOptions } from '@/api/streak';
 import { useUpdateUserMutation, useUserQuery } from '@/api/user';
 import { useAccount } from '@/context/AccountContext';
+import { useIsForeground } from '@/hooks/useIsForeground';
 import { useToday } from '@/hooks/useToday';
 import { getDeviceTimeZone } from '@/utils/getDeviceTimeZone';
 
 function useOfflineQueries(): void {
   const account = useAccount();
-  // An observer makes the plan refetch on reconnect, on foreground and after a sync.
+  // An observer makes a query refetch on reconnect, on foreground and after a sync.
   useQuery(getPlanQueryOptions(account));
+  useQuery(getStreakQueryOptions(account));
 
   useEffect(() => {
     void account.queryClient.prefetchInfiniteQuery(getHistoryQueryOptions(account));
@@ -28,6 +31,7 @@ function useNewDayRefetch(): void {
     if (previousDay.current === today) return;
     previousDay.current = today;
     void queryClient.invalidateQueries({ queryKey: queryKeys.plan });
+    void queryClient.invalidateQueries({ queryKey: queryKeys.streak });
   }, [queryClient, today]);
 }
 
@@ -42,10 +46,22 @@ function useTimeZoneUpdate(): void {
   }, [user, dataUpdatedAt, updateUser]);
 }
 
+function useLiveUpdates(): void {
+  const { liveUpdates } = useAccount();
+  const isForeground = useIsForeground();
+
+  useEffect(() => {
+    if (!isForeground) return;
+    liveUpdates.start();
+    return () => liveUpdates.stop();
+  }, [isForeground, liveUpdates]);
+}
+
 /** Keeps the offline data and the server's time zone current, whichever screen is open. */
 export function BackgroundRefresh() {
   useOfflineQueries();
   useNewDayRefetch();
   useTimeZoneUpdate();
+  useLiveUpdates();
   return null;
 }

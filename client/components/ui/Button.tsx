@@ -25,6 +25,7 @@ interface ButtonProps extends Omit<PressableProps, 'children' | 'style' | 'disab
   variant?: keyof typeof VARIANTS;
   size?: keyof typeof SIZES;
   icon?: IconName;
+  trailingIcon?: IconName;
   /** Shows a spinner and ignores presses. */
   loading?: boolean;
   disabled?: boolean;
@@ -35,6 +36,7 @@ export function Button({
   variant = 'primary',
   size = 'large',
   icon,
+  trailingIcon,
   loading = false,
   disabled = false,
   className,
@@ -63,6 +65,7 @@ export function Button({
       <Text variant={SIZES[size].text} color={foreground} className="shrink text-center">
         {label}
       </Text>
+      {trailingIcon && <Icon name={trailingIcon} size={SIZES[size].icon} color={foreground} />}
     </Pressable>
   );
 }

@@ -52,9 +52,9 @@ const openSocketUnlessOffline: SocketTransport = (url, handlers) => {
     unsubscribe();
     socket.close();
   }
-  function disconnect() {
+  function disconnect(code?: number) {
     close();
-    handlers.onClose();
+    handlers.onClose(code);
   }
   return { send: socket.send, close };
 };

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+import type { KeyValueStorage } from '@/adapters/storage';
+import { createStoredValue, type StoredValue } from '@/storage/storedValue';
+import { Store } from '@/utils/Store';
+import { TaskQueue } from '@/utils/TaskQueue';
+
+export function joinText(first: string, second: string): string {
+  return first.trim() && second ? `${first.trimEnd()} ${second}` : second || first;
+}
+
+/** The text in the composer. It is stored on every change, so that it survives a restart. */
+export class MessageDraft extends Store<string> {
+  private readonly tasks = new TaskQueue();
+  private readonly storedText: StoredValue<string>;
+
+  constructor(accountStorage: KeyValueStorage) {
+    super('');
+    this.storedText = createStoredValue(accountStorage, {
+      key: 'message-draft',
+      version: 1,
+      schema: z.string(),
+    });
+  }
+
+  async open(): Promise<void> {
+    this.setState((await this.storedText.read()) ?? '');
+  }
+
+  setText(text: string): void {
+    this.setState(text);
+    this.tasks
+      .run(() => this.storedText.write(text))
+      .catch((error) => console.warn('Storing the message draft failed', error));
+  }
+
+  appendText(text: string): void {
+    this.setText(joinText(this.getState(), text));
+  }
+}

@@ -1,0 +1,56 @@
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import type { LinkKind, LinkResponse } from '@/api/generated';
+import { TechniqueSheet } from '@/components/exercises/TechniqueSheet';
+import { Chip, type IconName } from '@/components/ui';
+
+const LINK_ICONS: Record<LinkKind, IconName> = {
+  exercise: 'body-outline',
+  history: 'time-outline',
+  memory: 'bookmark-outline',
+  plan: 'calendar-outline',
+  settings: 'settings-outline',
+};
+
+const LINK_ROUTES: Record<Exclude<LinkKind, 'exercise'>, string> = {
+  history: '/history',
+  memory: '/memory',
+  plan: '/plan',
+  settings: '/settings',
+};
+
+function MessageLink({ link: { kind, label, exercise_id } }: { link: LinkResponse }) {
+  const router = useRouter();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  function openLink() {
+    if (kind === 'exercise') setIsSheetVisible(true);
+    else router.navigate(LINK_ROUTES[kind]);
+  }
+
+  return (
+    <>
+      <Chip label={label} icon={LINK_ICONS[kind]} onPress={openLink} />
+      {exercise_id && (
+        <TechniqueSheet
+          exerciseId={exercise_id}
+          visible={isSheetVisible}
+          onClose={() => setIsSheetVisible(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function MessageLinks({ links }: { links: LinkResponse[] }) {
+  if (links.length === 0) return null;
+  return (
+    <View className="-my-1 flex-row flex-wrap gap-x-2">
+      {links.map((link) => (
+        <MessageLink key={`${link.kind} ${link.exercise_id}`} link={link} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,65 @@
+import { useEffect, useRef, useState } from 'react';
+
+import type { Recognition, RecognitionFailure } from '@/adapters/speechRecognition';
+import { joinText } from '@/coach/MessageDraft';
+import { useAccount } from '@/context/AccountContext';
+import { useServices } from '@/context/ServicesContext';
+import { useToast } from '@/context/ToastContext';
+import { usePermission } from '@/hooks/usePermission';
+
+const FAILURE_MESSAGES: Record<RecognitionFailure, string> = {
+  noSpeech: 'Didn’t catch that. Tap the microphone to try again.',
+  network: 'Dictation needs a connection. You can still type.',
+  unavailable: 'Dictation isn’t working right now. You can still type.',
+};
+const DENIED_MESSAGE = 'The microphone is off. To dictate, allow it in your phone’s settings.';
+
+/** Adds what the user says to the draft as it is heard. Listening stops when not `isEnabled`. */
+export function useDictation(isEnabled: boolean) {
+  const { haptics, speechRecognition } = useServices();
+  const { messageDraft } = useAccount();
+  const permission = usePermission('speechRecognition');
+  const showToast = useToast();
+  const [recognition, setRecognition] = useState<Recognition | null>(null);
+  const isStartingRef = useRef(false);
+
+  useEffect(() => {
+    if (!isEnabled) recognition?.stop();
+  }, [isEnabled, recognition]);
+
+  useEffect(() => () => recognition?.cancel(), [recognition]);
+
+  function startRecognition() {
+    const typedText = messageDraft.getState();
+    haptics.play('selection');
+    setRecognition(
+      speechRecognition.start({
+        onTranscript: (transcript) => messageDraft.setText(joinText(typedText, transcript)),
+        onEnd(failure) {
+          setRecognition(null);
+          if (failure) showToast({ type: 'error', message: FAILURE_MESSAGES[failure] });
+        },
+      }),
+    );
+  }
+
+  async function start() {
+    if (isStartingRef.current) return;
+    isStartingRef.current = true;
+    try {
+      if ((await permission.request()) === 'granted') startRecognition();
+      else showToast({ type: 'error', message: DENIED_MESSAGE });
+    } catch (error) {
+      console.warn('Starting dictation failed', error);
+      showToast({ type: 'error', message: FAILURE_MESSAGES.unavailable });
+    }
+    isStartingRef.current = false;
+  }
+
+  return {
+    isAvailable: permission.state !== undefined && permission.state !== 'denied',
+    isListening: recognition !== null,
+    start,
+    stop: () => recognition?.stop(),
+  };
+}
