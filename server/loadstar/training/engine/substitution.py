@@ -7,7 +7,7 @@ from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import Exercise, MovementPattern
 from loadstar.training.engine.overrides import Restriction
 from loadstar.training.engine.profile import TrainingProfile, is_eligible, is_paused, suits_ability
-from loadstar.training.engine.selection import is_below_bar, select_exercise
+from loadstar.training.engine.selection import is_below_bar, list_candidates, select_exercise
 from loadstar.training.engine.splits import FALLBACK_ROLES
 from loadstar.training.engine.template import (
     Slot,
@@ -89,12 +89,29 @@ def restrict_day(day: TemplateDay, profile: TrainingProfile) -> TemplateDay:
         has_equipment = profile.equipment.issuperset(exercise.required_equipment)
         if has_equipment and not is_paused(exercise, profile):
             slots.append(slot)
-        elif substitute := find_substitute(exercise, profile, taken_ids):
+        elif substitute := find_substitute(exercise, profile, taken_ids) or _find_hip_substitute(
+            exercise, profile, taken_ids
+        ):
             taken_ids.add(substitute.id)
             slots.append(replace_slot_exercise(slot, substitute, profile))
         elif has_equipment:
             slots.append(slot)
     return TemplateDay(day.name, sort_compounds_first(slots or [_select_fallback(day, profile)]))
+
+
+def _find_hip_substitute(
+    exercise: Exercise, profile: TrainingProfile, taken_ids: set[str]
+) -> Exercise | None:
+    """An injured knee rules out every quad exercise, but the legs can still train from the hip."""
+    if exercise.movement_pattern not in (MovementPattern.SQUAT, MovementPattern.LUNGE):
+        return None
+    candidates = (
+        other
+        for pattern in (MovementPattern.HIP_THRUST, MovementPattern.HINGE)
+        for other in list_candidates(pattern, profile)
+        if other.id not in taken_ids and not is_paused(other, profile)
+    )
+    return next(candidates, None)
 
 
 def _select_fallback(day: TemplateDay, profile: TrainingProfile) -> Slot:

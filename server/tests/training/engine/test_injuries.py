@@ -65,3 +65,9 @@ def test_return_starts_10_percent_below_the_last_weight():
     returned = apply_diff(recovered, RETURN)
 
     assert resolve_plan(returned).targets["back_squat"].kg == 90
+
+
+def test_knee_cover_replaces_squats_with_a_hip_exercise():
+    covered = apply_diff(set_injuries(create_state(), BodyRegion.KNEE), COVER)
+
+    assert list_exercises(covered)[0].exercise_id == "hip_thrust"
