@@ -39,6 +39,7 @@ export function createProfile(overrides: Partial<ProfileResponse> = {}): Profile
     step_kg_by_exercise: {},
     coach_persona: 'warm',
     has_voice_cues: true,
+    is_glp1_mode: false,
     ...overrides,
   };
 }
