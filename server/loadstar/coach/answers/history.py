@@ -1,0 +1,168 @@
+"""Answers `ask_history` from the logged sets."""
+
+from loadstar.coach.answers.exercises import resolve_performed_exercise
+from loadstar.coach.answers.formatting import (
+    format_bullets,
+    format_name,
+    format_period,
+    format_set,
+    format_sets,
+    format_short_date,
+)
+from loadstar.coach.answers.queries import (
+    LoggedSession,
+    find_heaviest_set,
+    list_sessions,
+    load_session_sets,
+)
+from loadstar.coach.answers.records import describe_record, describe_records
+from loadstar.coach.answers.text import contains_pattern
+from loadstar.coach.answers.volume import describe_volume
+from loadstar.coach.context import CoachContext
+from loadstar.coach.interpretation.types import DateRange
+from loadstar.coach.replies import Link, LinkKind, Reply, Request
+from loadstar.coach.wording.formatting import format_count, format_day
+from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.types import Exercise
+from loadstar.training.engine.dates import ONE_DAY
+
+RECORD_PATTERN = r"prs?|pbs?|records?|best|heaviest|max|maxes|e?1 ?rm|most|top|strongest|highest"
+VOLUME_PATTERN = r"volume|(?:many|total|weekly) (?:\w+ )?sets"
+ATTENDANCE_PATTERN = r"how (?:many|often)|consisten\w+|attendance|streak|miss\w*|skip\w*"
+MAX_LISTED_SESSION_COUNT = 5
+DEFAULT_ATTENDANCE_DAYS = 28
+HISTORY_LINKS = (Link(LinkKind.HISTORY, "Open History"),)
+
+
+def answer_history(context: CoachContext, request: Request) -> Reply:
+    slots, period = request.slots, request.slots.date_range
+    asks_for_record = contains_pattern(request.text, RECORD_PATTERN)
+    if slots.exercise:
+        exercise = resolve_performed_exercise(context, slots.exercise)
+        text = _describe_exercise(context, request, exercise)
+        return Reply(text, links=HISTORY_LINKS, exercise_id=exercise.id)
+
+    if slots.muscles or contains_pattern(request.text, VOLUME_PATTERN):
+        text = describe_volume(context, slots.muscles, period)
+    elif asks_for_record:
+        text = describe_records(context, period)
+    elif period and period.start_date == period.end_date:
+        text = _describe_latest_session(context, period)
+    elif period or contains_pattern(request.text, ATTENDANCE_PATTERN):
+        text = _describe_attendance(context, period)
+    else:
+        text = _describe_latest_session(context, None)
+    return Reply(text, links=HISTORY_LINKS)
+
+
+def _describe_exercise(context: CoachContext, request: Request, exercise: Exercise) -> str:
+    period = request.slots.date_range
+    recent = context.state.get_history(exercise.id).recent
+    if not recent:
+        return context.render("answers.never_logged", exercise=format_name(exercise))
+    if contains_pattern(request.text, RECORD_PATTERN):
+        return describe_record(context, exercise, period)
+    if period or contains_pattern(request.text, ATTENDANCE_PATTERN):
+        return _describe_exercise_sessions(context, exercise, period)
+    return _describe_last_performance(context, exercise)
+
+
+def _describe_last_performance(context: CoachContext, exercise: Exercise) -> str:
+    """Mid-session, "last time" is the session before this one, if there is one."""
+    history = context.state.get_history(exercise.id)
+    earlier = history.exclude_sessions({item.id for item in context.sessions if item.is_started})
+    performance = (earlier.recent or history.recent)[0]
+    return context.render(
+        "answers.last_performance",
+        exercise=format_name(exercise),
+        day=format_day(performance.date, context.today),
+        sets=format_sets(context, exercise, performance.sets),
+    )
+
+
+def _describe_exercise_sessions(
+    context: CoachContext, exercise: Exercise, period: DateRange | None
+) -> str:
+    db, user_id, name = context.db, context.user.id, format_name(exercise)
+    when = format_period(period, context.today) if period else "so far"
+    sessions, total_count = list_sessions(
+        db, user_id, period, exercise_id=exercise.id, limit=MAX_LISTED_SESSION_COUNT
+    )
+    if not sessions:
+        last_performance = _describe_last_performance(context, exercise)
+        return f"I have no {name} sets logged {when}. {last_performance}"
+
+    lines = [
+        f"{format_short_date(session.date)}: "
+        + format_sets(context, exercise, load_session_sets(db, user_id, session.id)[exercise.id])
+        for session in reversed(sessions)
+    ]
+    heading = context.render(
+        "answers.exercise_sessions",
+        exercise=name,
+        sessions=format_count(total_count, "session"),
+        period=when,
+    )
+    if total_count > len(sessions):
+        if best := find_heaviest_set(db, user_id, exercise, period):
+            top_set = format_set(context, exercise, best.kg, best.reps)
+            heading += f" Your top set was {top_set} {format_day(best.date, context.today)}."
+        heading += f" The last {len(sessions)}:"
+    return format_bullets(heading, lines)
+
+
+def _describe_latest_session(context: CoachContext, period: DateRange | None) -> str:
+    sessions, _ = list_sessions(context.db, context.user.id, period, limit=1)
+    if not sessions:
+        return _describe_empty_period(context, period)
+    session, catalogue = sessions[0], load_catalogue()
+    sets_by_exercise = load_session_sets(context.db, context.user.id, session.id)
+    return format_bullets(
+        context.render(
+            "answers.logged_session",
+            session=session.name,
+            day=format_day(session.date, context.today),
+        ),
+        (
+            f"{catalogue[id_].name}: {format_sets(context, catalogue[id_], sets)}"
+            for id_, sets in sets_by_exercise.items()
+        ),
+    )
+
+
+def _describe_attendance(context: CoachContext, period: DateRange | None) -> str:
+    """Reports the sessions that took place, and never those that did not."""
+    today = context.today
+    counted_period = period or DateRange(today - (DEFAULT_ATTENDANCE_DAYS - 1) * ONE_DAY, today)
+    sessions, count = list_sessions(
+        context.db, context.user.id, counted_period, limit=MAX_LISTED_SESSION_COUNT
+    )
+    if not sessions:
+        return _describe_empty_period(context, counted_period)
+    text = context.render(
+        "answers.attendance",
+        sessions=format_count(count, "session"),
+        period=format_period(counted_period, today),
+    )
+    if period is None:
+        _, total_count = list_sessions(context.db, context.user.id, None, limit=1)
+        text += f" That makes {total_count:,} in all." if total_count > count else ""
+    if count > len(sessions):
+        return f"{text} The latest was {_format_session(context, sessions[0])}."
+    return format_bullets(
+        text, (f"{format_short_date(item.date)}: {item.name}" for item in reversed(sessions))
+    )
+
+
+def _describe_empty_period(context: CoachContext, period: DateRange | None) -> str:
+    latest_sessions, _ = list_sessions(context.db, context.user.id, None, limit=1)
+    if period is None or not latest_sessions:
+        return context.render("answers.empty_log")
+    return (
+        f"I have no session logged {format_period(period, context.today)}. "
+        f"Your latest was {_format_session(context, latest_sessions[0])}."
+    )
+
+
+def _format_session(context: CoachContext, session: LoggedSession) -> str:
+    return f"{session.name} {format_day(session.date, context.today)}"

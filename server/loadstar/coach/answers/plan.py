@@ -1,0 +1,182 @@
+"""Answers `ask_plan` and `report_missed_session` from the open sessions."""
+
+import datetime as dt
+
+from loadstar.coach.answers.exercises import find_next_occurrence
+from loadstar.coach.answers.formatting import (
+    format_bullets,
+    format_name,
+    format_period,
+    format_prescription,
+    format_short_date,
+)
+from loadstar.coach.answers.history import answer_history
+from loadstar.coach.answers.queries import list_sessions
+from loadstar.coach.answers.reasons.plan_changes import explain_adjustments, explain_pause
+from loadstar.coach.answers.small_talk import EASIER_SESSION_CHOICES
+from loadstar.coach.answers.text import contains_pattern
+from loadstar.coach.context import CoachContext
+from loadstar.coach.interpretation.types import DateRange, Intent, Slots
+from loadstar.coach.replies import (
+    Link,
+    LinkKind,
+    QuickReply,
+    Reply,
+    Request,
+    create_mention,
+    create_request,
+)
+from loadstar.coach.wording.formatting import format_date, format_day, format_list, format_weekdays
+from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.types import Exercise, Muscle
+from loadstar.training.engine.dates import HORIZON_DAYS, ONE_DAY
+from loadstar.training.engine.overrides import get_life_mode_on
+from loadstar.training.engine.plan import PlannedExercise, ResolvedSession, SetKind
+
+PLAN_LINKS = (Link(LinkKind.PLAN, "Open Plan"),)
+SCHEDULE_PATTERN = r"split|schedule|routine|program\w*|(?:which|what|many) days|rest days?|days off"
+WARMUP_PATTERN = r"warm\w*"
+MAX_DONE_SESSION_COUNT = 7
+
+
+def answer_plan(context: CoachContext, request: Request) -> Reply:
+    slots, today = request.slots, context.today
+    if slots.exercise:
+        return _describe_exercise(context, request, context.resolve_exercise(slots.exercise))
+    period = DateRange(slots.session_date, slots.session_date) if slots.session_date else None
+    period = period or slots.date_range
+    if period and period.end_date < today:
+        return answer_history(context, create_request(Intent.ASK_HISTORY, Slots(date_range=period)))
+
+    if period and period.start_date > today + HORIZON_DAYS * ONE_DAY:
+        text = f"I only plan {HORIZON_DAYS // 7} weeks ahead. {_describe_schedule(context)}"
+    elif period and period.start_date == period.end_date:
+        text = _describe_date(context, period.start_date)
+    elif period:
+        text = _describe_period(context, period)
+    elif slots.muscles:
+        text = _describe_muscles(context, slots.muscles)
+    elif contains_pattern(request.text, SCHEDULE_PATTERN):
+        week = _describe_period(context, DateRange(today, today + 6 * ONE_DAY))
+        text = f"{_describe_schedule(context)} {week}"
+    elif context.sessions:
+        text = _describe_session(context, context.sessions[0])
+    else:
+        text = _describe_next_session(context, today)
+    return Reply(text, links=PLAN_LINKS)
+
+
+def answer_missed_session(context: CoachContext, _request: Request) -> Reply:
+    encouragement = context.render("answers.missed_session")
+    if not context.sessions:
+        return Reply(encouragement)
+    session = context.sessions[0]
+    next_step = context.render(
+        "answers.next_step",
+        session=session.name,
+        day=format_day(session.date, context.today),
+        minutes=session.estimated_minutes,
+    )
+    preview = QuickReply("What’s in it?", create_request(Intent.ASK_PLAN))
+    return Reply(f"{encouragement} {next_step}", (preview, *EASIER_SESSION_CHOICES))
+
+
+def _describe_exercise(context: CoachContext, request: Request, exercise: Exercise) -> Reply:
+    occurrence = find_next_occurrence(context, exercise)
+    if occurrence is None:
+        addition = create_request(Intent.ADD_EXERCISE, Slots(exercise=create_mention(exercise)))
+        text = f"{exercise.name} isn’t in your coming sessions."
+        return Reply(text, (QuickReply("Add it", addition),), exercise_id=exercise.id)
+
+    session, planned = occurrence
+    if planned.paused_region:
+        text = explain_pause(format_name(exercise), planned.paused_region)
+        return Reply(text, exercise_id=exercise.id)
+    text = context.render(
+        "answers.next_exercise",
+        exercise=format_name(exercise),
+        day=format_day(session.date, context.today),
+        session=session.name,
+        prescription=format_prescription(context, exercise, planned),
+    )
+    asked_date = request.slots.session_date
+    if asked_date and asked_date < session.date:
+        text = f"Not {format_day(asked_date, context.today)}. {text}"
+    warmups = [item for item in planned.sets if item.kind == SetKind.WARMUP and item.target_kg]
+    if warmups and contains_pattern(request.text, WARMUP_PATTERN):
+        sets = (f"{context.format_weight(item.target_kg)} × {item.target_reps}" for item in warmups)
+        text += f" Warm up with {format_list(sets)}."
+    return Reply(text, links=PLAN_LINKS, exercise_id=exercise.id)
+
+
+def _describe_muscles(context: CoachContext, muscles: tuple[Muscle, ...]) -> str:
+    catalogue = load_catalogue()
+    for session in context.sessions:
+        lines = [
+            _format_exercise(context, planned)
+            for planned in session.exercises
+            if catalogue[planned.exercise_id].primary_muscle in muscles
+        ]
+        if lines:
+            day = format_day(session.date, context.today)
+            return format_bullets(f"That’s next in {session.name} {day}:", lines)
+    return f"Nothing in your coming sessions trains your {format_list(muscles, 'or')} directly."
+
+
+def _describe_date(context: CoachContext, date: dt.date) -> str:
+    if session := next((item for item in context.sessions if item.date == date), None):
+        return _describe_session(context, session)
+    done, _ = list_sessions(context.db, context.user.id, DateRange(date, date), limit=1)
+    if done:
+        text = context.render("answers.session_done", session=done[0].name)
+    else:
+        text = context.render("answers.rest_day", day=format_day(date, context.today))
+    return f"{text} {_describe_next_session(context, date)}"
+
+
+def _describe_next_session(context: CoachContext, date: dt.date) -> str:
+    if session := next((item for item in context.sessions if item.date >= date), None):
+        return f"After that comes {session.name} {format_day(session.date, context.today)}."
+    if life_mode := get_life_mode_on(context.state.overrides, date):
+        return f"Your usual plan resumes on {format_date(life_mode.end_date, context.today)}."
+    return f"Nothing else is planned within {HORIZON_DAYS // 7} weeks."
+
+
+def _describe_session(context: CoachContext, session: ResolvedSession) -> str:
+    heading = context.render(
+        "answers.session_in_progress" if session.is_started else "answers.planned_session",
+        session=session.name,
+        day=format_day(session.date, context.today),
+        minutes=session.estimated_minutes,
+    )
+    text = format_bullets(heading, (_format_exercise(context, item) for item in session.exercises))
+    return f"{text}\n{explain_adjustments(context, session)}" if session.adjustments else text
+
+
+def _describe_period(context: CoachContext, period: DateRange) -> str:
+    open_ids = {session.id for session in context.sessions}
+    logged, _ = list_sessions(context.db, context.user.id, period, limit=MAX_DONE_SESSION_COUNT)
+    lines = [
+        f"{format_short_date(item.date)}: {item.name}, done"
+        for item in reversed(logged)
+        if item.id not in open_ids
+    ]
+    lines += [
+        f"{format_short_date(item.date)}: {item.name}, about {item.estimated_minutes} min"
+        for item in context.sessions
+        if period.start_date <= item.date <= period.end_date
+    ]
+    when = format_period(period, context.today)
+    if not lines:
+        return f"Nothing is planned {when}. {_describe_next_session(context, period.end_date)}"
+    return format_bullets(context.render("answers.planned_period", period=when), lines)
+
+
+def _describe_schedule(context: CoachContext) -> str:
+    return f"You usually train on {format_weekdays(context.profile.weekdays)}."
+
+
+def _format_exercise(context: CoachContext, planned: PlannedExercise) -> str:
+    exercise = load_catalogue()[planned.exercise_id]
+    detail = "paused" if planned.is_paused else format_prescription(context, exercise, planned)
+    return f"{exercise.name}: {detail}"

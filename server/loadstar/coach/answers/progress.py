@@ -1,0 +1,133 @@
+"""Answers `ask_progress` with the strength trend of the logged sets."""
+
+from dataclasses import dataclass
+
+from loadstar.coach.answers.exercises import list_main_lifts, resolve_performed_exercise
+from loadstar.coach.answers.formatting import (
+    format_bullets,
+    format_estimate,
+    format_name,
+    format_period,
+    format_set,
+    format_short_date,
+)
+from loadstar.coach.answers.queries import DatedSet, list_daily_top_sets
+from loadstar.coach.answers.text import contains_pattern
+from loadstar.coach.context import CoachContext
+from loadstar.coach.interpretation.types import DateRange, Intent, Slots
+from loadstar.coach.replies import QuickReply, Reply, Request, create_mention, create_request
+from loadstar.coach.wording.formatting import format_day
+from loadstar.exercises.types import Exercise, LoadType
+from loadstar.training.engine.dates import ONE_DAY
+
+DEFAULT_PERIOD_DAYS = 84
+MAX_LISTED_LIFT_COUNT = 5
+# A smaller change is within day-to-day variation.
+MIN_CHANGE_FRACTION = 0.02
+BODYWEIGHT_PATTERN = (
+    r"cut|cutting|bulk|bulking|diet|fat|scale|pace|weigh|weigh ins?|bodyweight|leaner"
+    r"|weight (?:loss|trend|gain)|(?:my|body|los\w+|gain\w*|much) weight"
+)
+BODYWEIGHT_NOTE = "I don’t track bodyweight, so I can only speak for your lifting."
+
+
+@dataclass(frozen=True)
+class _Trend:
+    exercise: Exercise
+    first: DatedSet
+    last: DatedSet
+
+    @property
+    def change_fraction(self) -> float:
+        """Of the e1RM, else of the assistance, else of the reps. Positive means stronger."""
+        first, last = self.first, self.last
+        if self.exercise.has_external_load and first.kg:
+            return last.e1rm_kg / first.e1rm_kg - 1
+        if self.exercise.load_type == LoadType.ASSISTED and first.kg != last.kg:
+            return (first.kg - last.kg) / max(first.kg, last.kg)
+        return last.reps / first.reps - 1
+
+
+def answer_progress(context: CoachContext, request: Request) -> Reply:
+    if request.slots.exercise:
+        exercise = resolve_performed_exercise(context, request.slots.exercise)
+        return _describe_exercise(context, exercise, request.slots.date_range)
+    text = _describe_main_lifts(context, request)
+    if contains_pattern(request.text, BODYWEIGHT_PATTERN):
+        text = f"{BODYWEIGHT_NOTE} {text}"
+    return Reply(text)
+
+
+def _describe_exercise(
+    context: CoachContext, exercise: Exercise, period: DateRange | None
+) -> Reply:
+    name = format_name(exercise)
+    trend = _load_trend(context, exercise, period)
+    if trend is None:
+        text = f"I need two {name} sessions {_format_window(context, period)} to show a trend."
+        return Reply(f"{text} I don’t have them yet.", exercise_id=exercise.id)
+
+    first, last = (
+        f"{format_set(context, exercise, item.kg, item.reps)} "
+        + format_day(item.date, context.today)
+        for item in (trend.first, trend.last)
+    )
+    direction = _get_direction(trend.change_fraction)
+    text = context.render(f"answers.exercise_trend_{direction}", exercise=name)
+    text += f" Your top set went from {first} to {last}."
+    if exercise.has_external_load and direction != "level":
+        text += (
+            f" That takes your estimated max from {format_estimate(context, trend.first.e1rm_kg)}"
+            f" to {format_estimate(context, trend.last.e1rm_kg)}."
+        )
+    reason_request = create_request(Intent.ASK_REASON, Slots(exercise=create_mention(exercise)))
+    return Reply(text, (QuickReply("Why this target?", reason_request),), exercise_id=exercise.id)
+
+
+def _describe_main_lifts(context: CoachContext, request: Request) -> str:
+    period, muscles = request.slots.date_range, request.slots.muscles
+    exercises = [
+        exercise
+        for exercise in list_main_lifts(context, len(context.state.histories))
+        if not muscles or exercise.primary_muscle in muscles
+    ]
+    trends = [
+        trend
+        for exercise in exercises[:MAX_LISTED_LIFT_COUNT]
+        if (trend := _load_trend(context, exercise, period))
+    ]
+    if not trends:
+        return context.render("answers.no_trend", period=_format_window(context, period))
+
+    rising_count = sum(_get_direction(trend.change_fraction) == "up" for trend in trends)
+    key = "answers.trend_up" if rising_count * 2 > len(trends) else "answers.trend_mixed"
+    return format_bullets(context.render(key), (_format_trend(context, item) for item in trends))
+
+
+def _format_trend(context: CoachContext, trend: _Trend) -> str:
+    first, last = (
+        f"{format_set(context, trend.exercise, item.kg, item.reps)} "
+        f"({format_short_date(item.date)})"
+        for item in (trend.first, trend.last)
+    )
+    return f"{trend.exercise.name}: {first} to {last}"
+
+
+def _load_trend(
+    context: CoachContext, exercise: Exercise, period: DateRange | None
+) -> _Trend | None:
+    period = period or DateRange(context.today - DEFAULT_PERIOD_DAYS * ONE_DAY, context.today)
+    top_sets = list_daily_top_sets(context.db, context.user.id, exercise, period)
+    return _Trend(exercise, top_sets[0], top_sets[-1]) if len(top_sets) > 1 else None
+
+
+def _format_window(context: CoachContext, period: DateRange | None) -> str:
+    if period:
+        return format_period(period, context.today)
+    return f"in the last {DEFAULT_PERIOD_DAYS // 7} weeks"
+
+
+def _get_direction(change_fraction: float) -> str:
+    if abs(change_fraction) < MIN_CHANGE_FRACTION:
+        return "level"
+    return "up" if change_fraction > 0 else "down"

@@ -1,0 +1,186 @@
+"""Bounded reads of a user's working sets and sessions."""
+
+import datetime as dt
+import uuid
+from dataclasses import dataclass
+
+from sqlalchemy import ColumnElement, and_, exists, func, literal, select
+from sqlalchemy.orm import Session
+
+from loadstar.coach.interpretation.types import DateRange
+from loadstar.exercises.types import Exercise, LoadType
+from loadstar.training.engine.adjustments import LIGHTENING_ADJUSTMENTS
+from loadstar.training.engine.history import MAX_RECORD_REPS, PerformedSet, estimate_one_rep_max
+from loadstar.training.engine.plan import SetKind
+from loadstar.training.logs.models import LoggedSet
+from loadstar.training.plans.models import PlannedSession, SessionStatus
+
+# Seconds for a hold.
+_REPS = func.coalesce(LoggedSet.duration_seconds, LoggedSet.reps)
+# Orders sets as the Epley estimate does.
+_E1RM_RANK = LoggedSet.kg * (30 + LoggedSet.reps)
+_IS_LIGHTENED = PlannedSession.adjustments.overlap(sorted(LIGHTENING_ADJUSTMENTS))
+
+
+@dataclass(frozen=True)
+class DatedSet:
+    date: dt.date
+    kg: float
+    reps: int
+
+    @property
+    def e1rm_kg(self) -> float:
+        return estimate_one_rep_max(self.kg, self.reps)
+
+
+@dataclass(frozen=True)
+class LoggedSession:
+    id: uuid.UUID
+    date: dt.date
+    name: str
+    is_lightened: bool
+
+
+def list_sessions(
+    db: Session,
+    user_id: uuid.UUID,
+    period: DateRange | None,
+    *,
+    exercise_id: str | None = None,
+    limit: int,
+) -> tuple[list[LoggedSession], int]:
+    """Return the latest `limit` sessions with a working set, newest first, and the total count."""
+    has_sets = exists().where(
+        LoggedSet.session_id == PlannedSession.id, _is_working_set(user_id, exercise_id)
+    )
+    rows = db.execute(
+        select(
+            PlannedSession.id,
+            PlannedSession.date,
+            PlannedSession.name,
+            _IS_LIGHTENED,
+            func.count().over(),
+        )
+        .where(_is_started_in(user_id, period), has_sets)
+        .order_by(PlannedSession.date.desc(), PlannedSession.started_at.desc())
+        .limit(limit)
+    ).all()
+    return [LoggedSession(*row[:-1]) for row in rows], rows[0][-1] if rows else 0
+
+
+def load_session_sets(
+    db: Session, user_id: uuid.UUID, session_id: uuid.UUID
+) -> dict[str, list[PerformedSet]]:
+    """Return the session's working sets by exercise id, in the order performed."""
+    rows = db.execute(
+        select(
+            LoggedSet.exercise_id,
+            LoggedSet.order,
+            LoggedSet.kg,
+            _REPS,
+            LoggedSet.rir,
+            LoggedSet.target_kg,
+            func.coalesce(LoggedSet.target_duration_seconds, LoggedSet.target_reps),
+        )
+        .where(LoggedSet.session_id == session_id, _is_working_set(user_id))
+        .order_by(LoggedSet.logged_at, LoggedSet.order)
+    )
+    sets: dict[str, list[PerformedSet]] = {}
+    for exercise_id, order, kg, reps, rir, target_kg, target_reps in rows:
+        performed_set = PerformedSet(order, kg, reps or 0, rir, target_kg, target_reps or 0)
+        sets.setdefault(exercise_id, []).append(performed_set)
+    return sets
+
+
+def count_sets_by_exercise(
+    db: Session, user_id: uuid.UUID, period: DateRange
+) -> list[tuple[str, int]]:
+    rows = db.execute(
+        select(LoggedSet.exercise_id, func.count())
+        .join(PlannedSession)
+        .where(_is_started_in(user_id, period), _is_working_set(user_id))
+        .group_by(LoggedSet.exercise_id)
+    )
+    return [(exercise_id, count) for exercise_id, count in rows]
+
+
+def find_heaviest_set(
+    db: Session, user_id: uuid.UUID, exercise: Exercise, period: DateRange | None = None
+) -> DatedSet | None:
+    """The hardest load, then the most reps. For an assisted exercise, the least assistance."""
+    load = _get_load(exercise)
+    return _find_top_set(db, user_id, exercise, period, _REPS > 0, load.desc(), _REPS.desc())
+
+
+def find_record_set(
+    db: Session, user_id: uuid.UUID, exercise: Exercise, period: DateRange | None = None
+) -> DatedSet | None:
+    """The set with the highest e1RM. None for an exercise that has no e1RM."""
+    if not exercise.has_external_load:
+        return None
+    is_counted = LoggedSet.reps.between(1, MAX_RECORD_REPS)
+    return _find_top_set(db, user_id, exercise, period, is_counted, _E1RM_RANK.desc())
+
+
+def list_daily_top_sets(
+    db: Session, user_id: uuid.UUID, exercise: Exercise, period: DateRange
+) -> list[DatedSet]:
+    """The best set of each date in `period`, oldest first, without the lightened sessions."""
+    is_counted = and_(_REPS > 0, ~_IS_LIGHTENED)
+    difficulty = _E1RM_RANK if exercise.has_external_load else _get_load(exercise)
+    rows = db.execute(
+        select(PlannedSession.date, LoggedSet.kg, _REPS)
+        .select_from(LoggedSet)
+        .join(PlannedSession)
+        .where(_is_started_in(user_id, period), _is_working_set(user_id, exercise.id), is_counted)
+        .order_by(PlannedSession.date, difficulty.desc(), _REPS.desc())
+    )
+    top_sets: dict[dt.date, DatedSet] = {}
+    for date, kg, reps in rows:
+        top_sets.setdefault(date, DatedSet(date, kg, reps or 0))
+    return list(top_sets.values())
+
+
+def _find_top_set(
+    db: Session,
+    user_id: uuid.UUID,
+    exercise: Exercise,
+    period: DateRange | None,
+    is_counted: ColumnElement[bool],
+    *ordering: ColumnElement[float] | ColumnElement[int] | ColumnElement[int | None],
+) -> DatedSet | None:
+    """A tie goes to the earliest set."""
+    row = db.execute(
+        select(PlannedSession.date, LoggedSet.kg, _REPS)
+        .select_from(LoggedSet)
+        .join(PlannedSession)
+        .where(_is_started_in(user_id, period), _is_working_set(user_id, exercise.id), is_counted)
+        .order_by(*ordering, LoggedSet.logged_at)
+        .limit(1)
+    ).first()
+    return DatedSet(*row) if row else None
+
+
+def _get_load(exercise: Exercise) -> ColumnElement[float]:
+    """Higher is harder."""
+    return LoggedSet.kg * (-1 if exercise.load_type == LoadType.ASSISTED else 1)
+
+
+def _is_working_set(user_id: uuid.UUID, exercise_id: str | None = None) -> ColumnElement[bool]:
+    condition = and_(
+        LoggedSet.user_id == user_id,
+        # Rendered inline, so that a prepared statement can still use the partial index.
+        LoggedSet.kind == literal(SetKind.WORKING.value, literal_execute=True),
+        ~LoggedSet.is_deleted,
+    )
+    return and_(condition, LoggedSet.exercise_id == exercise_id) if exercise_id else condition
+
+
+def _is_started_in(user_id: uuid.UUID, period: DateRange | None) -> ColumnElement[bool]:
+    condition = and_(
+        PlannedSession.user_id == user_id,
+        PlannedSession.status.in_((SessionStatus.IN_PROGRESS, SessionStatus.DONE)),
+    )
+    if period is None:
+        return condition
+    return and_(condition, PlannedSession.date.between(period.start_date, period.end_date))

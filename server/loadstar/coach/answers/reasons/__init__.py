@@ -1,0 +1,1 @@
+"""Answers `ask_reason` from the stored decisions."""

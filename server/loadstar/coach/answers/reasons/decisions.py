@@ -1,0 +1,137 @@
+"""Reads the PlanDecision records that stood, leaving out those that were superseded."""
+
+import datetime as dt
+import uuid
+from dataclasses import dataclass, replace
+
+from pydantic import TypeAdapter
+from sqlalchemy import Uuid, cast, select
+from sqlalchemy.orm import Session
+
+from loadstar.exercises.types import Exercise, LoadType
+from loadstar.training.engine.history import PerformedSet
+from loadstar.training.engine.loads import is_heavier
+from loadstar.training.engine.reasons import Trend
+from loadstar.training.engine.targets import TargetRule
+from loadstar.training.plans.decisions import APPROVAL_RULE
+from loadstar.training.plans.models import PlanDecision
+from loadstar.training.proposals.models import ChangeProposal, ProposalStatus
+
+MAX_DECISION_COUNT = 500
+MAX_APPROVAL_COUNT = 20
+# These change a target between two sessions, so they do not supersede the session's own decision.
+BETWEEN_SESSION_RULES = frozenset(
+    {
+        TargetRule.REPEAT_AFTER_BREAK,
+        TargetRule.REDUCTION_AFTER_BREAK,
+        TargetRule.REDUCTION_AFTER_INJURY,
+        TargetRule.LIGHTENED,
+        TargetRule.USER_REQUEST,
+    }
+)
+
+
+@dataclass(frozen=True)
+class Load:
+    kg: float
+    reps: int
+
+
+@dataclass(frozen=True)
+class DecisionInputs:
+    """All None for a target that was set before the exercise was first performed."""
+
+    session_id: uuid.UUID | None = None
+    session_date: dt.date | None = None
+    set: PerformedSet | None = None
+
+
+@dataclass(frozen=True)
+class TargetChange:
+    id: int
+    date: dt.date
+    rule: TargetRule
+    inputs: DecisionInputs
+    before: Load | None
+    after: Load
+
+    def get_trend(self, exercise: Exercise) -> Trend:
+        """The weight decides, and the reps if the weight is the same."""
+        before, after = self.before, self.after
+        if before is None:
+            return Trend.NEW
+        if is_heavier(abs(after.kg - before.kg), 0):
+            is_harder = (after.kg > before.kg) != (exercise.load_type == LoadType.ASSISTED)
+            return Trend.UP if is_harder else Trend.DOWN
+        return self.rep_trend
+
+    @property
+    def rep_trend(self) -> Trend:
+        if self.before is None or self.before.reps == self.after.reps:
+            return Trend.SAME
+        return Trend.UP if self.after.reps > self.before.reps else Trend.DOWN
+
+
+@dataclass(frozen=True)
+class Approval:
+    decision_id: int
+    date: dt.date
+    proposal: ChangeProposal
+
+
+_CHANGES_ADAPTER = TypeAdapter(list[TargetChange])
+
+
+def list_target_changes(db: Session, user_id: uuid.UUID, exercise_id: str) -> list[TargetChange]:
+    """Return one change per source session, and those between sessions, newest first.
+
+    A target is decided again after every logged set. The change runs from the target before the
+    session's first decision to the target of its last.
+    """
+    rows = db.execute(
+        select(
+            PlanDecision.id,
+            PlanDecision.date,
+            PlanDecision.rule,
+            PlanDecision.inputs,
+            PlanDecision.before,
+            PlanDecision.after,
+        )
+        .filter_by(user_id=user_id, exercise_id=exercise_id)
+        .order_by(PlanDecision.id.desc())
+        .limit(MAX_DECISION_COUNT)
+    )
+    changes: dict[tuple[uuid.UUID | None, TargetRule | None], TargetChange] = {}
+    for change in reversed(_CHANGES_ADAPTER.validate_python(rows.mappings().all())):
+        rule = change.rule if change.rule in BETWEEN_SESSION_RULES else None
+        source = (change.inputs.session_id, rule)
+        earlier = changes.get(source)
+        # A return to an earlier source means that the later ones were deleted or undone.
+        while source in changes:
+            changes.popitem()
+        changes[source] = replace(change, before=earlier.before) if earlier else change
+    return list(reversed(changes.values()))
+
+
+def list_approvals(db: Session, user_id: uuid.UUID) -> list[Approval]:
+    """Return the latest approvals that were not undone, newest first."""
+    decisions = db.execute(
+        select(
+            PlanDecision.id,
+            PlanDecision.date,
+            cast(PlanDecision.inputs["proposal_id"].astext, Uuid),
+        )
+        .filter_by(user_id=user_id, exercise_id=None, rule=APPROVAL_RULE)
+        .order_by(PlanDecision.id.desc())
+        .limit(MAX_APPROVAL_COUNT)
+    ).all()
+    query = select(ChangeProposal).where(
+        ChangeProposal.id.in_([proposal_id for _, _, proposal_id in decisions]),
+        ChangeProposal.status == ProposalStatus.APPROVED,
+    )
+    proposals = {proposal.id: proposal for proposal in db.scalars(query)}
+    return [
+        Approval(decision_id, date, proposals[proposal_id])
+        for decision_id, date, proposal_id in decisions
+        if proposal_id in proposals
+    ]

@@ -1,0 +1,128 @@
+"""Explains swaps, pauses, trims and lighter sessions."""
+
+from loadstar.coach.answers.formatting import format_bullets, format_name, format_prescription
+from loadstar.coach.answers.reasons.decisions import Approval, list_approvals
+from loadstar.coach.context import CoachContext
+from loadstar.coach.wording.formatting import format_body_region, format_count, format_day
+from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.types import BodyRegion, Exercise
+from loadstar.training.engine import operations as ops
+from loadstar.training.engine.adjustments import LIGHTENING_ADJUSTMENTS, Adjustment
+from loadstar.training.engine.exercise_changes import ExerciseChange
+from loadstar.training.engine.plan import ResolvedSession
+
+MAX_LISTED_CHANGE_COUNT = 4
+# These name no body region, because the memory item behind an approval may have been deleted.
+OPERATION_NAMES: dict[type, str] = {
+    ops.AddExercise: "an extra exercise",
+    ops.RemoveExercise: "dropping an exercise",
+    ops.ReplaceExercise: "a swap",
+    ops.ModifyExercise: "a change to sets, reps or weight",
+    ops.ExcludeExercises: "taking exercises out of the plan",
+    ops.ShortenSession: "a shorter session",
+    ops.LightenSession: "a lighter session",
+    ops.LimitEquipment: "a session with different equipment",
+    ops.MoveSession: "moving a session",
+    ops.SkipSession: "skipping a session",
+    ops.StartDeload: "a lighter week",
+    ops.CoverInjury: "replacements for paused lifts",
+    ops.EndInjuryCover: "bringing paused lifts back",
+    ops.StartLifeMode: "a temporary plan",
+    ops.EndLifeMode: "going back to your usual plan",
+    ops.ChangeGlp1Mode: "a change to GLP-1 mode",
+    ops.ChangeSchedule: "a new schedule",
+    ops.ChangeEquipment: "a change of equipment",
+    ops.ChangeUnits: "a change of units",
+    ops.ChangeLoadStep: "a new weight step",
+}
+# The operation that causes each adjustment, and a phrase that completes "The session is".
+ADJUSTMENTS: dict[Adjustment, tuple[type, str]] = {
+    Adjustment.TRAVEL: (ops.StartLifeMode, "scaled down for travel"),
+    Adjustment.ILLNESS: (ops.StartLifeMode, "scaled down while you recover"),
+    Adjustment.BUSY: (ops.StartLifeMode, "scaled down for a busy spell"),
+    Adjustment.RETURN_FROM_ILLNESS: (ops.StartLifeMode, "lighter, as your first after illness"),
+    Adjustment.DELOAD: (ops.StartDeload, "part of a lighter week"),
+    Adjustment.LOW_ENERGY: (ops.LightenSession, "lighter for a low-energy day"),
+    Adjustment.SHORTENED: (ops.ShortenSession, "shortened"),
+    Adjustment.LIMITED_EQUIPMENT: (ops.LimitEquipment, "adapted to different equipment"),
+}
+
+
+def explain_pause(subject: str, region: BodyRegion) -> str:
+    return (
+        f"I paused {subject} to protect your {format_body_region(region)}, which you told me "
+        "about. Tell me when it’s better and I’ll ease you back in."
+    )
+
+
+def explain_adjustments(context: CoachContext, session: ResolvedSession) -> str | None:
+    """Why `session` differs from its usual form, or None if it does not."""
+    subject = f"{session.name} {format_day(session.date, context.today)}"
+    approvals = list_approvals(context.db, context.user.id) if session.adjustments else []
+    sentences = []
+    for adjustment in session.adjustments:
+        operation_type, phrase = ADJUSTMENTS[adjustment]
+        approval = next((item for item in approvals if _has_operation(item, operation_type)), None)
+        suffix = f", as you approved {format_day(approval.date, context.today)}" if approval else ""
+        sentences.append(f"{'It' if sentences else subject} is {phrase}{suffix}.")
+    if not LIGHTENING_ADJUSTMENTS.isdisjoint(session.adjustments):
+        sentences.append("Targets are about 10% easier, and your usual ones will be waiting.")
+    if session.trimmed_set_count and not sentences:
+        sentences.append(
+            f"I trimmed {format_count(session.trimmed_set_count, 'set')} from {subject} to fit "
+            f"your {context.profile.session_minutes} minutes. Accessory sets go first."
+        )
+    return " ".join(sentences) or None
+
+
+def explain_exercise_approval(
+    context: CoachContext, exercise: Exercise, *, is_set_count: bool = False
+) -> str | None:
+    """The latest approval that added or removed `exercise`, or else changed its set count."""
+    for approval in list_approvals(context.db, context.user.id):
+        for change in approval.proposal.comparison.changes:
+            before, after = (
+                item.working_set_count if item and item.exercise_id == exercise.id else None
+                for item in (change.before, change.after)
+            )
+            is_kept = before is not None and after is not None
+            if before != after and is_kept == is_set_count:
+                return (
+                    f"{_describe_approval(context, approval)}. {_describe_change(context, change)}."
+                )
+    return None
+
+
+def explain_approval(context: CoachContext, approval: Approval) -> str:
+    comparison, today = approval.proposal.comparison, context.today
+    lines = [
+        f"{item.session_name} moved, and is now {format_day(item.after, today)}"
+        if item.after
+        else f"{item.session_name} {format_day(item.before, today)} was taken off"
+        for item in comparison.date_changes
+    ]
+    lines += [_describe_change(context, change) for change in comparison.changes]
+    if len(lines) > MAX_LISTED_CHANGE_COUNT + 1:
+        lines[MAX_LISTED_CHANGE_COUNT:] = [f"{len(lines) - MAX_LISTED_CHANGE_COUNT} more changes"]
+    return format_bullets(f"{_describe_approval(context, approval)}.", lines)
+
+
+def _has_operation(approval: Approval, operation_type: type) -> bool:
+    return any(isinstance(item, operation_type) for item in approval.proposal.diff.operations)
+
+
+def _describe_approval(context: CoachContext, approval: Approval) -> str:
+    name = OPERATION_NAMES.get(type(approval.proposal.diff.operations[0]), "a plan change")
+    return f"You approved {name} {format_day(approval.date, context.today)}"
+
+
+def _describe_change(context: CoachContext, change: ExerciseChange) -> str:
+    catalogue = load_catalogue()
+    if change.before and change.after:
+        old, new = catalogue[change.before.exercise_id], catalogue[change.after.exercise_id]
+        if old.id != new.id:
+            return f"{new.name} replaced {format_name(old)}"
+        before = format_prescription(context, old, change.before)
+        return f"{old.name} went from {before} to {format_prescription(context, new, change.after)}"
+    (item,) = filter(None, (change.before, change.after))
+    return f"{catalogue[item.exercise_id].name} was {'added' if change.after else 'taken out'}"

@@ -1,0 +1,46 @@
+"""Answers `small_talk` with one line that fits the message."""
+
+from loadstar.coach.answers.text import contains_pattern
+from loadstar.coach.context import CoachContext
+from loadstar.coach.dialogue.starters import STARTERS
+from loadstar.coach.interpretation.types import Intent
+from loadstar.coach.replies import QuickReply, Reply, Request, create_request
+
+# Keyed by template name. The first match wins.
+PATTERNS = {
+    "identity": r"(?:who|what) (?:are|r) (?:you|u)|(?:your|ur) name|human|robot|bot|ai|real person",
+    "capabilities": r"(?:what|how) (?:can|do) (?:you|u) (?:do|help)|^help",
+    "complaint": r"(?:you|u|this app|youre) (?:\w+ )?(?:sucks?|useless|wrong|stupid|dumb|annoying)"
+    r"|not help\w*|unhelpful|hate (?:you|this)|shut up",
+    "low_mood": r"sad|(?:feel\w*|bit|so) (?:down|low)|depress\w+|stress\w*|anxious|nervous|lonely"
+    r"|(?:bad|rough|long|hard|awful|terrible) (?:day|week)|frustrat\w+|discourag\w+|awful",
+    "low_energy": r"tired|exhausted|drained|sleepy|knackered|wiped|meh|ugh+|lazy|unmotivated"
+    r"|(?:no|zero|low|lost|need|some) (?:\w+ )?(?:energy|motivation)|cant be bothered|dread\w*"
+    r"|(?:not|dont) (?:\w+ )?(?:feel\w*|motivated|great|good|want|wanna|in the mood)",
+    "thanks": r"thanks?|thx|thanx|ty|tysm|cheers|appreciate\w*|(?:youre|ur) (?:the best|great)",
+    "farewell": r"bye|goodbye|good ?night|night|gn|see (?:you|ya|u)|later|cya|gotta go|peace",
+    "celebration": r"(?:crush|smash|nail|kill)ed|pr|pb|proud|done|finished|did it|brutal"
+    r"|(?:great|good|awesome|amazing|solid|best) (?:session|workout|lift|one)|felt \w+",
+    "eagerness": r"lets (?:go+|do|get)|lfg|ready|pumped|hyped?|excited|fired up|motivate|pep talk"
+    r"|feel\w* (?:\w+ )?(?:great|good|strong|amazing|awesome)|wish me",
+    "wellbeing": r"how (?:are|r) (?:you|u)|hows (?:it going|your|things|life)|how (?:you|u) doing",
+    "greeting": r"hi+|hey+|hello+|hiya|heya|yo+|sup|howdy|morning|afternoon|evening|gm|whats up",
+}
+EASIER_SESSION_CHOICES = (
+    QuickReply("Make it shorter", create_request(Intent.SHORTEN_SESSION)),
+    QuickReply("Move it to another day", create_request(Intent.MOVE_SESSION)),
+)
+CHOICES = {
+    "greeting": STARTERS,
+    "capabilities": STARTERS,
+    "complaint": STARTERS,
+    "low_energy": EASIER_SESSION_CHOICES,
+}
+
+
+def answer_small_talk(context: CoachContext, request: Request) -> Reply:
+    name = next(
+        (name for name, pattern in PATTERNS.items() if contains_pattern(request.text, pattern)),
+        "acknowledgement",
+    )
+    return Reply(context.render(f"small_talk.{name}"), CHOICES.get(name, ()))
