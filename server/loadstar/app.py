@@ -9,6 +9,7 @@ from fastapi.concurrency import run_in_threadpool
 
 from loadstar.accounts.mailer import Mailer
 from loadstar.accounts.routes import router as accounts_router
+from loadstar.coach.memory_routes import router as memory_router
 from loadstar.coach.routes import router as coach_router
 from loadstar.core.body_limit import BodyLimitMiddleware
 from loadstar.core.clock import Clock
@@ -22,6 +23,7 @@ from loadstar.exercises.routes import router as exercises_router
 from loadstar.jobs.scheduler import JobScheduler
 from loadstar.onboarding.routes import router as onboarding_router
 from loadstar.profiles.routes import router as profiles_router
+from loadstar.streaks.routes import router as streak_router
 from loadstar.sync.routes import router as sync_router
 from loadstar.training.logs.routes import router as logs_router
 from loadstar.training.plans.routes import router as plans_router
@@ -67,6 +69,8 @@ def create_api() -> FastAPI:
     app.include_router(logs_router)
     app.include_router(proposals_router)
     app.include_router(sync_router)
+    app.include_router(memory_router)
+    app.include_router(streak_router)
     app.include_router(events_router)
     app.include_router(coach_router)
     return app

@@ -42,6 +42,7 @@ class CoachMessage(Base):
     created_at: Mapped[dt.datetime]
     # For a reply, the user's message that it answers.
     reply_to_id: Mapped[uuid.UUID | None] = mapped_column(index=True)
+    is_streak_prompt: Mapped[bool] = mapped_column(default=False)
     quick_replies: Mapped[tuple[QuickReply, ...]] = mapped_column(
         TypedJson(TypeAdapter(tuple[QuickReply, ...])), default=()
     )

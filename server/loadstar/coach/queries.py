@@ -96,5 +96,6 @@ def build_message_response(
         created_at=message.created_at,
         quick_replies=[item.label for item in message.quick_replies] if is_newest else [],
         links=[LinkResponse.model_validate(link) for link in message.links],
+        is_streak_prompt=message.is_streak_prompt,
         proposal=proposal,
     )

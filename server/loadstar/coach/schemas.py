@@ -50,6 +50,7 @@ class MessageResponse(ResponseSchema):
         description="Labels to send as `body`. Empty on all but the newest message."
     )
     links: list[LinkResponse]
+    is_streak_prompt: bool = Field(description="The phone shows its own reminder for these.")
     proposal: ProposalResponse | None
 
 

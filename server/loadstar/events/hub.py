@@ -10,7 +10,7 @@ import psycopg
 from sqlalchemy import make_url
 
 from loadstar.core.database import CONNECT_TIMEOUT_SECONDS
-from loadstar.events.publishing import CHANNEL, EventTopic, parse_payload
+from loadstar.events.publishing import CHANNEL, Event, EventTopic, parse_payload
 
 MIN_RECONNECT_DELAY_SECONDS = 0.1
 MAX_RECONNECT_DELAY_SECONDS = 10.0
@@ -19,24 +19,24 @@ logger = logging.getLogger(__name__)
 
 
 class Subscription:
-    """The topics that one socket has yet to handle. A set, so a slow socket needs no queue."""
+    """The events that one socket has yet to handle. A set, so a slow socket needs no queue."""
 
     def __init__(self) -> None:
-        self._topics: set[EventTopic] = set()
-        self._has_topics = asyncio.Event()
+        self._events: set[Event] = set()
+        self._has_events = asyncio.Event()
 
-    def add_topic(self, topic: EventTopic) -> None:
-        self._topics.add(topic)
-        self._has_topics.set()
+    def add_event(self, event: Event) -> None:
+        self._events.add(event)
+        self._has_events.set()
 
-    async def take_topics(self, timeout_seconds: float) -> set[EventTopic]:
-        """Wait for topics and return them, or an empty set after `timeout_seconds`."""
+    async def take_events(self, timeout_seconds: float) -> set[Event]:
+        """Wait for events and return them, or an empty set after `timeout_seconds`."""
         with suppress(TimeoutError):
             async with asyncio.timeout(timeout_seconds):
-                await self._has_topics.wait()
-        topics, self._topics = self._topics, set()
-        self._has_topics.clear()
-        return topics
+                await self._has_events.wait()
+        events, self._events = self._events, set()
+        self._has_events.clear()
+        return events
 
 
 class EventHub:
@@ -56,7 +56,7 @@ class EventHub:
             self._listener = asyncio.create_task(self._run_listener())
         subscription = Subscription()
         if self._is_listening:
-            subscription.add_topic(EventTopic.READY)
+            subscription.add_event(Event(EventTopic.READY))
         user_subscriptions = self._subscriptions.setdefault(user_id, set())
         user_subscriptions.add(subscription)
         try:
@@ -101,7 +101,7 @@ class EventHub:
         self._is_listening = True
         try:
             for user_id in self._subscriptions:
-                self._deliver_event(user_id, EventTopic.READY)
+                self._deliver_event(user_id, Event(EventTopic.READY))
             async for notification in connection.notifies():
                 try:
                     self._deliver_event(*parse_payload(notification.payload))
@@ -111,6 +111,6 @@ class EventHub:
         finally:
             self._is_listening = False
 
-    def _deliver_event(self, user_id: uuid.UUID, topic: EventTopic) -> None:
+    def _deliver_event(self, user_id: uuid.UUID, event: Event) -> None:
         for subscription in self._subscriptions.get(user_id, ()):
-            subscription.add_topic(topic)
+            subscription.add_event(event)

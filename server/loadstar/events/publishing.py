@@ -1,6 +1,7 @@
 """Publishes events to every server process through PostgreSQL."""
 
 import uuid
+from dataclasses import dataclass
 from enum import StrEnum
 
 from sqlalchemy import func, select
@@ -20,12 +21,21 @@ class EventTopic(StrEnum):
     READY = "ready"
 
 
-def publish_event(db: Session, user_id: uuid.UUID, topic: EventTopic) -> None:
+@dataclass(frozen=True)
+class Event:
+    topic: EventTopic
+    # The device whose sync caused the event, and which therefore needs no refetch.
+    device_id: uuid.UUID | None = None
+
+
+def publish_event(
+    db: Session, user_id: uuid.UUID, topic: EventTopic, *, device_id: uuid.UUID | None = None
+) -> None:
     """PostgreSQL delivers the event on commit, and once however often it is published."""
-    db.execute(select(func.pg_notify(CHANNEL, f"{user_id} {topic}")))
+    db.execute(select(func.pg_notify(CHANNEL, f"{user_id},{topic},{device_id or ''}")))
 
 
-def parse_payload(payload: str) -> tuple[uuid.UUID, EventTopic]:
+def parse_payload(payload: str) -> tuple[uuid.UUID, Event]:
     """The inverse of `publish_event`. Raises ValueError for any other `payload`."""
-    user_id, topic = payload.split()
-    return uuid.UUID(user_id), EventTopic(topic)
+    user_id, topic, device_id = payload.split(",")
+    return uuid.UUID(user_id), Event(EventTopic(topic), uuid.UUID(device_id) if device_id else None)

@@ -85,12 +85,17 @@ async def _authenticate_socket(websocket: WebSocket, token: str) -> uuid.UUID:
 
 async def _send_events(websocket: WebSocket, token: str, subscription: Subscription) -> None:
     while True:
-        topics = await subscription.take_topics(PING_INTERVAL_SECONDS)
-        if not topics:
+        events = await subscription.take_events(PING_INTERVAL_SECONDS)
+        topics = {event.topic for event in events}
+        if not events:
             await websocket.send_json({"type": "ping"})
         if topics & REAUTHENTICATION_TOPICS:
             await _authenticate_socket(websocket, token)
         if EventTopic.READY in topics:
             await websocket.send_json({"type": "ready"})
-        for topic in sorted(topics - REAUTHENTICATION_TOPICS):
-            await websocket.send_json({"type": "change", "topic": topic})
+        for event in events:
+            if event.topic not in REAUTHENTICATION_TOPICS:
+                device_id = event.device_id and str(event.device_id)
+                await websocket.send_json(
+                    {"type": "change", "topic": event.topic, "device_id": device_id}
+                )

@@ -1,5 +1,15 @@
 """Every scheduled job."""
 
+import datetime as dt
+
+from loadstar.coach.proactive import streaks
+from loadstar.coach.proactive.injury_checks import send_injury_check
+from loadstar.coach.proactive.stalls import send_stall_prompt
 from loadstar.jobs.queue import Job
 
-JOBS: tuple[Job, ...] = ()
+JOBS = (
+    Job(name="memory_expiry", local_time=dt.time(9), run=send_injury_check),
+    # Sync prompts for a stall at once. This sends those that the daily limit held back.
+    Job(name="stall_prompt", local_time=dt.time(10), run=send_stall_prompt),
+    Job(name="streak_prompt", local_time=streaks.START_TIME, run=streaks.send_streak_prompt),
+)

@@ -8,8 +8,10 @@ from sqlalchemy.orm import Session
 
 from loadstar.accounts.models import User
 from loadstar.accounts.service import lock_user
+from loadstar.coach.proactive.sessions import send_session_prompts
 from loadstar.core.columns import SyncedMixin
 from loadstar.core.errors import DomainError
+from loadstar.events.publishing import EventTopic, publish_event
 from loadstar.sync.revisions import is_already_applied, is_conflict, record_write
 from loadstar.sync.schemas import (
     InvalidItem,
@@ -44,6 +46,10 @@ def sync_items(
     )
     results = [_sync_item(writer, device_id, item) for item in items]
     writer.finish()
+
+    if any(result.status == SyncStatus.APPLIED for result in results):
+        send_session_prompts(db, user, writer.list_sessions(), now)
+        publish_event(db, user.id, EventTopic.PLAN, device_id=device_id)
     return results
 
 

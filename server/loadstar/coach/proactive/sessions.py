@@ -1,0 +1,41 @@
+"""The prompts that follow a finished session."""
+
+import datetime as dt
+import logging
+from collections.abc import Iterable
+
+from sqlalchemy.orm import Session
+
+from loadstar.accounts.models import User
+from loadstar.coach.proactive.records import send_record_prompt
+from loadstar.coach.proactive.stalls import send_stall_prompt
+from loadstar.coach.service import create_context
+from loadstar.training.plans.models import PlannedSession
+
+# Covers a weekend offline. An edit to an older session is not news.
+MAX_SESSION_AGE = dt.timedelta(days=3)
+
+logger = logging.getLogger(__name__)
+
+
+def send_session_prompts(
+    db: Session, user: User, sessions: Iterable[PlannedSession], now: dt.datetime
+) -> None:
+    """Prompt for the recently finished `sessions`. With none, it makes no query."""
+    finished = [
+        (session.finished_at, session.id)
+        for session in sessions
+        if session.finished_at and now - session.finished_at <= MAX_SESSION_AGE
+    ]
+    if not finished:
+        return
+    db.flush()
+    try:
+        with db.begin_nested():
+            context = create_context(db, user, now)
+            for _, session_id in sorted(finished):
+                send_record_prompt(context, session_id)
+            send_stall_prompt(db, user, context.today, now)
+    except Exception:
+        # The phone would resend a failed batch forever, so a prompt must not cost the user a log.
+        logger.exception("Session prompts failed for user_id=%s", user.id)
