@@ -8,6 +8,7 @@ import { TaskQueue } from '@/utils/TaskQueue';
 import {
   zHistoryPageResponse,
   zListExercisesResponse,
+  zMemoryResponse,
   zMessagePageResponse,
   zPlanResponse,
   zProfileResponse,
@@ -40,6 +41,7 @@ const PERSISTED_QUERIES: PersistedQuery[] = [
   { queryKey: queryKeys.history, schema: createFirstPageSchema(zHistoryPageResponse) },
   { queryKey: queryKeys.coachMessages, schema: createFirstPageSchema(zMessagePageResponse) },
   { queryKey: queryKeys.streak, schema: zStreakResponse },
+  { queryKey: queryKeys.memory, schema: zMemoryResponse },
 ];
 
 /**

@@ -169,7 +169,7 @@ describe('server plan', () => {
     expect(getSession().exerciseIds).toEqual([BENCH.id]);
   });
 
-  it('opens the replacement after an approved swap', async () => {
+  it('adopts an approved change although the start is unsynced', async () => {
     const { store, account, session, getCurrentSet } = await startTestSession();
     receiveSession(account, { ...session, exercises: benchOnly });
 

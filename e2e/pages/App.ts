@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { Server } from '../support/Server';
+import { AdjustSheet } from './AdjustSheet';
 import { CoachPage } from './CoachPage';
 import { HistoryPage } from './HistoryPage';
 import { OnboardingPage } from './OnboardingPage';
@@ -13,6 +14,7 @@ import { SwapSheet } from './SwapSheet';
 import { TodayPage } from './TodayPage';
 
 export class App extends Region {
+  readonly adjust = new AdjustSheet(this.root);
   readonly coach = new CoachPage(this.root);
   readonly history = new HistoryPage(this.root);
   readonly onboarding = new OnboardingPage(this.root);

@@ -1,13 +1,23 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  approveProposal,
+  createProposal,
   getPlan,
   getProfile,
+  listMemory,
+  reportInjury,
+  listCoachMessages,
   revokeToken,
+  sendCoachMessage,
   syncItems,
+  type BodyRegion,
   type LoggedSetData,
   type LoggedSetResponse,
+  type MemoryItemResponse,
+  type MessageResponse,
   type ProfileResponse,
+  type ProposalRequest,
   type SessionResponse,
   type TokenResponse,
 } from '../../client/api/generated';
@@ -62,6 +72,42 @@ export class User {
     });
     const [result] = response.results;
     if (result?.status !== 'applied') throw new Error(`Sync returned ${JSON.stringify(result)}.`);
+  }
+
+  /** Proposes and approves `operation` as another device would. */
+  async changeFirstSession(operation: ProposalRequest['operations'][number]): Promise<void> {
+    const { id: sessionId } = await this.getFirstSession();
+    const { data: proposal } = await createProposal({
+      client: this.client,
+      throwOnError: true,
+      body: { scope: 'session', session_id: sessionId, operations: [operation] },
+    });
+    await approveProposal({ client: this.client, path: { proposal_id: proposal.id } });
+  }
+
+  /** Leaves the proposal with replacements unanswered. */
+  async reportInjury(bodyRegion: BodyRegion): Promise<void> {
+    await reportInjury({ client: this.client, body: { body_region: bodyRegion } });
+  }
+
+  async listMemory(): Promise<MemoryItemResponse[]> {
+    return (await listMemory({ client: this.client, throwOnError: true })).data.items;
+  }
+
+  /** The newest page of the coach's thread, newest first. */
+  async listMessages(): Promise<MessageResponse[]> {
+    return (await listCoachMessages({ client: this.client, throwOnError: true })).data.messages;
+  }
+
+  /** Writes to the coach as another device would. */
+  async sendMessage(body: string): Promise<void> {
+    await sendCoachMessage({ client: this.client, body: { id: randomUUID(), body } });
+  }
+
+  /** The exercise of every planned entry of every session, with repeats. */
+  async listPlannedExerciseIds(): Promise<string[]> {
+    const { data: plan } = await getPlan({ client: this.client, throwOnError: true });
+    return plan.sessions.flatMap(({ exercises }) => exercises.map(({ exercise_id }) => exercise_id));
   }
 
   async revokeToken(): Promise<void> {

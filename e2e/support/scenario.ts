@@ -3,6 +3,7 @@ import type { OnboardingRequest } from '../../client/api/generated';
 /** Every test starts at this time. With `DEFAULT_ANSWERS` it is the day of "Full body A". */
 export const FIRST_MONDAY = new Date('2026-03-02T09:00:00Z');
 export const FIRST_TUESDAY = new Date('2026-03-03T09:00:00Z');
+export const THIRD_MONDAY = new Date('2026-03-16T09:00:00Z');
 
 /** Gives a first session that opens with a back squat, then a bench press. */
 export const DEFAULT_ANSWERS: OnboardingRequest = {

@@ -17,12 +17,10 @@ const CATALOGUE = new Map([createExercise(), GOBLET_SQUAT].map((item) => [item.i
 function renderCard(overrides: Partial<ProposalResponse> = {}) {
   return renderWithProviders(
     <ProposalCard
-      title="Full body A"
       proposal={createProposal(overrides)}
       context={{ catalogue: CATALOGUE, units: { before: 'kg', after: 'kg' } }}
-      onApprove={jest.fn()}
-      onDecline={jest.fn()}
-      onRebuild={jest.fn()}
+      pendingAction={null}
+      onAction={jest.fn()}
     />,
   );
 }
@@ -60,9 +58,42 @@ test.each([
   ['approved', 'Approved'],
   ['declined', 'Declined'],
   ['stale', 'Out of date'],
+  ['undone', 'Undone'],
 ] as const)('status %s replaces Approve with its badge', async (status, badge) => {
   await renderCard({ status });
 
   expect(screen.getByText(badge)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+});
+
+test('shows the title that the server wrote', async () => {
+  await renderCard({ title: 'A lighter week' });
+
+  expect(screen.getByRole('heading', { name: 'A lighter week' })).toBeOnTheScreen();
+});
+
+test('the details compare each session’s sets and minutes', async () => {
+  await renderCard();
+
+  await fireEvent.press(screen.getByRole('button', { name: 'See it set by set' }));
+
+  expect(
+    screen.getByLabelText('Full body A: 13 sets · 44 min before, 12 sets · 38 min after'),
+  ).toBeOnTheScreen();
+});
+
+test.each([
+  ['2027-01-14', 'Wed 13 Jan → Thu 14 Jan'],
+  [null, 'Skipped · was Wed 13 Jan'],
+])('a date change to %s reads "%s"', async (after, expected) => {
+  const dateChange = { session_name: 'Full body A', before: '2027-01-13', after };
+  await renderCard({ comparison: createComparison({ changes: [], date_changes: [dateChange] }) });
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test('an approved proposal that can no longer be undone has no Undo', async () => {
+  await renderCard({ status: 'approved', can_undo: false });
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });

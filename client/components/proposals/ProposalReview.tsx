@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getErrorMessage } from '@/api/errors';
+import { ApiError, getErrorMessage } from '@/api/errors';
 import { useCatalogue } from '@/api/exercises';
 import type { ProposalRequest, ProposalResponse } from '@/api/generated';
 import { useWeightUnit } from '@/api/profile';
-import { EmptyState, ErrorState } from '@/components/ui';
+import { Banner, EmptyState, ErrorState } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { ProposalCard } from './ProposalCard';
@@ -52,6 +52,9 @@ export function ProposalReview({
     }
     if (!proposal) {
       if (!error) return <ProposalCardSkeleton />;
+      if (error instanceof ApiError && error.status === 422) {
+        return <Banner tone="warning" title="That doesn’t fit your plan" message={error.message} />;
+      }
       return (
         <ErrorState
           title="That didn’t work"

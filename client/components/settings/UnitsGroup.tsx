@@ -39,7 +39,7 @@ export function UnitsGroup({ profile }: { profile: ProfileResponse }) {
           title="Height"
           icon="body-outline"
           options={HEIGHT_UNIT_OPTIONS}
-          value={update.isPending ? update.variables.height_unit : profile.height_unit}
+          value={(update.isPending && update.variables.height_unit) || profile.height_unit}
           onChange={saveHeightUnit}
         />
       </ListGroup>
