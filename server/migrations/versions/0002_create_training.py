@@ -10,6 +10,37 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "cardio_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.String(32), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("minutes", sa.Integer(), nullable=False),
+        sa.Column("kcal", sa.Integer(), nullable=False),
+        sa.Column("average_heart_rate_bpm", sa.Integer(), nullable=True),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("last_device_id", sa.Uuid(), nullable=True),
+        sa.Column("device_sequences", postgresql.JSONB(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_cardio_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cardio_sessions")),
+    )
+    op.create_index(
+        op.f("ix_cardio_sessions_user_id_date"),
+        "cardio_sessions",
+        ["user_id", "date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_cardio_sessions_user_id_started_at"),
+        "cardio_sessions",
+        ["user_id", "started_at"],
+        unique=False,
+    )
+    op.create_table(
         "change_proposals",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -45,6 +76,7 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("reply_to_id", sa.Uuid(), nullable=True),
         sa.Column("is_streak_prompt", sa.Boolean(), nullable=False),
+        sa.Column("upkeep_report", postgresql.JSONB(), nullable=True),
         sa.Column("quick_replies", postgresql.JSONB(), nullable=False),
         sa.Column("links", postgresql.JSONB(), nullable=False),
         sa.ForeignKeyConstraint(
@@ -218,6 +250,7 @@ def upgrade() -> None:
         sa.Column("template", postgresql.JSONB(), nullable=False),
         sa.Column("overrides", postgresql.JSONB(), nullable=False),
         sa.Column("notices", postgresql.ARRAY(sa.String()), nullable=False),
+        sa.Column("cardio_allowance", postgresql.JSONB(), nullable=False),
         sa.Column("start_date", sa.Date(), nullable=False),
         sa.Column("resolved_date", sa.Date(), nullable=False),
         sa.ForeignKeyConstraint(
@@ -343,3 +376,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_change_proposals_user_id"), table_name="change_proposals")
     op.drop_index(op.f("ix_change_proposals_message_id"), table_name="change_proposals")
     op.drop_table("change_proposals")
+    op.drop_index(op.f("ix_cardio_sessions_user_id_started_at"), table_name="cardio_sessions")
+    op.drop_index(op.f("ix_cardio_sessions_user_id_date"), table_name="cardio_sessions")
+    op.drop_table("cardio_sessions")
