@@ -32,9 +32,12 @@ test.each([
 test('only the first page of history is stored', async () => {
   const { services, account } = await setUpOutbox();
   const newest = createFinishedSession();
-  const firstPage = { sessions: [newest], next_cursor: newest.id };
+  const firstPage = { sessions: [newest], cardio_sessions: [], next_cursor: newest.id };
   account.queryClient.setQueryData(queryKeys.history, {
-    pages: [firstPage, { sessions: [createFinishedSession()], next_cursor: null }],
+    pages: [
+      firstPage,
+      { sessions: [createFinishedSession()], cardio_sessions: [], next_cursor: null },
+    ],
     pageParams: [null, newest.id],
   });
   await account.cache.save();

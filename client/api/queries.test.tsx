@@ -50,7 +50,11 @@ test('a history refetch does not hide a queued correction', async () => {
   const { services, server, outbox } = await setUpOutbox({ history: [finished] });
   await outbox.saveSet({ ...finished.logged_sets[0]!, kg: 95 });
   const renamed = { ...finished, name: 'Refetched' };
-  server.on('GET /history', () => ({ sessions: [renamed], next_cursor: null }));
+  server.on('GET /history', () => ({
+    sessions: [renamed],
+    cardio_sessions: [],
+    next_cursor: null,
+  }));
   const { result } = await renderQuery(() => ({ ...useHistoryQuery() }), services);
 
   await act(() => result.current.refetch());

@@ -167,6 +167,8 @@ export function createPlan(overrides: Partial<PlanResponse> = {}): PlanResponse 
     today: TODAY,
     sessions: [createSession()],
     results_by_exercise: {},
+    planned_cardio: [],
+    cardio_sessions: [],
     notices: [],
     life_mode: null,
     ...overrides,

@@ -72,7 +72,7 @@ async function seedCache({ queryClient, cache }: Account, options: SignedInOptio
   queryClient.setQueryData(queryKeys.exercises, options.exercises ?? [createExercise()]);
   queryClient.setQueryData(queryKeys.plan, plan);
   queryClient.setQueryData(queryKeys.history, {
-    pages: [{ sessions: history, next_cursor: null }],
+    pages: [{ sessions: history, cardio_sessions: [], next_cursor: null }],
     pageParams: [null],
   });
   await cache.save();

@@ -20,7 +20,7 @@ async function renderCachedSession() {
 async function createServicesWithOlderPages() {
   const context = await createSignedInServices();
   context.account.queryClient.setQueryData(queryKeys.history, {
-    pages: [{ sessions: [createFinishedSession()], next_cursor: createId() }],
+    pages: [{ sessions: [createFinishedSession()], cardio_sessions: [], next_cursor: createId() }],
     pageParams: [null],
   });
   return context;
@@ -54,8 +54,8 @@ it('restores a deleted set on Undo', async () => {
 it('fetches older pages until it finds the session', async () => {
   const { services, server } = await createServicesWithOlderPages();
   const pages = [
-    { sessions: [createFinishedSession()], next_cursor: createId() },
-    { sessions: [session], next_cursor: null },
+    { sessions: [createFinishedSession()], cardio_sessions: [], next_cursor: createId() },
+    { sessions: [session], cardio_sessions: [], next_cursor: null },
   ];
   server.on('GET /history', () => pages.shift());
 

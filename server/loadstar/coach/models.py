@@ -14,6 +14,7 @@ from loadstar.coach.dialogue.state import DialogueState
 from loadstar.coach.replies import Link, QuickReply
 from loadstar.core.columns import TypedJson, UserId, UuidPrimaryKey, create_enum_type
 from loadstar.core.database import Base
+from loadstar.training.engine.upkeep.report import UpkeepReport
 
 
 class MessageRole(StrEnum):
@@ -43,6 +44,7 @@ class CoachMessage(Base):
     # For a reply, the user's message that it answers.
     reply_to_id: Mapped[uuid.UUID | None] = mapped_column(index=True)
     is_streak_prompt: Mapped[bool] = mapped_column(default=False)
+    upkeep_report: Mapped[UpkeepReport | None] = mapped_column(TypedJson(TypeAdapter(UpkeepReport)))
     quick_replies: Mapped[tuple[QuickReply, ...]] = mapped_column(
         TypedJson(TypeAdapter(tuple[QuickReply, ...])), default=()
     )

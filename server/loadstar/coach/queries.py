@@ -12,7 +12,6 @@ from loadstar.coach.dialogue.starters import STARTERS
 from loadstar.coach.models import CoachMessage, CoachThread, MessageRole
 from loadstar.coach.schemas import LinkResponse, MessagePageResponse, MessageResponse
 from loadstar.core.errors import NotFoundError
-from loadstar.training.proposals.models import ChangeProposal
 from loadstar.training.proposals.schemas import ProposalResponse
 
 MESSAGE_PAGE_SIZE = 30
@@ -98,4 +97,5 @@ def build_message_response(
         links=[LinkResponse.model_validate(link) for link in message.links],
         is_streak_prompt=message.is_streak_prompt,
         proposal=proposal,
+        upkeep_report=message.upkeep_report,
     )

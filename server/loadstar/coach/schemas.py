@@ -8,6 +8,7 @@ from pydantic import Field, field_validator
 from loadstar.coach.models import MessageKind, MessageRole
 from loadstar.coach.replies import LinkKind
 from loadstar.core.schemas import RequestSchema, ResponseSchema
+from loadstar.training.engine.upkeep.report import UpkeepReport
 from loadstar.training.proposals.schemas import ProposalResponse
 
 MAX_BODY_LENGTH = 2000
@@ -52,6 +53,7 @@ class MessageResponse(ResponseSchema):
     links: list[LinkResponse]
     is_streak_prompt: bool = Field(description="The phone shows its own reminder for these.")
     proposal: ProposalResponse | None
+    upkeep_report: UpkeepReport | None
 
 
 class MessagePageResponse(ResponseSchema):

@@ -4,10 +4,11 @@ import datetime as dt
 import uuid
 from dataclasses import dataclass
 
-from sqlalchemy import Select, distinct, exists, func, select
+from sqlalchemy import CompoundSelect, distinct, exists, func, select, union_all
 from sqlalchemy.orm import Session
 
 from loadstar.accounts.models import User
+from loadstar.training.cardio.models import CardioSession
 from loadstar.training.engine.dates import ONE_DAY
 from loadstar.training.logs.models import LoggedSet
 from loadstar.training.plans.missed_sessions import MissedSession, is_expected
@@ -38,10 +39,13 @@ def get_streak(db: Session, user: User, now: dt.datetime) -> Streak:
     return Streak(day_count, last_active_date, due_dates)
 
 
-def _select_active_dates(user_id: uuid.UUID) -> Select[dt.date]:
+def _select_active_dates(user_id: uuid.UUID) -> CompoundSelect[dt.date]:
     """The dates that have a log. This is the only definition of activity."""
     has_set = exists().where(LoggedSet.session_id == PlannedSession.id, ~LoggedSet.is_deleted)
-    return select(PlannedSession.date).filter_by(user_id=user_id).where(has_set)
+    return union_all(
+        select(PlannedSession.date).filter_by(user_id=user_id).where(has_set).correlate(None),
+        select(CardioSession.date).filter_by(user_id=user_id, is_deleted=False),
+    )
 
 
 def _find_last_lapse(db: Session, user_id: uuid.UUID) -> dt.date | None:
@@ -55,7 +59,7 @@ def _find_last_lapse(db: Session, user_id: uuid.UUID) -> dt.date | None:
         .join(PlannedSession, PlannedSession.id == MissedSession.session_id)
         .where(
             ~was_performed_early,
-            MissedSession.date.not_in(_select_active_dates(user_id).correlate(None)),
+            MissedSession.date.not_in(_select_active_dates(user_id)),
         )
         .order_by(MissedSession.date.desc())
         .limit(1)

@@ -10,6 +10,7 @@ from pydantic import Field, ValidationError, ValidatorFunctionWrapHandler, WrapV
 from loadstar.core.errors import InvalidInputError
 from loadstar.core.schemas import RequestSchema, ResponseSchema
 from loadstar.core.validation import create_invalid_input_error
+from loadstar.training.cardio.schemas import CardioSessionData
 from loadstar.training.logs.schemas import LoggedSetData, SessionLogData
 
 MAX_BATCH_SIZE = 500
@@ -36,7 +37,12 @@ class SessionItem(SyncItemHeader):
     data: SessionLogData
 
 
-SyncItem = LoggedSetItem | SessionItem
+class CardioSessionItem(SyncItemHeader):
+    entity: Literal["cardio_session"]
+    data: CardioSessionData
+
+
+SyncItem = LoggedSetItem | SessionItem | CardioSessionItem
 
 
 @dataclass(frozen=True)

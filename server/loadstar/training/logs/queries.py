@@ -4,10 +4,12 @@ import uuid
 from collections import defaultdict
 from collections.abc import Collection
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import ColumnElement, select, true, tuple_
 from sqlalchemy.orm import Session
 
 from loadstar.core.errors import NotFoundError
+from loadstar.training.cardio.models import CardioSession
+from loadstar.training.cardio.queries import list_cardio_sessions
 from loadstar.training.logs.models import LoggedSet
 from loadstar.training.logs.schemas import (
     FinishedSessionResponse,
@@ -36,33 +38,61 @@ def get_logged_sets_by_session(
 def get_history_page(
     db: Session, user_id: uuid.UUID, cursor: uuid.UUID | None
 ) -> HistoryPageResponse:
-    """Finished sessions, newest first. `cursor` is the last session of the previous page."""
-    query = (
-        select(
-            PlannedSession.id,
-            PlannedSession.revision,
-            PlannedSession.name,
-            PlannedSession.date,
-            PlannedSession.started_at,
-            PlannedSession.finished_at,
+    """Finished sessions, walks and runs, newest first. `cursor` ended the previous page."""
+    is_older_session, is_older_cardio = _build_cursor_conditions(db, user_id, cursor)
+    sessions = (
+        db.execute(
+            select(
+                PlannedSession.id,
+                PlannedSession.revision,
+                PlannedSession.name,
+                PlannedSession.date,
+                PlannedSession.started_at,
+                PlannedSession.finished_at,
+            )
+            .filter_by(user_id=user_id, status=SessionStatus.DONE)
+            .where(is_older_session)
+            .order_by(PlannedSession.started_at.desc(), PlannedSession.sequence.desc())
+            .limit(HISTORY_PAGE_SIZE + 1)
         )
-        .filter_by(user_id=user_id, status=SessionStatus.DONE)
-        .order_by(PlannedSession.started_at.desc(), PlannedSession.sequence.desc())
-        .limit(HISTORY_PAGE_SIZE + 1)
+        .mappings()
+        .all()
     )
-    if cursor:
-        last = db.scalar(select(PlannedSession).filter_by(id=cursor, user_id=user_id))
-        if last is None:
-            raise NotFoundError("We couldn't find that part of your history.")
-        position = tuple_(PlannedSession.started_at, PlannedSession.sequence)
-        query = query.where(position < (last.started_at, last.sequence))
+    cardio = list_cardio_sessions(db, user_id, is_older_cardio, limit=HISTORY_PAGE_SIZE + 1)
 
-    rows = db.execute(query).mappings().all()
-    page = rows[:HISTORY_PAGE_SIZE]
-    logged_sets = get_logged_sets_by_session(db, [row["id"] for row in page])
+    entries = [(row["started_at"], row["id"]) for row in sessions]
+    entries += [(item.started_at, item.id) for item in cardio]
+    # The sort is stable, so a session precedes a walk or run that started at the same time.
+    entries.sort(key=lambda entry: entry[0], reverse=True)
+    page_ids = [entry_id for _, entry_id in entries[:HISTORY_PAGE_SIZE]]
+    logged_sets = get_logged_sets_by_session(db, page_ids)
     return HistoryPageResponse(
         sessions=[
-            FinishedSessionResponse(**row, logged_sets=logged_sets[row["id"]]) for row in page
+            FinishedSessionResponse(**row, logged_sets=logged_sets[row["id"]])
+            for row in sessions
+            if row["id"] in page_ids
         ],
-        next_cursor=page[-1]["id"] if len(rows) > len(page) else None,
+        cardio_sessions=[item for item in cardio if item.id in page_ids],
+        next_cursor=page_ids[-1] if len(entries) > len(page_ids) else None,
     )
+
+
+def _build_cursor_conditions(
+    db: Session, user_id: uuid.UUID, cursor: uuid.UUID | None
+) -> tuple[ColumnElement[bool], ColumnElement[bool]]:
+    """The conditions for the sessions, and for the walks and runs, that follow `cursor`."""
+    if cursor is None:
+        return true(), true()
+    session = db.scalar(select(PlannedSession).filter_by(id=cursor, user_id=user_id))
+    if session and session.started_at:
+        position = tuple_(PlannedSession.started_at, PlannedSession.sequence)
+        return (
+            position < (session.started_at, session.sequence),
+            CardioSession.started_at <= session.started_at,
+        )
+    if cardio := db.scalar(select(CardioSession).filter_by(id=cursor, user_id=user_id)):
+        return (
+            PlannedSession.started_at < cardio.started_at,
+            tuple_(CardioSession.started_at, CardioSession.id) < (cardio.started_at, cardio.id),
+        )
+    raise NotFoundError("We couldn't find that part of your history.")

@@ -10,6 +10,7 @@ from loadstar.core.schemas import RequestSchema, ResponseSchema
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.schemas import CatalogueExerciseId
 from loadstar.exercises.types import LoadType
+from loadstar.training.cardio.schemas import CardioSessionResponse
 from loadstar.training.engine.loads import MAX_KG
 from loadstar.training.engine.plan import SetKind
 from loadstar.training.logs.models import SetSource
@@ -105,4 +106,7 @@ class FinishedSessionResponse(ResponseSchema):
 
 class HistoryPageResponse(ResponseSchema):
     sessions: list[FinishedSessionResponse]
+    cardio_sessions: list[CardioSessionResponse] = Field(
+        description="The walks and runs of the same span of time, newest first."
+    )
     next_cursor: uuid.UUID | None

@@ -14,12 +14,11 @@ from loadstar.training.engine.plan import SetKind
 from loadstar.training.logs.histories import rebuild_history
 from loadstar.training.logs.models import LoggedSet, SetSource
 from loadstar.training.logs.schemas import LoggedSetData, SessionLogData
+from loadstar.training.logs.times import correct_date, correct_time
 from loadstar.training.plans.loading import require_program
 from loadstar.training.plans.models import PlannedSession, SessionStatus
 from loadstar.training.plans.service import refresh_plan
 
-# A phone's time further than this outside the account's lifetime comes from a wrong clock.
-CLOCK_TOLERANCE = dt.timedelta(days=1)
 MAX_SESSION_DURATION = dt.timedelta(days=1)
 
 
@@ -80,10 +79,8 @@ class LogWriter:
             self._discard_session(session)
             return session
 
-        started_at = self._correct_time(data.started_at, session.started_at)
-        local_date = get_local_date(self._user, started_at)
-        # The phone's date wins, because the phone may have been in another time zone.
-        date = data.date if abs(data.date - local_date) <= CLOCK_TOLERANCE else local_date
+        started_at = correct_time(self._user, data.started_at, session.started_at, self._now)
+        date = correct_date(self._user, data.date, started_at)
         if date != session.date:
             for logged_set in self._list_live_sets(session):
                 self._mark_changed(logged_set)
@@ -130,7 +127,9 @@ class LogWriter:
 
     def _update_set(self, logged_set: LoggedSet, data: LoggedSetData) -> None:
         values = dict(data)
-        values["logged_at"] = self._correct_time(data.logged_at, logged_set.logged_at)
+        values["logged_at"] = correct_time(
+            self._user, data.logged_at, logged_set.logged_at, self._now
+        )
         # The sending phone may not have seen the watch's data that was merged into the set.
         if logged_set.source == SetSource.WATCH:
             values["source"] = SetSource.WATCH
@@ -184,11 +183,6 @@ class LogWriter:
     def _mark_changed(self, logged_set: LoggedSet) -> None:
         if logged_set.kind == SetKind.WORKING:
             self._changed_exercise_ids.add(logged_set.exercise_id)
-
-    def _correct_time(self, time: dt.datetime, stored_time: dt.datetime | None) -> dt.datetime:
-        """Replace an implausible `time` with `stored_time`, or with now for a new record."""
-        earliest, latest = self._user.created_at - CLOCK_TOLERANCE, self._now + CLOCK_TOLERANCE
-        return time if earliest <= time <= latest else stored_time or self._now
 
     @staticmethod
     def _get_duration(started_at: dt.datetime, finished_at: dt.datetime) -> dt.timedelta:

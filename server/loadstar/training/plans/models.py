@@ -12,6 +12,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from loadstar.core.columns import SyncedMixin, TypedJson, UserId, UuidPrimaryKey, create_enum_type
 from loadstar.core.database import Base
 from loadstar.training.engine.adjustments import Adjustment
+from loadstar.training.engine.cardio import CardioAllowance
 from loadstar.training.engine.history import ExerciseHistory
 from loadstar.training.engine.overrides import Override
 from loadstar.training.engine.plan import PlannedExercise
@@ -38,6 +39,10 @@ class Program(Base):
     )
     # What the equipment cannot train.
     notices: Mapped[list[str]] = mapped_column(ARRAY(String), default=list)
+    # Derived from the profile and memory, so that reading the plan loads neither.
+    cardio_allowance: Mapped[CardioAllowance] = mapped_column(
+        TypedJson(TypeAdapter(CardioAllowance)), default=CardioAllowance()
+    )
     # The first training date, from whose week blocks are counted.
     start_date: Mapped[dt.date]
     # The user's local date when the sessions were last resolved.

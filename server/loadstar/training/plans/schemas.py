@@ -7,7 +7,9 @@ from pydantic import Field
 
 from loadstar.core.schemas import ResponseSchema
 from loadstar.exercises.types import Equipment
+from loadstar.training.cardio.schemas import CardioSessionResponse
 from loadstar.training.engine.adjustments import Adjustment, LifeModeKind
+from loadstar.training.engine.cardio import PlannedCardio
 from loadstar.training.engine.plan import PlannedExercise
 from loadstar.training.logs.schemas import LoggedSetResponse
 from loadstar.training.plans.models import SessionStatus
@@ -64,6 +66,12 @@ class PlanResponse(ResponseSchema):
     )
     results_by_exercise: dict[str, ExerciseResults] = Field(
         description="Keyed by exercise id. An exercise that was never performed is absent."
+    )
+    planned_cardio: list[PlannedCardio] = Field(
+        description="From today, by date. A date has at most one, and none once it has a log."
+    )
+    cardio_sessions: list[CardioSessionResponse] = Field(
+        description="The walks and runs logged this week, newest first."
     )
     notices: list[str] = Field(description="What the equipment cannot train.")
     life_mode: LifeModeResponse | None = Field(description="Running, or yet to start.")

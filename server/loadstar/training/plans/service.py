@@ -11,6 +11,9 @@ from loadstar.accounts.models import User
 from loadstar.accounts.service import get_local_date, lock_user
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import Exercise, LoadType
+from loadstar.training.cardio.models import CardioSession
+from loadstar.training.cardio.queries import list_cardio_sessions
+from loadstar.training.engine.cardio import create_lifting_day, place_cardio
 from loadstar.training.engine.dates import (
     get_block_position,
     get_week_start,
@@ -72,6 +75,7 @@ def get_plan(db: Session, user: User, now: dt.datetime) -> PlanResponse:
         db, [session.id for session in sessions if session.status != SessionStatus.PLANNED]
     )
     life_mode = get_unfinished_life_mode(program.overrides, today)
+    cardio = list_cardio_sessions(db, user.id, CardioSession.date >= get_week_start(today))
     return PlanResponse(
         today=today,
         sessions=[
@@ -79,6 +83,15 @@ def get_plan(db: Session, user: User, now: dt.datetime) -> PlanResponse:
             for session in sessions
         ],
         results_by_exercise=_load_exercise_results(db, user.id, sessions),
+        planned_cardio=place_cardio(
+            program.cardio_allowance,
+            [create_lifting_day(session.date, session.exercises) for session in sessions],
+            [(item.date, item.type) for item in cardio],
+            program.overrides,
+            today=today,
+            start_date=program.start_date,
+        ),
+        cardio_sessions=cardio,
         notices=program.notices,
         life_mode=life_mode and _build_life_mode_response(life_mode),
     )

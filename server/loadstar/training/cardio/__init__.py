@@ -1,0 +1,1 @@
+"""Logged walks and runs."""

@@ -1,0 +1,1 @@
+"""The weekly upkeep: volume, time limits and accessory rotation."""
