@@ -27,6 +27,10 @@ export function createDevApi(apiBaseUrl: string) {
     async setClock(time: Date | null) {
       await client.put('/clock', { now: time });
     },
+    /** Runs the scheduled jobs that are due at the server's time. */
+    async runDueJobs() {
+      await client.post('/jobs/run', null, { timeout: 60_000 });
+    },
   };
 }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Adapters } from '@/adapters/types';
-import type { MessagePageResponse, StreakResponse } from '@/api/generated';
+import type { MessagePageResponse, MessageResponse, StreakResponse } from '@/api/generated';
 import { getMergedPlan } from '@/api/plan';
 import { queryKeys } from '@/api/queryKeys';
 import type { Account } from '@/auth/account';
@@ -13,6 +13,11 @@ import { createStreakReminder, STREAK_REMINDER_ID } from './streakReminder';
 
 type Dependencies = Pick<Adapters, 'clock' | 'notifications'> &
   Pick<Account, 'outbox' | 'queryClient' | 'storage'>;
+
+/** The streak prompt has none of its own, because the scheduled reminder already says the same. */
+function needsNotification({ kind, is_streak_prompt }: MessageResponse): boolean {
+  return kind === 'proactive' && !is_streak_prompt;
+}
 
 /** Raises one account's coach notifications and keeps its streak reminder scheduled. */
 export class Notifier {
@@ -61,7 +66,7 @@ export class Notifier {
     return this.runIfPermitted(async () => {
       const notifiedIds = (await this.notifiedIds.read()) ?? [];
       const newMessages = listUnreadMessages(page).filter(
-        ({ id, kind }) => kind === 'proactive' && !notifiedIds.includes(id),
+        (message) => needsNotification(message) && !notifiedIds.includes(message.id),
       );
       if (newMessages.length === 0) return;
 

@@ -1,3 +1,5 @@
+import type { Locator } from '@playwright/test';
+
 import { Region } from './Region';
 
 export class CoachPage extends Region {
@@ -5,11 +7,13 @@ export class CoachPage extends Region {
   readonly messageField = this.getField('Message your coach');
   readonly sendButton = this.getButton('Send');
   readonly typingIndicator = this.root.getByRole('status', { name: 'Your coach is typing' });
+  readonly welcomeHeading = this.getHeading('What’s on your mind?');
+  readonly offlineLabels = this.getText(/^Offline · sends/);
   readonly quickReplies = this.root.getByRole('group', { name: 'Quick replies' });
   /** Newest first. */
   readonly coachMessages = this.root.getByLabel(/^Coach: /);
 
-  getUserMessage(body: string) {
+  getUserMessage(body: string): Locator {
     return this.root.getByLabel(`You: ${body}`, { exact: true });
   }
 

@@ -26,6 +26,11 @@ export class Server {
     await this.devApi.put('/clock', { now: time });
   }
 
+  /** Runs the scheduled jobs that are due at the server's time. */
+  async runDueJobs(): Promise<void> {
+    await this.devApi.post('/jobs/run');
+  }
+
   async getLatestCode(email: string): Promise<string> {
     const response = await this.devApi.get<{ code: string }>('/codes/latest', {
       params: { email },

@@ -107,7 +107,9 @@ export class User {
   /** The exercise of every planned entry of every session, with repeats. */
   async listPlannedExerciseIds(): Promise<string[]> {
     const { data: plan } = await getPlan({ client: this.client, throwOnError: true });
-    return plan.sessions.flatMap(({ exercises }) => exercises.map(({ exercise_id }) => exercise_id));
+    return plan.sessions.flatMap(({ exercises }) =>
+      exercises.map(({ exercise_id }) => exercise_id),
+    );
   }
 
   async revokeToken(): Promise<void> {

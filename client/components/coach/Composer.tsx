@@ -112,7 +112,7 @@ function ListeningLabel() {
 }
 
 function LengthNotice({ length }: { length: number }) {
-  const error = `Keep it to ${formatNumber(MAX_LENGTH)} characters to send.`;
+  const error = `Up to ${formatNumber(MAX_LENGTH)} characters`;
   const isTooLong = length > MAX_LENGTH;
   return (
     <View className="flex-row items-end gap-3 px-5 py-1">

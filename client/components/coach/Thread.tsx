@@ -113,7 +113,17 @@ export function Thread({ isVisible }: { isVisible: boolean }) {
       )}
       disableKeyboardProvider
       keyboardAvoidingViewProps={KEYBOARD_AVOIDING_PROPS}
-      listProps={{ contentContainerStyle: { paddingVertical: 4 }, onEndReachedThreshold: 1 }}
+      listProps={{
+        contentContainerStyle: { paddingVertical: 4 },
+        onEndReachedThreshold: 1,
+        // GiftedChat's `renderChatEmpty` draws its content upside down.
+        inverted: items.length > 0,
+        ListEmptyComponent: (
+          <View className="grow">
+            <ThreadPlaceholder query={query} onSend={(body) => void sendMessage(body)} />
+          </View>
+        ),
+      }}
       loadEarlierMessagesProps={{
         isAvailable: query.hasNextPage,
         isLoading: query.isFetching,
@@ -124,12 +134,6 @@ export function Thread({ isVisible }: { isVisible: boolean }) {
       renderDay={({ createdAt }) => <DaySeparator time={new Date(createdAt)} />}
       renderMessage={renderMessage}
       renderFooter={renderFooter}
-      renderChatEmpty={() => (
-        // The inverted list flips this view back through its `style`.
-        <View style={{ flexGrow: 1 }}>
-          <ThreadPlaceholder query={query} onSend={(body) => void sendMessage(body)} />
-        </View>
-      )}
       renderInputToolbar={() => (
         <Composer isVisible={isVisible} starters={starters} onSend={sendMessage} />
       )}

@@ -59,17 +59,16 @@ export function ThreadPlaceholder({ query, onSend }: ThreadPlaceholderProps) {
 
 function Welcome({ starters, onSend }: { starters: string[]; onSend: (body: string) => void }) {
   return (
-    <View className="grow justify-center gap-5 px-4 py-3">
-      <View className="items-center gap-1.5">
-        <View className="mb-1.5 h-20 w-20 items-center justify-center rounded-full bg-accent-tint">
-          <Logo size={52} />
+    <View className="grow justify-center gap-4 px-4">
+      <View className="items-center gap-1">
+        <View className="mb-1 h-16 w-16 items-center justify-center rounded-full bg-accent-tint">
+          <Logo size={44} />
         </View>
         <Text role="heading" variant="title" className="text-center">
           What’s on your mind?
         </Text>
         <Text color="muted" className="max-w-xs text-center">
-          Ask about your training, or tell me what’s changed. Edits to your plan wait until you
-          approve it.
+          Ask anything about your training, or tell me what’s changed. You approve every edit.
         </Text>
       </View>
       <ListGroup>

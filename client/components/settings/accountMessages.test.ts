@@ -21,3 +21,7 @@ test.each([
 ])('sync status "%s"', (expected, items, isOnline) => {
   expect(describeSyncStatus(items, isOnline)).toBe(expected);
 });
+
+it('counts unsent messages in the sign-out warning', () => {
+  expect(describeSignOut(1, null, 2)).toMatch(/^1 change and 2 messages to your coach haven’t/);
+});

@@ -22,3 +22,8 @@ textarea:focus {
 body > div[style*='safe-area-inset'] {
   padding: 47px 0 34px !important;
 }
+
+/* A multiline input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -14,6 +14,7 @@ const formatDeviceTime = () => format(getDeviceTime(), "yyyy-MM-dd'T'HH:mm");
 
 export function ClockSection({ devApi, onChange }: ClockSectionProps) {
   const [timeText, setTimeText] = useState(formatDeviceTime);
+  const jobRun = useMutation({ mutationFn: devApi.runDueJobs });
   // The app's clock moves only after the server's has, so that a failure leaves them in step.
   const clockUpdate = useMutation({
     mutationFn: devApi.setClock,
@@ -21,6 +22,7 @@ export function ClockSection({ devApi, onChange }: ClockSectionProps) {
       updateDeviceSettings({ clockOffsetMs: time ? time.getTime() - Date.now() : 0 });
       setTimeText(formatDeviceTime());
       onChange();
+      jobRun.mutate();
     },
   });
 
@@ -47,8 +49,12 @@ export function ClockSection({ devApi, onChange }: ClockSectionProps) {
         <button onClick={() => clockUpdate.mutate(addDays(getDeviceTime(), 1))}>+1 day</button>
         <button onClick={() => clockUpdate.mutate(null)}>Real time</button>
       </div>
-      <small>Moves the app and the server. Set it again after the server restarts.</small>
+      <small>
+        Moves the app and the server, and runs the server’s due jobs. Set it again after the server
+        restarts.
+      </small>
       {clockUpdate.error && <p role="alert">{clockUpdate.error.message}</p>}
+      {jobRun.error && <p role="alert">Running the jobs failed: {jobRun.error.message}</p>}
     </section>
   );
 }
