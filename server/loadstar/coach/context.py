@@ -24,8 +24,6 @@ from loadstar.training.plans.loading import load_plan
 
 @dataclass
 class CoachContext:
-    """Valid for one request, since a handler may change what `state` was read from."""
-
     db: Session
     user: User
     profile: Profile
@@ -44,6 +42,11 @@ class CoachContext:
     def sessions(self) -> tuple[ResolvedSession, ...]:
         """The open sessions: those in progress first, then in date order."""
         return resolve_plan(self.state).sessions
+
+    def discard_cached_plan(self) -> None:
+        """Call after a write to memory."""
+        vars(self).pop("state", None)
+        vars(self).pop("sessions", None)
 
     def render(self, key: str, **facts: object) -> str:
         return self.wording.render(key, **facts)

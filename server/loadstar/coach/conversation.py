@@ -22,7 +22,6 @@ from loadstar.coach.replies import QuickReply
 from loadstar.coach.schemas import ExchangeResponse, SendMessageRequest
 from loadstar.coach.service import create_context, get_or_create_thread, post_coach_message
 from loadstar.core.errors import ConflictError
-from loadstar.training.proposals.schemas import ProposalResponse
 
 
 def answer_message(
@@ -44,8 +43,7 @@ def answer_message(
     responses = []
     for reply in turn.replies:
         stored = post_coach_message(context, reply, reply_to_id=message.id)
-        proposal = ProposalResponse.model_validate(reply.proposal) if reply.proposal else None
-        responses.append(build_message_response(stored, proposal, reply is turn.replies[-1]))
+        responses.append(build_message_response(stored, reply.proposal, reply is turn.replies[-1]))
     thread.dialogue = turn.dialogue
     return ExchangeResponse(
         message=build_message_response(message, proposal=None, is_newest=False), replies=responses

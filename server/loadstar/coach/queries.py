@@ -12,7 +12,9 @@ from loadstar.coach.dialogue.starters import STARTERS
 from loadstar.coach.models import CoachMessage, CoachThread, MessageRole
 from loadstar.coach.schemas import LinkResponse, MessagePageResponse, MessageResponse
 from loadstar.core.errors import NotFoundError
+from loadstar.training.proposals.models import ChangeProposal
 from loadstar.training.proposals.schemas import ProposalResponse
+from loadstar.training.proposals.service import refresh_proposals
 
 MESSAGE_PAGE_SIZE = 30
 
@@ -77,15 +79,23 @@ def load_message_responses(
     now: dt.datetime,
 ) -> list[MessageResponse]:
     """Attach to each message its current proposal, checked for staleness."""
-    proposals: dict[uuid.UUID, ProposalResponse] = {}
+    proposals = db.scalars(
+        select(ChangeProposal)
+        .filter_by(user_id=user.id)
+        .where(ChangeProposal.message_id.in_([message.id for message in messages]))
+    ).all()
+    refresh_proposals(db, user, proposals, now)
+    proposals_by_message = {proposal.message_id: proposal for proposal in proposals}
     return [
-        build_message_response(message, proposals.get(message.id), message.id == newest_id)
+        build_message_response(
+            message, proposals_by_message.get(message.id), message.id == newest_id
+        )
         for message in messages
     ]
 
 
 def build_message_response(
-    message: CoachMessage, proposal: ProposalResponse | None, is_newest: bool
+    message: CoachMessage, proposal: ChangeProposal | None, is_newest: bool
 ) -> MessageResponse:
     return MessageResponse(
         id=message.id,
@@ -96,6 +106,6 @@ def build_message_response(
         quick_replies=[item.label for item in message.quick_replies] if is_newest else [],
         links=[LinkResponse.model_validate(link) for link in message.links],
         is_streak_prompt=message.is_streak_prompt,
-        proposal=proposal,
+        proposal=ProposalResponse.model_validate(proposal) if proposal else None,
         upkeep_report=message.upkeep_report,
     )

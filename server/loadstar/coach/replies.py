@@ -1,7 +1,7 @@
 """What a handler receives and returns."""
 
 import uuid
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from enum import StrEnum
 
 from loadstar.coach.interpretation.types import Command, ExerciseMention, Intent, Slots
@@ -23,6 +23,10 @@ def create_request(intent: Intent, slots: Slots | None = None, text: str = "") -
     return Request(intent, slots or Slots(), text, confidence=1)
 
 
+def update_slots(request: Request, **values: object) -> Request:
+    return replace(request, slots=Slots(**(vars(request.slots) | values)))
+
+
 def create_mention(exercise: Exercise) -> ExerciseMention:
     return ExerciseMention(exercise.name, (exercise.id,))
 
@@ -34,6 +38,8 @@ class QuickReply:
     label: str
     # None drops the subject.
     request: Request | None
+    # A regular expression. A short typed answer that matches it chooses this chip too.
+    answer_pattern: str | None = None
 
 
 class LinkKind(StrEnum):
@@ -51,12 +57,18 @@ class Link:
     exercise_id: str | None = None
 
 
+MEMORY_LINK = Link(LinkKind.MEMORY, "Open Memory")
+SETTINGS_LINK = Link(LinkKind.SETTINGS, "Open Settings")
+
+
 @dataclass(frozen=True)
 class Question:
     """`request` runs again once the answer has supplied the `Slots` field `slot_name`."""
 
     request: Request
     slot_name: str
+    # What "you pick" and "not sure" choose.
+    default_reply: QuickReply | None = None
 
 
 @dataclass(frozen=True)
@@ -73,3 +85,7 @@ class Reply:
     exercise_id: str | None = None
     # The answer to a following "why?". It is stored, so it must not quote a memory item.
     explanation: str | None = None
+
+    @property
+    def is_question(self) -> bool:
+        return self.question is not None or self.yes_reply is not None

@@ -60,9 +60,10 @@ def post_coach_message(
     )
     db.add(message)
     get_or_create_thread(db, user_id).dialogue = DialogueState.from_reply(reply)
-    db.flush()
     if reply.proposal:
         reply.proposal.message_id = message.id
+        db.add(reply.proposal)
+    db.flush()
     publish_event(db, user_id, EventTopic.COACH)
     return message
 

@@ -1,5 +1,6 @@
 """What the coach keeps between two messages."""
 
+import uuid
 from dataclasses import dataclass
 from typing import Self
 
@@ -12,6 +13,9 @@ class DialogueState:
     last_request: Request | None = None
     # Requests of the same message that wait for the answer to `question`.
     deferred_requests: tuple[Request, ...] = ()
+    # How many requests the latest replies answered, and the proposals that they carry.
+    request_count: int = 0
+    proposal_ids: tuple[uuid.UUID, ...] = ()
     # These mirror the fields of the latest `Reply`.
     question: Question | None = None
     quick_replies: tuple[QuickReply, ...] = ()
@@ -23,6 +27,7 @@ class DialogueState:
     @classmethod
     def from_reply(cls, reply: Reply) -> Self:
         return cls(
+            proposal_ids=(reply.proposal.id,) if reply.proposal else (),
             question=reply.question,
             quick_replies=reply.quick_replies,
             yes_reply=reply.yes_reply,
@@ -30,3 +35,15 @@ class DialogueState:
             exercise_id=reply.exercise_id,
             explanation=reply.explanation,
         )
+
+
+@dataclass(frozen=True)
+class Turn:
+    """The replies to one message, and the state that they leave."""
+
+    replies: tuple[Reply, ...]
+    dialogue: DialogueState
+
+    @classmethod
+    def from_reply(cls, reply: Reply) -> Self:
+        return cls((reply,), DialogueState.from_reply(reply))

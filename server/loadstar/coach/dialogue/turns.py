@@ -1,17 +1,140 @@
 """Decides what a message asks for, given the conversation so far."""
 
-from dataclasses import dataclass
+from dataclasses import replace
 
+from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
-from loadstar.coach.dialogue.state import DialogueState
-from loadstar.coach.replies import Reply
+from loadstar.coach.dialogue.acts import (
+    DialogueAct,
+    normalize_text,
+    parse_dialogue_act,
+    parse_option_index,
+)
+from loadstar.coach.dialogue.cards import list_cards
+from loadstar.coach.dialogue.execution import run_requests
+from loadstar.coach.dialogue.follow_ups import amend_request, complete_request
+from loadstar.coach.dialogue.guesses import offer_guesses
+from loadstar.coach.dialogue.references import create_requests
+from loadstar.coach.dialogue.short_answers import answer_dialogue_act, repeat_options
+from loadstar.coach.dialogue.starters import STARTERS
+from loadstar.coach.dialogue.state import DialogueState, Turn
+from loadstar.coach.interpretation.interpreter import interpret_message
+from loadstar.coach.interpretation.types import Intent, Interpretation
+from loadstar.coach.replies import QuickReply, Reply, Request
+from loadstar.training.proposals.models import ProposalStatus
+from loadstar.training.proposals.service import decline_proposal
 
-
-@dataclass(frozen=True)
-class Turn:
-    replies: tuple[Reply, ...]
-    dialogue: DialogueState
+MAX_ANSWER_WORD_COUNT = 6
 
 
 def take_turn(context: CoachContext, dialogue: DialogueState, text: str) -> Turn:
-    raise NotImplementedError
+    """Chips and bare answers match the whole of `text`, so neither can hide an emergency."""
+    act = parse_dialogue_act(text)
+    if option := _find_chosen_option(dialogue, text, act):
+        return _run_option(context, dialogue, option)
+    if act:
+        return answer_dialogue_act(context, dialogue, act, text)
+    if dialogue.quick_replies and parse_option_index(text) is not None:
+        return repeat_options(context, dialogue, "dialogue.which_option")
+
+    interpretation = interpret_message(text, context.today)
+    requests = create_requests(interpretation.commands, dialogue.exercise_id, context.today)
+    if emergencies := [item for item in requests if item.intent == Intent.REPORT_EMERGENCY]:
+        return run_requests(context, emergencies[:1])
+    if option := _match_answer_pattern(dialogue, text):
+        return _run_option(context, dialogue, option)
+    if follow_up := _find_follow_up(context, dialogue, text, interpretation):
+        return _run_follow_up(context, dialogue, follow_up)
+    if requests:
+        return _keep_subject_through_small_talk(dialogue, run_requests(context, requests))
+    if dialogue.question:
+        return repeat_options(context, dialogue, "dialogue.answer_not_understood")
+
+    guesses = create_requests(interpretation.guesses, dialogue.exercise_id, context.today)
+    reply = offer_guesses(context, guesses)
+    return Turn.from_reply(replace(reply, exercise_id=dialogue.exercise_id))
+
+
+def _find_chosen_option(
+    dialogue: DialogueState, text: str, act: DialogueAct | None
+) -> QuickReply | None:
+    words = normalize_text(text)
+    for option in (*dialogue.quick_replies, *STARTERS):
+        if normalize_text(option.label) == words:
+            return option
+
+    options = [option for option in dialogue.quick_replies if option.request]
+    index = parse_option_index(text)
+    if index is not None and -len(options) <= index < len(options):
+        return options[index]
+    if act == DialogueAct.AFFIRM:
+        return dialogue.yes_reply
+    if act == DialogueAct.DENY:
+        return dialogue.no_reply
+    if act == DialogueAct.CANCEL and words == "none":
+        return _match_answer_pattern(dialogue, text)
+    if act == DialogueAct.DEFER_TO_COACH and dialogue.question:
+        return dialogue.question.default_reply
+    return None
+
+
+def _match_answer_pattern(dialogue: DialogueState, text: str) -> QuickReply | None:
+    """Return the only chip that a short answer matches."""
+    words = normalize_text(text)
+    matches = [
+        option
+        for option in dialogue.quick_replies
+        if option.answer_pattern and contains_pattern(words, option.answer_pattern)
+    ]
+    is_plain_answer = (
+        len(words.split()) <= MAX_ANSWER_WORD_COUNT
+        and "?" not in text
+        and not contains_pattern(words, "dont|not|cant")
+    )
+    return matches[0] if len(matches) == 1 and is_plain_answer else None
+
+
+def _run_option(context: CoachContext, dialogue: DialogueState, option: QuickReply) -> Turn:
+    if option.request:
+        return _run_follow_up(context, dialogue, option.request)
+    if dialogue.deferred_requests:
+        return run_requests(context, dialogue.deferred_requests)
+    return Turn.from_reply(Reply(context.render("dialogue.cancelled"), STARTERS))
+
+
+def _find_follow_up(
+    context: CoachContext, dialogue: DialogueState, text: str, interpretation: Interpretation
+) -> Request | None:
+    if dialogue.question:
+        completed = complete_request(
+            dialogue.question, text, interpretation.commands, context.today
+        )
+        if completed:
+            return completed
+    request = dialogue.question.request if dialogue.question else dialogue.last_request
+    return amend_request(request, text, context.today) if request else None
+
+
+def _run_follow_up(context: CoachContext, dialogue: DialogueState, request: Request) -> Turn:
+    """Run `request`, and withdraw the previous card if the new one takes its place."""
+    turn = run_requests(context, [request, *dialogue.deferred_requests])
+    previous = dialogue.last_request
+    is_revision = previous is not None and _get_subject(previous) == _get_subject(request)
+    if is_revision and dialogue.request_count == 1 and turn.dialogue.proposal_ids:
+        for card in list_cards(context, dialogue.proposal_ids, ProposalStatus.PENDING):
+            decline_proposal(context.db, context.user, card.id, context.now)
+    return turn
+
+
+def _get_subject(request: Request) -> object:
+    return request.slots.exercise, request.slots.muscle, request.slots.body_region
+
+
+def _keep_subject_through_small_talk(dialogue: DialogueState, turn: Turn) -> Turn:
+    request = turn.dialogue.last_request
+    if request is None or request.intent != Intent.SMALL_TALK:
+        return turn
+    kept = replace(
+        turn.dialogue, exercise_id=dialogue.exercise_id, proposal_ids=dialogue.proposal_ids
+    )
+    return Turn(turn.replies, kept)

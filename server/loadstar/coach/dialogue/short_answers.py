@@ -1,0 +1,83 @@
+"""Replies to a bare "yes", "no", "why?" or "undo" that chooses no quick reply."""
+
+from dataclasses import replace
+
+from loadstar.coach.context import CoachContext
+from loadstar.coach.dialogue.acts import DialogueAct
+from loadstar.coach.dialogue.cards import list_cards
+from loadstar.coach.dialogue.execution import run_requests
+from loadstar.coach.dialogue.starters import STARTERS
+from loadstar.coach.dialogue.state import DialogueState, Turn
+from loadstar.coach.interpretation.types import Intent, Slots
+from loadstar.coach.replies import MEMORY_LINK, Reply, create_mention, create_request
+from loadstar.exercises.catalogue import load_catalogue
+from loadstar.training.proposals.models import ProposalStatus
+from loadstar.training.proposals.service import decline_proposal
+
+
+def answer_dialogue_act(
+    context: CoachContext, dialogue: DialogueState, act: DialogueAct, text: str
+) -> Turn:
+    match act:
+        case DialogueAct.AFFIRM:
+            return _answer_yes(context, dialogue)
+        case DialogueAct.DENY | DialogueAct.CANCEL:
+            return _answer_no(context, dialogue)
+        case DialogueAct.UNDO:
+            return _answer_undo(context, dialogue)
+        case DialogueAct.ASK_WHY:
+            return _answer_why(context, dialogue, text)
+        case DialogueAct.ASK_OTHER | DialogueAct.DEFER_TO_COACH:
+            if dialogue.quick_replies:
+                return repeat_options(context, dialogue, "dialogue.options")
+            return Turn.from_reply(Reply(context.render("dialogue.open_question"), STARTERS))
+
+
+def repeat_options(context: CoachContext, dialogue: DialogueState, template_key: str) -> Turn:
+    return _keep_dialogue(dialogue, context.render(template_key))
+
+
+def _keep_dialogue(dialogue: DialogueState, text: str) -> Turn:
+    return Turn((Reply(text, dialogue.quick_replies),), dialogue)
+
+
+def _answer_yes(context: CoachContext, dialogue: DialogueState) -> Turn:
+    """Only the Approve button changes the plan."""
+    if dialogue.question:
+        return repeat_options(context, dialogue, "dialogue.which_option")
+    if list_cards(context, dialogue.proposal_ids, ProposalStatus.PENDING):
+        return _keep_dialogue(dialogue, context.render("dialogue.tap_approve"))
+    if any(option.request is None for option in dialogue.quick_replies):
+        return repeat_options(context, dialogue, "dialogue.which_option")
+    return _keep_dialogue(dialogue, context.render("dialogue.acknowledged"))
+
+
+def _answer_no(context: CoachContext, dialogue: DialogueState) -> Turn:
+    if dialogue.deferred_requests:
+        return run_requests(context, dialogue.deferred_requests)
+    cards = list_cards(context, dialogue.proposal_ids, ProposalStatus.PENDING)
+    if dialogue.question or not cards:
+        return Turn.from_reply(Reply(context.render("dialogue.cancelled"), STARTERS))
+    if len(cards) > 1:
+        return _keep_dialogue(dialogue, context.render("dialogue.tap_decline"))
+    decline_proposal(context.db, context.user, cards[0].id, context.now)
+    return _keep_dialogue(dialogue, context.render("dialogue.declined"))
+
+
+def _answer_undo(context: CoachContext, dialogue: DialogueState) -> Turn:
+    if list_cards(context, dialogue.proposal_ids, ProposalStatus.PENDING):
+        return _answer_no(context, dialogue)
+    return Turn.from_reply(Reply(context.render("dialogue.tap_undo"), links=(MEMORY_LINK,)))
+
+
+def _answer_why(context: CoachContext, dialogue: DialogueState, text: str) -> Turn:
+    if dialogue.explanation:
+        return _keep_dialogue(replace(dialogue, explanation=None), dialogue.explanation)
+    if dialogue.question:
+        return repeat_options(context, dialogue, "dialogue.why_asking")
+    if list_cards(context, dialogue.proposal_ids, ProposalStatus.PENDING):
+        return _keep_dialogue(dialogue, context.render("dialogue.why_card"))
+    mention = (
+        create_mention(load_catalogue()[dialogue.exercise_id]) if dialogue.exercise_id else None
+    )
+    return run_requests(context, [create_request(Intent.ASK_REASON, Slots(exercise=mention), text)])

@@ -1,0 +1,143 @@
+"""Remembers a lasting limit, and proposes what follows from it."""
+
+import calendar
+import re
+import tomllib
+from dataclasses import dataclass, replace
+from functools import cache
+from pathlib import Path
+
+from pydantic import TypeAdapter
+
+from loadstar.coach.answers.text import contains_pattern
+from loadstar.coach.context import CoachContext
+from loadstar.coach.handlers.drafts import draft_plan_change
+from loadstar.coach.handlers.equipment import change_equipment
+from loadstar.coach.handlers.limits import MIN_DAY_COUNT
+from loadstar.coach.handlers.notes import (
+    format_family,
+    list_family_ids,
+    propose_exclusion,
+    save_note,
+)
+from loadstar.coach.handlers.schedule import ALL_WEEKDAYS, change_schedule, choose_weekdays
+from loadstar.coach.interpretation.slots import extract_all_slots, extract_slots
+from loadstar.coach.interpretation.types import EquipmentChange, Intent, Scope, Slots
+from loadstar.coach.replies import MEMORY_LINK, Reply, Request, create_request
+from loadstar.coach.wording.formatting import format_list, format_weekdays
+from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.types import MovementPattern
+from loadstar.memory.models import MemoryKind
+from loadstar.training.engine.errors import PlanError
+from loadstar.training.engine.operations import ChangeSchedule
+
+DATA_PATH = Path(__file__).parent / "data" / "constraints.toml"
+_NEGATION_PATTERN = "no|not|never|cant|cannot|dont|wont|except|off|busy|out|free|rest|avoid|without"
+# These make a weekday unavailable only in part, which a plan of whole days cannot express.
+_PART_OF_DAY_PATTERN = r"(?:before|after|by) \d+\w*|minutes?|mins?"
+_MEDICAL_PATTERN = (
+    r"pregnan\w+|postpartum|surgery|hernia|blood pressure|heart|diabet\w+|asthma|epilep\w+"
+    r"|osteoporosis|arthritis|scoliosis"
+)
+
+
+@dataclass(frozen=True)
+class MovementConstraint:
+    label: str
+    pattern: str
+    exercise_ids: tuple[str, ...]
+    movement_patterns: tuple[MovementPattern, ...] = ()
+
+    def list_exercise_ids(self) -> list[str]:
+        return [
+            exercise.id
+            for exercise in load_catalogue().values()
+            if exercise.id in self.exercise_ids
+            or exercise.movement_pattern in self.movement_patterns
+        ]
+
+
+@cache
+def load_movement_constraints() -> tuple[MovementConstraint, ...]:
+    tables = tomllib.loads(DATA_PATH.read_text("utf-8"))
+    return TypeAdapter(tuple[MovementConstraint, ...]).validate_python(tuple(tables.values()))
+
+
+def state_constraint(context: CoachContext, request: Request) -> Reply:
+    text = request.text
+    slots = extract_all_slots(text, context.today)
+    if slots.weekdays and not contains_pattern(text, _PART_OF_DAY_PATTERN):
+        return _block_weekdays(context, text, set(slots.weekdays))
+    if exclusions := _read_exclusions(text, slots):
+        return _exclude_movements(context, exclusions)
+    if slots.equipment and contains_pattern(text, f"{_NEGATION_PATTERN}|only"):
+        return _limit_equipment(context, text)
+    if not slots.weekdays and (slots.duration_minutes or slots.days_per_week):
+        limit = Slots(duration_minutes=slots.duration_minutes, days_per_week=slots.days_per_week)
+        return change_schedule(context, create_request(Intent.CHANGE_SCHEDULE, limit, text))
+
+    save_note(context, MemoryKind.CONSTRAINT, text)
+    reply_text = context.render("notes.not_actionable")
+    if contains_pattern(text, _MEDICAL_PATTERN):
+        reply_text += " Please ask your doctor what to avoid. Tell me, and I’ll leave it out."
+    return Reply(reply_text, links=(MEMORY_LINK,))
+
+
+def _read_exclusions(text: str, slots: Slots) -> dict[str, list[str]]:
+    """Return the exercise ids that `text` rules out, keyed by what to call them."""
+    mentions = [mention for mention in (slots.exercise, *slots.other_exercises) if mention]
+    exclusions = {format_family(mention): list_family_ids(mention) for mention in mentions}
+    # "Floor" in "no floor press" names an exercise, not floor work.
+    remainder = text.lower()
+    for mention in mentions:
+        if not mention.text.lower().startswith("overhead"):
+            remainder = remainder.replace(mention.text.lower(), "")
+    for constraint in load_movement_constraints():
+        if re.search(constraint.pattern, remainder):
+            covered_ids = constraint.list_exercise_ids()
+            exclusions = {k: ids for k, ids in exclusions.items() if ids[0] not in covered_ids}
+            exclusions[constraint.label] = covered_ids
+    return exclusions
+
+
+def _exclude_movements(context: CoachContext, exclusions: dict[str, list[str]]) -> Reply:
+    for label, exercise_ids in exclusions.items():
+        save_note(context, MemoryKind.CONSTRAINT, f"No {label}", disliked_exercise_ids=exercise_ids)
+    text = context.render("notes.constraint", limit=format_list(f"no {k}" for k in exclusions))
+    return propose_exclusion(context, text, [id_ for ids in exclusions.values() for id_ in ids])
+
+
+def _limit_equipment(context: CoachContext, text: str) -> Reply:
+    slots = extract_slots(Intent.CHANGE_EQUIPMENT, text, context.today)
+    if slots.equipment_change != EquipmentChange.ONLY:
+        missing = slots.missing_equipment or slots.equipment
+        slots = replace(slots, missing_equipment=missing, equipment_change=EquipmentChange.LOST)
+    slots = replace(slots, scope=Scope.FROM_NOW_ON)
+    return change_equipment(context, create_request(Intent.CHANGE_EQUIPMENT, slots, text))
+
+
+def _block_weekdays(context: CoachContext, text: str, named: set[int]) -> Reply:
+    is_only = contains_pattern(text, "only") and not contains_pattern(text, _NEGATION_PATTERN)
+    blocked = ALL_WEEKDAYS - named if is_only else frozenset(named)
+    profile = context.state.profile
+    allowed = ALL_WEEKDAYS - blocked - profile.blocked_weekdays
+    if len(allowed) < MIN_DAY_COUNT:
+        raise PlanError(f"I need at least {MIN_DAY_COUNT} days a week that you can train on.")
+
+    names = [f"{calendar.day_name[weekday]}s" for weekday in sorted(named)]
+    limit = f"only on {format_list(names)}" if is_only else f"never on {format_list(names, 'or')}"
+    save_note(context, MemoryKind.CONSTRAINT, limit, blocked_weekdays=blocked)
+    reply_text = context.render("notes.constraint", limit=limit)
+    if allowed.issuperset(profile.weekdays):
+        return Reply(
+            f"{reply_text} {context.render('notes.plan_unaffected')}", links=(MEMORY_LINK,)
+        )
+
+    weekdays = choose_weekdays(min(len(profile.weekdays), len(allowed)), allowed, profile.weekdays)
+    operation = ChangeSchedule("change_schedule", weekdays, profile.session_minutes)
+    effect = context.render("notes.new_weekdays", weekdays=format_weekdays(weekdays))
+    return Reply(
+        f"{reply_text} {effect}",
+        links=(MEMORY_LINK,),
+        proposal=draft_plan_change(context, operation),
+    )

@@ -1,0 +1,83 @@
+"""Builds proposals that are stored only if a reply carries them, and describes their effect."""
+
+from collections.abc import Collection
+
+from loadstar.coach.answers.formatting import format_name, format_prescription
+from loadstar.coach.context import CoachContext
+from loadstar.coach.wording.formatting import format_list
+from loadstar.exercises.catalogue import load_catalogue
+from loadstar.training.engine.exercise_changes import ExerciseChange
+from loadstar.training.engine.operations import Diff, DiffScope, Operation
+from loadstar.training.engine.plan import PlannedExercise, ResolvedSession
+from loadstar.training.proposals.models import ChangeProposal
+from loadstar.training.proposals.service import create_proposal
+
+MAX_LISTED_EXERCISE_COUNT = 4
+
+
+def draft_proposal(context: CoachContext, diff: Diff) -> ChangeProposal:
+    """Raises PlanError if `diff` is invalid."""
+    proposal = create_proposal(context.db, context.user, diff, context.now, state=context.state)
+    context.db.expunge(proposal)
+    return proposal
+
+
+def draft_plan_change(context: CoachContext, *operations: Operation) -> ChangeProposal:
+    return draft_proposal(context, Diff(DiffScope.TEMPLATE, None, operations))
+
+
+def draft_session_change(
+    context: CoachContext,
+    session: ResolvedSession,
+    *operations: Operation,
+    scope: DiffScope = DiffScope.SESSION,
+) -> ChangeProposal:
+    return draft_proposal(context, Diff(scope, session.id, operations))
+
+
+def discard_proposal(context: CoachContext, proposal: ChangeProposal) -> None:
+    """Delete `proposal` if a service stored it. A draft has no row."""
+    if proposal in context.db:
+        context.db.flush()
+        context.db.delete(proposal)
+
+
+def find_change(proposal: ChangeProposal, exercise_id: str) -> ExerciseChange | None:
+    """Return the first change that leaves `exercise_id` in the plan."""
+    changes = proposal.comparison.changes
+    return next((c for c in changes if c.after and c.after.exercise_id == exercise_id), None)
+
+
+def describe_planned(context: CoachContext, planned: PlannedExercise) -> str:
+    return format_prescription(context, load_catalogue()[planned.exercise_id], planned)
+
+
+def describe_trimming(
+    context: CoachContext, proposal: ChangeProposal, intended_ids: Collection[str]
+) -> str:
+    """A sentence on the other exercises that lose sets to the time limit, or an empty string."""
+    trimmed_ids = [
+        change.before.exercise_id
+        for change in proposal.comparison.changes
+        if change.before
+        and change.before.exercise_id not in intended_ids
+        and (change.after.working_set_count if change.after else 0)
+        < change.before.working_set_count
+    ]
+    if not trimmed_ids:
+        return ""
+    minutes = context.profile.session_minutes
+    return f"To stay within {minutes} minutes, that takes time from {format_names(trimmed_ids)}."
+
+
+def format_names(exercise_ids: Collection[str]) -> str:
+    """For example "dip and plank", or the first few names and "3 more"."""
+    names = [format_name(load_catalogue()[id_]) for id_ in dict.fromkeys(exercise_ids)]
+    if len(names) > MAX_LISTED_EXERCISE_COUNT + 1:
+        remainder = f"{len(names) - MAX_LISTED_EXERCISE_COUNT} more"
+        names = [*names[:MAX_LISTED_EXERCISE_COUNT], remainder]
+    return format_list(names)
+
+
+def join_sentences(*sentences: str) -> str:
+    return " ".join(sentence for sentence in sentences if sentence)

@@ -1,0 +1,110 @@
+"""Records an injury, and the recovery from one."""
+
+from loadstar.coach import memory_flows
+from loadstar.coach.context import CoachContext
+from loadstar.coach.handlers.drafts import format_names, join_sentences
+from loadstar.coach.handlers.life_modes import end_life_mode
+from loadstar.coach.interpretation.types import Intent, Slots
+from loadstar.coach.memory_flows import MemoryChange
+from loadstar.coach.replies import (
+    MEMORY_LINK,
+    Question,
+    QuickReply,
+    Reply,
+    Request,
+    create_request,
+    update_slots,
+)
+from loadstar.coach.wording.formatting import format_body_region, format_date, format_list
+from loadstar.exercises.types import BodyRegion
+from loadstar.memory import service as memory
+from loadstar.memory.models import MemoryItem
+from loadstar.training.engine.adjustments import LifeModeKind
+from loadstar.training.engine.overrides import get_life_mode_on
+
+_COMMON_REGIONS = (
+    BodyRegion.LOWER_BACK,
+    BodyRegion.KNEE,
+    BodyRegion.SHOULDER,
+    BodyRegion.ELBOW,
+    BodyRegion.WRIST,
+    BodyRegion.HIP,
+)
+SAFETY_ADVICE = "If it’s sharp, swollen or getting worse, have a doctor or physio look at it."
+
+
+def report_injury(context: CoachContext, request: Request) -> Reply:
+    region = request.slots.body_region
+    if region is None:
+        mention = request.slots.exercise
+        regions = context.resolve_exercise(mention).body_regions if mention else _COMMON_REGIONS
+        return _ask_for_region(request, regions, context.render("injuries.ask_region"))
+
+    change = memory_flows.report_injury(context.db, context.user, region, context.now)
+    context.discard_cached_plan()
+    text = context.render(
+        "injuries.renewed" if change.is_renewal else "injuries.noted",
+        region=format_body_region(region),
+        date=format_date(context.today + memory.INJURY_DURATION, context.today),
+    )
+    return Reply(
+        f"{join_sentences(text, SAFETY_ADVICE)}\n\n{_describe_effect(change)}",
+        links=(MEMORY_LINK,),
+        proposal=change.proposal,
+        explanation=(
+            "Loading a sore area tends to keep it sore. Lifts that leave it alone let you carry "
+            "on training while it settles."
+        ),
+    )
+
+
+def report_recovery(context: CoachContext, request: Request) -> Reply:
+    items = memory.list_items(context.db, context.user.id)
+    injuries = {item.body_region: item for item in items if item.body_region}
+    region = request.slots.body_region
+    if region and region in injuries:
+        return clear_injury(context, injuries[region])
+
+    life_mode = get_life_mode_on(context.state.overrides, context.today)
+    if region is None and life_mode and life_mode.mode == LifeModeKind.ILLNESS:
+        return end_life_mode(context, request)
+    if not injuries:
+        return Reply(context.render("injuries.none"))
+    names = format_list(map(format_body_region, injuries), "or")
+    text = context.render("injuries.ask_recovered", regions=names)
+    if len(injuries) > 1:
+        return _ask_for_region(request, tuple(injuries), text)
+    slots = Slots(body_region=next(iter(injuries)))
+    choice = QuickReply(f"Yes, my {names} is better", create_request(Intent.REPORT_RECOVERY, slots))
+    return Reply(text, (choice,), yes_reply=choice)
+
+
+def clear_injury(context: CoachContext, injury: MemoryItem) -> Reply:
+    change = memory_flows.remove_memory_item(context.db, context.user, injury.id, context.now)
+    context.discard_cached_plan()
+    region = format_body_region(change.body_region) if change.body_region else "injury"
+    key = "injuries.cleared_with_card" if change.proposal else "injuries.cleared"
+    return Reply(
+        context.render(key, region=region),
+        proposal=change.proposal,
+        explanation="After a break, starting a little lighter lets you test it before you push.",
+    )
+
+
+def _describe_effect(change: MemoryChange) -> str:
+    if not change.paused_exercise_ids:
+        return "Nothing in your plan loads it, and I won’t add anything that does."
+    paused = f"Paused for now: {format_names(change.paused_exercise_ids)}."
+    if change.proposal is None:
+        return f"{paused} I have no safe stand-in, so carry on with the rest of the plan."
+    return f"{paused} Here’s what you can do instead."
+
+
+def _ask_for_region(request: Request, regions: tuple[BodyRegion, ...], text: str) -> Reply:
+    chips = tuple(
+        QuickReply(
+            format_body_region(region).capitalize(), update_slots(request, body_region=region)
+        )
+        for region in regions
+    )
+    return Reply(text, chips, question=Question(request, "body_region"))

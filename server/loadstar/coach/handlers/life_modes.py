@@ -1,0 +1,227 @@
+"""Starts, changes and ends travel, illness and busy periods."""
+
+import datetime as dt
+from dataclasses import replace
+
+from loadstar.coach.answers.text import contains_pattern
+from loadstar.coach.context import CoachContext
+from loadstar.coach.handlers.drafts import draft_plan_change, join_sentences
+from loadstar.coach.handlers.equipment import ask_for_equipment, read_equipment
+from loadstar.coach.handlers.lookup import describe_session
+from loadstar.coach.interpretation.types import EquipmentChange, Intent
+from loadstar.coach.interpretation.types import LifeModeKind as StatedMode
+from loadstar.coach.replies import (
+    Question,
+    QuickReply,
+    Reply,
+    Request,
+    create_request,
+    update_slots,
+)
+from loadstar.coach.wording.formatting import format_date, format_day, format_equipment
+from loadstar.exercises.types import Equipment
+from loadstar.training.engine.adjustments import LifeModeKind
+from loadstar.training.engine.diffs.periods import MAX_LIFE_MODE_DAYS
+from loadstar.training.engine.operations import EndLifeMode, StartLifeMode
+from loadstar.training.engine.overrides import LifeMode, get_unfinished_life_mode
+
+_MODE_LABELS = {
+    LifeModeKind.TRAVEL: "I’m travelling",
+    LifeModeKind.ILLNESS: "I’m ill",
+    LifeModeKind.BUSY: "I’m busy",
+}
+_PLAN_NAMES = {
+    LifeModeKind.TRAVEL: "travel plan",
+    LifeModeKind.ILLNESS: "recovery plan",
+    LifeModeKind.BUSY: "busy plan",
+}
+_DURATION_OPTIONS = {"3 days": 3, "A week": 7, "2 weeks": 14}
+_EXTENSION_PATTERN = r"another|more (?:days?|weeks?)|extra|extend\w*(?: \w+){0,3} (?:by|for)"
+
+
+def start_life_mode(context: CoachContext, request: Request) -> Reply:
+    current = get_unfinished_life_mode(context.state.overrides, context.today)
+    stated_mode = request.slots.mode or (current.mode if current else None)
+    if stated_mode is None:
+        return _ask_for_mode(context, request)
+    mode = LifeModeKind(stated_mode)
+    if current and current.mode == mode:
+        return _change_life_mode(context, request, current)
+    if mode == LifeModeKind.ILLNESS and request.is_full_rest is None:
+        return _offer_full_rest(context, request)
+
+    start_date = max(request.slots.start_date or context.today, context.today)
+    end_date = request.slots.end_date
+    if end_date is None or _describe_date_problem(context, start_date, end_date):
+        return _ask_for_end_date(context, request, start_date)
+    equipment = _read_available_equipment(context, request)
+    if mode == LifeModeKind.TRAVEL and equipment is None:
+        return ask_for_equipment(request, context.render("life_modes.ask_equipment"))
+    is_full_rest = mode == LifeModeKind.ILLNESS and bool(request.is_full_rest)
+    operation = StartLifeMode(
+        "start_life_mode", mode, start_date, end_date, equipment, is_full_rest
+    )
+    return _propose_life_mode(context, operation)
+
+
+def end_life_mode(context: CoachContext, request: Request) -> Reply:
+    current = get_unfinished_life_mode(context.state.overrides, context.today)
+    if current is None:
+        session = describe_session(context, context.sessions[0])
+        return Reply(context.render("life_modes.already_normal", session=session))
+    return_date = request.slots.end_date or request.slots.session_date
+    if return_date and return_date > context.today:
+        return _change_life_mode(context, update_slots(request, end_date=return_date), current)
+
+    proposal = draft_plan_change(context, EndLifeMode("end_life_mode"))
+    has_begun = current.start_date < context.today
+    is_eased = current.mode == LifeModeKind.ILLNESS and has_begun
+    text = context.render("life_modes.end", plan=_PLAN_NAMES[current.mode])
+    note = "Your first session back is 10% lighter." if is_eased else ""
+    return Reply(join_sentences(text, note), proposal=proposal)
+
+
+def _change_life_mode(context: CoachContext, request: Request, current: LifeMode) -> Reply:
+    """Whatever `request` leaves unsaid stays as it is in `current`."""
+    slots, today = request.slots, context.today
+    own_equipment = current.restriction.equipment if current.restriction else None
+    unchanged = StartLifeMode(
+        "start_life_mode",
+        current.mode,
+        max(current.start_date, today),
+        current.end_date,
+        None if own_equipment is None else sorted(own_equipment),
+        current.is_full_rest,
+    )
+    end_date = slots.end_date or current.end_date
+    if slots.end_date and contains_pattern(request.text, _EXTENSION_PATTERN):
+        # The interpreter measures "3 more days" from today.
+        end_date = current.end_date + (slots.end_date - today)
+    equipment = _read_available_equipment(context, request)
+    operation = replace(
+        unchanged,
+        start_date=max(slots.start_date or current.start_date, today),
+        end_date=end_date,
+        equipment=unchanged.equipment if equipment is None else equipment,
+        is_full_rest=current.is_full_rest if request.is_full_rest is None else request.is_full_rest,
+    )
+    if _describe_date_problem(context, operation.start_date, end_date):
+        return _ask_for_end_date(context, update_slots(request, end_date=end_date), today)
+    if operation == unchanged:
+        return _report_running(context, request, current)
+    return _propose_life_mode(context, operation)
+
+
+def _read_available_equipment(context: CoachContext, request: Request) -> list[Equipment] | None:
+    """Away from home, the equipment that a message names is all there is."""
+    slots = request.slots
+    if set(slots.equipment) - set(slots.missing_equipment):
+        slots = replace(slots, equipment_change=EquipmentChange.ONLY)
+    equipment = read_equipment(slots, context.state.profile.equipment)
+    return None if equipment is None else sorted(equipment)
+
+
+def _propose_life_mode(context: CoachContext, operation: StartLifeMode) -> Reply:
+    proposal = draft_plan_change(context, operation)
+    today, comparison = context.today, proposal.comparison
+    dates = {
+        "start": format_day(operation.start_date, today).removeprefix("on "),
+        "end": format_day(operation.end_date, today),
+    }
+    if operation.is_full_rest:
+        text = context.render("life_modes.full_rest", **dates)
+    else:
+        equipment = operation.equipment
+        is_limited = equipment is not None and set(equipment) != set(Equipment)
+        text = context.render(
+            "life_modes.start",
+            plan=_PLAN_NAMES[operation.mode],
+            equipment=f", with {format_equipment(equipment or ())}" if is_limited else "",
+            before=comparison.before.working_set_count,
+            after=comparison.after.working_set_count,
+            **dates,
+        )
+    is_ill = operation.mode == LifeModeKind.ILLNESS
+    advice = "If it gets worse or lingers, please see a doctor." if is_ill else ""
+    return Reply(
+        join_sentences(text, *comparison.notices, advice),
+        proposal=proposal,
+        explanation=(
+            "Strength holds for weeks on far less than it took to build. Nothing in this stretch "
+            "counts as a stall, and your usual exercises come back afterwards."
+        ),
+    )
+
+
+def _ask_for_mode(context: CoachContext, request: Request) -> Reply:
+    chips = tuple(
+        QuickReply(label, update_slots(request, mode=StatedMode(mode)))
+        for mode, label in _MODE_LABELS.items()
+    )
+    return Reply(context.render("life_modes.ask_mode"), chips, question=Question(request, "mode"))
+
+
+def _offer_full_rest(context: CoachContext, request: Request) -> Reply:
+    rest = QuickReply("Full rest", replace(request, is_full_rest=True), "rest|resting|bed")
+    light = QuickReply(
+        "Keep training lightly",
+        replace(request, is_full_rest=False),
+        r"light\w*|easy|(?:keep|still|rather|to|can) (?:train|lift|go)\w*",
+    )
+    return Reply(
+        context.render("life_modes.offer_rest"),
+        (rest, light),
+        yes_reply=rest,
+        no_reply=light,
+        explanation="Hard training draws on the same reserves as getting well, so rest is quicker.",
+    )
+
+
+def _describe_date_problem(context: CoachContext, start_date: dt.date, end_date: dt.date) -> str:
+    """An empty string if the dates are usable."""
+    today = context.today
+    if end_date < today:
+        return f"{format_date(end_date, today)} has already passed."
+    if end_date <= start_date:
+        first_day = format_day(start_date, today).removeprefix("on ")
+        return f"Your first normal day has to be after {first_day}."
+    if (end_date - today).days > MAX_LIFE_MODE_DAYS:
+        return f"I can plan up to {MAX_LIFE_MODE_DAYS} days ahead, and we can extend it later."
+    return ""
+
+
+def _ask_for_end_date(context: CoachContext, request: Request, start_date: dt.date) -> Reply:
+    end_date = request.slots.end_date
+    problem = _describe_date_problem(context, start_date, end_date) if end_date else ""
+    request = replace(request, intent=Intent.START_LIFE_MODE, text="")
+    chips = tuple(
+        QuickReply(label, update_slots(request, end_date=start_date + dt.timedelta(days=day_count)))
+        for label, day_count in _DURATION_OPTIONS.items()
+    )
+    is_ill = request.slots.mode == StatedMode.ILLNESS
+    return Reply(
+        join_sentences(problem, context.render("life_modes.ask_end")),
+        chips,
+        question=Question(request, "end_date", chips[0 if is_ill else 1]),
+    )
+
+
+def _report_running(context: CoachContext, request: Request, current: LifeMode) -> Reply:
+    request = replace(request, intent=Intent.START_LIFE_MODE, text="")
+    chips = [
+        QuickReply(
+            f"Add {label.lower()}",
+            update_slots(request, end_date=current.end_date + dt.timedelta(days=day_count)),
+        )
+        for label, day_count in _DURATION_OPTIONS.items()
+    ]
+    if current.mode == LifeModeKind.ILLNESS:
+        label = "Train lightly" if current.is_full_rest else "Full rest"
+        chips.append(QuickReply(label, replace(request, is_full_rest=not current.is_full_rest)))
+    chips.append(QuickReply("End it now", create_request(Intent.END_LIFE_MODE)))
+    text = context.render(
+        "life_modes.running",
+        plan=_PLAN_NAMES[current.mode],
+        end=format_day(current.end_date, context.today),
+    )
+    return Reply(text, tuple(chips))

@@ -1,0 +1,161 @@
+"""Finds the session and the exercise that a request is about."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass
+
+from loadstar.coach.answers.exercises import create_exercise_choice
+from loadstar.coach.answers.formatting import format_name
+from loadstar.coach.answers.text import contains_pattern
+from loadstar.coach.context import CoachContext
+from loadstar.coach.interpretation.types import ExerciseMention, Intent, Scope, Slots
+from loadstar.coach.replies import (
+    Question,
+    QuickReply,
+    Reply,
+    Request,
+    create_mention,
+    create_request,
+)
+from loadstar.coach.wording.formatting import format_day, format_equipment
+from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.types import Exercise
+from loadstar.training.engine.operations import DiffScope
+from loadstar.training.engine.plan import PlannedExercise, ResolvedSession
+from loadstar.training.engine.profile import is_paused
+
+MAX_CHOICE_COUNT = 6
+# Words that name a session, by the start of the session's name.
+_SESSION_NAME_PATTERNS = {
+    "Upper": "upper",
+    "Lower": "lower|legs?",
+    "Legs": "lower|legs?",
+    "Push": "push (?:day|session|workout)",
+    "Pull": "pull (?:day|session|workout)",
+}
+
+
+@dataclass(frozen=True)
+class Occurrence:
+    session: ResolvedSession
+    planned: PlannedExercise
+
+    @property
+    def exercise(self) -> Exercise:
+        return load_catalogue()[self.planned.exercise_id]
+
+
+def list_rotation(context: CoachContext) -> list[ResolvedSession]:
+    """The next unstarted session of each template day, in date order."""
+    sessions: dict[str, ResolvedSession] = {}
+    for session in context.sessions:
+        if not session.is_started:
+            sessions.setdefault(session.name, session)
+    return list(sessions.values())
+
+
+def list_planned_ids(context: CoachContext) -> list[str]:
+    sessions = context.sessions
+    return list(dict.fromkeys(item.exercise_id for each in sessions for item in each.exercises))
+
+
+def find_session(sessions: Iterable[ResolvedSession], request: Request) -> ResolvedSession | None:
+    """Return the session on the request's date, else the one that it names, else the first."""
+    sessions = list(sessions)
+    is_move = request.intent == Intent.MOVE_SESSION
+    if date := request.slots.source_date if is_move else request.slots.session_date:
+        return next((session for session in sessions if session.date == date), None)
+    for session in sessions:
+        pattern = _SESSION_NAME_PATTERNS.get(session.name.split()[0])
+        if pattern and contains_pattern(request.text, pattern):
+            return session
+    return next(iter(sessions), None)
+
+
+def find_occurrence(
+    context: CoachContext, mention: ExerciseMention, slots: Slots
+) -> Occurrence | None:
+    """Return the next occurrence of the best planned candidate, on the stated day if possible."""
+    date = context.today if slots.scope == Scope.TODAY_ONLY else None
+    date = slots.session_date or date
+    occurrences = [
+        Occurrence(session, planned)
+        for session in context.sessions
+        for planned in session.exercises
+        if planned.exercise_id in mention.candidate_ids
+    ]
+    return min(
+        occurrences,
+        key=lambda item: (
+            item.session.date != date and not item.session.is_started,
+            mention.candidate_ids.index(item.planned.exercise_id),
+        ),
+        default=None,
+    )
+
+
+def find_similar_planned(context: CoachContext, exercise: Exercise) -> Exercise | None:
+    planned = (load_catalogue()[exercise_id] for exercise_id in list_planned_ids(context))
+    return next((e for e in planned if e.movement_pattern == exercise.movement_pattern), None)
+
+
+def get_scope(slots: Slots, session: ResolvedSession | None = None) -> DiffScope:
+    """A change lasts unless the request names one day or is made during `session`."""
+    if slots.scope:
+        return DiffScope.SESSION if slots.scope == Scope.TODAY_ONLY else DiffScope.TEMPLATE
+    is_for_one_session = slots.session_date or (session and session.is_started)
+    return DiffScope.SESSION if is_for_one_session else DiffScope.TEMPLATE
+
+
+def describe_session(context: CoachContext, session: ResolvedSession) -> str:
+    """For example "today’s Upper A" or "Upper A on Friday 15 January"."""
+    day = format_day(session.date, context.today)
+    return f"{session.name} {day}" if day.startswith("on ") else f"{day}’s {session.name}"
+
+
+def describe_scope(context: CoachContext, scope: DiffScope, session: ResolvedSession) -> str:
+    if scope == DiffScope.TEMPLATE:
+        return "from now on"
+    return f"just for {describe_session(context, session)}"
+
+
+def describe_obstacle(context: CoachContext, exercise: Exercise) -> str | None:
+    """Why `exercise` cannot join the plan, or None if it can."""
+    profile = context.state.profile
+    if missing := set(exercise.required_equipment) - profile.equipment:
+        return (
+            f"{exercise.name} needs {format_equipment(missing)}, which I don’t have you down for."
+        )
+    if is_paused(exercise, profile):
+        return f"{exercise.name} loads an area that you said hurts, so it can wait."
+    if exercise.id in profile.disliked_exercise_ids:
+        return (
+            f"You asked me to leave out {format_name(exercise)}. Delete that note and it’s back on."
+        )
+    return None
+
+
+def ask_for_exercise(context: CoachContext, request: Request, action: str) -> Reply:
+    """Offers the exercises of the next session, or those for the muscle that `request` names."""
+    exercises = [load_catalogue()[exercise_id] for exercise_id in list_planned_ids(context)]
+    matching = [item for item in exercises if item.primary_muscle in request.slots.muscles]
+    return Reply(
+        context.render("exercises.ask_which", action=action),
+        tuple(
+            create_exercise_choice(request, exercise)
+            for exercise in (matching or exercises)[:MAX_CHOICE_COUNT]
+        ),
+        question=Question(request, "exercise"),
+    )
+
+
+def report_not_planned(context: CoachContext, request: Request, mention: ExerciseMention) -> Reply:
+    exercise = context.resolve_exercise(mention)
+    text = context.render("exercises.not_planned", exercise=format_name(exercise))
+    if similar := find_similar_planned(context, exercise):
+        choice = create_exercise_choice(request, similar)
+        question = f"Did you mean {format_name(similar)}?"
+        return Reply(f"{text} {question}", (choice,), yes_reply=choice, exercise_id=exercise.id)
+    addition = create_request(Intent.ADD_EXERCISE, Slots(exercise=create_mention(exercise)))
+    return Reply(
+        text, (QuickReply(f"Add {format_name(exercise)}", addition),), exercise_id=exercise.id
+    )

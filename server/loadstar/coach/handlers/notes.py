@@ -1,0 +1,72 @@
+"""Stores a note, and proposes the exercise changes that follow from it."""
+
+from collections.abc import Collection
+
+from loadstar.coach.context import CoachContext
+from loadstar.coach.handlers.drafts import draft_plan_change, format_names
+from loadstar.coach.handlers.lookup import list_planned_ids
+from loadstar.coach.interpretation.types import ExerciseMention
+from loadstar.coach.replies import MEMORY_LINK, Reply
+from loadstar.exercises.catalogue import load_catalogue
+from loadstar.memory.models import MemoryKind
+from loadstar.memory.service import add_note
+from loadstar.training.engine.errors import PlanError
+from loadstar.training.engine.operations import ExcludeExercises
+
+
+def save_note(
+    context: CoachContext,
+    kind: MemoryKind,
+    text: str,
+    *,
+    disliked_exercise_ids: Collection[str] = (),
+    liked_exercise_ids: Collection[str] = (),
+    blocked_weekdays: Collection[int] = (),
+) -> None:
+    """A note guides later changes and changes no planned set, so the plan needs no refresh."""
+    add_note(
+        context.db,
+        context.user.id,
+        kind,
+        text[:1].upper() + text[1:],
+        context.now,
+        disliked_exercise_ids=disliked_exercise_ids,
+        liked_exercise_ids=liked_exercise_ids,
+        blocked_weekdays=blocked_weekdays,
+    )
+    context.discard_cached_plan()
+
+
+def propose_exclusion(context: CoachContext, text: str, exercise_ids: Collection[str]) -> Reply:
+    """Follow `text` with replacements for those of `exercise_ids` that are planned."""
+    template_ids = [slot.exercise_id for day in context.state.template.days for slot in day.slots]
+    planned_ids = [
+        exercise_id
+        for exercise_id in dict.fromkeys(list_planned_ids(context) + template_ids)
+        if exercise_id in exercise_ids
+    ]
+    if not planned_ids:
+        return Reply(f"{text} {context.render('notes.plan_unaffected')}", links=(MEMORY_LINK,))
+    operation = ExcludeExercises("exclude_exercises", planned_ids, should_replace=True)
+    try:
+        proposal = draft_plan_change(context, operation)
+    except PlanError as error:
+        return Reply(f"{text} I can’t take it out yet. {error.message}", links=(MEMORY_LINK,))
+    effect = context.render("notes.plan_affected", exercises=format_names(planned_ids))
+    return Reply(f"{text} {effect}", links=(MEMORY_LINK,), proposal=proposal)
+
+
+def list_family_ids(mention: ExerciseMention) -> list[str]:
+    """The candidates with the best one's movement, so that "bench" leaves out the bench dip."""
+    candidates = [load_catalogue()[exercise_id] for exercise_id in mention.candidate_ids]
+    if mention.text.casefold().removesuffix("s") == candidates[0].name.casefold():
+        return [candidates[0].id]
+    return [
+        item.id for item in candidates if item.movement_pattern == candidates[0].movement_pattern
+    ]
+
+
+def format_family(mention: ExerciseMention) -> str:
+    """The user's own word for a family of exercises, or the name of a single one."""
+    exercise_ids = list_family_ids(mention)
+    return mention.text.lower() if len(exercise_ids) > 1 else format_names(exercise_ids)

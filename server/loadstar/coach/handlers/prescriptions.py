@@ -1,0 +1,234 @@
+"""Changes the sets, reps or weight of one exercise."""
+
+from dataclasses import replace
+
+from loadstar.coach.answers.formatting import format_name
+from loadstar.coach.answers.text import contains_pattern
+from loadstar.coach.context import CoachContext
+from loadstar.coach.handlers.drafts import (
+    describe_planned,
+    describe_trimming,
+    draft_session_change,
+    find_change,
+    join_sentences,
+)
+from loadstar.coach.handlers.limits import check_counts, offer_longer_sessions
+from loadstar.coach.handlers.lookup import (
+    Occurrence,
+    ask_for_exercise,
+    describe_scope,
+    find_occurrence,
+    get_scope,
+    report_not_planned,
+)
+from loadstar.coach.interpretation.types import Direction, Slots
+from loadstar.coach.replies import QuickReply, Reply, Request, update_slots
+from loadstar.exercises.types import LoadType
+from loadstar.training.engine.errors import PlanError
+from loadstar.training.engine.loads import MAX_KG, get_load_scale, is_heavier
+from loadstar.training.engine.operations import DiffScope, ModifyExercise
+from loadstar.training.engine.units import convert_to_kg
+
+# The same threshold at which a logged weight asks for confirmation.
+MAX_UNQUESTIONED_RATIO = 1.3
+# The changes that "lighter" and "more reps" stand for.
+LIGHTER_RATIO = 0.95
+REP_STEP = 2
+HOLD_STEP_SECONDS = 10
+
+
+def change_prescription(context: CoachContext, request: Request) -> Reply:
+    slots = request.slots
+    if slots.exercise is None:
+        return ask_for_exercise(context, request, "change")
+    occurrence = find_occurrence(context, slots.exercise, slots)
+    if occurrence is None:
+        return report_not_planned(context, request, slots.exercise)
+
+    operation = _build_operation(context, request, occurrence)
+    if operation is None:
+        return _ask_for_change(context, request, occurrence)
+    check_counts(occurrence.exercise, operation.set_count, operation.reps)
+    if operation.kg is not None and not request.is_confirmed:
+        _check_weight(context, operation.kg)
+        if question := _question_weight(context, request, occurrence, operation.kg):
+            return question
+    return _propose_change(context, request, occurrence, operation)
+
+
+def _build_operation(
+    context: CoachContext, request: Request, occurrence: Occurrence
+) -> ModifyExercise | None:
+    """Return None if the request does not say what to change."""
+    slots, planned = request.slots, occurrence.planned
+    if (slots.set_count, slots.rep_count, slots.weight) == (None, None, None):
+        return _build_step(context, request, occurrence) if slots.direction else None
+
+    def apply_amount(current: float, amount: float, is_difference: bool) -> float:
+        if not is_difference:
+            return amount
+        return current - amount if slots.direction == Direction.DECREASE else current + amount
+
+    operation = ModifyExercise("modify_exercise", planned.exercise_id)
+    if slots.set_count is not None:
+        count = apply_amount(
+            planned.working_set_count, slots.set_count, slots.is_set_count_difference
+        )
+        operation = replace(operation, set_count=int(count))
+    if slots.rep_count is not None:
+        reps = apply_amount(_get_reps(occurrence), slots.rep_count, slots.is_rep_count_difference)
+        operation = replace(operation, reps=int(reps))
+    if slots.weight is not None:
+        kg = convert_to_kg(slots.weight, slots.weight_unit or context.profile.weight_unit)
+        kg = apply_amount(planned.sets[-1].target_kg, kg, slots.is_weight_difference)
+        operation = replace(operation, kg=kg)
+    return operation
+
+
+def _build_step(context: CoachContext, request: Request, occurrence: Occurrence) -> ModifyExercise:
+    """A small change in the request's direction: of weight, unless it speaks of sets or reps."""
+    exercise, planned = occurrence.exercise, occurrence.planned
+    is_increase = request.slots.direction == Direction.INCREASE
+    sign = 1 if is_increase else -1
+    operation = ModifyExercise("modify_exercise", exercise.id)
+    if contains_pattern(request.text, "sets?|volume"):
+        return replace(operation, set_count=planned.working_set_count + sign)
+    if contains_pattern(request.text, "reps?") or exercise.bodyweight_ratios is None:
+        step = HOLD_STEP_SECONDS if exercise.load_type == LoadType.HOLD else REP_STEP
+        return replace(operation, reps=max(1, _get_reps(occurrence) + sign * step))
+
+    scale = get_load_scale(exercise, context.state.profile.load_settings)
+    kg = planned.sets[-1].target_kg
+    # More assistance makes an exercise easier.
+    if is_increase != (exercise.load_type == LoadType.ASSISTED):
+        return replace(operation, kg=scale.get_next_heavier(kg))
+    lighter_kg = min(scale.get_next_lighter(kg), scale.round_to_nearest(kg * LIGHTER_RATIO))
+    return replace(operation, kg=lighter_kg)
+
+
+def _get_reps(occurrence: Occurrence) -> int:
+    last_set = occurrence.planned.sets[-1]
+    return last_set.target_duration_seconds or last_set.target_reps
+
+
+def _check_weight(context: CoachContext, kg: float) -> None:
+    if not 0 <= kg <= MAX_KG:
+        raise PlanError(f"I can plan weights from 0 to {context.format_weight(MAX_KG)}.")
+
+
+def _question_weight(
+    context: CoachContext, request: Request, occurrence: Occurrence, kg: float
+) -> Reply | None:
+    """Ask before proposing a weight far above the user's best, or the estimate if none exists."""
+    exercise, target_kg = occurrence.exercise, occurrence.planned.sets[-1].target_kg
+    if not exercise.has_external_load:
+        return None
+    scale = get_load_scale(exercise, context.state.profile.load_settings)
+    best_kg = context.state.get_history(exercise.id).calculate_bests().kg
+    step_kg = scale.get_next_heavier(target_kg)
+    if not is_heavier(kg, max((best_kg or target_kg) * MAX_UNQUESTIONED_RATIO, step_kg)):
+        return None
+
+    weight = context.format_weight(kg)
+    text = context.render(
+        "prescriptions.above_best" if best_kg else "prescriptions.above_estimate",
+        exercise=format_name(exercise),
+        weight=weight,
+        reference=context.format_weight(best_kg or target_kg),
+    )
+    confirmation = QuickReply(f"Yes, {weight}", replace(request, is_confirmed=True))
+    unit = context.profile.weight_unit
+    smaller = update_slots(
+        request,
+        weight=step_kg / convert_to_kg(1, unit),
+        weight_unit=unit,
+        is_weight_difference=False,
+    )
+    chips = (QuickReply(f"Make it {context.format_weight(step_kg)}", smaller), confirmation)
+    return Reply(text, chips, yes_reply=confirmation, exercise_id=exercise.id)
+
+
+def _ask_for_change(context: CoachContext, request: Request, occurrence: Occurrence) -> Reply:
+    exercise, number = occurrence.exercise, request.slots.number
+    base = replace(
+        request, text="", slots=Slots(exercise=request.slots.exercise, scope=request.slots.scope)
+    )
+    if number:
+        options = {
+            f"{round(number)} sets": update_slots(base, set_count=round(number)),
+            f"{round(number)} reps": update_slots(base, rep_count=round(number)),
+            f"{number:g} {context.profile.weight_unit}": update_slots(base, weight=number),
+        }
+    else:
+        set_count = occurrence.planned.working_set_count
+        options = {
+            "Make it harder": update_slots(base, direction=Direction.INCREASE),
+            "Make it easier": update_slots(base, direction=Direction.DECREASE),
+            "One more set": update_slots(base, set_count=set_count + 1),
+            "One set fewer": update_slots(base, set_count=set_count - 1),
+        }
+    text = context.render(
+        "prescriptions.ask_change",
+        exercise=format_name(exercise),
+        prescription=describe_planned(context, occurrence.planned),
+    )
+    chips = tuple(
+        QuickReply(label, option, f"^{label.split()[-1]}$" if number else None)
+        for label, option in options.items()
+    )
+    return Reply(text, chips, exercise_id=exercise.id)
+
+
+def _propose_change(
+    context: CoachContext, request: Request, occurrence: Occurrence, operation: ModifyExercise
+) -> Reply:
+    exercise, session = occurrence.exercise, occurrence.session
+    scope = get_scope(request.slots, session)
+    proposal = draft_session_change(context, session, operation, scope=scope)
+    change = find_change(proposal, exercise.id)
+    if change is None or change.before is None or change.after is None:
+        return _report_no_change(context, occurrence, operation)
+
+    # A lasting weight holds until the next performance, from which progression continues.
+    is_weight_only = operation.set_count is None and operation.reps is None
+    is_starting_weight = scope == DiffScope.TEMPLATE and is_weight_only
+    text = context.render(
+        "prescriptions.change",
+        exercise=format_name(exercise),
+        before=describe_planned(context, change.before),
+        after=describe_planned(context, change.after),
+        scope="starting next time"
+        if is_starting_weight
+        else describe_scope(context, scope, session),
+    )
+    old_kg, new_kg = change.before.sets[-1].target_kg, change.after.sets[-1].target_kg
+    notes = []
+    if operation.kg is None and new_kg != old_kg:
+        notes.append("The weight moves with the reps, so the effort stays the same.")
+    if operation.kg is not None and context.format_weight(operation.kg) != context.format_weight(
+        new_kg
+    ):
+        notes.append("That’s the nearest weight you can load.")
+    if change.after.working_set_count < (operation.set_count or 0):
+        notes.append("That’s as many sets as there’s time for.")
+    notes.append(describe_trimming(context, proposal, {exercise.id}))
+    return Reply(join_sentences(text, *notes), proposal=proposal, exercise_id=exercise.id)
+
+
+def _report_no_change(
+    context: CoachContext, occurrence: Occurrence, operation: ModifyExercise
+) -> Reply:
+    exercise, planned = occurrence.exercise, occurrence.planned
+    if (operation.set_count or 0) > planned.working_set_count:
+        text = context.render(
+            "exercises.no_time",
+            addition=f"more sets of {format_name(exercise)}",
+            minutes=context.profile.session_minutes,
+        )
+        return Reply(text, offer_longer_sessions(context), exercise_id=exercise.id)
+    text = context.render(
+        "prescriptions.unchanged",
+        exercise=format_name(exercise),
+        prescription=describe_planned(context, planned),
+    )
+    return Reply(text, exercise_id=exercise.id)

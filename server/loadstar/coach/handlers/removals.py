@@ -1,0 +1,96 @@
+"""Takes exercises out of the plan."""
+
+from loadstar.coach.answers.formatting import format_name
+from loadstar.coach.context import CoachContext
+from loadstar.coach.handlers.drafts import (
+    draft_plan_change,
+    draft_session_change,
+    format_names,
+    join_sentences,
+)
+from loadstar.coach.handlers.lookup import (
+    Occurrence,
+    ask_for_exercise,
+    describe_session,
+    find_occurrence,
+    find_similar_planned,
+    get_scope,
+    report_not_planned,
+)
+from loadstar.coach.interpretation.types import ExerciseMention, Intent
+from loadstar.coach.replies import QuickReply, Reply, Request, create_mention, create_request
+from loadstar.training.engine.operations import DiffScope, ExcludeExercises, RemoveExercise
+from loadstar.training.proposals.models import ChangeProposal
+
+
+def remove_exercise(context: CoachContext, request: Request) -> Reply:
+    slots = request.slots
+    if slots.exercise is None:
+        return ask_for_exercise(context, request, "drop")
+    found = {
+        mention: _find_removable(context, request, mention)
+        for mention in (slots.exercise, *slots.other_exercises)
+    }
+    occurrences = list({item.exercise.id: item for item in found.values() if item}.values())
+    if not occurrences:
+        return report_not_planned(context, request, slots.exercise)
+
+    first = occurrences[0]
+    if get_scope(slots, first.session) == DiffScope.SESSION:
+        text, proposal = _remove_from_session(context, occurrences)
+    else:
+        text, proposal = _remove_from_plan(context, occurrences)
+    swap = QuickReply("Swap it instead", create_request(Intent.SWAP_EXERCISE, slots))
+    return Reply(
+        join_sentences(*(_describe_mismatch(context, *item) for item in found.items()), text),
+        (swap,)
+        if len(occurrences) == 1 and first.exercise.id in slots.exercise.candidate_ids
+        else (),
+        proposal=proposal,
+        exercise_id=first.exercise.id,
+    )
+
+
+def _find_removable(
+    context: CoachContext, request: Request, mention: ExerciseMention
+) -> Occurrence | None:
+    """A family name such as "lunges" also covers a planned exercise of the same movement."""
+    occurrence = find_occurrence(context, mention, request.slots)
+    if occurrence or len(mention.candidate_ids) == 1:
+        return occurrence
+    similar = find_similar_planned(context, context.resolve_exercise(mention))
+    return find_occurrence(context, create_mention(similar), request.slots) if similar else None
+
+
+def _describe_mismatch(
+    context: CoachContext, mention: ExerciseMention, occurrence: Occurrence | None
+) -> str:
+    if occurrence is None:
+        return f"{context.resolve_exercise(mention).name} isn’t in your plan."
+    if occurrence.exercise.id not in mention.candidate_ids:
+        return f"The closest thing in your plan is {format_name(occurrence.exercise)}."
+    return ""
+
+
+def _remove_from_session(
+    context: CoachContext, occurrences: list[Occurrence]
+) -> tuple[str, ChangeProposal]:
+    session = occurrences[0].session
+    exercise_ids = [item.exercise.id for item in occurrences if item.planned in session.exercises]
+    operations = (RemoveExercise("remove_exercise", exercise_id) for exercise_id in exercise_ids)
+    proposal = draft_session_change(context, session, *operations)
+    text = context.render(
+        "exercises.remove_once",
+        exercises=format_names(exercise_ids),
+        session=describe_session(context, session),
+    )
+    return text, proposal
+
+
+def _remove_from_plan(
+    context: CoachContext, occurrences: list[Occurrence]
+) -> tuple[str, ChangeProposal]:
+    exercise_ids = [item.exercise.id for item in occurrences]
+    operation = ExcludeExercises("exclude_exercises", exercise_ids, should_replace=False)
+    proposal = draft_plan_change(context, operation)
+    return context.render("exercises.remove", exercises=format_names(exercise_ids)), proposal

@@ -1,0 +1,140 @@
+"""Changes the training days and the length of every session."""
+
+import calendar
+import itertools
+from collections.abc import Collection
+
+from loadstar.coach.answers.text import contains_pattern
+from loadstar.coach.context import CoachContext
+from loadstar.coach.handlers.drafts import draft_plan_change
+from loadstar.coach.handlers.limits import (
+    MAX_DAY_COUNT,
+    MAX_SESSION_MINUTES,
+    MIN_DAY_COUNT,
+    MIN_SESSION_MINUTES,
+)
+from loadstar.coach.interpretation.types import Direction, Intent, Slots
+from loadstar.coach.replies import (
+    SETTINGS_LINK,
+    Question,
+    QuickReply,
+    Reply,
+    Request,
+    create_request,
+)
+from loadstar.coach.wording.formatting import format_weekdays
+from loadstar.training.engine.errors import PlanError
+from loadstar.training.engine.operations import ChangeSchedule
+from loadstar.training.engine.profile import TrainingProfile
+
+ALL_WEEKDAYS = frozenset(range(7))
+MINUTE_OPTIONS = (30, 45, 60, 75, 90)
+
+
+def change_schedule(context: CoachContext, request: Request) -> Reply:
+    slots, profile = request.slots, context.state.profile
+    if not slots.weekdays and (slots.days_per_week, slots.duration_minutes) == (None, None):
+        return _ask_for_schedule(context, request)
+    minutes = profile.session_minutes if slots.duration_minutes is None else slots.duration_minutes
+    if not MIN_SESSION_MINUTES <= minutes <= MAX_SESSION_MINUTES:
+        raise PlanError(
+            f"A regular session can be {MIN_SESSION_MINUTES} to {MAX_SESSION_MINUTES} minutes long."
+        )
+    weekdays = _read_weekdays(request, profile)
+    _check_day_count(len(weekdays))
+
+    facts = {"weekdays": format_weekdays(weekdays), "minutes": minutes}
+    if (weekdays, minutes) == (set(profile.weekdays), profile.session_minutes):
+        return Reply(context.render("settings_changes.same_schedule", **facts))
+    proposal = draft_plan_change(context, ChangeSchedule("change_schedule", weekdays, minutes))
+    text = context.render(
+        "settings_changes.schedule",
+        before=proposal.comparison.before.working_set_count,
+        after=proposal.comparison.after.working_set_count,
+        **facts,
+    )
+    explanation = (
+        "I space the days for recovery, keep as many of your current ones as I can, and split "
+        "the work to suit their number. Name other days if they suit you better."
+    )
+    is_chosen = not slots.weekdays and weekdays != set(profile.weekdays)
+    return Reply(text, proposal=proposal, explanation=explanation if is_chosen else None)
+
+
+def choose_weekdays(day_count: int, allowed: Collection[int], current: Collection[int]) -> set[int]:
+    """Return the most evenly spaced days, and of those the closest to `current`."""
+
+    def get_rank(weekdays: tuple[int, ...]) -> tuple[int, int, int]:
+        gaps = (b - a for a, b in itertools.pairwise((*weekdays, weekdays[0] + 7)))
+        weekend_count = sum(weekday >= calendar.SATURDAY for weekday in weekdays)
+        return sum(gap**2 for gap in gaps), len(set(weekdays).difference(current)), weekend_count
+
+    return set(min(itertools.combinations(sorted(allowed), day_count), key=get_rank))
+
+
+def _read_weekdays(request: Request, profile: TrainingProfile) -> set[int]:
+    named, current = set(request.slots.weekdays), set(profile.weekdays)
+    day_count = request.slots.days_per_week
+    if named and day_count in (None, len(named)):
+        if day_count is None and _is_edit(request.text, named, current):
+            # Naming a training day drops it, and naming a free day adds it.
+            return current ^ named
+        return named
+    if day_count is None or day_count == len(current):
+        return current
+    _check_day_count(day_count)
+    allowed = ALL_WEEKDAYS - profile.blocked_weekdays
+    if day_count > len(allowed):
+        raise PlanError(f"The days you’ve ruled out leave only {format_weekdays(allowed)}.")
+    return choose_weekdays(day_count, allowed, current | named)
+
+
+def _is_edit(text: str, named: set[int], current: set[int]) -> bool:
+    """Whether `text` adds, drops or exchanges days, as opposed to listing all of them."""
+    if len(named) == 1:
+        return True
+    if named.isdisjoint(current):
+        return contains_pattern(text, "add|also|too|as well")
+    if named <= current:
+        return contains_pattern(text, "drop|remove|stop|cut|no more")
+    is_one_for_one = len(named) == 2 * len(named & current)
+    return is_one_for_one and contains_pattern(
+        text, r"instead of|swap|replace|\w+days? to \w+days?"
+    )
+
+
+def _check_day_count(day_count: int) -> None:
+    if day_count > MAX_DAY_COUNT:
+        raise PlanError(f"I plan up to {MAX_DAY_COUNT} days a week, since you grow on the day off.")
+    if day_count < MIN_DAY_COUNT:
+        raise PlanError(
+            f"I plan at least {MIN_DAY_COUNT} days a week. They can be as short as "
+            f"{MIN_SESSION_MINUTES} minutes, and a missed one simply waits for you."
+        )
+
+
+def _ask_for_schedule(context: CoachContext, request: Request) -> Reply:
+    profile, direction = context.state.profile, request.slots.direction
+    is_about_length = request.intent == Intent.SHORTEN_SESSION or contains_pattern(
+        request.text, "long|longer|short|shorter|length|minutes"
+    )
+    if is_about_length:
+        slot_name, current = "duration_minutes", profile.session_minutes
+        options = {f"{n} minutes": (n, Slots(duration_minutes=n)) for n in MINUTE_OPTIONS}
+    else:
+        slot_name, current = "days_per_week", len(profile.weekdays)
+        day_counts = range(MIN_DAY_COUNT, MAX_DAY_COUNT + 1)
+        options = {f"{n} days a week": (n, Slots(days_per_week=n)) for n in day_counts}
+    chips = tuple(
+        QuickReply(label, create_request(Intent.CHANGE_SCHEDULE, slots))
+        for label, (value, slots) in options.items()
+        if (value > current and direction != Direction.DECREASE)
+        or (value < current and direction != Direction.INCREASE)
+    )
+    text = context.render(
+        "settings_changes.ask_schedule",
+        weekdays=format_weekdays(profile.weekdays),
+        minutes=profile.session_minutes,
+    )
+    question = Question(create_request(Intent.CHANGE_SCHEDULE), slot_name)
+    return Reply(text, chips, (SETTINGS_LINK,), question=question)

@@ -1,0 +1,213 @@
+"""Shortens, lightens, moves or skips one session."""
+
+import datetime as dt
+
+from loadstar.coach.context import CoachContext
+from loadstar.coach.handlers.drafts import (
+    draft_plan_change,
+    draft_session_change,
+    format_names,
+    join_sentences,
+)
+from loadstar.coach.handlers.limits import MAX_SESSION_MINUTES, MIN_SHORTENED_MINUTES
+from loadstar.coach.handlers.lookup import describe_session, find_session, get_scope
+from loadstar.coach.handlers.schedule import change_schedule
+from loadstar.coach.interpretation.types import Intent, Scope, Slots
+from loadstar.coach.replies import (
+    Question,
+    QuickReply,
+    Reply,
+    Request,
+    create_request,
+    update_slots,
+)
+from loadstar.coach.wording.formatting import format_date, format_day, format_list
+from loadstar.training.engine.dates import HORIZON_DAYS, ONE_DAY
+from loadstar.training.engine.errors import PlanError
+from loadstar.training.engine.operations import (
+    DiffScope,
+    LightenSession,
+    MoveSession,
+    ShortenSession,
+    SkipSession,
+    StartDeload,
+)
+from loadstar.training.engine.plan import ResolvedSession
+
+MINUTE_OPTIONS = (45, 30, 20, 15, 10)
+MAX_OPTION_COUNT = 3
+
+
+def shorten_session(context: CoachContext, request: Request) -> Reply:
+    minutes = request.slots.duration_minutes
+    if request.slots.scope == Scope.FROM_NOW_ON:
+        return change_schedule(context, request)
+    session = find_session(context.sessions, request)
+    if session is None:
+        return _report_rest_day(context, request)
+    if minutes is None or minutes < MIN_SHORTENED_MINUTES:
+        return _ask_for_minutes(context, request, session)
+
+    facts = {"session": describe_session(context, session), "before": session.estimated_minutes}
+    if minutes >= session.estimated_minutes:
+        return Reply(context.render("session_changes.already_short", **facts))
+    operation = ShortenSession("shorten_session", min(minutes, MAX_SESSION_MINUTES))
+    proposal = draft_session_change(context, session, operation)
+    comparison = proposal.comparison
+    removed_ids = [c.before.exercise_id for c in comparison.changes if c.before and not c.after]
+    text = context.render(
+        "session_changes.shorten", after=comparison.after.minutes_per_session, **facts
+    )
+    return Reply(
+        join_sentences(text, f"It leaves out {format_names(removed_ids)}." if removed_ids else ""),
+        proposal=proposal,
+        explanation=(
+            "The big lifts do the most for your time, so I trim rest and accessory sets first."
+        ),
+    )
+
+
+def move_session(context: CoachContext, request: Request) -> Reply:
+    session = find_session(_list_unstarted(context), request)
+    if session is None:
+        return _report_rest_day(context, request)
+    date = request.slots.session_date
+    if date is None or date == session.date:
+        return _ask_for_date(context, request, session)
+    try:
+        proposal = draft_session_change(context, session, MoveSession("move_session", date))
+    except PlanError as error:
+        return _ask_for_date(context, request, session, error.message)
+
+    text = context.render(
+        "session_changes.move",
+        session=describe_session(context, session),
+        date=format_day(date, context.today).removeprefix("on "),
+    )
+    _, *displaced = proposal.comparison.date_changes
+    moves = [
+        f"{change.session_name} to {format_date(change.after, context.today)}"
+        for change in displaced
+        if change.after
+    ]
+    note = f"That shifts {format_list(moves)}." if moves else ""
+    return Reply(join_sentences(text, note), proposal=proposal)
+
+
+def skip_session(context: CoachContext, request: Request) -> Reply:
+    session = find_session(context.sessions, request)
+    if session is None:
+        return _report_rest_day(context, request)
+    proposal = draft_session_change(context, session, SkipSession("skip_session"))
+    move = create_request(Intent.MOVE_SESSION, Slots(source_date=session.date))
+    shorten = create_request(Intent.SHORTEN_SESSION, Slots(session_date=session.date))
+    return Reply(
+        context.render("session_changes.skip", session=describe_session(context, session)),
+        (QuickReply("Move it instead", move), QuickReply("Do a short one instead", shorten)),
+        proposal=proposal,
+    )
+
+
+def request_deload(context: CoachContext, request: Request) -> Reply:
+    if get_scope(request.slots) == DiffScope.SESSION:
+        return _lighten_session(context, request)
+    proposal = draft_plan_change(context, StartDeload("start_deload"))
+    text = context.render(
+        "session_changes.deload",
+        start=format_day(_list_unstarted(context)[0].date, context.today),
+        before=proposal.comparison.before.working_set_count,
+        after=proposal.comparison.after.working_set_count,
+    )
+    one_session = create_request(Intent.REQUEST_DELOAD, Slots(scope=Scope.TODAY_ONLY))
+    return Reply(
+        text,
+        (QuickReply("Just one lighter session", one_session),),
+        proposal=proposal,
+        explanation=(
+            "Fatigue fades much faster than strength. An easy week clears it while you keep "
+            "practising the lifts, and it never lowers your targets."
+        ),
+    )
+
+
+def _lighten_session(context: CoachContext, request: Request) -> Reply:
+    session = find_session(context.sessions, request)
+    if session is None:
+        return _report_rest_day(context, request)
+    name = describe_session(context, session)
+    proposal = draft_session_change(context, session, LightenSession("lighten_session"))
+    if not proposal.comparison.changes:
+        return Reply(f"I’ve already made {name} a lighter one. Stop any set early if you need to.")
+    text = context.render(
+        "session_changes.lighten",
+        session=name,
+        before=proposal.comparison.before.working_set_count,
+        after=proposal.comparison.after.working_set_count,
+    )
+    return Reply(text, proposal=proposal)
+
+
+def _list_unstarted(context: CoachContext) -> list[ResolvedSession]:
+    return [session for session in context.sessions if not session.is_started]
+
+
+def _report_rest_day(context: CoachContext, request: Request) -> Reply:
+    """The request names a date that has no open session."""
+    slot_name = "source_date" if request.intent == Intent.MOVE_SESSION else "session_date"
+    date: dt.date = getattr(request.slots, slot_name)
+    unstarted = _list_unstarted(context)
+    session = next((item for item in unstarted if item.date > date), unstarted[0])
+    choice = QuickReply(f"Yes, {session.name}", update_slots(request, **{slot_name: session.date}))
+    text = context.render(
+        "session_changes.rest_day",
+        day=format_day(date, context.today),
+        session=describe_session(context, session),
+    )
+    return Reply(text, (choice,), yes_reply=choice)
+
+
+def _ask_for_minutes(context: CoachContext, request: Request, session: ResolvedSession) -> Reply:
+    options = [minutes for minutes in MINUTE_OPTIONS if minutes < session.estimated_minutes]
+    chips = tuple(
+        QuickReply(f"{minutes} minutes", update_slots(request, duration_minutes=minutes))
+        for minutes in options[:MAX_OPTION_COUNT]
+    )
+    text = context.render(
+        "session_changes.ask_minutes",
+        session=describe_session(context, session),
+        minutes=session.estimated_minutes,
+    )
+    if request.slots.duration_minutes is not None:
+        text = f"{MIN_SHORTENED_MINUTES} minutes is the shortest I can plan. Could you manage that?"
+        shortest = update_slots(request, duration_minutes=MIN_SHORTENED_MINUTES)
+        choice = QuickReply(f"{MIN_SHORTENED_MINUTES} minutes", shortest)
+        return Reply(text, (choice,), yes_reply=choice)
+    return Reply(
+        text, chips, question=Question(request, "duration_minutes", next(iter(chips), None))
+    )
+
+
+def _ask_for_date(
+    context: CoachContext, request: Request, session: ResolvedSession, problem: str = ""
+) -> Reply:
+    today, state = context.today, context.state
+    taken_dates = {item.date for item in (*context.sessions, *state.started_sessions)}
+    free_dates = [
+        date
+        for date in (today + offset * ONE_DAY for offset in range(HORIZON_DAYS))
+        if date not in taken_dates and date.weekday() not in state.profile.blocked_weekdays
+    ]
+    nearest = sorted(free_dates, key=lambda date: abs(date - session.date))[:MAX_OPTION_COUNT]
+    request = update_slots(request, source_date=session.date)
+    chips = tuple(
+        QuickReply(_format_date_label(date, today), update_slots(request, session_date=date))
+        for date in sorted(nearest)
+    )
+    text = context.render("session_changes.ask_date", session=describe_session(context, session))
+    question = Question(request, "session_date", next(iter(chips), None))
+    return Reply(join_sentences(problem, text), chips, question=question)
+
+
+def _format_date_label(date: dt.date, today: dt.date) -> str:
+    label = format_day(date, today).removeprefix("on ")
+    return label[0].upper() + label[1:]

@@ -1,0 +1,180 @@
+"""Replaces one exercise with another."""
+
+from loadstar.coach.answers.formatting import format_name
+from loadstar.coach.answers.text import contains_pattern
+from loadstar.coach.context import CoachContext
+from loadstar.coach.handlers.drafts import (
+    describe_planned,
+    describe_trimming,
+    draft_session_change,
+    find_change,
+    join_sentences,
+)
+from loadstar.coach.handlers.lookup import (
+    Occurrence,
+    ask_for_exercise,
+    describe_obstacle,
+    describe_scope,
+    find_occurrence,
+    find_similar_planned,
+    get_scope,
+    report_not_planned,
+)
+from loadstar.coach.interpretation.types import ExerciseMention
+from loadstar.coach.replies import (
+    SETTINGS_LINK,
+    Question,
+    QuickReply,
+    Reply,
+    Request,
+    create_mention,
+    update_slots,
+)
+from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.types import Exercise
+from loadstar.training.engine.operations import ReplaceExercise
+from loadstar.training.engine.substitution import rank_replacements
+
+MAX_OPTION_COUNT = 3
+
+
+def swap_exercise(context: CoachContext, request: Request) -> Reply:
+    request = _infer_replaced_exercise(context, request)
+    slots = request.slots
+    if slots.exercise is None:
+        return ask_for_exercise(context, request, "swap")
+    occurrence = find_occurrence(context, slots.exercise, slots)
+    if occurrence is None:
+        return report_not_planned(context, request, slots.exercise)
+
+    options = _list_replacements(context, request, occurrence)
+    if slots.replacement:
+        replacement = _resolve_replacement(context, slots.replacement, occurrence, options)
+    elif options:
+        replacement = options[0]
+    else:
+        text = context.render("exercises.no_swap", exercise=format_name(occurrence.exercise))
+        return Reply(text, links=(SETTINGS_LINK,), exercise_id=occurrence.exercise.id)
+
+    chips = tuple(
+        QuickReply(option.name, update_slots(request, replacement=create_mention(option)))
+        for option in options
+        if option != replacement
+    )[:MAX_OPTION_COUNT]
+    if obstacle := _describe_swap_obstacle(context, occurrence, replacement):
+        if not chips:
+            return Reply(obstacle)
+        question = Question(request, "replacement", chips[0])
+        return Reply(f"{obstacle} Would one of these do?", chips, question=question)
+    return _propose_swap(context, request, occurrence, replacement, chips)
+
+
+def _infer_replaced_exercise(context: CoachContext, request: Request) -> Request:
+    """In "can I do front squats instead?", the planned lift of that movement is the one to go."""
+    slots = request.slots
+    if slots.exercise and not slots.replacement:
+        is_planned = find_occurrence(context, slots.exercise, slots) is not None
+        if not is_planned and contains_pattern(request.text, "instead(?! of)|switch to|rather"):
+            request = update_slots(request, exercise=None, replacement=slots.exercise)
+    replacement = request.slots.replacement
+    if request.slots.exercise or replacement is None:
+        return request
+    similar = find_similar_planned(context, context.resolve_exercise(replacement))
+    return update_slots(request, exercise=create_mention(similar)) if similar else request
+
+
+def _list_replacements(
+    context: CoachContext, request: Request, occurrence: Occurrence
+) -> list[Exercise]:
+    """The closest first, after any that use the equipment or the difficulty asked for."""
+    exercise, slots = occurrence.exercise, request.slots
+    taken_ids = {
+        item.exercise_id
+        for session in context.sessions
+        if any(other.exercise_id == exercise.id for other in session.exercises)
+        for item in session.exercises
+    }
+    missing = set(slots.missing_equipment)
+    requested = set(slots.equipment) - missing
+    wants_harder = contains_pattern(request.text, "harder|tougher|challenging")
+    preferred_id = exercise.harder_variant_id if wants_harder else None
+    options = [
+        option
+        for option in rank_replacements(exercise, context.state.profile, preferred_id)
+        if option.id not in taken_ids and missing.isdisjoint(option.required_equipment)
+    ]
+    return sorted(options, key=lambda option: requested.isdisjoint(option.required_equipment))
+
+
+def _resolve_replacement(
+    context: CoachContext, mention: ExerciseMention, occurrence: Occurrence, options: list[Exercise]
+) -> Exercise:
+    """Return the best candidate that the user can do, or the best one if there is none."""
+    candidates = [load_catalogue()[exercise_id] for exercise_id in mention.candidate_ids]
+    return min(
+        candidates,
+        key=lambda candidate: (
+            _describe_swap_obstacle(context, occurrence, candidate) is not None,
+            candidate not in options,
+        ),
+    )
+
+
+def _describe_swap_obstacle(
+    context: CoachContext, occurrence: Occurrence, replacement: Exercise
+) -> str | None:
+    if any(item.exercise_id == replacement.id for item in occurrence.session.exercises):
+        return f"{replacement.name} is already in {occurrence.session.name}."
+    return describe_obstacle(context, replacement)
+
+
+def _propose_swap(
+    context: CoachContext,
+    request: Request,
+    occurrence: Occurrence,
+    replacement: Exercise,
+    chips: tuple[QuickReply, ...],
+) -> Reply:
+    exercise, session = occurrence.exercise, occurrence.session
+    scope = get_scope(request.slots, session)
+    operation = ReplaceExercise("replace_exercise", exercise.id, replacement.id)
+    proposal = draft_session_change(context, session, operation, scope=scope)
+    change = find_change(proposal, replacement.id)
+    if change is None or change.after is None:
+        minutes = context.profile.session_minutes
+        text = context.render(
+            "exercises.no_time", addition=format_name(replacement), minutes=minutes
+        )
+        return Reply(text, chips)
+
+    text = context.render(
+        "exercises.swap",
+        exercise=format_name(exercise),
+        replacement=format_name(replacement),
+        prescription=describe_planned(context, change.after),
+        scope=describe_scope(context, scope, session),
+    )
+    relation = _describe_relation(exercise, replacement)
+    is_other_muscle = exercise.primary_muscle != replacement.primary_muscle
+    return Reply(
+        join_sentences(
+            text,
+            relation if is_other_muscle else "",
+            describe_trimming(context, proposal, {exercise.id}),
+        ),
+        chips,
+        proposal=proposal,
+        exercise_id=replacement.id,
+        explanation=f"{relation} {change.after.reason.text}",
+    )
+
+
+def _describe_relation(exercise: Exercise, replacement: Exercise) -> str:
+    name, muscle = format_name(exercise), exercise.primary_muscle
+    if replacement.primary_muscle != muscle:
+        return (
+            f"It mainly works your {replacement.primary_muscle}, where {name} works your {muscle}."
+        )
+    if replacement.movement_pattern == exercise.movement_pattern:
+        return f"{replacement.name} is the same movement as {name}, and works your {muscle} too."
+    return f"{replacement.name} trains your {muscle}, as {name} does."

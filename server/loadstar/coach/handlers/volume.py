@@ -1,0 +1,177 @@
+"""Changes the weekly sets of a muscle."""
+
+from collections.abc import Iterable
+
+from loadstar.coach.context import CoachContext
+from loadstar.coach.handlers.drafts import (
+    describe_trimming,
+    draft_session_change,
+    format_names,
+    join_sentences,
+)
+from loadstar.coach.handlers.limits import MAX_SET_COUNT, offer_longer_sessions
+from loadstar.coach.handlers.lookup import list_planned_ids, list_rotation
+from loadstar.coach.interpretation.types import Direction
+from loadstar.coach.replies import Question, QuickReply, Reply, Request, update_slots
+from loadstar.coach.wording.formatting import format_list
+from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.types import Exercise, MovementPattern, Muscle
+from loadstar.training.engine.operations import (
+    AddExercise,
+    DiffScope,
+    ExerciseOperation,
+    ModifyExercise,
+    RemoveExercise,
+)
+from loadstar.training.engine.plan import ResolvedSession
+from loadstar.training.engine.profile import is_eligible, is_paused, suits_ability
+from loadstar.training.engine.volume import count_sets_by_muscle
+from loadstar.training.proposals.models import ChangeProposal
+
+DEFAULT_SET_DIFFERENCE = 2
+MAX_SET_DIFFERENCE = 6
+# Beyond this, further sets go to a new exercise.
+MAX_SETS_PER_EXERCISE = 5
+HIGH_WEEKLY_SET_COUNT = 20
+
+
+def change_volume(context: CoachContext, request: Request) -> Reply:
+    slots = request.slots
+    muscles = slots.muscles or ((slots.muscle,) if slots.muscle else ())
+    if not muscles:
+        return _ask_for_muscle(context, request)
+    sign = -1 if slots.direction == Direction.DECREASE else 1
+    difference = sign * min(slots.set_count or DEFAULT_SET_DIFFERENCE, MAX_SET_DIFFERENCE)
+
+    drafts = [
+        draft_session_change(context, session, *operations, scope=DiffScope.TEMPLATE)
+        for session in list_rotation(context)
+        if (operations := _build_operations(context, session, muscles, difference))
+    ]
+    effective = [item for item in drafts if sign * sum(_count_changes(item, muscles)) > 0]
+    if not effective:
+        return _report_no_change(context, muscles, is_increase=sign > 0, has_drafts=bool(drafts))
+    proposal = min(
+        effective,
+        key=lambda item: (
+            sum(abs(change - difference) for change in _count_changes(item, muscles)),
+            len(item.comparison.changes),
+        ),
+    )
+    return _describe_proposal(context, proposal, muscles)
+
+
+def _ask_for_muscle(context: CoachContext, request: Request) -> Reply:
+    chips = tuple(
+        QuickReply(muscle.capitalize(), update_slots(request, muscle=muscle)) for muscle in Muscle
+    )
+    return Reply(
+        context.render("volume_changes.ask_muscle"), chips, question=Question(request, "muscle")
+    )
+
+
+def _build_operations(
+    context: CoachContext, session: ResolvedSession, muscles: Iterable[Muscle], difference: int
+) -> list[ExerciseOperation]:
+    operations = (_build_operation(context, session, muscle, difference) for muscle in muscles)
+    built = [operation for operation in operations if operation]
+    removal_count = sum(isinstance(operation, RemoveExercise) for operation in built)
+    return built if removal_count < len(session.exercises) else []
+
+
+def _build_operation(
+    context: CoachContext, session: ResolvedSession, muscle: Muscle, difference: int
+) -> ExerciseOperation | None:
+    """Change the session's last exercise for `muscle`, or add one."""
+    catalogue = load_catalogue()
+    direct = [
+        item
+        for item in session.exercises
+        if catalogue[item.exercise_id].primary_muscle == muscle and not item.is_paused
+    ]
+    if direct:
+        exercise_id, set_count = direct[-1].exercise_id, direct[-1].working_set_count + difference
+        if set_count < 1:
+            return RemoveExercise("remove_exercise", exercise_id)
+        if set_count <= MAX_SETS_PER_EXERCISE or difference < 0:
+            return ModifyExercise("modify_exercise", exercise_id, min(set_count, MAX_SET_COUNT))
+    addition = _select_addition(context, muscle) if difference > 0 else None
+    return AddExercise("add_exercise", addition.id, difference) if addition else None
+
+
+def _select_addition(context: CoachContext, muscle: Muscle) -> Exercise | None:
+    profile, template = context.state.profile, context.state.template
+    taken_ids = {slot.exercise_id for day in template.days for slot in day.slots}
+    taken_ids.update(list_planned_ids(context))
+    candidates = (
+        exercise
+        for exercise in load_catalogue().values()
+        if exercise.primary_muscle == muscle
+        and exercise.id not in taken_ids
+        and exercise.movement_pattern != MovementPattern.OLYMPIC_LIFT
+        and is_eligible(exercise, profile)
+        and suits_ability(exercise, profile)
+        and not is_paused(exercise, profile)
+    )
+    return min(candidates, key=lambda item: (item.is_compound, item.priority), default=None)
+
+
+def _count_changes(proposal: ChangeProposal, muscles: Iterable[Muscle]) -> list[float]:
+    """The difference in weekly sets of each of `muscles`."""
+    differences = count_sets_by_muscle(
+        (planned.exercise_id, sign * planned.working_set_count * len(change.session_names))
+        for change in proposal.comparison.changes
+        for sign, planned in ((-1, change.before), (1, change.after))
+        if planned
+    )
+    return [differences[muscle] for muscle in muscles]
+
+
+def _describe_proposal(
+    context: CoachContext, proposal: ChangeProposal, muscles: tuple[Muscle, ...]
+) -> Reply:
+    totals = count_sets_by_muscle(
+        (item.exercise_id, item.working_set_count)
+        for session in list_rotation(context)
+        for item in session.exercises
+    )
+    differences = dict(zip(muscles, _count_changes(proposal, muscles), strict=True))
+    new_totals = {m: totals[m] + difference for m, difference in differences.items() if difference}
+    exercise_ids = [
+        operation.exercise_id
+        for operation in proposal.diff.operations
+        if isinstance(operation, ExerciseOperation)
+    ]
+    text = context.render(
+        "volume_changes.change",
+        totals=format_list(f"{m} from {totals[m]:g} to {new:g}" for m, new in new_totals.items()),
+        exercises=format_names(exercise_ids),
+    )
+    is_high = any(new > max(HIGH_WEEKLY_SET_COUNT, totals[m]) for m, new in new_totals.items())
+    warning = f"Past {HIGH_WEEKLY_SET_COUNT} sets a week, more work mostly adds fatigue."
+    return Reply(
+        join_sentences(
+            text, warning if is_high else "", describe_trimming(context, proposal, exercise_ids)
+        ),
+        proposal=proposal,
+        explanation=(
+            "Most people grow well on 10 to 20 sets a muscle a week. A small step lets you see "
+            "how you recover before we change more."
+        ),
+    )
+
+
+def _report_no_change(
+    context: CoachContext, muscles: tuple[Muscle, ...], *, is_increase: bool, has_drafts: bool
+) -> Reply:
+    names = format_list(muscles)
+    if not is_increase:
+        return Reply(f"Your plan has no direct work for your {names}, so there’s nothing to cut.")
+    if not has_drafts:
+        return Reply(f"I have nothing more for your {names} that fits your equipment and my notes.")
+    text = context.render(
+        "exercises.no_time",
+        addition=f"more work for your {names}",
+        minutes=context.profile.session_minutes,
+    )
+    return Reply(text, offer_longer_sessions(context))
