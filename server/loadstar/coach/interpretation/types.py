@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from enum import StrEnum
 
 from loadstar.exercises.types import BodyRegion, Equipment, Muscle
+from loadstar.training.engine.adjustments import LifeModeKind
 from loadstar.training.engine.units import WeightUnit
 
 
@@ -47,12 +48,6 @@ class Intent(StrEnum):
 class Direction(StrEnum):
     INCREASE = "increase"
     DECREASE = "decrease"
-
-
-class LifeModeKind(StrEnum):
-    TRAVEL = "travel"
-    ILLNESS = "illness"
-    BUSY = "busy"
 
 
 class Goal(StrEnum):
@@ -121,7 +116,7 @@ class Slots:
     is_weight_difference: bool = False
     duration_minutes: int | None = None
     days_per_week: int | None = None
-    # The first number that has no unit, such as the 4 in "make it 4".
+    # The last number that has no unit, such as the 4 in "make it 4".
     number: float | None = None
 
     # For a move, the new date.

@@ -1,0 +1,154 @@
+"""Trains the classifier and the splitter, and prints the accuracy on held-out voices.
+
+Usage: python -m interpreter_build [--errors PATH]
+"""
+
+import argparse
+import random
+from collections.abc import Sequence
+from dataclasses import dataclass
+from itertools import product
+from pathlib import Path
+
+import numpy as np
+
+from interpreter_build.corpus import Message, load_messages
+from interpreter_build.linear import train_linear_model
+from interpreter_build.network import merge_networks, train_network
+from interpreter_build.splitter import create_split_examples, train_splitter
+from loadstar.coach.interpretation.classifier import (
+    CLASSIFIER_PATH,
+    INTENTS,
+    EncodedRequest,
+    Weights,
+    apply_softmax,
+    compute_linear_logits,
+    compute_network_logits,
+    encode_request,
+)
+from loadstar.coach.interpretation.tokens import split_words
+from loadstar.coach.interpretation.vectors import FloatArray
+
+FOLD_COUNT = 4
+NETWORK_COUNT = 3
+REPORTED_THRESHOLDS = (0.4, 0.5, 0.6, 0.7)
+
+
+@dataclass(frozen=True)
+class Example:
+    message: Message
+    request: EncodedRequest
+    label: int
+
+
+@dataclass(frozen=True)
+class Fold:
+    held_out_examples: Sequence[Example]
+    weights: Weights
+
+
+def train_classifier(examples: Sequence[Example], network_count: int) -> Weights:
+    requests = [example.request for example in examples]
+    labels = np.array([example.label for example in examples])
+    networks = [train_network(requests, labels, seed) for seed in range(network_count)]
+    return {**train_linear_model(requests, labels), **merge_networks(networks)}
+
+
+def train_folds(examples: Sequence[Example]) -> list[Fold]:
+    """Hold each voice out of one classifier."""
+    voices = sorted({example.message.voice for example in examples})
+    folds = []
+    for index in range(FOLD_COUNT):
+        held_out_voices = voices[index::FOLD_COUNT]
+        held_out = [example for example in examples if example.message.voice in held_out_voices]
+        rest = [example for example in examples if example.message.voice not in held_out_voices]
+        folds.append(Fold(held_out, train_classifier(rest, network_count=1)))
+    return folds
+
+
+def compute_held_out_logits(folds: Sequence[Fold]) -> tuple[FloatArray, FloatArray]:
+    """Return the linear model's logits and the network's."""
+    pairs = [(item.request, fold.weights) for fold in folds for item in fold.held_out_examples]
+    return (
+        np.stack([compute_linear_logits(*pair) for pair in pairs]),
+        np.stack([compute_network_logits(*pair) for pair in pairs]),
+    )
+
+
+def fit_scales(linear: FloatArray, network: FloatArray, labels: list[int]) -> tuple[float, float]:
+    """Return the factors for the two models' logits that minimise cross-entropy."""
+
+    def measure_loss(scales: tuple[float, float]) -> float:
+        probabilities = apply_softmax(scales[0] * linear + scales[1] * network)
+        return float(-np.log(probabilities[range(len(labels)), labels] + 1e-9).mean())
+
+    grid = product([step / 4 for step in range(24)], [step / 10 for step in range(15)])
+    return min(grid, key=measure_loss)
+
+
+def scale_logits(weights: Weights, linear_scale: float, network_scale: float) -> Weights:
+    scales = dict.fromkeys(("ngram_weights", "pooled_weights", "linear_bias"), linear_scale)
+    scales |= dict.fromkeys(("output_weights", "output_bias"), network_scale)
+    return {name: array * scales.get(name, 1) for name, array in weights.items()}
+
+
+def print_accuracy(examples: Sequence[Example], probabilities: FloatArray) -> None:
+    is_correct = probabilities.argmax(axis=1) == [example.label for example in examples]
+    voices = np.array([example.message.voice for example in examples])
+    print(f"{len(examples)} held-out messages: {is_correct.mean():.1%}")
+    for voice in sorted(set(voices)):
+        print(f"  {voice}: {is_correct[voices == voice].mean():.1%}")
+    for threshold in REPORTED_THRESHOLDS:
+        is_confident = probabilities.max(axis=1) >= threshold
+        right, wrong = (is_confident & is_correct).mean(), (is_confident & ~is_correct).mean()
+        print(f"Threshold {threshold}: {right:.1%} right, {wrong:.1%} acted on wrongly")
+
+
+def write_errors(examples: Sequence[Example], probabilities: FloatArray, path: Path) -> None:
+    lines = [
+        f"{example.message.intent}\t{INTENTS[row.argmax()]}\t{row.max():.2f}\t{example.message.text}"
+        for example, row in zip(examples, probabilities, strict=True)
+        if row.argmax() != example.label
+    ]
+    path.write_text("\n".join(sorted(lines)), "utf-8")
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("--errors", type=Path, help="where to write the held-out errors, as TSV")
+    errors_path = parser.parse_args().errors
+
+    examples = [
+        Example(message, encode_request(words), INTENTS.index(message.intent))
+        for message in load_messages()
+        if (words := split_words(message.text))
+    ]
+    folds = train_folds(examples)
+    held_out = [example for fold in folds for example in fold.held_out_examples]
+    linear_logits, network_logits = compute_held_out_logits(folds)
+    scales = fit_scales(linear_logits, network_logits, [example.label for example in held_out])
+    probabilities = apply_softmax(scales[0] * linear_logits + scales[1] * network_logits)
+    print_accuracy(held_out, probabilities)
+    if errors_path is not None:
+        write_errors(held_out, probabilities, errors_path)
+
+    rng = random.Random(0)
+    split_examples = [
+        split_example
+        for fold in folds
+        for split_example in create_split_examples(
+            [example.message for example in fold.held_out_examples],
+            scale_logits(fold.weights, *scales),
+            rng,
+        )
+    ]
+    weights = {
+        **scale_logits(train_classifier(examples, NETWORK_COUNT), *scales),
+        **train_splitter(split_examples),
+    }
+    arrays = {name: array.astype(np.float16) for name, array in weights.items()}
+    np.savez_compressed(CLASSIFIER_PATH, allow_pickle=False, **arrays)
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,81 @@
+"""Trains the boundary model on single messages and on messages joined at random."""
+
+import random
+import warnings
+from collections.abc import Iterator, Sequence
+
+import numpy as np
+from sklearn.exceptions import ConvergenceWarning
+from sklearn.neural_network import MLPClassifier
+
+from interpreter_build.corpus import Message
+from loadstar.coach.interpretation.classifier import Weights
+from loadstar.coach.interpretation.splitting import (
+    classify_segment,
+    compute_split_features,
+    list_splits,
+)
+from loadstar.coach.interpretation.tokens import split_words
+from loadstar.coach.interpretation.types import Intent
+from loadstar.coach.interpretation.vectors import FloatArray
+
+HIDDEN_SIZE = 96
+JOINED_MESSAGE_RATIO = 0.6
+THREE_REQUEST_RATIO = 0.08
+
+_WEIGHTS_BY_JOINER = {
+    " and ": 24, ", and ": 10, ". ": 10, ", ": 10, ". also ": 10, ", also ": 9, " and also ": 4,
+    "? and ": 3, "? also ": 3, "? ": 3, " also ": 3, ". oh and ": 3, ", oh and ": 2, ". and ": 3,
+    ", plus ": 2, " plus ": 1, ". btw ": 1, ", then ": 1, " and then ": 1, ", but ": 2, " but ": 2,
+    " so ": 1, ", so ": 1, "; ": 1, "! ": 1, " ": 1,
+}  # fmt: skip
+# An emergency is never split from its context, and small talk is dropped beside a request.
+_UNJOINED_INTENTS = frozenset({Intent.REPORT_EMERGENCY, Intent.SMALL_TALK})
+
+SplitExample = tuple[FloatArray, bool]
+
+
+def create_split_examples(
+    messages: Sequence[Message], weights: Weights, rng: random.Random
+) -> Iterator[SplitExample]:
+    """Yield the labelled boundaries. `weights` must not have been trained on `messages`."""
+    for message in messages:
+        yield from _label_boundaries(split_words(message.text), [], weights)
+
+    joinable = [message for message in messages if message.intent not in _UNJOINED_INTENTS]
+    for _ in range(round(len(messages) * JOINED_MESSAGE_RATIO)):
+        part_count = 3 if rng.random() < THREE_REQUEST_RATIO else 2
+        # Requests that share a message are terser than those that stand alone.
+        texts = [
+            min((message.text for message in rng.sample(joinable, 2)), key=len)
+            for _ in range(part_count)
+        ]
+        words = split_words(texts[0].rstrip(".?! "))
+        joint_indices = []
+        for text in texts[1:]:
+            joint_indices.append(len(words))
+            (joiner,) = rng.choices(list(_WEIGHTS_BY_JOINER), list(_WEIGHTS_BY_JOINER.values()))
+            words += split_words(joiner + text.rstrip(".! "))
+        yield from _label_boundaries(words, joint_indices, weights)
+
+
+def train_splitter(examples: Sequence[SplitExample]) -> Weights:
+    model = MLPClassifier((HIDDEN_SIZE,), alpha=0.03, max_iter=15, batch_size=128, random_state=0)
+    # Stopping before convergence is the regularisation.
+    with warnings.catch_warnings(action="ignore", category=ConvergenceWarning):
+        model.fit(np.stack([inputs for inputs, _ in examples]), [label for _, label in examples])
+    return {
+        "split_hidden_weights": model.coefs_[0],
+        "split_hidden_bias": model.intercepts_[0],
+        "split_output_weights": model.coefs_[1][:, 0],
+        "split_output_bias": model.intercepts_[1],
+    }
+
+
+def _label_boundaries(
+    words: Sequence[str], joint_indices: Sequence[int], weights: Weights
+) -> Iterator[SplitExample]:
+    whole = classify_segment(words, 0, len(words), weights)
+    for left, right in list_splits(words, whole, weights):
+        is_joint = any(left.end <= index <= right.start for index in joint_indices)
+        yield compute_split_features(words, whole, left, right), is_joint

@@ -1,0 +1,40 @@
+"""Detects medical and self-harm emergencies. A false alarm costs less than a miss."""
+
+from collections.abc import Sequence
+
+from loadstar.coach.interpretation.classifier import INTENTS
+from loadstar.coach.interpretation.lexicon import find_phrases
+from loadstar.coach.interpretation.tokens import get_clause_range, is_negated
+from loadstar.coach.interpretation.types import Intent
+from loadstar.coach.interpretation.vectors import FloatArray
+
+EMERGENCY_THRESHOLD = 0.15
+MAX_SYMPTOM_DISTANCE = 6
+
+_EMERGENCY_INDEX = INTENTS.index(Intent.REPORT_EMERGENCY)
+# After "chest", these make it a muscle group and not a symptom's location.
+_TRAINING_NOUNS = frozenset(
+    {"day", "days", "press", "fly", "flyes", "flies", "work", "workout", "session", "supported"}
+    | {"volume", "sets", "exercises", "up"}
+)
+
+
+def has_emergency_phrase(words: Sequence[str]) -> bool:
+    matches = find_phrases("emergencies", words)
+    asserted_matches = [match for match in matches if not is_negated(words, match.start, window=2)]
+    if any(match.key == "self_harm" for match in matches):
+        return True
+    if any(match.key == "symptoms" for match in asserted_matches):
+        return True
+    return any(
+        symptom.start in get_clause_range(words, organ.start)
+        and abs(symptom.start - organ.start) <= MAX_SYMPTOM_DISTANCE
+        for organ in asserted_matches
+        if organ.key == "organs" and _TRAINING_NOUNS.isdisjoint(words[organ.end : organ.end + 1])
+        for symptom in asserted_matches
+        if symptom.key == "organ_symptoms"
+    )
+
+
+def is_probable_emergency(probabilities: FloatArray) -> bool:
+    return bool(probabilities[_EMERGENCY_INDEX] >= EMERGENCY_THRESHOLD)

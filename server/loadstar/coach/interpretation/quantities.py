@@ -1,0 +1,181 @@
+"""Reads set counts, rep counts, weights, durations and weekly frequencies."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from loadstar.coach.interpretation.types import Direction
+from loadstar.training.engine.units import WeightUnit
+
+MAX_SET_COUNT = 10
+MIN_BARE_MINUTES = 10
+LB_PER_STONE = 14
+
+_NUMBER = r"(?<!\S)(\d+(?:\.\d+)?)(?!\S)"
+_INTEGER = r"(?<!\S)(\d+)(?!\S)"
+_COMPARATIVE = r"(?:more|extra|additional|fewer|less)"
+# The old value in "4 sets instead of 3" or "from 100 to 90".
+_OLD_VALUE = rf"\b(?:instead of|rather than|not|from|was|used to be) {_NUMBER}"
+_DIFFERENCE_VERB = (
+    r"(?:add|adding|by|another|extra|plus|\+|minus|knock|take|shave|remove|lose|drop|cut|up|down)"
+)
+_REP_COUNTS_BY_WORD = {"singles": 1, "doubles": 2, "triples": 3, "fives": 5, "tens": 10}
+_COUNTS_BY_ORDINAL = {"third": 3, "fourth": 4, "fifth": 5, "sixth": 6}
+_MINUTES_BY_PHRASE = {
+    "hour and a half": 90,
+    "3 quarters of an hour": 45,
+    "quarter of an hour": 15,
+    "half an hour": 30,
+    "half hour": 30,
+    "hour": 60,
+}
+
+
+@dataclass(frozen=True)
+class Quantity:
+    value: float
+    is_difference: bool = False
+    unit: WeightUnit | None = None
+
+
+@dataclass(frozen=True)
+class Prescription:
+    set_count: Quantity | None
+    rep_count: Quantity | None
+    weight: Quantity | None
+
+
+def read_prescription(words: Sequence[str]) -> Prescription:
+    text = _remove_old_values(" ".join(words))
+    set_count = _read_count(text, "set")
+    rep_count = _read_count(text, "rep")
+    weight = read_weight(words)
+
+    scheme = re.search(rf"{_NUMBER} (?:kg |lb )?(?:x|sets? of|by|for) {_INTEGER}(?! kg| lb)", text)
+    if scheme and float(scheme[1]) <= MAX_SET_COUNT:
+        set_count, rep_count = Quantity(float(scheme[1])), Quantity(int(scheme[2]))
+    elif scheme and "by" not in scheme.group():
+        weight, rep_count = weight or Quantity(float(scheme[1])), Quantity(int(scheme[2]))
+    elif match := re.search(rf"sets of {_INTEGER}(?! kg| lb)", text):
+        rep_count = Quantity(int(match[1]))
+    for word in _REP_COUNTS_BY_WORD.keys() & set(words):
+        rep_count = rep_count or Quantity(_REP_COUNTS_BY_WORD[word])
+
+    bare_number = _read_bare_number(text.replace(scheme.group(), "") if scheme else text)
+    if bare_number is None or weight is not None:
+        return Prescription(set_count, rep_count, weight)
+    # A number without a unit takes the unit that the message talks about.
+    if not scheme and re.search(r"\breps?\b", text) and bare_number.value <= 30:
+        return Prescription(set_count, bare_number, None)
+    if not scheme and re.search(r"\bsets?\b", text) and bare_number.value <= MAX_SET_COUNT:
+        return Prescription(bare_number, rep_count, None)
+    return Prescription(set_count, rep_count, bare_number)
+
+
+def read_weight(words: Sequence[str]) -> Quantity | None:
+    """Return the last weight that has a unit."""
+    text = _remove_old_values(" ".join(words))
+    matches = list(re.finditer(rf"{_NUMBER} (?:{_COMPARATIVE} )?(kg|lb)\b", text))
+    if not matches:
+        return None
+    match = matches[-1]
+    return Quantity(float(match[1]), _is_difference(text, match), WeightUnit(match[2]))
+
+
+def read_body_weight(words: Sequence[str]) -> Quantity | None:
+    text = re.sub(r"(\d+) point (\d)", r"\1.\2", " ".join(words))
+    text = re.sub(r"(\d+) and a half", r"\1.5", _remove_old_values(text))
+    if match := re.search(rf"{_NUMBER} (?:stone|st)\b(?: {_NUMBER})?", text):
+        return Quantity(float(match[1]) * LB_PER_STONE + float(match[2] or 0), unit=WeightUnit.LB)
+    # Smaller numbers are differences and times of day.
+    match = max(re.finditer(_NUMBER, text), key=lambda match: float(match[1]) >= 30, default=None)
+    if match is None:
+        return None
+    unit = re.search(r"\b(kg|lb)\b", text[match.end() :])
+    return Quantity(float(match[1]), unit=WeightUnit(unit[1]) if unit else None)
+
+
+def read_duration_minutes(words: Sequence[str], *, should_accept_bare: bool) -> int | None:
+    text = _remove_old_values(" ".join(words))
+    text = re.sub(r"\b(?:instead of|rather than|not|from) (?:an|the full|a full) hour", "", text)
+    if match := re.search(rf"(?:{_NUMBER}|an) hour (?:and )?(\d\d)\b", text):
+        return round(float(match[1] or 1) * 60) + int(match[2])
+    if minutes := re.findall(rf"{_INTEGER} (?:ish )?(?:minutes|m)\b", text):
+        return int(minutes[-1])
+    if match := re.search(rf"{_NUMBER} hour\b(?! and a half)", text):
+        return round(float(match[1]) * 60)
+    for phrase, minute_count in _MINUTES_BY_PHRASE.items():
+        if re.search(rf"\b{phrase}\b", text):
+            return minute_count
+    bare_number = _read_bare_number(text) if should_accept_bare else None
+    if bare_number is not None and bare_number.value >= MIN_BARE_MINUTES:
+        return round(bare_number.value)
+    return None
+
+
+def read_days_per_week(words: Sequence[str], *, should_accept_bare: bool) -> int | None:
+    text = re.sub(r"\btwice\b", "2 times", _remove_old_values(" ".join(words)))
+    for ordinal, count in _COUNTS_BY_ORDINAL.items():
+        text = text.replace(ordinal, str(count))
+    text = re.sub(r"\bonce (?=a|per)", "1 times ", text)
+    unit = r"(?:days?|times|x|sessions?|workouts?|mornings|evenings|nights|a week|per week)"
+    patterns = [rf"(?<!\S)([1-7])(?:th|rd)? (?:(?:training|gym|lifting) )?{unit}\b"]
+    if should_accept_bare:
+        patterns.append(r"(?<!\S)([2-7])(?!\S| hour| more| weeks| months)")
+    matches = [match for pattern in patterns for match in re.finditer(pattern, text)]
+    # The new value follows the complaint: "5 days is too many, make it 3".
+    return int(max(matches, key=lambda match: match.start())[1]) if matches else None
+
+
+def read_number(words: Sequence[str]) -> float | None:
+    bare_number = _read_bare_number(" ".join(words))
+    return None if bare_number is None else bare_number.value
+
+
+def compare_old_and_new_values(words: Sequence[str]) -> Direction | None:
+    """Return the direction of "from 3 to 4" or "4 instead of 3"."""
+    text = " ".join(words)
+    old_value = re.search(_OLD_VALUE, text)
+    new_value = re.search(_NUMBER, _remove_old_values(text))
+    if old_value is None or new_value is None or old_value[1] == new_value[1]:
+        return None
+    return Direction.INCREASE if float(new_value[1]) > float(old_value[1]) else Direction.DECREASE
+
+
+def _remove_old_values(text: str) -> str:
+    remainder = re.sub(rf"{_OLD_VALUE}(?: x \d+)?", "_", text)
+    # In "it was 82 this morning", the only number is not an old value.
+    return remainder if re.search(r"\d|hour|twice", remainder) else text
+
+
+def _read_count(text: str, noun: str) -> Quantity | None:
+    adjective = rf"(?:{_COMPARATIVE} |working |work |heavy |hard |_exercise )?"
+    if matches := list(re.finditer(rf"{_INTEGER} {adjective}{noun}s?\b", text)):
+        return Quantity(int(matches[-1][1]), _is_difference(text, matches[-1]))
+    if re.search(rf"\b(?:another|an extra|an additional|a|the last) {noun}\b", text):
+        return Quantity(1, is_difference=True)
+    return None
+
+
+def _read_bare_number(text: str) -> Quantity | None:
+    """Return the last number that no unit follows."""
+    units = (
+        "sets?|reps?|kg|lb|%|percent|minutes|hour|days?|weeks?|times|x|am|pm|working|_exercise set"
+    )
+    pattern = (
+        rf"(?<!sets of )(?<!that )(?<!this ){_NUMBER}(?! (?:{_COMPARATIVE} )?(?:{units})(?!\S))"
+    )
+    matches = list(re.finditer(pattern, text))
+    return Quantity(float(matches[-1][1]), _is_difference(text, matches[-1])) if matches else None
+
+
+def _is_difference(text: str, match: re.Match[str]) -> bool:
+    preceding_text, following_text = text[: match.start()], text[match.start() :]
+    suffix = rf"\S+ (?:(?:kg|lb|sets?|reps?) )?(?:{_COMPARATIVE}|heavier|lighter|off)\b"
+    prefix = (
+        rf"(?:(?<!\S){_DIFFERENCE_VERB}|(?:bump|up|drop|raise|lower) (?:my |the )?(?:_exercise|it))"
+    )
+    return bool(
+        re.match(suffix, following_text)
+        or re.search(rf"{prefix} (?:like |about )?$", preceding_text)
+    )
