@@ -105,9 +105,11 @@ def _find_hip_substitute(
     """An injured knee rules out every quad exercise, but the legs can still train from the hip."""
     if exercise.movement_pattern not in (MovementPattern.SQUAT, MovementPattern.LUNGE):
         return None
+    taken_patterns = [load_catalogue()[taken_id].movement_pattern for taken_id in taken_ids]
+    patterns = (MovementPattern.HIP_THRUST, MovementPattern.HINGE)
     candidates = (
         other
-        for pattern in (MovementPattern.HIP_THRUST, MovementPattern.HINGE)
+        for pattern in sorted(patterns, key=taken_patterns.count)
         for other in list_candidates(pattern, profile)
         if other.id not in taken_ids and not is_paused(other, profile)
     )
