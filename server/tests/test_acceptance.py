@@ -1,4 +1,6 @@
 from loadstar.exercises.catalogue import load_catalogue
+from tests.coach.proactive.helpers import create_result, list_prompts
+from tests.memory.helpers import list_items, report_injury, request_check
 from tests.training.helpers import (
     create_schedule_change,
     get_exercise,
@@ -57,6 +59,17 @@ def test_acceptance_check_3_first_set_calibrates_the_next_session(phone):
     assert phone.get_next_weight("back_squat") == 60
 
 
+def test_acceptance_check_4_injury_awaits_check_after_14_days_and_no_removes_it(phone, clock):
+    report_injury(phone, "knee")
+    clock.advance(days=14)
+    (item,) = list_items(phone)
+    assert item["status"] == "awaiting_check"
+
+    request_check(phone, item, is_still_hurting=False)
+
+    assert list_items(phone) == []
+
+
 def test_acceptance_check_9_accessory_sets_are_removed_to_meet_the_time_limit(phone):
     phone.change_plan(create_schedule_change(session_minutes=45))
     before = phone.get_next_session()
@@ -73,3 +86,19 @@ def test_acceptance_check_9_accessory_sets_are_removed_to_meet_the_time_limit(ph
     assert count_working_sets(after, is_compound=True) == count_working_sets(
         before, is_compound=True
     )
+
+
+def test_acceptance_check_11_deadlift_record_raises_proactive_message(phone, clock):
+    addition = {"kind": "add_exercise", "exercise_id": "deadlift", "set_count": 2}
+    for kg in (140, 145):
+        session = phone.get_next_session()
+        if "deadlift" not in list_exercise_ids(session):
+            phone.change_plan(addition, scope="session", session=session)
+        start = phone.create_start(session)
+        logged_set = phone.create_set(phone.get_session(session), "deadlift", **create_result(kg))
+        phone.sync(start, logged_set, phone.create_finish(start))
+        clock.advance(days=2)
+
+    (prompt,) = list_prompts(phone)
+    assert "Deadlift" in prompt["body"]
+    assert "145 kg × 5" in prompt["body"]

@@ -117,7 +117,7 @@ def add_injury(db: Session, user: User, body_region: BodyRegion, now: dt.datetim
     injury = find_injury(db, user.id, body_region) or MemoryItem(
         user_id=user.id,
         kind=MemoryKind.INJURY,
-        text=f"{format_region(body_region).capitalize()} hurts",
+        text=f"{body_region.replace('_', ' ').capitalize()} hurts",
         body_region=body_region,
         created_at=now,
     )
@@ -139,10 +139,6 @@ def remove_item(db: Session, item: MemoryItem) -> None:
     item.liked_exercise_ids = []
     item.blocked_weekdays = []
     _save_item(db, item)
-
-
-def format_region(body_region: BodyRegion) -> str:
-    return body_region.replace("_", " ")
 
 
 def _select_items(user_id: uuid.UUID) -> Select[MemoryItem]:

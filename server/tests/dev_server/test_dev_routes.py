@@ -5,6 +5,7 @@ from fastapi.testclient import TestClient
 
 from dev.app import create_dev_app
 from dev.seed import TEST_LOGINS
+from loadstar.jobs.registry import JOBS
 from tests.accounts.helpers import EMAIL, request_code, submit_code
 
 FUTURE_TIME = datetime(2040, 6, 1, 12, tzinfo=UTC)
@@ -88,3 +89,9 @@ def test_production_app_has_no_cors(client):
     response = client.get("/health", headers={"Origin": "http://localhost:8082"})
 
     assert "Access-Control-Allow-Origin" not in response.headers
+
+
+def test_jobs_route_runs_jobs_due_on_dev_clock(dev_client, phone):
+    dev_client.put("/dev/clock", json={"now": FUTURE_TIME.isoformat()})
+
+    assert dev_client.post("/dev/jobs/run").json()["run_count"] == len(JOBS)

@@ -34,3 +34,17 @@ def test_update_before_onboarding_is_refused(new_phone):
     response = new_phone.client.patch("/profile", json={"height_unit": "cm"})
 
     assert response.json()["code"] == "not_onboarded"
+
+
+def test_coach_is_warm_and_speaks_by_default(phone):
+    profile = phone.get("/profile")
+
+    assert (profile["coach_persona"], profile["has_voice_cues"]) == ("warm", True)
+
+
+def test_update_changes_only_the_fields_sent(phone):
+    expected = phone.get("/profile") | {"has_voice_cues": False}
+
+    response = phone.client.patch("/profile", json={"has_voice_cues": False, "height_unit": None})
+
+    assert response.json() == expected

@@ -14,6 +14,8 @@ class PromptKind(StrEnum):
     RECORD = "record"
     STALL = "stall"
     STREAK = "streak"
+    LIFE_MODE_RETURN = "life_mode_return"
+    WELCOME_BACK = "welcome_back"
     INJURY_CHECK = "injury_check"
 
 

@@ -1,0 +1,23 @@
+import pytest
+
+from dev.seed import HISTORY_LOGIN, KEPT_MESSAGE_COUNT, TRAVEL_LOGIN, seed_test_logins
+
+
+@pytest.fixture
+def create_seeded_phone(db, clock, create_phone, create_user):
+    seed_test_logins(db, clock.now())
+    db.commit()
+    return lambda login: create_phone(create_user(login.email))
+
+
+def test_travel_login_is_travelling_with_injury(create_seeded_phone):
+    phone = create_seeded_phone(TRAVEL_LOGIN)
+
+    assert phone.get("/plan")["life_mode"]["mode"] == "travel"
+    assert [item["kind"] for item in phone.get("/memory")["items"]] == ["injury"]
+
+
+def test_history_login_has_short_read_thread(create_seeded_phone):
+    page = create_seeded_phone(HISTORY_LOGIN).get("/coach/messages")
+
+    assert (len(page["messages"]), page["unread_count"]) == (KEPT_MESSAGE_COUNT, 0)
