@@ -1,13 +1,20 @@
 """Every scheduled job."""
 
+import calendar
 import datetime as dt
 
 from loadstar.coach.proactive import streaks
 from loadstar.coach.proactive.injury_checks import send_injury_check
+from loadstar.coach.proactive.returns import send_life_mode_return
 from loadstar.coach.proactive.stalls import send_stall_prompt
+from loadstar.coach.proactive.upkeep import run_weekly_upkeep
 from loadstar.jobs.queue import Job
 
 JOBS = (
+    Job(
+        name="weekly_upkeep", local_time=dt.time(20), weekday=calendar.SUNDAY, run=run_weekly_upkeep
+    ),
+    Job(name="life_mode_return", local_time=dt.time(8), run=send_life_mode_return),
     Job(name="memory_expiry", local_time=dt.time(9), run=send_injury_check),
     # Sync prompts for a stall at once. This sends those that the daily limit held back.
     Job(name="stall_prompt", local_time=dt.time(10), run=send_stall_prompt),

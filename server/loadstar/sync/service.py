@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from loadstar.accounts.models import User
 from loadstar.accounts.service import lock_user
-from loadstar.coach.proactive.sessions import send_session_prompts
+from loadstar.coach.proactive.sessions import send_session_prompts, send_start_prompts
 from loadstar.core.columns import SyncedMixin
 from loadstar.core.errors import DomainError
 from loadstar.events.publishing import EventTopic, publish_event
@@ -52,6 +52,8 @@ def sync_items(
     writer.finish()
 
     if any(result.status == SyncStatus.APPLIED for result in results):
+        if session_ids:
+            send_start_prompts(db, user, now)
         send_session_prompts(db, user, writer.list_sessions(), now)
         publish_event(db, user.id, EventTopic.PLAN, device_id=device_id)
     return results

@@ -43,7 +43,7 @@ def test_editing_an_older_session_keeps_the_target(phone, clock):
 def test_history_lists_only_finished_sessions(phone, first_session):
     phone.sync(phone.create_start(first_session))
 
-    assert phone.get("/history") == {"sessions": [], "next_cursor": None}
+    assert phone.get("/history") == {"sessions": [], "cardio_sessions": [], "next_cursor": None}
 
 
 def test_history_pages_cover_every_session_newest_first(phone, clock):

@@ -1,4 +1,4 @@
-"""The prompts that follow a finished session."""
+"""The prompts that follow the start or the finish of a session."""
 
 import datetime as dt
 import logging
@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 
 from loadstar.accounts.models import User
 from loadstar.coach.proactive.records import send_record_prompt
+from loadstar.coach.proactive.returns import send_welcome_back
 from loadstar.coach.proactive.stalls import send_stall_prompt
 from loadstar.coach.service import create_context
 from loadstar.training.plans.models import PlannedSession
@@ -16,6 +17,16 @@ from loadstar.training.plans.models import PlannedSession
 MAX_SESSION_AGE = dt.timedelta(days=3)
 
 logger = logging.getLogger(__name__)
+
+
+def send_start_prompts(db: Session, user: User, now: dt.datetime) -> None:
+    """Call it only for a batch that starts or finishes a session."""
+    db.flush()
+    try:
+        with db.begin_nested():
+            send_welcome_back(db, user, now)
+    except Exception:
+        logger.exception("Start prompts failed for user_id=%s", user.id)
 
 
 def send_session_prompts(

@@ -15,7 +15,6 @@ from loadstar.training.engine.overrides import (
     get_life_mode_on,
     select_overrides,
 )
-from loadstar.training.engine.plan import PlannedExercise
 from loadstar.training.engine.profile import HIGH_BMI
 from loadstar.training.engine.state import PlanState
 
@@ -74,10 +73,10 @@ def estimate_kcal(cardio_type: CardioType, minutes: int, bodyweight_kg: float) -
     return round(_METS[cardio_type] * bodyweight_kg * minutes / 60)
 
 
-def create_lifting_day(date: dt.date, exercises: Iterable[PlannedExercise]) -> LiftingDay:
+def create_lifting_day(date: dt.date, exercise_ids: Iterable[str]) -> LiftingDay:
     """A paused leg compound counts, since the user can recover before `date`."""
     catalogue = load_catalogue()
-    entries = (catalogue[item.exercise_id] for item in exercises)
+    entries = (catalogue[exercise_id] for exercise_id in exercise_ids)
     return LiftingDay(
         date, any(item.is_compound and item.primary_muscle in LEG_MUSCLES for item in entries)
     )
@@ -132,6 +131,8 @@ def place_cardio(
             min(start_date, today) <= date < end_date
             and date not in types
             and date + ONE_DAY not in leg_dates
+            # If that day's leg session were missed, it would move to the next day.
+            and not (date in leg_dates and date + ONE_DAY in lifting_dates)
             and date.weekday() not in allowance.blocked_weekdays
             and not (life_mode and life_mode.is_full_rest)
         )

@@ -1,5 +1,6 @@
 """Generates a program template that fits the user's days, minutes and equipment."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass, replace
 
 from loadstar.exercises.catalogue import load_catalogue
@@ -18,6 +19,7 @@ from loadstar.training.engine.template import (
     TemplateEdit,
     create_slot,
     edit_template,
+    rotate_day,
     sort_compounds_first,
 )
 from loadstar.training.engine.timing import (
@@ -57,7 +59,11 @@ _VOLUME_LIMITS = {
 }
 
 
-def generate_template(profile: TrainingProfile, edits: tuple[TemplateEdit, ...] = ()) -> Template:
+def generate_template(
+    profile: TrainingProfile,
+    edits: tuple[TemplateEdit, ...] = (),
+    rotations: Mapping[str, str] | None = None,
+) -> Template:
     """Fill all days together, one role at a time, so that they share the weekly volume evenly."""
     split = get_split(len(profile.weekdays), can_fill_pull_day=can_pull(profile))
     week = _WeekBuilder(profile, len(split))
@@ -74,7 +80,8 @@ def generate_template(profile: TrainingProfile, edits: tuple[TemplateEdit, ...] 
         TemplateDay(day.name, sort_compounds_first(slots))
         for day, slots in zip(split, week.days, strict=True)
     )
-    template = Template(tuple(days))
+    # Rotations come first, because the user's edits name the rotated accessories.
+    template = Template(tuple(rotate_day(day, rotations or {}, profile) for day in days))
     for edit in edits:
         template = edit_template(template, edit, profile)
     return template

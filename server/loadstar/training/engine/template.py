@@ -1,6 +1,7 @@
 """The program template, and exercise edits to one of its days."""
 
-from dataclasses import dataclass, replace
+from collections.abc import Mapping
+from dataclasses import dataclass, field, replace
 
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import Exercise
@@ -12,6 +13,7 @@ from loadstar.training.engine.operations import (
     ReplaceExercise,
 )
 from loadstar.training.engine.profile import TrainingProfile, is_eligible
+from loadstar.training.engine.upkeep.record import UpkeepRecord
 
 
 @dataclass(frozen=True)
@@ -51,6 +53,7 @@ class Template:
     days: tuple[TemplateDay, ...]
     # The user's lasting edits, replayed when the days are generated again.
     edits: tuple[TemplateEdit, ...] = ()
+    upkeep: UpkeepRecord = field(default_factory=UpkeepRecord)
 
     def get_day(self, sequence: int) -> TemplateDay:
         return self.days[sequence % len(self.days)]
@@ -79,7 +82,22 @@ def edit_template(template: Template, edit: TemplateEdit, profile: TrainingProfi
         edited_day = edit_day(day, edit.operation, profile) if is_affected else day
         slots = tuple(replace(slot, replaced_exercise_ids=()) for slot in edited_day.slots)
         days.append(TemplateDay(day.name, slots))
-    return Template(tuple(days), (*template.edits, edit))
+    return replace(template, days=tuple(days), edits=(*template.edits, edit))
+
+
+def rotate_day(
+    day: TemplateDay, rotations: Mapping[str, str], profile: TrainingProfile
+) -> TemplateDay:
+    """Replace exercises by id, all at once. An ineligible or repeated replacement is left out."""
+    catalogue = load_catalogue()
+    staying_ids = {slot.exercise_id for slot in day.slots if slot.exercise_id not in rotations}
+    slots = []
+    for slot in day.slots:
+        exercise = catalogue[rotations.get(slot.exercise_id, slot.exercise_id)]
+        is_replaced = exercise.id not in staying_ids and is_eligible(exercise, profile)
+        slots.append(create_slot(exercise, slot.set_count, profile) if is_replaced else slot)
+    is_repeated = len({slot.exercise_id for slot in slots}) < len(slots)
+    return day if is_repeated else TemplateDay(day.name, tuple(slots))
 
 
 def edit_day(

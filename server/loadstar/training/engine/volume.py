@@ -7,6 +7,8 @@ from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import Muscle
 
 SECONDARY_MUSCLE_WEIGHT = 0.5
+MIN_WEEKLY_SETS = 10
+MAX_WEEKLY_SETS = 20
 
 
 def count_sets_by_muscle(set_counts: Iterable[tuple[str, int]]) -> defaultdict[Muscle, float]:

@@ -14,11 +14,13 @@ from loadstar.training.engine.plan import ResolvedSession
 from loadstar.training.engine.reasons import explain_target
 from loadstar.training.engine.state import PlanState
 from loadstar.training.engine.targets import Target
+from loadstar.training.engine.upkeep.report import UpkeepReport
 from loadstar.training.plans.models import PlanDecision
 
 TIME_LIMIT_RULE = "time_limit"
 APPROVAL_RULE = "approved_proposal"
 UNDO_RULE = "undone_proposal"
+UPKEEP_RULE = "weekly_upkeep"
 
 
 class DecisionLog:
@@ -92,6 +94,16 @@ class DecisionLog:
             before=comparison.after,
             after=comparison.before,
         )
+
+    def record_upkeep(self, report: UpkeepReport) -> None:
+        for change in report.changes:
+            self._add(
+                UPKEEP_RULE,
+                change.reason,
+                inputs={"week_start": report.week_start, "block_number": report.block_number},
+                before=None,
+                after=change,
+            )
 
     def _add(
         self,

@@ -85,7 +85,10 @@ def get_plan(db: Session, user: User, now: dt.datetime) -> PlanResponse:
         results_by_exercise=_load_exercise_results(db, user.id, sessions),
         planned_cardio=place_cardio(
             program.cardio_allowance,
-            [create_lifting_day(session.date, session.exercises) for session in sessions],
+            [
+                create_lifting_day(session.date, (item.exercise_id for item in session.exercises))
+                for session in sessions
+            ],
             [(item.date, item.type) for item in cardio],
             program.overrides,
             today=today,

@@ -4,7 +4,6 @@ from dataclasses import replace
 
 from loadstar.training.engine.diffs.validation import require_exercise, validate_weekdays
 from loadstar.training.engine.errors import PlanError
-from loadstar.training.engine.generation import generate_template
 from loadstar.training.engine.loads import convert_load_settings
 from loadstar.training.engine.operations import (
     ChangeEquipment,
@@ -16,14 +15,14 @@ from loadstar.training.engine.operations import (
 )
 from loadstar.training.engine.profile import TrainingProfile
 from loadstar.training.engine.state import PlanState
+from loadstar.training.engine.upkeep.regeneration import regenerate_template
 
 
 def apply_settings_operation(state: PlanState, operation: SettingsOperation) -> PlanState:
-    profile = _update_profile(state.profile, operation)
+    state = replace(state, profile=_update_profile(state.profile, operation))
     if isinstance(operation, ChangeSchedule | ChangeEquipment):
-        template = generate_template(profile, state.template.edits)
-        return replace(state, profile=profile, template=template)
-    return replace(state, profile=profile)
+        return replace(state, template=regenerate_template(state))
+    return state
 
 
 def _update_profile(profile: TrainingProfile, operation: SettingsOperation) -> TrainingProfile:

@@ -1,0 +1,189 @@
+"""Finds room in the week for more sets of a muscle."""
+
+from collections.abc import Collection, Iterator
+from dataclasses import replace
+
+from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.types import Exercise, MovementPattern, Muscle
+from loadstar.training.engine.cardio import LEG_MUSCLES
+from loadstar.training.engine.generation import MIN_SET_COUNT, STANDARD_SET_COUNT
+from loadstar.training.engine.profile import is_paused
+from loadstar.training.engine.selection import list_candidates
+from loadstar.training.engine.template import Slot, TemplateDay, create_slot
+from loadstar.training.engine.upkeep.week import UsualWeek
+from loadstar.training.engine.volume import MAX_WEEKLY_SETS, MIN_WEEKLY_SETS
+
+# Served first, and in this order.
+MAJOR_MUSCLES = (
+    Muscle.CHEST, Muscle.BACK, Muscle.QUADS, Muscle.HAMSTRINGS, Muscle.GLUTES, Muscle.SHOULDERS,
+)  # fmt: skip
+MINOR_MUSCLES = (Muscle.BICEPS, Muscle.TRICEPS, Muscle.CALVES, Muscle.CORE)
+MAX_SLOT_SET_COUNT = 5
+MAX_SESSION_SET_COUNT = 30
+# Left free, so that the next rep that the user gains does not trim the added set.
+HEADROOM_SECONDS = 30
+
+_ACCESSORY_PATTERNS = {
+    Muscle.CHEST: (MovementPattern.CHEST_FLY,),
+    Muscle.BACK: (MovementPattern.PULLOVER, MovementPattern.BACK_EXTENSION),
+    Muscle.QUADS: (MovementPattern.KNEE_EXTENSION,),
+    Muscle.HAMSTRINGS: (MovementPattern.KNEE_FLEXION,),
+    Muscle.GLUTES: (MovementPattern.HIP_ISOLATION,),
+    Muscle.SHOULDERS: (MovementPattern.LATERAL_RAISE, MovementPattern.REAR_DELT),
+    Muscle.BICEPS: (MovementPattern.ELBOW_FLEXION,),
+    Muscle.TRICEPS: (MovementPattern.ELBOW_EXTENSION,),
+    Muscle.CALVES: (MovementPattern.CALF_RAISE,),
+    Muscle.CORE: (MovementPattern.TRUNK_FLEXION, MovementPattern.TRUNK_STABILITY),
+}
+
+
+class SetAllocator:
+    """Grows `days`. A muscle that gains sets loses none, and one that loses sets gains none."""
+
+    def __init__(
+        self,
+        week: UsualWeek,
+        days: Collection[TemplateDay],
+        *,
+        surplus_muscles: Collection[Muscle] = (),
+        new_exercise_ids: Collection[str] = (),
+    ) -> None:
+        """`surplus_muscles` may give up sets. `new_exercise_ids` are never removed outright."""
+        self.days = list(days)
+        self.displaced_muscles: set[Muscle] = set()
+        self._week = week
+        self._surplus_muscles = surplus_muscles
+        self._new_exercise_ids = new_exercise_ids
+        self._served_muscles: set[Muscle] = set()
+
+    def can_train(self, muscle: Muscle) -> bool:
+        """Whether `muscle` could take another set, given the time."""
+        return bool(self._list_options(muscle, MIN_SET_COUNT))
+
+    def add_sets(self, muscle: Muscle, set_count: int) -> int:
+        """Return how many of `set_count` direct sets found room."""
+        added_count = 0
+        while added_count < set_count and (count := self._add(muscle, set_count - added_count)):
+            added_count += count
+            self._served_muscles.add(muscle)
+        return added_count
+
+    def _add(self, muscle: Muscle, max_count: int) -> int:
+        """Apply the first option that fits in spare time, or else by displacing other sets."""
+        options = self._list_options(muscle, max_count)
+        is_under_planned = self._week.count_weekly_sets(self.days)[muscle] < MIN_WEEKLY_SETS
+        # (may displace sets, may displace whole exercises)
+        for can_displace, can_remove in ((False, False), (True, False), (True, is_under_planned)):
+            for index, grown_day in options:
+                day: TemplateDay | None = grown_day
+                while day and not self._fits(day):
+                    day = self._displace(index, day, muscle, can_remove) if can_displace else None
+                if day and self._is_within_max_volume(index, day):
+                    added_count = grown_day.set_count - self.days[index].set_count
+                    lost = set(grown_day.slots) - set(day.slots)
+                    self.displaced_muscles |= {_get_exercise(slot).primary_muscle for slot in lost}
+                    self.days[index] = day
+                    return added_count
+        return 0
+
+    def _list_options(self, muscle: Muscle, max_count: int) -> list[tuple[int, TemplateDay]]:
+        """(day index, grown day): a set on the smallest slot first, then a new accessory."""
+        slots = [
+            (index, slot)
+            for index, day in enumerate(self.days)
+            for slot in day.slots
+            if _get_exercise(slot).primary_muscle == muscle and self._can_grow(slot)
+        ]
+        slots.sort(key=lambda item: (item[1].set_count, _get_exercise(item[1]).is_compound))
+        options = [
+            (index, _resize(self.days[index], slot, slot.set_count + 1)) for index, slot in slots
+        ]
+        if max_count >= MIN_SET_COUNT:
+            options += self._list_new_slots(muscle)
+        return options
+
+    def _can_grow(self, slot: Slot) -> bool:
+        exercise = _get_exercise(slot)
+        is_deadlift = exercise.movement_pattern == MovementPattern.DEADLIFT
+        return (
+            slot.set_count < (STANDARD_SET_COUNT if is_deadlift else MAX_SLOT_SET_COUNT)
+            and exercise.id not in self._week.fixed_ids
+            and not is_paused(exercise, self._week.profile)
+        )
+
+    def _list_new_slots(self, muscle: Muscle) -> Iterator[tuple[int, TemplateDay]]:
+        """One for each day that trains the same half of the body and lacks such an accessory."""
+        profile = self._week.profile
+        candidates = (
+            exercise
+            for pattern in _ACCESSORY_PATTERNS[muscle]
+            for exercise in list_candidates(pattern, profile)
+            if exercise.primary_muscle == muscle
+            and exercise.id not in self._week.edited_ids
+            and not is_paused(exercise, profile)
+        )
+        planned_ids = {slot.exercise_id for day in self.days for slot in day.slots}
+        accessory = min(candidates, key=lambda item: item.id not in planned_ids, default=None)
+        if accessory is None:
+            return
+        for index, day in enumerate(self.days):
+            exercises = [_get_exercise(slot) for slot in day.slots]
+            has_accessory = any(
+                item.primary_muscle == muscle and not item.is_compound for item in exercises
+            )
+            trains_same_half = muscle == Muscle.CORE or any(
+                item.is_compound and (item.primary_muscle in LEG_MUSCLES) == (muscle in LEG_MUSCLES)
+                for item in exercises
+            )
+            if trains_same_half and not has_accessory:
+                slot = create_slot(accessory, MIN_SET_COUNT, profile)
+                yield index, replace(day, slots=(*day.slots, slot))
+
+    def _fits(self, day: TemplateDay) -> bool:
+        return (
+            day.set_count <= MAX_SESSION_SET_COUNT
+            and self._week.get_spare_seconds(day) >= HEADROOM_SECONDS
+        )
+
+    def _is_within_max_volume(self, index: int, day: TemplateDay) -> bool:
+        before, after = self._week.count_weekly_sets(self.days), self._count_sets_with(index, day)
+        return all(count <= max(MAX_WEEKLY_SETS, before[muscle]) for muscle, count in after.items())
+
+    def _displace(
+        self, index: int, day: TemplateDay, recipient: Muscle, can_remove: bool
+    ) -> TemplateDay | None:
+        """`day` with less accessory work, last-in first, or None if none can be spared."""
+        minor_options = []
+        for slot in reversed(day.slots):
+            exercise = _get_exercise(slot)
+            donor = exercise.primary_muscle
+            is_last_sets = slot.set_count <= MIN_SET_COUNT
+            if (
+                exercise.is_compound
+                or exercise.id in self._week.kept_ids
+                or donor in {recipient, *self._served_muscles}
+                or (is_last_sets and (not can_remove or exercise.id in self._new_exercise_ids))
+            ):
+                continue
+            reduced = _resize(day, slot, 0 if is_last_sets else slot.set_count - 1)
+            if (
+                donor in self._surplus_muscles
+                and self._count_sets_with(index, reduced)[donor] >= MIN_WEEKLY_SETS
+            ):
+                return reduced
+            if donor in MINOR_MUSCLES and recipient in MAJOR_MUSCLES:
+                minor_options.append(reduced)
+        return max(minor_options, key=lambda option: option.set_count, default=None)
+
+    def _count_sets_with(self, index: int, day: TemplateDay) -> dict[Muscle, float]:
+        return self._week.count_weekly_sets([*self.days[:index], day, *self.days[index + 1 :]])
+
+
+def _get_exercise(slot: Slot) -> Exercise:
+    return load_catalogue()[slot.exercise_id]
+
+
+def _resize(day: TemplateDay, slot: Slot, set_count: int) -> TemplateDay:
+    """A `set_count` of 0 removes `slot`."""
+    slots = (replace(item, set_count=set_count) if item == slot else item for item in day.slots)
+    return replace(day, slots=tuple(item for item in slots if item.set_count))

@@ -1,0 +1,112 @@
+"""Describes an upkeep's changes in the user's words."""
+
+from collections.abc import Iterable, Mapping, Sequence
+
+from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.types import Muscle
+from loadstar.training.engine.template import TemplateDay
+from loadstar.training.engine.upkeep.report import UpkeepChange, UpkeepChangeKind
+from loadstar.training.engine.volume import MAX_WEEKLY_SETS, MIN_WEEKLY_SETS
+
+_Resize = tuple[str, int, int]
+
+
+def format_muscles(muscles: Iterable[Muscle]) -> str:
+    *others, last = muscles
+    return f"{', '.join(others)} and {last}" if others else last
+
+
+def describe_rotation(old_id: str, new_id: str, days: Iterable[TemplateDay]) -> UpkeepChange:
+    old, new = load_catalogue()[old_id], load_catalogue()[new_id]
+    return UpkeepChange(
+        kind=UpkeepChangeKind.ROTATED,
+        title=new.name,
+        details=tuple(f"Replaces {old.name} in {day.name}" for day in days if day.get_slot(old_id)),
+        reason=f"New block, fresh variation: the same movement for your {new.primary_muscle}.",
+        set_count_change=0,
+        muscle=new.primary_muscle,
+        exercise_id=new_id,
+    )
+
+
+def describe_volume_changes(
+    before: Sequence[TemplateDay], after: Sequence[TemplateDay], logged: Mapping[Muscle, float]
+) -> list[UpkeepChange]:
+    """One net change for each muscle, additions first."""
+    details: dict[Muscle, list[str]] = {muscle: [] for muscle in Muscle}
+    net_counts = dict.fromkeys(Muscle, 0)
+    for old_day, new_day in zip(before, after, strict=True):
+        for exercise_id, old, new in _list_resizes(_count_sets(old_day), _count_sets(new_day)):
+            muscle = load_catalogue()[exercise_id].primary_muscle
+            details[muscle].append(_describe_resize((exercise_id, old, new), new_day))
+            net_counts[muscle] += new - old
+
+    gained = [muscle for muscle, count in net_counts.items() if count > 0]
+    lost = [muscle for muscle, count in net_counts.items() if count < 0]
+    return [
+        UpkeepChange(
+            kind=UpkeepChangeKind.SETS_ADDED if muscle in gained else UpkeepChangeKind.SETS_REMOVED,
+            title=muscle.capitalize(),
+            details=tuple(details[muscle]),
+            reason=_explain_addition(logged.get(muscle, 0))
+            if muscle in gained
+            else _explain_removal(logged.get(muscle, 0), gained),
+            set_count_change=net_counts[muscle],
+            muscle=muscle,
+            exercise_id=None,
+        )
+        for muscle in (*gained, *lost)
+    ]
+
+
+def describe_trim(
+    day: TemplateDay, remaining_counts: Mapping[str, int], minutes: int
+) -> UpkeepChange:
+    resizes = _list_resizes(_count_sets(day), remaining_counts)
+    return UpkeepChange(
+        kind=UpkeepChangeKind.TRIMMED,
+        title=day.name,
+        details=tuple(_describe_resize(resize, day) for resize in resizes),
+        reason=f"Keeps the session within your {minutes} minutes. The sets return when they fit.",
+        set_count_change=sum(remaining_counts.values()) - day.set_count,
+        muscle=None,
+        exercise_id=None,
+    )
+
+
+def _count_sets(day: TemplateDay) -> dict[str, int]:
+    return {slot.exercise_id: slot.set_count for slot in day.slots}
+
+
+def _list_resizes(before: Mapping[str, int], after: Mapping[str, int]) -> list[_Resize]:
+    """(exercise id, old set count, new set count) for each exercise that differs."""
+    counts = ((item, before.get(item, 0), after.get(item, 0)) for item in {**before, **after})
+    return [(exercise_id, old, new) for exercise_id, old, new in counts if old != new]
+
+
+def _describe_resize(resize: _Resize, day: TemplateDay) -> str:
+    exercise_id, old_count, new_count = resize
+    name = load_catalogue()[exercise_id].name
+    if old_count == 0:
+        return f"{name} joins {day.name}: {_format_sets(new_count)}"
+    if new_count == 0:
+        return f"{name} leaves {day.name}"
+    return f"{name} in {day.name}: {old_count} → {_format_sets(new_count)}"
+
+
+def _explain_addition(logged_count: float) -> str:
+    goal = f"{MIN_WEEKLY_SETS} to {MAX_WEEKLY_SETS}"
+    if logged_count == 0:
+        return f"A step towards the {goal} sets a week that build muscle best."
+    return f"{_format_sets(logged_count)} last week, and muscle grows best on {goal}."
+
+
+def _explain_removal(logged_count: float, gained: list[Muscle]) -> str:
+    reason = f"Makes room for your {format_muscles(gained)}."
+    if logged_count > MIN_WEEKLY_SETS:
+        return f"{_format_sets(logged_count)} last week left some to spare. {reason}"
+    return f"When time is short, the big muscles come first. {reason}"
+
+
+def _format_sets(count: float) -> str:
+    return "1 set" if count == 1 else f"{count:g} sets"

@@ -1,0 +1,71 @@
+"""Rotates accessories to equivalents at the end of a block."""
+
+import datetime as dt
+from collections.abc import Mapping
+
+from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.types import Exercise
+from loadstar.training.engine.dates import WEEKS_PER_BLOCK
+from loadstar.training.engine.profile import is_paused
+from loadstar.training.engine.selection import is_below_bar, list_candidates
+from loadstar.training.engine.template import TemplateDay, rotate_day
+from loadstar.training.engine.upkeep.week import UsualWeek
+
+# A slot cycles through few exercises, so that each returns and can be progressed.
+ALTERNATIVE_COUNT = 2
+
+
+def select_rotations(week: UsualWeek, week_start: dt.date) -> dict[str, str]:
+    """The replacement of each accessory that rotates for the block from `week_start`, by id."""
+    catalogue, days = load_catalogue(), week.state.template.days
+    block_start = week_start - dt.timedelta(weeks=WEEKS_PER_BLOCK)
+    exercise_ids = list(dict.fromkeys(slot.exercise_id for day in days for slot in day.slots))
+    rotations: dict[str, str] = {}
+    for exercise in (catalogue[exercise_id] for exercise_id in exercise_ids):
+        if (
+            exercise.is_compound
+            or exercise.id in week.kept_ids
+            or is_paused(exercise, week.profile)
+            or _get_last_date(week, exercise) < block_start
+        ):
+            continue
+        taken_ids = {*exercise_ids, *rotations.values(), *week.edited_ids}
+        equivalents = [
+            other
+            for other in _list_equivalents(week, exercise)
+            if other.id not in taken_ids
+            and all(_is_within_time(week, day, rotations | {exercise.id: other.id}) for day in days)
+        ]
+        if equivalents:
+            pool = equivalents[:ALTERNATIVE_COUNT]
+            rotations[exercise.id] = min(pool, key=lambda item: _get_last_date(week, item)).id
+    return rotations
+
+
+def merge_rotations(earlier: Mapping[str, str], latest: Mapping[str, str]) -> dict[str, str]:
+    """One step from each generated accessory to the one that now stands for it."""
+    merged = {generated: latest.get(current, current) for generated, current in earlier.items()}
+    return merged | {old: new for old, new in latest.items() if old not in earlier.values()}
+
+
+def _list_equivalents(week: UsualWeek, exercise: Exercise) -> list[Exercise]:
+    """The same muscle and movement, best first. A weighted exercise stays weighted."""
+    return [
+        other
+        for other in list_candidates(exercise.movement_pattern, week.profile)
+        if other.primary_muscle == exercise.primary_muscle
+        and (other.has_external_load or not exercise.has_external_load)
+        and not is_paused(other, week.profile)
+        and not is_below_bar(other, week.profile)
+    ]
+
+
+def _is_within_time(week: UsualWeek, day: TemplateDay, rotations: Mapping[str, str]) -> bool:
+    """Whether `day` fits its time limit after `rotations`, or at least gets no longer."""
+    spare_seconds = week.get_spare_seconds(rotate_day(day, rotations, week.profile))
+    return spare_seconds >= min(0, week.get_spare_seconds(day))
+
+
+def _get_last_date(week: UsualWeek, exercise: Exercise) -> dt.date:
+    recent = week.state.get_history(exercise.id).recent
+    return recent[0].date if recent else dt.date.min

@@ -1,0 +1,189 @@
+"""One week's upkeep of a template."""
+
+import datetime as dt
+from collections.abc import Iterable, Mapping
+from dataclasses import dataclass, replace
+
+from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.types import Muscle
+from loadstar.training.engine.dates import get_block_position
+from loadstar.training.engine.overrides import Deload, InjuryReturn, LifeMode, select_overrides
+from loadstar.training.engine.state import PlanState
+from loadstar.training.engine.template import Template, rotate_day
+from loadstar.training.engine.upkeep.additions import MAJOR_MUSCLES, MINOR_MUSCLES, SetAllocator
+from loadstar.training.engine.upkeep.changes import (
+    describe_rotation,
+    describe_trim,
+    describe_volume_changes,
+    format_muscles,
+)
+from loadstar.training.engine.upkeep.report import UpkeepChange, UpkeepReport
+from loadstar.training.engine.upkeep.rotation import merge_rotations, select_rotations
+from loadstar.training.engine.upkeep.week import UsualWeek
+from loadstar.training.engine.volume import MIN_WEEKLY_SETS, count_sets_by_muscle
+
+ADDED_SET_COUNT = 2
+# A muscle this close to its planned sets has performed its earlier additions.
+PERFORMED_TOLERANCE_SETS = 1
+ONE_WEEK = dt.timedelta(weeks=1)
+
+
+@dataclass(frozen=True)
+class UpkeepResult:
+    state: PlanState
+    # None after a week with no training and no change.
+    report: UpkeepReport | None
+
+
+def apply_upkeep(
+    state: PlanState,
+    logged_set_counts: Iterable[tuple[str, int]],
+    *,
+    week_start: dt.date,
+    program_start: dt.date,
+) -> UpkeepResult:
+    """Prepare the week from the Monday `week_start`.
+
+    `logged_set_counts` holds (exercise id, working set count) pairs for the week before it.
+    """
+    logged = dict(count_sets_by_muscle(logged_set_counts))
+    position = get_block_position(program_start, week_start)
+    upkeep = _Upkeep(state, week_start)
+    if position.block_number > state.template.upkeep.block_number:
+        upkeep.rotate_accessories(position.block_number)
+    if logged and _was_scaled(state, week_start):
+        upkeep.notes.append("Last week was lighter on purpose, so no sets were added.")
+    elif logged:
+        upkeep.add_sets(logged)
+        upkeep.report_trims()
+
+    if logged and not upkeep.changes and not upkeep.notes:
+        upkeep.notes.append("Your sets and your session times need no changes.")
+    report = UpkeepReport(
+        week_start,
+        position.block_number,
+        position.week_in_block,
+        tuple(upkeep.changes),
+        tuple(upkeep.notes),
+    )
+    return UpkeepResult(
+        replace(state, template=upkeep.template), report if logged or report.changes else None
+    )
+
+
+def _was_scaled(state: PlanState, week_start: dt.date) -> bool:
+    return any(
+        item.start_date < week_start and item.end_date > week_start - ONE_WEEK
+        for item in state.overrides
+        if isinstance(item, LifeMode | Deload)
+    )
+
+
+class _Upkeep:
+    """Each step updates `template` and adds to `changes` and `notes`."""
+
+    def __init__(self, state: PlanState, week_start: dt.date) -> None:
+        self.template: Template = state.template
+        self.changes: list[UpkeepChange] = []
+        self.notes: list[str] = []
+        self._week = UsualWeek(state)
+        self._week_start = week_start
+        self._rotations: dict[str, str] = {}
+
+    def rotate_accessories(self, block_number: int) -> None:
+        days, record = self.template.days, self.template.upkeep
+        self._rotations = rotations = select_rotations(self._week, self._week_start)
+        self.changes += [describe_rotation(old, new, days) for old, new in rotations.items()]
+        self.template = replace(
+            self.template,
+            days=tuple(rotate_day(day, rotations, self._week.profile) for day in days),
+            upkeep=replace(
+                record,
+                block_number=block_number,
+                rotations=merge_rotations(record.rotations, rotations),
+            ),
+        )
+
+    def add_sets(self, logged: Mapping[Muscle, float]) -> None:
+        allocator = SetAllocator(
+            self._week,
+            self.template.days,
+            surplus_muscles={muscle for muscle, count in logged.items() if count > MIN_WEEKLY_SETS},
+            new_exercise_ids=self._rotations.values(),
+        )
+        unserved = [
+            muscle
+            for muscle in self._list_under_trained_muscles(logged)
+            if muscle not in allocator.displaced_muscles
+            and allocator.can_train(muscle)
+            and allocator.add_sets(muscle, ADDED_SET_COUNT) == 0
+        ]
+        planned = self._week.count_weekly_sets(allocator.days)
+        if unserved := [muscle for muscle in unserved if planned[muscle] < MIN_WEEKLY_SETS]:
+            self.notes.append(
+                f"Your {self._week.profile.session_minutes}-minute sessions have no room for more "
+                f"sets for your {format_muscles(unserved)}, so your time limit comes first."
+            )
+
+        changes = describe_volume_changes(self.template.days, allocator.days, logged)
+        added_counts = dict(self.template.upkeep.added_set_counts)
+        for change in changes:
+            if change.muscle:
+                count = added_counts.pop(change.muscle, 0) + change.set_count_change
+                added_counts |= {change.muscle: count} if count > 0 else {}
+        self.changes = changes + self.changes
+        record = replace(self.template.upkeep, added_set_counts=added_counts)
+        self.template = replace(self.template, days=tuple(allocator.days), upkeep=record)
+
+    def report_trims(self) -> None:
+        """Sessions are trimmed whenever they are resolved. Only a deeper trim is news."""
+        reported_counts = dict(self.template.upkeep.reported_trim_counts)
+        for day in self.template.days:
+            remaining_counts = self._week.count_trimmed_day(day)
+            trimmed_count = day.set_count - sum(remaining_counts.values())
+            if trimmed_count > reported_counts.get(day.name, 0):
+                reported_counts[day.name] = trimmed_count
+                minutes = self._week.profile.session_minutes
+                self.changes.append(describe_trim(day, remaining_counts, minutes))
+        record = replace(self.template.upkeep, reported_trim_counts=reported_counts)
+        self.template = replace(self.template, upkeep=record)
+
+    def _list_under_trained_muscles(self, logged: Mapping[Muscle, float]) -> list[Muscle]:
+        """Major muscles first, and within each group those that have gained the least."""
+        added_counts = self.template.upkeep.added_set_counts
+        planned = self._week.count_weekly_sets(self._week.state.template.days)
+        injured_muscles = self._find_injured_muscles()
+
+        def needs_sets(muscle: Muscle) -> bool:
+            count = logged.get(muscle, 0)
+            has_unperformed_sets = (
+                muscle in added_counts and count < planned[muscle] - PERFORMED_TOLERANCE_SETS
+            )
+            return (
+                count < MIN_WEEKLY_SETS
+                and not has_unperformed_sets
+                and muscle not in injured_muscles
+            )
+
+        return sorted(
+            filter(needs_sets, (*MAJOR_MUSCLES, *MINOR_MUSCLES)),
+            key=lambda muscle: (muscle in MINOR_MUSCLES, added_counts.get(muscle, 0)),
+        )
+
+    def _find_injured_muscles(self) -> set[Muscle]:
+        """The muscles of the planned exercises that an injury paused during the past week."""
+        regions = self._week.profile.injured_regions.union(
+            item.body_region
+            for item in select_overrides(self._week.state.overrides, InjuryReturn)
+            if item.date > self._week_start - ONE_WEEK
+        )
+        catalogue = load_catalogue()
+        exercises = (
+            catalogue[slot.exercise_id] for day in self.template.days for slot in day.slots
+        )
+        return {
+            muscle
+            for exercise in exercises
+            if not regions.isdisjoint(exercise.body_regions)
+            for muscle in (exercise.primary_muscle, *exercise.secondary_muscles)
+        }

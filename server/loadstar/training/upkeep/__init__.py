@@ -1,0 +1,1 @@
+"""Runs the weekly upkeep on a stored plan."""
