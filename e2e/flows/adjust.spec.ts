@@ -91,3 +91,13 @@ test('an adjustment and its undo reach a running session', async ({ app }) => {
   await app.getButton('Undo').click();
   await expect(runningBar).toContainText('Back squat');
 });
+
+test('an injury reported during a session pauses its current lift', async ({ app }) => {
+  await app.today.startButton.click();
+  await app.session.logButton.waitFor();
+
+  await app.adjust.selectChoice('Knee');
+  await app.adjust.getButton('Close').click();
+
+  await expect(app.getButton('Replace Back squat')).toBeVisible();
+});

@@ -6,6 +6,9 @@ test('adjust', async ({ app, capture, device, server }) => {
   await app.adjust.open();
   await capture('adjust', app.adjust.getButton('20 min'));
 
+  await app.adjust.getButton('All 13').click();
+  await capture('adjust-expanded', app.adjust.getButton('Fewer'));
+
   await device.setOffline(true);
   await capture('adjust-offline', app.adjust.getText('Adjusting needs a connection'));
   await device.setOffline(false);
@@ -58,9 +61,27 @@ test('adjust-all-paused', async ({ app, capture, device, user }) => {
     await user.reportInjury(bodyRegion);
   }
   await device.launchAppAs(user);
-  await capture('paused-all', app.getText('All paused'));
+  await capture('paused-all', app.getButton('Get replacements'));
+
+  await app.getButton('Get replacements').click();
+  await capture(
+    'paused-replacements',
+    app.getSheet('Replacements').getText(/^(Your call|Nothing safe.*)$/),
+  );
 
   await device.setTime(FIRST_TUESDAY);
   await device.launchApp('/plan');
   await capture('paused-plan', app.getText(/^\d+ paused$/).first());
+});
+
+test('adjust-other-sessions', async ({ app, capture, device, user }) => {
+  await device.setTime(FIRST_TUESDAY);
+  await device.launchAppAs(user);
+  await app.adjust.selectChoice('Lighter week');
+  await app.adjust.approveProposal();
+  await capture('adjust-rest-day', app.getButton('Start now'));
+
+  await app.getButton('Start now').click();
+  await app.session.minimize();
+  await capture('adjust-running', app.today.resumeButton);
 });

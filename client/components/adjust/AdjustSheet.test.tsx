@@ -9,6 +9,8 @@ import { createSignedInServices } from '@/test/signedInServices';
 
 import { AdjustButton, AdjustProvider } from './AdjustProvider';
 
+jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
+
 const SESSION = createSession();
 const PROPOSAL = createProposal();
 

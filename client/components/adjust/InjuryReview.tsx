@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
@@ -22,8 +23,8 @@ function describeEffect({ item, paused_exercise_ids, proposal }: MemoryChangeRes
   return [
     pausedCount > 0 && `${formatCount(pausedCount, 'lift')} paused.`,
     pausedCount === 0 && !proposal && 'Nothing in your plan loads it.',
-    item?.expires_on && `I’ll ask how it is on ${formatShortDate(item.expires_on)}.`,
-    'If the pain is sharp or getting worse, have it checked.',
+    item?.expires_on && `I’ll check in on ${formatShortDate(item.expires_on)}.`,
+    'If it’s sharp or worsening, get it seen.',
   ]
     .filter(Boolean)
     .join(' ');
@@ -31,6 +32,11 @@ function describeEffect({ item, paused_exercise_ids, proposal }: MemoryChangeRes
 
 /** The outcome of reporting an injury: what was remembered, and the replacements to approve. */
 export function InjuryReview({ change, error, onRetry, onApproved, onClose }: InjuryReviewProps) {
+  function openMemory() {
+    onClose();
+    router.push('/memory');
+  }
+
   if (error) {
     return (
       <ErrorState title="That didn’t save" message={getErrorMessage(error)} onRetry={onRetry} />
@@ -50,6 +56,12 @@ export function InjuryReview({ change, error, onRetry, onApproved, onClose }: In
       ) : (
         <Button label="Done" onPress={onClose} />
       )}
+      <Button
+        label="Wrong spot? Delete it in Memory"
+        variant="ghost"
+        size="medium"
+        onPress={openMemory}
+      />
     </View>
   );
 }

@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { useState } from 'react';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 // React Native's own ScrollView loses its gesture to the bottom sheet on Android.
 import { ScrollView } from 'react-native-gesture-handler';
 
@@ -16,9 +17,15 @@ interface ReasonRowProps {
   choices: ReasonChoice[];
 }
 
-/** A reason to adjust, above one scrolling line of its choices. Renders nothing without any. */
+/** A reason to adjust, above one line of its choices, which scrolls or expands if it overflows. */
 export function ReasonRow({ icon, title, choices }: ReasonRowProps) {
+  const { width: screenWidth } = useWindowDimensions();
+  const [contentWidth, setContentWidth] = useState(0);
+  const [isExpanded, setIsExpanded] = useState(false);
   if (choices.length === 0) return null;
+
+  const isOverflowing = contentWidth - GUTTER > screenWidth;
+  const chips = choices.map((choice) => <Chip key={choice.label} {...choice} />);
 
   return (
     <View role="group" aria-label={title} className="gap-0.5">
@@ -27,17 +34,32 @@ export function ReasonRow({ icon, title, choices }: ReasonRowProps) {
         <Text role="heading" variant="bodyStrong" className="flex-1">
           {title}
         </Text>
+        {isOverflowing && (
+          <Pressable
+            role="button"
+            aria-expanded={isExpanded}
+            onPress={() => setIsExpanded(!isExpanded)}
+            className="-my-3 min-h-11 min-w-11 items-end justify-center active:opacity-60"
+          >
+            <Text variant="captionStrong" color="accent">
+              {isExpanded ? 'Fewer' : `All ${choices.length}`}
+            </Text>
+          </Pressable>
+        )}
       </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={{ marginHorizontal: -GUTTER }}
-        contentContainerStyle={{ paddingHorizontal: GUTTER, gap: 8 }}
-      >
-        {choices.map((choice) => (
-          <Chip key={choice.label} {...choice} />
-        ))}
-      </ScrollView>
+      {isExpanded ? (
+        <View className="flex-row flex-wrap gap-x-2">{chips}</View>
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={{ marginHorizontal: -GUTTER }}
+          contentContainerStyle={{ paddingHorizontal: GUTTER, gap: 8 }}
+          onContentSizeChange={setContentWidth}
+        >
+          {chips}
+        </ScrollView>
+      )}
     </View>
   );
 }

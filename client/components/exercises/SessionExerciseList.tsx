@@ -12,7 +12,7 @@ import { Button } from '@/components/ui';
 import { hasWeight } from '@/utils/prescription';
 
 import { ExerciseSheet } from './ExerciseSheet';
-import { listPausedRegions } from './pausedExercises';
+import { isEveryExercisePaused, listPausedRegions } from './pausedExercises';
 import { PlannedExerciseRow } from './PlannedExerciseRow';
 
 type SheetName = 'details' | 'swap' | 'load_step' | 'replacements';
@@ -36,11 +36,12 @@ export function SessionExerciseList({ session, renderTrailing }: SessionExercise
   const exercise = selectedId === null ? undefined : catalogue.get(selectedId);
   const selectedPlannedExercise = session.exercises.find((item) => item.exercise_id === selectedId);
   const pausedRegions = listPausedRegions(session.exercises);
+  const isAllPaused = isEveryExercisePaused(session.exercises);
   const replacementsButton = (
     <Button
       label="Get replacements"
       icon="swap-horizontal"
-      variant="secondary"
+      variant={isAllPaused ? 'primary' : 'secondary'}
       size="medium"
       className="grow"
       onPress={openReplacements}
@@ -63,6 +64,7 @@ export function SessionExerciseList({ session, renderTrailing }: SessionExercise
 
   return (
     <View>
+      {isAllPaused && <View className="pb-2">{replacementsButton}</View>}
       {session.exercises.map((plannedExercise) => {
         const rowExercise = catalogue.get(plannedExercise.exercise_id);
         if (!rowExercise) return null;
@@ -77,7 +79,9 @@ export function SessionExerciseList({ session, renderTrailing }: SessionExercise
           />
         );
       })}
-      {pausedRegions.length > 0 && <View className="pt-2">{replacementsButton}</View>}
+      {pausedRegions.length > 0 && !isAllPaused && (
+        <View className="pt-2">{replacementsButton}</View>
+      )}
       {exercise && selectedPlannedExercise && (
         <ExerciseSheet
           visible={openSheet === 'details'}

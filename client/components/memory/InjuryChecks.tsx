@@ -9,7 +9,7 @@ import { BODY_REGION_LABELS } from '@/constants/labels';
 import { useToast } from '@/context/ToastContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useToday } from '@/hooks/useToday';
-import { formatDate, formatShortDate } from '@/utils/dates';
+import { formatShortDate } from '@/utils/dates';
 
 import { isAwaitingCheck } from './memoryItems';
 
@@ -99,7 +99,7 @@ function InjuryCheckCard({ item, pendingAnswer, onAnswer }: InjuryCheckCardProps
             Still hurt?
           </Text>
           <Text variant="caption" color="muted">
-            {subject}, since {formatDate(item.created_at, 'd MMM')}
+            {subject}
           </Text>
         </View>
         {renderAnswer('Yes', true)}

@@ -1,5 +1,5 @@
 import type { MemoryItemResponse } from '@/api/generated';
-import { formatDate, formatShortDate } from '@/utils/dates';
+import { formatDate } from '@/utils/dates';
 
 /** Uses the date as well as the status, because a cached item can expire while offline. */
 export function isAwaitingCheck(item: MemoryItemResponse, today: string): boolean {
@@ -7,10 +7,10 @@ export function isAwaitingCheck(item: MemoryItemResponse, today: string): boolea
   return item.status === 'awaiting_check' || (item.expires_on !== null && item.expires_on <= today);
 }
 
-/** "Noted 13 Jan · expires Wed 27 Jan" */
+/** "Noted 13 Jan · expires 27 Jan" */
 export function describeDates(item: MemoryItemResponse, today: string): string {
   const notedText = `Noted ${formatDate(item.created_at, 'd MMM')}`;
   if (item.expires_on === null) return `${notedText} · no expiry`;
   const verb = isAwaitingCheck(item, today) ? 'expired' : 'expires';
-  return `${notedText} · ${verb} ${formatShortDate(item.expires_on)}`;
+  return `${notedText} · ${verb} ${formatDate(item.expires_on, 'd MMM')}`;
 }

@@ -1,5 +1,4 @@
 import type { SessionResponse } from '@/api/generated';
-import { isEveryExercisePaused } from '@/components/exercises/pausedExercises';
 import { formatMinutes } from '@/utils/dates';
 import { formatCount } from '@/utils/formatCount';
 import { countPlannedWorkingSets } from '@/utils/totals';
@@ -11,7 +10,7 @@ export function formatBlockPosition(session: SessionResponse): string {
 
 /** "13 sets · 44 min" */
 export function formatWorkload(session: SessionResponse): string {
-  if (isEveryExercisePaused(session.exercises)) return 'All paused';
   const setCount = countPlannedWorkingSets(session.exercises);
+  if (setCount === 0) return 'No sets';
   return `${formatCount(setCount, 'set')} · ${formatMinutes(session.estimated_minutes)}`;
 }

@@ -33,6 +33,7 @@ const BADGES = {
 const OUTCOMES = {
   declined: 'Your plan stayed as it was.',
   undone: 'Your plan is back as it was.',
+  stale: 'Your plan has moved on since this was worked out, so it wasn’t applied.',
 };
 
 export function ProposalCard({ context, errorMessage, ...actionProps }: ProposalCardProps) {
@@ -64,7 +65,7 @@ export function ProposalCard({ context, errorMessage, ...actionProps }: Proposal
             onChange={(scope) => !pendingAction && onAction({ type: 'rebuild', scope })}
           />
         )}
-        {status === 'declined' || status === 'undone' ? (
+        {status === 'declined' || status === 'undone' || status === 'stale' ? (
           <>
             <Text color="muted">{OUTCOMES[status]}</Text>
             <DetailsLink proposal={proposal} context={context} />
@@ -73,9 +74,6 @@ export function ProposalCard({ context, errorMessage, ...actionProps }: Proposal
           <ComparisonSummary proposal={proposal} context={context} />
         )}
       </View>
-      {status === 'stale' && (
-        <Banner message="Your plan has moved on since this was worked out, so it wasn’t applied." />
-      )}
       {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
       <ProposalActions {...actionProps} />
     </Card>

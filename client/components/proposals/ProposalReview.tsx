@@ -20,6 +20,8 @@ interface ProposalReviewProps {
   /** Controls above and below the card. They are locked during approval. */
   header?: ReactNode;
   footer?: ReactNode;
+  /** Replaces the card if the proposal changes no exercise. */
+  noChangesState?: ReactNode;
 }
 
 /** Shows the proposal for `request`. Unmounting it declines a proposal that is still pending. */
@@ -29,6 +31,7 @@ export function ProposalReview({
   onDeclined,
   header,
   footer,
+  noChangesState,
 }: ProposalReviewProps) {
   const catalogue = useCatalogue();
   const isOnline = useIsOnline();
@@ -64,6 +67,7 @@ export function ProposalReview({
         />
       );
     }
+    if (noChangesState && proposal.comparison.changes.length === 0) return noChangesState;
     return (
       <ProposalCard
         proposal={proposal}

@@ -1,5 +1,5 @@
 import type { BodyRegion, ProposalResponse } from '@/api/generated';
-import { Sheet } from '@/components/ui';
+import { EmptyState, Sheet } from '@/components/ui';
 
 import { ProposalReview } from './ProposalReview';
 import { useUndoToast } from './useUndoToast';
@@ -35,6 +35,13 @@ export function ReplacementsSheet({
         }}
         onApproved={handleApproved}
         onDeclined={sheetProps.onClose}
+        noChangesState={
+          <EmptyState
+            icon="bandage-outline"
+            title="Nothing safe to swap in"
+            message="With your equipment, every alternative loads the same spot. These lifts wait until you’re better."
+          />
+        }
       />
     </Sheet>
   );

@@ -1,6 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
+import { usePlanQuery } from '@/api/plan';
+import { AdjustButton, AdjustProvider } from '@/components/adjust/AdjustProvider';
 import { Banner, Button, Card, Text } from '@/components/ui';
 import { useSessionValue } from '@/session/hooks';
 
@@ -29,16 +31,26 @@ export function SessionFooter({ onFinish, onDiscard }: SessionFooterProps) {
         />
       )}
       {completingSetId && <CompletionCard lastSetId={completingSetId} onFinish={onFinish} />}
-      <Button
-        label="Discard session"
-        icon="trash-outline"
-        variant="secondary"
-        size="small"
-        className="mt-2 self-center"
-        onPress={onDiscard}
-      />
+      <View className="mt-2 flex-row flex-wrap justify-center gap-2">
+        <AdjustProvider>
+          <RunningAdjustButton />
+        </AdjustProvider>
+        <Button
+          label="Discard session"
+          icon="trash-outline"
+          variant="secondary"
+          size="small"
+          onPress={onDiscard}
+        />
+      </View>
     </>
   );
+}
+
+function RunningAdjustButton() {
+  const sessionId = useSessionValue(({ id }) => id);
+  const session = usePlanQuery().data?.sessions.find(({ id }) => id === sessionId);
+  return session ? <AdjustButton session={session} /> : null;
 }
 
 function CompletionCard({ lastSetId, onFinish }: { lastSetId: string; onFinish: () => void }) {

@@ -13,24 +13,15 @@ export function SessionOverview({ session }: { session: SessionResponse }) {
   return (
     <View className="gap-2">
       <View>
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1">
-            <Text role="heading" variant="title">
-              {session.name}
-            </Text>
-            {/* Separate texts, so that a narrow screen wraps between them. */}
-            <View className="flex-row flex-wrap">
-              <Text variant="caption" color="muted">
-                {formatBlockPosition(session)}
-                {' · '}
-              </Text>
-              <Text variant="caption" color="muted">
-                {formatWorkload(session)}
-              </Text>
-            </View>
-          </View>
+        <View className="-mt-1 flex-row items-center gap-2">
+          <Text role="heading" variant="title" className="flex-1">
+            {session.name}
+          </Text>
           <AdjustButton session={session} />
         </View>
+        <Text variant="caption" color="muted">
+          {formatBlockPosition(session)} · {formatWorkload(session)}
+        </Text>
         <AdjustmentBadges session={session} />
       </View>
       <SessionExerciseList session={session} />

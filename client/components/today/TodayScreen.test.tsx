@@ -41,7 +41,7 @@ describe('on a training day', () => {
   it('shows the cached session while the server is unreachable', async () => {
     await renderToday([createSession()]);
 
-    expect(screen.getByText('3 sets · 44 min')).toBeOnTheScreen();
+    expect(screen.getByText('Block 1, week 1 · 3 sets · 44 min')).toBeOnTheScreen();
     expect(screen.getByText('3 × 5 · 100 kg')).toBeOnTheScreen();
   });
 
