@@ -26,6 +26,7 @@ class ExerciseChange:
 @dataclass(frozen=True)
 class _Occurrence:
     session_name: str
+    index: int
     exercise: PlannedExercise
 
 
@@ -56,9 +57,9 @@ def list_exercise_changes(
 
 def _list_occurrences(sessions: list[ResolvedSession]) -> list[_Occurrence]:
     return [
-        _Occurrence(session.name, exercise)
+        _Occurrence(session.name, index, exercise)
         for session in sessions
-        for exercise in session.exercises
+        for index, exercise in enumerate(session.exercises)
     ]
 
 
@@ -83,6 +84,7 @@ def _match_occurrences(
                 is_same_session and old_exercise.movement_pattern == new_exercise.movement_pattern,
                 is_same_session and old_exercise.primary_muscle == new_exercise.primary_muscle,
                 is_same_session and new_exercise.id in replacement_ids,
+                is_same_session and old.index == new.index and new_exercise.is_compound,
             )
             if any(similarity):
                 candidates.append((similarity, old_index, new_index))
