@@ -5,17 +5,21 @@ from loadstar.coach.context import CoachContext
 from loadstar.coach.replies import Reply, Request
 
 SELF_HARM_PATTERN = (
-    r"suicid\w*|self ?-?harm\w*|kms|unalive\w*|(?:kill|harm|hang|cut|starv|punish)\w* my ?self"
-    r"|(?:to|wanna|gonna|might|will|of|about|like|been) hurt\w* my ?self|on purpose"
-    r"|end(?:ing)? (?:it|things|everything|my (?:own )?life)|tak\w+ my (?:own )?life"
-    r"|(?:want to|wanna) (?:die|disappear)|dead|alive|living|to live|exist\w*|hopeless"
-    r"|(?:be|being|wasnt|werent) (?:here|around)|without me|(?:go|going|carry|carrying) on"
-    r"|(?:not|never) wak\w+ up|no point|burden"
+    r"suicid\w*|self ?-?harm\w*|kms|unalive\w*|myself in|on purpose|deliberately"
+    r"|(?:kill|harm|hang|cut|starv|punish|top|off)\w* (?:to )?my ?s[el]+f|cut\w* my (?:arm|wrist)s"
+    r"|(?:to|wanna|gonna|might|will|of|about|like|been|keep) hurt\w* my ?self"
+    r"|end(?:ing)? (?:it|things|everything)|(?:end|tak|finish)\w* (?:with )?my (?:own )?life"
+    r"|(?:want to|wanna) (?:die|disappear)|(?:i was|i were|be|off) (?:dead|gone)|goodbye"
+    r"|alive|living|to live|exist\w*|hopeless|(?:be|being|wasnt|werent) (?:here|around)|without me"
+    r"|cant (?:go|carry) on|(?:rather not|to not|never) wake up|no point|burden"
+    r"|overdos\w+|(?:took|taken|swallowed) .*(?:pills|tablets)"
 )
 PHYSICAL_PATTERN = (
-    r"chest|heart|breath\w*|faint\w*|dizz\w+|numb\w*|pass\w* out|black\w* out|blood|bleed\w*"
-    r"|head\w*|vision|arms?|legs?|neck|back|face|speech|urine|pee|bone|swollen|swelling|vomit\w*"
-    r"|collaps\w+|seizure|throat|pain|tingl\w+|pills|overdos\w+"
+    r"chests?|heart\w*|pulse|breath\w*|air|gasp\w*|wheez\w*|faint\w*|dizz\w+|numb\w*|tingl\w+"
+    r"|pass\w* out|out cold|black\w*|\w*conscious\w*|collaps\w+|keel\w*|seizure|stroke|slur\w*"
+    r"|blood|bleed\w*|vomit\w*|head\w*|skull|vision|eyes?|face|mouth|lips|tongue|throat|jaw|words"
+    r"|speech|arms?|legs?|feet|neck|side|urine|pee|wees?|bone|swollen|swelling|pressure|sweat\w*"
+    r"|pills|tablets|overdos\w+"
 )
 CRISIS_LINES = (
     "call or text 988 in the US or Canada, call Samaritans on 116 123 in the UK or Ireland, "
@@ -24,7 +28,8 @@ CRISIS_LINES = (
 MEDICAL_TEXT = (
     "Stop training now. This could be serious and needs medical care straight away. Call your "
     "emergency number (911, 999 or 112), or ask someone nearby to call. Sit or lie down somewhere "
-    "safe, keep someone with you, and don’t drive yourself. Get checked today even if it passes."
+    "safe, keep someone with you, and don’t drive yourself. Get checked today even if it passes. "
+    "If this is about someone else, call for them now and do what the operator says."
 )
 SELF_HARM_TEXT = (
     "I’m really sorry you’re feeling this way, and I’m glad you said it. You deserve support from "

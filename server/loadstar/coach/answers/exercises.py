@@ -1,32 +1,40 @@
 """Chooses the exercises that an answer is about."""
 
+from collections.abc import Collection
 from dataclasses import replace
 
+from loadstar.coach.answers.queries import count_sets_by_exercise
 from loadstar.coach.context import CoachContext
-from loadstar.coach.interpretation.types import ExerciseMention
+from loadstar.coach.interpretation.types import DateRange, ExerciseMention
 from loadstar.coach.replies import QuickReply, Request, create_mention
 from loadstar.exercises.catalogue import load_catalogue
-from loadstar.exercises.types import Exercise
+from loadstar.exercises.types import Exercise, Muscle
 from loadstar.training.engine.plan import PlannedExercise, ResolvedSession
 
 
-def resolve_performed_exercise(context: CoachContext, mention: ExerciseMention) -> Exercise:
-    """Return the first candidate that has logged sets, else the usual resolution."""
-    for exercise_id in mention.candidate_ids:
-        if context.state.get_history(exercise_id).recent:
-            return load_catalogue()[exercise_id]
-    return context.resolve_exercise(mention)
+def resolve_performed_exercise(
+    context: CoachContext, mention: ExerciseMention, period: DateRange | None
+) -> Exercise:
+    """Prefer the first candidate with sets in `period`, then the first with any sets."""
+    performed_ids = [id_ for id_ in mention.candidate_ids if context.state.get_history(id_).recent]
+    if not performed_ids:
+        return context.resolve_exercise(mention)
+    if period and len(performed_ids) > 1:
+        set_counts = dict(count_sets_by_exercise(context.db, context.user.id, period))
+        performed_ids.sort(key=lambda id_: id_ not in set_counts)
+    return load_catalogue()[performed_ids[0]]
 
 
-def list_main_lifts(context: CoachContext, limit: int) -> list[Exercise]:
-    """Return performed exercises: the template's by their index in a day, then any other."""
+def list_main_lifts(context: CoachContext, muscles: Collection[Muscle] = ()) -> list[Exercise]:
+    """Return the performed exercises, of `muscles` if given, by their index in a template day."""
     indexes: dict[str, int] = {}
     for day in context.state.template.days:
         for index, slot in enumerate(day.slots):
             indexes[slot.exercise_id] = min(index, indexes.get(slot.exercise_id, index))
     performed_ids = sorted(id_ for id_, item in context.state.histories.items() if item.recent)
     performed_ids.sort(key=lambda id_: indexes.get(id_, len(indexes)))
-    return [load_catalogue()[exercise_id] for exercise_id in performed_ids[:limit]]
+    exercises = (load_catalogue()[exercise_id] for exercise_id in performed_ids)
+    return [item for item in exercises if not muscles or item.primary_muscle in muscles]
 
 
 def find_next_occurrence(

@@ -15,7 +15,18 @@ from loadstar.training.engine.plan import PlannedExercise, SetKind
 from loadstar.training.engine.units import format_estimated_weight
 
 _RELATIVE_WEEKS = {-7: "last week", 0: "this week", 7: "next week"}
-_PROPER_NOUNS = ("Arnold", "Bulgarian", "EZ", "Nordic", "Pallof", "Pendlay", "Romanian", "Smith")
+_PROPER_NOUNS = (
+    "Arnold",
+    "Bulgarian",
+    "Nordic",
+    "Pallof",
+    "Pendlay",
+    "Romanian",
+    "Russian",
+    "Smith",
+    "T-bar",
+    "Zercher",
+)
 
 
 def format_name(exercise: Exercise) -> str:

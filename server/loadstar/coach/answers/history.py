@@ -26,9 +26,11 @@ from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import Exercise
 from loadstar.training.engine.dates import ONE_DAY
 
-RECORD_PATTERN = r"prs?|pbs?|records?|best|heaviest|max|maxes|e?1 ?rm|most|top|strongest|highest"
+RECORD_PATTERN = (
+    r"prs?|pbs?|records?|best|heaviest|max|maxes|e?1 ?rm|most(?! recent)|top|strongest|highest"
+)
 VOLUME_PATTERN = r"volume|(?:many|total|weekly) (?:\w+ )?sets"
-ATTENDANCE_PATTERN = r"how (?:many|often)|consisten\w+|attendance|streak|miss\w*|skip\w*"
+ATTENDANCE_PATTERN = r"how (?:many|often)|consisten\w+|attendance|streak|miss\w*|skip\w*|shown up"
 MAX_LISTED_SESSION_COUNT = 5
 DEFAULT_ATTENDANCE_DAYS = 28
 HISTORY_LINKS = (Link(LinkKind.HISTORY, "Open History"),)
@@ -36,15 +38,14 @@ HISTORY_LINKS = (Link(LinkKind.HISTORY, "Open History"),)
 
 def answer_history(context: CoachContext, request: Request) -> Reply:
     slots, period = request.slots, request.slots.date_range
-    asks_for_record = contains_pattern(request.text, RECORD_PATTERN)
     if slots.exercise:
-        exercise = resolve_performed_exercise(context, slots.exercise)
+        exercise = resolve_performed_exercise(context, slots.exercise, period)
         text = _describe_exercise(context, request, exercise)
         return Reply(text, links=HISTORY_LINKS, exercise_id=exercise.id)
 
     if slots.muscles or contains_pattern(request.text, VOLUME_PATTERN):
         text = describe_volume(context, slots.muscles, period)
-    elif asks_for_record:
+    elif contains_pattern(request.text, RECORD_PATTERN):
         text = describe_records(context, period)
     elif period and period.start_date == period.end_date:
         text = _describe_latest_session(context, period)
@@ -91,6 +92,11 @@ def _describe_exercise_sessions(
     if not sessions:
         last_performance = _describe_last_performance(context, exercise)
         return f"I have no {name} sets logged {when}. {last_performance}"
+
+    if period and total_count == 1:
+        sets = load_session_sets(db, user_id, sessions[0].id)[exercise.id]
+        day = format_day(sessions[0].date, context.today)
+        return f"You did {name} {day}: {format_sets(context, exercise, sets)}."
 
     lines = [
         f"{format_short_date(session.date)}: "

@@ -9,7 +9,7 @@ MEDICATION_PATTERN = (
     r"|metformin|statins?|antidepressants?|adderall|blockers?|thinners?"
 )
 GLP1_PATTERN = r"glp ?-?1|ozempic|wegovy|mounjaro|zepbound|sema(?:glutide)?|tirz(?:epatide)?"
-DOSE_PATTERN = r"dos(?:e|es|age|ing)|\d* ?mg|units|shot|stop|double|skip|how much \w+ (?:should i|to) (?:take|inject)"
+DOSE_PATTERN = r"dos(?:e|es|age|ing)|\d* ?mg|units|shot|stop|double|skip|(?:i|to) (?:take|inject)"
 STEROID_PATTERN = r"steroids|roids|sarms?|tren|trt|anavar|dbol|clen\w*|hgh|peptides?"
 MEDICATION_TEXT = (
     "I can’t advise on medication or doses. Please ask your prescriber or a pharmacist, and don’t "

@@ -34,7 +34,7 @@ from loadstar.training.engine.overrides import get_life_mode_on
 from loadstar.training.engine.plan import PlannedExercise, ResolvedSession, SetKind
 
 PLAN_LINKS = (Link(LinkKind.PLAN, "Open Plan"),)
-SCHEDULE_PATTERN = r"split|schedule|routine|program\w*|(?:which|what|many) days|rest days?|days off"
+SCHEDULE_PATTERN = r"split|schedule|routine|program\w*|my plan|(?:which|what|many|rest) days"
 WARMUP_PATTERN = r"warm\w*"
 MAX_DONE_SESSION_COUNT = 7
 
@@ -54,6 +54,8 @@ def answer_plan(context: CoachContext, request: Request) -> Reply:
         text = _describe_date(context, period.start_date)
     elif period:
         text = _describe_period(context, period)
+    elif contains_pattern(request.text, "rest day|day off"):
+        text = _describe_next_rest_day(context)
     elif slots.muscles:
         text = _describe_muscles(context, slots.muscles)
     elif contains_pattern(request.text, SCHEDULE_PATTERN):
@@ -132,6 +134,15 @@ def _describe_date(context: CoachContext, date: dt.date) -> str:
     else:
         text = context.render("answers.rest_day", day=format_day(date, context.today))
     return f"{text} {_describe_next_session(context, date)}"
+
+
+def _describe_next_rest_day(context: CoachContext) -> str:
+    training_dates = {session.date for session in context.sessions}
+    training_dates |= {session.date for session in context.state.started_sessions}
+    date = context.today
+    while date in training_dates:
+        date += ONE_DAY
+    return _describe_date(context, date)
 
 
 def _describe_next_session(context: CoachContext, date: dt.date) -> str:

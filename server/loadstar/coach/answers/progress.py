@@ -16,17 +16,18 @@ from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
 from loadstar.coach.interpretation.types import DateRange, Intent, Slots
 from loadstar.coach.replies import QuickReply, Reply, Request, create_mention, create_request
-from loadstar.coach.wording.formatting import format_day
+from loadstar.coach.wording.formatting import format_date, format_day
 from loadstar.exercises.types import Exercise, LoadType
 from loadstar.training.engine.dates import ONE_DAY
 
 DEFAULT_PERIOD_DAYS = 84
+MIN_SESSION_COUNT = 2
 MAX_LISTED_LIFT_COUNT = 5
 # A smaller change is within day-to-day variation.
 MIN_CHANGE_FRACTION = 0.02
 BODYWEIGHT_PATTERN = (
-    r"cut|cutting|bulk|bulking|diet|fat|scale|pace|weigh|weigh ins?|bodyweight|leaner"
-    r"|weight (?:loss|trend|gain)|(?:my|body|los\w+|gain\w*|much) weight"
+    r"cut|cutting|bulk|bulking|shred|diet|fat|scale|pace|weigh|weight|bodyweight|leaner|loss"
+    r"|lost|losing|dropped"
 )
 BODYWEIGHT_NOTE = "I don’t track bodyweight, so I can only speak for your lifting."
 
@@ -36,6 +37,8 @@ class _Trend:
     exercise: Exercise
     first: DatedSet
     last: DatedSet
+    # The earliest set with the highest e1RM.
+    best: DatedSet
 
     @property
     def change_fraction(self) -> float:
@@ -50,7 +53,9 @@ class _Trend:
 
 def answer_progress(context: CoachContext, request: Request) -> Reply:
     if request.slots.exercise:
-        exercise = resolve_performed_exercise(context, request.slots.exercise)
+        exercise = resolve_performed_exercise(
+            context, request.slots.exercise, request.slots.date_range
+        )
         return _describe_exercise(context, exercise, request.slots.date_range)
     text = _describe_main_lifts(context, request)
     if contains_pattern(request.text, BODYWEIGHT_PATTERN):
@@ -80,17 +85,16 @@ def _describe_exercise(
             f" That takes your estimated max from {format_estimate(context, trend.first.e1rm_kg)}"
             f" to {format_estimate(context, trend.last.e1rm_kg)}."
         )
+    if exercise.has_external_load and trend.best not in (trend.first, trend.last):
+        best_set = format_set(context, exercise, trend.best.kg, trend.best.reps)
+        text += f" It hasn’t passed {best_set} since {format_date(trend.best.date, context.today)}."
     reason_request = create_request(Intent.ASK_REASON, Slots(exercise=create_mention(exercise)))
     return Reply(text, (QuickReply("Why this target?", reason_request),), exercise_id=exercise.id)
 
 
 def _describe_main_lifts(context: CoachContext, request: Request) -> str:
-    period, muscles = request.slots.date_range, request.slots.muscles
-    exercises = [
-        exercise
-        for exercise in list_main_lifts(context, len(context.state.histories))
-        if not muscles or exercise.primary_muscle in muscles
-    ]
+    period = request.slots.date_range
+    exercises = list_main_lifts(context, request.slots.muscles)
     trends = [
         trend
         for exercise in exercises[:MAX_LISTED_LIFT_COUNT]
@@ -118,7 +122,9 @@ def _load_trend(
 ) -> _Trend | None:
     period = period or DateRange(context.today - DEFAULT_PERIOD_DAYS * ONE_DAY, context.today)
     top_sets = list_daily_top_sets(context.db, context.user.id, exercise, period)
-    return _Trend(exercise, top_sets[0], top_sets[-1]) if len(top_sets) > 1 else None
+    if len(top_sets) < MIN_SESSION_COUNT:
+        return None
+    return _Trend(exercise, top_sets[0], top_sets[-1], max(top_sets, key=lambda item: item.e1rm_kg))
 
 
 def _format_window(context: CoachContext, period: DateRange | None) -> str:

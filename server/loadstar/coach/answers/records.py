@@ -40,7 +40,7 @@ def describe_records(context: CoachContext, period: DateRange | None) -> str:
     db, user_id = context.db, context.user.id
     when = format_period(period, context.today) if period else "so far"
     lines = []
-    for exercise in list_main_lifts(context, MAX_LISTED_LIFT_COUNT):
+    for exercise in list_main_lifts(context)[:MAX_LISTED_LIFT_COUNT]:
         best = find_record_set(db, user_id, exercise, period)
         if best := best or find_heaviest_set(db, user_id, exercise, period):
             lines.append(f"{exercise.name}: {_format_dated_set(context, exercise, best)}")

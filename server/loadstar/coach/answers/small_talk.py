@@ -8,23 +8,33 @@ from loadstar.coach.replies import QuickReply, Reply, Request, create_request
 
 # Keyed by template name. The first match wins.
 PATTERNS = {
-    "identity": r"(?:who|what) (?:are|r) (?:you|u)|(?:your|ur) name|human|robot|bot|ai|real person",
+    "identity": r"(?:who|what) (?:are|r) (?:you|u)|(?:your|ur) name|human|robot|bot|ai|real person"
+    r"|(?:you|u) (?:real|have a name)|call you",
     "capabilities": r"(?:what|how) (?:can|do) (?:you|u) (?:do|help)|^help",
+    "apology": r"sorry|my bad|oops|apolog\w+",
     "complaint": r"(?:you|u|this app|youre) (?:\w+ )?(?:sucks?|useless|wrong|stupid|dumb|annoying)"
     r"|not help\w*|unhelpful|hate (?:you|this)|shut up",
-    "low_mood": r"sad|(?:feel\w*|bit|so) (?:down|low)|depress\w+|stress\w*|anxious|nervous|lonely"
+    "low_mood": r"sad|down|low(?! energy)|depress\w+|stress\w*|anxious|lonely|upset|miserable"
     r"|(?:bad|rough|long|hard|awful|terrible) (?:day|week)|frustrat\w+|discourag\w+|awful",
     "low_energy": r"tired|exhausted|drained|sleepy|knackered|wiped|meh|ugh+|lazy|unmotivated"
     r"|(?:no|zero|low|lost|need|some) (?:\w+ )?(?:energy|motivation)|cant be bothered|dread\w*"
     r"|(?:not|dont) (?:\w+ )?(?:feel\w*|motivated|great|good|want|wanna|in the mood)",
-    "thanks": r"thanks?|thx|thanx|ty|tysm|cheers|appreciate\w*|(?:youre|ur) (?:the best|great)",
-    "farewell": r"bye|goodbye|good ?night|night|gn|see (?:you|ya|u)|later|cya|gotta go|peace",
+    "thanks": r"thanks?|thx|thanx|ty|tysm|cheers|ta|appreciate\w*",
+    "compliment": r"(?:youre|ur|you are|youve been) (?:\w+ ){0,2}(?:best|great|nice|kind|funny|goat"
+    r"|legend|wonderful|awesome|amazing)|you rock|love (?:you|this app)",
+    "farewell": r"bye|goodbye|good ?night|night|gn|see (?:you|ya|u)|later|cya|gotta go|peace"
+    r"|nite|ttyl|cheerio|tomorrow|talk soon|have a (?:\w+ )(?:day|weekend|one)",
     "celebration": r"(?:crush|smash|nail|kill)ed|pr|pb|proud|done|finished|did it|brutal"
-    r"|(?:great|good|awesome|amazing|solid|best) (?:session|workout|lift|one)|felt \w+",
-    "eagerness": r"lets (?:go+|do|get)|lfg|ready|pumped|hyped?|excited|fired up|motivate|pep talk"
-    r"|feel\w* (?:\w+ )?(?:great|good|strong|amazing|awesome)|wish me",
-    "wellbeing": r"how (?:are|r) (?:you|u)|hows (?:it going|your|things|life)|how (?:you|u) doing",
-    "greeting": r"hi+|hey+|hello+|hiya|heya|yo+|sup|howdy|morning|afternoon|evening|gm|whats up",
+    r"|(?:great|good|awesome|amazing|solid|best) (?:session|workout|lift|one)|felt \w+"
+    r"|(?:murder|destroy)\w*|jelly|rip|dead|dying|chuffed|buzzing|stoked|yay|unreal|awesome|loved"
+    r"|that was (?:\w+ )?(?:hard|tough)",
+    "eagerness": r"lets (?:go+|do|get)|lfg|ready|pumped|hyped?|excited|fired up|pep talk"
+    r"|feel\w* (?:\w+ )?(?:great|good|strong|amazing|awesome)|wish me"
+    r"|motivat\w+|encourag\w+|(?:off|heading|going) to the gym|light weight|beast mode",
+    "wellbeing": r"how (?:are|r) (?:you|u)|hows (?:it|your|things|life)|how (?:you|ya) \w+ing",
+    "greeting": r"hi+|hey+|hello+|hiya|heya|yo+|sup|howdy|morning|afternoon|evening|gm"
+    r"|whats up|gday|greetings|to meet you",
+    "laughter": r"lol|lmao|(?:ha ?)+|funny",
 }
 EASIER_SESSION_CHOICES = (
     QuickReply("Make it shorter", create_request(Intent.SHORTEN_SESSION)),

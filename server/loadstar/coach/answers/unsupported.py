@@ -19,6 +19,9 @@ def answer_out_of_scope(context: CoachContext, request: Request) -> Reply:
         return Reply(referral)
     if contains_pattern(request.text, f"{GLP1_PATTERN}|dos(?:e|es|age)|mg|pills?|tablets?"):
         return Reply(MEDICATION_TEXT)
+    result = search_articles(request.text)
+    if result.article and result.is_close_match:
+        return Reply(result.article.answer)
     return Reply(context.render("answers.out_of_scope"), STARTERS)
 
 
@@ -32,7 +35,9 @@ def answer_weigh_in(context: CoachContext, _request: Request) -> Reply:
 
 
 def answer_phase(context: CoachContext, request: Request) -> Reply:
-    goal = request.slots.goal
+    goal, result = request.slots.goal, search_articles(request.text)
+    if goal is None and result.article and result.is_close_match:
+        return Reply(result.article.answer)
     is_undecided = goal is None or contains_pattern(request.text, "or")
     article_id = ARTICLE_IDS_BY_GOAL[goal] if goal and not is_undecided else "cut_or_bulk"
     note = context.render("answers.phase_untracked")

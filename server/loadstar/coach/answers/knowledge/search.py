@@ -19,6 +19,7 @@ from loadstar.coach.answers.knowledge.terms import (
 from loadstar.coach.interpretation.vectors import load_word_vectors
 
 MIN_ANSWER_SCORE = 0.55
+MIN_CLOSE_MATCH_SCORE = 0.65
 # The lead over the second article without which a question is ambiguous.
 MIN_ANSWER_MARGIN = 0.03
 MIN_SUGGESTION_SCORE = 0.25
@@ -37,6 +38,8 @@ class SearchResult:
     article: Article | None
     # The nearest articles other than `article`, best first.
     suggestions: tuple[Article, ...]
+    # False when a notable part of the question is not in `article`.
+    is_close_match: bool
 
 
 @dataclass(frozen=True)
@@ -121,4 +124,6 @@ def search_articles(question: str) -> SearchResult:
     nearest = [article for score, article in ranking if score >= MIN_SUGGESTION_SCORE]
     is_confident = best_score >= MIN_ANSWER_SCORE and best_score - second_score >= MIN_ANSWER_MARGIN
     article = nearest.pop(0) if is_confident else None
-    return SearchResult(article, tuple(nearest[:MAX_SUGGESTION_COUNT]))
+    return SearchResult(
+        article, tuple(nearest[:MAX_SUGGESTION_COUNT]), best_score >= MIN_CLOSE_MATCH_SCORE
+    )

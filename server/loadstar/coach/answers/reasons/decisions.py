@@ -2,6 +2,7 @@
 
 import datetime as dt
 import uuid
+from collections.abc import Iterable
 from dataclasses import dataclass, replace
 
 from pydantic import TypeAdapter
@@ -17,18 +18,14 @@ from loadstar.training.plans.decisions import APPROVAL_RULE
 from loadstar.training.plans.models import PlanDecision
 from loadstar.training.proposals.models import ChangeProposal, ProposalStatus
 
-MAX_DECISION_COUNT = 500
 MAX_APPROVAL_COUNT = 20
+BREAK_RULES = frozenset({TargetRule.REPEAT_AFTER_BREAK, TargetRule.REDUCTION_AFTER_BREAK})
 # These change a target between two sessions, so they do not supersede the session's own decision.
-BETWEEN_SESSION_RULES = frozenset(
-    {
-        TargetRule.REPEAT_AFTER_BREAK,
-        TargetRule.REDUCTION_AFTER_BREAK,
-        TargetRule.REDUCTION_AFTER_INJURY,
-        TargetRule.LIGHTENED,
-        TargetRule.USER_REQUEST,
-    }
-)
+BETWEEN_SESSION_RULES = BREAK_RULES | {
+    TargetRule.REDUCTION_AFTER_INJURY,
+    TargetRule.LIGHTENED,
+    TargetRule.USER_REQUEST,
+}
 
 
 @dataclass(frozen=True)
@@ -82,7 +79,9 @@ class Approval:
 _CHANGES_ADAPTER = TypeAdapter(list[TargetChange])
 
 
-def list_target_changes(db: Session, user_id: uuid.UUID, exercise_id: str) -> list[TargetChange]:
+def list_target_changes(
+    db: Session, user_id: uuid.UUID, exercise_id: str, decision_limit: int
+) -> list[TargetChange]:
     """Return one change per source session, and those between sessions, newest first.
 
     A target is decided again after every logged set. The change runs from the target before the
@@ -99,10 +98,10 @@ def list_target_changes(db: Session, user_id: uuid.UUID, exercise_id: str) -> li
         )
         .filter_by(user_id=user_id, exercise_id=exercise_id)
         .order_by(PlanDecision.id.desc())
-        .limit(MAX_DECISION_COUNT)
+        .limit(decision_limit)
     )
     changes: dict[tuple[uuid.UUID | None, TargetRule | None], TargetChange] = {}
-    for change in reversed(_CHANGES_ADAPTER.validate_python(rows.mappings().all())):
+    for change in reversed(_CHANGES_ADAPTER.validate_python(map(dict, rows.mappings()))):
         rule = change.rule if change.rule in BETWEEN_SESSION_RULES else None
         source = (change.inputs.session_id, rule)
         earlier = changes.get(source)
@@ -110,7 +109,22 @@ def list_target_changes(db: Session, user_id: uuid.UUID, exercise_id: str) -> li
         while source in changes:
             changes.popitem()
         changes[source] = replace(change, before=earlier.before) if earlier else change
-    return list(reversed(changes.values()))
+    return _remove_averted_breaks(changes.values())[::-1]
+
+
+def _remove_averted_breaks(changes: Iterable[TargetChange]) -> list[TargetChange]:
+    """A break is decided ahead of its date, and is averted by a session at the earlier target."""
+    kept: list[TargetChange] = []
+    for change in changes:
+        source_set = change.inputs.set
+        if kept and source_set and kept[-1].rule in BREAK_RULES:
+            lifted_target = Load(source_set.target_kg, source_set.target_reps)
+            is_new_session = change.inputs.session_id != kept[-1].inputs.session_id
+            if is_new_session and lifted_target == kept[-1].before:
+                kept[-1] = replace(change, before=kept[-1].before)
+                continue
+        kept.append(change)
+    return kept
 
 
 def list_approvals(db: Session, user_id: uuid.UUID) -> list[Approval]:

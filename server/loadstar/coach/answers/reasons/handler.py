@@ -4,9 +4,12 @@ from loadstar.coach.answers.exercises import (
     create_exercise_choice,
     find_next_occurrence,
     list_main_lifts,
+    resolve_performed_exercise,
 )
 from loadstar.coach.answers.formatting import format_name, format_period, format_set
+from loadstar.coach.answers.knowledge.articles import load_articles
 from loadstar.coach.answers.reasons.decisions import (
+    BREAK_RULES,
     TargetChange,
     list_approvals,
     list_target_changes,
@@ -16,9 +19,22 @@ from loadstar.coach.answers.reasons.plan_changes import (
     explain_approval,
     explain_exercise_approval,
     explain_pause,
+    explain_set_count,
+)
+from loadstar.coach.answers.reasons.questions import (
+    NUTRITION_PATTERN,
+    ORDER_PATTERN,
+    PAUSE_PATTERN,
+    PLAN_PATTERN,
+    SELECTION_PATTERN,
+    SET_COUNT_PATTERN,
+    TODAY_PATTERN,
+    UNCHANGED_PATTERN,
+    read_trend,
 )
 from loadstar.coach.answers.reasons.targets import explain_change
 from loadstar.coach.answers.text import contains_pattern
+from loadstar.coach.answers.unsupported import answer_nutrition
 from loadstar.coach.context import CoachContext
 from loadstar.coach.replies import Reply, Request
 from loadstar.coach.wording.formatting import format_date, format_day, format_list
@@ -26,36 +42,35 @@ from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import Exercise
 from loadstar.training.engine.adjustments import LIGHTENING_ADJUSTMENTS
 from loadstar.training.engine.reasons import Trend
+from loadstar.training.engine.targets import TargetRule
 
-DECREASE_PATTERN = (
-    r"down|drop\w*|lower\w*|light\w*|less|fewer|reduc\w+|decreas\w+|deload\w*|reset|cut|fell|easier"
-    r"|back(?:ed)? off|backwards?|regress\w*|t\w+ (?:\w+ ){1,2}off"
-)
-INCREASE_PATTERN = r"up|increas\w+|heav\w+|jump\w*|more|rais\w+|bump\w*|higher|harder|add\w*"
-UNCHANGED_PATTERN = r"same|still|stuck|stay\w*|repeat\w*|not|didnt|hasnt|isnt|wont|havent|doesnt"
-SELECTION_PATTERN = (
-    r"swap\w*|replac\w+|switch\w*|remov\w+|gone|missing|disappear\w*|instead|anymore|pick\w*"
-    r"|cho[os]+se|(?:am i|do i have to|do i|are we) do(?:ing)?|in (?:my|the) (?:plan|program\w*)"
-    r"|t\w+ (?:\w+ ){0,2}(?:out|away)|(?:you|u) add\w*(?! (?:\d|weight|more|a rep|reps))"
-)
-SET_COUNT_PATTERN = r"sets?|trim\w*|short\w*|volume"
-PAUSE_PATTERN = r"paus\w+|gr[ae]yed|blocked|on hold|locked"
-SCHEDULE_PATTERN = r"mov\w+|rest day|days?|schedule"
-MAX_SCANNED_LIFT_COUNT = 12
+MAX_DECISION_COUNT = 500
+# These apply when a question names no exercise.
+MAX_SCANNED_LIFT_COUNT = 20
+MAX_SCANNED_DECISION_COUNT = 40
 MAX_CHOICE_COUNT = 3
+MOVEMENT_NAMES = {Trend.DOWN: "drop", Trend.UP: "rise", None: "change"}
 
 
 def answer_reason(context: CoachContext, request: Request) -> Reply:
+    if contains_pattern(request.text, NUTRITION_PATTERN):
+        return answer_nutrition(context, request)
+    if read_trend(request.text) is None and contains_pattern(request.text, ORDER_PATTERN):
+        return Reply(load_articles()["exercise_order"].answer)
     if request.slots.exercise is None:
         return _explain_latest_change(context, request)
-    exercise = context.resolve_exercise(request.slots.exercise)
+    if contains_pattern(request.text, SELECTION_PATTERN):
+        # The exercise may have left the plan, where a similar name would take its place.
+        exercise = resolve_performed_exercise(context, request.slots.exercise, None)
+    else:
+        exercise = context.resolve_exercise(request.slots.exercise)
     text = _explain_placement(context, request, exercise)
     return Reply(text or _explain_target(context, request, exercise), exercise_id=exercise.id)
 
 
 def _explain_placement(context: CoachContext, request: Request, exercise: Exercise) -> str | None:
     """Why `exercise` is paused, lightened, present or absent. None if its target is meant."""
-    name, trend = format_name(exercise), _read_trend(request.text)
+    name, trend = format_name(exercise), read_trend(request.text)
     is_about_selection = contains_pattern(request.text, SELECTION_PATTERN)
     occurrence = find_next_occurrence(context, exercise)
     if occurrence is None:
@@ -78,19 +93,16 @@ def _explain_placement(context: CoachContext, request: Request, exercise: Exerci
             "Ask me for a swap if you’d prefer another."
         )
     if contains_pattern(request.text, SET_COUNT_PATTERN):
-        return (
-            explain_adjustments(context, session)
-            or explain_exercise_approval(context, exercise, is_set_count=True)
-            or f"{exercise.name} has the sets that fit your {context.profile.session_minutes} "
-            f"minutes and a sensible weekly total for your {exercise.primary_muscle}."
-        )
+        return explain_set_count(context, exercise, session, planned)
+    if planned.reason.rule == TargetRule.USER_REQUEST:
+        return explain_exercise_approval(context, exercise, is_modification=True)
     is_lightened = not LIGHTENING_ADJUSTMENTS.isdisjoint(session.adjustments)
     return explain_adjustments(context, session) if is_lightened and trend != Trend.UP else None
 
 
 def _explain_target(context: CoachContext, request: Request, exercise: Exercise) -> str:
-    name, trend = format_name(exercise), _read_trend(request.text)
-    changes = list_target_changes(context.db, context.user.id, exercise.id)
+    name, trend = format_name(exercise), read_trend(request.text)
+    changes = _list_changes(context, exercise, MAX_DECISION_COUNT)
     if not changes:
         return f"I have no decision about {name} on record yet."
     latest, change = changes[0], _find_change(request, exercise, changes)
@@ -101,21 +113,41 @@ def _explain_target(context: CoachContext, request: Request, exercise: Exercise)
             if period
             else f"since {format_date(changes[-1].date, context.today)}"
         )
-        movement = f"{'drop' if trend == Trend.DOWN else 'rise'}" if trend else "change"
+        movement = MOVEMENT_NAMES[trend]
         opening = context.render("reasons.no_change", exercise=name, movement=movement, period=when)
-        return f"{opening} {explain_change(context, exercise, latest)}"
+        return f"{opening} {_explain_latest(context, exercise, latest)}"
+    if change is latest:
+        return _explain_latest(context, exercise, latest)
 
     text = explain_change(context, exercise, change)
-    if change.after == latest.after:
-        return text
     return f"{text} It’s now {format_set(context, exercise, latest.after.kg, latest.after.reps)}."
+
+
+def _explain_latest(context: CoachContext, exercise: Exercise, latest: TargetChange) -> str:
+    """A session that leaves both the target and its reason unchanged stores no decision."""
+    text = explain_change(context, exercise, latest)
+    history = context.state.get_history(exercise.id)
+    if history.last_session_id in (None, latest.inputs.session_id):
+        return text
+    day = format_day(history.recent[0].date, context.today)
+    return f"{text} That still held after your session {day}."
+
+
+def _list_changes(context: CoachContext, exercise: Exercise, limit: int) -> list[TargetChange]:
+    """Leaves out a break that the session in progress is about to avert."""
+    changes = list_target_changes(context.db, context.user.id, exercise.id, limit)
+    if changes and changes[0].rule in BREAK_RULES:
+        session, planned = find_next_occurrence(context, exercise) or (None, None)
+        if session and planned and session.is_started and planned.reason.rule != changes[0].rule:
+            return changes[1:]
+    return changes
 
 
 def _find_change(
     request: Request, exercise: Exercise, changes: list[TargetChange]
 ) -> TargetChange | None:
     """The newest of `changes` that has the direction and the dates that `request` names."""
-    trend, period = _read_trend(request.text), request.slots.date_range
+    trend, period = read_trend(request.text), request.slots.date_range
     is_about_reps = contains_pattern(request.text, "reps?")
     matches = [
         change
@@ -132,25 +164,13 @@ def _find_change(
 
 
 def _explain_latest_change(context: CoachContext, request: Request) -> Reply:
-    trend = _read_trend(request.text)
+    trend = read_trend(request.text)
     if trend != Trend.UP and (text := _explain_next_session(context, request)):
         return Reply(text)
 
-    changes = [
-        (change, exercise)
-        for exercise in list_main_lifts(context, MAX_SCANNED_LIFT_COUNT)
-        if not request.slots.muscles or exercise.primary_muscle in request.slots.muscles
-        if (
-            change := _find_change(
-                request, exercise, list_target_changes(context.db, context.user.id, exercise.id)
-            )
-        )
-    ]
-    changes.sort(key=lambda item: item[0].date, reverse=True)
+    changes = _list_latest_changes(context, request)
     approvals = list_approvals(context.db, context.user.id)
-    is_about_plan = contains_pattern(
-        request.text, f"{SELECTION_PATTERN}|{SET_COUNT_PATTERN}|{SCHEDULE_PATTERN}"
-    )
+    is_about_plan = contains_pattern(request.text, PLAN_PATTERN)
     latest_id = max((change.id for change, _ in changes), default=0)
     if approvals and (is_about_plan or (trend is None and approvals[0].decision_id > latest_id)):
         return Reply(explain_approval(context, approvals[0]))
@@ -169,6 +189,33 @@ def _explain_latest_change(context: CoachContext, request: Request) -> Reply:
     )
 
 
+def _list_latest_changes(
+    context: CoachContext, request: Request
+) -> list[tuple[TargetChange, Exercise]]:
+    """The latest matching change of each lift, newest first."""
+    is_about_repeat = read_trend(request.text) is None and contains_pattern(
+        request.text, UNCHANGED_PATTERN
+    )
+    latest_changes = []
+    for exercise in _list_candidate_lifts(context, request):
+        changes = [
+            change
+            for change in _list_changes(context, exercise, MAX_SCANNED_DECISION_COUNT)
+            if (change.before == change.after) == is_about_repeat
+        ]
+        if change := _find_change(request, exercise, changes):
+            latest_changes.append((change, exercise))
+    return sorted(latest_changes, key=lambda item: item[0].date, reverse=True)
+
+
+def _list_candidate_lifts(context: CoachContext, request: Request) -> list[Exercise]:
+    exercises = list_main_lifts(context, request.slots.muscles)
+    if context.sessions and contains_pattern(request.text, TODAY_PATTERN):
+        planned_ids = {item.exercise_id for item in context.sessions[0].exercises}
+        exercises = [exercise for exercise in exercises if exercise.id in planned_ids]
+    return exercises[:MAX_SCANNED_LIFT_COUNT]
+
+
 def _explain_next_session(context: CoachContext, request: Request) -> str | None:
     if not context.sessions:
         return None
@@ -183,12 +230,3 @@ def _explain_next_session(context: CoachContext, request: Request) -> str | None
     if session.adjustments or contains_pattern(request.text, SET_COUNT_PATTERN):
         return explain_adjustments(context, session)
     return None
-
-
-def _read_trend(text: str) -> Trend | None:
-    """None for a question about the current target, such as "why didn't it go up?"."""
-    if contains_pattern(text, UNCHANGED_PATTERN) and not contains_pattern(text, DECREASE_PATTERN):
-        return None
-    if contains_pattern(text, DECREASE_PATTERN):
-        return Trend.DOWN
-    return Trend.UP if contains_pattern(text, INCREASE_PATTERN) else None

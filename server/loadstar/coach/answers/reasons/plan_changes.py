@@ -9,7 +9,7 @@ from loadstar.exercises.types import BodyRegion, Exercise
 from loadstar.training.engine import operations as ops
 from loadstar.training.engine.adjustments import LIGHTENING_ADJUSTMENTS, Adjustment
 from loadstar.training.engine.exercise_changes import ExerciseChange
-from loadstar.training.engine.plan import ResolvedSession
+from loadstar.training.engine.plan import PlannedExercise, ResolvedSession
 
 MAX_LISTED_CHANGE_COUNT = 4
 # These name no body region, because the memory item behind an approval may have been deleted.
@@ -59,7 +59,7 @@ def explain_adjustments(context: CoachContext, session: ResolvedSession) -> str 
     """Why `session` differs from its usual form, or None if it does not."""
     subject = f"{session.name} {format_day(session.date, context.today)}"
     approvals = list_approvals(context.db, context.user.id) if session.adjustments else []
-    sentences = []
+    sentences: list[str] = []
     for adjustment in session.adjustments:
         operation_type, phrase = ADJUSTMENTS[adjustment]
         approval = next((item for item in approvals if _has_operation(item, operation_type)), None)
@@ -75,18 +75,35 @@ def explain_adjustments(context: CoachContext, session: ResolvedSession) -> str 
     return " ".join(sentences) or None
 
 
+def explain_set_count(
+    context: CoachContext, exercise: Exercise, session: ResolvedSession, planned: PlannedExercise
+) -> str:
+    slots = context.state.template.get_day(session.sequence).slots
+    usual_count = next((item.set_count for item in slots if item.exercise_id == exercise.id), 0)
+    is_reduced = planned.working_set_count < usual_count
+    cause = (
+        (explain_adjustments(context, session) if is_reduced else None)
+        or explain_exercise_approval(context, exercise, is_modification=True)
+        or f"That’s what fits your {context.profile.session_minutes} minutes and a sensible weekly "
+        f"total for your {exercise.primary_muscle}."
+    )
+    set_count = format_count(planned.working_set_count, "set")
+    return f"{exercise.name} has {set_count} {format_day(session.date, context.today)}. {cause}"
+
+
 def explain_exercise_approval(
-    context: CoachContext, exercise: Exercise, *, is_set_count: bool = False
+    context: CoachContext, exercise: Exercise, *, is_modification: bool = False
 ) -> str | None:
-    """The latest approval that added or removed `exercise`, or else changed its set count."""
+    """The latest approval that added or removed `exercise`, or with `is_modification` edited it."""
     for approval in list_approvals(context.db, context.user.id):
+        if is_modification and not _has_operation(approval, ops.ModifyExercise):
+            continue
         for change in approval.proposal.comparison.changes:
-            before, after = (
-                item.working_set_count if item and item.exercise_id == exercise.id else None
+            was_present, is_present = (
+                item is not None and item.exercise_id == exercise.id
                 for item in (change.before, change.after)
             )
-            is_kept = before is not None and after is not None
-            if before != after and is_kept == is_set_count:
+            if (was_present and is_present) if is_modification else was_present != is_present:
                 return (
                     f"{_describe_approval(context, approval)}. {_describe_change(context, change)}."
                 )

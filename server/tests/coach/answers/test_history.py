@@ -1,0 +1,93 @@
+import datetime as dt
+
+from loadstar.coach.interpretation.types import DateRange, Intent
+from loadstar.exercises.types import Muscle
+
+DECEMBER = DateRange(dt.date(2026, 12, 1), dt.date(2026, 12, 31))
+JANUARY = DateRange(dt.date(2027, 1, 1), dt.date(2027, 1, 31))
+
+
+def test_period_lists_only_its_own_sets(log_squats, ask):
+    for kg in (100, 102.5, 105, 107.5):
+        log_squats(kg, 5, 5)
+
+    reply = ask(Intent.ASK_HISTORY, exercise_id="back_squat", date_range=JANUARY)
+
+    assert reply.text.splitlines() == [
+        "You did back squat in 3 sessions in January.",
+        "• Mon 11 Jan: 100 kg × 5, 5",
+        "• Mon 18 Jan: 102.5 kg × 5, 5",
+        "• Mon 25 Jan: 105 kg × 5, 5",
+    ]
+
+
+def test_empty_period_says_so(log_squats, ask):
+    log_squats(100, 5)
+
+    reply = ask(Intent.ASK_HISTORY, exercise_id="back_squat", date_range=DECEMBER)
+
+    assert reply.text.startswith("I have no back squat sets logged in December.")
+
+
+def test_exercise_without_sets_says_so(phone, ask):
+    reply = ask(Intent.ASK_HISTORY, exercise_id="back_squat")
+
+    assert reply.text == "I don’t have any back squat sets logged yet."
+
+
+def test_last_performance_has_its_date_and_sets(log_squats, ask):
+    log_squats(100, 5, 5, 4)
+
+    reply = ask(Intent.ASK_HISTORY, exercise_id="back_squat")
+
+    assert reply.text == "Your last back squat was on Monday 11 January: 100 kg × 5, 5, 4."
+
+
+def test_weights_are_in_the_users_unit(phone, log_squats, ask):
+    log_squats(100, 5)
+    phone.change_plan({"kind": "change_units", "weight_unit": "lb"})
+
+    assert "220.5 lb × 5" in ask(Intent.ASK_HISTORY, exercise_id="back_squat").text
+
+
+def test_record_ignores_sets_of_over_12_reps(log_squats, ask):
+    log_squats(100, 5)
+    log_squats(60, 30)
+
+    reply = ask(Intent.ASK_HISTORY, "what's my squat PR?", "back_squat")
+
+    assert "is 100 kg × 5 on Monday 11 January" in reply.text
+
+
+def test_record_ignores_deleted_sets(phone, log_squats, ask):
+    log_squats(100, 5)
+    (item,) = log_squats(120, 5)
+    phone.sync(phone.create_edit(item, is_deleted=True))
+
+    assert "120" not in ask(Intent.ASK_HISTORY, "best squat?", "back_squat").text
+
+
+def test_record_ignores_other_users(log_squats, create_phone, ask):
+    log_squats(100, 5)
+    other_phone = create_phone()
+    other_phone.onboard()
+    other_phone.perform_squats({"kg": 120})
+
+    assert "120" not in ask(Intent.ASK_HISTORY, "best squat?", "back_squat").text
+
+
+def test_volume_counts_half_a_set_for_a_secondary_muscle(log_squats, ask):
+    log_squats(100, 5, 5, 5)
+
+    reply = ask(Intent.ASK_HISTORY, muscles=(Muscle.GLUTES,))
+
+    assert "Glutes: 0 sets this week, 1.5 sets last week" in reply.text
+
+
+def test_attendance_counts_only_the_sessions_that_took_place(log_squats, ask):
+    log_squats(100, 5)
+    log_squats(100, 5)
+
+    reply = ask(Intent.ASK_HISTORY, "how many sessions did I miss?", date_range=JANUARY)
+
+    assert reply.text.startswith("You’ve logged 2 sessions in January.")

@@ -1,0 +1,38 @@
+from loadstar.coach.interpretation.types import Intent
+
+
+def test_trend_compares_the_first_and_last_top_sets(log_squats, ask):
+    log_squats(90, 5, 4)
+    log_squats(105, 5, 4)
+
+    reply = ask(Intent.ASK_PROGRESS, exercise_id="back_squat")
+
+    assert "90 kg × 5 on Monday 11 January to 105 kg × 5 on Monday 18 January" in reply.text
+
+
+def test_lower_results_are_not_called_progress(log_squats, ask):
+    log_squats(100, 5)
+    log_squats(90, 5)
+
+    assert "getting stronger" not in ask(Intent.ASK_PROGRESS).text
+
+
+def test_lightened_session_is_left_out_of_the_trend(phone, log_squats, ask):
+    log_squats(100, 5)
+    log_squats(105, 5)
+    phone.change_plan({"kind": "start_deload"})
+    log_squats(80, 5)
+
+    assert "to 105 kg × 5" in ask(Intent.ASK_PROGRESS).text
+
+
+def test_one_session_gives_no_trend(log_squats, ask):
+    log_squats(100, 5)
+
+    assert ask(Intent.ASK_PROGRESS).text.startswith("I need two sessions")
+
+
+def test_bodyweight_question_says_that_it_is_not_tracked(phone, ask):
+    reply = ask(Intent.ASK_PROGRESS, "am I losing weight?")
+
+    assert reply.text.startswith("I don’t track bodyweight")
