@@ -173,3 +173,12 @@ def test_target_swapped_in_mid_session_has_a_decision(phone, first_session, db):
 
     exercise = get_exercise(phone.get_session(first_session), "band_chest_press")
     assert load_decision_reasons(db).get("band_chest_press") == [exercise["reason"]["text"]]
+
+
+def test_starting_a_session_keeps_the_following_target(phone, clock):
+    phone.perform_squats({"kg": 100, "reps": 5, "rir": 2})
+    clock.advance(days=7)
+
+    phone.sync(phone.create_start(phone.get_next_session_with()))
+
+    assert phone.get_next_weight() == 102.5

@@ -27,9 +27,9 @@ from loadstar.training.engine.warmups import build_warmups
 
 
 def calculate_targets(state: PlanState, sessions: Iterable[ScheduledSession]) -> dict[str, Target]:
-    """Each exercise's next target, as of its first unstarted session. Later ones repeat it."""
+    """Each exercise's next target, as of the first of `sessions` that has it."""
     targets: dict[str, Target] = {}
-    for session in sorted(sessions, key=lambda session: session.is_started):
+    for session in sessions:
         for slot in session.day.slots:
             if slot.exercise_id not in targets:
                 history = state.get_history(slot.exercise_id)
