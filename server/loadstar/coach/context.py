@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session
 from loadstar.accounts.models import User
 from loadstar.accounts.service import get_local_date
 from loadstar.coach.interpretation.types import ExerciseMention
+from loadstar.coach.models import CoachThread
 from loadstar.coach.replies import Reply, Request
 from loadstar.coach.wording.templates import Wording
 from loadstar.exercises.catalogue import load_catalogue
@@ -27,8 +28,8 @@ class CoachContext:
     db: Session
     user: User
     profile: Profile
+    thread: CoachThread
     now: dt.datetime
-    wording: Wording
 
     @property
     def today(self) -> dt.date:
@@ -49,7 +50,8 @@ class CoachContext:
         vars(self).pop("sessions", None)
 
     def render(self, key: str, **facts: object) -> str:
-        return self.wording.render(key, **facts)
+        wording = Wording(self.profile.coach_persona, self.thread.template_use_counts)
+        return wording.render(key, **facts)
 
     def format_weight(self, kg: float) -> str:
         return format_weight(kg, self.profile.weight_unit)

@@ -2,7 +2,6 @@
 
 import datetime as dt
 import uuid
-from dataclasses import replace
 
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
@@ -10,6 +9,7 @@ from sqlalchemy.orm import Session
 
 from loadstar.accounts.models import User
 from loadstar.coach.context import CoachContext
+from loadstar.coach.dialogue.state import DialogueState
 from loadstar.coach.dialogue.turns import take_turn
 from loadstar.coach.models import CoachMessage, MessageKind, MessageRole
 from loadstar.coach.queries import (
@@ -20,7 +20,7 @@ from loadstar.coach.queries import (
 )
 from loadstar.coach.replies import QuickReply
 from loadstar.coach.schemas import ExchangeResponse, SendMessageRequest
-from loadstar.coach.service import create_context, get_or_create_thread, post_coach_message
+from loadstar.coach.service import create_context, post_coach_message
 from loadstar.core.errors import ConflictError
 
 
@@ -33,18 +33,19 @@ def answer_message(
     if message is None:
         return _load_exchange(context, body.id)
 
-    thread = get_or_create_thread(db, user.id)
-    dialogue = thread.dialogue
+    dialogue = context.thread.dialogue
     if body.quick_reply_message_id:
         quick_replies = _load_quick_replies(context, body.quick_reply_message_id)
-        dialogue = replace(dialogue, quick_replies=quick_replies)
+        if quick_replies != dialogue.quick_replies:
+            # The conversation has moved on since the chip was offered.
+            dialogue = DialogueState(quick_replies=quick_replies)
     turn = take_turn(context, dialogue, body.body)
 
     responses = []
     for reply in turn.replies:
         stored = post_coach_message(context, reply, reply_to_id=message.id)
         responses.append(build_message_response(stored, reply.proposal, reply is turn.replies[-1]))
-    thread.dialogue = turn.dialogue
+    context.thread.dialogue = turn.dialogue
     return ExchangeResponse(
         message=build_message_response(message, proposal=None, is_newest=False), replies=responses
     )

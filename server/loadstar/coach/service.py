@@ -13,7 +13,6 @@ from loadstar.coach.models import CoachMessage, CoachThread, MessageKind, Messag
 from loadstar.coach.queries import require_message
 from loadstar.coach.replies import Reply
 from loadstar.coach.wording.shaming import remove_shaming
-from loadstar.coach.wording.templates import Wording
 from loadstar.events.publishing import EventTopic, publish_event
 from loadstar.profiles.service import require_profile
 
@@ -22,8 +21,7 @@ def create_context(db: Session, user: User, now: dt.datetime) -> CoachContext:
     """Lock `user` and return what a handler or a job needs to write a reply."""
     lock_user(db, user.id)
     profile = require_profile(db, user.id)
-    use_counts = get_or_create_thread(db, user.id).template_use_counts
-    return CoachContext(db, user, profile, now, Wording(profile.coach_persona, use_counts))
+    return CoachContext(db, user, profile, get_or_create_thread(db, user.id), now)
 
 
 def get_or_create_thread(db: Session, user_id: uuid.UUID) -> CoachThread:
@@ -59,7 +57,7 @@ def post_coach_message(
         links=reply.links,
     )
     db.add(message)
-    get_or_create_thread(db, user_id).dialogue = DialogueState.from_reply(reply)
+    context.thread.dialogue = DialogueState.from_reply(reply)
     if reply.proposal:
         reply.proposal.message_id = message.id
         db.add(reply.proposal)

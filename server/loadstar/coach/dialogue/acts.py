@@ -46,6 +46,7 @@ _ACT_PATTERNS = {
         r"|you (pick|choose|decide))"
     ),
 }
+_SYMBOL_ACTS = {"👍": DialogueAct.AFFIRM, "👌": DialogueAct.AFFIRM, "👎": DialogueAct.DENY}
 _COURTESY_PATTERN = re.compile(r" (please|pls|thanks|thank you|coach|mate)\b")
 _ORDINALS = {
     "first": 0, "1st": 0, "second": 1, "2nd": 1, "third": 2, "3rd": 2, "fourth": 3, "4th": 3,
@@ -64,6 +65,8 @@ def normalize_text(text: str) -> str:
 
 def parse_dialogue_act(text: str) -> DialogueAct | None:
     words = _COURTESY_PATTERN.sub("", normalize_text(text))
+    if not words:
+        return next((act for symbol, act in _SYMBOL_ACTS.items() if symbol in text), None)
     return next((act for act, regex in _ACT_PATTERNS.items() if re.fullmatch(regex, words)), None)
 
 

@@ -1,10 +1,7 @@
-"""Keeps the proposal cards of a conversation consistent with each other."""
+"""Keeps the cards of one message from making each other stale."""
 
-import uuid
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from dataclasses import replace
-
-from sqlalchemy import select
 
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.drafts import discard_proposal, draft_proposal
@@ -14,19 +11,6 @@ from loadstar.training.engine.errors import PlanError
 from loadstar.training.engine.operations import Diff, ExerciseOperation
 from loadstar.training.engine.staleness import calculate_fingerprint
 from loadstar.training.engine.state import PlanState
-from loadstar.training.proposals.models import ChangeProposal, ProposalStatus
-
-
-def list_cards(
-    context: CoachContext, proposal_ids: Collection[uuid.UUID], status: ProposalStatus
-) -> Sequence[ChangeProposal]:
-    """The proposals with `status` on the messages of `proposal_ids`, rebuilt ones included."""
-    message_ids = select(ChangeProposal.message_id).where(ChangeProposal.id.in_(proposal_ids))
-    return context.db.scalars(
-        select(ChangeProposal)
-        .filter_by(user_id=context.user.id, status=status)
-        .where(ChangeProposal.message_id.in_(message_ids))
-    ).all()
 
 
 def merge_conflicting_cards(context: CoachContext, replies: Sequence[Reply]) -> list[Reply]:

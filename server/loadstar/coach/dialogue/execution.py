@@ -37,6 +37,8 @@ def run_requests(context: CoachContext, requests: Sequence[Request]) -> Turn:
     replies = merge_conflicting_cards(
         context, [reply for _, reply in results if not reply.is_question]
     )
+    # Only the last reply has live chips.
+    replies.sort(key=lambda reply: bool(reply.quick_replies) and reply.proposal is None)
     replies = _append_approval_hint(context, replies)
     if len(requests) > MAX_REQUEST_COUNT:
         replies.append(Reply(context.render("dialogue.too_many", count=MAX_REQUEST_COUNT)))
@@ -57,7 +59,11 @@ def _run_request(context: CoachContext, request: Request) -> Reply:
     try:
         return HANDLERS[request.intent](context, request)
     except (PlanError, MemoryFullError) as error:
-        return Reply(context.render("dialogue.refused", reason=error.message))
+        mention = request.slots.exercise
+        return Reply(
+            context.render("dialogue.refused", reason=error.message),
+            exercise_id=context.resolve_exercise(mention).id if mention else None,
+        )
 
 
 def _append_approval_hint(context: CoachContext, replies: list[Reply]) -> list[Reply]:

@@ -8,13 +8,14 @@ from dataclasses import replace
 from loadstar.coach.dialogue.acts import normalize_text
 from loadstar.coach.interpretation.slots import extract_all_slots, extract_slots
 from loadstar.coach.interpretation.types import Command, Intent, Slots
-from loadstar.coach.replies import Question, Request
+from loadstar.coach.replies import Question, Request, create_mention, create_request
+from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import BodyRegion, Muscle
 
 # The slots that a follow-up can change. A number with no unit goes to a numeric one.
 _AMENDABLE_SLOTS = {
     Intent.REMOVE_EXERCISE: ("exercise", "scope"),
-    Intent.SWAP_EXERCISE: ("replacement", "scope"),
+    Intent.SWAP_EXERCISE: ("replacement", "set_count", "rep_count", "scope"),
     Intent.ADD_EXERCISE: ("exercise", "set_count", "rep_count", "session_date", "scope"),
     Intent.CHANGE_PRESCRIPTION: (
         "exercise", "weight", "rep_count", "set_count", "direction", "scope",
@@ -57,6 +58,9 @@ _ANSWER_INTENTS = {
     "body_region": {Intent.REPORT_INJURY},
 }
 _COUNT_SLOTS = ("set_count", "rep_count", "duration_minutes", "days_per_week")
+_AMOUNT_SLOTS = frozenset({"set_count", "rep_count", "weight"})
+# Handlers read the wording around these.
+_WORDED_SLOTS = frozenset({"direction", "end_date", "body_region"})
 _MAX_DAYS_PER_WEEK = 7
 _FRAGMENT_WORDS = frozenset(
     """
@@ -64,9 +68,10 @@ _FRAGMENT_WORDS = frozenset(
     id if ill im in instead is it its just left let lets like make maybe me meant my no now of oh
     ok okay on one only or please pls probably rather right same say sorry that the them then
     those till to too try until up us use wait we what with yeah yes
-    always down every fewer good heavier less lighter lower more permanently time upper
+    always down easier every fewer good harder heavier less lighter lower more permanently upper
     day days evening hour hours kg kgs kilos last lb lbs min mins minutes month morning next pounds
-    rep reps session set sets this today tomorrow tonight week weekend weeks x year yesterday
+    rep reps seconds secs session set sets time
+    this today tomorrow tonight week weekend weeks x year yesterday
     two three four five six seven eight nine ten twelve fifteen twenty thirty forty half couple few
     abs arms legs knees mon tue tues wed thu thur thurs fri sat sun
     """.split()  # noqa: SIM905 (a list literal would take a line per word)
@@ -103,14 +108,44 @@ def complete_request(
 def amend_request(request: Request, text: str, today: dt.date) -> Request | None:
     """Return `request` with the values of a fragment such as "make it 4" or "and deadlift?"."""
     slot_names = _AMENDABLE_SLOTS.get(request.intent, ())
-    if not slot_names or not is_fragment(text, today):
+    if _is_independent(extract_all_slots(text, today), slot_names):
         return None
     amendment = _extract_follow_up_slots(request, slot_names, text, today)
     stated_names = [name for name in slot_names if _has_value(amendment, name)]
+    is_vague = _AMOUNT_SLOTS.isdisjoint(stated_names) and (amendment.number or amendment.direction)
+    if request.intent == Intent.CHANGE_PRESCRIPTION and is_vague:
+        # "Lighter" replaces the amounts of the last request.
+        stated_names += [*_AMOUNT_SLOTS, "direction", "number"]
     if not stated_names:
         return None
-    slots = _copy_slots(amendment, request.slots, stated_names)
-    return replace(request, slots=slots, is_confirmed=False)
+    is_reworded = not _WORDED_SLOTS.isdisjoint(stated_names)
+    return replace(
+        request,
+        slots=_copy_slots(amendment, request.slots, stated_names),
+        text=text if is_reworded else request.text,
+        is_confirmed=False,
+    )
+
+
+def read_adjustment(exercise_id: str, text: str, today: dt.date) -> Request | None:
+    """Read a fragment such as "heavier" or "make it 4 sets" as a change to `exercise_id`."""
+    slots = extract_all_slots(text, today)
+    if slots.exercise or slots.muscle or not (slots.direction or "make" in text.lower()):
+        return None
+    subject = Slots(exercise=create_mention(load_catalogue()[exercise_id]))
+    return amend_request(create_request(Intent.CHANGE_PRESCRIPTION, subject), text, today)
+
+
+def _is_independent(slots: Slots, slot_names: tuple[str, ...]) -> bool:
+    """Whether a fragment such as "more sets on rows" is a request of its own."""
+    if slots.exercise:
+        is_usable = "exercise" in slot_names or "replacement" in slot_names
+    elif slots.muscle:
+        is_usable = "muscle" in slot_names or "body_region" in slot_names
+    else:
+        return False
+    has_amount = any(_has_value(slots, name) for name in (*_AMOUNT_SLOTS, "direction"))
+    return has_amount or not is_usable
 
 
 def _extract_follow_up_slots(
@@ -126,21 +161,26 @@ def _extract_follow_up_slots(
         return extract_slots(Intent.CHANGE_EQUIPMENT, text, today)
     if re.search(r"\b(?:just|only)\b", text.lower()) and slots.scope and "scope" in slot_names:
         slots = replace(slots, session_date=None)
-    return _assign_number(slots, request.slots, slot_names)
+    return _assign_number(slots, request, slot_names)
 
 
-def _assign_number(slots: Slots, previous: Slots, slot_names: tuple[str, ...]) -> Slots:
+def _assign_number(slots: Slots, request: Request, slot_names: tuple[str, ...]) -> Slots:
     """Give a number with no unit to the numeric slot that it most plainly stands for."""
-    number = slots.number
+    number, previous = slots.number, request.slots
     names = [name for name in slot_names if name == "weight" or name in _COUNT_SLOTS]
-    if number is None or not names:
+    if number is None or not names or any(_has_value(slots, name) for name in names):
         return slots
     if "days_per_week" in names and "duration_minutes" in names:
         name = "days_per_week" if number <= _MAX_DAYS_PER_WEEK else "duration_minutes"
+    elif stated_names := [name for name in names if _has_value(previous, name)]:
+        name = min(stated_names, key=lambda item: abs(getattr(previous, item) - number))
+    elif "weight" not in names:
+        name = names[0]
+    elif unit := re.search(r"\b(set|rep)s?\b", request.text.lower()):
+        name = f"{unit[1]}_count"
     else:
-        stated_names = [name for name in names if _has_value(previous, name)]
-        name = min(stated_names, key=lambda item: abs(getattr(previous, item) - number), default="")
-    name = name or names[0]
+        # The handler asks whether it means sets, reps or weight.
+        return slots
     values: dict[str, object] = {name: number if name == "weight" else round(number)}
     if name == "weight":
         # After "add 5 kg", "make it 10" is a difference and "make it 100" is not.

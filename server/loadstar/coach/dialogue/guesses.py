@@ -2,10 +2,13 @@
 
 from collections.abc import Sequence
 
+from loadstar.coach.answers.formatting import format_name
 from loadstar.coach.context import CoachContext
+from loadstar.coach.dialogue.acts import normalize_text
 from loadstar.coach.dialogue.starters import STARTERS
-from loadstar.coach.interpretation.types import Intent
-from loadstar.coach.replies import QuickReply, Reply, Request
+from loadstar.coach.interpretation.slots import extract_all_slots
+from loadstar.coach.interpretation.types import ExerciseMention, Intent, Slots
+from loadstar.coach.replies import QuickReply, Reply, Request, create_request
 
 GUESS_LABELS = {
     Intent.REMOVE_EXERCISE: "Drop {exercise}",
@@ -40,10 +43,19 @@ GUESS_LABELS = {
     Intent.REPORT_MISSED_SESSION: "I missed a session",
     Intent.REPORT_EMERGENCY: "I need urgent help",
 }
+_EXERCISE_ACTIONS = {
+    "My history": Intent.ASK_HISTORY,
+    "How to do it": Intent.ASK_TECHNIQUE,
+    "Change sets, reps or weight": Intent.CHANGE_PRESCRIPTION,
+    "Swap it": Intent.SWAP_EXERCISE,
+}
 
 
-def offer_guesses(context: CoachContext, guesses: Sequence[Request]) -> Reply:
+def offer_guesses(context: CoachContext, guesses: Sequence[Request], text: str) -> Reply:
     """Nothing runs until the user chooses."""
+    mention = extract_all_slots(text, context.today).exercise
+    if mention and normalize_text(mention.text) == normalize_text(text):
+        return _offer_exercise_actions(context, mention)
     options = tuple(
         QuickReply(_format_label(context, guess), guess)
         for guess in guesses
@@ -58,7 +70,17 @@ def offer_guesses(context: CoachContext, guesses: Sequence[Request]) -> Reply:
     )
 
 
+def _offer_exercise_actions(context: CoachContext, mention: ExerciseMention) -> Reply:
+    exercise = context.resolve_exercise(mention)
+    options = tuple(
+        QuickReply(label, create_request(intent, Slots(exercise=mention)))
+        for label, intent in _EXERCISE_ACTIONS.items()
+    )
+    text = context.render("dialogue.about_exercise", exercise=format_name(exercise))
+    return Reply(text, options, exercise_id=exercise.id)
+
+
 def _format_label(context: CoachContext, guess: Request) -> str:
     mention = guess.slots.exercise
-    exercise = context.resolve_exercise(mention).name if mention else "an exercise"
+    exercise = format_name(context.resolve_exercise(mention)) if mention else "an exercise"
     return GUESS_LABELS[guess.intent].format(exercise=exercise)

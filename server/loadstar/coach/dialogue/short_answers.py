@@ -4,20 +4,27 @@ from dataclasses import replace
 
 from loadstar.coach.context import CoachContext
 from loadstar.coach.dialogue.acts import DialogueAct
-from loadstar.coach.dialogue.cards import list_cards
 from loadstar.coach.dialogue.execution import run_requests
 from loadstar.coach.dialogue.starters import STARTERS
 from loadstar.coach.dialogue.state import DialogueState, Turn
+from loadstar.coach.handlers.drafts import list_cards
 from loadstar.coach.interpretation.types import Intent, Slots
 from loadstar.coach.replies import MEMORY_LINK, Reply, create_mention, create_request
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.training.proposals.models import ProposalStatus
 from loadstar.training.proposals.service import decline_proposal
 
+EMERGENCY_REMINDER = (
+    "I can’t judge this from here, and your safety matters more than any session. "
+    "Please get help now. Training can wait."
+)
+
 
 def answer_dialogue_act(
     context: CoachContext, dialogue: DialogueState, act: DialogueAct, text: str
 ) -> Turn:
+    if dialogue.last_request and dialogue.last_request.intent == Intent.REPORT_EMERGENCY:
+        return _keep_dialogue(dialogue, EMERGENCY_REMINDER)
     match act:
         case DialogueAct.AFFIRM:
             return _answer_yes(context, dialogue)
@@ -47,7 +54,7 @@ def _answer_yes(context: CoachContext, dialogue: DialogueState) -> Turn:
         return repeat_options(context, dialogue, "dialogue.which_option")
     if list_cards(context, dialogue.proposal_ids, ProposalStatus.PENDING):
         return _keep_dialogue(dialogue, context.render("dialogue.tap_approve"))
-    if any(option.request is None for option in dialogue.quick_replies):
+    if dialogue.is_asking and dialogue.quick_replies:
         return repeat_options(context, dialogue, "dialogue.which_option")
     return _keep_dialogue(dialogue, context.render("dialogue.acknowledged"))
 

@@ -16,6 +16,8 @@ class DialogueState:
     # How many requests the latest replies answered, and the proposals that they carry.
     request_count: int = 0
     proposal_ids: tuple[uuid.UUID, ...] = ()
+    # The latest reply ends in a question mark, so "yes" is more than an acknowledgement.
+    is_asking: bool = False
     # These mirror the fields of the latest `Reply`.
     question: Question | None = None
     quick_replies: tuple[QuickReply, ...] = ()
@@ -28,6 +30,7 @@ class DialogueState:
     def from_reply(cls, reply: Reply) -> Self:
         return cls(
             proposal_ids=(reply.proposal.id,) if reply.proposal else (),
+            is_asking=reply.text.endswith("?"),
             question=reply.question,
             quick_replies=reply.quick_replies,
             yes_reply=reply.yes_reply,

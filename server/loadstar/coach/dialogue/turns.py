@@ -2,6 +2,7 @@
 
 from dataclasses import replace
 
+from loadstar.coach.answers.knowledge.search import search_articles
 from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
 from loadstar.coach.dialogue.acts import (
@@ -10,17 +11,22 @@ from loadstar.coach.dialogue.acts import (
     parse_dialogue_act,
     parse_option_index,
 )
-from loadstar.coach.dialogue.cards import list_cards
 from loadstar.coach.dialogue.execution import run_requests
-from loadstar.coach.dialogue.follow_ups import amend_request, complete_request
+from loadstar.coach.dialogue.follow_ups import (
+    amend_request,
+    complete_request,
+    is_fragment,
+    read_adjustment,
+)
 from loadstar.coach.dialogue.guesses import offer_guesses
 from loadstar.coach.dialogue.references import create_requests
 from loadstar.coach.dialogue.short_answers import answer_dialogue_act, repeat_options
 from loadstar.coach.dialogue.starters import STARTERS
 from loadstar.coach.dialogue.state import DialogueState, Turn
+from loadstar.coach.handlers.drafts import list_cards
 from loadstar.coach.interpretation.interpreter import interpret_message
 from loadstar.coach.interpretation.types import Intent, Interpretation
-from loadstar.coach.replies import QuickReply, Reply, Request
+from loadstar.coach.replies import QuickReply, Reply, Request, create_request
 from loadstar.training.proposals.models import ProposalStatus
 from loadstar.training.proposals.service import decline_proposal
 
@@ -34,8 +40,8 @@ def take_turn(context: CoachContext, dialogue: DialogueState, text: str) -> Turn
         return _run_option(context, dialogue, option)
     if act:
         return answer_dialogue_act(context, dialogue, act, text)
-    if dialogue.quick_replies and parse_option_index(text) is not None:
-        return repeat_options(context, dialogue, "dialogue.which_option")
+    if parse_option_index(text) is not None:
+        return answer_dialogue_act(context, dialogue, DialogueAct.ASK_OTHER, text)
 
     interpretation = interpret_message(text, context.today)
     requests = create_requests(interpretation.commands, dialogue.exercise_id, context.today)
@@ -44,15 +50,24 @@ def take_turn(context: CoachContext, dialogue: DialogueState, text: str) -> Turn
     if option := _match_answer_pattern(dialogue, text):
         return _run_option(context, dialogue, option)
     if follow_up := _find_follow_up(context, dialogue, text, interpretation):
-        return _run_follow_up(context, dialogue, follow_up)
+        is_revision = _has_same_subject(dialogue.last_request, follow_up)
+        return _run_follow_up(context, dialogue, follow_up, is_revision=is_revision)
     if requests:
         return _keep_subject_through_small_talk(dialogue, run_requests(context, requests))
+    return _answer_unclear_message(context, dialogue, text, interpretation)
+
+
+def _answer_unclear_message(
+    context: CoachContext, dialogue: DialogueState, text: str, interpretation: Interpretation
+) -> Turn:
     if dialogue.question:
         return repeat_options(context, dialogue, "dialogue.answer_not_understood")
-
+    search = search_articles(text)
+    if search.article and search.is_close_match:
+        return run_requests(context, [create_request(Intent.ASK_CONCEPT, text=text)])
     guesses = create_requests(interpretation.guesses, dialogue.exercise_id, context.today)
-    reply = offer_guesses(context, guesses)
-    return Turn.from_reply(replace(reply, exercise_id=dialogue.exercise_id))
+    reply = offer_guesses(context, guesses, text)
+    return Turn.from_reply(replace(reply, exercise_id=reply.exercise_id or dialogue.exercise_id))
 
 
 def _find_chosen_option(
@@ -96,7 +111,9 @@ def _match_answer_pattern(dialogue: DialogueState, text: str) -> QuickReply | No
 
 def _run_option(context: CoachContext, dialogue: DialogueState, option: QuickReply) -> Turn:
     if option.request:
-        return _run_follow_up(context, dialogue, option.request)
+        # The chips under a card are alternatives to it.
+        is_revision = option not in STARTERS
+        return _run_follow_up(context, dialogue, option.request, is_revision=is_revision)
     if dialogue.deferred_requests:
         return run_requests(context, dialogue.deferred_requests)
     return Turn.from_reply(Reply(context.render("dialogue.cancelled"), STARTERS))
@@ -111,23 +128,38 @@ def _find_follow_up(
         )
         if completed:
             return completed
+    if not is_fragment(text, context.today):
+        return None
+    exercise_id = dialogue.exercise_id
+    adjustment = read_adjustment(exercise_id, text, context.today) if exercise_id else None
     request = dialogue.question.request if dialogue.question else dialogue.last_request
-    return amend_request(request, text, context.today) if request else None
+    # Once a swap or an addition is approved, what is left to change is the new exercise.
+    is_new_exercise = request and request.intent in (Intent.SWAP_EXERCISE, Intent.ADD_EXERCISE)
+    if (
+        adjustment
+        and is_new_exercise
+        and list_cards(context, dialogue.proposal_ids, ProposalStatus.APPROVED)
+    ):
+        return adjustment
+    return (amend_request(request, text, context.today) if request else None) or adjustment
 
 
-def _run_follow_up(context: CoachContext, dialogue: DialogueState, request: Request) -> Turn:
-    """Run `request`, and withdraw the previous card if the new one takes its place."""
+def _run_follow_up(
+    context: CoachContext, dialogue: DialogueState, request: Request, *, is_revision: bool
+) -> Turn:
+    """Run `request`. The card of a revision takes the place of the previous one."""
     turn = run_requests(context, [request, *dialogue.deferred_requests])
-    previous = dialogue.last_request
-    is_revision = previous is not None and _get_subject(previous) == _get_subject(request)
     if is_revision and dialogue.request_count == 1 and turn.dialogue.proposal_ids:
         for card in list_cards(context, dialogue.proposal_ids, ProposalStatus.PENDING):
             decline_proposal(context.db, context.user, card.id, context.now)
     return turn
 
 
-def _get_subject(request: Request) -> object:
-    return request.slots.exercise, request.slots.muscle, request.slots.body_region
+def _has_same_subject(first: Request | None, second: Request) -> bool:
+    names = ("exercise", "muscle", "body_region")
+    return first is not None and all(
+        getattr(first.slots, name) == getattr(second.slots, name) for name in names
+    )
 
 
 def _keep_subject_through_small_talk(dialogue: DialogueState, turn: Turn) -> Turn:

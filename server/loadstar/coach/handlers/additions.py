@@ -3,6 +3,7 @@
 from dataclasses import replace
 
 from loadstar.coach.answers.formatting import format_name
+from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.drafts import (
     describe_planned,
@@ -18,8 +19,10 @@ from loadstar.coach.handlers.lookup import (
     describe_session,
     find_occurrence,
     get_scope,
+    list_planned_ids,
     list_rotation,
 )
+from loadstar.coach.handlers.schedule import change_schedule
 from loadstar.coach.handlers.volume import change_volume
 from loadstar.coach.interpretation.types import Direction, ExerciseMention, Intent, Scope, Slots
 from loadstar.coach.replies import (
@@ -46,6 +49,8 @@ def add_exercise(context: CoachContext, request: Request) -> Reply:
     slots = request.slots
     if slots.exercise is None and slots.muscle:
         return change_volume(context, update_slots(request, direction=Direction.INCREASE))
+    if slots.exercise is None and slots.weekdays and contains_pattern(request.text, r"\w+days"):
+        return change_schedule(context, request)
     if slots.exercise is None:
         return Reply(
             context.render("exercises.ask_addition"), question=Question(request, "exercise")
@@ -124,7 +129,7 @@ def _propose_addition(
         ),
         proposal=proposal,
         exercise_id=exercise.id,
-        explanation=f"{session.name} has room for it. {change.after.reason.text}",
+        explanation="I look for a day with time to spare that trains the same muscle.",
     )
 
 
@@ -134,12 +139,14 @@ def _offer_alternative(
     profile = context.state.profile
     has_equipment = profile.equipment.issuperset(exercise.required_equipment)
     links = (MEMORY_LINK if has_equipment else SETTINGS_LINK,)
-    alternative = next(iter(rank_replacements(exercise, profile)), None)
+    planned_ids = list_planned_ids(context)
+    options = (item for item in rank_replacements(exercise, profile) if item.id not in planned_ids)
+    alternative = next(options, None)
     if alternative is None:
         return Reply(obstacle, links=links)
     name = format_name(alternative)
     choice = QuickReply(f"Add {name}", update_slots(request, exercise=create_mention(alternative)))
-    text = f"{obstacle} The closest you can do is {name}. Shall I add that?"
+    text = f"{obstacle} Shall I add {name} instead?"
     return Reply(text, (choice,), links, yes_reply=choice)
 
 

@@ -1,6 +1,9 @@
-"""Builds proposals that are stored only if a reply carries them, and describes their effect."""
+"""Drafts, finds and describes proposals. A draft is stored only if a reply carries it."""
 
-from collections.abc import Collection
+import uuid
+from collections.abc import Collection, Sequence
+
+from sqlalchemy import select
 
 from loadstar.coach.answers.formatting import format_name, format_prescription
 from loadstar.coach.context import CoachContext
@@ -9,7 +12,7 @@ from loadstar.exercises.catalogue import load_catalogue
 from loadstar.training.engine.exercise_changes import ExerciseChange
 from loadstar.training.engine.operations import Diff, DiffScope, Operation
 from loadstar.training.engine.plan import PlannedExercise, ResolvedSession
-from loadstar.training.proposals.models import ChangeProposal
+from loadstar.training.proposals.models import ChangeProposal, ProposalStatus
 from loadstar.training.proposals.service import create_proposal
 
 MAX_LISTED_EXERCISE_COUNT = 4
@@ -42,6 +45,18 @@ def discard_proposal(context: CoachContext, proposal: ChangeProposal) -> None:
         context.db.delete(proposal)
 
 
+def list_cards(
+    context: CoachContext, proposal_ids: Collection[uuid.UUID], status: ProposalStatus
+) -> Sequence[ChangeProposal]:
+    """The proposals with `status` on the messages of `proposal_ids`, rebuilt ones included."""
+    message_ids = select(ChangeProposal.message_id).where(ChangeProposal.id.in_(proposal_ids))
+    return context.db.scalars(
+        select(ChangeProposal)
+        .filter_by(user_id=context.user.id, status=status)
+        .where(ChangeProposal.message_id.in_(message_ids))
+    ).all()
+
+
 def find_change(proposal: ChangeProposal, exercise_id: str) -> ExerciseChange | None:
     """Return the first change that leaves `exercise_id` in the plan."""
     changes = proposal.comparison.changes
@@ -68,6 +83,27 @@ def describe_trimming(
         return ""
     minutes = context.profile.session_minutes
     return f"To stay within {minutes} minutes, that takes time from {format_names(trimmed_ids)}."
+
+
+def describe_replacements(proposal: ChangeProposal, exercise_ids: Collection[str]) -> str:
+    """For example "swaps dip for push-up and drops plank"."""
+    successors = {
+        change.before.exercise_id: change.after
+        for change in proposal.comparison.changes
+        if change.before
+    }
+    swaps = [
+        f"{format_names([id_])} for {format_names([successor.exercise_id])}"
+        for id_ in exercise_ids
+        if (successor := successors.get(id_))
+    ]
+    if len(swaps) > MAX_LISTED_EXERCISE_COUNT:
+        return f"replaces {format_names(exercise_ids)}"
+    dropped_ids = [id_ for id_ in exercise_ids if successors.get(id_) is None]
+    clauses = [f"swaps {format_list(swaps)}"] if swaps else []
+    if dropped_ids:
+        clauses.append(f"drops {format_names(dropped_ids)}")
+    return ", and ".join(clauses)
 
 
 def format_names(exercise_ids: Collection[str]) -> str:

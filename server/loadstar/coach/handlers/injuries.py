@@ -1,6 +1,7 @@
 """Records an injury, and the recovery from one."""
 
 from loadstar.coach import memory_flows
+from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.drafts import format_names, join_sentences
 from loadstar.coach.handlers.life_modes import end_life_mode
@@ -49,7 +50,8 @@ def report_injury(context: CoachContext, request: Request) -> Reply:
     )
     return Reply(
         f"{join_sentences(text, SAFETY_ADVICE)}\n\n{_describe_effect(change)}",
-        links=(MEMORY_LINK,),
+        _offer_correction(context, request),
+        (MEMORY_LINK,),
         proposal=change.proposal,
         explanation=(
             "Loading a sore area tends to keep it sore. Lifts that leave it alone let you carry "
@@ -89,6 +91,17 @@ def clear_injury(context: CoachContext, injury: MemoryItem) -> Reply:
         proposal=change.proposal,
         explanation="After a break, starting a little lighter lets you test it before you push.",
     )
+
+
+def _offer_correction(context: CoachContext, request: Request) -> tuple[QuickReply, ...]:
+    """After "actually it's my hip", the region that was reported first may be a mistake."""
+    previous = context.thread.dialogue.last_request
+    region = previous.slots.body_region if previous else None
+    is_correction = contains_pattern(request.text, "actually|meant?|sorry|no|not")
+    if region is None or region == request.slots.body_region or not is_correction:
+        return ()
+    recovery = create_request(Intent.REPORT_RECOVERY, Slots(body_region=region))
+    return (QuickReply(f"My {format_body_region(region)} is fine", recovery),)
 
 
 def _describe_effect(change: MemoryChange) -> str:

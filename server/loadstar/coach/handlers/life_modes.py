@@ -36,12 +36,15 @@ _PLAN_NAMES = {
     LifeModeKind.BUSY: "busy plan",
 }
 _DURATION_OPTIONS = {"3 days": 3, "A week": 7, "2 weeks": 14}
+_RECENT_DATE_OFFSETS = range(300, 365)
 _EXTENSION_PATTERN = r"another|more (?:days?|weeks?)|extra|extend\w*(?: \w+){0,3} (?:by|for)"
 
 
 def start_life_mode(context: CoachContext, request: Request) -> Reply:
     current = get_unfinished_life_mode(context.state.overrides, context.today)
     stated_mode = request.slots.mode or (current.mode if current else None)
+    if stated_mode is None and request.slots.equipment_change:
+        stated_mode = LifeModeKind.TRAVEL
     if stated_mode is None:
         return _ask_for_mode(context, request)
     mode = LifeModeKind(stated_mode)
@@ -182,6 +185,9 @@ def _describe_date_problem(context: CoachContext, start_date: dt.date, end_date:
     today = context.today
     if end_date < today:
         return f"{format_date(end_date, today)} has already passed."
+    # The interpreter reads a date with no year as the next one, which is nearly a year away.
+    if (end_date - today).days in _RECENT_DATE_OFFSETS:
+        return f"{end_date.day} {end_date:%B} has already passed."
     if end_date <= start_date:
         first_day = format_day(start_date, today).removeprefix("on ")
         return f"Your first normal day has to be after {first_day}."

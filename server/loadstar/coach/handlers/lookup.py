@@ -1,12 +1,16 @@
 """Finds the session and the exercise that a request is about."""
 
+import datetime as dt
 from collections.abc import Iterable
 from dataclasses import dataclass
+
+from sqlalchemy import select
 
 from loadstar.coach.answers.exercises import create_exercise_choice
 from loadstar.coach.answers.formatting import format_name
 from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
+from loadstar.coach.handlers.drafts import find_change
 from loadstar.coach.interpretation.types import ExerciseMention, Intent, Scope, Slots
 from loadstar.coach.replies import (
     Question,
@@ -19,11 +23,14 @@ from loadstar.coach.replies import (
 from loadstar.coach.wording.formatting import format_day, format_equipment
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import Exercise
+from loadstar.training.engine.exercise_changes import ChangeKind, ExerciseChange
 from loadstar.training.engine.operations import DiffScope
 from loadstar.training.engine.plan import PlannedExercise, ResolvedSession
 from loadstar.training.engine.profile import is_paused
+from loadstar.training.proposals.models import ChangeProposal, ProposalStatus
 
 MAX_CHOICE_COUNT = 6
+RECENT_CARD_AGE = dt.timedelta(hours=1)
 # Words that name a session, by the start of the session's name.
 _SESSION_NAME_PATTERNS = {
     "Upper": "upper",
@@ -98,6 +105,19 @@ def find_similar_planned(context: CoachContext, exercise: Exercise) -> Exercise 
     return next((e for e in planned if e.movement_pattern == exercise.movement_pattern), None)
 
 
+def find_pending_change(context: CoachContext, mention: ExerciseMention) -> ExerciseChange | None:
+    """Return the change on a recent open card that would bring `mention` into the plan."""
+    cards = context.db.scalars(
+        select(ChangeProposal)
+        .filter_by(user_id=context.user.id, status=ProposalStatus.PENDING)
+        .where(ChangeProposal.message_id.is_not(None))
+        .where(ChangeProposal.created_at > context.now - RECENT_CARD_AGE)
+        .order_by(ChangeProposal.created_at.desc())
+    ).all()
+    changes = (find_change(card, id_) for card in cards for id_ in mention.candidate_ids)
+    return next((c for c in changes if c and c.kind != ChangeKind.MODIFIED), None)
+
+
 def get_scope(slots: Slots, session: ResolvedSession | None = None) -> DiffScope:
     """A change lasts unless the request names one day or is made during `session`."""
     if slots.scope:
@@ -150,6 +170,9 @@ def ask_for_exercise(context: CoachContext, request: Request, action: str) -> Re
 
 def report_not_planned(context: CoachContext, request: Request, mention: ExerciseMention) -> Reply:
     exercise = context.resolve_exercise(mention)
+    if find_pending_change(context, mention):
+        text = context.render("exercises.approve_first", exercise=format_name(exercise))
+        return Reply(text, exercise_id=exercise.id)
     text = context.render("exercises.not_planned", exercise=format_name(exercise))
     if similar := find_similar_planned(context, exercise):
         choice = create_exercise_choice(request, similar)

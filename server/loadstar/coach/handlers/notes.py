@@ -3,7 +3,7 @@
 from collections.abc import Collection
 
 from loadstar.coach.context import CoachContext
-from loadstar.coach.handlers.drafts import draft_plan_change, format_names
+from loadstar.coach.handlers.drafts import describe_replacements, draft_plan_change, format_names
 from loadstar.coach.handlers.lookup import list_planned_ids
 from loadstar.coach.interpretation.types import ExerciseMention
 from loadstar.coach.replies import MEMORY_LINK, Reply
@@ -52,18 +52,22 @@ def propose_exclusion(context: CoachContext, text: str, exercise_ids: Collection
         proposal = draft_plan_change(context, operation)
     except PlanError as error:
         return Reply(f"{text} I can’t take it out yet. {error.message}", links=(MEMORY_LINK,))
-    effect = context.render("notes.plan_affected", exercises=format_names(planned_ids))
+    effect = context.render(
+        "notes.plan_affected", changes=describe_replacements(proposal, planned_ids)
+    )
     return Reply(f"{text} {effect}", links=(MEMORY_LINK,), proposal=proposal)
 
 
 def list_family_ids(mention: ExerciseMention) -> list[str]:
-    """The candidates with the best one's movement, so that "bench" leaves out the bench dip."""
-    candidates = [load_catalogue()[exercise_id] for exercise_id in mention.candidate_ids]
-    if mention.text.casefold().removesuffix("s") == candidates[0].name.casefold():
-        return [candidates[0].id]
-    return [
-        item.id for item in candidates if item.movement_pattern == candidates[0].movement_pattern
+    """The variants of the best candidate: "deadlifts" covers the dumbbell deadlift too."""
+    best = load_catalogue()[mention.candidate_ids[0]]
+    variant_ids = [
+        exercise.id
+        for exercise in load_catalogue().values()
+        if exercise.movement_pattern == best.movement_pattern
+        and (exercise.id in mention.candidate_ids or best.name.lower() in exercise.name.lower())
     ]
+    return list(dict.fromkeys([best.id, *variant_ids]))
 
 
 def format_family(mention: ExerciseMention) -> str:

@@ -61,6 +61,14 @@ def _build_operation(
 ) -> ModifyExercise | None:
     """Return None if the request does not say what to change."""
     slots, planned = request.slots, occurrence.planned
+    if occurrence.exercise.bodyweight_ratios is None and slots.weight and not slots.weight_unit:
+        # A bare number for an exercise with no weights is reps, or seconds for a hold.
+        slots = replace(
+            slots,
+            weight=None,
+            rep_count=round(slots.weight),
+            is_rep_count_difference=slots.is_weight_difference,
+        )
     if (slots.set_count, slots.rep_count, slots.weight) == (None, None, None):
         return _build_step(context, request, occurrence) if slots.direction else None
 

@@ -1,6 +1,5 @@
 """Takes exercises out of the plan."""
 
-from loadstar.coach.answers.formatting import format_name
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.drafts import (
     draft_plan_change,
@@ -42,7 +41,7 @@ def remove_exercise(context: CoachContext, request: Request) -> Reply:
         text, proposal = _remove_from_plan(context, occurrences)
     swap = QuickReply("Swap it instead", create_request(Intent.SWAP_EXERCISE, slots))
     return Reply(
-        join_sentences(*(_describe_mismatch(context, *item) for item in found.items()), text),
+        join_sentences(text, *(_describe_mismatch(context, *item) for item in found.items())),
         (swap,)
         if len(occurrences) == 1 and first.exercise.id in slots.exercise.candidate_ids
         else (),
@@ -68,7 +67,7 @@ def _describe_mismatch(
     if occurrence is None:
         return f"{context.resolve_exercise(mention).name} isn’t in your plan."
     if occurrence.exercise.id not in mention.candidate_ids:
-        return f"The closest thing in your plan is {format_name(occurrence.exercise)}."
+        return f"That’s the closest thing to {mention.text.lower()} in your plan."
     return ""
 
 

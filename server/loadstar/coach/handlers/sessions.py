@@ -50,7 +50,10 @@ def shorten_session(context: CoachContext, request: Request) -> Reply:
 
     facts = {"session": describe_session(context, session), "before": session.estimated_minutes}
     if minutes >= session.estimated_minutes:
-        return Reply(context.render("session_changes.already_short", **facts))
+        has_paused = any(item.is_paused for item in session.exercises)
+        note = "That leaves out the paused lifts, so ask again if you replace them."
+        text = context.render("session_changes.already_short", **facts)
+        return Reply(join_sentences(text, note if has_paused else ""))
     operation = ShortenSession("shorten_session", min(minutes, MAX_SESSION_MINUTES))
     proposal = draft_session_change(context, session, operation)
     comparison = proposal.comparison

@@ -10,12 +10,14 @@ from loadstar.coach.handlers.drafts import (
     find_change,
     join_sentences,
 )
+from loadstar.coach.handlers.limits import check_counts
 from loadstar.coach.handlers.lookup import (
     Occurrence,
     ask_for_exercise,
     describe_obstacle,
     describe_scope,
     find_occurrence,
+    find_pending_change,
     find_similar_planned,
     get_scope,
     report_not_planned,
@@ -32,7 +34,7 @@ from loadstar.coach.replies import (
 )
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import Exercise
-from loadstar.training.engine.operations import ReplaceExercise
+from loadstar.training.engine.operations import ModifyExercise, Operation, ReplaceExercise
 from loadstar.training.engine.substitution import rank_replacements
 
 MAX_OPTION_COUNT = 3
@@ -72,9 +74,14 @@ def swap_exercise(context: CoachContext, request: Request) -> Reply:
 def _infer_replaced_exercise(context: CoachContext, request: Request) -> Request:
     """In "can I do front squats instead?", the planned lift of that movement is the one to go."""
     slots = request.slots
-    if slots.exercise and not slots.replacement:
-        is_planned = find_occurrence(context, slots.exercise, slots) is not None
-        if not is_planned and contains_pattern(request.text, "instead(?! of)|switch to|rather"):
+    if slots.exercise and find_occurrence(context, slots.exercise, slots) is None:
+        # After a proposed swap, "swap it for ..." means the lift that is still planned.
+        pending = find_pending_change(context, slots.exercise)
+        if pending and pending.before:
+            planned = load_catalogue()[pending.before.exercise_id]
+            return update_slots(request, exercise=create_mention(planned))
+        is_offer = contains_pattern(request.text, "instead(?! of)|switch to|rather")
+        if is_offer and not slots.replacement:
             request = update_slots(request, exercise=None, replacement=slots.exercise)
     replacement = request.slots.replacement
     if request.slots.exercise or replacement is None:
@@ -86,7 +93,7 @@ def _infer_replaced_exercise(context: CoachContext, request: Request) -> Request
 def _list_replacements(
     context: CoachContext, request: Request, occurrence: Occurrence
 ) -> list[Exercise]:
-    """The closest first, after any that use the equipment or the difficulty asked for."""
+    """The closest first, leaving out those that share a session with the replaced one."""
     exercise, slots = occurrence.exercise, request.slots
     taken_ids = {
         item.exercise_id
@@ -95,15 +102,13 @@ def _list_replacements(
         for item in session.exercises
     }
     missing = set(slots.missing_equipment)
-    requested = set(slots.equipment) - missing
-    wants_harder = contains_pattern(request.text, "harder|tougher|challenging")
-    preferred_id = exercise.harder_variant_id if wants_harder else None
-    options = [
+    is_harder_requested = contains_pattern(request.text, "harder|tougher|challenging")
+    preferred_id = exercise.harder_variant_id if is_harder_requested else None
+    return [
         option
         for option in rank_replacements(exercise, context.state.profile, preferred_id)
         if option.id not in taken_ids and missing.isdisjoint(option.required_equipment)
     ]
-    return sorted(options, key=lambda option: requested.isdisjoint(option.required_equipment))
 
 
 def _resolve_replacement(
@@ -137,8 +142,12 @@ def _propose_swap(
 ) -> Reply:
     exercise, session = occurrence.exercise, occurrence.session
     scope = get_scope(request.slots, session)
-    operation = ReplaceExercise("replace_exercise", exercise.id, replacement.id)
-    proposal = draft_session_change(context, session, operation, scope=scope)
+    set_count, rep_count = request.slots.set_count, request.slots.rep_count
+    check_counts(replacement, set_count, rep_count)
+    operations: list[Operation] = [ReplaceExercise("replace_exercise", exercise.id, replacement.id)]
+    if set_count or rep_count:
+        operations.append(ModifyExercise("modify_exercise", replacement.id, set_count, rep_count))
+    proposal = draft_session_change(context, session, *operations, scope=scope)
     change = find_change(proposal, replacement.id)
     if change is None or change.after is None:
         minutes = context.profile.session_minutes
@@ -165,7 +174,7 @@ def _propose_swap(
         chips,
         proposal=proposal,
         exercise_id=replacement.id,
-        explanation=f"{relation} {change.after.reason.text}",
+        explanation=relation,
     )
 
 

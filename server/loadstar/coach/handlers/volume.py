@@ -11,7 +11,7 @@ from loadstar.coach.handlers.drafts import (
 )
 from loadstar.coach.handlers.limits import MAX_SET_COUNT, offer_longer_sessions
 from loadstar.coach.handlers.lookup import list_planned_ids, list_rotation
-from loadstar.coach.interpretation.types import Direction
+from loadstar.coach.interpretation.types import Direction, Slots
 from loadstar.coach.replies import Question, QuickReply, Reply, Request, update_slots
 from loadstar.coach.wording.formatting import format_list
 from loadstar.exercises.catalogue import load_catalogue
@@ -40,8 +40,10 @@ def change_volume(context: CoachContext, request: Request) -> Reply:
     muscles = slots.muscles or ((slots.muscle,) if slots.muscle else ())
     if not muscles:
         return _ask_for_muscle(context, request)
-    sign = -1 if slots.direction == Direction.DECREASE else 1
-    difference = sign * min(slots.set_count or DEFAULT_SET_DIFFERENCE, MAX_SET_DIFFERENCE)
+    difference = _read_difference(context, slots, muscles[0])
+    if difference == 0:
+        return Reply(f"You already get about {slots.set_count} sets a week for your {muscles[0]}.")
+    sign = 1 if difference > 0 else -1
 
     drafts = [
         draft_session_change(context, session, *operations, scope=DiffScope.TEMPLATE)
@@ -58,7 +60,27 @@ def change_volume(context: CoachContext, request: Request) -> Reply:
             len(item.comparison.changes),
         ),
     )
-    return _describe_proposal(context, proposal, muscles)
+    return _describe_proposal(
+        context, proposal, muscles, is_partial=(slots.set_count or 0) > MAX_SET_DIFFERENCE
+    )
+
+
+def _read_difference(context: CoachContext, slots: Slots, muscle: Muscle) -> int:
+    """A count too large for a difference is a weekly total."""
+    count = slots.set_count or DEFAULT_SET_DIFFERENCE
+    if count > MAX_SET_DIFFERENCE and not slots.is_set_count_difference:
+        count = round(count - _count_weekly_sets(context)[muscle])
+    elif slots.direction == Direction.DECREASE:
+        count = -count
+    return max(-MAX_SET_DIFFERENCE, min(count, MAX_SET_DIFFERENCE))
+
+
+def _count_weekly_sets(context: CoachContext) -> dict[Muscle, float]:
+    return count_sets_by_muscle(
+        (item.exercise_id, item.working_set_count)
+        for session in list_rotation(context)
+        for item in session.exercises
+    )
 
 
 def _ask_for_muscle(context: CoachContext, request: Request) -> Reply:
@@ -128,13 +150,13 @@ def _count_changes(proposal: ChangeProposal, muscles: Iterable[Muscle]) -> list[
 
 
 def _describe_proposal(
-    context: CoachContext, proposal: ChangeProposal, muscles: tuple[Muscle, ...]
+    context: CoachContext,
+    proposal: ChangeProposal,
+    muscles: tuple[Muscle, ...],
+    *,
+    is_partial: bool,
 ) -> Reply:
-    totals = count_sets_by_muscle(
-        (item.exercise_id, item.working_set_count)
-        for session in list_rotation(context)
-        for item in session.exercises
-    )
+    totals = _count_weekly_sets(context)
     differences = dict(zip(muscles, _count_changes(proposal, muscles), strict=True))
     new_totals = {m: totals[m] + difference for m, difference in differences.items() if difference}
     exercise_ids = [
@@ -151,7 +173,10 @@ def _describe_proposal(
     warning = f"Past {HIGH_WEEKLY_SET_COUNT} sets a week, more work mostly adds fatigue."
     return Reply(
         join_sentences(
-            text, warning if is_high else "", describe_trimming(context, proposal, exercise_ids)
+            text,
+            "I change volume a few sets at a time, so ask again for more." if is_partial else "",
+            warning if is_high else "",
+            describe_trimming(context, proposal, exercise_ids),
         ),
         proposal=proposal,
         explanation=(
