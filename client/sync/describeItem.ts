@@ -1,5 +1,5 @@
 import type { Catalogue } from '@/api/exercises';
-import type { SessionStatus, WeightUnit } from '@/api/generated';
+import type { SessionLogData, WeightUnit } from '@/api/generated';
 import { formatShortDate, getLocalDate } from '@/utils/dates';
 import { formatSet } from '@/utils/prescription';
 
@@ -16,7 +16,7 @@ interface DescriptionContext {
   unit: WeightUnit;
 }
 
-const SESSION_ACTIONS: Record<SessionStatus, string> = {
+const SESSION_ACTIONS: Record<SessionLogData['status'], string> = {
   planned: 'Discarded',
   in_progress: 'Started',
   done: 'Finished',

@@ -37,6 +37,9 @@ class Muscle(StrEnum):
     CORE = "core"
 
 
+LEG_MUSCLES = frozenset({Muscle.QUADS, Muscle.HAMSTRINGS, Muscle.GLUTES, Muscle.CALVES})
+
+
 class BodyRegion(StrEnum):
     NECK = "neck"
     SHOULDER = "shoulder"

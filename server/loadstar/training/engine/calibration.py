@@ -1,8 +1,8 @@
 """Targets for an exercise that the user has never done."""
 
 from loadstar.exercises.types import Exercise
-from loadstar.training.engine.history import PerformedSet, estimate_one_rep_max
-from loadstar.training.engine.loads import LoadScale, get_load_scale
+from loadstar.training.engine.history import PerformedSet, estimate_one_rep_max, estimate_reps
+from loadstar.training.engine.loads import LoadScale, get_load_scale, is_heavier
 from loadstar.training.engine.profile import HIGH_BMI, TrainingProfile
 from loadstar.training.engine.targets import Target, TargetRule
 
@@ -42,4 +42,10 @@ def calibrate_target(first_set: PerformedSet, reps: int, scale: LoadScale) -> Ta
     else:
         counted_reps = min(first_set.reps, MAX_CALIBRATION_REPS)
         kg = CALIBRATION_FRACTION * estimate_one_rep_max(first_set.kg, counted_reps)
-    return Target(scale.round_to_nearest(kg), reps, TargetRule.CALIBRATION, first_set)
+    loadable_kg = scale.round_to_nearest(kg)
+    if is_heavier(kg, scale.max_kg + scale.step_kg / 2):
+        # With no heavier dumbbell, reps make up the difference.
+        reps = max(
+            reps, min(estimate_reps(loadable_kg, kg, reps), first_set.reps, MAX_CALIBRATION_REPS)
+        )
+    return Target(loadable_kg, reps, TargetRule.CALIBRATION, first_set)

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from enum import StrEnum
 
 from loadstar.exercises.catalogue import load_catalogue
-from loadstar.exercises.types import BodyRegion, Experience, Muscle
+from loadstar.exercises.types import LEG_MUSCLES, BodyRegion, Experience
 from loadstar.training.engine.adjustments import SET_FRACTIONS, Adjustment, LifeModeKind
 from loadstar.training.engine.dates import ONE_DAY, get_week_start
 from loadstar.training.engine.overrides import (
@@ -28,7 +28,6 @@ WALK_ONLY_AGE = 60
 MIN_MINUTES = 10
 MINUTE_STEP = 5
 
-LEG_MUSCLES = frozenset({Muscle.QUADS, Muscle.HAMSTRINGS, Muscle.GLUTES, Muscle.CALVES})
 LEG_REGIONS = frozenset(
     {BodyRegion.HIP, BodyRegion.THIGH, BodyRegion.KNEE, BodyRegion.CALF, BodyRegion.ANKLE}
 )
@@ -150,7 +149,9 @@ def place_cardio(
     for day_offset in range(0, (end_date - get_week_start(today)).days, 7):
         week = [get_week_start(today) + (day_offset + index) * ONE_DAY for index in range(7)]
         # Rest days, then upper-body days, then leg days; the later of two equals first.
-        dates = sorted(week[::-1], key=lambda date: (date in lifting_dates, date in leg_dates))
+        dates = sorted(
+            week, key=lambda date: (date in lifting_dates, date in leg_dates, -date.weekday())
+        )
         for cardio_type in (CardioType.RUN, CardioType.WALK):
             for date in dates:
                 if sum(other in types for other in week) >= allowance.weekly_count:

@@ -83,3 +83,8 @@ EMPTY_HISTORY = ExerciseHistory()
 def estimate_one_rep_max(kg: float, reps: int) -> float:
     """The Epley formula."""
     return kg * (1 + reps / 30)
+
+
+def estimate_reps(kg: float, other_kg: float, other_reps: int) -> int:
+    """The reps at `kg` that take the effort of `other_reps` at `other_kg`, rounded down."""
+    return int(30 * (estimate_one_rep_max(other_kg, other_reps) / kg - 1))

@@ -4,10 +4,14 @@ import math
 from dataclasses import replace
 
 from loadstar.exercises.types import Exercise, LoadType
+from loadstar.training.engine.history import estimate_reps
 from loadstar.training.engine.loads import LoadScale, is_heavier
-from loadstar.training.engine.targets import Target
+from loadstar.training.engine.progression import EXTENDED_REP_LIMIT
+from loadstar.training.engine.targets import Target, TargetRule
 
 REDUCTION_FRACTION = 0.1
+# A dumbbell or kettlebell step of this fraction or more is partly returned as reps.
+COARSE_STEP_FRACTION = 0.15
 
 
 def reduce_target(exercise: Exercise, target: Target, scale: LoadScale) -> Target:
@@ -18,6 +22,18 @@ def reduce_target(exercise: Exercise, target: Target, scale: LoadScale) -> Targe
         return replace(target, kg=max(more_assistance_kg, scale.get_next_heavier(kg)))
     if exercise.has_external_load and is_heavier(kg, scale.min_kg):
         lighter_kg = scale.round_to_nearest(kg * (1 - REDUCTION_FRACTION))
-        return replace(target, kg=min(lighter_kg, scale.get_next_lighter(kg)))
+        return _reduce_weight(exercise, target, min(lighter_kg, scale.get_next_lighter(kg)))
     reps = math.floor(target.reps * (1 - REDUCTION_FRACTION))
     return replace(target, kg=scale.min_kg, reps=max(1, reps))
+
+
+def _reduce_weight(exercise: Exercise, target: Target, lighter_kg: float) -> Target:
+    """Regaining a dumbbell takes a session for each rep, so every break would cost months."""
+    if (
+        exercise.load_type not in (LoadType.DUMBBELL, LoadType.KETTLEBELL)
+        or target.rule == TargetRule.STALL
+        or lighter_kg > target.kg * (1 - COARSE_STEP_FRACTION)
+    ):
+        return replace(target, kg=lighter_kg)
+    reps = estimate_reps(lighter_kg, target.kg * (1 - REDUCTION_FRACTION), target.reps)
+    return replace(target, kg=lighter_kg, reps=max(target.reps, min(reps, EXTENDED_REP_LIMIT)))

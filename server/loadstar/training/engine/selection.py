@@ -5,8 +5,9 @@ from collections.abc import Collection
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import Exercise, Experience, LoadType, MovementPattern
 from loadstar.training.engine.calibration import estimate_unrounded_kg
-from loadstar.training.engine.loads import is_heavier
+from loadstar.training.engine.loads import get_increment_kg, is_heavier
 from loadstar.training.engine.profile import TrainingProfile, is_eligible, suits_ability
+from loadstar.training.engine.progression import MAX_RELATIVE_INCREASE
 from loadstar.training.engine.splits import Role
 
 # A barbell exercise estimated below this fraction of the empty bar is never generated.
@@ -23,6 +24,12 @@ def list_candidates(pattern: MovementPattern, profile: TrainingProfile) -> list[
         and suits_ability(exercise, profile)
         and not is_below_bar(exercise, profile, MIN_FRACTION_OF_BAR)
     ]
+    if any(item.has_external_load and not _has_coarse_steps(item, profile) for item in candidates):
+        candidates = [
+            item
+            for item in candidates
+            if item.id in profile.liked_exercise_ids or not _has_coarse_steps(item, profile)
+        ]
     return sorted(
         candidates,
         key=lambda item: (
@@ -60,6 +67,14 @@ def select_exercise(
         and (exercise.has_external_load or exercise.load_type == best.load_type)
     )
     return next(variations, best)
+
+
+def _has_coarse_steps(exercise: Exercise, profile: TrainingProfile) -> bool:
+    """Whether each success on a weight stack would add more than the user can gain."""
+    if exercise.load_type not in (LoadType.CABLE, LoadType.MACHINE):
+        return False
+    increment_kg = get_increment_kg(exercise, profile.load_settings.weight_unit)
+    return increment_kg > estimate_unrounded_kg(exercise, profile) * MAX_RELATIVE_INCREASE
 
 
 def is_below_bar(exercise: Exercise, profile: TrainingProfile, fraction: float = 1) -> bool:

@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from dataclasses import replace
 
 from loadstar.exercises.catalogue import load_catalogue
-from loadstar.exercises.types import Exercise, MovementPattern
+from loadstar.exercises.types import LEG_MUSCLES, Exercise, MovementPattern
 from loadstar.training.engine.overrides import Restriction
 from loadstar.training.engine.profile import TrainingProfile, is_eligible, is_paused, suits_ability
 from loadstar.training.engine.selection import is_below_bar, list_candidates, select_exercise
@@ -123,7 +123,17 @@ def _select_fallback(day: TemplateDay, profile: TrainingProfile) -> Slot:
         for candidate_profile in (profile, unrestricted)
         for role in FALLBACK_ROLES
     )
-    return create_slot(next(filter(None, exercises)), day.slots[0].set_count, profile)
+    # Cardio is placed around leg days, so an upper-body day must not become one.
+    is_leg_day = load_catalogue()[day.slots[0].exercise_id].primary_muscle in LEG_MUSCLES
+    exercise = min(
+        filter(None, exercises),
+        key=lambda item: (
+            item.id in profile.disliked_exercise_ids,
+            item.is_compound and item.primary_muscle in LEG_MUSCLES and not is_leg_day,
+            is_paused(item, profile),
+        ),
+    )
+    return create_slot(exercise, day.slots[0].set_count, profile)
 
 
 def _is_suitable(exercise: Exercise, profile: TrainingProfile) -> bool:

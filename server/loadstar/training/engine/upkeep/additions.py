@@ -4,8 +4,7 @@ from collections.abc import Collection, Iterator
 from dataclasses import replace
 
 from loadstar.exercises.catalogue import load_catalogue
-from loadstar.exercises.types import Exercise, MovementPattern, Muscle
-from loadstar.training.engine.cardio import LEG_MUSCLES
+from loadstar.exercises.types import LEG_MUSCLES, Exercise, Experience, MovementPattern, Muscle
 from loadstar.training.engine.generation import MIN_SET_COUNT, STANDARD_SET_COUNT
 from loadstar.training.engine.profile import is_paused
 from loadstar.training.engine.selection import list_candidates
@@ -18,8 +17,9 @@ MAJOR_MUSCLES = (
     Muscle.CHEST, Muscle.BACK, Muscle.QUADS, Muscle.HAMSTRINGS, Muscle.GLUTES, Muscle.SHOULDERS,
 )  # fmt: skip
 MINOR_MUSCLES = (Muscle.BICEPS, Muscle.TRICEPS, Muscle.CALVES, Muscle.CORE)
-MAX_SLOT_SET_COUNT = 5
-MAX_SESSION_SET_COUNT = 30
+MAX_COMPOUND_SET_COUNT = 5
+MAX_ACCESSORY_SET_COUNT = 4
+MAX_SESSION_SET_COUNTS = {Experience.NEW: 24, Experience.INTERMEDIATE: 30, Experience.ADVANCED: 32}
 # Left free, so that the next rep that the user gains does not trim the added set.
 HEADROOM_SECONDS = 30
 
@@ -46,14 +46,14 @@ class SetAllocator:
         days: Collection[TemplateDay],
         *,
         surplus_muscles: Collection[Muscle] = (),
-        new_exercise_ids: Collection[str] = (),
+        removable_ids: Collection[str] = (),
     ) -> None:
-        """`surplus_muscles` may give up sets. `new_exercise_ids` are never removed outright."""
+        """`surplus_muscles` may give up sets. Only `removable_ids` may lose all their sets."""
         self.days = list(days)
         self.displaced_muscles: set[Muscle] = set()
         self._week = week
         self._surplus_muscles = surplus_muscles
-        self._new_exercise_ids = new_exercise_ids
+        self._removable_ids = removable_ids
         self._served_muscles: set[Muscle] = set()
 
     def can_train(self, muscle: Muscle) -> bool:
@@ -104,9 +104,11 @@ class SetAllocator:
 
     def _can_grow(self, slot: Slot) -> bool:
         exercise = _get_exercise(slot)
-        is_deadlift = exercise.movement_pattern == MovementPattern.DEADLIFT
+        max_set_count = MAX_COMPOUND_SET_COUNT if exercise.is_compound else MAX_ACCESSORY_SET_COUNT
+        if exercise.movement_pattern == MovementPattern.DEADLIFT:
+            max_set_count = STANDARD_SET_COUNT
         return (
-            slot.set_count < (STANDARD_SET_COUNT if is_deadlift else MAX_SLOT_SET_COUNT)
+            slot.set_count < max_set_count
             and exercise.id not in self._week.fixed_ids
             and not is_paused(exercise, self._week.profile)
         )
@@ -141,7 +143,7 @@ class SetAllocator:
 
     def _fits(self, day: TemplateDay) -> bool:
         return (
-            day.set_count <= MAX_SESSION_SET_COUNT
+            day.set_count <= MAX_SESSION_SET_COUNTS[self._week.profile.experience]
             and self._week.get_spare_seconds(day) >= HEADROOM_SECONDS
         )
 
@@ -162,16 +164,15 @@ class SetAllocator:
                 exercise.is_compound
                 or exercise.id in self._week.kept_ids
                 or donor in {recipient, *self._served_muscles}
-                or (is_last_sets and (not can_remove or exercise.id in self._new_exercise_ids))
+                or (is_last_sets and not (can_remove and exercise.id in self._removable_ids))
             ):
                 continue
             reduced = _resize(day, slot, 0 if is_last_sets else slot.set_count - 1)
-            if (
-                donor in self._surplus_muscles
-                and self._count_sets_with(index, reduced)[donor] >= MIN_WEEKLY_SETS
-            ):
+            remaining_count = self._count_sets_with(index, reduced)[donor]
+            if donor in self._surplus_muscles and remaining_count >= MIN_WEEKLY_SETS:
                 return reduced
-            if donor in MINOR_MUSCLES and recipient in MAJOR_MUSCLES:
+            is_outranked = donor in MINOR_MUSCLES and recipient in MAJOR_MUSCLES
+            if is_outranked and remaining_count >= MIN_SET_COUNT:
                 minor_options.append(reduced)
         return max(minor_options, key=lambda option: option.set_count, default=None)
 

@@ -60,15 +60,23 @@ def describe_volume_changes(
 
 
 def describe_trim(
-    day: TemplateDay, remaining_counts: Mapping[str, int], minutes: int
+    day: TemplateDay, remaining_counts: Mapping[str, int], reported_count: int, minutes: int
 ) -> UpkeepChange:
-    resizes = _list_resizes(_count_sets(day), remaining_counts)
+    """Leaves out the first `reported_count` trimmed sets, which come from the end of `day`."""
+    known_counts = _count_sets(day)
+    for exercise_id in reversed(known_counts):
+        count = min(
+            reported_count, known_counts[exercise_id] - remaining_counts.get(exercise_id, 0)
+        )
+        known_counts[exercise_id] -= count
+        reported_count -= count
+    resizes = _list_resizes(known_counts, remaining_counts)
     return UpkeepChange(
         kind=UpkeepChangeKind.TRIMMED,
         title=day.name,
         details=tuple(_describe_resize(resize, day) for resize in resizes),
         reason=f"Keeps the session within your {minutes} minutes. The sets return when they fit.",
-        set_count_change=sum(remaining_counts.values()) - day.set_count,
+        set_count_change=sum(new - old for _, old, new in resizes),
         muscle=None,
         exercise_id=None,
     )

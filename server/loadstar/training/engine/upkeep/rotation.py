@@ -5,7 +5,9 @@ from collections.abc import Mapping
 
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import Exercise
+from loadstar.training.engine.calibration import estimate_unrounded_kg
 from loadstar.training.engine.dates import WEEKS_PER_BLOCK
+from loadstar.training.engine.loads import get_load_scale
 from loadstar.training.engine.profile import is_paused
 from loadstar.training.engine.selection import is_below_bar, list_candidates
 from loadstar.training.engine.template import TemplateDay, rotate_day
@@ -13,6 +15,8 @@ from loadstar.training.engine.upkeep.week import UsualWeek
 
 # A slot cycles through few exercises, so that each returns and can be progressed.
 ALTERNATIVE_COUNT = 2
+# An exercise whose expected weight is fewer steps than this is too light or too heavy.
+MIN_STEP_COUNT = 2
 
 
 def select_rotations(week: UsualWeek, week_start: dt.date) -> dict[str, str]:
@@ -57,7 +61,14 @@ def _list_equivalents(week: UsualWeek, exercise: Exercise) -> list[Exercise]:
         and (other.has_external_load or not exercise.has_external_load)
         and not is_paused(other, week.profile)
         and not is_below_bar(other, week.profile)
+        and _has_suitable_weight(week, other)
     ]
+
+
+def _has_suitable_weight(week: UsualWeek, exercise: Exercise) -> bool:
+    step_kg = get_load_scale(exercise, week.profile.load_settings).step_kg
+    expected_kg = estimate_unrounded_kg(exercise, week.profile)
+    return not exercise.has_external_load or expected_kg >= MIN_STEP_COUNT * step_kg
 
 
 def _is_within_time(week: UsualWeek, day: TemplateDay, rotations: Mapping[str, str]) -> bool:

@@ -25,6 +25,7 @@ from loadstar.training.engine.volume import MIN_WEEKLY_SETS, count_sets_by_muscl
 ADDED_SET_COUNT = 2
 # A muscle this close to its planned sets has performed its earlier additions.
 PERFORMED_TOLERANCE_SETS = 1
+FULL_WEEK_FRACTION = 0.85
 ONE_WEEK = dt.timedelta(weeks=1)
 
 
@@ -88,11 +89,10 @@ class _Upkeep:
         self.notes: list[str] = []
         self._week = UsualWeek(state)
         self._week_start = week_start
-        self._rotations: dict[str, str] = {}
 
     def rotate_accessories(self, block_number: int) -> None:
         days, record = self.template.days, self.template.upkeep
-        self._rotations = rotations = select_rotations(self._week, self._week_start)
+        rotations = select_rotations(self._week, self._week_start)
         self.changes += [describe_rotation(old, new, days) for old, new in rotations.items()]
         self.template = replace(
             self.template,
@@ -109,7 +109,7 @@ class _Upkeep:
             self._week,
             self.template.days,
             surplus_muscles={muscle for muscle, count in logged.items() if count > MIN_WEEKLY_SETS},
-            new_exercise_ids=self._rotations.values(),
+            removable_ids=self._list_removable_ids(logged),
         )
         unserved = [
             muscle
@@ -121,8 +121,8 @@ class _Upkeep:
         planned = self._week.count_weekly_sets(allocator.days)
         if unserved := [muscle for muscle in unserved if planned[muscle] < MIN_WEEKLY_SETS]:
             self.notes.append(
-                f"Your {self._week.profile.session_minutes}-minute sessions have no room for more "
-                f"sets for your {format_muscles(unserved)}, so your time limit comes first."
+                f"Your {self._week.profile.session_minutes}-minute sessions are full, so there was "
+                f"no room for more sets for your {format_muscles(unserved)}."
             )
 
         changes = describe_volume_changes(self.template.days, allocator.days, logged)
@@ -141,12 +141,21 @@ class _Upkeep:
         for day in self.template.days:
             remaining_counts = self._week.count_trimmed_day(day)
             trimmed_count = day.set_count - sum(remaining_counts.values())
-            if trimmed_count > reported_counts.get(day.name, 0):
+            reported_count = reported_counts.get(day.name, 0)
+            if trimmed_count > reported_count:
                 reported_counts[day.name] = trimmed_count
                 minutes = self._week.profile.session_minutes
-                self.changes.append(describe_trim(day, remaining_counts, minutes))
+                self.changes.append(describe_trim(day, remaining_counts, reported_count, minutes))
         record = replace(self.template.upkeep, reported_trim_counts=reported_counts)
         self.template = replace(self.template, upkeep=record)
+
+    def _list_removable_ids(self, logged: Mapping[Muscle, float]) -> set[str]:
+        """A partial week removes no exercise, and no upkeep removes one that it rotated in."""
+        days = self._week.state.template.days
+        planned_count = sum(self._week.count_weekly_sets(days).values())
+        if sum(logged.values()) < FULL_WEEK_FRACTION * planned_count:
+            return set()
+        return {slot.exercise_id for day in days for slot in day.slots}
 
     def _list_under_trained_muscles(self, logged: Mapping[Muscle, float]) -> list[Muscle]:
         """Major muscles first, and within each group those that have gained the least."""
