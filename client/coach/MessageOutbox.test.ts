@@ -44,6 +44,8 @@ it('sends offline messages once each and in order on reconnect', async () => {
 it('keeps a queued message through a restart', async () => {
   const { messageOutbox, services } = await setUpOffline();
   await messageOutbox.addMessage('first');
+  // A killed app sends nothing, but this one would when the restarted app comes online.
+  messageOutbox.stop();
 
   const { account } = await restartApp(services);
 

@@ -51,13 +51,19 @@ export class MessageOutbox extends RetryingSender {
     if (onlineManager.isOnline()) void this.flush();
   }
 
+  /** Removes an unsent message, and sends those that waited behind it. */
+  async discardMessage(id: string): Promise<void> {
+    await this.queue.remove(id);
+    if (onlineManager.isOnline()) void this.flush();
+  }
+
   protected async sendWaitingItems(): Promise<void> {
     let message = this.queue.findNextWaiting();
     while (message && !this.isClosed) {
       this.setState({ ...this.getState(), isSending: true });
       // The coach answers from logged sets, so those go first.
       await this.dependencies.outbox.flush();
-      if (!this.isClosed) await this.sendMessage(message);
+      if (!this.isClosed && this.queue.findItem(message.id)) await this.sendMessage(message);
       message = this.queue.findNextWaiting();
     }
   }
@@ -77,7 +83,7 @@ export class MessageOutbox extends RetryingSender {
       await this.queue.remove(id);
     } catch (error) {
       if (!isRefusal(error)) throw error;
-      await this.queue.markRefused(message, getFieldError(error, 'body') ?? error.message);
+      await this.queue.markRefused(id, getFieldError(error, 'body') ?? error.message);
     }
   }
 }

@@ -33,7 +33,11 @@ export class MessageQueue extends PersistedQueue<QueuedMessage> {
     return this.getState().find(({ refusal }) => refusal === null);
   }
 
-  markRefused(message: QueuedMessage, refusal: string): Promise<void> {
-    return this.runChange(() => this.saveItem({ ...message, refusal }));
+  /** Does nothing if the user has discarded the message meanwhile. */
+  markRefused(id: string, refusal: string): Promise<void> {
+    return this.runChange(async () => {
+      const message = this.findItem(id);
+      if (message) await this.saveItem({ ...message, refusal });
+    });
   }
 }

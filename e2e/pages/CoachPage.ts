@@ -9,6 +9,7 @@ export class CoachPage extends Region {
   readonly typingIndicator = this.root.getByRole('status', { name: 'Your coach is typing' });
   readonly welcomeHeading = this.getHeading('What’s on your mind?');
   readonly offlineLabels = this.getText(/^Offline · sends/);
+  readonly links = this.root.getByRole('group', { name: 'Links' });
   readonly quickReplies = this.root.getByRole('group', { name: 'Quick replies' });
   /** Newest first. */
   readonly coachMessages = this.root.getByLabel(/^Coach: /);

@@ -11,10 +11,14 @@ test('coach conversation', async ({ app, capture, device, server }) => {
   await capture('coach-quick-replies', app.coach.quickReplies);
 
   await app.coach.sendMessage('I only have 30 minutes today');
-  await capture('coach-proposal', app.getButton('Approve'));
+  await capture('coach-proposal', app.getButton('Approve').first());
 
   await app.coach.sendMessage('How do I do a Romanian deadlift?');
   await capture('coach-link', app.coach.coachMessages.first());
+
+  await app.coach.links.first().getByRole('button').first().click();
+  await capture('coach-technique', app.getHeading('How to do it'));
+  await app.getButton('Close').click();
 
   await app.getButton(/^Personality/).click();
   await capture('coach-personality', app.getRadio(/^Loud/));

@@ -5,6 +5,8 @@ import type { MessageRole } from '@/api/generated';
 import { Card, Text } from '@/components/ui';
 import { joinClassNames } from '@/utils/joinClassNames';
 
+import { MessageText } from './MessageText';
+
 const TAIL_RADIUS = 6;
 
 export function CoachBubble({ children }: { children: ReactNode }) {
@@ -30,9 +32,7 @@ export function Bubble({ author, text, isUnsent = false }: BubbleProps) {
   if (author === 'coach') {
     return (
       <CoachBubble>
-        <Text selectable aria-label={`Coach: ${text}`}>
-          {text}
-        </Text>
+        <MessageText text={text} />
       </CoachBubble>
     );
   }

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import type { Adapters } from '@/adapters/types';
 import type { MessagePageResponse } from '@/api/generated';
@@ -77,6 +77,21 @@ it('moves a refused message back to the composer for editing', async () => {
 
   await waitFor(() => expect(account.messageOutbox.queue.getState()).toEqual([]));
   expect(getField()).toHaveDisplayValue('Drop lunges');
+});
+
+it('sends the next message once a failing one is discarded', async () => {
+  const { server } = await renderScreen({});
+  server.refuse(SEND_ROUTE, 500);
+  await sendMessage('first');
+  await sendMessage('second');
+  await fireEvent.press(await screen.findByRole('button', { name: 'Discard' }));
+  server.on(SEND_ROUTE, createExchange);
+
+  const dialog = within(screen.getByLabelText('Discard this message?'));
+  await fireEvent.press(dialog.getByRole('button', { name: 'Discard' }));
+
+  expect(await screen.findByText('Reply to second')).toBeOnTheScreen();
+  expect(screen.queryByText('first')).toBeNull();
 });
 
 it('names the limit and disables Send above 2,000 characters', async () => {

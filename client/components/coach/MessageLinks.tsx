@@ -47,7 +47,7 @@ function MessageLink({ link: { kind, label, exercise_id } }: { link: LinkRespons
 export function MessageLinks({ links }: { links: LinkResponse[] }) {
   if (links.length === 0) return null;
   return (
-    <View className="-my-1 flex-row flex-wrap gap-x-2">
+    <View role="group" aria-label="Links" className="-my-1 flex-row flex-wrap gap-x-2">
       {links.map((link) => (
         <MessageLink key={`${link.kind} ${link.exercise_id}`} link={link} />
       ))}

@@ -12,6 +12,8 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { Bubble } from './Bubble';
 
+const BUTTON_PROPS = { variant: 'secondary', size: 'small' } as const;
+
 function StatusLine({ icon, text, color }: { icon: IconName; text: string; color: ColorToken }) {
   return (
     <View role="status" className="max-w-[82%] flex-row items-center gap-1 self-end">
@@ -23,47 +25,46 @@ function StatusLine({ icon, text, color }: { icon: IconName; text: string; color
   );
 }
 
-function RefusalActions({ message }: { message: QueuedMessage }) {
+/** Only a refused message can be edited: the server may already hold one that got no response. */
+function MessageActions({ message }: { message: QueuedMessage }) {
   const { messageDraft, messageOutbox } = useAccount();
+  const { isSending } = useMessageSenderState();
   const showToast = useToast();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
 
-  function removeMessage() {
-    messageOutbox.queue
-      .remove(message.id)
+  function discardMessage() {
+    setIsDialogVisible(false);
+    messageOutbox
+      .discardMessage(message.id)
       .catch((error) => showToast({ type: 'error', message: getErrorMessage(error) }));
   }
 
   function moveToComposer() {
     messageDraft.appendText(message.body);
-    removeMessage();
+    discardMessage();
   }
 
   return (
-    <View className="flex-row justify-end gap-2 pt-1">
-      <Button
-        label="Discard"
-        variant="secondary"
-        size="small"
-        onPress={() => setIsDialogVisible(true)}
-      />
-      <Button
-        label="Edit"
-        icon="pencil"
-        variant="secondary"
-        size="small"
-        onPress={moveToComposer}
-      />
+    <View className="flex-row flex-wrap justify-end gap-2 pt-1">
+      <Button label="Discard" onPress={() => setIsDialogVisible(true)} {...BUTTON_PROPS} />
+      {message.refusal === null ? (
+        <Button
+          label="Try now"
+          icon="refresh"
+          loading={isSending}
+          onPress={() => void messageOutbox.flush()}
+          {...BUTTON_PROPS}
+        />
+      ) : (
+        <Button label="Edit" icon="pencil" onPress={moveToComposer} {...BUTTON_PROPS} />
+      )}
       <ConfirmDialog
         visible={isDialogVisible}
         title="Discard this message?"
-        message="Your coach hasn’t seen it."
+        message="We’ll stop trying to send it."
         confirmLabel="Discard"
         destructive
-        onConfirm={() => {
-          setIsDialogVisible(false);
-          removeMessage();
-        }}
+        onConfirm={discardMessage}
         onCancel={() => setIsDialogVisible(false)}
       />
     </View>
@@ -71,15 +72,19 @@ function RefusalActions({ message }: { message: QueuedMessage }) {
 }
 
 export function QueuedMessageRow({ message }: { message: QueuedMessage }) {
+  const { queue } = useAccount().messageOutbox;
   const isOnline = useIsOnline();
   const { hasSendFailed } = useMessageSenderState();
   const { body, refusal } = message;
-  const isDelayed = !isOnline || hasSendFailed;
+  const isRefused = refusal !== null;
+  const isDelayed = !isRefused && (!isOnline || hasSendFailed);
+  // A message that keeps failing holds back the later ones, so the user can discard it.
+  const isBlockingQueue = isOnline && hasSendFailed && queue.findNextWaiting() === message;
 
   return (
     <View className="gap-1 px-4 py-1">
-      <Bubble author="user" text={body} isUnsent={isDelayed || refusal !== null} />
-      {refusal === null && isDelayed && (
+      <Bubble author="user" text={body} isUnsent={isDelayed || isRefused} />
+      {isDelayed && (
         <StatusLine
           icon={isOnline ? 'time-outline' : 'cloud-offline-outline'}
           color="muted"
@@ -88,12 +93,8 @@ export function QueuedMessageRow({ message }: { message: QueuedMessage }) {
           }
         />
       )}
-      {refusal !== null && (
-        <>
-          <StatusLine icon="alert-circle" color="danger" text={`Not sent. ${refusal}`} />
-          <RefusalActions message={message} />
-        </>
-      )}
+      {isRefused && <StatusLine icon="alert-circle" color="danger" text={`Not sent. ${refusal}`} />}
+      {(isRefused || isBlockingQueue) && <MessageActions message={message} />}
     </View>
   );
 }

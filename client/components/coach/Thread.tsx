@@ -1,6 +1,6 @@
 import { useMemo, useRef, type ComponentProps } from 'react';
 import { View } from 'react-native';
-import { GiftedChat } from 'react-native-gifted-chat';
+import { disableMaintenanceNotice, GiftedChat } from 'react-native-gifted-chat';
 
 import { useCoachMessagesQuery } from '@/api/coach';
 import { getErrorMessage } from '@/api/errors';
@@ -27,6 +27,8 @@ import {
 import { ThreadPlaceholder } from './ThreadPlaceholder';
 import { TypingIndicator } from './TypingIndicator';
 import { useReadReceipt } from './useReadReceipt';
+
+disableMaintenanceNotice();
 
 type ChatProps = ComponentProps<typeof GiftedChat<ThreadItem>>;
 type ListRef = NonNullable<ChatProps['messagesContainerRef']>;
@@ -56,7 +58,7 @@ export function Thread({ isVisible }: { isVisible: boolean }) {
   const queuedMessages = useQueuedMessages();
   const { hasSendFailed } = useMessageSenderState();
   // GiftedChat's type omits the null that a ref holds before mounting.
-  const listRef = useRef(null) as unknown as ListRef;
+  const listRef = useRef<ListRef['current']>(null) as ListRef;
 
   const items = useMemo(
     () => createThreadItems(query.data, queuedMessages),

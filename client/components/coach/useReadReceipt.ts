@@ -9,20 +9,14 @@ import { useAccount } from '@/context/AccountContext';
 export function useReadReceipt(firstPage: MessagePageResponse | undefined, isVisible: boolean) {
   const { notifier } = useAccount();
   const { mutate: markRead } = useMarkReadMutation();
-  const newestMessage = firstPage?.messages[0];
-  const hasUnread = Boolean(firstPage?.unread_count);
-  const newestId = newestMessage?.id;
-  const newestBody = newestMessage?.body;
+  const unreadMessage = firstPage?.unread_count ? firstPage.messages[0] : undefined;
 
   useEffect(() => {
-    if (!isVisible || !hasUnread || !newestId) return;
-    markRead(newestId);
+    if (!isVisible || !unreadMessage) return;
+    markRead(unreadMessage.id);
+    AccessibilityInfo.announceForAccessibility(unreadMessage.body);
     notifier
       .dismissMessageNotifications()
       .catch((error) => console.warn('Dismissing the notifications failed', error));
-  }, [hasUnread, isVisible, markRead, newestId, notifier]);
-
-  useEffect(() => {
-    if (isVisible && newestBody) AccessibilityInfo.announceForAccessibility(newestBody);
-  }, [isVisible, newestBody]);
+  }, [isVisible, markRead, notifier, unreadMessage]);
 }

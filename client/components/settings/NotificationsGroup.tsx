@@ -5,11 +5,18 @@ import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
 import { usePermission } from '@/hooks/usePermission';
 
+import { VoiceCuesRow } from './VoiceCuesRow';
+
 const SUBTITLES: Record<PermissionState, string> = {
   undetermined: 'Tap to turn them on',
-  granted: 'Choose which in your phone’s settings',
-  denied: 'Tap to allow them in your phone’s settings',
+  granted: 'Manage in phone settings',
+  denied: 'Tap to allow in phone settings',
 };
+
+const CUES_NOTE =
+  'Your coach calls the next set, the last ten seconds and records over your music.';
+const PERMISSION_NOTE =
+  'The rest timer still runs in the app. To get its alert and Log set on your lock screen, tap Notifications and allow them.';
 
 export function NotificationsGroup() {
   const { notifications } = useServices();
@@ -22,7 +29,7 @@ export function NotificationsGroup() {
   }
 
   return (
-    <ListGroup title="Alerts">
+    <ListGroup title="Alerts" footnote={state === 'granted' ? CUES_NOTE : PERMISSION_NOTE}>
       <ListRow
         icon={state === 'granted' ? 'notifications-outline' : 'notifications-off-outline'}
         title="Notifications"
@@ -30,6 +37,7 @@ export function NotificationsGroup() {
         value={state === 'granted' ? 'On' : 'Off'}
         onPress={changePermission}
       />
+      <VoiceCuesRow />
     </ListGroup>
   );
 }

@@ -34,6 +34,7 @@
 .phone::after {
   content: '';
   position: absolute;
+  z-index: 1;
   left: calc(50% - 56px);
   width: 112px;
   border-radius: 16px;
@@ -68,6 +69,7 @@
 
 .panel section {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 8px;
   padding: 16px;
   border-radius: 16px;
