@@ -34,6 +34,10 @@ export default function createConfig(): ExpoConfig {
     ios: {
       bundleIdentifier: applicationId,
       config: { usesNonExemptEncryption: false },
+      // Lets the cue that follows a press on the lock screen play.
+      infoPlist: { UIBackgroundModes: ['audio'] },
+      // Lets the end-of-rest alert through a Focus.
+      entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     },
     android: {
       package: applicationId,
@@ -49,6 +53,8 @@ export default function createConfig(): ExpoConfig {
       ['expo-dev-client', { addGeneratedScheme: variant === 'development' }],
       ['expo-secure-store', { faceIDPermission: false }],
       'expo-background-task',
+      'expo-live-activity',
+      ['./plugins/withLiveActivityScheme.ts', { scheme }],
       // Android draws only the icon's alpha channel.
       ['expo-notifications', { icon: './assets/adaptive-icon.png', color: light.accent }],
       [

@@ -1,7 +1,8 @@
 const expoPreset = require('jest-expo/jest-preset');
 
-module.exports = {
-  preset: 'jest-expo',
+const ADAPTER_TESTS = '<rootDir>/adapters/*.test.ts';
+
+const sharedConfig = {
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
@@ -10,6 +11,24 @@ module.exports = {
     '^@/(.*)$': '<rootDir>/$1',
   },
   transformIgnorePatterns: expoPreset.transformIgnorePatterns,
+};
+
+module.exports = {
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'app',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/**/*.test.{ts,tsx}', `!${ADAPTER_TESTS}`],
+    },
+    ...['ios', 'android'].map((platform) => ({
+      ...sharedConfig,
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
+      testMatch: [ADAPTER_TESTS],
+      testPathIgnorePatterns: [platform === 'ios' ? '\\.android\\.' : '\\.ios\\.'],
+    })),
+  ],
   // The first test of a run also compiles React Native.
   testTimeout: 60_000,
 };

@@ -1,6 +1,7 @@
 import type { Adapters } from '@/adapters/types';
 import { connectDeviceEvents } from '@/api/queryClient';
 import { AuthStore } from '@/auth/AuthStore';
+import { runLockScreenTask } from '@/lockScreen/runLockScreenTask';
 import { runBackgroundSync } from '@/sync/backgroundSync';
 
 /**
@@ -16,5 +17,6 @@ export function createServices(adapters: Adapters): Services {
   const auth = new AuthStore(adapters);
   void auth.restore();
   adapters.backgroundTask.register(() => runBackgroundSync(auth));
+  adapters.lockScreen.register(() => runLockScreenTask(auth));
   return { ...adapters, auth };
 }

@@ -5,9 +5,12 @@ import { systemClock } from './clock';
 import { nativeConnectivity } from './connectivity';
 import { nativeHaptics } from './haptics';
 import { nativeKeepAwake } from './keepAwake';
+import { createNativeLockScreen } from './nativeLockScreen';
+import { NativeDatePicker } from './NativeDatePicker';
 import { createNativeNotifications } from './notifications';
 import { nativeSecureStore } from './secureStore';
 import { openWebSocket } from './socket';
+import { createNativeSpeech } from './speech';
 import { nativeSpeechRecognition } from './speechRecognition';
 import { nativeStorage } from './storage';
 import type { Adapters } from './types';
@@ -18,12 +21,15 @@ export function createNativeAdapters(apiBaseUrl: string): Adapters {
     backgroundTask: nativeBackgroundTask,
     clock: systemClock,
     connectivity: nativeConnectivity,
+    DatePicker: NativeDatePicker,
     haptics: nativeHaptics,
     httpTransport: getAdapter('xhr'),
     keepAwake: nativeKeepAwake,
+    lockScreen: createNativeLockScreen(nativeStorage),
     notifications: createNativeNotifications(),
     secureStore: nativeSecureStore,
     socketTransport: openWebSocket,
+    speech: createNativeSpeech(),
     speechRecognition: nativeSpeechRecognition,
     storage: nativeStorage,
   };

@@ -2,6 +2,8 @@ import type { PermissionResponse } from 'expo';
 import * as ExpoNotifications from 'expo-notifications';
 import { Linking } from 'react-native';
 
+import { IOS_ALERT_ID } from '@/modules/lock-screen';
+
 import type { PermissionSource, PermissionState } from './permission';
 
 /** Android lists these in the app's settings, where the user can silence each. */
@@ -64,12 +66,16 @@ function subscribeToTaps(listener: (route: string) => void): () => void {
 export function createNativeNotifications(): Notifications {
   // Without a handler, a notification that is due while the app is open is dropped.
   ExpoNotifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
+    handleNotification: async ({ request }) => {
+      // The open app signals the end of a rest itself.
+      const shouldAlert = request.identifier !== IOS_ALERT_ID;
+      return {
+        shouldShowBanner: shouldAlert,
+        shouldShowList: true,
+        shouldPlaySound: shouldAlert,
+        shouldSetBadge: false,
+      };
+    },
   });
 
   return {

@@ -3,11 +3,14 @@ import type { AxiosAdapter } from 'axios';
 import type { BackgroundTask } from './backgroundTask';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
+import type { DatePicker } from './datePicker';
 import type { Haptics } from './haptics';
 import type { KeepAwake } from './keepAwake';
+import type { LockScreen } from './lockScreen';
 import type { Notifications } from './notifications';
 import type { SecureStore } from './secureStore';
 import type { SocketTransport } from './socket';
+import type { Speech } from './speech';
 import type { SpeechRecognition } from './speechRecognition';
 import type { KeyValueStorage } from './storage';
 
@@ -17,13 +20,16 @@ export interface Adapters {
   backgroundTask: BackgroundTask;
   clock: Clock;
   connectivity: Connectivity;
+  DatePicker: DatePicker;
   haptics: Haptics;
   /** Sends every API request; passed to axios as its `adapter` option. */
   httpTransport: AxiosAdapter;
   keepAwake: KeepAwake;
+  lockScreen: LockScreen;
   notifications: Notifications;
   secureStore: SecureStore;
   socketTransport: SocketTransport;
+  speech: Speech;
   speechRecognition: SpeechRecognition;
   storage: KeyValueStorage;
 }

@@ -8,7 +8,11 @@ import { PersistedCache } from '@/api/PersistedCache';
 import { createQueryClient } from '@/api/queryClient';
 import { MessageDraft } from '@/coach/MessageDraft';
 import { MessageOutbox } from '@/coach/MessageOutbox';
+import { CuePlayer } from '@/cues/CuePlayer';
+import { VoiceSetting } from '@/cues/VoiceSetting';
+import { LockScreenController } from '@/lockScreen/LockScreenController';
 import { Notifier } from '@/notifications/Notifier';
+import { RestPreferences } from '@/session/RestPreferences';
 import { SessionStore } from '@/session/SessionStore';
 import { createScopedStorage } from '@/storage/scopedStorage';
 import { LiveUpdates } from '@/sync/LiveUpdates';
@@ -29,6 +33,10 @@ export interface Account {
   cache: PersistedCache;
   outbox: Outbox;
   sessionStore: SessionStore;
+  restPreferences: RestPreferences;
+  voiceSetting: VoiceSetting;
+  cuePlayer: CuePlayer;
+  lockScreenController: LockScreenController;
   messageOutbox: MessageOutbox;
   messageDraft: MessageDraft;
   liveUpdates: LiveUpdates;
@@ -56,7 +64,24 @@ export async function openAccount(
   });
   const outbox = new Outbox(queue, sender);
   const { clock } = adapters;
-  const sessionStore = new SessionStore({ apiClient, clock, outbox, queryClient, storage });
+  const restPreferences = new RestPreferences(storage);
+  const sessionStore = new SessionStore({
+    apiClient,
+    clock,
+    outbox,
+    queryClient,
+    restPreferences,
+    storage,
+  });
+  const voiceSetting = new VoiceSetting({ apiClient, cache, queryClient, storage });
+  const cuePlayer = new CuePlayer({ ...adapters, queryClient, sessionStore, voiceSetting });
+  const lockScreenController = new LockScreenController({
+    ...adapters,
+    accountId: user.id,
+    queryClient,
+    sessionStore,
+    storage,
+  });
   const messageOutbox = new MessageOutbox({
     apiClient,
     cache,
@@ -71,7 +96,12 @@ export async function openAccount(
 
   await cache.open();
   await outbox.open();
+  await restPreferences.open();
   await sessionStore.open();
+  await voiceSetting.open();
+  cuePlayer.open();
+  // Stored presses are applied before any screen can close the session as abandoned.
+  await lockScreenController.open();
   await messageOutbox.open();
   await messageDraft.open();
   notifier.open();
@@ -83,6 +113,10 @@ export async function openAccount(
     cache,
     outbox,
     sessionStore,
+    restPreferences,
+    voiceSetting,
+    cuePlayer,
+    lockScreenController,
     messageOutbox,
     messageDraft,
     liveUpdates,
@@ -90,6 +124,9 @@ export async function openAccount(
     storage,
     async close() {
       liveUpdates.stop();
+      cuePlayer.close();
+      voiceSetting.close();
+      await lockScreenController.close();
       await messageOutbox.close();
       await notifier.close();
       await sessionStore.close();

@@ -10,13 +10,14 @@ import { createStoredValue, type StoredValue } from '@/storage/storedValue';
 import type { Outbox } from '@/sync/Outbox';
 import { createId } from '@/utils/createId';
 import { getLocalDate } from '@/utils/dates';
-import { getSetInput, isUnusualWeight, parseSetInput } from '@/utils/setInput';
+import { getSetInput, isUnusualWeight, parseSetInput, type SetInput } from '@/utils/setInput';
 import { Store } from '@/utils/Store';
 import { TaskQueue } from '@/utils/TaskQueue';
 
 import { applyAction, type SessionAction } from './actions';
 import { buildActiveSession } from './activeSession';
 import { findRunningSession, reconcileState, type RunningSession } from './reconciliation';
+import type { RestPreferences } from './RestPreferences';
 import { buildLoggedSet } from './sessionSets';
 import {
   adoptExercises,
@@ -37,6 +38,8 @@ export interface SessionSnapshot {
 export interface LogOptions {
   /** Defaults to the current time. */
   loggedAt?: Date;
+  /** Defaults to the set's prefilled or edited values. */
+  input?: SetInput;
   isFailedAttempt?: boolean;
   isWeightConfirmed?: boolean;
 }
@@ -49,6 +52,7 @@ interface Dependencies {
   clock: Clock;
   outbox: Outbox;
   queryClient: QueryClient;
+  restPreferences: RestPreferences;
   storage: KeyValueStorage;
 }
 
@@ -146,7 +150,7 @@ export class SessionStore extends Store<SessionSnapshot> {
       if (!session || !exercise || set?.status !== 'pending') return 'stale';
       if (this.sessionState?.lastActionAtMs && this.isSessionAbandoned(loggedAt)) return 'stale';
 
-      const input = { ...set.input, is_failed_attempt: isFailedAttempt };
+      const input = { ...(options.input ?? set.input), is_failed_attempt: isFailedAttempt };
       const result = parseSetInput(input, exercise.details);
       if (!result) return 'invalid';
       const isUnusual = isUnusualWeight(result.kg, exercise.bestKg, set.target.target_kg);
@@ -243,15 +247,16 @@ export class SessionStore extends Store<SessionSnapshot> {
 
   /** Reconciles `proposedState`, then stores and publishes whatever changed. */
   private update(proposedState: SessionState | null): void {
-    const { clock, queryClient } = this.dependencies;
+    const { clock, queryClient, restPreferences } = this.dependencies;
     const plan = getMergedPlan(this.dependencies);
     const serverPlan = queryClient.getQueryData<PlanResponse>(queryKeys.plan);
     const catalogue = queryClient.getQueryData<ExerciseResponse[]>(queryKeys.exercises);
     if (!plan || !serverPlan || !catalogue) return;
 
+    const restSeconds = restPreferences.getState();
     const state = replaceEqualDeep(
       this.sessionState,
-      reconcileState(proposedState, { plan, serverPlan, now: clock.now() }),
+      reconcileState(proposedState, { plan, serverPlan, restSeconds, now: clock.now() }),
     );
     if (state !== this.sessionState) this.saveState(state);
 

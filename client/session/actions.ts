@@ -1,7 +1,7 @@
 import type { SetInput } from '@/utils/setInput';
 import { getWorkingSets } from '@/utils/totals';
 
-import { adjustRest } from './rest';
+import { adjustRest, type Rest } from './rest';
 import { getPendingSets, getSetKey } from './sessionSets';
 import type { SessionState } from './state';
 import type { SessionExercise, SessionSet } from './types';
@@ -19,6 +19,7 @@ export type SessionAction =
   | { type: 'skipSets'; sets: SessionSet[] }
   | { type: 'restoreExercise'; exercise: SessionExercise }
   | { type: 'adjustRest'; loggedSetId: string; deltaSeconds: number }
+  | { type: 'replaceRest'; rest: Rest }
   | { type: 'skipRest'; loggedSetId: string };
 
 function getNextOrder(exercise: SessionExercise): number {
@@ -85,6 +86,8 @@ export function applyAction(state: SessionState, action: SessionAction, now: Dat
     case 'adjustRest':
       if (state.rest?.loggedSetId !== action.loggedSetId) return state;
       return { ...state, rest: adjustRest(state.rest, action.deltaSeconds, now) };
+    case 'replaceRest':
+      return { ...state, rest: action.rest };
     case 'skipRest':
       return state.rest?.loggedSetId === action.loggedSetId ? { ...state, rest: null } : state;
   }

@@ -1,5 +1,6 @@
 import type { PlanResponse, SessionResponse } from '@/api/generated';
 
+import type { RestSecondsByExercise } from './RestPreferences';
 import {
   adoptExercises,
   createSessionState,
@@ -15,6 +16,7 @@ interface ReconciliationInput {
   plan: PlanResponse;
   /** The cached plan alone. */
   serverPlan: PlanResponse;
+  restSeconds: RestSecondsByExercise;
   now: Date;
 }
 
@@ -34,7 +36,7 @@ export function findRunningSession(
 /** Returns the state for the plan's running session, wherever it was started, or else null. */
 export function reconcileState(
   state: SessionState | null,
-  { plan, serverPlan, now }: ReconciliationInput,
+  { plan, serverPlan, restSeconds, now }: ReconciliationInput,
 ): SessionState | null {
   const session = findRunningSession(plan, state);
   if (!session) return null;
@@ -45,6 +47,6 @@ export function reconcileState(
   if (serverPlan.sessions.some((each) => each.id === session.id && isRunning(each))) {
     nextState = adoptExercises(nextState, session, results);
   }
-  nextState = followLoggedSets(nextState, session.logged_sets);
+  nextState = followLoggedSets(nextState, session.logged_sets, restSeconds);
   return removeEndedRest(nextState, session.logged_sets, now);
 }

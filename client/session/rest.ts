@@ -11,9 +11,13 @@ export const restSchema = z.object({
 
 export type Rest = z.infer<typeof restSchema>;
 
-export function createRest(loggedSet: LoggedSetResponse, exercise: PlannedExercise): Rest {
+export function createRest(
+  loggedSet: LoggedSetResponse,
+  exercise: PlannedExercise,
+  workingRestSeconds = exercise.rest_seconds,
+): Rest {
   const isWarmup = loggedSet.kind === 'warmup';
-  const durationMs = (isWarmup ? exercise.warmup_rest_seconds : exercise.rest_seconds) * 1000;
+  const durationMs = (isWarmup ? exercise.warmup_rest_seconds : workingRestSeconds) * 1000;
   const deadlineMs = Date.parse(loggedSet.logged_at) + durationMs;
   return { loggedSetId: loggedSet.id, deadlineMs, durationMs };
 }

@@ -5,9 +5,10 @@ import { zExerciseResults, zPlannedExercise } from '@/api/generated/zod.gen';
 import { setInputSchema } from '@/utils/setInput';
 
 import { createRest, getRemainingSeconds, restSchema } from './rest';
+import type { RestSecondsByExercise } from './RestPreferences';
 
 export const SESSION_STATE_VERSION = 1;
-const INACTIVITY_TIMEOUT_MS = 6 * 60 * 60 * 1000;
+export const INACTIVITY_TIMEOUT_MS = 6 * 60 * 60 * 1000;
 
 /** What only this device knows about a running session. Logged sets live in the outbox and cache. */
 export const sessionStateSchema = z.object({
@@ -85,6 +86,7 @@ export function sortByLoggedAt(sets: readonly LoggedSetResponse[]): LoggedSetRes
 export function followLoggedSets(
   state: SessionState,
   loggedSets: readonly LoggedSetResponse[],
+  restSeconds: RestSecondsByExercise = {},
 ): SessionState {
   const newSets = sortByLoggedAt(loggedSets.filter((set) => !state.knownSetIds.includes(set.id)));
   const latestSet = newSets.at(-1);
@@ -97,7 +99,7 @@ export function followLoggedSets(
     currentExerciseId: latestSet.exercise_id,
     isExercisePinned: false,
     selectedSetKey: null,
-    rest: exercise ? createRest(latestSet, exercise) : null,
+    rest: exercise ? createRest(latestSet, exercise, restSeconds[exercise.exercise_id]) : null,
   };
 }
 

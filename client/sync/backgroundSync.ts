@@ -30,5 +30,7 @@ export async function runBackgroundSync(auth: AuthStore): Promise<void> {
   const firstPage = queryClient.getQueryData(threadOptions.queryKey)?.pages[0];
   if (firstPage) await notifier.notifyNewMessages(firstPage);
   await notifier.updateStreakReminder();
+  // Clears the lock screen if its session has been abandoned.
+  await account.lockScreenController.refresh();
   await cache.save();
 }

@@ -5,6 +5,8 @@ import type { Connectivity } from '@/adapters/connectivity';
 import type { KeyValueStorage } from '@/adapters/storage';
 import type { Adapters } from '@/adapters/types';
 
+import { FakeDatePicker } from './FakeDatePicker';
+import { FakeLockScreen } from './FakeLockScreen';
 import { FakeNotifications } from './FakeNotifications';
 import { FakeSocketServer } from './FakeSocketServer';
 import { FakeSpeechRecognition } from './FakeSpeechRecognition';
@@ -59,13 +61,16 @@ export function createFakeAdapters(overrides: Partial<Adapters> = {}): Adapters 
     backgroundTask: { register: jest.fn() },
     clock: new FakeClock(),
     connectivity: new FakeConnectivity(),
+    DatePicker: FakeDatePicker,
     haptics: { play: jest.fn() },
     httpTransport: (config) =>
       Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config)),
     keepAwake: { activate: jest.fn(), deactivate: jest.fn() },
+    lockScreen: new FakeLockScreen(),
     notifications: new FakeNotifications(),
     secureStore: createFakeStorage(),
     socketTransport: new FakeSocketServer().transport,
+    speech: { speak: jest.fn(async () => {}) },
     speechRecognition: new FakeSpeechRecognition(),
     storage: createFakeStorage(),
     ...overrides,

@@ -42,6 +42,8 @@ interface SessionOptions {
   session?: Partial<SessionResponse>;
   results?: Record<string, ExerciseResults>;
   profile?: ProfileResponse;
+  clock?: FakeClock;
+  adapters?: Partial<Adapters>;
 }
 
 async function openSessionStore(options: Parameters<typeof createSignedInServices>[0]) {
@@ -68,7 +70,7 @@ async function openSessionStore(options: Parameters<typeof createSignedInService
 
 /** Starts a session of squats and bench presses, with the server unreachable. */
 export async function startTestSession({ results, profile, ...options }: SessionOptions = {}) {
-  const clock = new FakeClock();
+  const { clock = new FakeClock() } = options;
   const session = createSession({
     exercises: [createPlannedExercise(), createPlannedExercise({ exercise_id: BENCH.id })],
     ...options.session,
@@ -80,15 +82,15 @@ export async function startTestSession({ results, profile, ...options }: Session
       results_by_exercise: results ?? { [SQUAT.id]: SQUAT_RESULTS },
     }),
     exercises: [SQUAT, BENCH, PLANK],
-    adapters: { clock },
+    adapters: { ...options.adapters, clock },
   });
   await context.store.startSession(session.id);
   return { ...context, clock, session };
 }
 
 /** Opens the account again from what `services` has stored. */
-export function restartApp({ storage, secureStore, clock }: Services) {
-  const adapters: Partial<Adapters> = { storage, secureStore, clock };
+export function restartApp({ storage, secureStore, clock, lockScreen, speech }: Services) {
+  const adapters: Partial<Adapters> = { storage, secureStore, clock, lockScreen, speech };
   return openSessionStore({ adapters });
 }
 

@@ -35,6 +35,8 @@ export const APP_ICONS = [
   createIcon('icon.png', { fill: 'url(#plate)', scale: 0.72, background: 'url(#background)' }),
   // Android masks an adaptive icon to at most the middle two thirds.
   createIcon('adaptive-icon.png', { fill: 'url(#plate)', scale: 0.5 }),
+  // A Live Activity drops an image that is larger than its frame: 40 points at 3x.
+  { ...createIcon('liveActivity/logo.png', { fill: dark.accent, scale: 1 }), size: 120 },
   createIcon('splash-light.png', { fill: light.accent, scale: 1 }),
   createIcon('splash-dark.png', { fill: dark.accent, scale: 1 }),
 ];

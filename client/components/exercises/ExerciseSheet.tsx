@@ -28,6 +28,8 @@ interface ExerciseSheetProps {
   unit: WeightUnit;
   /** Buttons, laid out in a row below the reason. */
   actions?: ReactNode;
+  /** Full-width controls, shown above the targets. */
+  settings?: ReactNode;
 }
 
 export function ExerciseSheet({
@@ -38,6 +40,7 @@ export function ExerciseSheet({
   results,
   unit,
   actions,
+  settings,
 }: ExerciseSheetProps) {
   return (
     <Sheet
@@ -64,6 +67,7 @@ export function ExerciseSheet({
         />
       )}
       {actions && <View className="flex-row flex-wrap gap-2">{actions}</View>}
+      {settings}
       <TargetTable
         plannedExercise={plannedExercise}
         exercise={exercise}

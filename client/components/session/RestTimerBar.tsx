@@ -5,11 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/ui';
 import { useTheme } from '@/context/ThemeContext';
 import { useSessionStore, useSessionValue } from '@/session/hooks';
+import { formatExerciseAndSet } from '@/session/setPosition';
 
 import { RestProgress } from './RestProgress';
 import { RestDigits } from './TimerDigits';
 
-const BAR_HEIGHT = 96;
+const BAR_HEIGHT = 104;
 const BAR_MARGIN = 12;
 /** The space that the bar covers above the bottom safe area. */
 export const REST_TIMER_BAR_CLEARANCE = BAR_HEIGHT + 2 * BAR_MARGIN;
@@ -23,6 +24,9 @@ export function RestTimerBar() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const rest = useSessionValue((session) => session.rest);
+  const nextSet = useSessionValue(
+    (session) => session.currentSet && formatExerciseAndSet(session, session.currentSet),
+  );
   if (!rest) return null;
   const { loggedSetId } = rest;
 
@@ -50,18 +54,29 @@ export function RestTimerBar() {
         className="mx-4 justify-center gap-1.5 rounded-sheet bg-overlay px-4 pb-1"
         style={{ height: BAR_HEIGHT, boxShadow: `0 8px 24px -6px ${colors.scrim}` }}
       >
+        <View className="flex-row justify-between gap-4">
+          <Text variant="label" color="overlayMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            Rest
+          </Text>
+          <Text
+            variant="labelStrong"
+            color="overlayText"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            className="shrink"
+          >
+            {`Next · ${nextSet}`}
+          </Text>
+        </View>
         <View className="flex-row items-center gap-2">
-          <View accessible className="flex-1">
-            <Text variant="label" color="overlayMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              Rest
-            </Text>
+          <View className="flex-1">
             <RestDigits
               rest={rest}
               variant="display"
               color="overlayText"
               numberOfLines={1}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
-              className="-mt-1"
             />
           </View>
           <RestButton

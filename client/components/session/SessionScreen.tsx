@@ -5,6 +5,7 @@ import { useServices } from '@/context/ServicesContext';
 
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { ExerciseList } from './ExerciseList';
+import { RestPermissionRequest } from './RestPermissionRequest';
 import { RestTimerBar } from './RestTimerBar';
 import { SessionFooter } from './SessionFooter';
 import { SessionHeader } from './SessionHeader';
@@ -41,6 +42,7 @@ export function SessionScreen({ sessionId, onClose }: SessionScreenProps) {
           <RestTimerBar />
         </Screen>
       </DoubleTapGuard>
+      <RestPermissionRequest />
       {dialog}
     </SessionSheets>
   );

@@ -8,6 +8,8 @@ import { SwapSheet } from '@/components/proposals/SwapSheet';
 import { SetEditorSheet } from '@/components/sets/SetEditorSheet';
 import { useSessionExercise, useSessionStore } from '@/session/hooks';
 
+import { RestSetting } from './RestSetting';
+
 type SheetRequest =
   | { type: 'exercise' | 'swap'; exerciseId: string }
   | { type: 'set'; loggedSet: LoggedSetResponse }
@@ -81,6 +83,7 @@ function SessionExerciseSheet({ exerciseId, ...sheetProps }: SessionExerciseShee
       exercise={exercise.details}
       results={exercise.results}
       unit={unit}
+      settings={<RestSetting plannedExercise={exercise.planned} />}
       {...sheetProps}
     />
   );

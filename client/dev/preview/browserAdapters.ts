@@ -8,6 +8,8 @@ import type { Adapters } from '@/adapters/types';
 
 import { subscribeToDeviceCommands } from './deviceCommands';
 import { getDeviceSettings, getDeviceTime, subscribeToDeviceSettings } from './deviceSettings';
+import { FakeDatePicker } from './FakeDatePicker';
+import { fakeLockScreen, fakeSpeech } from './fakeLockScreen';
 import { fakeNotifications } from './fakeNotifications';
 import { fakeSpeechRecognition } from './fakeSpeechRecognition';
 
@@ -74,12 +76,15 @@ export function createBrowserAdapters(): Adapters {
     backgroundTask: fakeBackgroundTask,
     clock: { now: getDeviceTime },
     connectivity: fakeConnectivity,
+    DatePicker: FakeDatePicker,
     haptics: { play: () => {} },
     httpTransport: sendUnlessOffline,
     keepAwake: { activate: () => {}, deactivate: () => {} },
+    lockScreen: fakeLockScreen,
     notifications: fakeNotifications,
     secureStore: createBrowserStorage('secure:'),
     socketTransport: openSocketUnlessOffline,
+    speech: fakeSpeech,
     speechRecognition: fakeSpeechRecognition,
     storage: createBrowserStorage('storage:'),
   };

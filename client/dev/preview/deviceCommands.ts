@@ -1,6 +1,8 @@
 /** What the device panel, or an end-to-end test, makes the simulated system do to the app. */
 export type DeviceCommand =
-  { type: 'runBackgroundTask' } | { type: 'tapNotification'; route: string };
+  | { type: 'runBackgroundTask' }
+  | { type: 'runLockScreenTask' }
+  | { type: 'tapNotification'; route: string };
 
 const CHANNEL_NAME = 'device-commands';
 

@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import { alertSchema } from '@/lockScreen/alert';
+import { contentSchema } from '@/lockScreen/content';
+
 /** The localStorage key of the simulated device. End-to-end tests write it before the page loads. */
 const STORAGE_KEY = 'device-settings';
 
@@ -13,6 +16,8 @@ const notificationSchema = z.object({
   timeMs: z.number(),
 });
 
+const actionSchema = z.object({ id: z.string(), timeMs: z.number(), payload: z.string() });
+
 const deviceSettingsSchema = z.object({
   apiBaseUrl: z.string().default(process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:8000'),
   isOffline: z.boolean().default(false),
@@ -21,6 +26,11 @@ const deviceSettingsSchema = z.object({
   microphonePermission: permissionSchema,
   transcript: z.string().default('I only have 30 minutes today'),
   notifications: z.array(notificationSchema).default([]),
+  lockScreenContent: contentSchema.nullable().default(null),
+  lockScreenAlert: alertSchema.nullable().default(null),
+  lockScreenActions: z.array(actionSchema).default([]),
+  /** Newest first. */
+  spokenCues: z.array(z.string()).default([]),
 });
 
 export type DeviceSettings = z.infer<typeof deviceSettingsSchema>;

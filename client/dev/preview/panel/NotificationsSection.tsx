@@ -1,21 +1,13 @@
 import { format } from 'date-fns';
-import { useEffect, useState } from 'react';
 
 import { sendDeviceCommand } from '../deviceCommands';
-import { getDeviceTime } from '../deviceSettings';
 import { removeNotification } from '../fakeNotifications';
 import { useDeviceSettings } from './useDeviceSettings';
-
-const TICK_INTERVAL_MS = 500;
+import { useDeviceTime } from './useDeviceTime';
 
 export function NotificationsSection() {
   const { notifications } = useDeviceSettings();
-  const [now, setNow] = useState(getDeviceTime);
-
-  useEffect(() => {
-    const interval = setInterval(() => setNow(getDeviceTime()), TICK_INTERVAL_MS);
-    return () => clearInterval(interval);
-  }, []);
+  const now = useDeviceTime();
 
   return (
     <section>

@@ -4,12 +4,15 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useColorScheme } from 'react-native';
 
-import { COLOR_TOKENS, THEME_COLORS, toCssName } from '@/constants/colors';
+import { SESSION_ROUTE } from '@/adapters/lockScreen';
 
 import { createDevApi } from '../../devApi';
 import { updateDeviceSettings } from '../deviceSettings';
 import { ClockSection } from './ClockSection';
 import { CodeSection } from './CodeSection';
+import { getColorVariables } from './getColorVariables';
+import { LockScreenSection } from './LockScreenSection';
+import { LockScreenView } from './LockScreenView';
 import { LoginsSection } from './LoginsSection';
 import { NotificationsSection } from './NotificationsSection';
 import { PermissionsSection } from './PermissionsSection';
@@ -26,22 +29,29 @@ const queryClient = new QueryClient();
 export function Workbench() {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [screenSize, setScreenSize] = useState('390 × 844');
+  const [isLocked, setIsLocked] = useState(false);
   const { apiBaseUrl, isOffline } = useDeviceSettings();
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
 
   const devApi = createDevApi(apiBaseUrl);
   const [width, height] = screenSize.split(' × ');
-  const colorVariables = Object.fromEntries(
-    COLOR_TOKENS.map((token) => [`--${toCssName(token)}`, THEME_COLORS[colorScheme][token]]),
-  );
+
+  function loadFrame(url: string) {
+    frameRef.current?.contentWindow?.location.replace(url);
+  }
 
   function restartApp(search = '') {
-    frameRef.current?.contentWindow?.location.replace(`/${search}`);
+    loadFrame(`/${search}`);
+  }
+
+  function openSession() {
+    setIsLocked(false);
+    loadFrame(SESSION_ROUTE);
   }
 
   return (
     <QueryClientProvider client={queryClient}>
-      <main className="workbench" style={{ ...colorVariables, colorScheme }}>
+      <main className="workbench" style={{ ...getColorVariables(colorScheme), colorScheme }}>
         <div className="phone">
           <iframe
             ref={frameRef}
@@ -49,7 +59,9 @@ export function Workbench() {
             src={location.href}
             width={width}
             height={height}
+            inert={isLocked}
           />
+          {isLocked && <LockScreenView onOpenSession={openSession} />}
         </div>
         <aside className="panel" aria-label="Device panel">
           <section>
@@ -75,6 +87,11 @@ export function Workbench() {
               <button onClick={() => restartApp()}>Restart app</button>
             </div>
           </section>
+          <LockScreenSection
+            isLocked={isLocked}
+            onLockChange={setIsLocked}
+            onKillApp={() => loadFrame('about:blank')}
+          />
           <LoginsSection
             devApi={devApi}
             onSelect={(email) => restartApp(`?${new URLSearchParams({ login: email })}`)}

@@ -1,0 +1,83 @@
+import * as ExpoNotifications from 'expo-notifications';
+import { AppState } from 'react-native';
+
+import type { SetAlert } from '@/lockScreen/alert';
+import { BUTTON_LABELS } from '@/lockScreen/buttons';
+import { getIosModule, IOS_ALERT_ID } from '@/modules/lock-screen';
+
+import { showLiveActivity, stopLiveActivity } from './liveActivity';
+import { SESSION_ROUTE, type LockScreen } from './lockScreen';
+import type { KeyValueStorage } from './storage';
+
+/** expo-notifications drops the milliseconds, and refuses a time that is then in the past. */
+function roundUpToSecond(timeMs: number): number {
+  return Math.ceil(timeMs / 1000) * 1000;
+}
+
+async function scheduleAlert({ title, body, timeMs, buttons }: SetAlert): Promise<void> {
+  // A category fixes the buttons of its notifications, so each combination has its own.
+  const categoryIdentifier = ['set', ...buttons.map(({ type }) => type)].join('_');
+  await ExpoNotifications.setNotificationCategoryAsync(
+    categoryIdentifier,
+    buttons.map(({ type }) => ({
+      identifier: type,
+      buttonTitle: BUTTON_LABELS[type],
+      options: { opensAppToForeground: false, isAuthenticationRequired: false },
+    })),
+  );
+
+  // ActionRecorder.swift looks up the pressed button in `payloads`.
+  const payloads = Object.fromEntries(buttons.map(({ type, payload }) => [type, payload]));
+  await ExpoNotifications.scheduleNotificationAsync({
+    identifier: IOS_ALERT_ID,
+    content: {
+      title,
+      body,
+      categoryIdentifier,
+      data: { route: SESSION_ROUTE, payloads },
+      sound: timeMs !== null,
+      interruptionLevel: timeMs === null ? 'active' : 'timeSensitive',
+    },
+    trigger:
+      timeMs === null
+        ? null
+        : {
+            type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
+            date: roundUpToSecond(timeMs),
+          },
+  });
+}
+
+/** The Live Activity has no buttons, so they are on a notification. */
+export function createIosLockScreen(storage: KeyValueStorage): LockScreen {
+  const nativeModule = getIosModule();
+  let silentPrompt: SetAlert | null = null;
+
+  // The lock screen omits a notification that arrived while the app was open.
+  AppState.addEventListener('change', (state) => {
+    if (state !== 'background' || !silentPrompt) return;
+    scheduleAlert(silentPrompt).catch((error) => console.warn('Posting the prompt failed', error));
+  });
+
+  return {
+    show: (content) => showLiveActivity(storage, content),
+    clear: () => stopLiveActivity(storage),
+
+    async setAlert(alert) {
+      silentPrompt = alert?.timeMs === null ? alert : null;
+      await ExpoNotifications.cancelScheduledNotificationAsync(IOS_ALERT_ID);
+      await ExpoNotifications.dismissNotificationAsync(IOS_ALERT_ID);
+      const isDeferred = silentPrompt !== null && AppState.currentState !== 'background';
+      if (alert && !isDeferred) await scheduleAlert(alert);
+    },
+
+    listActions: () => nativeModule.listActions(),
+    removeAction: (id) => nativeModule.removeAction(id),
+
+    register(task) {
+      nativeModule.addListener('onAction', () => {
+        task().catch((error) => console.warn('Handling a lock-screen action failed', error));
+      });
+    },
+  };
+}

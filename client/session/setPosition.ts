@@ -1,0 +1,34 @@
+import { getPendingSets } from './sessionSets';
+import type { ActiveSession, SessionExercise, SessionSet } from './types';
+
+export function findExercise(session: ActiveSession, set: SessionSet): SessionExercise {
+  const exercise = session.exercises.find(({ id }) => id === set.exerciseId);
+  if (!exercise) throw new Error(`Session ${session.id} has no exercise "${set.exerciseId}".`);
+  return exercise;
+}
+
+/** The set that becomes current once `set` is logged. */
+export function findFollowingSet(session: ActiveSession, set: SessionSet): SessionSet | null {
+  const { exercises } = session;
+  const index = exercises.findIndex(({ id }) => id === set.exerciseId);
+  const rotatedExercises = [...exercises.slice(index), ...exercises.slice(0, index)];
+  const isPassedWarmup = (other: SessionSet) =>
+    other.kind === 'warmup' && set.kind === 'working' && other.exerciseId === set.exerciseId;
+  const pendingSets = getPendingSets(rotatedExercises.flatMap(({ sets }) => sets));
+  return pendingSets.find((other) => other.key !== set.key && !isPassedWarmup(other)) ?? null;
+}
+
+function formatSetNumber(set: SessionSet): string {
+  return `${set.kind === 'warmup' ? 'warm-up' : 'set'} ${set.order + 1}`;
+}
+
+/** "set 2 of 3" or "warm-up 1 of 2". */
+export function formatSetPosition(set: SessionSet, exercise: SessionExercise): string {
+  const orders = exercise.sets.filter(({ kind }) => kind === set.kind).map(({ order }) => order);
+  return `${formatSetNumber(set)} of ${Math.max(...orders) + 1}`;
+}
+
+/** "Back squat, set 2" */
+export function formatExerciseAndSet(session: ActiveSession, set: SessionSet): string {
+  return `${findExercise(session, set).details.name}, ${formatSetNumber(set)}`;
+}
