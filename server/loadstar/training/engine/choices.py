@@ -1,5 +1,6 @@
 """Snapshots of what a diff can change, and undoing a diff with them."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass, replace
 
 from loadstar.exercises.types import Equipment
@@ -49,16 +50,29 @@ def capture_choices(state: PlanState) -> PlanChoices:
 def undo_change(state: PlanState, change: AppliedChange) -> PlanState:
     """Later changes are kept. Raises PlanError if one of them builds on `change`."""
     before, after, current = change.before, change.after, capture_choices(state)
-    added = [override for override in after.overrides if override not in before.overrides]
-    removed = [override for override in before.overrides if override not in after.overrides]
+    added = _subtract_overrides(after.overrides, before.overrides)
+    removed = _subtract_overrides(before.overrides, after.overrides)
     # The template is generated from the settings, so the two are restored together or not at all.
     changed_base = (before.settings, before.template) != (after.settings, after.template)
     is_base_intact = (current.settings, current.template) == (after.settings, after.template)
-    if (changed_base and not is_base_intact) or any(item not in state.overrides for item in added):
+    if (changed_base and not is_base_intact) or _subtract_overrides(added, state.overrides):
         raise PlanError("Your plan has changed since, so this can no longer be undone.")
 
-    state = state.remove_overrides(*added).add_overrides(*removed)
+    # Of equal overrides, the newest is removed.
+    kept = _subtract_overrides(state.overrides[::-1], added)[::-1]
+    state = replace(state, overrides=(*kept, *removed))
     if not changed_base:
         return state
     profile = replace(state.profile, **vars(before.settings))
     return replace(state, profile=profile, template=before.template)
+
+
+def _subtract_overrides(
+    overrides: Iterable[Override], others: Iterable[Override]
+) -> list[Override]:
+    """Each of `others` removes only its first match, because a change can be made twice."""
+    remaining = list(overrides)
+    for other in others:
+        if other in remaining:
+            remaining.remove(other)
+    return remaining

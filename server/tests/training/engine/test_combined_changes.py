@@ -1,0 +1,19 @@
+"""Changes that meet other changes. The plan is Monday, Wednesday and Friday from 11 January."""
+
+from loadstar.training.engine import operations as ops
+from loadstar.training.engine.resolution import resolve_plan
+from tests.training.engine.changes import (
+    change_session,
+    undo_step,
+)
+from tests.training.factories import (
+    create_state,
+)
+
+
+def test_undo_of_a_repeated_change_restores_the_change_between():
+    state = change_session(create_state(), ops.ShortenSession("shorten_session", 20))
+    before = change_session(state, ops.ShortenSession("shorten_session", 45))
+    after = change_session(before, ops.ShortenSession("shorten_session", 20))
+
+    assert resolve_plan(undo_step(after, before, after)) == resolve_plan(before)
