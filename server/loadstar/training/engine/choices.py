@@ -6,7 +6,7 @@ from dataclasses import dataclass, replace
 from loadstar.exercises.types import Equipment
 from loadstar.training.engine.errors import PlanError
 from loadstar.training.engine.loads import LoadSettings
-from loadstar.training.engine.overrides import Override
+from loadstar.training.engine.overrides import LifeMode, Override, select_overrides
 from loadstar.training.engine.state import PlanState
 from loadstar.training.engine.template import Template
 
@@ -55,12 +55,17 @@ def undo_change(state: PlanState, change: AppliedChange) -> PlanState:
     # The template is generated from the settings, so the two are restored together or not at all.
     changed_base = (before.settings, before.template) != (after.settings, after.template)
     is_base_intact = (current.settings, current.template) == (after.settings, after.template)
-    if (changed_base and not is_base_intact) or _subtract_overrides(added, state.overrides):
+    # Of equal overrides, the newest is removed.
+    overrides = (*_subtract_overrides(state.overrides[::-1], added)[::-1], *removed)
+    life_modes = select_overrides(overrides, LifeMode)
+    if (
+        (changed_base and not is_base_intact)
+        or _subtract_overrides(added, state.overrides)
+        or sum(state.today < item.end_date for item in life_modes) > 1
+    ):
         raise PlanError("Your plan has changed since, so this can no longer be undone.")
 
-    # Of equal overrides, the newest is removed.
-    kept = _subtract_overrides(state.overrides[::-1], added)[::-1]
-    state = replace(state, overrides=(*kept, *removed))
+    state = replace(state, overrides=overrides)
     if not changed_base:
         return state
     profile = replace(state.profile, **vars(before.settings))

@@ -1,9 +1,14 @@
 """Changes that meet other changes. The plan is Monday, Wednesday and Friday from 11 January."""
 
+import pytest
+
 from loadstar.training.engine import operations as ops
+from loadstar.training.engine.errors import PlanError
 from loadstar.training.engine.resolution import resolve_plan
 from tests.training.engine.changes import (
     change_session,
+    change_template,
+    start_travel,
     undo_step,
 )
 from tests.training.factories import (
@@ -17,3 +22,11 @@ def test_undo_of_a_repeated_change_restores_the_change_between():
     after = change_session(before, ops.ShortenSession("shorten_session", 20))
 
     assert resolve_plan(undo_step(after, before, after)) == resolve_plan(before)
+
+
+def test_ending_a_life_mode_cannot_be_undone_once_another_has_started():
+    travelling = start_travel(create_state())
+    ended = change_template(travelling, ops.EndLifeMode("end_life_mode"))
+
+    with pytest.raises(PlanError):
+        undo_step(start_travel(ended, day_count=5), travelling, ended)
