@@ -6,7 +6,7 @@ from dataclasses import dataclass, replace
 from loadstar.exercises.types import Equipment
 from loadstar.training.engine.errors import PlanError
 from loadstar.training.engine.loads import LoadSettings
-from loadstar.training.engine.overrides import LifeMode, Override, select_overrides
+from loadstar.training.engine.overrides import LifeMode, Override, has_passed, select_overrides
 from loadstar.training.engine.state import PlanState
 from loadstar.training.engine.template import Template
 
@@ -52,6 +52,9 @@ def undo_change(state: PlanState, change: AppliedChange) -> PlanState:
     before, after, current = change.before, change.after, capture_choices(state)
     added = _subtract_overrides(after.overrides, before.overrides)
     removed = _subtract_overrides(before.overrides, after.overrides)
+    changed = [*added, *removed]
+    if changed and all(has_passed(override, state.today) for override in changed):
+        raise PlanError("Those days have passed, so this can no longer be undone.")
     # The template is generated from the settings, so the two are restored together or not at all.
     changed_base = (before.settings, before.template) != (after.settings, after.template)
     is_base_intact = (current.settings, current.template) == (after.settings, after.template)

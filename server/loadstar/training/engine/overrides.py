@@ -131,6 +131,17 @@ def get_unfinished_life_mode(overrides: Iterable[Override], today: dt.date) -> L
     return next((item for item in life_modes if today < item.end_date), None)
 
 
+def has_passed(override: Override, today: dt.date) -> bool:
+    """Whether `override` has dates, and every day that it covers is before `today`."""
+    match override:
+        case DateChange():
+            return all(date < today for date in (override.freed_date, override.new_date) if date)
+        case Deload() | LifeMode():
+            return override.end_date <= today
+        case _:
+            return False
+
+
 def prune_overrides(
     overrides: Iterable[Override], today: dt.date, open_session_ids: set[UUID]
 ) -> tuple[Override, ...]:
@@ -140,11 +151,8 @@ def prune_overrides(
         match override:
             case SessionEdit() | SessionLimit() | RequestedTarget():
                 return override.session_id not in {None, *open_session_ids}
-            case DateChange():
-                dates = (date for date in (override.freed_date, override.new_date) if date)
-                return max(dates) + RETENTION < today
-            case Deload() | LifeMode():
-                return override.end_date + RETENTION < today
+            case DateChange() | Deload() | LifeMode():
+                return has_passed(override, today - RETENTION)
             case InjuryReturn():
                 return override.date + RETENTION < today
             case InjuryCover():

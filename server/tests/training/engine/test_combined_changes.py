@@ -6,6 +6,7 @@ from loadstar.training.engine import operations as ops
 from loadstar.training.engine.errors import PlanError
 from loadstar.training.engine.resolution import resolve_plan
 from tests.training.engine.changes import (
+    advance_days,
     change_session,
     change_template,
     start_travel,
@@ -30,3 +31,19 @@ def test_ending_a_life_mode_cannot_be_undone_once_another_has_started():
 
     with pytest.raises(PlanError):
         undo_step(start_travel(ended, day_count=5), travelling, ended)
+
+
+def test_skip_cannot_be_undone_after_its_date():
+    before = create_state()
+    after = change_session(before, ops.SkipSession("skip_session"))
+
+    with pytest.raises(PlanError):
+        undo_step(advance_days(after, 1), before, after)
+
+
+def test_life_mode_cannot_be_undone_after_its_end():
+    before = create_state()
+    after = start_travel(before, day_count=5)
+
+    with pytest.raises(PlanError):
+        undo_step(advance_days(after, 5), before, after)
