@@ -76,11 +76,12 @@ def _assign_dates(state: PlanState) -> list[tuple[dt.date, int]]:
     dates = list_training_dates(state.profile.weekdays, state.today, started_dates, state.overrides)
     closed = {started.sequence for started in state.started_sessions} | state.skipped_sequences
 
-    new_dates = {
-        change.sequence: change.new_date
-        for change in select_overrides(state.overrides, DateChange)
-        if change.sequence >= state.first_unstarted_sequence and change.sequence not in closed
-    }
+    # Ordered by each session's latest change, so that the latest move to a date takes it.
+    new_dates: dict[int, dt.date | None] = {}
+    for change in select_overrides(state.overrides, DateChange):
+        if change.sequence >= state.first_unstarted_sequence and change.sequence not in closed:
+            new_dates.pop(change.sequence, None)
+            new_dates[change.sequence] = change.new_date
     closed |= {sequence for sequence, date in new_dates.items() if date is None}
     moved = {date: sequence for sequence, date in new_dates.items() if date in dates}
     rotation = (

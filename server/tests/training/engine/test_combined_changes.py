@@ -1,10 +1,13 @@
 """Changes that meet other changes. The plan is Monday, Wednesday and Friday from 11 January."""
 
+import datetime as dt
+
 import pytest
 
 from loadstar.training.engine import operations as ops
 from loadstar.training.engine.errors import PlanError
 from loadstar.training.engine.resolution import resolve_plan
+from loadstar.training.engine.schedule import schedule_sessions
 from tests.training.engine.changes import (
     advance_days,
     change_session,
@@ -47,3 +50,13 @@ def test_life_mode_cannot_be_undone_after_its_end():
 
     with pytest.raises(PlanError):
         undo_step(advance_days(after, 5), before, after)
+
+
+def test_latest_move_takes_a_date_that_another_session_was_moved_to():
+    tuesday, thursday = dt.date(2027, 1, 12), dt.date(2027, 1, 14)
+    state = change_session(create_state(), ops.MoveSession("move_session", tuesday))
+    state = change_session(state, ops.MoveSession("move_session", thursday), index=1)
+
+    first = schedule_sessions(change_session(state, ops.MoveSession("move_session", thursday)))[0]
+
+    assert (first.sequence, first.date) == (0, thursday)
