@@ -16,7 +16,9 @@ from tests.training.engine.changes import (
     undo_step,
 )
 from tests.training.factories import (
+    create_calibrated_history,
     create_state,
+    create_working_set,
 )
 
 
@@ -60,3 +62,12 @@ def test_latest_move_takes_a_date_that_another_session_was_moved_to():
     first = schedule_sessions(change_session(state, ops.MoveSession("move_session", thursday)))[0]
 
     assert (first.sequence, first.date) == (0, thursday)
+
+
+def test_reps_for_one_session_leave_later_sessions_alone():
+    history = create_calibrated_history(create_working_set(100, 5))
+    state = create_state(histories={"back_squat": history})
+
+    changed = change_session(state, ops.ModifyExercise("modify_exercise", "back_squat", reps=12))
+
+    assert resolve_plan(changed).sessions[1:] == resolve_plan(state).sessions[1:]

@@ -36,6 +36,9 @@ def apply_exercise_operation(
     if isinstance(operation, ModifyExercise) and (operation.reps or operation.kg is not None):
         state = _request_target(state, diff.scope, session, operation)
     if diff.scope == DiffScope.SESSION:
+        if isinstance(operation, ModifyExercise):
+            # The requested target holds the reps. In the slot they would set later targets too.
+            operation = replace(operation, reps=None)
         return state.add_overrides(SessionEdit(session.id, operation))
 
     edit = _build_template_edit(session, operation)
