@@ -64,6 +64,10 @@ class ExerciseHistory:
     def last_session_id(self) -> UUID | None:
         return self.recent[0].session_id if self.recent else None
 
+    @property
+    def last_unlightened_session_id(self) -> UUID | None:
+        return next((item.session_id for item in self.recent if not item.is_lightened), None)
+
     def get_performance(self, session_id: UUID) -> Performance | None:
         return next((item for item in self.recent if item.session_id == session_id), None)
 

@@ -60,7 +60,7 @@ class RequestedTarget:
     kg: float
     reps: int
     session_id: UUID | None
-    # The exercise's latest session at the time of the request.
+    # The exercise's latest session that was not lightened, at the time of the request.
     last_performed_session_id: UUID | None
     kind: Literal["requested_target"] = "requested_target"
 

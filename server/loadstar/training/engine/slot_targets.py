@@ -28,7 +28,7 @@ def calculate_slot_target(
         target = lighten_target(exercise, target, settings, TargetRule.REDUCTION_AFTER_INJURY)
 
     for request in reversed(select_overrides(state.overrides, RequestedTarget)):
-        is_current = request.last_performed_session_id == history.last_session_id
+        is_current = request.last_performed_session_id == history.last_unlightened_session_id
         if request.exercise_id == exercise.id and request.session_id is None and is_current:
             return _apply_request(exercise, target, request, settings)
     return target

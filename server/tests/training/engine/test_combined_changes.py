@@ -1,11 +1,14 @@
 """Changes that meet other changes. The plan is Monday, Wednesday and Friday from 11 January."""
 
 import datetime as dt
+import uuid
+from dataclasses import replace
 
 import pytest
 
 from loadstar.training.engine import operations as ops
 from loadstar.training.engine.errors import PlanError
+from loadstar.training.engine.history import ExerciseHistory, Performance
 from loadstar.training.engine.resolution import resolve_plan
 from loadstar.training.engine.schedule import schedule_sessions
 from tests.training.engine.changes import (
@@ -16,6 +19,7 @@ from tests.training.engine.changes import (
     undo_step,
 )
 from tests.training.factories import (
+    MONDAY,
     create_calibrated_history,
     create_state,
     create_working_set,
@@ -71,3 +75,14 @@ def test_reps_for_one_session_leave_later_sessions_alone():
     changed = change_session(state, ops.ModifyExercise("modify_exercise", "back_squat", reps=12))
 
     assert resolve_plan(changed).sessions[1:] == resolve_plan(state).sessions[1:]
+
+
+def test_requested_weight_outlasts_a_lightened_session():
+    history = create_calibrated_history(create_working_set(100, 5))
+    state = create_state(histories={"back_squat": history})
+    state = change_template(state, ops.ModifyExercise("modify_exercise", "back_squat", kg=80))
+    lightened = Performance(uuid.uuid4(), MONDAY, (create_working_set(72.5, 5),), is_lightened=True)
+
+    state = replace(state, histories={"back_squat": ExerciseHistory((lightened, *history.recent))})
+
+    assert resolve_plan(state).targets["back_squat"].kg == 80

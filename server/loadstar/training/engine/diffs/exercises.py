@@ -111,7 +111,7 @@ def _request_target(
         kg=target.kg if operation.kg is None else operation.kg,
         reps=target.reps,
         session_id=session.id if scope == DiffScope.SESSION else None,
-        last_performed_session_id=history.last_session_id,
+        last_performed_session_id=history.last_unlightened_session_id,
     )
     superseded = (
         other
