@@ -6,6 +6,7 @@ from dataclasses import replace
 
 import pytest
 
+from loadstar.exercises.types import Equipment
 from loadstar.training.engine import operations as ops
 from loadstar.training.engine.errors import PlanError
 from loadstar.training.engine.history import ExerciseHistory, Performance
@@ -15,6 +16,7 @@ from tests.training.engine.changes import (
     advance_days,
     change_session,
     change_template,
+    list_exercise_ids,
     start_travel,
     undo_step,
 )
@@ -86,3 +88,17 @@ def test_requested_weight_outlasts_a_lightened_session():
     state = replace(state, histories={"back_squat": ExerciseHistory((lightened, *history.recent))})
 
     assert resolve_plan(state).targets["back_squat"].kg == 80
+
+
+def test_lasting_edit_of_a_substitute_keeps_the_usual_exercise():
+    state = start_travel(create_state(), [Equipment.DUMBBELLS])
+    removal = ops.RemoveExercise("remove_exercise", list_exercise_ids(state)[0])
+
+    assert "back_squat" in list_exercise_ids(advance_days(change_template(state, removal), 14))
+
+
+def test_lasting_edit_of_a_substitute_applies_to_its_later_sessions():
+    state = start_travel(create_state(), [Equipment.DUMBBELLS])
+    removal = ops.RemoveExercise("remove_exercise", list_exercise_ids(state)[0])
+
+    assert removal.exercise_id not in list_exercise_ids(change_template(state, removal), index=3)

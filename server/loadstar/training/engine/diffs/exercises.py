@@ -41,12 +41,15 @@ def apply_exercise_operation(
             operation = replace(operation, reps=None)
         return state.add_overrides(SessionEdit(session.id, operation))
 
-    edit = _build_template_edit(session, operation)
+    is_substitute = _is_substitute(state, session, operation.exercise_id)
+    edit = _build_template_edit(session, operation, is_substitute=is_substitute)
     state = replace(state, template=edit_template(state.template, edit, state.profile))
     sessions = (
         other
         for other in schedule_sessions(state)
-        if other.id == session.id or (other.is_started and edit.day_name is None)
+        if other.id == session.id
+        or (other.is_started and edit.day_name is None)
+        or (is_substitute and _is_substitute(state, other, operation.exercise_id))
     )
     return _edit_diverging_sessions(state, sessions, operation)
 
@@ -121,10 +124,26 @@ def _request_target(
     return state.remove_overrides(*superseded).add_overrides(request)
 
 
-def _build_template_edit(session: ScheduledSession, operation: ExerciseOperation) -> TemplateEdit:
+def _is_substitute(state: PlanState, session: ScheduledSession, exercise_id: str) -> bool:
+    """Whether a restriction, and not a swap, replaced the usual exercise of this slot."""
+    slot = session.day.get_slot(exercise_id)
+    swapped_ids = {
+        edit.operation.exercise_id
+        for edit in select_overrides(state.overrides, SessionEdit)
+        if edit.session_id == session.id and isinstance(edit.operation, ReplaceExercise)
+    }
+    return slot is not None and not swapped_ids.issuperset(slot.replaced_exercise_ids)
+
+
+def _build_template_edit(
+    session: ScheduledSession, operation: ExerciseOperation, *, is_substitute: bool
+) -> TemplateEdit:
     slot = session.day.get_slot(operation.exercise_id)
     if slot is None:
         return TemplateEdit(operation, session.day.name)
+    if is_substitute:
+        # The usual exercise must return when the restriction ends.
+        return TemplateEdit(operation, day_name=None)
     # After a swap for this session only, the template still holds the original exercise.
     original_id = next(iter(slot.replaced_exercise_ids), slot.exercise_id)
     return TemplateEdit(replace(operation, exercise_id=original_id), day_name=None)
