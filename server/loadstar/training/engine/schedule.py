@@ -136,9 +136,11 @@ class _SessionBuilder:
                 self._restricted_days[day, restrictions] = restrict_day(day, restricted_profile)
             day = self._restricted_days[day, restrictions]
         unedited_set_count = day.set_count
+        # A restriction's exclusions limit its substitutes, not the edits that the user approved.
+        edit_profile = replace(restricted_profile, disliked_exercise_ids=frozenset())
         for edit in select_overrides(state.overrides, SessionEdit):
             if edit.session_id == session_id:
-                day = edit_day(day, edit.operation, restricted_profile)
+                day = edit_day(day, edit.operation, edit_profile)
 
         minute_limits = [limit.max_minutes for limit in limits if limit.max_minutes]
         profile = replace(

@@ -19,6 +19,7 @@ from tests.training.engine.changes import (
     list_exercise_ids,
     start_travel,
     undo_step,
+    update_profile,
 )
 from tests.training.factories import (
     MONDAY,
@@ -102,3 +103,12 @@ def test_lasting_edit_of_a_substitute_applies_to_its_later_sessions():
     removal = ops.RemoveExercise("remove_exercise", list_exercise_ids(state)[0])
 
     assert removal.exercise_id not in list_exercise_ids(change_template(state, removal), index=3)
+
+
+def test_exercise_can_be_added_in_travel_after_its_dislike_is_deleted():
+    state = update_profile(create_state(), disliked_exercise_ids=frozenset({"push_up"}))
+    state = update_profile(start_travel(state, list(Equipment)), disliked_exercise_ids=frozenset())
+
+    state = change_session(state, ops.AddExercise("add_exercise", "push_up", 2))
+
+    assert "push_up" in list_exercise_ids(state)
