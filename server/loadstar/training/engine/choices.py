@@ -58,8 +58,11 @@ def undo_change(state: PlanState, change: AppliedChange) -> PlanState:
     # The template is generated from the settings, so the two are restored together or not at all.
     changed_base = (before.settings, before.template) != (after.settings, after.template)
     is_base_intact = (current.settings, current.template) == (after.settings, after.template)
-    # Of equal overrides, the newest is removed.
-    overrides = (*_subtract_overrides(state.overrides[::-1], added)[::-1], *removed)
+    # The order matters where overrides conflict, so the earlier ones return to their positions.
+    remaining = (*_subtract_overrides(state.overrides[::-1], added)[::-1], *removed)
+    later = _subtract_overrides(remaining, before.overrides)
+    expired = _subtract_overrides(before.overrides, remaining)
+    overrides = (*_subtract_overrides(before.overrides, expired), *later)
     life_modes = select_overrides(overrides, LifeMode)
     if (
         (changed_base and not is_base_intact)

@@ -8,7 +8,14 @@ from uuid import UUID
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import BodyRegion, Equipment
 from loadstar.training.engine.history import EMPTY_HISTORY, ExerciseHistory
-from loadstar.training.engine.overrides import Override, Restriction
+from loadstar.training.engine.overrides import (
+    InjuryCover,
+    LifeMode,
+    Override,
+    Restriction,
+    SessionLimit,
+    has_passed,
+)
 from loadstar.training.engine.profile import TrainingProfile, is_paused
 from loadstar.training.engine.template import Template, TemplateDay
 
@@ -59,3 +66,19 @@ class PlanState:
         )
         excluded_ids = self.profile.disliked_exercise_ids.union(paused_ids)
         return Restriction(equipment, body_regions, excluded_ids)
+
+    def refresh_restrictions(self) -> "PlanState":
+        """Make every restriction's substitutes avoid the present dislikes and injuries."""
+        excluded_ids = self.create_restriction().excluded_exercise_ids
+
+        def refresh_override(override: Override) -> Override:
+            if (
+                not isinstance(override, SessionLimit | LifeMode | InjuryCover)
+                or override.restriction is None
+                or has_passed(override, self.today)
+            ):
+                return override
+            restriction = replace(override.restriction, excluded_exercise_ids=excluded_ids)
+            return replace(override, restriction=restriction)
+
+        return replace(self, overrides=tuple(map(refresh_override, self.overrides)))

@@ -6,7 +6,7 @@ from dataclasses import replace
 
 import pytest
 
-from loadstar.exercises.types import Equipment
+from loadstar.exercises.types import BodyRegion, Equipment
 from loadstar.training.engine import operations as ops
 from loadstar.training.engine.errors import PlanError
 from loadstar.training.engine.history import ExerciseHistory, Performance
@@ -112,3 +112,29 @@ def test_exercise_can_be_added_in_travel_after_its_dislike_is_deleted():
     state = change_session(state, ops.AddExercise("add_exercise", "push_up", 2))
 
     assert "push_up" in list_exercise_ids(state)
+
+
+def cover_knee(state):
+    state = update_profile(state, injured_regions=frozenset({BodyRegion.KNEE}))
+    return change_template(state, ops.CoverInjury("cover_injury", BodyRegion.KNEE))
+
+
+def test_excluded_substitute_does_not_return_in_later_weeks():
+    state = cover_knee(create_state())
+    substitute_id = list_exercise_ids(state)[0]
+
+    state = change_template(state, ops.ExcludeExercises("exclude_exercises", [substitute_id], True))
+
+    later_state = replace(advance_days(state, 28), first_unstarted_sequence=12)
+    assert substitute_id not in list_exercise_ids(later_state)
+
+
+def test_recovery_in_travel_brings_back_exercises_for_that_region():
+    state = start_travel(cover_knee(create_state()), [Equipment.DUMBBELLS])
+    state = update_profile(state, injured_regions=frozenset())
+
+    state = change_template(state, ops.EndInjuryCover("end_injury_cover", BodyRegion.KNEE))
+
+    assert list_exercise_ids(state) == list_exercise_ids(
+        start_travel(create_state(), [Equipment.DUMBBELLS])
+    )

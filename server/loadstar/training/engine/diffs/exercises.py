@@ -59,6 +59,7 @@ def apply_exclusion(state: PlanState, operation: ExcludeExercises) -> PlanState:
     exercises = [require_exercise(exercise_id) for exercise_id in operation.exercise_ids]
     disliked_ids = state.profile.disliked_exercise_ids.union(operation.exercise_ids)
     state = replace(state, profile=replace(state.profile, disliked_exercise_ids=disliked_ids))
+    state = state.refresh_restrictions()
 
     for exercise in exercises:
         days = [*state.template.days, *(session.day for session in schedule_sessions(state))]

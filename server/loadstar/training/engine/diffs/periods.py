@@ -39,7 +39,7 @@ def apply_period_operation(state: PlanState, operation: PeriodOperation) -> Plan
         case EndInjuryCover():
             if operation.body_region in state.profile.injured_regions:
                 raise PlanError("That injury is still on record.")
-            state = _remove_cover(state, operation.body_region)
+            state = _remove_cover(state, operation.body_region).refresh_restrictions()
             return state.add_overrides(InjuryReturn(operation.body_region, state.today))
         case StartLifeMode():
             life_mode = _build_life_mode(state, operation)
