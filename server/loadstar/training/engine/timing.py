@@ -81,6 +81,8 @@ def trim_to_time_limit(
 ) -> list[Prescription]:
     trimmed = list(prescriptions)
     while estimate_minutes(trimmed) > session_minutes:
+        if count_sets(trimmed) == 1 and not trimmed[0].warmups:
+            break
         index, reduced = next(_list_reductions(trimmed, keeps_compounds=keeps_compounds))
         if reduced.set_count == 0:
             del trimmed[index]

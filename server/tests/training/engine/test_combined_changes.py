@@ -138,3 +138,15 @@ def test_recovery_in_travel_brings_back_exercises_for_that_region():
     assert list_exercise_ids(state) == list_exercise_ids(
         start_travel(create_state(), [Equipment.DUMBBELLS])
     )
+
+
+def test_set_longer_than_the_time_limit_stays_in_its_session():
+    history = create_calibrated_history(create_working_set(0, 900, rir=0))
+    state = create_state(histories={"side_plank": history})
+    state = change_session(state, ops.AddExercise("add_exercise", "side_plank", 1))
+    for slot in schedule_sessions(state)[0].day.slots[:-1]:
+        state = change_session(state, ops.RemoveExercise("remove_exercise", slot.exercise_id))
+
+    state = change_session(state, ops.ShortenSession("shorten_session", 10))
+
+    assert list_exercise_ids(state) == ["side_plank"]
