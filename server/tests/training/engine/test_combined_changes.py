@@ -12,6 +12,7 @@ from loadstar.training.engine.errors import PlanError
 from loadstar.training.engine.history import ExerciseHistory, Performance
 from loadstar.training.engine.resolution import resolve_plan
 from loadstar.training.engine.schedule import schedule_sessions
+from loadstar.training.engine.state import StartedSession
 from tests.training.engine.changes import (
     advance_days,
     change_session,
@@ -150,3 +151,12 @@ def test_set_longer_than_the_time_limit_stays_in_its_session():
     state = change_session(state, ops.ShortenSession("shorten_session", 10))
 
     assert list_exercise_ids(state) == ["side_plank"]
+
+
+def test_move_to_the_recovery_day_after_an_early_session_is_refused():
+    tuesday = dt.date(2027, 1, 12)
+    started_sessions = (StartedSession(0, MONDAY, None), StartedSession(1, tuesday, None))
+    state = create_state(today=tuesday, started_sessions=started_sessions)
+
+    with pytest.raises(PlanError):
+        change_session(state, ops.MoveSession("move_session", dt.date(2027, 1, 13)))

@@ -59,4 +59,7 @@ def _build_move(state: PlanState, session: ScheduledSession, date: dt.date) -> D
     is_taken = any(other.date == date for other in schedule_sessions(state))
     # Moving ahead of other sessions pushes them back, so the old date is still needed.
     freed_date = None if is_taken and date < session.date else session.date
-    return DateChange(session.sequence, freed_date, date)
+    move = DateChange(session.sequence, freed_date, date)
+    if all(other.date != date for other in schedule_sessions(state.add_overrides(move))):
+        raise PlanError("That day is for recovering from your extra session. Pick a later one.")
+    return move
