@@ -142,3 +142,13 @@ def test_progression_resumes_after_a_deload(phone, clock):
     phone.perform_squats({"rir": 3})
 
     assert phone.get_next_weight() == 102.5
+
+
+def test_deload_session_started_early_stays_lighter(phone, clock):
+    clock.advance(days=1)
+    phone.change_plan({"kind": "start_deload"})
+    session = phone.get_next_session()
+
+    phone.sync(phone.create_start(session))
+
+    assert phone.get_session(session)["exercises"] == session["exercises"]

@@ -15,24 +15,6 @@ from loadstar.training.engine.plan import PlannedExercise, SetKind
 from loadstar.training.engine.units import format_estimated_weight
 
 _RELATIVE_WEEKS = {-7: "last week", 0: "this week", 7: "next week"}
-_PROPER_NOUNS = (
-    "Arnold",
-    "Bulgarian",
-    "Nordic",
-    "Pallof",
-    "Pendlay",
-    "Romanian",
-    "Russian",
-    "Smith",
-    "T-bar",
-    "Zercher",
-)
-
-
-def format_name(exercise: Exercise) -> str:
-    """The exercise's name for the middle of a sentence."""
-    name = exercise.name
-    return name if name.startswith(_PROPER_NOUNS) else name[0].lower() + name[1:]
 
 
 def format_set(context: CoachContext, exercise: Exercise, kg: float, reps: int) -> str:

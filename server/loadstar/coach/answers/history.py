@@ -3,7 +3,6 @@
 from loadstar.coach.answers.exercises import resolve_performed_exercise
 from loadstar.coach.answers.formatting import (
     format_bullets,
-    format_name,
     format_period,
     format_set,
     format_sets,
@@ -23,6 +22,7 @@ from loadstar.coach.interpretation.types import DateRange
 from loadstar.coach.replies import Link, LinkKind, Reply, Request
 from loadstar.coach.wording.formatting import format_count, format_day
 from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.names import format_name
 from loadstar.exercises.types import Exercise
 from loadstar.training.engine.dates import ONE_DAY
 

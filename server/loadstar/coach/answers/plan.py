@@ -5,7 +5,6 @@ import datetime as dt
 from loadstar.coach.answers.exercises import find_next_occurrence
 from loadstar.coach.answers.formatting import (
     format_bullets,
-    format_name,
     format_period,
     format_prescription,
     format_short_date,
@@ -28,6 +27,7 @@ from loadstar.coach.replies import (
 )
 from loadstar.coach.wording.formatting import format_date, format_day, format_list, format_weekdays
 from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.names import format_name
 from loadstar.exercises.types import Exercise, Muscle
 from loadstar.training.engine.dates import HORIZON_DAYS, ONE_DAY
 from loadstar.training.engine.overrides import get_life_mode_on

@@ -6,7 +6,6 @@ from loadstar.coach.answers.exercises import list_main_lifts, resolve_performed_
 from loadstar.coach.answers.formatting import (
     format_bullets,
     format_estimate,
-    format_name,
     format_period,
     format_set,
     format_short_date,
@@ -17,6 +16,7 @@ from loadstar.coach.context import CoachContext
 from loadstar.coach.interpretation.types import DateRange, Intent, Slots
 from loadstar.coach.replies import QuickReply, Reply, Request, create_mention, create_request
 from loadstar.coach.wording.formatting import format_date, format_day
+from loadstar.exercises.names import format_name
 from loadstar.exercises.types import Exercise, LoadType
 from loadstar.training.engine.dates import ONE_DAY
 

@@ -4,7 +4,6 @@ from loadstar.coach.answers.exercises import list_main_lifts
 from loadstar.coach.answers.formatting import (
     format_bullets,
     format_estimate,
-    format_name,
     format_period,
     format_set,
 )
@@ -12,6 +11,7 @@ from loadstar.coach.answers.queries import DatedSet, find_heaviest_set, find_rec
 from loadstar.coach.context import CoachContext
 from loadstar.coach.interpretation.types import DateRange
 from loadstar.coach.wording.formatting import format_day
+from loadstar.exercises.names import format_name
 from loadstar.exercises.types import Exercise
 
 MAX_LISTED_LIFT_COUNT = 5

@@ -1,13 +1,14 @@
 """Answers `ask_technique` with the catalogue's cues."""
 
 from loadstar.coach.answers.exercises import create_exercise_choice
-from loadstar.coach.answers.formatting import format_bullets, format_name
+from loadstar.coach.answers.formatting import format_bullets
 from loadstar.coach.answers.knowledge.search import search_articles
 from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
 from loadstar.coach.replies import Link, LinkKind, Question, Reply, Request
 from loadstar.coach.wording.formatting import format_list
 from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.names import format_name
 from loadstar.exercises.types import Exercise
 
 MAX_CHOICE_COUNT = 4

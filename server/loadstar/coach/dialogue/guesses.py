@@ -2,13 +2,13 @@
 
 from collections.abc import Sequence
 
-from loadstar.coach.answers.formatting import format_name
 from loadstar.coach.context import CoachContext
 from loadstar.coach.dialogue.acts import normalize_text
 from loadstar.coach.dialogue.starters import STARTERS
 from loadstar.coach.interpretation.slots import extract_all_slots
 from loadstar.coach.interpretation.types import ExerciseMention, Intent, Slots
 from loadstar.coach.replies import QuickReply, Reply, Request, create_request
+from loadstar.exercises.names import format_name
 
 GUESS_LABELS = {
     Intent.REMOVE_EXERCISE: "Drop {exercise}",

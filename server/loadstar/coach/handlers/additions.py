@@ -2,7 +2,6 @@
 
 from dataclasses import replace
 
-from loadstar.coach.answers.formatting import format_name
 from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.drafts import (
@@ -10,6 +9,7 @@ from loadstar.coach.handlers.drafts import (
     describe_trimming,
     draft_session_change,
     find_change,
+    get_minute_limit,
     join_sentences,
 )
 from loadstar.coach.handlers.limits import check_counts, offer_longer_sessions
@@ -37,6 +37,7 @@ from loadstar.coach.replies import (
     update_slots,
 )
 from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.names import format_name
 from loadstar.exercises.types import Exercise
 from loadstar.training.engine.operations import AddExercise, DiffScope, ModifyExercise, Operation
 from loadstar.training.engine.plan import ResolvedSession
@@ -187,6 +188,8 @@ def _report_no_time(context: CoachContext, exercise: Exercise, session: Resolved
     slots = Slots(exercise=create_mention(last), replacement=create_mention(exercise))
     swap = QuickReply(f"Swap out {format_name(last)}", create_request(Intent.SWAP_EXERCISE, slots))
     text = context.render(
-        "exercises.no_time", addition=format_name(exercise), minutes=context.profile.session_minutes
+        "exercises.no_time",
+        addition=format_name(exercise),
+        minutes=get_minute_limit(context, session.id),
     )
     return Reply(text, (swap, *offer_longer_sessions(context)), exercise_id=exercise.id)

@@ -5,13 +5,15 @@ from collections.abc import Collection, Sequence
 
 from sqlalchemy import select
 
-from loadstar.coach.answers.formatting import format_name, format_prescription
+from loadstar.coach.answers.formatting import format_prescription
 from loadstar.coach.context import CoachContext
 from loadstar.coach.wording.formatting import format_list
 from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.names import format_name
 from loadstar.training.engine.exercise_changes import ExerciseChange
 from loadstar.training.engine.operations import Diff, DiffScope, Operation
 from loadstar.training.engine.plan import PlannedExercise, ResolvedSession
+from loadstar.training.engine.schedule import get_open_session
 from loadstar.training.proposals.models import ChangeProposal, ProposalStatus
 from loadstar.training.proposals.service import create_proposal
 
@@ -63,6 +65,11 @@ def find_change(proposal: ChangeProposal, exercise_id: str) -> ExerciseChange | 
     return next((c for c in changes if c.after and c.after.exercise_id == exercise_id), None)
 
 
+def get_minute_limit(context: CoachContext, session_id: uuid.UUID | None) -> int:
+    """A shortened session has a lower limit than the profile."""
+    return get_open_session(context.state, session_id).profile.session_minutes
+
+
 def describe_planned(context: CoachContext, planned: PlannedExercise) -> str:
     return format_prescription(context, load_catalogue()[planned.exercise_id], planned)
 
@@ -81,7 +88,7 @@ def describe_trimming(
     ]
     if not trimmed_ids:
         return ""
-    minutes = context.profile.session_minutes
+    minutes = get_minute_limit(context, proposal.session_id)
     return f"To stay within {minutes} minutes, that takes time from {format_names(trimmed_ids)}."
 
 

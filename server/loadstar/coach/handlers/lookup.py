@@ -7,7 +7,6 @@ from dataclasses import dataclass
 from sqlalchemy import select
 
 from loadstar.coach.answers.exercises import create_exercise_choice
-from loadstar.coach.answers.formatting import format_name
 from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.drafts import find_change
@@ -22,6 +21,7 @@ from loadstar.coach.replies import (
 )
 from loadstar.coach.wording.formatting import format_day, format_equipment
 from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.names import format_name
 from loadstar.exercises.types import Exercise
 from loadstar.training.engine.exercise_changes import ChangeKind, ExerciseChange
 from loadstar.training.engine.operations import DiffScope
@@ -174,7 +174,10 @@ def report_not_planned(context: CoachContext, request: Request, mention: Exercis
         text = context.render("exercises.approve_first", exercise=format_name(exercise))
         return Reply(text, exercise_id=exercise.id)
     text = context.render("exercises.not_planned", exercise=format_name(exercise))
-    if similar := find_similar_planned(context, exercise):
+    similar, replacement = find_similar_planned(context, exercise), request.slots.replacement
+    if similar and replacement and similar.id in replacement.candidate_ids:
+        return Reply(f"{text} You already have {format_name(similar)}.", exercise_id=similar.id)
+    if similar:
         choice = create_exercise_choice(request, similar)
         question = f"Did you mean {format_name(similar)}?"
         return Reply(f"{text} {question}", (choice,), yes_reply=choice, exercise_id=exercise.id)

@@ -2,7 +2,6 @@
 
 from dataclasses import replace
 
-from loadstar.coach.answers.formatting import format_name
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.lookup import describe_obstacle, list_planned_ids
 from loadstar.coach.handlers.notes import (
@@ -21,6 +20,7 @@ from loadstar.coach.replies import (
     update_slots,
 )
 from loadstar.coach.wording.formatting import format_list
+from loadstar.exercises.names import format_name
 from loadstar.memory.models import MemoryKind
 from loadstar.memory.service import list_items, remove_item
 

@@ -2,7 +2,6 @@
 
 from dataclasses import replace
 
-from loadstar.coach.answers.formatting import format_name
 from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.drafts import (
@@ -10,6 +9,7 @@ from loadstar.coach.handlers.drafts import (
     describe_trimming,
     draft_session_change,
     find_change,
+    get_minute_limit,
     join_sentences,
 )
 from loadstar.coach.handlers.limits import check_counts, offer_longer_sessions
@@ -21,8 +21,10 @@ from loadstar.coach.handlers.lookup import (
     get_scope,
     report_not_planned,
 )
-from loadstar.coach.interpretation.types import Direction, Slots
+from loadstar.coach.handlers.prescription_options import list_change_options
+from loadstar.coach.interpretation.types import Direction
 from loadstar.coach.replies import QuickReply, Reply, Request, update_slots
+from loadstar.exercises.names import format_name
 from loadstar.exercises.types import LoadType
 from loadstar.training.engine.errors import PlanError
 from loadstar.training.engine.loads import MAX_KG, get_load_scale, is_heavier
@@ -47,7 +49,15 @@ def change_prescription(context: CoachContext, request: Request) -> Reply:
 
     operation = _build_operation(context, request, occurrence)
     if operation is None:
-        return _ask_for_change(context, request, occurrence)
+        options = list_change_options(context, request, occurrence)
+        if len(options) == 1 and options[0].request:
+            return change_prescription(context, options[0].request)
+        text = context.render(
+            "prescriptions.ask_change",
+            exercise=format_name(occurrence.exercise),
+            prescription=describe_planned(context, occurrence.planned),
+        )
+        return Reply(text, options, exercise_id=occurrence.exercise.id)
     check_counts(occurrence.exercise, operation.set_count, operation.reps)
     if operation.kg is not None and not request.is_confirmed:
         _check_weight(context, operation.kg)
@@ -156,37 +166,6 @@ def _question_weight(
     return Reply(text, chips, yes_reply=confirmation, exercise_id=exercise.id)
 
 
-def _ask_for_change(context: CoachContext, request: Request, occurrence: Occurrence) -> Reply:
-    exercise, number = occurrence.exercise, request.slots.number
-    base = replace(
-        request, text="", slots=Slots(exercise=request.slots.exercise, scope=request.slots.scope)
-    )
-    if number:
-        options = {
-            f"{round(number)} sets": update_slots(base, set_count=round(number)),
-            f"{round(number)} reps": update_slots(base, rep_count=round(number)),
-            f"{number:g} {context.profile.weight_unit}": update_slots(base, weight=number),
-        }
-    else:
-        set_count = occurrence.planned.working_set_count
-        options = {
-            "Make it harder": update_slots(base, direction=Direction.INCREASE),
-            "Make it easier": update_slots(base, direction=Direction.DECREASE),
-            "One more set": update_slots(base, set_count=set_count + 1),
-            "One set fewer": update_slots(base, set_count=set_count - 1),
-        }
-    text = context.render(
-        "prescriptions.ask_change",
-        exercise=format_name(exercise),
-        prescription=describe_planned(context, occurrence.planned),
-    )
-    chips = tuple(
-        QuickReply(label, option, f"^{label.split()[-1]}$" if number else None)
-        for label, option in options.items()
-    )
-    return Reply(text, chips, exercise_id=exercise.id)
-
-
 def _propose_change(
     context: CoachContext, request: Request, occurrence: Occurrence, operation: ModifyExercise
 ) -> Reply:
@@ -231,7 +210,7 @@ def _report_no_change(
         text = context.render(
             "exercises.no_time",
             addition=f"more sets of {format_name(exercise)}",
-            minutes=context.profile.session_minutes,
+            minutes=get_minute_limit(context, occurrence.session.id),
         )
         return Reply(text, offer_longer_sessions(context), exercise_id=exercise.id)
     text = context.render(

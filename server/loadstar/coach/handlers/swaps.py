@@ -1,6 +1,5 @@
 """Replaces one exercise with another."""
 
-from loadstar.coach.answers.formatting import format_name
 from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.drafts import (
@@ -8,6 +7,7 @@ from loadstar.coach.handlers.drafts import (
     describe_trimming,
     draft_session_change,
     find_change,
+    get_minute_limit,
     join_sentences,
 )
 from loadstar.coach.handlers.limits import check_counts
@@ -33,6 +33,7 @@ from loadstar.coach.replies import (
     update_slots,
 )
 from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.names import format_name
 from loadstar.exercises.types import Exercise
 from loadstar.training.engine.operations import ModifyExercise, Operation, ReplaceExercise
 from loadstar.training.engine.substitution import rank_replacements
@@ -74,14 +75,16 @@ def swap_exercise(context: CoachContext, request: Request) -> Reply:
 def _infer_replaced_exercise(context: CoachContext, request: Request) -> Request:
     """In "can I do front squats instead?", the planned lift of that movement is the one to go."""
     slots = request.slots
-    if slots.exercise and find_occurrence(context, slots.exercise, slots) is None:
+    if slots.exercise:
+        is_planned = find_occurrence(context, slots.exercise, slots) is not None
         # After a proposed swap, "swap it for ..." means the lift that is still planned.
-        pending = find_pending_change(context, slots.exercise)
+        may_be_proposed = not is_planned or contains_pattern(request.text, "it|that|them")
+        pending = find_pending_change(context, slots.exercise) if may_be_proposed else None
         if pending and pending.before:
             planned = load_catalogue()[pending.before.exercise_id]
             return update_slots(request, exercise=create_mention(planned))
         is_offer = contains_pattern(request.text, "instead(?! of)|switch to|rather")
-        if is_offer and not slots.replacement:
+        if is_offer and not is_planned and not slots.replacement:
             request = update_slots(request, exercise=None, replacement=slots.exercise)
     replacement = request.slots.replacement
     if request.slots.exercise or replacement is None:
@@ -150,7 +153,7 @@ def _propose_swap(
     proposal = draft_session_change(context, session, *operations, scope=scope)
     change = find_change(proposal, replacement.id)
     if change is None or change.after is None:
-        minutes = context.profile.session_minutes
+        minutes = get_minute_limit(context, session.id)
         text = context.render(
             "exercises.no_time", addition=format_name(replacement), minutes=minutes
         )

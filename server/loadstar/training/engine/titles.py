@@ -3,6 +3,7 @@
 import datetime as dt
 
 from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.names import format_name
 from loadstar.training.engine import operations as ops
 from loadstar.training.engine.adjustments import LifeModeKind
 from loadstar.training.engine.operations import Diff
@@ -62,9 +63,7 @@ def _write_operation_title(operation: ops.Operation, today: dt.date) -> str:
 
 
 def _get_name(exercise_id: str) -> str:
-    name = load_catalogue()[exercise_id].name
-    is_proper_name = name.startswith(("Romanian", "Bulgarian", "Arnold", "Smith", "Nordic"))
-    return name if is_proper_name or not name[1].islower() else name[0].lower() + name[1:]
+    return format_name(load_catalogue()[exercise_id])
 
 
 def _format_date(date: dt.date, today: dt.date) -> str:

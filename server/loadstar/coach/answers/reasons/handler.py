@@ -6,7 +6,7 @@ from loadstar.coach.answers.exercises import (
     list_main_lifts,
     resolve_performed_exercise,
 )
-from loadstar.coach.answers.formatting import format_name, format_period, format_set
+from loadstar.coach.answers.formatting import format_period, format_set
 from loadstar.coach.answers.knowledge.articles import load_articles
 from loadstar.coach.answers.reasons.decisions import (
     BREAK_RULES,
@@ -39,6 +39,7 @@ from loadstar.coach.context import CoachContext
 from loadstar.coach.replies import Reply, Request
 from loadstar.coach.wording.formatting import format_date, format_day, format_list
 from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.names import format_name
 from loadstar.exercises.types import Exercise
 from loadstar.training.engine.adjustments import LIGHTENING_ADJUSTMENTS
 from loadstar.training.engine.reasons import Trend

@@ -1,10 +1,11 @@
 """Explains swaps, pauses, trims and lighter sessions."""
 
-from loadstar.coach.answers.formatting import format_bullets, format_name, format_prescription
+from loadstar.coach.answers.formatting import format_bullets, format_prescription
 from loadstar.coach.answers.reasons.decisions import Approval, list_approvals
 from loadstar.coach.context import CoachContext
 from loadstar.coach.wording.formatting import format_body_region, format_count, format_day
 from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.names import format_name
 from loadstar.exercises.types import BodyRegion, Exercise
 from loadstar.training.engine import operations as ops
 from loadstar.training.engine.adjustments import LIGHTENING_ADJUSTMENTS, Adjustment

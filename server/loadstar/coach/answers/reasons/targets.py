@@ -1,11 +1,12 @@
 """Explains one change of a target, with the sets behind it."""
 
-from loadstar.coach.answers.formatting import format_name, format_set, format_sets
+from loadstar.coach.answers.formatting import format_set, format_sets
 from loadstar.coach.answers.queries import list_sessions, load_session_sets
 from loadstar.coach.answers.reasons.decisions import BETWEEN_SESSION_RULES, TargetChange
 from loadstar.coach.context import CoachContext
 from loadstar.coach.interpretation.types import DateRange
 from loadstar.coach.wording.formatting import format_count, format_day, format_list
+from loadstar.exercises.names import format_name
 from loadstar.exercises.types import Exercise
 from loadstar.training.engine.dates import ONE_DAY
 from loadstar.training.engine.history import RECENT_SESSION_COUNT

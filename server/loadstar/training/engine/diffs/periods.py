@@ -5,6 +5,7 @@ from dataclasses import replace
 
 from loadstar.exercises.types import BodyRegion
 from loadstar.training.engine.adjustments import LifeModeKind
+from loadstar.training.engine.dates import ONE_DAY
 from loadstar.training.engine.errors import PlanError
 from loadstar.training.engine.operations import (
     CoverInjury,
@@ -64,8 +65,11 @@ def end_life_mode(state: PlanState) -> PlanState:
 def _start_deload(state: PlanState) -> PlanState:
     if any(state.today < item.end_date for item in select_overrides(state.overrides, Deload)):
         raise PlanError("You already have a lighter week planned.")
-    start_date = min(session.date for session in schedule_sessions(state) if not session.is_started)
-    return state.add_overrides(Deload(start_date, start_date + DELOAD_DURATION))
+    sessions = schedule_sessions(state)
+    next_date = min(session.date for session in sessions if not session.is_started)
+    # From today, so that starting the next session early keeps it lighter.
+    start_date = state.today + ONE_DAY if sessions[0].is_started else state.today
+    return state.add_overrides(Deload(start_date, next_date + DELOAD_DURATION))
 
 
 def _cover_injury(state: PlanState, body_region: BodyRegion) -> PlanState:
