@@ -160,3 +160,13 @@ def test_move_to_the_recovery_day_after_an_early_session_is_refused():
 
     with pytest.raises(PlanError):
         change_session(state, ops.MoveSession("move_session", dt.date(2027, 1, 13)))
+
+
+def test_lasting_reps_for_a_swapped_in_exercise_leave_the_original_alone():
+    state = change_session(
+        create_state(), ops.ReplaceExercise("replace_exercise", "back_squat", "side_plank")
+    )
+
+    changed = change_template(state, ops.ModifyExercise("modify_exercise", "side_plank", reps=60))
+
+    assert changed.template.days == state.template.days
