@@ -38,6 +38,8 @@ class SessionLimit:
     max_minutes: int | None = None
     is_low_energy: bool = False
     restriction: Restriction | None = None
+    # The injuries when `max_minutes` was set. A copy, so that later memory changes no planned set.
+    injured_regions: frozenset[BodyRegion] = frozenset()
     kind: Literal["session_limit"] = "session_limit"
 
 

@@ -39,7 +39,7 @@ def resolve_session(
     state: PlanState, session: ScheduledSession, targets: Mapping[str, Target]
 ) -> ResolvedSession:
     prescriptions = prescribe_session(state, session, targets)
-    trimmed = trim_session(prescriptions, session.profile)
+    trimmed = trim_session(_drop_paused_if_over_time(prescriptions, session), session.profile)
     return ResolvedSession(
         id=session.id,
         sequence=session.sequence,
@@ -53,6 +53,18 @@ def resolve_session(
         trimmed_set_count=count_sets(prescriptions) - count_sets(trimmed),
         exercises=tuple(_build_exercise(state, session.id, item) for item in trimmed),
     )
+
+
+def _drop_paused_if_over_time(
+    prescriptions: list[Prescription], session: ScheduledSession
+) -> list[Prescription]:
+    if not session.injured_regions or (
+        estimate_minutes(prescriptions) <= session.profile.session_minutes
+    ):
+        return prescriptions
+    regions = session.injured_regions
+    unpaused = [item for item in prescriptions if regions.isdisjoint(item.exercise.body_regions)]
+    return unpaused or prescriptions
 
 
 def _build_exercise(

@@ -9,6 +9,7 @@ import itertools
 from dataclasses import dataclass, replace
 from uuid import UUID, uuid5
 
+from loadstar.exercises.types import BodyRegion
 from loadstar.training.engine.adjustments import Adjustment, LifeModeKind
 from loadstar.training.engine.dates import list_training_dates
 from loadstar.training.engine.errors import PlanError
@@ -42,6 +43,8 @@ class ScheduledSession:
     adjustments: tuple[Adjustment, ...]
     # Working sets that edits to this session added, or removed if negative.
     added_set_count: int
+    # The injuries known to its overrides. Their exercises are the first to go when time is short.
+    injured_regions: frozenset[BodyRegion]
 
 
 def schedule_sessions(state: PlanState) -> list[ScheduledSession]:
@@ -157,6 +160,9 @@ class _SessionBuilder:
             profile=profile,
             adjustments=self._list_adjustments(date, limits),
             added_set_count=day.set_count - unedited_set_count,
+            injured_regions=restricted_profile.injured_regions.union(
+                *(limit.injured_regions for limit in limits)
+            ),
         )
 
     def _list_restrictions(

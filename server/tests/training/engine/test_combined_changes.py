@@ -170,3 +170,11 @@ def test_lasting_reps_for_a_swapped_in_exercise_leave_the_original_alone():
     changed = change_template(state, ops.ModifyExercise("modify_exercise", "side_plank", reps=60))
 
     assert changed.template.days == state.template.days
+
+
+def test_shortened_session_drops_paused_exercises_first():
+    state = update_profile(create_state(), injured_regions=frozenset({BodyRegion.KNEE}))
+
+    state = change_session(state, ops.ShortenSession("shorten_session", 10))
+
+    assert not any(item.is_paused for item in resolve_plan(state).sessions[0].exercises)

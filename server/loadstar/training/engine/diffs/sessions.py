@@ -32,7 +32,9 @@ def apply_session_operation(
 
     match operation:
         case ShortenSession():
-            return state.add_overrides(SessionLimit(session.id, max_minutes=operation.minutes))
+            regions = state.profile.injured_regions
+            limit = SessionLimit(session.id, operation.minutes, injured_regions=regions)
+            return state.add_overrides(limit)
         case LightenSession():
             return state.add_overrides(SessionLimit(session.id, is_low_energy=True))
         case LimitEquipment():
