@@ -30,7 +30,7 @@ export function NativeDatePicker({
       minimumDate={parseISO(minDate)}
       maximumDate={parseISO(maxDate)}
       onValueChange={(_event, time) => {
-        // On Android a mounted picker opens again whenever it renders with a new value.
+        // On Android a mounted picker opens again when its value or a handler changes.
         if (!isInline) onClose();
         onChange(getLocalDate(time));
       }}

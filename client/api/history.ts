@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 
 import type { Account } from '@/auth/account';
 import { useAccount } from '@/context/AccountContext';
+import { mergeCardioSessions } from '@/sync/mergeCardio';
 import { mergeHistory, type HistoryData } from '@/sync/mergeHistory';
 import { useOutboxItems } from '@/sync/useOutboxState';
 
@@ -32,4 +33,20 @@ export function useHistoryQuery() {
       [items, plan],
     ),
   });
+}
+
+/** The walks and runs of the pages that `useHistoryQuery` has loaded, merged with the outbox. */
+export function useCardioHistory() {
+  const items = useOutboxItems();
+  return useInfiniteQuery({
+    ...getHistoryQueryOptions(useAccount()),
+    select: useCallback(
+      (history: HistoryData) =>
+        mergeCardioSessions(
+          history.pages.flatMap((page) => page.cardio_sessions),
+          items,
+        ),
+      [items],
+    ),
+  }).data;
 }

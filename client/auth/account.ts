@@ -6,6 +6,7 @@ import { createApiClient, type ApiClient } from '@/api/apiClient';
 import type { TokenResponse, UserResponse } from '@/api/generated';
 import { PersistedCache } from '@/api/PersistedCache';
 import { createQueryClient } from '@/api/queryClient';
+import { CardioStore } from '@/cardio/CardioStore';
 import { MessageDraft } from '@/coach/MessageDraft';
 import { MessageOutbox } from '@/coach/MessageOutbox';
 import { CuePlayer } from '@/cues/CuePlayer';
@@ -37,6 +38,7 @@ export interface Account {
   voiceSetting: VoiceSetting;
   cuePlayer: CuePlayer;
   lockScreenController: LockScreenController;
+  cardioStore: CardioStore;
   messageOutbox: MessageOutbox;
   messageDraft: MessageDraft;
   liveUpdates: LiveUpdates;
@@ -82,6 +84,7 @@ export async function openAccount(
     sessionStore,
     storage,
   });
+  const cardioStore = new CardioStore({ clock, outbox, storage });
   const messageOutbox = new MessageOutbox({
     apiClient,
     cache,
@@ -102,6 +105,7 @@ export async function openAccount(
   cuePlayer.open();
   // Stored presses are applied before any screen can close the session as abandoned.
   await lockScreenController.open();
+  await cardioStore.open();
   await messageOutbox.open();
   await messageDraft.open();
   notifier.open();
@@ -117,6 +121,7 @@ export async function openAccount(
     voiceSetting,
     cuePlayer,
     lockScreenController,
+    cardioStore,
     messageOutbox,
     messageDraft,
     liveUpdates,

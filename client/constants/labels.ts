@@ -1,4 +1,4 @@
-import type { BodyRegion, Equipment, Muscle } from '@/api/generated';
+import type { BodyRegion, CardioType, Equipment, Muscle } from '@/api/generated';
 
 export const MUSCLE_LABELS: Record<Muscle, string> = {
   chest: 'Chest',
@@ -54,3 +54,5 @@ export const WEEKDAY_LABELS = [
 ] as const;
 
 export const SHORT_WEEKDAY_LABELS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'] as const;
+
+export const CARDIO_LABELS: Record<CardioType, string> = { walk: 'Walk', run: 'Run' };

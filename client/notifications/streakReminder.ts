@@ -8,7 +8,10 @@ export const STREAK_REMINDER_ID = 'streak-reminder';
 
 function listLogDates(plan: PlanResponse | undefined): string[] {
   const sets = plan?.sessions.flatMap((session) => session.logged_sets) ?? [];
-  return sets.map((set) => getLocalDate(parseISO(set.logged_at)));
+  return [
+    ...sets.map((set) => getLocalDate(parseISO(set.logged_at))),
+    ...(plan?.cardio_sessions.map((session) => session.date) ?? []),
+  ];
 }
 
 /**

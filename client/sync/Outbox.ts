@@ -1,6 +1,11 @@
 import { onlineManager } from '@tanstack/react-query';
 
-import type { LoggedSetResponse, SessionLogData, SessionResponse } from '@/api/generated';
+import type {
+  CardioSessionResponse,
+  LoggedSetResponse,
+  SessionLogData,
+  SessionResponse,
+} from '@/api/generated';
 import { Store } from '@/utils/Store';
 
 import type { OutboxItem, OutboxWrite } from './outboxItem';
@@ -19,6 +24,18 @@ function createSetWrite(set: LoggedSetResponse, isDeleted: boolean): OutboxWrite
     id,
     base_revision: revision,
     data: { ...data, is_deleted: isDeleted },
+  };
+}
+
+type CardioLog = Omit<CardioSessionResponse, 'kcal'>;
+
+function createCardioWrite(session: CardioLog, isDeleted: boolean): OutboxWrite {
+  const { id, revision, type, date, started_at, minutes, average_heart_rate_bpm } = session;
+  return {
+    entity: 'cardio_session',
+    id,
+    base_revision: revision,
+    data: { type, date, started_at, minutes, average_heart_rate_bpm, is_deleted: isDeleted },
   };
 }
 
@@ -69,10 +86,15 @@ export class Outbox extends Store<OutboxState> {
   }
 
   deleteSet(set: LoggedSetResponse): Promise<void> {
-    // The server never stored a new set that it rejected, and would reject its tombstone too.
-    const item = this.queue.findItem(set.id);
-    const isUnknownToServer = item?.problem?.status === 'rejected' && item.base_revision === 0;
-    return isUnknownToServer ? this.queue.remove(set.id) : this.write(createSetWrite(set, true));
+    return this.writeTombstone(createSetWrite(set, true));
+  }
+
+  saveCardioSession(session: CardioLog): Promise<void> {
+    return this.write(createCardioWrite(session, false));
+  }
+
+  deleteCardioSession(session: CardioLog): Promise<void> {
+    return this.writeTombstone(createCardioWrite(session, true));
   }
 
   /** Starts, finishes or, with the status `planned`, discards `session`. */
@@ -99,6 +121,13 @@ export class Outbox extends Store<OutboxState> {
       // A new set needs a tombstone, because a request without a response may have stored it.
       await (item.base_revision === 0 ? this.deleteSet(set) : this.queue.remove(set.id));
     }
+  }
+
+  private writeTombstone(tombstone: OutboxWrite): Promise<void> {
+    // The server never stored a new record that it rejected, and would reject its tombstone too.
+    const item = this.queue.findItem(tombstone.id);
+    const isUnknownToServer = item?.problem?.status === 'rejected' && item.base_revision === 0;
+    return isUnknownToServer ? this.queue.remove(tombstone.id) : this.write(tombstone);
   }
 
   private async write(write: OutboxWrite): Promise<void> {

@@ -1,6 +1,7 @@
 import type { Catalogue } from '@/api/exercises';
 import type { SessionLogData, WeightUnit } from '@/api/generated';
-import { formatShortDate, getLocalDate } from '@/utils/dates';
+import { CARDIO_LABELS } from '@/constants/labels';
+import { formatMinutes, formatShortDate, getLocalDate } from '@/utils/dates';
 import { formatSet } from '@/utils/prescription';
 
 import type { OutboxItem } from './outboxItem';
@@ -32,6 +33,12 @@ export function describeItem(
       title: sessions.find(({ id }) => id === item.id)?.name ?? 'Session',
       detail: `${SESSION_ACTIONS[item.data.status]} · ${formatShortDate(item.data.date)}`,
     };
+  }
+
+  if (item.entity === 'cardio_session') {
+    const { type, minutes, date, is_deleted: isDeleted } = item.data;
+    const parts = [isDeleted && 'Deleted', formatMinutes(minutes), formatShortDate(date)];
+    return { title: CARDIO_LABELS[type], detail: parts.filter(Boolean).join(' · ') };
   }
 
   const { data } = item;

@@ -6,7 +6,9 @@ import type {
   PlanResponse,
   SessionResponse,
 } from '@/api/generated';
+import { compareNewestFirst } from '@/utils/dates';
 
+import { mergeCardioSessions } from './mergeCardio';
 import { mergeSets } from './mergeSets';
 import type { OutboxItem } from './outboxItem';
 
@@ -16,10 +18,6 @@ function getFinishedSession(session: SessionResponse): FinishedSessionResponse |
   const { id, revision, name, date, started_at, finished_at, logged_sets } = session;
   if (!started_at || !finished_at) return null;
   return { id, revision, name, date, started_at, finished_at, logged_sets };
-}
-
-function compareNewestFirst(first: FinishedSessionResponse, second: FinishedSessionResponse) {
-  return Date.parse(second.started_at) - Date.parse(first.started_at);
 }
 
 /** Returns `history` with `items` applied. Newly finished sessions are taken from `mergedPlan`. */
@@ -41,8 +39,14 @@ export function mergeHistory(
       ...session,
       logged_sets: mergeSets(session, items),
     }));
+    // A changed walk or run moves to the first page, so that it is listed once.
+    const cardioSessions =
+      index === 0
+        ? mergeCardioSessions(page.cardio_sessions, items)
+        : page.cardio_sessions.filter(({ id }) => !items.some((item) => item.id === id));
     return {
       ...page,
+      cardio_sessions: cardioSessions,
       sessions: index === 0 ? [...newSessions, ...sessions].sort(compareNewestFirst) : sessions,
     };
   });

@@ -7,6 +7,7 @@ import type {
 } from '@/api/generated';
 import { calculateE1rm } from '@/utils/e1rm';
 
+import { mergeCardioSessions } from './mergeCardio';
 import { mergeSets } from './mergeSets';
 import { getSessionId, type OutboxItem } from './outboxItem';
 
@@ -91,7 +92,16 @@ export function mergePlan(
     }
   }
 
-  return { ...plan, sessions, results_by_exercise: resultsByExercise };
+  const cardioSessions = mergeCardioSessions(plan.cardio_sessions, items);
+  return {
+    ...plan,
+    sessions,
+    results_by_exercise: resultsByExercise,
+    cardio_sessions: cardioSessions,
+    planned_cardio: plan.planned_cardio.filter(
+      ({ date }) => !cardioSessions.some((session) => session.date === date),
+    ),
+  };
 }
 
 /** Returns `fetchedPlan` plus any session that the server dropped before hearing of its start. */

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-import { zLoggedSetResponse, zSessionLogData } from '@/api/generated/zod.gen';
+import {
+  zCardioSessionResponse,
+  zLoggedSetResponse,
+  zSessionLogData,
+} from '@/api/generated/zod.gen';
 
 const problemSchema = z.object({
   status: z.enum(['conflict', 'rejected']),
@@ -24,14 +28,20 @@ const setDataSchema = zLoggedSetResponse
   .omit({ id: true, revision: true })
   .extend({ is_deleted: z.boolean() });
 
+const cardioDataSchema = zCardioSessionResponse
+  .omit({ id: true, revision: true, kcal: true })
+  .extend({ is_deleted: z.boolean() });
+
 export const outboxItemSchema = z.discriminatedUnion('entity', [
   headerSchema.extend({ entity: z.literal('logged_set'), data: setDataSchema }),
   headerSchema.extend({ entity: z.literal('session'), data: zSessionLogData }),
+  headerSchema.extend({ entity: z.literal('cardio_session'), data: cardioDataSchema }),
 ]);
 
 export type OutboxItem = z.infer<typeof outboxItemSchema>;
 export type OutboxSetItem = Extract<OutboxItem, { entity: 'logged_set' }>;
 export type OutboxSessionItem = Extract<OutboxItem, { entity: 'session' }>;
+export type OutboxCardioItem = Extract<OutboxItem, { entity: 'cardio_session' }>;
 export type OutboxProblem = z.infer<typeof problemSchema>;
 
 type WriteOf<Item> = Item extends OutboxItem ? Omit<Item, 'sequence' | 'problem'> : never;
@@ -40,5 +50,5 @@ type WriteOf<Item> = Item extends OutboxItem ? Omit<Item, 'sequence' | 'problem'
 export type OutboxWrite = WriteOf<OutboxItem>;
 
 export function getSessionId(item: OutboxItem): string {
-  return item.entity === 'session' ? item.id : item.data.session_id;
+  return item.entity === 'logged_set' ? item.data.session_id : item.id;
 }

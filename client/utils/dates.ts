@@ -4,6 +4,7 @@ import {
   differenceInCalendarDays,
   differenceInSeconds,
   format,
+  getISODay,
   parseISO,
   startOfISOWeek,
 } from 'date-fns';
@@ -21,6 +22,11 @@ export function addDaysToDate(date: string, dayCount: number): string {
 
 function countDaysBetween(startDate: string, endDate: string): number {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+}
+
+/** 0 for Monday to 6 for Sunday, as in the API. */
+export function getWeekdayIndex(date: string): number {
+  return getISODay(parseISO(date)) - 1;
 }
 
 /** The Monday on or before `date`. */
@@ -57,6 +63,13 @@ export function formatRelativeDate(date: string, today: string): string {
   if (dayCount === -1) return 'Yesterday';
   if (dayCount > 1 && dayCount < DAYS_PER_WEEK) return formatDate(date, 'EEEE');
   return formatShortDate(date);
+}
+
+export function compareNewestFirst(
+  first: { started_at: string },
+  second: { started_at: string },
+): number {
+  return Date.parse(second.started_at) - Date.parse(first.started_at);
 }
 
 /** Whole minutes between two ISO timestamps, at least 1. */

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
 import { useCatalogue } from '@/api/exercises';
-import type { BodyRegion, SessionResponse } from '@/api/generated';
-import { zBodyRegion } from '@/api/generated/zod.gen';
-import { usePlanQuery } from '@/api/plan';
+import type { BodyRegion, LifeModeKind, SessionResponse } from '@/api/generated';
+import { zBodyRegion, zLifeModeKind } from '@/api/generated/zod.gen';
 import { useProfileQuery } from '@/api/profile';
-import { scheduleSessions } from '@/components/plan/calendar';
+import { LIFE_MODES } from '@/components/lifeMode/lifeModes';
+import { useScheduledSessions } from '@/components/plan/useScheduledSessions';
 import { BODY_REGION_LABELS } from '@/constants/labels';
 import { useToday } from '@/hooks/useToday';
 
@@ -22,6 +22,7 @@ interface AdjustOptionsProps {
   session: SessionResponse;
   onSelectAdjustment: (adjustment: AdjustChoice) => void;
   onSelectBodyRegion: (bodyRegion: BodyRegion) => void;
+  onSelectLifeMode: (mode: LifeModeKind) => void;
 }
 
 /** Every reason with its concrete choices, so that one tap reaches a proposal. */
@@ -29,11 +30,12 @@ export function AdjustOptions({
   session,
   onSelectAdjustment,
   onSelectBodyRegion,
+  onSelectLifeMode,
 }: AdjustOptionsProps) {
   const today = useToday();
   const catalogue = useCatalogue();
   const equipment = useProfileQuery().data?.equipment ?? [];
-  const sessions = scheduleSessions(usePlanQuery().data?.sessions ?? [], today);
+  const sessions = useScheduledSessions(today);
 
   function createChoices(adjustments: AdjustChoice[]): ReasonChoice[] {
     return adjustments.map((adjustment) => ({
@@ -71,6 +73,14 @@ export function AdjustOptions({
         icon="calendar-outline"
         title="Another day"
         choices={createChoices(listDateChoices(session, sessions, today))}
+      />
+      <ReasonRow
+        icon="airplane-outline"
+        title="Travelling, ill or busy"
+        choices={zLifeModeKind.options.map((mode) => ({
+          label: LIFE_MODES[mode].label,
+          onPress: () => onSelectLifeMode(mode),
+        }))}
       />
     </View>
   );

@@ -1,6 +1,7 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 
-import type { ProposalResponse, SessionResponse } from '@/api/generated';
+import type { LifeModeKind, ProposalResponse, SessionResponse } from '@/api/generated';
 import { useReportInjuryMutation } from '@/api/memory';
 import { formatWorkload } from '@/components/plan/sessionText';
 import { ProposalReview } from '@/components/proposals/ProposalReview';
@@ -42,6 +43,11 @@ function AdjustSteps({ session, onClose }: AdjustStepsProps) {
   function handleApproved(confirmation: string, proposal: ProposalResponse) {
     showUndoToast(confirmation, proposal);
     onClose();
+  }
+
+  function openLifeMode(mode: LifeModeKind) {
+    onClose();
+    router.push({ pathname: '/life-mode', params: { mode } });
   }
 
   if (adjustment) {
@@ -91,6 +97,7 @@ function AdjustSteps({ session, onClose }: AdjustStepsProps) {
       session={session}
       onSelectAdjustment={setAdjustment}
       onSelectBodyRegion={injuryReport.mutate}
+      onSelectLifeMode={openLifeMode}
     />
   );
 }

@@ -3,8 +3,7 @@ import { useMemo, useRef } from 'react';
 import { SectionList, View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
-import type { FinishedSessionResponse } from '@/api/generated';
-import { useHistoryQuery } from '@/api/history';
+import { useCardioHistory, useHistoryQuery } from '@/api/history';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import {
   Banner,
@@ -17,8 +16,14 @@ import {
 import { GUTTER } from '@/constants/layout';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
+import { CardioSessionCard } from './CardioSessionCard';
 import { FinishedSessionCard } from './FinishedSessionCard';
-import { groupSessionsByMonth, type MonthSection } from './grouping';
+import {
+  groupSessionsByMonth,
+  isLiftingSession,
+  type HistoryEntry,
+  type MonthSection,
+} from './grouping';
 import { MonthHeader } from './MonthHeader';
 
 type HistoryQuery = ReturnType<typeof useHistoryQuery>;
@@ -26,8 +31,12 @@ type HistoryQuery = ReturnType<typeof useHistoryQuery>;
 export function HistoryScreen() {
   const query = useHistoryQuery();
   const refreshControl = usePullToRefresh(query.refetch);
-  const sections = useMemo(() => groupSessionsByMonth(query.data ?? []), [query.data]);
-  const listRef = useRef<SectionList<FinishedSessionResponse, MonthSection>>(null);
+  const cardioSessions = useCardioHistory();
+  const sections = useMemo(
+    () => groupSessionsByMonth([...(query.data ?? []), ...(cardioSessions ?? [])]),
+    [query.data, cardioSessions],
+  );
+  const listRef = useRef<SectionList<HistoryEntry, MonthSection>>(null);
   useScrollToTop(listRef);
 
   function fetchOlderSessions() {
@@ -44,7 +53,11 @@ export function HistoryScreen() {
         stickySectionHeadersEnabled
         renderItem={({ item }) => (
           <View className="px-4">
-            <FinishedSessionCard session={item} />
+            {isLiftingSession(item) ? (
+              <FinishedSessionCard session={item} />
+            ) : (
+              <CardioSessionCard session={item} />
+            )}
           </View>
         )}
         renderSectionHeader={({ section }) => (

@@ -7,7 +7,7 @@ import { formatCount } from '@/utils/formatCount';
 import { calculateSessionTotals } from '@/utils/sessionTotals';
 import { formatTotalWeight } from '@/utils/weight';
 
-import type { MonthSection } from './grouping';
+import { isLiftingSession, type MonthSection } from './grouping';
 
 interface MonthHeaderProps {
   section: MonthSection;
@@ -17,7 +17,8 @@ interface MonthHeaderProps {
 
 export function MonthHeader({ section, isComplete }: MonthHeaderProps) {
   const unit = useWeightUnit();
-  const { totalKg } = calculateSessionTotals(section.data, useCatalogue());
+  const liftingSessions = section.data.filter(isLiftingSession);
+  const { totalKg } = calculateSessionTotals(liftingSessions, useCatalogue());
 
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3 bg-background px-4 py-2">

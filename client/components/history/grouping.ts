@@ -1,13 +1,19 @@
 import { compareAsc, parseISO } from 'date-fns';
 
-import type { FinishedSessionResponse, LoggedSetResponse } from '@/api/generated';
-import { formatDate } from '@/utils/dates';
+import type {
+  CardioSessionResponse,
+  FinishedSessionResponse,
+  LoggedSetResponse,
+} from '@/api/generated';
+import { compareNewestFirst, formatDate } from '@/utils/dates';
 import { getWarmupSets, getWorkingSets } from '@/utils/totals';
+
+export type HistoryEntry = FinishedSessionResponse | CardioSessionResponse;
 
 export interface MonthSection {
   /** "January 2027" */
   key: string;
-  data: FinishedSessionResponse[];
+  data: HistoryEntry[];
 }
 
 export interface ExerciseGroup {
@@ -24,10 +30,16 @@ function groupByKey<T>(items: readonly T[], getKey: (item: T) => string): [strin
   return [...groups];
 }
 
-/** Keeps the order of `sessions` and omits those without sets. */
-export function groupSessionsByMonth(sessions: readonly FinishedSessionResponse[]): MonthSection[] {
-  const sessionsWithSets = sessions.filter((session) => session.logged_sets.length > 0);
-  return groupByKey(sessionsWithSets, (session) => formatDate(session.date, 'MMMM yyyy')).map(
+export function isLiftingSession(entry: HistoryEntry): entry is FinishedSessionResponse {
+  return 'logged_sets' in entry;
+}
+
+/** Newest first, without the lifting sessions that have no sets. */
+export function groupSessionsByMonth(entries: readonly HistoryEntry[]): MonthSection[] {
+  const listedEntries = entries
+    .filter((entry) => !isLiftingSession(entry) || entry.logged_sets.length > 0)
+    .sort(compareNewestFirst);
+  return groupByKey(listedEntries, (entry) => formatDate(entry.date, 'MMMM yyyy')).map(
     ([key, data]) => ({ key, data }),
   );
 }

@@ -23,7 +23,9 @@ export function AppStack({ area }: AppStackProps) {
       <Stack.Protected guard={area === 'main'}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="session" options={{ animation: 'slide_from_bottom' }} />
+        <Stack.Screen name="cardio" options={{ animation: 'slide_from_bottom' }} />
         <Stack.Screen name="history/[id]" />
+        <Stack.Screen name="life-mode" />
         <Stack.Screen name="memory" />
         <Stack.Screen name="settings" />
         <Stack.Screen name="sync" />

@@ -1,12 +1,13 @@
 import { View } from 'react-native';
 
 import type { Adjustment, SessionResponse } from '@/api/generated';
+import { LIFE_MODES } from '@/components/lifeMode/lifeModes';
 import { Badge, type IconName } from '@/components/ui';
 
 const BADGES: Record<Adjustment, { label: string; icon: IconName }> = {
-  travel: { label: 'Travel plan', icon: 'airplane-outline' },
-  illness: { label: 'Recovery plan', icon: 'medkit-outline' },
-  busy: { label: 'Busy plan', icon: 'briefcase-outline' },
+  travel: { label: LIFE_MODES.travel.planName, icon: LIFE_MODES.travel.icon },
+  illness: { label: LIFE_MODES.illness.planName, icon: LIFE_MODES.illness.icon },
+  busy: { label: LIFE_MODES.busy.planName, icon: LIFE_MODES.busy.icon },
   return_from_illness: { label: 'Easing back in', icon: 'leaf-outline' },
   deload: { label: 'Lighter week', icon: 'leaf-outline' },
   low_energy: { label: 'Lighter', icon: 'battery-half-outline' },

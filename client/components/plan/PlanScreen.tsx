@@ -3,6 +3,8 @@ import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import { usePlanQuery } from '@/api/plan';
+import { LifeModeBanner } from '@/components/lifeMode/LifeModeBanner';
+import { getUnfinishedLifeMode } from '@/components/lifeMode/lifeModes';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import {
   Banner,
@@ -15,10 +17,12 @@ import {
 } from '@/components/ui';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useToday } from '@/hooks/useToday';
+import { listWeekDates } from '@/utils/dates';
 
-import { listWeekDays, listWeekStarts, scheduleSessions, selectWeekStart } from './calendar';
+import { createCalendarDay, listWeekStarts, selectWeekStart } from './calendar';
 import { NoSessionsState } from './NoSessionsState';
 import { PlanWeek } from './PlanWeek';
+import { useScheduledSessions } from './useScheduledSessions';
 import { WeekSwitcher } from './WeekSwitcher';
 
 interface PlanScreenProps {
@@ -34,7 +38,7 @@ export function PlanScreen({ date, week, onWeekChange }: PlanScreenProps) {
   const { data: plan, error, isFetching, refetch } = usePlanQuery();
   const refreshControl = usePullToRefresh(refetch);
   const scrollRef = useRef<ScreenScrollRef>(null);
-  const sessions = plan ? scheduleSessions(plan.sessions, today) : [];
+  const sessions = useScheduledSessions(today);
 
   if (!plan || sessions.length === 0) {
     return (
@@ -48,9 +52,11 @@ export function PlanScreen({ date, week, onWeekChange }: PlanScreenProps) {
     );
   }
 
-  const weekStarts = listWeekStarts(today, plan.today);
-  const weekStart = selectWeekStart(weekStarts, week ?? date ?? sessions[0]?.date) ?? today;
-  const days = listWeekDays(sessions, weekStart);
+  const lifeMode = getUnfinishedLifeMode(plan, today);
+  const weekStarts = listWeekStarts(today, plan.today, plan.life_mode?.end_date);
+  const defaultDate = lifeMode ? today : sessions[0]?.date;
+  const weekStart = selectWeekStart(weekStarts, week ?? date ?? defaultDate) ?? today;
+  const days = listWeekDates(weekStart).map((day) => createCalendarDay(plan, sessions, day, today));
 
   function changeWeek(newWeekStart: string) {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
@@ -75,10 +81,12 @@ export function PlanScreen({ date, week, onWeekChange }: PlanScreenProps) {
       }
     >
       <SyncBanner />
+      {lifeMode && <LifeModeBanner lifeMode={lifeMode} today={today} />}
       <PlanWeek
         key={`${weekStart}/${date}`}
         days={days}
         today={today}
+        lifeMode={lifeMode}
         initialDate={date}
         onInitialDayLayout={(y) => scrollRef.current?.scrollTo({ y })}
       />

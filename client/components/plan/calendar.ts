@@ -1,6 +1,18 @@
 /** Lays the plan's rotation of sessions out on calendar days. */
-import type { SessionResponse } from '@/api/generated';
-import { addDaysToDate, DAYS_PER_WEEK, getWeekStart, listWeekDates } from '@/utils/dates';
+import type {
+  CardioSessionResponse,
+  LifeModeResponse,
+  PlannedCardio,
+  PlanResponse,
+  SessionResponse,
+} from '@/api/generated';
+import {
+  addDaysToDate,
+  DAYS_PER_WEEK,
+  getWeekdayIndex,
+  getWeekStart,
+  listWeekDates,
+} from '@/utils/dates';
 
 /** How many days after its `today` a plan from the server covers. */
 const HORIZON_DAYS = 21;
@@ -8,56 +20,120 @@ const HORIZON_DAYS = 21;
 export interface CalendarDay {
   date: string;
   sessions: SessionResponse[];
+  plannedCardio: PlannedCardio | undefined;
+  cardioSessions: CardioSessionResponse[];
 }
 
 function isEmptyFinishedSession(session: SessionResponse): boolean {
   return session.status === 'done' && session.logged_sets.length === 0;
 }
 
+interface ScheduleOptions {
+  lifeMode?: LifeModeResponse | null;
+  /** The training weekdays, from 0 for Monday. A session on another day was moved there. */
+  weekdays?: readonly number[];
+}
+
+/** Sessions are only valid within their period: before, during or after a life mode. */
+interface Period {
+  sessions: SessionResponse[];
+  /** The first date after the period, or null for the last period. */
+  endDate: string | null;
+}
+
+function listPeriods(planned: SessionResponse[], lifeMode: LifeModeResponse | null): Period[] {
+  if (!lifeMode) return [{ sessions: planned, endDate: null }];
+  const { mode, start_date: startDate, end_date: endDate } = lifeMode;
+  const usual = planned.filter((session) => !session.adjustments.includes(mode));
+  return [
+    { sessions: usual.filter((session) => session.date < startDate), endDate: startDate },
+    { sessions: planned.filter((session) => session.adjustments.includes(mode)), endDate },
+    { sessions: usual.filter((session) => session.date >= startDate), endDate: null },
+  ];
+}
+
+/** Moves the rotation of the current period forward, around the sessions that the user moved. */
+function schedulePeriod(
+  { sessions, endDate }: Period,
+  today: string,
+  hasTrainedToday: boolean,
+  weekdays: ScheduleOptions['weekdays'],
+): SessionResponse[] {
+  const tomorrow = addDaysToDate(today, 1);
+  const firstDate = hasTrainedToday ? tomorrow : today;
+  const moved = sessions.filter(
+    ({ date }) => date >= firstDate && weekdays && !weekdays.includes(getWeekdayIndex(date)),
+  );
+  const rotation = sessions.filter((session) => !moved.includes(session));
+  const futureDates = rotation.map((session) => session.date).filter((date) => date > today);
+  const isSessionDue = futureDates.length < rotation.length;
+  const isTodayFree = !hasTrainedToday && !moved.some((session) => session.date === today);
+
+  const dates = isSessionDue && isTodayFree ? [today, ...futureDates] : futureDates;
+  if (dates.length === 0 && moved.length === 0 && tomorrow !== endDate) dates.push(tomorrow);
+
+  const scheduled = rotation.flatMap((session, index) => {
+    const date = dates[index];
+    return date ? [{ ...session, date }] : [];
+  });
+  return [...moved, ...scheduled];
+}
+
 /**
  * Returns the sessions to display, in date order. A cached plan can hold planned sessions dated
  * before `today`. The rotation then moves forward onto today and the remaining training dates, and
- * sessions left without a date are omitted until the server dates them again.
+ * sessions left without a date are omitted until the server dates them again. No session moves
+ * into or out of a life mode, so the usual plan returns on its date without the server.
  */
 export function scheduleSessions(
   sessions: readonly SessionResponse[],
   today: string,
+  { lifeMode = null, weekdays }: ScheduleOptions = {},
 ): SessionResponse[] {
   const started = sessions.filter(
     (session) => session.status !== 'planned' && !isEmptyFinishedSession(session),
   );
   const planned = sessions.filter((session) => session.status === 'planned');
-  const futureDates = planned.map((session) => session.date).filter((date) => date > today);
-  const isSessionDue = futureDates.length < planned.length;
   const hasTrainedToday = started.some((session) => session.date === today);
-
-  const dates = isSessionDue && !hasTrainedToday ? [today, ...futureDates] : futureDates;
-  if (dates.length === 0) dates.push(addDaysToDate(today, 1));
-
-  const scheduled = planned.flatMap((session, index) => {
-    const date = dates[index];
-    return date ? [{ ...session, date }] : [];
-  });
+  const scheduled = listPeriods(planned, lifeMode)
+    .filter(({ endDate }) => endDate === null || today < endDate)
+    .flatMap((period, index) =>
+      index === 0 ? schedulePeriod(period, today, hasTrainedToday, weekdays) : period.sessions,
+    );
   return [...started, ...scheduled].sort((left, right) => left.date.localeCompare(right.date));
 }
 
-/** Monday to Sunday of the week that contains `date`. */
-export function listWeekDays(sessions: readonly SessionResponse[], date: string): CalendarDay[] {
-  return listWeekDates(date).map((weekDate) => ({
-    date: weekDate,
-    sessions: sessions.filter((session) => session.date === weekDate),
-  }));
+/** `sessions` must come from `scheduleSessions`. Planned cardio whose date has passed is omitted. */
+export function createCalendarDay(
+  plan: PlanResponse,
+  sessions: readonly SessionResponse[],
+  date: string,
+  today: string,
+): CalendarDay {
+  return {
+    date,
+    sessions: sessions.filter((session) => session.date === date),
+    plannedCardio: plan.planned_cardio.find((cardio) => cardio.date === date && date >= today),
+    cardioSessions: plan.cardio_sessions.filter((session) => session.date === date),
+  };
 }
 
-/** The Mondays of this week and of each later week that a plan fetched on `planDate` covers fully. */
-export function listWeekStarts(today: string, planDate: string): string[] {
+/**
+ * The Mondays of this week and of each later week that a plan fetched on `planDate` covers fully.
+ * A plan with a life mode reaches a week past `lifeModeEndDate`.
+ */
+export function listWeekStarts(
+  today: string,
+  planDate: string,
+  lifeModeEndDate = planDate,
+): string[] {
   const lastFullWeekStart = addDaysToDate(planDate, HORIZON_DAYS - (DAYS_PER_WEEK - 1));
   const weekStarts = [];
   let weekStart = getWeekStart(today);
   do {
     weekStarts.push(weekStart);
     weekStart = addDaysToDate(weekStart, DAYS_PER_WEEK);
-  } while (weekStart <= lastFullWeekStart);
+  } while (weekStart <= lastFullWeekStart || weekStart <= lifeModeEndDate);
   return weekStarts;
 }
 

@@ -4,8 +4,10 @@ import { formatCount } from '@/utils/formatCount';
 import { countPlannedWorkingSets } from '@/utils/totals';
 
 /** "Block 2, week 3" */
-export function formatBlockPosition(session: SessionResponse): string {
-  return `Block ${session.block_number}, week ${session.week_in_block}`;
+export function formatBlockPosition(
+  position: Pick<SessionResponse, 'block_number' | 'week_in_block'>,
+): string {
+  return `Block ${position.block_number}, week ${position.week_in_block}`;
 }
 
 /** "13 sets · 44 min" */

@@ -12,7 +12,7 @@ export interface Range {
   max: number;
 }
 
-function getRange(schema: z.ZodNumber): Range {
+export function getRange(schema: z.ZodNumber): Range {
   return { min: schema.minValue ?? -Infinity, max: schema.maxValue ?? Infinity };
 }
 

@@ -9,6 +9,7 @@ import { ChangeRow } from './ChangeRow';
 import { ComparisonTile } from './ComparisonTile';
 import { describeChange, type DisplayContext } from './describeChange';
 import { describeScheduleChanges } from './describeSchedule';
+import { isWeekScaled, WeekComparison } from './WeekComparison';
 
 const MAX_CHANGE_ROW_COUNT = 3;
 
@@ -26,6 +27,7 @@ export function ComparisonSummary({ proposal, context }: ComparisonProps) {
   return (
     <View className="gap-3">
       {!isDateChangeOnly && <TotalTiles proposal={proposal} />}
+      {isWeekScaled(proposal) && <WeekComparison comparison={comparison} />}
       {scheduleRows.map((row, index) => (
         <ChangeRow key={index} {...row} />
       ))}

@@ -32,10 +32,14 @@ export function describeScheduleChanges(comparison: Comparison): ScheduleDescrip
   ];
 }
 
+/** "13 sets · 44 min" */
+export function formatSessionSummary(session: SessionSummary): string {
+  return `${formatCount(session.working_set_count, 'set')} · ${formatMinutes(session.estimated_minutes)}`;
+}
+
 function formatSession(sessions: SessionSummary[], name: string): string | null {
   const session = sessions.find((each) => each.name === name);
-  if (!session) return null;
-  return `${formatCount(session.working_set_count, 'set')} · ${formatMinutes(session.estimated_minutes)}`;
+  return session ? formatSessionSummary(session) : null;
 }
 
 /** One row per session name. A side that lacks the session is null. */

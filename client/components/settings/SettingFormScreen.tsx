@@ -1,8 +1,9 @@
 import { useRouter } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 
+import type { ProposalResponse } from '@/api/generated';
 import { Banner, Button, Screen, ScreenHeader } from '@/components/ui';
 import { useToast } from '@/context/ToastContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -15,6 +16,14 @@ interface SettingFormScreenProps<Values extends FieldValues, Output extends Sett
   title: string;
   form: UseFormReturn<Values, unknown, Output>;
   children: ReactNode;
+  submitLabel?: string;
+  canSubmitUnchanged?: boolean;
+  /** Content above the fields, which can propose a change other than the form's. */
+  renderHeader?: (proposeChange: (change: SettingChange) => void) => ReactNode;
+  /** Replaces the toast that confirms the save. */
+  onApproved?: (proposal: ProposalResponse) => void;
+  /** Replaces the return to Settings. Its identity must be stable. */
+  onClose?: () => void;
 }
 
 /** The frame of a setting that changes the plan, and so is saved by approving a proposal. */
@@ -22,6 +31,11 @@ export function SettingFormScreen<Values extends FieldValues, Output extends Set
   title,
   form,
   children,
+  submitLabel = 'Review changes',
+  canSubmitUnchanged = false,
+  renderHeader,
+  onApproved,
+  onClose,
 }: SettingFormScreenProps<Values, Output>) {
   const router = useRouter();
   const showToast = useToast();
@@ -30,24 +44,23 @@ export function SettingFormScreen<Values extends FieldValues, Output extends Set
   const [isSaved, setIsSaved] = useState(false);
   const { isDirty } = form.formState;
 
+  const returnToSettings = useCallback(() => router.dismissTo('/settings'), [router]);
+  const closeScreen = onClose ?? returnToSettings;
+
   // Navigates after the render that lifts the unsaved-changes guard.
   useEffect(() => {
-    if (isSaved) router.dismissTo('/settings');
-  }, [isSaved, router]);
+    if (isSaved) closeScreen();
+  }, [isSaved, closeScreen]);
 
-  function handleApproved() {
-    showToast({ type: 'success', message: `${title} saved` });
+  function handleApproved(proposal: ProposalResponse) {
+    if (onApproved) onApproved(proposal);
+    else showToast({ type: 'success', message: `${title} saved` });
     setIsSaved(true);
   }
 
   return (
     <Screen
-      header={
-        <ScreenHeader
-          title={title}
-          navigation={{ type: 'back', onPress: () => router.dismissTo('/settings') }}
-        />
-      }
+      header={<ScreenHeader title={title} navigation={{ type: 'back', onPress: closeScreen }} />}
       footer={
         <>
           {!isOnline && (
@@ -58,14 +71,17 @@ export function SettingFormScreen<Values extends FieldValues, Output extends Set
             />
           )}
           <Button
-            label="Review changes"
-            disabled={!isDirty || !isOnline}
+            label={submitLabel}
+            disabled={!(isDirty || canSubmitUnchanged) || !isOnline}
             onPress={form.handleSubmit(proposeChange)}
           />
         </>
       }
     >
-      <View className="gap-5 pt-1">{children}</View>
+      <View className="gap-5 pt-1">
+        {renderHeader?.(proposeChange)}
+        {children}
+      </View>
       <SettingProposalSheet {...sheetProps} onApproved={handleApproved} />
       <UnsavedChangesDialog hasUnsavedChanges={isDirty && !isSaved} />
     </Screen>

@@ -1,4 +1,4 @@
-import type { ProposalRequest } from '@/api/generated';
+import type { ProposalRequest, ProposalResponse } from '@/api/generated';
 import { ProposalReview } from '@/components/proposals/ProposalReview';
 import { Sheet } from '@/components/ui';
 
@@ -8,7 +8,7 @@ interface SettingProposalSheetProps {
   /** Keep it set while the sheet closes, or the card disappears during the animation. */
   change: SettingChange | null;
   visible: boolean;
-  onApproved: () => void;
+  onApproved: (proposal: ProposalResponse) => void;
   onClose: () => void;
 }
 
@@ -28,9 +28,9 @@ export function SettingProposalSheet({
       {change && (
         <ProposalReview
           request={{ scope: 'template', session_id: null, operations: [change] }}
-          onApproved={() => {
+          onApproved={(proposal) => {
             onClose();
-            onApproved();
+            onApproved(proposal);
           }}
           onDeclined={onClose}
         />

@@ -3,13 +3,17 @@ import { useRouter } from 'expo-router';
 import { View } from 'react-native';
 
 import type { ProfileResponse } from '@/api/generated';
+import { usePlanQuery } from '@/api/plan';
+import { formatLifeModeTitle, getUnfinishedLifeMode } from '@/components/lifeMode/lifeModes';
 import { describeEquipment } from '@/components/profile/equipmentPresets';
 import { ListGroup, ListRow, Logo, Screen, ScreenHeader, Text } from '@/components/ui';
 import { useTheme } from '@/context/ThemeContext';
+import { useToday } from '@/hooks/useToday';
 import { formatWeekdays } from '@/utils/formatWeekdays';
 
 import { AccountGroup } from './AccountGroup';
 import { ChoiceRow } from './ChoiceRow';
+import { Glp1Group } from './Glp1Group';
 import { NotificationsGroup } from './NotificationsGroup';
 import { UnitsGroup } from './UnitsGroup';
 
@@ -22,6 +26,8 @@ const THEME_OPTIONS = [
 export function SettingsScreen({ profile }: { profile: ProfileResponse }) {
   const router = useRouter();
   const { preference, setPreference } = useTheme();
+  const today = useToday();
+  const lifeMode = getUnfinishedLifeMode(usePlanQuery().data, today);
 
   return (
     <Screen
@@ -46,12 +52,19 @@ export function SettingsScreen({ profile }: { profile: ProfileResponse }) {
           onPress={() => router.push('/settings/equipment')}
         />
         <ListRow
+          icon="airplane-outline"
+          title="Life mode"
+          subtitle={lifeMode ? formatLifeModeTitle(lifeMode, today) : 'Travelling, ill or busy'}
+          onPress={() => router.push('/life-mode')}
+        />
+        <ListRow
           icon="bookmark-outline"
           title="Memory"
           subtitle="Injuries, limits and dislikes"
           onPress={() => router.push('/memory')}
         />
       </ListGroup>
+      <Glp1Group profile={profile} />
       <UnitsGroup profile={profile} />
       <NotificationsGroup />
       <ListGroup title="Appearance">

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useCatalogue } from '@/api/exercises';
 import { usePlanQuery } from '@/api/plan';
 import { useWeightUnit } from '@/api/profile';
+import { CARDIO_ICONS } from '@/components/cardio/cardioText';
 import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
 import { Icon, Text } from '@/components/ui';
 import { describeItem } from '@/sync/describeItem';
@@ -21,7 +22,10 @@ export function OutboxItemRow({ item }: { item: OutboxItem }) {
         <ExerciseThumbnail muscle={exercise.primary_muscle} />
       ) : (
         <View className="h-11 w-11 items-center justify-center rounded-control bg-accent-tint">
-          <Icon name="barbell" color="accent" />
+          <Icon
+            name={item.entity === 'cardio_session' ? CARDIO_ICONS[item.data.type] : 'barbell'}
+            color="accent"
+          />
         </View>
       )}
       <View className="flex-1">

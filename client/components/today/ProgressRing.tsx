@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedProps, withTiming } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
@@ -6,17 +7,7 @@ import { Icon, type IconName } from '@/components/ui';
 import type { ColorToken } from '@/constants/colors';
 import { useTheme } from '@/context/ThemeContext';
 
-const SIZE = 60;
-const STROKE_WIDTH = 7;
-const RADIUS = (SIZE - STROKE_WIDTH) / 2;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
-const CIRCLE_PROPS = {
-  cx: SIZE / 2,
-  cy: SIZE / 2,
-  r: RADIUS,
-  strokeWidth: STROKE_WIDTH,
-  fill: 'none',
-};
+const DEFAULT_SIZE = 60;
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
@@ -25,30 +16,49 @@ interface ProgressRingProps {
   progress: number;
   icon: IconName;
   color: ColorToken;
+  size?: number;
+  /** Shown below the icon, in a ring large enough for them. */
+  children?: ReactNode;
 }
 
-/** Decorative: the text next to the ring carries its value. */
-export function ProgressRing({ progress, icon, color }: ProgressRingProps) {
+/** Decorative: `children`, or the text next to the ring, carry its value. */
+export function ProgressRing({
+  progress,
+  icon,
+  color,
+  size = DEFAULT_SIZE,
+  children,
+}: ProgressRingProps) {
   const { colors } = useTheme();
+  const isLarge = size > DEFAULT_SIZE;
+  const strokeWidth = isLarge ? 14 : 7;
+  const radius = (size - strokeWidth) / 2;
+  const circumference = 2 * Math.PI * radius;
+  const circleProps = { cx: size / 2, cy: size / 2, r: radius, strokeWidth, fill: 'none' };
   const arcProps = useAnimatedProps(() => ({
-    strokeDashoffset: withTiming(CIRCUMFERENCE * (1 - progress), { duration: 600 }),
+    strokeDashoffset: withTiming(circumference * (1 - progress), { duration: 600 }),
   }));
 
   return (
-    <View aria-hidden className="items-center justify-center" style={{ width: SIZE, height: SIZE }}>
+    <View
+      aria-hidden={!children}
+      className="items-center justify-center"
+      style={{ width: size, height: size }}
+    >
       <View className="absolute -rotate-90">
-        <Svg width={SIZE} height={SIZE}>
-          <Circle {...CIRCLE_PROPS} stroke={colors.track} />
+        <Svg width={size} height={size}>
+          <Circle {...circleProps} stroke={colors.track} />
           <AnimatedCircle
-            {...CIRCLE_PROPS}
+            {...circleProps}
             stroke={colors[color]}
             strokeLinecap={progress > 0 ? 'round' : 'butt'}
-            strokeDasharray={CIRCUMFERENCE}
+            strokeDasharray={circumference}
             animatedProps={arcProps}
           />
         </Svg>
       </View>
-      <Icon name={icon} size={20} color={color} />
+      <Icon name={icon} size={isLarge ? 32 : 20} color={color} />
+      {children}
     </View>
   );
 }

@@ -4,14 +4,20 @@ import { View } from 'react-native';
 import { getErrorMessage } from '@/api/errors';
 import { usePlanQuery } from '@/api/plan';
 import { AdjustProvider } from '@/components/adjust/AdjustProvider';
+import { CardioTimerCard } from '@/components/cardio/CardioTimerCard';
+import { TodayCardioCard } from '@/components/cardio/TodayCardioCard';
+import { FullRestCard } from '@/components/lifeMode/FullRestCard';
+import { LifeModeBanner } from '@/components/lifeMode/LifeModeBanner';
+import { getUnfinishedLifeMode, isFullRestDate } from '@/components/lifeMode/lifeModes';
 import { InjuryChecks } from '@/components/memory/InjuryChecks';
-import { listWeekDays, scheduleSessions } from '@/components/plan/calendar';
+import { createCalendarDay } from '@/components/plan/calendar';
 import { NoSessionsState } from '@/components/plan/NoSessionsState';
+import { useScheduledSessions } from '@/components/plan/useScheduledSessions';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Card, ErrorState, IconButton, Screen, ScreenHeader } from '@/components/ui';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useToday } from '@/hooks/useToday';
-import { formatLongDate } from '@/utils/dates';
+import { formatLongDate, listWeekDates } from '@/utils/dates';
 
 import { ActiveSessionCard } from './ActiveSessionCard';
 import { DoneSessionCard } from './DoneSessionCard';
@@ -36,6 +42,7 @@ function TodayContent() {
   const today = useToday();
   const { data: plan, error, isFetching, refetch } = usePlanQuery();
   const refreshControl = usePullToRefresh(refetch);
+  const sessions = useScheduledSessions(today);
   const header = <TodayHeader today={today} />;
 
   if (!plan) {
@@ -50,19 +57,33 @@ function TodayContent() {
     );
   }
 
-  const sessions = scheduleSessions(plan.sessions, today);
+  const lifeMode = getUnfinishedLifeMode(plan, today);
   const state = getTodayState(sessions, today);
-  const days = listWeekDays(sessions, today);
+  const isFullRest = isFullRestDate(lifeMode, today) && state.kind !== 'in_progress';
+  const days = listWeekDates(today).map((date) => createCalendarDay(plan, sessions, date, today));
+  const cardioCard = <TodayCardioCard day={createCalendarDay(plan, sessions, today, today)} />;
   const weekSessions = days.flatMap((day) => day.sessions);
 
   const stripAndBanner = (
     <View className="gap-3">
       <WeekStrip days={days} today={today} />
       <SyncBanner />
+      {lifeMode && !isFullRest && <LifeModeBanner lifeMode={lifeMode} today={today} />}
+      <CardioTimerCard />
       <InjuryChecks />
     </View>
   );
   const weekSummary = weekSessions.length > 0 && <WeekSummaryCard weekSessions={weekSessions} />;
+
+  if (lifeMode && isFullRest) {
+    return (
+      <Screen hasTabBar header={header} refreshControl={refreshControl}>
+        {stripAndBanner}
+        <FullRestCard lifeMode={lifeMode} />
+        {cardioCard}
+      </Screen>
+    );
+  }
 
   if (state.kind === 'training') {
     return (
@@ -70,7 +91,12 @@ function TodayContent() {
         <TrainingDay
           session={state.session}
           above={stripAndBanner}
-          below={weekSummary}
+          below={
+            <>
+              {cardioCard}
+              {weekSummary}
+            </>
+          }
           refreshControl={refreshControl}
         />
       </Screen>
@@ -86,6 +112,7 @@ function TodayContent() {
           <DoneSessionCard key={session.id} session={session} />
         ))}
       {state.kind === 'rest' && <RestDayCard />}
+      {cardioCard}
       {state.kind !== 'in_progress' &&
         (state.nextSession ? (
           <NextSessionCard session={state.nextSession} today={today} />

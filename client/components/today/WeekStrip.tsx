@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { Pressable, View } from 'react-native';
 
+import { CARDIO_ICONS } from '@/components/cardio/cardioText';
 import type { CalendarDay } from '@/components/plan/calendar';
 import { Icon, Text } from '@/components/ui';
 import { formatDate } from '@/utils/dates';
@@ -22,11 +23,15 @@ export function WeekStrip({ days, today }: { days: CalendarDay[]; today: string 
 function DayButton({ day, isToday }: { day: CalendarDay; isToday: boolean }) {
   const session = day.sessions.at(-1);
   const isDone = session?.status === 'done';
+  const loggedCardio = day.cardioSessions[0];
+  const cardio = loggedCardio ?? day.plannedCardio;
+  const isCardioDone = !session && loggedCardio !== undefined;
+  const pendingColor = isToday ? 'accent' : 'muted';
   const label = [
     formatDate(day.date, 'EEEE'),
     isToday && 'today',
-    session?.name ?? 'rest',
-    isDone && 'done',
+    session?.name ?? cardio?.type ?? 'rest',
+    (isDone || isCardioDone) && 'done',
   ];
 
   function openDay() {
@@ -51,15 +56,20 @@ function DayButton({ day, isToday }: { day: CalendarDay; isToday: boolean }) {
       <View
         className={joinClassNames(
           'h-[38px] w-[38px] items-center justify-center rounded-full',
-          isDone ? 'bg-accent' : 'bg-inset',
+          isDone || isCardioDone ? 'bg-accent' : 'bg-inset',
           isToday && 'border-2 border-accent',
         )}
       >
         {isDone && <Icon name="checkmark" size={20} color="onAccent" />}
-        {session && !isDone && (
-          <Icon name="barbell" size={18} color={isToday ? 'accent' : 'muted'} />
+        {session && !isDone && <Icon name="barbell" size={18} color={pendingColor} />}
+        {!session && cardio && (
+          <Icon
+            name={CARDIO_ICONS[cardio.type]}
+            size={18}
+            color={isCardioDone ? 'onAccent' : pendingColor}
+          />
         )}
-        {!session && <View className="h-1 w-1 rounded-full bg-muted" />}
+        {!session && !cardio && <View className="h-1 w-1 rounded-full bg-muted" />}
       </View>
     </Pressable>
   );

@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { zLifeModeKind } from '@/api/generated/zod.gen';
+import { LifeModeScreen } from '@/components/lifeMode/LifeModeScreen';
+
+export default function LifeModeRoute() {
+  const { mode } = useLocalSearchParams();
+  return <LifeModeScreen initialMode={zLifeModeKind.safeParse(mode).data} />;
+}

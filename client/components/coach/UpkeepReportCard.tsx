@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { useCatalogue } from '@/api/exercises';
+import type { UpkeepChange, UpkeepReport } from '@/api/generated';
+import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
+import { formatBlockPosition } from '@/components/plan/sessionText';
+import { Badge, Banner, Button, Card, Icon, Text } from '@/components/ui';
+import { formatDate } from '@/utils/dates';
+import { formatCount } from '@/utils/formatCount';
+
+const COLLAPSED_CHANGE_COUNT = 4;
+
+export function UpkeepReportCard({ report }: { report: UpkeepReport }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { changes, notes } = report;
+  const visibleChanges = isExpanded ? changes : changes.slice(0, COLLAPSED_CHANGE_COUNT);
+
+  return (
+    <Card role="group" aria-label="Weekly upkeep" className="gap-3">
+      <View>
+        <Text role="heading" variant="heading">
+          Your week from {formatDate(report.week_start, 'd MMMM')}
+        </Text>
+        <Text variant="caption" color="muted">
+          {formatBlockPosition(report)} ·{' '}
+          {changes.length > 0 ? `${formatCount(changes.length, 'change')} made` : 'No changes'}
+        </Text>
+      </View>
+      {visibleChanges.map((change, index) => (
+        <UpkeepChangeRow key={index} change={change} />
+      ))}
+      {changes.length > COLLAPSED_CHANGE_COUNT && (
+        <Button
+          label={isExpanded ? 'Show fewer' : `See all ${changes.length} changes`}
+          variant="secondary"
+          size="medium"
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+      {notes.map((note) => (
+        <Banner key={note} message={note} />
+      ))}
+    </Card>
+  );
+}
+
+function UpkeepChangeRow({ change }: { change: UpkeepChange }) {
+  const exercise = useCatalogue().get(change.exercise_id ?? '');
+  const muscle = change.muscle ?? exercise?.primary_muscle;
+
+  return (
+    <View accessible className="flex-row gap-3 border-t border-inset pt-3">
+      {muscle ? (
+        <ExerciseThumbnail muscle={muscle} />
+      ) : (
+        <View className="h-11 w-11 items-center justify-center rounded-control bg-inset">
+          <Icon name="timer-outline" color="muted" />
+        </View>
+      )}
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-center gap-2">
+          <Text variant="bodyStrong" className="flex-1">
+            {change.title}
+          </Text>
+          <ChangeBadge change={change} />
+        </View>
+        {change.details.map((detail, index) => (
+          <Text key={index} variant="caption">
+            {detail}
+          </Text>
+        ))}
+        <Text variant="caption" color="muted">
+          {change.reason}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function ChangeBadge({ change }: { change: UpkeepChange }) {
+  if (change.kind === 'rotated') return <Badge label="New" icon="swap-horizontal" tone="info" />;
+  const sets = formatCount(Math.abs(change.set_count_change), 'set');
+  if (change.set_count_change > 0) return <Badge label={`+${sets}`} tone="accent" />;
+  return <Badge label={`−${sets}`} tone="warning" />;
+}

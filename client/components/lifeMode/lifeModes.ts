@@ -1,0 +1,64 @@
+import type { LifeModeKind, LifeModeResponse, PlanResponse } from '@/api/generated';
+import type { IconName } from '@/components/ui';
+import { formatShortDate } from '@/utils/dates';
+
+interface LifeModeText {
+  label: string;
+  planName: string;
+  icon: IconName;
+  description: string;
+}
+
+export const LIFE_MODES: Record<LifeModeKind, LifeModeText> = {
+  travel: {
+    label: 'Travelling',
+    planName: 'Travel plan',
+    icon: 'airplane-outline',
+    description: 'Shorter sessions, built from the equipment you’ll have there.',
+  },
+  illness: {
+    label: 'Ill',
+    planName: 'Recovery plan',
+    icon: 'medkit-outline',
+    description: 'Getting well comes first. Your first session back is 10% lighter.',
+  },
+  busy: {
+    label: 'Busy',
+    planName: 'Busy plan',
+    icon: 'briefcase-outline',
+    description: 'The same weights with 40% fewer sets, so you’re in and out sooner.',
+  },
+};
+
+export function getLifeModeName(lifeMode: LifeModeResponse): string {
+  return lifeMode.is_full_rest ? 'Full rest' : LIFE_MODES[lifeMode.mode].planName;
+}
+
+/** The life mode that is running or yet to start. A cached plan can hold one that has ended. */
+export function getUnfinishedLifeMode(
+  plan: PlanResponse | undefined,
+  today: string,
+): LifeModeResponse | null {
+  return plan?.life_mode && today < plan.life_mode.end_date ? plan.life_mode : null;
+}
+
+/** `end_date` is the first normal day. */
+export function isLifeModeDate(lifeMode: LifeModeResponse | null, date: string): boolean {
+  return lifeMode !== null && lifeMode.start_date <= date && date < lifeMode.end_date;
+}
+
+export function isFullRestDate(lifeMode: LifeModeResponse | null, date: string): boolean {
+  return lifeMode?.is_full_rest === true && isLifeModeDate(lifeMode, date);
+}
+
+/** "Travel plan", or "Travel plan from Mon 18 Jan" before it starts. */
+export function formatLifeModeTitle(lifeMode: LifeModeResponse, today: string): string {
+  const name = getLifeModeName(lifeMode);
+  return today < lifeMode.start_date
+    ? `${name} from ${formatShortDate(lifeMode.start_date)}`
+    : name;
+}
+
+export function formatReturnDate(lifeMode: LifeModeResponse): string {
+  return `Your usual plan returns ${formatShortDate(lifeMode.end_date)}`;
+}

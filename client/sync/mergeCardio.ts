@@ -1,0 +1,25 @@
+import type { CardioSessionResponse } from '@/api/generated';
+import { compareNewestFirst } from '@/utils/dates';
+
+import type { OutboxCardioItem, OutboxItem } from './outboxItem';
+
+/** `kcal` is 0 until the server has calculated it. */
+function getItemSession({ id, base_revision, data }: OutboxCardioItem): CardioSessionResponse {
+  const { is_deleted: _isDeleted, ...values } = data;
+  return { id, revision: base_revision, kcal: 0, ...values };
+}
+
+/** Returns `sessions` with `items` applied, newest first. */
+export function mergeCardioSessions(
+  sessions: CardioSessionResponse[],
+  items: readonly OutboxItem[],
+): CardioSessionResponse[] {
+  const cardioItems = items.filter((item) => item.entity === 'cardio_session');
+  if (cardioItems.length === 0) return sessions;
+
+  const changedIds = new Set(cardioItems.map(({ id }) => id));
+  return [
+    ...sessions.filter(({ id }) => !changedIds.has(id)),
+    ...cardioItems.filter(({ data }) => !data.is_deleted).map(getItemSession),
+  ].sort(compareNewestFirst);
+}
