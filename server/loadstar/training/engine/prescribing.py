@@ -13,6 +13,7 @@ from loadstar.training.engine.slot_targets import (
     apply_session_request,
     calculate_slot_target,
     lighten_target,
+    restore_slot_reps,
 )
 from loadstar.training.engine.state import PlanState
 from loadstar.training.engine.targets import Target, TargetRule
@@ -79,13 +80,13 @@ def _get_session_target(
     state: PlanState, session: ScheduledSession, slot: Slot, targets: Mapping[str, Target]
 ) -> Target:
     exercise = load_catalogue()[slot.exercise_id]
+    settings = state.profile.load_settings
     if session.is_started:
         history = state.get_history(exercise.id).exclude_sessions({session.id})
         target = calculate_slot_target(state, slot, session.date, history)
     else:
-        target = targets[exercise.id]
+        target = restore_slot_reps(exercise, targets[exercise.id], slot, settings)
     if LIGHTENING_ADJUSTMENTS.intersection(session.adjustments):
-        settings = state.profile.load_settings
         target = lighten_target(exercise, target, settings, TargetRule.LIGHTENED)
     return apply_session_request(state, session.id, exercise, target)
 

@@ -23,7 +23,7 @@ def calculate_slot_target(
     exercise = load_catalogue()[slot.exercise_id]
     settings = state.profile.load_settings
     target = calculate_next_target(exercise, slot.starting_reps, history, state.profile, date)
-    target = _restore_slot_reps(exercise, target, slot, settings)
+    target = restore_slot_reps(exercise, target, slot, settings)
     if _is_returning_from_injury(state, exercise, history):
         target = lighten_target(exercise, target, settings, TargetRule.REDUCTION_AFTER_INJURY)
 
@@ -67,12 +67,13 @@ def convert_reps(exercise: Exercise, target: Target, reps: int, settings: LoadSe
     return replace(target, kg=get_load_scale(exercise, settings).round_down(kg), reps=reps)
 
 
-def _restore_slot_reps(
+def restore_slot_reps(
     exercise: Exercise, target: Target, slot: Slot, settings: LoadSettings
 ) -> Target:
     """A lift that progresses by weight returns to its slot's reps after a session at others."""
     if (
         target.reps == slot.starting_reps
+        or target.rule == TargetRule.USER_REQUEST
         or not exercise.has_external_load
         or progresses_reps_first(exercise, settings)
         or not is_heavier(target.kg, get_load_scale(exercise, settings).min_kg)

@@ -178,3 +178,17 @@ def test_shortened_session_drops_paused_exercises_first():
     state = change_session(state, ops.ShortenSession("shorten_session", 10))
 
     assert not any(item.is_paused for item in resolve_plan(state).sessions[0].exercises)
+
+
+def test_exercise_on_two_days_is_planned_at_the_reps_of_each():
+    state = change_template(
+        create_state(), ops.ModifyExercise("modify_exercise", "back_squat", reps=10)
+    )
+    state = change_session(state, ops.AddExercise("add_exercise", "back_squat", 2), index=1)
+    history = create_calibrated_history(create_working_set(100, 10))
+
+    sessions = resolve_plan(replace(state, histories={"back_squat": history})).sessions[:2]
+
+    exercises = [item for session in sessions for item in session.exercises]
+    reps = [item.sets[-1].target_reps for item in exercises if item.exercise_id == "back_squat"]
+    assert reps == [10, 5]
