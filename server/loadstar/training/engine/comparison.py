@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from loadstar.training.engine import operations as ops
 from loadstar.training.engine.coverage import describe_equipment_gaps
-from loadstar.training.engine.diffs.periods import end_life_mode
+from loadstar.training.engine.diffs.periods import DELOAD_DURATION, end_life_mode
 from loadstar.training.engine.exercise_changes import ExerciseChange, list_exercise_changes
 from loadstar.training.engine.operations import Diff, DiffScope
 from loadstar.training.engine.overrides import (
@@ -95,7 +95,7 @@ def _get_sample_date(before: PlanState, after: PlanState, diff: Diff) -> dt.date
     """A date inside the period that `diff` starts or ends, if there is one."""
     for operation in diff.operations:
         if isinstance(operation, ops.StartDeload):
-            return select_overrides(after.overrides, Deload)[-1].start_date
+            return select_overrides(after.overrides, Deload)[-1].end_date - DELOAD_DURATION
         if isinstance(operation, ops.StartLifeMode | ops.EndLifeMode):
             state = after if isinstance(operation, ops.StartLifeMode) else before
             if life_mode := get_unfinished_life_mode(state.overrides, state.today):

@@ -8,6 +8,9 @@ import pytest
 
 from loadstar.exercises.types import BodyRegion, Equipment
 from loadstar.training.engine import operations as ops
+from loadstar.training.engine.adjustments import LifeModeKind
+from loadstar.training.engine.comparison import compare_plans
+from loadstar.training.engine.diffs import apply_diff
 from loadstar.training.engine.errors import PlanError
 from loadstar.training.engine.history import ExerciseHistory, Performance
 from loadstar.training.engine.resolution import resolve_plan
@@ -192,3 +195,13 @@ def test_exercise_on_two_days_is_planned_at_the_reps_of_each():
     exercises = [item for session in sessions for item in session.exercises]
     reps = [item.sets[-1].target_reps for item in exercises if item.exercise_id == "back_squat"]
     assert reps == [10, 5]
+
+
+def test_deload_requested_during_full_rest_shows_its_sessions():
+    rest = ops.StartLifeMode(
+        "start_life_mode", LifeModeKind.ILLNESS, MONDAY, dt.date(2027, 1, 14), None, True
+    )
+    state = change_template(create_state(), rest)
+    diff = ops.Diff(ops.DiffScope.TEMPLATE, None, (ops.StartDeload("start_deload"),))
+
+    assert compare_plans(state, apply_diff(state, diff), diff).changes
