@@ -205,3 +205,12 @@ def test_deload_requested_during_full_rest_shows_its_sessions():
     diff = ops.Diff(ops.DiffScope.TEMPLATE, None, (ops.StartDeload("start_deload"),))
 
     assert compare_plans(state, apply_diff(state, diff), diff).changes
+
+
+def test_only_remaining_session_cannot_be_skipped():
+    state = create_state()
+    for _ in schedule_sessions(state)[1:]:
+        state = change_session(state, ops.SkipSession("skip_session"))
+
+    with pytest.raises(PlanError):
+        change_session(state, ops.SkipSession("skip_session"))

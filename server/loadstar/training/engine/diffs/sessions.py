@@ -41,6 +41,8 @@ def apply_session_operation(
             restriction = state.create_restriction(equipment=frozenset(operation.equipment))
             return state.add_overrides(SessionLimit(session.id, restriction=restriction))
         case SkipSession():
+            if sum(not other.is_started for other in schedule_sessions(state)) == 1:
+                raise PlanError("That's your only planned session. Move it to another day instead.")
             return state.add_overrides(DateChange(session.sequence, session.date, None))
         case MoveSession():
             return state.add_overrides(_build_move(state, session, operation.date))
