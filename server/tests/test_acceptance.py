@@ -8,6 +8,7 @@ from tests.training.helpers import (
     list_sets,
     list_weights,
 )
+from tests.upkeep.helpers import count_next_week_sets, list_reports, perform_next_session
 
 
 def count_working_sets(session, *, is_compound):
@@ -68,6 +69,22 @@ def test_acceptance_check_4_injury_awaits_check_after_14_days_and_no_removes_it(
     request_check(phone, item, is_still_hurting=False)
 
     assert list_items(phone) == []
+
+
+def test_acceptance_check_6_upkeep_adds_two_chest_sets(phone, clock, run_jobs):
+    planned_count = count_next_week_sets(phone, "chest")
+    for _ in range(3):
+        perform_next_session(phone, skipped_exercise_ids={"cable_fly"})
+        clock.advance(days=2)
+    clock.advance(hours=11)
+
+    run_jobs()
+
+    (report,) = list_reports(phone)
+    (change,) = (item for item in report["changes"] if item["muscle"] == "chest")
+    assert (change["kind"], change["set_count_change"]) == ("sets_added", 2)
+    assert change["reason"].startswith("6 sets last week")
+    assert count_next_week_sets(phone, "chest") == planned_count + 2
 
 
 def test_acceptance_check_9_accessory_sets_are_removed_to_meet_the_time_limit(phone):

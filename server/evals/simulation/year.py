@@ -156,8 +156,7 @@ class _Simulation:
             lifting_days = list(self._lifting_days)
             # The first session of a later week is the last that this week's cardio depends on.
             for session in self._get_sessions():
-                exercise_ids = (slot.exercise_id for slot in session.day.slots)
-                lifting_days.append(cardio.create_lifting_day(session.date, exercise_ids))
+                lifting_days.append(self._create_lifting_day(session))
                 if get_week_start(session.date) > self.state.today:
                     break
             self._planned_cardio = cardio.place_cardio(
@@ -170,13 +169,17 @@ class _Simulation:
             )
         return self._planned_cardio
 
+    def _create_lifting_day(self, session: ScheduledSession) -> LiftingDay:
+        exercise_ids = (slot.exercise_id for slot in session.day.slots)
+        usual_day = self.state.template.get_day(session.sequence)
+        return cardio.create_lifting_day(session.date, exercise_ids, usual_day)
+
     def _lift(self, session: ResolvedSession) -> None:
         scheduled, *later_sessions = self._get_sessions()
         is_ill = self._events.circumstances.is_ill
         state = self._performer.perform_session(self.state, session, is_ill=is_ill)
         self.state, self._sessions = _close_sequence(state, session.sequence), later_sessions
-        exercise_ids = [item.exercise_id for item in session.exercises]
-        self._lifting_days.append(cardio.create_lifting_day(session.date, exercise_ids))
+        self._lifting_days.append(self._create_lifting_day(scheduled))
         for exercise_id, rirs in self._performer.true_rirs.items():
             self._set_counts[exercise_id] += len(rirs)
         if self._trace_file:

@@ -17,6 +17,7 @@ from loadstar.training.engine.overrides import (
 )
 from loadstar.training.engine.profile import HIGH_BMI
 from loadstar.training.engine.state import PlanState
+from loadstar.training.engine.template import TemplateDay
 
 MAX_WEEKLY_RUN_COUNT = 2
 MAX_WEEKLY_CARDIO_COUNT = 3
@@ -72,10 +73,13 @@ def estimate_kcal(cardio_type: CardioType, minutes: int, bodyweight_kg: float) -
     return round(_METS[cardio_type] * bodyweight_kg * minutes / 60)
 
 
-def create_lifting_day(date: dt.date, exercise_ids: Iterable[str]) -> LiftingDay:
-    """A paused leg compound counts, since the user can recover before `date`."""
+def create_lifting_day(
+    date: dt.date, exercise_ids: Iterable[str], usual_day: TemplateDay
+) -> LiftingDay:
+    """A paused or substituted leg compound counts, since it can return before `date`."""
     catalogue = load_catalogue()
-    entries = (catalogue[exercise_id] for exercise_id in exercise_ids)
+    usual_ids = (slot.exercise_id for slot in usual_day.slots)
+    entries = (catalogue[exercise_id] for exercise_id in (*usual_ids, *exercise_ids))
     return LiftingDay(
         date, any(item.is_compound and item.primary_muscle in LEG_MUSCLES for item in entries)
     )

@@ -91,4 +91,4 @@ def estimate_one_rep_max(kg: float, reps: int) -> float:
 
 def estimate_reps(kg: float, other_kg: float, other_reps: int) -> int:
     """The reps at `kg` that take the effort of `other_reps` at `other_kg`, rounded down."""
-    return int(30 * (estimate_one_rep_max(other_kg, other_reps) / kg - 1))
+    return int(round(30 * (estimate_one_rep_max(other_kg, other_reps) / kg - 1), 6))

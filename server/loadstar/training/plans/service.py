@@ -86,7 +86,11 @@ def get_plan(db: Session, user: User, now: dt.datetime) -> PlanResponse:
         planned_cardio=place_cardio(
             program.cardio_allowance,
             [
-                create_lifting_day(session.date, (item.exercise_id for item in session.exercises))
+                create_lifting_day(
+                    session.date,
+                    (item.exercise_id for item in session.exercises),
+                    program.template.get_day(session.sequence),
+                )
                 for session in sessions
             ],
             [(item.date, item.type) for item in cardio],

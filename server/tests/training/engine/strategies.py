@@ -3,6 +3,7 @@
 import datetime as dt
 from dataclasses import replace
 
+import pytest
 from hypothesis import HealthCheck, settings
 from hypothesis import strategies as st
 
@@ -62,6 +63,35 @@ SETTINGS_OPERATIONS = st.one_of(
     ),
     st.builds(operations.ChangeUnits),
 )
+
+
+def get_expected_step_kg(exercise, load_settings):
+    if exercise.id in load_settings.step_kg_by_exercise:
+        return load_settings.step_kg_by_exercise[exercise.id]
+    if exercise.load_type == "kettlebell":
+        return 4
+    if exercise.load_type == "dumbbell":
+        kg, lb = 2, 5
+    elif exercise.load_type == "barbell" or exercise.is_compound:
+        kg, lb = 2.5, 5
+    else:
+        kg, lb = 1, 2.5
+    return kg if load_settings.weight_unit == "kg" else lb * LB
+
+
+def is_loadable(kg, exercise, load_settings):
+    if exercise.load_type in {"bodyweight", "band", "hold"}:
+        return kg == 0
+    if exercise.load_type == "dumbbell" and load_settings.max_dumbbell_kg:
+        if kg == pytest.approx(load_settings.max_dumbbell_kg):
+            return True
+        if kg > load_settings.max_dumbbell_kg:
+            return False
+    base_kg = load_settings.bar_kg if exercise.load_type == "barbell" else 0
+    step_count = (kg - base_kg) / get_expected_step_kg(exercise, load_settings)
+    min_step_count = 0 if exercise.load_type in {"barbell", "assisted"} else 1
+    is_whole = abs(step_count - round(step_count)) < 1e-4
+    return is_whole and round(step_count) >= min_step_count and kg <= 500
 
 
 def list_template_exercise_ids(state):

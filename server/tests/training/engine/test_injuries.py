@@ -1,11 +1,18 @@
 from dataclasses import replace
 
 from loadstar.exercises.catalogue import load_catalogue
-from loadstar.exercises.types import BodyRegion
+from loadstar.exercises.types import LEG_MUSCLES, BodyRegion
 from loadstar.training.engine.diffs import apply_diff
 from loadstar.training.engine.operations import CoverInjury, Diff, DiffScope, EndInjuryCover
 from loadstar.training.engine.resolution import resolve_plan
-from tests.training.factories import create_calibrated_history, create_state, create_working_set
+from loadstar.training.engine.substitution import restrict_day
+from loadstar.training.engine.template import Slot, TemplateDay
+from tests.training.factories import (
+    create_calibrated_history,
+    create_profile,
+    create_state,
+    create_working_set,
+)
 
 COVER = Diff(DiffScope.TEMPLATE, None, (CoverInjury("cover_injury", BodyRegion.KNEE),))
 RETURN = Diff(DiffScope.TEMPLATE, None, (EndInjuryCover("end_injury_cover", BodyRegion.KNEE),))
@@ -71,3 +78,12 @@ def test_knee_cover_replaces_squats_with_a_hip_exercise():
     covered = apply_diff(set_injuries(create_state(), BodyRegion.KNEE), COVER)
 
     assert list_exercises(covered)[0].exercise_id == "hip_thrust"
+
+
+def test_upper_day_with_nothing_left_does_not_become_a_leg_day():
+    profile = create_profile(equipment=frozenset(), injured_regions=frozenset({BodyRegion.ELBOW}))
+    day = TemplateDay("Push", (Slot("bench_press", 3, 5),))
+
+    (slot,) = restrict_day(day, profile).slots
+
+    assert load_catalogue()[slot.exercise_id].primary_muscle not in LEG_MUSCLES

@@ -1,7 +1,6 @@
 import datetime as dt
 from dataclasses import replace
 
-import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
@@ -15,9 +14,10 @@ from tests.training.engine.strategies import (
     draw_exercise_diff,
     draw_new_state,
     draw_used_state,
+    is_loadable,
     seeded,
 )
-from tests.training.factories import LB, create_state
+from tests.training.factories import create_state
 
 LEG_PATTERNS = {"squat", "lunge", "deadlift", "hinge", "hip_thrust"}
 PUSH_PATTERNS = {"horizontal_push", "incline_push", "vertical_push", "dip"}
@@ -31,35 +31,6 @@ def list_planned_exercises(state):
         for session in resolve_plan(state).sessions
         for planned in session.exercises
     ]
-
-
-def get_expected_step_kg(exercise, load_settings):
-    if exercise.id in load_settings.step_kg_by_exercise:
-        return load_settings.step_kg_by_exercise[exercise.id]
-    if exercise.load_type == "kettlebell":
-        return 4
-    if exercise.load_type == "dumbbell":
-        kg, lb = 2, 5
-    elif exercise.load_type == "barbell" or exercise.is_compound:
-        kg, lb = 2.5, 5
-    else:
-        kg, lb = 1, 2.5
-    return kg if load_settings.weight_unit == "kg" else lb * LB
-
-
-def is_loadable(kg, exercise, load_settings):
-    if exercise.load_type in {"bodyweight", "band", "hold"}:
-        return kg == 0
-    if exercise.load_type == "dumbbell" and load_settings.max_dumbbell_kg:
-        if kg == pytest.approx(load_settings.max_dumbbell_kg):
-            return True
-        if kg > load_settings.max_dumbbell_kg:
-            return False
-    base_kg = load_settings.bar_kg if exercise.load_type == "barbell" else 0
-    step_count = (kg - base_kg) / get_expected_step_kg(exercise, load_settings)
-    min_step_count = 0 if exercise.load_type in {"barbell", "assisted"} else 1
-    is_whole = abs(step_count - round(step_count)) < 1e-4
-    return is_whole and round(step_count) >= min_step_count and kg <= 500
 
 
 @seeded

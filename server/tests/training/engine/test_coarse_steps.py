@@ -1,0 +1,37 @@
+from dataclasses import replace
+
+from loadstar.exercises.types import Experience, MovementPattern
+from loadstar.training.engine.selection import list_candidates
+from tests.training.factories import (
+    KG_SETTINGS,
+    calculate_target,
+    create_calibrated_history,
+    create_history,
+    create_profile,
+    create_working_set,
+)
+
+
+def test_break_returns_a_large_dumbbell_step_as_reps():
+    history = create_calibrated_history(create_working_set(8, 10, rir=2), days_ago=35)
+
+    target = calculate_target("dumbbell_curl", history, starting_reps=10)
+
+    assert (target.kg, target.reps) == (6, 18)
+
+
+def test_calibration_adds_reps_at_the_heaviest_dumbbell():
+    history = create_history([create_working_set(12, 20, rir=3, target_reps=8)])
+    settings = replace(KG_SETTINGS, max_dumbbell_kg=12)
+
+    target = calculate_target("goblet_squat", history, settings, starting_reps=8)
+
+    assert (target.kg, target.reps) == (12, 17)
+
+
+def test_weight_stack_with_coarse_steps_is_not_generated():
+    profile = create_profile(experience=Experience.NEW, bodyweight_kg=55)
+
+    candidates = list_candidates(MovementPattern.INCLINE_PUSH, profile)
+
+    assert "cable_incline_press" not in [exercise.id for exercise in candidates]

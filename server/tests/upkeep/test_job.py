@@ -1,0 +1,177 @@
+from concurrent.futures import ThreadPoolExecutor
+
+import pytest
+from sqlalchemy import select
+
+from loadstar.coach.proactive import upkeep
+from loadstar.training.plans.models import PlanDecision
+from tests.training.helpers import create_schedule_change, create_swap
+from tests.upkeep.helpers import (
+    count_next_week_sets,
+    list_reports,
+    perform_next_session,
+    set_time,
+)
+
+SUNDAY_EVENING = "2027-01-17T20:00"
+
+
+@pytest.fixture
+def create_trained_phone(create_phone, create_user):
+    def create(time_zone="UTC"):
+        phone = create_phone(create_user(time_zone=time_zone))
+        phone.onboard()
+        perform_next_session(phone)
+        return phone
+
+    return create
+
+
+@pytest.fixture
+def tick(clock, run_jobs):
+    def run(utc_time=SUNDAY_EVENING):
+        set_time(clock, utc_time)
+        run_jobs()
+
+    return run
+
+
+def fail_next_report(monkeypatch, error_type):
+    """Raise once, after the plan has been written and before the report is posted."""
+    post_message = upkeep.post_coach_message
+
+    def raise_once(context, *_arguments):
+        monkeypatch.setattr(upkeep, "post_coach_message", post_message)
+        context.db.flush()
+        raise error_type
+
+    monkeypatch.setattr(upkeep, "post_coach_message", raise_once)
+
+
+def test_upkeep_waits_until_sunday_at_20(create_trained_phone, tick):
+    phone = create_trained_phone()
+
+    tick("2027-01-17T19:59")
+
+    assert list_reports(phone) == []
+
+
+def test_two_workers_run_each_upkeep_once(create_trained_phone, clock, run_jobs):
+    phones = [create_trained_phone() for _ in range(4)]
+    set_time(clock, SUNDAY_EVENING)
+
+    with ThreadPoolExecutor(2) as executor:
+        list(executor.map(lambda _: run_jobs(), range(2)))
+
+    assert [len(list_reports(phone)) for phone in phones] == [1] * 4
+
+
+def test_killed_run_is_repeated_without_doubling_sets(create_trained_phone, tick, monkeypatch):
+    phone = create_trained_phone()
+    set_count = count_next_week_sets(phone, "chest")
+    fail_next_report(monkeypatch, SystemExit)
+    with pytest.raises(SystemExit):
+        tick()
+    assert count_next_week_sets(phone, "chest") == set_count
+
+    tick()
+
+    assert len(list_reports(phone)) == 1
+    assert count_next_week_sets(phone, "chest") == set_count + 2
+
+
+def test_upkeep_catches_up_after_two_days_of_downtime(create_trained_phone, tick):
+    phone = create_trained_phone()
+
+    tick("2027-01-19T20:00")
+    tick("2027-01-20T20:00")
+
+    assert [report["week_start"] for report in list_reports(phone)] == ["2027-01-18"]
+
+
+def test_upkeep_keeps_local_time_across_daylight_saving(create_trained_phone, clock, tick):
+    set_time(clock, "2027-03-08T15:00")
+    phone = create_trained_phone("America/New_York")
+
+    tick("2027-03-14T23:59")
+    assert list_reports(phone) == []
+    tick("2027-03-15T00:00")
+    tick("2027-03-15T01:00")
+
+    assert len(list_reports(phone)) == 1
+
+
+def test_flight_west_does_not_repeat_upkeep(create_trained_phone, tick):
+    phone = create_trained_phone("Asia/Tokyo")
+    tick("2027-01-17T11:00")
+
+    phone.client.patch("/me", json={"time_zone": "America/Los_Angeles"}).raise_for_status()
+    tick("2027-01-18T04:00")
+
+    assert len(list_reports(phone)) == 1
+
+
+def test_flight_east_does_not_skip_upkeep(create_trained_phone, clock, tick):
+    phone = create_trained_phone("America/Los_Angeles")
+    tick("2027-01-17T22:00")
+
+    phone.client.patch("/me", json={"time_zone": "Asia/Tokyo"}).raise_for_status()
+    tick("2027-01-17T22:01")
+
+    assert len(list_reports(phone)) == 1
+
+
+def test_one_failure_stops_no_other_upkeep(create_trained_phone, tick, monkeypatch):
+    phones = [create_trained_phone() for _ in range(2)]
+    fail_next_report(monkeypatch, RuntimeError)
+
+    tick()
+
+    assert sorted(len(list_reports(phone)) for phone in phones) == [0, 1]
+
+
+def test_started_session_is_unchanged(create_trained_phone, clock, tick):
+    phone = create_trained_phone()
+    set_time(clock, "2027-01-17T19:45")
+    session = phone.get_next_session()
+    phone.sync(phone.create_start(session))
+    exercises = phone.get_session(session)["exercises"]
+
+    tick()
+
+    assert session["name"] in str(list_reports(phone))
+    assert phone.get_session(session)["exercises"] == exercises
+
+
+def test_each_change_has_a_decision(create_trained_phone, tick, db):
+    phone = create_trained_phone()
+
+    tick()
+
+    query = select(PlanDecision.reason).filter_by(rule="weekly_upkeep").order_by(PlanDecision.id)
+    assert db.scalars(query).all() == [item["reason"] for item in list_reports(phone)[0]["changes"]]
+
+
+def test_touched_proposal_becomes_stale(create_trained_phone, tick):
+    phone = create_trained_phone()
+    proposal = phone.propose(create_schedule_change(session_minutes=45))
+
+    tick()
+
+    assert phone.client.post(f"/proposals/{proposal['id']}/decline").json()["status"] == "stale"
+
+
+def test_untouched_proposal_stays_pending(create_trained_phone, tick):
+    phone = create_trained_phone()
+    swap = create_swap("deadlift", "sumo_deadlift")
+    proposal = phone.propose(swap, session=phone.get_next_session())
+
+    tick()
+
+    assert phone.approve(proposal) == "approved"
+
+
+def test_empty_week_posts_no_report(phone, tick):
+    tick()
+
+    assert list_reports(phone) == []
