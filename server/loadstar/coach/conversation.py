@@ -2,6 +2,7 @@
 
 import datetime as dt
 import uuid
+from dataclasses import replace
 
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
@@ -22,6 +23,7 @@ from loadstar.coach.replies import QuickReply
 from loadstar.coach.schemas import ExchangeResponse, SendMessageRequest
 from loadstar.coach.service import create_context, post_coach_message
 from loadstar.core.errors import ConflictError
+from loadstar.memory.service import list_items
 
 
 def answer_message(
@@ -39,6 +41,8 @@ def answer_message(
         if quick_replies != dialogue.quick_replies:
             # The conversation has moved on since the chip was offered.
             dialogue = DialogueState(quick_replies=quick_replies)
+    else:
+        dialogue = _drop_deleted_notes(context, dialogue)
     turn = take_turn(context, dialogue, body.body)
 
     responses = []
@@ -70,6 +74,20 @@ def _insert_message(context: CoachContext, body: SendMessageRequest) -> CoachMes
 
 def _load_quick_replies(context: CoachContext, message_id: uuid.UUID) -> tuple[QuickReply, ...]:
     return require_message(context.db, context.user.id, message_id).quick_replies
+
+
+def _drop_deleted_notes(context: CoachContext, dialogue: DialogueState) -> DialogueState:
+    """A chip quotes its memory item, so the coach must not offer it again after the deletion."""
+    item_ids = {chip.request.memory_item_id for chip in dialogue.quick_replies if chip.request}
+    if item_ids <= {None}:
+        return dialogue
+    kept_ids = {None, *(item.id for item in list_items(context.db, context.user.id))}
+    chips = tuple(
+        chip
+        for chip in dialogue.quick_replies
+        if chip.request is None or chip.request.memory_item_id in kept_ids
+    )
+    return replace(dialogue, quick_replies=chips)
 
 
 def _load_exchange(context: CoachContext, message_id: uuid.UUID) -> ExchangeResponse:

@@ -3,6 +3,7 @@
 import uuid
 from dataclasses import dataclass, replace
 from enum import StrEnum
+from typing import Any
 
 from loadstar.coach.interpretation.types import Command, ExerciseMention, Intent, Slots
 from loadstar.exercises.types import Exercise
@@ -23,8 +24,8 @@ def create_request(intent: Intent, slots: Slots | None = None, text: str = "") -
     return Request(intent, slots or Slots(), text, confidence=1)
 
 
-def update_slots(request: Request, **values: object) -> Request:
-    return replace(request, slots=Slots(**(vars(request.slots) | values)))
+def update_slots(request: Request, **values: Any) -> Request:  # noqa: ANN401 (the fields of Slots)
+    return replace(request, slots=replace(request.slots, **values))
 
 
 def create_mention(exercise: Exercise) -> ExerciseMention:

@@ -16,7 +16,7 @@ MAX_BODY_LENGTH = 2000
 
 class SendMessageRequest(RequestSchema):
     id: uuid.UUID = Field(description="Sending an id again returns the first result.")
-    body: str = Field(min_length=1, max_length=MAX_BODY_LENGTH)
+    body: str = Field(max_length=MAX_BODY_LENGTH)
     quick_reply_message_id: uuid.UUID | None = Field(
         default=None, description="For a tapped quick reply, the message that offered it."
     )

@@ -4,13 +4,14 @@ import calendar
 import datetime as dt
 import re
 from dataclasses import replace
+from typing import Any
 
 from loadstar.coach.dialogue.acts import normalize_text
 from loadstar.coach.interpretation.slots import extract_all_slots, extract_slots
-from loadstar.coach.interpretation.types import Command, Intent, Slots
+from loadstar.coach.interpretation.types import Command, EquipmentChange, Intent, Slots
 from loadstar.coach.replies import Question, Request, create_mention, create_request
 from loadstar.exercises.catalogue import load_catalogue
-from loadstar.exercises.types import BodyRegion, Muscle
+from loadstar.exercises.types import BodyRegion, Equipment, Muscle
 
 # The slots that a follow-up can change. A number with no unit goes to a numeric one.
 _AMENDABLE_SLOTS = {
@@ -26,7 +27,7 @@ _AMENDABLE_SLOTS = {
     Intent.SKIP_SESSION: ("session_date",),
     Intent.CHANGE_SCHEDULE: ("days_per_week", "duration_minutes", "weekdays"),
     Intent.CHANGE_EQUIPMENT: ("scope",),
-    Intent.START_LIFE_MODE: ("end_date",),
+    Intent.START_LIFE_MODE: ("end_date", "equipment_change"),
     Intent.REPORT_INJURY: ("body_region",),
     Intent.REPORT_RECOVERY: ("body_region",),
     Intent.ASK_REASON: ("exercise",),
@@ -76,7 +77,7 @@ _FRAGMENT_WORDS = frozenset(
     abs arms legs knees mon tue tues wed thu thur thurs fri sat sun
     """.split()  # noqa: SIM905 (a list literal would take a line per word)
     + [name.lower() for name in (*calendar.day_name, *calendar.month_name, *calendar.month_abbr)]
-    + [*Muscle, *BodyRegion]
+    + [*Muscle, *BodyRegion, *Equipment]
 )
 
 
@@ -100,9 +101,16 @@ def complete_request(
     if has_other_intent and not is_fragment(text, today):
         return None
     answer = _extract_follow_up_slots(request, (slot_name,), text, today)
-    if not _has_value(answer, slot_name):
+    # A life mode takes several answers, which may come in any order. Starting over would lose them.
+    is_same_period = request.intent == Intent.START_LIFE_MODE and any(
+        command.intent == request.intent and command.slots.mode in (None, request.slots.mode)
+        for command in commands
+    )
+    if not _has_value(answer, slot_name) and not is_same_period:
         return None
-    return replace(request, slots=_copy_slots(answer, request.slots, [slot_name]))
+    names = [slot_name, *(("end_date", "equipment_change") if is_same_period else ())]
+    stated_names = [name for name in names if _has_value(answer, name)]
+    return replace(request, slots=_copy_slots(answer, request.slots, stated_names))
 
 
 def amend_request(request: Request, text: str, today: dt.date) -> Request | None:
@@ -157,8 +165,9 @@ def _extract_follow_up_slots(
     slots = extract_all_slots(text, today)
     if "replacement" in slot_names:
         slots = replace(slots, replacement=slots.replacement or slots.exercise)
-    if "equipment_change" in slot_names:
-        return extract_slots(Intent.CHANGE_EQUIPMENT, text, today)
+    if "equipment_change" in slot_names and slots.equipment and not slots.missing_equipment:
+        # The question is what there is, so a list is complete.
+        slots = replace(slots, equipment_change=EquipmentChange.ONLY)
     if re.search(r"\b(?:just|only)\b", text.lower()) and slots.scope and "scope" in slot_names:
         slots = replace(slots, session_date=None)
     return _assign_number(slots, request, slot_names)
@@ -181,12 +190,12 @@ def _assign_number(slots: Slots, request: Request, slot_names: tuple[str, ...]) 
     else:
         # The handler asks whether it means sets, reps or weight.
         return slots
-    values: dict[str, object] = {name: number if name == "weight" else round(number)}
+    values: dict[str, Any] = {name: number if name == "weight" else round(number)}
     if name == "weight":
         # After "add 5 kg", "make it 10" is a difference and "make it 100" is not.
         is_difference = previous.is_weight_difference and number <= 4 * (previous.weight or 0)
         values |= {"weight_unit": previous.weight_unit, "is_weight_difference": is_difference}
-    return Slots(**(vars(slots) | values))
+    return replace(slots, **values)
 
 
 def _has_value(slots: Slots, name: str) -> bool:

@@ -14,6 +14,8 @@ from loadstar.exercises.catalogue import load_catalogue
 from loadstar.training.proposals.models import ProposalStatus
 from loadstar.training.proposals.service import decline_proposal
 
+# After one of these, "forget that" deletes the note that it stored.
+_NOTE_INTENTS = (Intent.STATE_CONSTRAINT, Intent.STATE_PREFERENCE)
 EMERGENCY_REMINDER = (
     "I can’t judge this from here, and your safety matters more than any session. "
     "Please get help now. Training can wait."
@@ -29,6 +31,11 @@ def answer_dialogue_act(
         case DialogueAct.AFFIRM:
             return _answer_yes(context, dialogue)
         case DialogueAct.DENY | DialogueAct.CANCEL:
+            request = dialogue.last_request
+            is_note = request and request.intent in _NOTE_INTENTS and not dialogue.question
+            if request and is_note and "forget" in text.lower():
+                deletion = create_request(Intent.DELETE_MEMORY, text=request.text)
+                return run_requests(context, [deletion])
             return _answer_no(context, dialogue)
         case DialogueAct.UNDO:
             return _answer_undo(context, dialogue)

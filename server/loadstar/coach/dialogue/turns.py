@@ -31,6 +31,7 @@ from loadstar.training.proposals.models import ProposalStatus
 from loadstar.training.proposals.service import decline_proposal
 
 MAX_ANSWER_WORD_COUNT = 6
+_QUESTION_PATTERN = "^(?:whats?|why|how|when|which|is|are|does|do i|should)"
 
 
 def take_turn(context: CoachContext, dialogue: DialogueState, text: str) -> Turn:
@@ -63,7 +64,8 @@ def _answer_unclear_message(
     if dialogue.question:
         return repeat_options(context, dialogue, "dialogue.answer_not_understood")
     search = search_articles(text)
-    if search.article and search.is_close_match:
+    is_question = "?" in text or contains_pattern(text, _QUESTION_PATTERN)
+    if is_question and search.article and search.is_close_match:
         return run_requests(context, [create_request(Intent.ASK_CONCEPT, text=text)])
     guesses = create_requests(interpretation.guesses, dialogue.exercise_id, context.today)
     reply = offer_guesses(context, guesses, text)

@@ -19,7 +19,7 @@ from loadstar.training.engine.units import convert_to_kg
 _PRESETS: tuple[tuple[str, tuple[Equipment, ...], str | None], ...] = (
     ("No equipment", (), "^(?:nothing|none)|no (?:equipment|gym)$"),
     ("Dumbbells only", (Equipment.DUMBBELLS,), None),
-    ("Dumbbells and a bench", (Equipment.DUMBBELLS, Equipment.BENCH), None),
+    ("Dumbbells and a bench", (Equipment.DUMBBELLS, Equipment.BENCH), "hotel gym$"),
     ("Bands only", (Equipment.BANDS,), None),
     ("A full gym", tuple(Equipment), "everything|(?:full|proper|normal|regular) gym"),
 )

@@ -9,7 +9,6 @@ from loadstar.coach.handlers.drafts import draft_plan_change, join_sentences
 from loadstar.coach.handlers.equipment import ask_for_equipment, read_equipment
 from loadstar.coach.handlers.lookup import describe_session
 from loadstar.coach.interpretation.types import EquipmentChange, Intent
-from loadstar.coach.interpretation.types import LifeModeKind as StatedMode
 from loadstar.coach.replies import (
     Question,
     QuickReply,
@@ -42,12 +41,12 @@ _EXTENSION_PATTERN = r"another|more (?:days?|weeks?)|extra|extend\w*(?: \w+){0,3
 
 def start_life_mode(context: CoachContext, request: Request) -> Reply:
     current = get_unfinished_life_mode(context.state.overrides, context.today)
-    stated_mode = request.slots.mode or (current.mode if current else None)
-    if stated_mode is None and request.slots.equipment_change:
-        stated_mode = LifeModeKind.TRAVEL
-    if stated_mode is None:
+    mode = request.slots.mode or (current.mode if current else None)
+    if mode is None and request.slots.equipment_change:
+        mode = LifeModeKind.TRAVEL
+    if mode is None:
         return _ask_for_mode(context, request)
-    mode = LifeModeKind(stated_mode)
+    request = update_slots(request, mode=mode)
     if current and current.mode == mode:
         return _change_life_mode(context, request, current)
     if mode == LifeModeKind.ILLNESS and request.is_full_rest is None:
@@ -158,8 +157,7 @@ def _propose_life_mode(context: CoachContext, operation: StartLifeMode) -> Reply
 
 def _ask_for_mode(context: CoachContext, request: Request) -> Reply:
     chips = tuple(
-        QuickReply(label, update_slots(request, mode=StatedMode(mode)))
-        for mode, label in _MODE_LABELS.items()
+        QuickReply(label, update_slots(request, mode=mode)) for mode, label in _MODE_LABELS.items()
     )
     return Reply(context.render("life_modes.ask_mode"), chips, question=Question(request, "mode"))
 
@@ -204,7 +202,7 @@ def _ask_for_end_date(context: CoachContext, request: Request, start_date: dt.da
         QuickReply(label, update_slots(request, end_date=start_date + dt.timedelta(days=day_count)))
         for label, day_count in _DURATION_OPTIONS.items()
     )
-    is_ill = request.slots.mode == StatedMode.ILLNESS
+    is_ill = request.slots.mode == LifeModeKind.ILLNESS
     return Reply(
         join_sentences(problem, context.render("life_modes.ask_end")),
         chips,

@@ -12,7 +12,7 @@ from loadstar.coach.handlers.drafts import (
     get_minute_limit,
     join_sentences,
 )
-from loadstar.coach.handlers.limits import check_counts, offer_longer_sessions
+from loadstar.coach.handlers.limits import check_counts, check_usual_sets, offer_longer_sessions
 from loadstar.coach.handlers.lookup import (
     Occurrence,
     ask_for_exercise,
@@ -59,6 +59,8 @@ def change_prescription(context: CoachContext, request: Request) -> Reply:
         )
         return Reply(text, options, exercise_id=occurrence.exercise.id)
     check_counts(occurrence.exercise, operation.set_count, operation.reps)
+    if operation.set_count is not None:
+        check_usual_sets([occurrence.session])
     if operation.kg is not None and not request.is_confirmed:
         _check_weight(context, operation.kg)
         if question := _question_weight(context, request, occurrence, operation.kg):

@@ -145,7 +145,7 @@ def _format_label(item: MemoryItem) -> str:
 
 
 def _get_quotable_text(item: MemoryItem) -> str:
-    """A note holds the user's words, which the coach does not repeat if they shame."""
+    """A note holds the user's words, which the coach repeats only if they pass the filter."""
     return "A note in your own words" if contains_shaming_term(item.text) else item.text
 
 

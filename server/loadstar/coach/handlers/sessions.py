@@ -36,6 +36,7 @@ from loadstar.training.engine.plan import ResolvedSession
 
 MINUTE_OPTIONS = (45, 30, 20, 15, 10)
 MAX_OPTION_COUNT = 3
+MAX_SUGGESTED_SHIFT = dt.timedelta(days=6)
 
 
 def shorten_session(context: CoachContext, request: Request) -> Reply:
@@ -75,7 +76,7 @@ def move_session(context: CoachContext, request: Request) -> Reply:
     if session is None:
         return _report_rest_day(context, request)
     date = request.slots.session_date
-    if date is None or date == session.date:
+    if date is None:
         return _ask_for_date(context, request, session)
     try:
         proposal = draft_session_change(context, session, MoveSession("move_session", date))
@@ -104,9 +105,14 @@ def skip_session(context: CoachContext, request: Request) -> Reply:
     proposal = draft_session_change(context, session, SkipSession("skip_session"))
     move = create_request(Intent.MOVE_SESSION, Slots(source_date=session.date))
     shorten = create_request(Intent.SHORTEN_SESSION, Slots(session_date=session.date))
+    lighten = create_request(Intent.REQUEST_DELOAD, Slots(session_date=session.date))
     return Reply(
         context.render("session_changes.skip", session=describe_session(context, session)),
-        (QuickReply("Move it instead", move), QuickReply("Do a short one instead", shorten)),
+        (
+            QuickReply("Move it instead", move),
+            QuickReply("Make it shorter", shorten),
+            QuickReply("Make it lighter", lighten),
+        ),
         proposal=proposal,
     )
 
@@ -194,11 +200,14 @@ def _ask_for_date(
     context: CoachContext, request: Request, session: ResolvedSession, problem: str = ""
 ) -> Reply:
     today, state = context.today, context.state
-    taken_dates = {item.date for item in (*context.sessions, *state.started_sessions)}
+    taken_dates = {item.date for item in context.sessions}
+    taken_dates.update(item.date for item in state.started_sessions)
     free_dates = [
         date
         for date in (today + offset * ONE_DAY for offset in range(HORIZON_DAYS))
-        if date not in taken_dates and date.weekday() not in state.profile.blocked_weekdays
+        if date not in taken_dates
+        and abs(date - session.date) <= MAX_SUGGESTED_SHIFT
+        and date.weekday() not in state.profile.blocked_weekdays
     ]
     nearest = sorted(free_dates, key=lambda date: abs(date - session.date))[:MAX_OPTION_COUNT]
     request = update_slots(request, source_date=session.date)

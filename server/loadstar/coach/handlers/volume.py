@@ -9,7 +9,7 @@ from loadstar.coach.handlers.drafts import (
     format_names,
     join_sentences,
 )
-from loadstar.coach.handlers.limits import MAX_SET_COUNT, offer_longer_sessions
+from loadstar.coach.handlers.limits import MAX_SET_COUNT, check_usual_sets, offer_longer_sessions
 from loadstar.coach.handlers.lookup import list_planned_ids, list_rotation
 from loadstar.coach.interpretation.types import Direction, Slots
 from loadstar.coach.replies import Question, QuickReply, Reply, Request, update_slots
@@ -40,6 +40,7 @@ def change_volume(context: CoachContext, request: Request) -> Reply:
     muscles = slots.muscles or ((slots.muscle,) if slots.muscle else ())
     if not muscles:
         return _ask_for_muscle(context, request)
+    check_usual_sets(list_rotation(context))
     difference = _read_difference(context, slots, muscles[0])
     if difference == 0:
         return Reply(f"You already get about {slots.set_count} sets a week for your {muscles[0]}.")

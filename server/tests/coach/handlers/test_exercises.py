@@ -1,0 +1,139 @@
+import pytest
+
+from loadstar.coach.interpretation.types import Direction, Intent, Scope
+from loadstar.exercises.types import Muscle
+from loadstar.training.engine.units import KG_PER_LB
+from tests.coach.helpers import list_changes
+from tests.training.helpers import list_exercise_ids, list_sets, list_weights
+
+
+def test_removal_for_today_stores_no_dislike(chat):
+    chat.approve(chat.request(Intent.REMOVE_EXERCISE, "plank", scope=Scope.TODAY_ONLY))
+
+    assert "plank" not in list_exercise_ids(chat.phone.get_next_session())
+    assert chat.list_notes() == []
+
+
+def test_listed_exercises_share_one_removal(chat):
+    reply = chat.request(Intent.REMOVE_EXERCISE, "plank", "deadlift")
+
+    assert {("plank", None), ("deadlift", None)} <= set(list_changes(reply))
+
+
+def test_unplanned_exercise_offers_similar_planned_one(chat):
+    reply = chat.request(Intent.REMOVE_EXERCISE, "front_squat")
+
+    assert (reply["proposal"], reply["quick_replies"][0]) == (None, "Back squat")
+
+
+def test_swap_chip_proposes_named_alternative(chat):
+    reply = chat.tap(chat.request(Intent.SWAP_EXERCISE, "back_squat"), "Front squat")
+
+    assert ("back_squat", "front_squat") in list_changes(reply)
+
+
+def test_swap_names_missing_equipment(create_chat):
+    chat = create_chat(equipment=["dumbbells"])
+
+    reply = chat.request(Intent.SWAP_EXERCISE, "goblet_squat", replacement_id="leg_press")
+
+    assert "Leg press needs machines" in reply["body"]
+    assert reply["proposal"] is None
+
+
+def test_swap_during_session_applies_to_that_session(chat, first_session):
+    chat.phone.sync(chat.phone.create_start(first_session))
+
+    assert chat.request(Intent.SWAP_EXERCISE, "back_squat")["proposal"]["scope"] == "session"
+
+
+def test_approved_addition_joins_plan(chat):
+    chat.approve(chat.request(Intent.ADD_EXERCISE, "hammer_curl"))
+
+    assert "hammer_curl" in list_exercise_ids(*chat.phone.list_sessions())
+
+
+def test_addition_that_time_limit_trims_is_explained(create_chat):
+    chat = create_chat(session_minutes=20)
+    chat.approve(chat.request(Intent.SHORTEN_SESSION, duration_minutes=10))
+
+    reply = chat.request(Intent.ADD_EXERCISE, "plank", scope=Scope.TODAY_ONLY)
+
+    assert reply["proposal"] is None
+    assert "10 minutes" in reply["body"]
+
+
+def test_adding_planned_exercise_offers_extra_set(chat):
+    reply = chat.request(Intent.ADD_EXERCISE, "bench_press")
+
+    assert (reply["proposal"], reply["quick_replies"][0]) == (None, "Add a set")
+
+
+def test_weight_difference_is_in_users_unit(create_chat):
+    chat = create_chat(weight_unit="lb")
+    expected_kg = chat.phone.get_next_weight() + 10 * KG_PER_LB
+
+    reply = chat.request(
+        Intent.CHANGE_PRESCRIPTION, "back_squat", weight=10, is_weight_difference=True
+    )
+    chat.approve(reply)
+
+    assert chat.phone.get_next_weight() == pytest.approx(expected_kg)
+    assert f"{round(expected_kg / KG_PER_LB)} lb" in reply["body"]
+
+
+def test_weight_far_above_best_is_questioned(chat):
+    chat.phone.perform_squats({"kg": 100, "reps": 5, "rir": 2})
+
+    reply = chat.request(Intent.CHANGE_PRESCRIPTION, "back_squat", weight=140)
+
+    assert reply["proposal"] is None
+    assert "100 kg" in reply["body"]
+
+
+def test_confirmed_weight_is_proposed(chat):
+    chat.request(Intent.CHANGE_PRESCRIPTION, "back_squat", weight=140)
+
+    change = chat.send("yes")["proposal"]["comparison"]["changes"][0]
+
+    assert list_weights(change["after"])[0] == 140
+
+
+def test_direction_alone_moves_weight_one_step(chat):
+    expected_kg = chat.phone.get_next_weight() + 2.5
+
+    chat.approve(
+        chat.request(Intent.CHANGE_PRESCRIPTION, "back_squat", direction=Direction.INCREASE)
+    )
+
+    assert chat.phone.get_next_weight() == expected_kg
+
+
+def test_number_for_hold_is_seconds(chat):
+    chat.approve(chat.request(Intent.CHANGE_PRESCRIPTION, "plank", weight=20))
+
+    assert list_sets(chat.phone.get_next_exercise("plank"))[0]["target_duration_seconds"] == 20
+
+
+@pytest.mark.parametrize("slots", [{"set_count": 11}, {"rep_count": 0}, {"weight": 501}])
+def test_value_out_of_range_is_refused_with_bounds(chat, slots):
+    reply = chat.request(Intent.CHANGE_PRESCRIPTION, "back_squat", **slots)
+
+    assert reply["proposal"] is None
+    assert "I can plan" in reply["body"]
+
+
+def test_current_prescription_gives_no_card(chat):
+    assert chat.request(Intent.CHANGE_PRESCRIPTION, "back_squat", rep_count=5)["proposal"] is None
+
+
+@pytest.mark.parametrize(
+    ("direction", "expected"), [(Direction.INCREASE, 2), (Direction.DECREASE, -2)]
+)
+def test_volume_changes_by_two_sets(create_chat, direction, expected):
+    chat = create_chat(session_minutes=90)
+
+    reply = chat.request(Intent.CHANGE_VOLUME, muscle=Muscle.CHEST, direction=direction)
+
+    before, after = (reply["proposal"]["comparison"][side] for side in ("before", "after"))
+    assert after["working_set_count"] - before["working_set_count"] == expected
