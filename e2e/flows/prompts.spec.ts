@@ -22,6 +22,9 @@ async function listReminderTimes(device: Device): Promise<string[]> {
 test.describe('after a record', () => {
   test.beforeEach(async ({ app, device, server }) => {
     const user = await server.createUserWithHistory();
+    // The jobs that are due for this history would otherwise post messages during the test.
+    await server.runDueJobs();
+    await user.markMessagesRead();
     await device.updateSettings({ notificationPermission: 'granted' });
     await device.launchAppAs(user);
     // Twelve reps at the target weight beat the lift's best estimated max.

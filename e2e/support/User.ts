@@ -8,10 +8,12 @@ import {
   listMemory,
   reportInjury,
   listCoachMessages,
+  markCoachMessagesRead,
   revokeToken,
   sendCoachMessage,
   syncItems,
   type BodyRegion,
+  type CardioSessionResponse,
   type LoggedSetData,
   type LoggedSetResponse,
   type MemoryItemResponse,
@@ -19,6 +21,7 @@ import {
   type ProfileResponse,
   type ProposalRequest,
   type SessionResponse,
+  type StartLifeMode,
   type TokenResponse,
 } from '../../client/api/generated';
 import { createClient, type Client } from '../../client/api/generated/client';
@@ -77,12 +80,26 @@ export class User {
   /** Proposes and approves `operation` as another device would. */
   async changeFirstSession(operation: ProposalRequest['operations'][number]): Promise<void> {
     const { id: sessionId } = await this.getFirstSession();
+    await this.changePlan({ scope: 'session', session_id: sessionId, operations: [operation] });
+  }
+
+  async startLifeMode(lifeMode: Omit<StartLifeMode, 'kind'>): Promise<void> {
+    const operations = [{ kind: 'start_life_mode' as const, ...lifeMode }];
+    await this.changePlan({ scope: 'template', session_id: null, operations });
+  }
+
+  private async changePlan(body: ProposalRequest): Promise<void> {
     const { data: proposal } = await createProposal({
       client: this.client,
       throwOnError: true,
-      body: { scope: 'session', session_id: sessionId, operations: [operation] },
+      body,
     });
     await approveProposal({ client: this.client, path: { proposal_id: proposal.id } });
+  }
+
+  /** This week's walks and runs. */
+  async listCardioSessions(): Promise<CardioSessionResponse[]> {
+    return (await getPlan({ client: this.client, throwOnError: true })).data.cardio_sessions;
   }
 
   /** Leaves the proposal with replacements unanswered. */
@@ -97,6 +114,12 @@ export class User {
   /** The newest page of the coach's thread, newest first. */
   async listMessages(): Promise<MessageResponse[]> {
     return (await listCoachMessages({ client: this.client, throwOnError: true })).data.messages;
+  }
+
+  async markMessagesRead(): Promise<void> {
+    const [newestMessage] = await this.listMessages();
+    if (!newestMessage) return;
+    await markCoachMessagesRead({ client: this.client, body: { message_id: newestMessage.id } });
   }
 
   /** Writes to the coach as another device would. */
