@@ -2,6 +2,7 @@
 
 import asyncio
 import uuid
+from contextlib import suppress
 from enum import IntEnum
 
 import anyio
@@ -51,9 +52,15 @@ async def stream_events(websocket: WebSocket) -> None:
     except* WebSocketDisconnect:
         pass
     except* UnauthorizedError:
-        await websocket.close(CloseCode.UNAUTHORIZED)
+        await _close_socket(websocket, CloseCode.UNAUTHORIZED)
     except* OperationalError:
-        await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
+        await _close_socket(websocket, status.WS_1013_TRY_AGAIN_LATER)
+
+
+async def _close_socket(websocket: WebSocket, code: int) -> None:
+    # The client may have closed the socket while its token was being checked.
+    with suppress(WebSocketDisconnect):
+        await websocket.close(code)
 
 
 async def _receive_frame(websocket: WebSocket) -> str:
