@@ -114,4 +114,5 @@ def _add_performance(history: ExerciseHistory, performance: Performance) -> Exer
         if sum(not item.is_lightened for item in recent) == RECENT_SESSION_COUNT:
             break
         recent.append(earlier)
-    return ExerciseHistory(tuple(recent))
+    older = ExerciseHistory(history.recent[len(recent) - 1 :], history.older_bests)
+    return ExerciseHistory(tuple(recent), older.calculate_bests())

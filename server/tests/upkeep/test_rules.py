@@ -241,3 +241,14 @@ def test_upkeep_keeps_time_and_volume_limits(profile):
     assert all(
         len(day.slots) == len({s.exercise_id for s in day.slots}) for day in state.template.days
     )
+
+
+def test_sets_added_after_a_missed_session_are_not_traded_back():
+    state = create_state(create_profile(weekdays=(0, 1, 3, 4, 5), session_minutes=45))
+    without_last_day = list_set_counts(state)[: -len(state.template.days[-1].slots)]
+    first = run_upkeep(state, without_last_day)
+
+    second = run_upkeep(first.state, week_number=2)
+
+    assert "Hamstrings" in get_changes(first, "sets_added")
+    assert "Hamstrings" not in get_changes(second, "sets_removed")

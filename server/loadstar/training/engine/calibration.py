@@ -2,13 +2,15 @@
 
 from loadstar.exercises.types import Exercise
 from loadstar.training.engine.history import PerformedSet, estimate_one_rep_max, estimate_reps
-from loadstar.training.engine.loads import LoadScale, get_load_scale, is_heavier
+from loadstar.training.engine.loads import LoadScale, get_load_scale
 from loadstar.training.engine.profile import HIGH_BMI, TrainingProfile
 from loadstar.training.engine.targets import Target, TargetRule
 
 FIRST_ESTIMATE_FACTOR = 0.8
 CALIBRATION_FRACTION = 0.75
 MAX_CALIBRATION_REPS = 20
+# If the nearest weight is lighter by more than this, reps make up the difference.
+MAX_ROUNDING_FRACTION = 0.15
 # At this rep count, CALIBRATION_FRACTION of the Epley estimate equals the weight lifted.
 BREAK_EVEN_REPS = 10
 
@@ -43,8 +45,7 @@ def calibrate_target(first_set: PerformedSet, reps: int, scale: LoadScale) -> Ta
         counted_reps = min(first_set.reps, MAX_CALIBRATION_REPS)
         kg = CALIBRATION_FRACTION * estimate_one_rep_max(first_set.kg, counted_reps)
     loadable_kg = scale.round_to_nearest(kg)
-    if is_heavier(kg, scale.max_kg + scale.step_kg / 2):
-        # With no heavier dumbbell, reps make up the difference.
+    if loadable_kg < kg * (1 - MAX_ROUNDING_FRACTION):
         reps = max(
             reps, min(estimate_reps(loadable_kg, kg, reps), first_set.reps, MAX_CALIBRATION_REPS)
         )

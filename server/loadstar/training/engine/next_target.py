@@ -12,10 +12,10 @@ from loadstar.training.engine.calibration import (
     is_load_confirmed,
 )
 from loadstar.training.engine.history import ExerciseHistory, Performance, PerformedSet
-from loadstar.training.engine.loads import LoadScale, get_load_scale
+from loadstar.training.engine.loads import LoadScale, get_load_scale, is_heavier
 from loadstar.training.engine.profile import TrainingProfile
 from loadstar.training.engine.progression import progress_target
-from loadstar.training.engine.reduction import reduce_target
+from loadstar.training.engine.reduction import REDUCTION_FRACTION, reduce_target
 from loadstar.training.engine.targets import Target, TargetRule
 
 REPEAT_AFTER_DAYS = 14
@@ -43,6 +43,8 @@ def calculate_next_target(
         kg = _get_repeat_kg(exercise, last_set)
         if needs_calibration:
             kg = min(kg, calibrate_target(last_set, starting_reps, scale).kg)
+        elif _is_still_reduced(exercise, last_set, history):
+            kg = min(history.calculate_bests().kg, kg / (1 - REDUCTION_FRACTION))
         return _build_reduction(exercise, kg, last_set, scale, TargetRule.REDUCTION_AFTER_BREAK)
     if needs_calibration:
         return calibrate_target(last_set, starting_reps, scale)
@@ -78,6 +80,20 @@ def _get_last_set(
 def _needs_calibration(exercise: Exercise, recent: tuple[Performance, ...]) -> bool:
     is_only_set = len(recent) == 1 and len(recent[0].sets) == 1
     return exercise.has_external_load and is_only_set and not is_load_confirmed(recent[0].sets[0])
+
+
+def _is_still_reduced(exercise: Exercise, last_set: PerformedSet, history: ExerciseHistory) -> bool:
+    """Whether an accessory was climbing back to an earlier weight when the break began.
+
+    Rotation gives accessories a break every other block, and the reductions must not compound.
+    """
+    return (
+        not exercise.is_compound
+        and exercise.has_external_load
+        and not last_set.is_miss
+        and last_set.rir != 0
+        and is_heavier(history.calculate_bests().kg, last_set.kg)
+    )
 
 
 def _get_repeat_kg(exercise: Exercise, last_set: PerformedSet) -> float:

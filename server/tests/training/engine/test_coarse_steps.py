@@ -35,3 +35,10 @@ def test_weight_stack_with_coarse_steps_is_not_generated():
     candidates = list_candidates(MovementPattern.INCLINE_PUSH, profile)
 
     assert "cable_incline_press" not in [exercise.id for exercise in candidates]
+
+
+def test_second_break_does_not_compound_for_an_accessory():
+    sets = (create_working_set(kg, 10, rir=2) for kg in (100, 90, 91))
+    history = create_calibrated_history(*sets, days_ago=35)
+
+    assert calculate_target("calf_press", history, starting_reps=10).kg == 90

@@ -114,7 +114,7 @@ class SetAllocator:
         )
 
     def _list_new_slots(self, muscle: Muscle) -> Iterator[tuple[int, TemplateDay]]:
-        """One for each day that trains the same half of the body and lacks such an accessory."""
+        """One for each day that suits `muscle` and has no accessory for it."""
         profile = self._week.profile
         candidates = (
             exercise
@@ -133,11 +133,7 @@ class SetAllocator:
             has_accessory = any(
                 item.primary_muscle == muscle and not item.is_compound for item in exercises
             )
-            trains_same_half = muscle == Muscle.CORE or any(
-                item.is_compound and (item.primary_muscle in LEG_MUSCLES) == (muscle in LEG_MUSCLES)
-                for item in exercises
-            )
-            if trains_same_half and not has_accessory:
+            if not has_accessory and any(_suits_muscle(item, muscle) for item in exercises):
                 slot = create_slot(accessory, MIN_SET_COUNT, profile)
                 yield index, replace(day, slots=(*day.slots, slot))
 
@@ -178,6 +174,13 @@ class SetAllocator:
 
     def _count_sets_with(self, index: int, day: TemplateDay) -> dict[Muscle, float]:
         return self._week.count_weekly_sets([*self.days[:index], day, *self.days[index + 1 :]])
+
+
+def _suits_muscle(exercise: Exercise, muscle: Muscle) -> bool:
+    """Whether a day with `exercise` is a natural place for an accessory of `muscle`."""
+    if muscle in LEG_MUSCLES:
+        return exercise.is_compound and exercise.primary_muscle in LEG_MUSCLES
+    return muscle in (Muscle.CORE, exercise.primary_muscle, *exercise.secondary_muscles)
 
 
 def _get_exercise(slot: Slot) -> Exercise:

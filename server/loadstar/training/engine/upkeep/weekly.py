@@ -105,10 +105,12 @@ class _Upkeep:
         )
 
     def add_sets(self, logged: Mapping[Muscle, float]) -> None:
+        # Added sets are never surplus, or two muscles would trade the same sets every week.
+        surplus_muscles = {muscle for muscle, count in logged.items() if count > MIN_WEEKLY_SETS}
         allocator = SetAllocator(
             self._week,
             self.template.days,
-            surplus_muscles={muscle for muscle, count in logged.items() if count > MIN_WEEKLY_SETS},
+            surplus_muscles=surplus_muscles - self.template.upkeep.added_set_counts.keys(),
             removable_ids=self._list_removable_ids(logged),
         )
         unserved = [
