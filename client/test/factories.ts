@@ -1,6 +1,7 @@
 import type {
   ExerciseResponse,
   FinishedSessionResponse,
+  LifeModeResponse,
   LoggedSetResponse,
   PlannedExercise,
   PlannedSet,
@@ -171,6 +172,18 @@ export function createPlan(overrides: Partial<PlanResponse> = {}): PlanResponse 
     cardio_sessions: [],
     notices: [],
     life_mode: null,
+    ...overrides,
+  };
+}
+
+/** Defaults to travel from Monday 11 January until Friday 15 January 2027. */
+export function createLifeMode(overrides: Partial<LifeModeResponse> = {}): LifeModeResponse {
+  return {
+    mode: 'travel',
+    start_date: '2027-01-11',
+    end_date: '2027-01-15',
+    is_full_rest: false,
+    equipment: ['dumbbells'],
     ...overrides,
   };
 }

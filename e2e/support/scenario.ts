@@ -1,8 +1,11 @@
-import type { OnboardingRequest } from '../../client/api/generated';
+import type { OnboardingRequest, StartLifeMode } from '../../client/api/generated';
 
 /** Every test starts at this time. With `DEFAULT_ANSWERS` it is the day of "Full body A". */
 export const FIRST_MONDAY = new Date('2026-03-02T09:00:00Z');
 export const FIRST_TUESDAY = new Date('2026-03-03T09:00:00Z');
+export const FIRST_FRIDAY = new Date('2026-03-06T09:00:00Z');
+/** Just after the weekly upkeep falls due. */
+export const FIRST_SUNDAY_EVENING = new Date('2026-03-08T20:01:00Z');
 export const THIRD_MONDAY = new Date('2026-03-16T09:00:00Z');
 
 /** Gives a first session that opens with a back squat, then a bench press. */
@@ -21,6 +24,21 @@ export const DEFAULT_ANSWERS: OnboardingRequest = {
   diet_type: 'omnivore',
   allergies: [],
   disliked_exercise_ids: [],
+};
+
+/** From the first Monday until the first Friday. */
+export const TRAVEL: Omit<StartLifeMode, 'kind'> = {
+  mode: 'travel',
+  start_date: '2026-03-02',
+  end_date: '2026-03-06',
+  equipment: ['dumbbells'],
+  is_full_rest: false,
+};
+export const FULL_REST: typeof TRAVEL = {
+  ...TRAVEL,
+  mode: 'illness',
+  equipment: null,
+  is_full_rest: true,
 };
 
 export function addSeconds(time: Date, seconds: number): Date {

@@ -12,6 +12,7 @@ import {
 } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { goBack } from '@/utils/goBack';
 
 import { InjuryChecks } from './InjuryChecks';
 import { MemoryGroups } from './MemoryGroups';
@@ -23,11 +24,6 @@ export function MemoryScreen() {
   const { data: memory, error, refetch } = useMemoryQuery();
   const refreshControl = usePullToRefresh(refetch);
   const { requestDeletion, dialogs } = useDeleteItem();
-
-  function goBack() {
-    if (router.canGoBack()) router.back();
-    else router.replace('/');
-  }
 
   function renderItems() {
     if (!memory) {

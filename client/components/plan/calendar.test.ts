@@ -1,11 +1,13 @@
-import { createLoggedSet, createSession } from '@/test/factories';
+import { createLifeMode, createLoggedSet, createSession } from '@/test/factories';
 
 import { listWeekStarts, scheduleSessions, selectWeekStart } from './calendar';
 
 const MONDAY = '2027-01-11';
 const TUESDAY = '2027-01-12';
 const WEDNESDAY = '2027-01-13';
+const THURSDAY = '2027-01-14';
 const FRIDAY = '2027-01-15';
+const NEXT_MONDAY = '2027-01-18';
 
 describe('scheduleSessions', () => {
   const rotation = [
@@ -50,6 +52,66 @@ describe('scheduleSessions', () => {
     expect(getDatesByName([...rotation, done], '2027-03-01').A).toBe('2027-03-02');
   });
 
+  it('keeps a moved session on its date', () => {
+    const sessions = [
+      createSession({ name: 'A', date: MONDAY }),
+      createSession({ name: 'Moved', date: THURSDAY }),
+      createSession({ name: 'C', date: FRIDAY }),
+    ];
+
+    expect(getDatesByName(sessions, THURSDAY, { weekdays: [0, 2, 4] })).toEqual({
+      Moved: THURSDAY,
+      A: FRIDAY,
+    });
+  });
+
+  describe('with a life mode', () => {
+    const lifeMode = createLifeMode({ start_date: TUESDAY, end_date: FRIDAY });
+    const before = createSession({ name: 'Before', date: MONDAY });
+    const scaled = createSession({ name: 'Scaled', date: WEDNESDAY, adjustments: ['travel'] });
+    const after = createSession({ name: 'After', date: NEXT_MONDAY });
+
+    it('drops a usual session that was missed before the start', () => {
+      expect(getDatesByName([before, scaled, after], TUESDAY, { lifeMode })).toEqual({
+        Scaled: WEDNESDAY,
+        After: NEXT_MONDAY,
+      });
+    });
+
+    it('moves a missed scaled session without moving the usual ones', () => {
+      expect(getDatesByName([scaled, after], THURSDAY, { lifeMode })).toEqual({
+        Scaled: THURSDAY,
+        After: NEXT_MONDAY,
+      });
+    });
+
+    it('drops the scaled sessions on the return date', () => {
+      expect(getDatesByName([scaled, after], FRIDAY, { lifeMode })).toEqual({ After: NEXT_MONDAY });
+    });
+
+    it('never defers a scaled session to the return date', () => {
+      const started = createSession({ name: 'Started', date: THURSDAY, status: 'in_progress' });
+
+      expect(getDatesByName([started, scaled], THURSDAY, { lifeMode })).toEqual({
+        Started: THURSDAY,
+      });
+    });
+
+    it('keeps a scaled session that is in progress on the return date', () => {
+      const started = { ...scaled, status: 'in_progress' as const };
+
+      expect(getDatesByName([started], FRIDAY, { lifeMode })).toEqual({ Scaled: WEDNESDAY });
+    });
+
+    it('schedules nothing during full rest', () => {
+      const fullRest = { ...lifeMode, mode: 'illness' as const, is_full_rest: true };
+
+      expect(getDatesByName([before, after], WEDNESDAY, { lifeMode: fullRest })).toEqual({
+        After: NEXT_MONDAY,
+      });
+    });
+  });
+
   it('omits a finished session without sets', () => {
     expect(scheduleSessions([createSession({ status: 'done' })], WEDNESDAY)).toEqual([]);
   });
@@ -62,6 +124,10 @@ describe('listWeekStarts', () => {
     ['always includes this week', '2026-11-01', [MONDAY]],
   ])('%s', (_, planDate, expected) => {
     expect(listWeekStarts(WEDNESDAY, planDate)).toEqual(expected);
+  });
+
+  it('reaches the week in which a life mode ends', () => {
+    expect(listWeekStarts(WEDNESDAY, WEDNESDAY, '2027-02-17').at(-1)).toBe('2027-02-15');
   });
 });
 

@@ -8,7 +8,7 @@ import { ChoiceRow } from './ChoiceRow';
 import { SettingProposalSheet } from './SettingProposalSheet';
 import { useSettingProposal } from './useSettingProposal';
 
-/** The server's rule, with age counted in calendar years. */
+/** In calendar years, since the profile holds only the birth year. */
 const MIN_GLP1_AGE = 18;
 const OPTIONS = [
   { value: 'on', label: 'On' },

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { SectionList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +13,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { getItemSet } from '@/sync/mergeSets';
 import type { OutboxItem, OutboxSetItem } from '@/sync/outboxItem';
 import { useOutboxState } from '@/sync/useOutboxState';
+import { goBack } from '@/utils/goBack';
 
 import { DiscardItemDialog } from './DiscardItemDialog';
 import { OutboxItemRow } from './OutboxItemRow';
@@ -31,7 +31,6 @@ function getWaitingNote(isOnline: boolean, hasSendFailed: boolean): string {
 }
 
 export function SyncScreen() {
-  const router = useRouter();
   const insets = useSafeAreaInsets();
   const showToast = useToast();
   const isOnline = useIsOnline();
@@ -62,8 +61,6 @@ export function SyncScreen() {
       .resendItem(item)
       .catch((error) => showToast({ message: getErrorMessage(error), type: 'error' }));
   }
-
-  const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
   return (
     <Screen

@@ -1,0 +1,58 @@
+import { FIRST_SUNDAY_EVENING, FULL_REST } from '../support/scenario';
+import { test } from './fixtures';
+
+test('life-mode-travel', async ({ app, capture, device, server }) => {
+  await device.launchAppAs(await server.createUserWithHistory(), '/life-mode');
+  await app.lifeMode.reviewButton.click();
+  await capture('life-mode-missing-date', app.getText(/^Pick the day/));
+
+  await app.getRadio('1 week').click();
+  await app.getRadio('Home dumbbells').click();
+  await app.lifeMode.reviewButton.click();
+  await capture('life-mode-proposal', app.lifeMode.approveButton);
+
+  await app.lifeMode.approveButton.click();
+  await app.today.startButton.waitFor();
+  await device.launchApp();
+  await capture('life-mode-today', app.today.startButton);
+
+  await app.getButton('Change').click();
+  await capture('life-mode-running', app.getButton('End it today'));
+
+  await device.launchApp('/plan');
+  await capture('life-mode-plan', app.getButton('Change'));
+});
+
+test('life-mode-illness', async ({ app, capture, device, user }) => {
+  await device.launchAppAs(user, '/life-mode?mode=illness');
+  await app.lifeMode.pickReturnDate(FULL_REST.end_date);
+  await capture('life-mode-illness', app.getRadio(/^Full rest/));
+
+  await app.lifeMode.reviewButton.click();
+  await capture('life-mode-rest-proposal', app.lifeMode.approveButton);
+
+  await app.lifeMode.approveButton.click();
+  await capture('life-mode-rest-today', app.getHeading('Rest and get well'));
+
+  await device.launchApp('/plan');
+  await capture('life-mode-rest-plan', app.getText('Usual plan returns'));
+});
+
+test('upkeep-report', async ({ app, capture, device, server }) => {
+  await device.setTime(FIRST_SUNDAY_EVENING);
+  const user = await server.createUserWithHistory();
+  await server.runDueJobs();
+  await device.launchAppAs(user, '/coach');
+  await capture('upkeep-report', app.getHeading(/^Your week from/), { scroll: true });
+});
+
+test('settings-glp1', async ({ app, capture, device, page, user }) => {
+  await device.launchAppAs(user, '/settings');
+  await capture('settings-glp1', app.getText(/^For when you’re taking/), { scroll: true });
+
+  await page
+    .getByRole('radiogroup', { name: 'GLP-1 mode' })
+    .getByRole('radio', { name: 'On' })
+    .click();
+  await capture('settings-glp1-proposal', app.getButton('Approve'));
+});
