@@ -1,9 +1,12 @@
-// Exports the store build's Hermes bundles and generates both native projects, without compiling
-// them: `npm run check:native`.
+// Checks the Kotlin and Swift sources, generates both native projects without compiling them, and
+// exports the store build's Hermes bundles: `npm run check:native`.
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+
+import { checkProjects } from './native/checkProjects';
+import { checkSources } from './native/checkSources';
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 const CLIENT_DIRECTORY = path.join(ROOT_DIRECTORY, 'client');
@@ -59,10 +62,12 @@ function checkPrebuild(temporaryDirectory: string): void {
     path.join(temporaryDirectory, 'node_modules'),
   );
   runExpo(['prebuild', '--no-install', '--platform', 'all'], projectDirectory);
+  checkProjects(projectDirectory);
 }
 
 const temporaryDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'loadstar-native-'));
 try {
+  checkSources(temporaryDirectory);
   checkPrebuild(temporaryDirectory);
   checkExports(temporaryDirectory);
 } finally {

@@ -5,6 +5,7 @@ import type { SetAlert } from '@/lockScreen/alert';
 import { BUTTON_LABELS } from '@/lockScreen/buttons';
 import { getIosModule, IOS_ALERT_ID } from '@/modules/lock-screen';
 
+import type { Clock } from './clock';
 import { showLiveActivity, stopLiveActivity } from './liveActivity';
 import { SESSION_ROUTE, type LockScreen } from './lockScreen';
 import type { KeyValueStorage } from './storage';
@@ -49,14 +50,18 @@ async function scheduleAlert({ title, body, timeMs, buttons }: SetAlert): Promis
 }
 
 /** The Live Activity has no buttons, so they are on a notification. */
-export function createIosLockScreen(storage: KeyValueStorage): LockScreen {
+export function createIosLockScreen(storage: KeyValueStorage, clock: Clock): LockScreen {
   const nativeModule = getIosModule();
-  let silentPrompt: SetAlert | null = null;
+  let currentAlert: SetAlert | null = null;
 
-  // The lock screen omits a notification that arrived while the app was open.
+  // The lock screen omits a notification that arrived while the app was open, so post it again.
   AppState.addEventListener('change', (state) => {
-    if (state !== 'background' || !silentPrompt) return;
-    scheduleAlert(silentPrompt).catch((error) => console.warn('Posting the prompt failed', error));
+    if (state !== 'background' || !currentAlert) return;
+    const isPending = currentAlert.timeMs !== null && currentAlert.timeMs > clock.now().getTime();
+    if (isPending) return;
+    scheduleAlert({ ...currentAlert, timeMs: null }).catch((error) =>
+      console.warn('Posting the prompt failed', error),
+    );
   });
 
   return {
@@ -64,10 +69,10 @@ export function createIosLockScreen(storage: KeyValueStorage): LockScreen {
     clear: () => stopLiveActivity(storage),
 
     async setAlert(alert) {
-      silentPrompt = alert?.timeMs === null ? alert : null;
+      currentAlert = alert;
       await ExpoNotifications.cancelScheduledNotificationAsync(IOS_ALERT_ID);
       await ExpoNotifications.dismissNotificationAsync(IOS_ALERT_ID);
-      const isDeferred = silentPrompt !== null && AppState.currentState !== 'background';
+      const isDeferred = alert?.timeMs === null && AppState.currentState !== 'background';
       if (alert && !isDeferred) await scheduleAlert(alert);
     },
 

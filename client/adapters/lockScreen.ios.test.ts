@@ -4,7 +4,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 
 import { getIosModule, IOS_ALERT_ID } from '@/modules/lock-screen';
 import { createFakeNativeModule } from '@/test/createFakeNativeModule';
-import { createFakeStorage } from '@/test/fakeAdapters';
+import { createFakeStorage, FakeClock } from '@/test/fakeAdapters';
 import { createAlert, createRestingContent, DEADLINE_MS } from '@/test/lockScreenFactories';
 
 import { createIosLockScreen } from './iosLockScreen';
@@ -25,7 +25,8 @@ beforeEach(() => {
 function createLockScreen(storage = createFakeStorage()) {
   const nativeModule = createFakeNativeModule();
   jest.mocked(getIosModule).mockReturnValue(nativeModule);
-  return { nativeModule, storage, lockScreen: createIosLockScreen(storage) };
+  const clock = new FakeClock('2027-01-13T10:00:00Z');
+  return { nativeModule, storage, clock, lockScreen: createIosLockScreen(storage, clock) };
 }
 
 async function changeAppState(state: AppStateStatus) {
@@ -144,6 +145,26 @@ describe('the alert', () => {
 
     expect(ExpoNotifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith(IOS_ALERT_ID);
     expect(ExpoNotifications.dismissNotificationAsync).toHaveBeenCalledWith(IOS_ALERT_ID);
+  });
+
+  it('stays scheduled when the phone is locked during the rest', async () => {
+    await createLockScreen().lockScreen.setAlert(createAlert());
+
+    await changeAppState('background');
+
+    expect(scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('is posted again, silently, when the phone is locked after the rest', async () => {
+    const { lockScreen, clock } = createLockScreen();
+    await lockScreen.setAlert(createAlert());
+    clock.advanceBy(130_000);
+
+    await changeAppState('background');
+
+    expect(scheduleNotificationAsync.mock.lastCall).toMatchObject([
+      { trigger: null, content: { sound: false } },
+    ]);
   });
 
   it('is posted as a silent prompt only once the phone is locked', async () => {

@@ -25,7 +25,7 @@ export function createNativeAdapters(apiBaseUrl: string): Adapters {
     haptics: nativeHaptics,
     httpTransport: getAdapter('xhr'),
     keepAwake: nativeKeepAwake,
-    lockScreen: createNativeLockScreen(nativeStorage),
+    lockScreen: createNativeLockScreen(nativeStorage, systemClock),
     notifications: createNativeNotifications(),
     secureStore: nativeSecureStore,
     socketTransport: openWebSocket,

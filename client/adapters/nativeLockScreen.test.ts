@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { getAndroidModule, getIosModule } from '@/modules/lock-screen';
 import { createFakeNativeModule } from '@/test/createFakeNativeModule';
-import { createFakeStorage } from '@/test/fakeAdapters';
+import { createFakeStorage, FakeClock } from '@/test/fakeAdapters';
 import { createRestingContent } from '@/test/lockScreenFactories';
 
 import { createNativeLockScreen } from './nativeLockScreen';
@@ -17,7 +17,7 @@ function createLockScreen() {
   const nativeModule = createFakeNativeModule();
   jest.mocked(getAndroidModule).mockReturnValue(nativeModule);
   jest.mocked(getIosModule).mockReturnValue(nativeModule);
-  return { nativeModule, lockScreen: createNativeLockScreen(createFakeStorage()) };
+  return { nativeModule, lockScreen: createNativeLockScreen(createFakeStorage(), new FakeClock()) };
 }
 
 it('draws only the surface of the current platform', async () => {

@@ -26,6 +26,11 @@ export class SessionPage extends Region {
     await this.root.getByRole('group', { name: exerciseName, exact: true }).waitFor();
   }
 
+  /** Opens the sheet of the expanded exercise. */
+  async openDetails(exerciseName: string): Promise<void> {
+    await this.getButton(new RegExp(`^${exerciseName} `)).click();
+  }
+
   async skipWarmups(): Promise<void> {
     await this.getButton('Skip warm-ups').click();
     await this.currentSet.getHeading('Set 1').waitFor();

@@ -1,9 +1,8 @@
 import './lockScreen.css';
 
+import { Baloo2_700Bold } from '@expo-google-fonts/baloo-2/700Bold';
 import { format } from 'date-fns';
 import { useFonts } from 'expo-font';
-
-import { Baloo2_700Bold } from '@expo-google-fonts/baloo-2/700Bold';
 
 import { DISPLAY_FONT } from '@/constants/typography';
 import { BUTTON_LABELS, type LockScreenButton } from '@/lockScreen/buttons';
