@@ -33,6 +33,7 @@ from loadstar.coach.answers.reasons.questions import (
     read_trend,
 )
 from loadstar.coach.answers.reasons.targets import explain_change
+from loadstar.coach.answers.reasons.upkeep import explain_exercise_upkeep, explain_latest_upkeep
 from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.answers.unsupported import answer_nutrition
 from loadstar.coach.context import CoachContext
@@ -77,7 +78,7 @@ def _explain_placement(context: CoachContext, request: Request, exercise: Exerci
     if occurrence is None:
         if trend and not is_about_selection and context.state.get_history(exercise.id).recent:
             return None
-        return explain_exercise_approval(context, exercise) or (
+        return _explain_selection(context, exercise) or (
             f"{exercise.name} isn’t in your coming sessions, and I have no recent change to it "
             "on record. Ask me to add it if you’d like it."
         )
@@ -88,7 +89,7 @@ def _explain_placement(context: CoachContext, request: Request, exercise: Exerci
     if contains_pattern(request.text, PAUSE_PATTERN):
         return f"{exercise.name} isn’t paused. It’s next {format_day(session.date, context.today)}."
     if is_about_selection:
-        return explain_exercise_approval(context, exercise) or (
+        return _explain_selection(context, exercise) or (
             f"{exercise.name} is in {session.name} {format_day(session.date, context.today)} to "
             f"train your {exercise.primary_muscle}, and it suits your equipment and experience. "
             "Ask me for a swap if you’d prefer another."
@@ -99,6 +100,11 @@ def _explain_placement(context: CoachContext, request: Request, exercise: Exerci
         return explain_exercise_approval(context, exercise, is_modification=True)
     is_lightened = not LIGHTENING_ADJUSTMENTS.isdisjoint(session.adjustments)
     return explain_adjustments(context, session) if is_lightened and trend != Trend.UP else None
+
+
+def _explain_selection(context: CoachContext, exercise: Exercise) -> str | None:
+    approval = explain_exercise_approval(context, exercise)
+    return approval or explain_exercise_upkeep(context, exercise)
 
 
 def _explain_target(context: CoachContext, request: Request, exercise: Exercise) -> str:
@@ -173,6 +179,11 @@ def _explain_latest_change(context: CoachContext, request: Request) -> Reply:
     approvals = list_approvals(context.db, context.user.id)
     is_about_plan = contains_pattern(request.text, PLAN_PATTERN)
     latest_id = max((change.id for change, _ in changes), default=0)
+    approval_id = approvals[0].decision_id if approvals else 0
+    if is_about_plan and (
+        text := explain_latest_upkeep(context, request.slots.muscles, after_decision_id=approval_id)
+    ):
+        return Reply(text)
     if approvals and (is_about_plan or (trend is None and approvals[0].decision_id > latest_id)):
         return Reply(explain_approval(context, approvals[0]))
     if is_about_plan:

@@ -2,6 +2,7 @@
 
 from loadstar.coach.answers.formatting import format_bullets, format_prescription
 from loadstar.coach.answers.reasons.decisions import Approval, list_approvals
+from loadstar.coach.answers.reasons.upkeep import explain_exercise_upkeep
 from loadstar.coach.context import CoachContext
 from loadstar.coach.wording.formatting import format_body_region, format_count, format_day
 from loadstar.exercises.catalogue import load_catalogue
@@ -85,6 +86,7 @@ def explain_set_count(
     cause = (
         (explain_adjustments(context, session) if is_reduced else None)
         or explain_exercise_approval(context, exercise, is_modification=True)
+        or explain_exercise_upkeep(context, exercise, is_about_sets=True)
         or f"That’s what fits your {context.profile.session_minutes} minutes and a sensible weekly "
         f"total for your {exercise.primary_muscle}."
     )

@@ -1,0 +1,33 @@
+import pytest
+
+from loadstar.coach.interpretation.types import Intent
+from loadstar.exercises.types import Muscle
+from tests.upkeep.helpers import perform_next_session, set_time
+
+
+@pytest.fixture(autouse=True)
+def block_end(phone, clock, run_jobs):
+    """The upkeep after a last week of the block in which only the first session was performed."""
+    set_time(clock, "2027-02-01T09:00")
+    perform_next_session(phone)
+    set_time(clock, "2027-02-07T20:00")
+    run_jobs()
+
+
+def test_rotated_out_exercise_is_explained(ask):
+    reply = ask(Intent.ASK_REASON, "why is the plank gone?", "plank")
+
+    assert "Replaces Plank in Full body A" in reply.text
+
+
+def test_added_set_is_explained(ask):
+    reply = ask(Intent.ASK_REASON, "why more sets of cable fly?", "cable_fly")
+
+    assert "3 sets last week" in reply.text
+
+
+def test_question_about_a_muscle_gets_only_its_change(ask):
+    reply = ask(Intent.ASK_REASON, "why did you add chest sets?", muscles=(Muscle.CHEST,))
+
+    assert reply.text.count("•") == 1
+    assert "3 sets last week" in reply.text
