@@ -1,7 +1,5 @@
 const expoPreset = require('jest-expo/jest-preset');
 
-const ADAPTER_TESTS = '<rootDir>/adapters/*.test.ts';
-
 const sharedConfig = {
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
@@ -19,13 +17,14 @@ module.exports = {
       ...sharedConfig,
       displayName: 'app',
       preset: 'jest-expo',
-      testMatch: ['<rootDir>/**/*.test.{ts,tsx}', `!${ADAPTER_TESTS}`],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/adapters/'],
     },
+    // Adapter tests run on both platforms, unless the file name has one.
     ...['ios', 'android'].map((platform) => ({
       ...sharedConfig,
       displayName: platform,
       preset: `jest-expo/${platform}`,
-      testMatch: [ADAPTER_TESTS],
+      testMatch: ['<rootDir>/adapters/*.test.ts'],
       testPathIgnorePatterns: [platform === 'ios' ? '\\.android\\.' : '\\.ios\\.'],
     })),
   ],

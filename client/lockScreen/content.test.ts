@@ -22,7 +22,7 @@ it('shows the exercise, the set number, the target and the following set', async
     title: 'Back squat',
     heading: 'Now · set 1 of 3',
     detail: '100 kg × 5',
-    followingSet: 'Then Back squat, set 2',
+    followingSet: 'Then set 2',
     rest: null,
     buttons: [{ type: 'logSet' }],
   });
@@ -53,7 +53,7 @@ it('names the next exercise on the last set of this one', async () => {
   await logSet();
   await logSet();
 
-  expect(getContent()?.followingSet).toBe('Then Bench press, set 1');
+  expect(getContent()?.followingSet).toBe('Then Bench press');
 });
 
 it('uses the weight unit', async () => {

@@ -5,11 +5,11 @@ import { getRemainingSeconds, restSchema } from '@/session/rest';
 import {
   findExercise,
   findFollowingSet,
-  formatExerciseAndSet,
+  formatSetNumber,
   formatSetPosition,
 } from '@/session/setPosition';
 import { INACTIVITY_TIMEOUT_MS } from '@/session/state';
-import type { ActiveSession } from '@/session/types';
+import type { ActiveSession, SessionSet } from '@/session/types';
 import { formatCount } from '@/utils/formatCount';
 import { formatSet } from '@/utils/prescription';
 import { isUnusualWeight, parseSetInput } from '@/utils/setInput';
@@ -23,7 +23,7 @@ export const contentSchema = z.object({
   title: z.string(),
   /** "102.5 kg × 5" */
   detail: z.string(),
-  /** "Then Back squat, set 3" */
+  /** "Then set 3" or "Then Bench press" */
   followingSet: z.string().nullable(),
   rest: restSchema.nullable(),
   /** The fraction of the working sets that are logged. */
@@ -42,6 +42,13 @@ interface ContentContext {
   accountId: string;
   unit: WeightUnit;
   now: Date;
+}
+
+function describeFollowingSet(session: ActiveSession, set: SessionSet): string {
+  const followingSet = findFollowingSet(session, set);
+  if (!followingSet) return 'Last set';
+  if (followingSet.exerciseId === set.exerciseId) return `Then ${formatSetNumber(followingSet)}`;
+  return `Then ${findExercise(session, followingSet).details.name}`;
 }
 
 /** Returns null when the lock screen must be empty: without a session, or with an abandoned one. */
@@ -92,12 +99,11 @@ export function buildContent(
 
   const position = formatSetPosition(set, exercise);
   const detail = canLog ? formatSet(result, exercise.details, unit) : 'Tap to check this set';
-  const followingSet = findFollowingSet(session, set);
   return {
     heading: `${rest ? 'Next' : 'Now'} · ${position}`,
     title: exercise.details.name,
     detail,
-    followingSet: followingSet ? `Then ${formatExerciseAndSet(session, followingSet)}` : 'Last set',
+    followingSet: describeFollowingSet(session, set),
     rest,
     progress,
     expiresAtMs,

@@ -18,7 +18,8 @@ export function findFollowingSet(session: ActiveSession, set: SessionSet): Sessi
   return pendingSets.find((other) => other.key !== set.key && !isPassedWarmup(other)) ?? null;
 }
 
-function formatSetNumber(set: SessionSet): string {
+/** "set 2" or "warm-up 1". */
+export function formatSetNumber(set: SessionSet): string {
   return `${set.kind === 'warmup' ? 'warm-up' : 'set'} ${set.order + 1}`;
 }
 

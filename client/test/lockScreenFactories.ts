@@ -10,7 +10,7 @@ export function createRestingContent(
     heading: 'Next · set 2 of 3',
     title: 'Back squat',
     detail: '100 kg × 5',
-    followingSet: 'Then Back squat, set 3',
+    followingSet: 'Then set 3',
     rest: { loggedSetId: 'set-1', deadlineMs: DEADLINE_MS, durationMs: 120_000 },
     progress: 0.25,
     expiresAtMs: DEADLINE_MS + 3_600_000,

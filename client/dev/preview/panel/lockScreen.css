@@ -85,7 +85,8 @@
 }
 
 .lock-following {
-  flex: 0 0 30%;
+  flex: none;
+  max-width: 35%;
   text-align: right;
 }
 
