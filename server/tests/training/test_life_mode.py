@@ -152,3 +152,17 @@ def test_deload_session_started_early_stays_lighter(phone, clock):
     phone.sync(phone.create_start(session))
 
     assert phone.get_session(session)["exercises"] == session["exercises"]
+
+
+def test_deload_session_that_syncs_after_the_deload_moves_no_target(phone, clock):
+    phone.perform_squats(SQUAT)
+    clock.advance(days=7)
+    phone.change_plan({"kind": "start_deload"})
+    offline_items = phone.create_workout(phone.get_next_session_with("back_squat"), {"rir": 3})
+    clock.advance(days=7)
+    phone.get("/plan")
+
+    phone.sync(*offline_items)
+
+    # The next squats are over 14 days later, so they repeat the last full session's weight.
+    assert phone.get_next_weight() == SQUAT["kg"]

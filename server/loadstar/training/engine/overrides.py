@@ -4,13 +4,13 @@ Date ranges include `start_date` and exclude `end_date`, which is the first norm
 """
 
 import datetime as dt
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from typing import Literal, TypeVar
 from uuid import UUID
 
 from loadstar.exercises.types import BodyRegion, Equipment
-from loadstar.training.engine.adjustments import LifeModeKind
+from loadstar.training.engine.adjustments import Adjustment, LifeModeKind
 from loadstar.training.engine.operations import ExerciseOperation
 
 
@@ -131,6 +131,15 @@ def get_unfinished_life_mode(overrides: Iterable[Override], today: dt.date) -> L
     """The life mode that is running or yet to start. There is at most one."""
     life_modes = select_overrides(overrides, LifeMode)
     return next((item for item in life_modes if today < item.end_date), None)
+
+
+def list_period_adjustments(overrides: Sequence[Override], date: dt.date) -> list[Adjustment]:
+    """The life mode and the deload that cover `date`."""
+    life_mode = get_life_mode_on(overrides, date)
+    adjustments = [Adjustment(life_mode.mode)] if life_mode else []
+    if any(item.start_date <= date < item.end_date for item in select_overrides(overrides, Deload)):
+        adjustments.append(Adjustment.DELOAD)
+    return adjustments
 
 
 def has_passed(override: Override, today: dt.date) -> bool:

@@ -15,13 +15,13 @@ from loadstar.training.engine.dates import list_training_dates
 from loadstar.training.engine.errors import PlanError
 from loadstar.training.engine.overrides import (
     DateChange,
-    Deload,
     InjuryCover,
     LifeMode,
     Restriction,
     SessionEdit,
     SessionLimit,
     get_life_mode_on,
+    list_period_adjustments,
     select_overrides,
 )
 from loadstar.training.engine.profile import TrainingProfile
@@ -179,14 +179,10 @@ class _SessionBuilder:
     def _list_adjustments(
         self, date: dt.date, limits: list[SessionLimit]
     ) -> tuple[Adjustment, ...]:
-        deloads = select_overrides(self._state.overrides, Deload)
         applies = {
-            Adjustment.DELOAD: any(item.start_date <= date < item.end_date for item in deloads),
             Adjustment.LOW_ENERGY: any(limit.is_low_energy for limit in limits),
             Adjustment.SHORTENED: any(limit.max_minutes for limit in limits),
             Adjustment.LIMITED_EQUIPMENT: any(limit.restriction for limit in limits),
         }
         adjustments = [adjustment for adjustment, is_applied in applies.items() if is_applied]
-        if life_mode := get_life_mode_on(self._state.overrides, date):
-            adjustments.insert(0, Adjustment(life_mode.mode))
-        return tuple(adjustments)
+        return (*list_period_adjustments(self._state.overrides, date), *adjustments)

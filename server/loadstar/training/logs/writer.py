@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session, defer
 from loadstar.accounts.models import User
 from loadstar.accounts.service import get_local_date
 from loadstar.core.errors import ConflictError, NotFoundError
+from loadstar.training.engine.overrides import list_period_adjustments
 from loadstar.training.engine.plan import SetKind
 from loadstar.training.logs.histories import rebuild_history
 from loadstar.training.logs.models import LoggedSet, SetSource
@@ -141,8 +142,11 @@ class LogWriter:
         self, session: PlannedSession, started_at: dt.datetime, date: dt.date
     ) -> None:
         if session.started_at is None:
-            template = require_program(self._db, self._user.id).template
-            session.template_day = template.get_day(session.sequence)
+            program = require_program(self._db, self._user.id)
+            session.template_day = program.template.get_day(session.sequence)
+            # While the phone was offline, the row may have moved out of its deload or life mode.
+            adjustments = [*list_period_adjustments(program.overrides, date), *session.adjustments]
+            session.adjustments = list(dict.fromkeys(adjustments))
             session.status = SessionStatus.IN_PROGRESS
             session.is_deleted = False
         session.started_at = started_at
