@@ -132,19 +132,22 @@ def refresh_proposals(
     live = [item for item in proposals if item.status == ProposalStatus.PENDING or item.can_undo]
     if not live:
         return
+    state = load_plan(db, user, now).state
+    outdated = [proposal for proposal in live if _is_outdated(db, state, proposal)]
+    if not outdated:
+        return
+
+    # Only a write takes the lock. Another request may have changed things before it was taken.
     lock_user(db, user.id)
     state = load_plan(db, user, now).state
-    for proposal in live:
-        # Another request may have answered it before the lock was taken.
-        db.refresh(proposal, ["status", "applied_change"])
+    for proposal in outdated:
+        db.refresh(proposal, ["status", "applied_change", "resolved_at"])
+        if not _is_outdated(db, state, proposal):
+            continue
         if proposal.status == ProposalStatus.PENDING:
-            if _revalidate(state, proposal) is None:
-                _resolve_proposal(proposal, ProposalStatus.STALE, now)
-        elif proposal.can_undo:
-            try:
-                build_undone_state(db, state, proposal)
-            except PlanError:
-                proposal.applied_change = None
+            _resolve_proposal(proposal, ProposalStatus.STALE, now)
+        else:
+            proposal.applied_change = None
 
 
 def decline_proposal(
@@ -170,6 +173,17 @@ def _resolve_proposal(
     proposal.status = status
     proposal.resolved_at = now
     return proposal
+
+
+def _is_outdated(db: Session, state: PlanState, proposal: ChangeProposal) -> bool:
+    """Whether `proposal` offers an Approve or an Undo that is no longer possible."""
+    if proposal.status == ProposalStatus.PENDING:
+        return _revalidate(state, proposal) is None
+    try:
+        build_undone_state(db, state, proposal)
+    except PlanError:
+        return proposal.can_undo
+    return False
 
 
 def _revalidate(state: PlanState, proposal: ChangeProposal) -> PlanState | None:
