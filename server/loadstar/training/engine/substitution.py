@@ -53,10 +53,14 @@ def find_substitute(
     exercise: Exercise, profile: TrainingProfile, taken_ids: set[str]
 ) -> Exercise | None:
     """The best replacement that suits the user. An accessory never becomes a compound."""
+    # Otherwise a day's row and pulldown could both become a back extension.
+    taken_patterns = {load_catalogue()[taken_id].movement_pattern for taken_id in taken_ids}
+    taken_patterns.discard(exercise.movement_pattern)
     substitutes = (
         other
         for other in rank_replacements(exercise, profile)
         if other.id not in taken_ids
+        and (other.is_compound or other.movement_pattern not in taken_patterns)
         and _is_suitable(other, profile)
         and (exercise.is_compound or not other.is_compound)
     )

@@ -87,3 +87,13 @@ def test_upper_day_with_nothing_left_does_not_become_a_leg_day():
     (slot,) = restrict_day(day, profile).slots
 
     assert load_catalogue()[slot.exercise_id].primary_muscle not in LEG_MUSCLES
+
+
+def test_cover_adds_no_accessory_movement_twice_to_a_session():
+    state = set_injuries(create_state(create_profile(weekdays=(0, 1, 3, 4))), BodyRegion.SHOULDER)
+    cover = Diff(DiffScope.TEMPLATE, None, (CoverInjury("cover_injury", BodyRegion.SHOULDER),))
+
+    exercises = resolve_plan(apply_diff(state, cover)).sessions[0].exercises
+
+    patterns = [load_catalogue()[item.exercise_id].movement_pattern for item in exercises]
+    assert patterns.count("back_extension") == 1
