@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 
 from loadstar.accounts.models import User
 from loadstar.accounts.service import get_local_date, lock_user
+from loadstar.coach.note_cards import withdraw_note_cards
 from loadstar.coach.proactive.injury_checks import close_injury_check
 from loadstar.coach.replies import Reply
 from loadstar.coach.service import create_context, post_coach_message
@@ -80,6 +81,7 @@ def remove_memory_item(
     lock_user(db, user.id)
     item = memory.require_item(db, user.id, item_id)
     body_region = item.body_region
+    withdraw_note_cards(db, item, now)
     memory.remove_item(db, item)
     state = _apply_memory_to_plan(db, user, now)
     if body_region is None:

@@ -25,7 +25,7 @@ _EXERCISE_INTENTS = frozenset(
 # Details that the handlers use beyond the slots of their intent, as in "add 4 sets of dips".
 _DETAIL_SLOTS = {
     Intent.REMOVE_EXERCISE: ("muscles",),
-    Intent.SWAP_EXERCISE: ("muscles", "missing_equipment"),
+    Intent.SWAP_EXERCISE: ("muscles", "missing_equipment", "body_region"),
     Intent.ADD_EXERCISE: ("set_count", "rep_count"),
     Intent.CHANGE_VOLUME: ("set_count", "is_set_count_difference"),
     Intent.CHANGE_EQUIPMENT: ("weight", "weight_unit"),

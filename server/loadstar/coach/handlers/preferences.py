@@ -11,6 +11,7 @@ from loadstar.coach.handlers.notes import (
     save_note,
 )
 from loadstar.coach.interpretation.types import Direction, ExerciseMention, Intent, Sentiment, Slots
+from loadstar.coach.note_cards import withdraw_note_cards
 from loadstar.coach.replies import (
     MEMORY_LINK,
     QuickReply,
@@ -93,6 +94,7 @@ def _remove_opposite_notes(
         opposite_ids = item.disliked_exercise_ids if is_like else item.liked_exercise_ids
         is_covered = bool(opposite_ids) and set(opposite_ids) <= set(exercise_ids)
         if item.kind == MemoryKind.PREFERENCE and is_covered:
+            withdraw_note_cards(context.db, item, context.now)
             remove_item(context.db, item)
             context.discard_cached_plan()
 

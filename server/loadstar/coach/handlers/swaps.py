@@ -107,11 +107,17 @@ def _list_replacements(
     missing = set(slots.missing_equipment)
     is_harder_requested = contains_pattern(request.text, "harder|tougher|challenging")
     preferred_id = exercise.harder_variant_id if is_harder_requested else None
-    return [
+    options = [
         option
         for option in rank_replacements(exercise, context.state.profile, preferred_id)
         if option.id not in taken_ids and missing.isdisjoint(option.required_equipment)
     ]
+    # "Something easier on my back" puts the exercises that spare it first.
+    is_sparing = contains_pattern(
+        request.text, r"eas\w+|gentler?|kinder|friendl\w+|hurts?|bother\w*"
+    )
+    spared_region = slots.body_region if is_sparing else None
+    return sorted(options, key=lambda option: spared_region in option.body_regions)
 
 
 def _resolve_replacement(

@@ -1,6 +1,7 @@
 import pytest
 
 from loadstar.coach.interpretation.types import Direction, Intent, Scope
+from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import Muscle
 from loadstar.training.engine.units import KG_PER_LB
 from tests.coach.helpers import list_changes
@@ -137,3 +138,10 @@ def test_volume_changes_by_two_sets(create_chat, direction, expected):
 
     before, after = (reply["proposal"]["comparison"][side] for side in ("before", "after"))
     assert after["working_set_count"] - before["working_set_count"] == expected
+
+
+def test_swap_spares_named_body_region(chat):
+    reply = chat.request(Intent.SWAP_EXERCISE, "deadlift", text="something easier on my back")
+
+    replacement = load_catalogue()[dict(list_changes(reply))["deadlift"]]
+    assert "lower_back" not in replacement.body_regions

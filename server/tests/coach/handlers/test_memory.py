@@ -155,3 +155,12 @@ def test_deleted_note_affects_no_later_reply(chat):
     ]
     assert "jumping" not in str(replies)
     assert replies[-1]["proposal"]
+
+
+@pytest.mark.parametrize("text", ["nothing overhead", "never on Fridays"])
+def test_deleting_note_withdraws_its_card(chat, text):
+    card = chat.request(Intent.STATE_CONSTRAINT, text=text)
+
+    chat.request(Intent.DELETE_MEMORY, text=f"forget {text}")
+
+    assert chat.get_status(card) == "declined"
