@@ -10,7 +10,7 @@ test('approved travel scales Today and shows its return date', async ({ app, dev
 
   await app.lifeMode.approveChanges();
 
-  await expect(app.getText('Your usual plan returns Mon 9 Mar')).toBeVisible();
+  await expect(app.getText('Usual plan returns Mon 9 Mar')).toBeVisible();
   await expect(app.today.startButton).toBeVisible();
   await expect(app.today.getExercise('Back squat')).toBeHidden();
 });
@@ -24,7 +24,7 @@ test('a running life mode can be extended from its banner', async ({ app, device
   await app.lifeMode.approveChanges();
 
   await expect(app.today.startButton).toBeVisible();
-  await expect(app.getText('Your usual plan returns Fri 13 Mar')).toBeVisible();
+  await expect(app.getText('Usual plan returns Fri 13 Mar')).toBeVisible();
 });
 
 test('ending full rest early brings today’s session back', async ({ app, device, user }) => {
@@ -41,7 +41,7 @@ test('ending full rest early brings today’s session back', async ({ app, devic
 test('the usual plan returns on its date while offline', async ({ app, device, user }) => {
   await user.startLifeMode(TRAVEL);
   await device.launchAppAs(user);
-  await app.getText(/^Your usual plan returns/).waitFor();
+  await app.getText(/^Usual plan returns/).waitFor();
   await device.setOffline(true);
   await device.setTime(FIRST_FRIDAY);
 
@@ -49,7 +49,7 @@ test('the usual plan returns on its date while offline', async ({ app, device, u
 
   await expect(app.today.startButton).toBeVisible();
   await expect(app.getText('Travel plan')).toHaveCount(0);
-  await expect(app.getText(/^Your usual plan returns/)).toBeHidden();
+  await expect(app.getText(/^Usual plan returns/)).toBeHidden();
 });
 
 test('the weekly upkeep posts its report in the thread', async ({ app, device, server }) => {

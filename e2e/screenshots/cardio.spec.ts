@@ -1,5 +1,15 @@
-import { addSeconds, FIRST_MONDAY } from '../support/scenario';
+import { addSeconds, FIRST_MONDAY, FIRST_SATURDAY } from '../support/scenario';
 import { test } from './fixtures';
+
+test('cardio-planned', async ({ app, capture, device, server }) => {
+  await device.setTime(FIRST_SATURDAY);
+  await device.launchAppAs(await server.createUserWithHistory());
+  await capture('cardio-planned', app.getButton(/^Start (walk|run)$/));
+
+  await app.getButton(/^Start (walk|run)$/).click();
+  await app.getButton('Pause').click();
+  await capture('cardio-paused', app.getButton('Resume'));
+});
 
 test('cardio', async ({ app, capture, device, server }) => {
   await device.launchAppAs(await server.createUserWithHistory());

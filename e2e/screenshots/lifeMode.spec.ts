@@ -25,9 +25,9 @@ test('life-mode-travel', async ({ app, capture, device, server }) => {
 
 test('life-mode-illness', async ({ app, capture, device, user }) => {
   await device.launchAppAs(user, '/life-mode?mode=illness');
-  await app.lifeMode.pickReturnDate(FULL_REST.end_date);
   await capture('life-mode-illness', app.getRadio(/^Full rest/));
 
+  await app.lifeMode.pickReturnDate(FULL_REST.end_date);
   await app.lifeMode.reviewButton.click();
   await capture('life-mode-rest-proposal', app.lifeMode.approveButton);
 
@@ -43,7 +43,7 @@ test('upkeep-report', async ({ app, capture, device, server }) => {
   const user = await server.createUserWithHistory();
   await server.runDueJobs();
   await device.launchAppAs(user, '/coach');
-  await capture('upkeep-report', app.getHeading(/^Your week from/), { scroll: true });
+  await capture('upkeep-report', app.getHeading(/^Your week from/));
 });
 
 test('settings-glp1', async ({ app, capture, device, page, user }) => {

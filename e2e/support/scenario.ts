@@ -4,6 +4,7 @@ import type { OnboardingRequest, StartLifeMode } from '../../client/api/generate
 export const FIRST_MONDAY = new Date('2026-03-02T09:00:00Z');
 export const FIRST_TUESDAY = new Date('2026-03-03T09:00:00Z');
 export const FIRST_FRIDAY = new Date('2026-03-06T09:00:00Z');
+export const FIRST_SATURDAY = new Date('2026-03-07T09:00:00Z');
 /** Just after the weekly upkeep falls due. */
 export const FIRST_SUNDAY_EVENING = new Date('2026-03-08T20:01:00Z');
 export const THIRD_MONDAY = new Date('2026-03-16T09:00:00Z');

@@ -11,6 +11,7 @@ const STEP_MINUTES = 5;
 interface MinutesFormProps {
   initialMinutes: number;
   submitLabel: string;
+  submitVariant?: 'primary' | 'secondary';
   isSubmitting: boolean;
   onSubmit: (minutes: number) => void;
 }
@@ -18,6 +19,7 @@ interface MinutesFormProps {
 export function MinutesForm({
   initialMinutes,
   submitLabel,
+  submitVariant,
   isSubmitting,
   onSubmit,
 }: MinutesFormProps) {
@@ -47,7 +49,7 @@ export function MinutesForm({
       <Button
         label={submitLabel}
         icon="checkmark"
-        variant="secondary"
+        variant={submitVariant}
         loading={isSubmitting}
         onPress={submitMinutes}
       />

@@ -84,6 +84,7 @@ export function NewCardioScreen({ planned, onLogged }: NewCardioScreenProps) {
         <MinutesForm
           initialMinutes={planned?.minutes ?? DEFAULT_MINUTES}
           submitLabel={`Log ${type}`}
+          submitVariant="secondary"
           isSubmitting={isWriting}
           onSubmit={(minutes) => runWrite(() => logSession(minutes))}
         />

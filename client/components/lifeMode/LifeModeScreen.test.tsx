@@ -47,7 +47,7 @@ it('proposes travel with its dates and equipment', async () => {
 
 it('defaults illness to full rest', async () => {
   const findProposedOperation = await renderScreen();
-  await pressControl('radio', 'Ill');
+  await pressControl('radio', 'Unwell');
   await pressControl('radio', '3 days');
 
   await pressControl('button', 'See my week');
@@ -60,6 +60,7 @@ it('shows a rest in place of each session under full rest', async () => {
   const after = { ...before, sessions: [], session_names: [], working_set_count: 0 };
   const comparison = createComparison({ after, changes: [] });
   await renderScreen(null, createProposal({ scope: 'template', comparison }));
+  await pressControl('radio', 'Unwell');
   await pressControl('radio', '3 days');
 
   await pressControl('button', 'See my week');
@@ -75,6 +76,15 @@ it('asks for a missing return date', async () => {
   await pressControl('button', 'See my week');
 
   expect(await screen.findByText('Pick the day your usual plan comes back.')).toBeOnTheScreen();
+});
+
+it('asks which equipment a trip has', async () => {
+  await renderScreen();
+  await pressControl('radio', '3 days');
+
+  await pressControl('button', 'See my week');
+
+  expect(await screen.findByText('Choose the equipment you’ll have there.')).toBeOnTheScreen();
 });
 
 it.each([

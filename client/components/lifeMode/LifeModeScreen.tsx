@@ -1,16 +1,23 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useRef, useState } from 'react';
+import { useController, useForm, type FieldErrors } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
-import type { LifeModeKind, PlanResponse, ProposalResponse } from '@/api/generated';
+import type { LifeModeKind, PlanResponse } from '@/api/generated';
 import { usePlanQuery } from '@/api/plan';
 import { useProfileQuery } from '@/api/profile';
 import { EquipmentField } from '@/components/profile/EquipmentField';
 import { useUndoToast } from '@/components/proposals/useUndoToast';
 import { SettingFormScreen } from '@/components/settings/SettingFormScreen';
-import { ErrorState, ListSkeleton, Screen, ScreenHeader, Text } from '@/components/ui';
+import {
+  ErrorState,
+  ListSkeleton,
+  Screen,
+  ScreenHeader,
+  Text,
+  type ScreenScrollRef,
+} from '@/components/ui';
 import { useToday } from '@/hooks/useToday';
 import { addDaysToDate } from '@/utils/dates';
 import { goBack } from '@/utils/goBack';
@@ -59,7 +66,7 @@ function LifeModeForm({ plan, initialMode }: LifeModeScreenProps & { plan: PlanR
     mode: initialMode ?? current?.mode ?? 'travel',
     start_date: current?.start_date ?? today,
     end_date: current?.end_date ?? null,
-    equipment: current?.equipment ?? usualEquipment,
+    equipment: current?.mode === 'travel' ? (current.equipment ?? usualEquipment) : null,
     is_full_rest: current?.mode === 'illness' ? current.is_full_rest : true,
   };
   const form = useForm({ resolver: zodResolver(createLifeModeSchema(today)), defaultValues });
@@ -71,8 +78,11 @@ function LifeModeForm({ plan, initialMode }: LifeModeScreenProps & { plan: PlanR
     rules: { deps: 'end_date' },
   }).field;
   const endDate = useController({ control, name: 'end_date' });
-  const equipment = useController({ control, name: 'equipment' }).field;
+  const equipment = useController({ control, name: 'equipment' });
   const fullRest = useController({ control, name: 'is_full_rest' }).field;
+
+  const scrollRef = useRef<ScreenScrollRef>(null);
+  const fieldOffsetsRef = useRef({ end_date: 0, equipment: 0 });
 
   const isRunning = isLifeModeDate(current, today);
   const firstDate = startDate.value > today ? startDate.value : today;
@@ -82,13 +92,20 @@ function LifeModeForm({ plan, initialMode }: LifeModeScreenProps & { plan: PlanR
       ? listReturnChoices(current.end_date, maxDate, '+')
       : listReturnChoices(firstDate, maxDate);
 
+  function scrollToError(errors: FieldErrors<LifeModeValues>) {
+    const y = fieldOffsetsRef.current[errors.end_date ? 'end_date' : 'equipment'];
+    scrollRef.current?.scrollTo({ y });
+  }
+
   return (
     <SettingFormScreen
       title={TITLE}
       form={form}
+      scrollRef={scrollRef}
+      onInvalid={scrollToError}
       submitLabel={current ? undefined : 'See my week'}
       canSubmitUnchanged={mode.value !== current?.mode}
-      onApproved={(proposal: ProposalResponse) => showUndoToast(proposal.title, proposal)}
+      onApproved={(proposal) => showUndoToast(proposal.title, proposal)}
       onClose={goBack}
       renderHeader={(proposeChange) =>
         current && (
@@ -101,6 +118,9 @@ function LifeModeForm({ plan, initialMode }: LifeModeScreenProps & { plan: PlanR
       }
     >
       <ModeField value={mode.value} onChange={mode.onChange} />
+      {mode.value === 'illness' && (
+        <RestField isFullRest={fullRest.value} onChange={fullRest.onChange} />
+      )}
       {!isRunning && (
         <DateField
           label="Starts"
@@ -111,24 +131,32 @@ function LifeModeForm({ plan, initialMode }: LifeModeScreenProps & { plan: PlanR
           onChange={startDate.onChange}
         />
       )}
-      <DateField
-        label="Usual plan returns"
-        value={endDate.field.value}
-        minDate={addDaysToDate(firstDate, 1)}
-        maxDate={maxDate}
-        choices={returnChoices}
-        error={endDate.fieldState.error?.message}
-        onChange={endDate.field.onChange}
-      />
-      {mode.value === 'illness' && (
-        <RestField isFullRest={fullRest.value} onChange={fullRest.onChange} />
-      )}
+      <View
+        onLayout={({ nativeEvent }) => (fieldOffsetsRef.current.end_date = nativeEvent.layout.y)}
+      >
+        <DateField
+          label="Usual plan returns"
+          value={endDate.field.value}
+          minDate={addDaysToDate(firstDate, 1)}
+          maxDate={maxDate}
+          choices={returnChoices}
+          error={endDate.fieldState.error?.message}
+          onChange={endDate.field.onChange}
+        />
+      </View>
       {mode.value === 'travel' && (
-        <View className="gap-2">
+        <View
+          className="gap-2"
+          onLayout={({ nativeEvent }) => (fieldOffsetsRef.current.equipment = nativeEvent.layout.y)}
+        >
           <Text role="heading" variant="heading">
             Equipment there
           </Text>
-          <EquipmentField value={equipment.value} onChange={equipment.onChange} />
+          <EquipmentField
+            value={equipment.field.value}
+            error={equipment.fieldState.error?.message}
+            onChange={equipment.field.onChange}
+          />
         </View>
       )}
     </SettingFormScreen>

@@ -11,8 +11,8 @@ export interface LifeModeValues {
   mode: LifeModeKind;
   start_date: string;
   end_date: string | null;
-  /** Sent for travel only. */
-  equipment: Equipment[];
+  /** Sent for travel only. Null until the user has chosen. */
+  equipment: Equipment[] | null;
   /** Sent for illness only. */
   is_full_rest: boolean;
 }
@@ -45,6 +45,13 @@ export function createLifeModeSchema(today: string): z.ZodType<StartLifeMode, Li
     .superRefine((values, context) => {
       const message = getEndDateError(values, today);
       if (message) context.addIssue({ code: 'custom', path: ['end_date'], message });
+      if (values.mode === 'travel' && values.equipment === null) {
+        context.addIssue({
+          code: 'custom',
+          path: ['equipment'],
+          message: 'Choose the equipment you’ll have there.',
+        });
+      }
     })
     .transform((values) =>
       zStartLifeMode.parse({

@@ -17,7 +17,7 @@ export const LIFE_MODES: Record<LifeModeKind, LifeModeText> = {
     description: 'Shorter sessions, built from the equipment you’ll have there.',
   },
   illness: {
-    label: 'Ill',
+    label: 'Unwell',
     planName: 'Recovery plan',
     icon: 'medkit-outline',
     description: 'Getting well comes first. Your first session back is 10% lighter.',
@@ -60,5 +60,5 @@ export function formatLifeModeTitle(lifeMode: LifeModeResponse, today: string): 
 }
 
 export function formatReturnDate(lifeMode: LifeModeResponse): string {
-  return `Your usual plan returns ${formatShortDate(lifeMode.end_date)}`;
+  return `Usual plan returns ${formatShortDate(lifeMode.end_date)}`;
 }

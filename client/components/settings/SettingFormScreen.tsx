@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useCallback, useEffect, useState, type ReactNode, type RefObject } from 'react';
+import type { FieldErrors, FieldValues, UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 
 import type { ProposalResponse } from '@/api/generated';
-import { Banner, Button, Screen, ScreenHeader } from '@/components/ui';
+import { Banner, Button, Screen, ScreenHeader, type ScreenScrollRef } from '@/components/ui';
 import { useToast } from '@/context/ToastContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
@@ -16,6 +16,8 @@ interface SettingFormScreenProps<Values extends FieldValues, Output extends Sett
   title: string;
   form: UseFormReturn<Values, unknown, Output>;
   children: ReactNode;
+  scrollRef?: RefObject<ScreenScrollRef | null>;
+  onInvalid?: (errors: FieldErrors<Values>) => void;
   submitLabel?: string;
   canSubmitUnchanged?: boolean;
   /** Content above the fields, which can propose a change other than the form's. */
@@ -31,6 +33,8 @@ export function SettingFormScreen<Values extends FieldValues, Output extends Set
   title,
   form,
   children,
+  scrollRef,
+  onInvalid,
   submitLabel = 'Review changes',
   canSubmitUnchanged = false,
   renderHeader,
@@ -60,6 +64,7 @@ export function SettingFormScreen<Values extends FieldValues, Output extends Set
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={<ScreenHeader title={title} navigation={{ type: 'back', onPress: closeScreen }} />}
       footer={
         <>
@@ -73,7 +78,7 @@ export function SettingFormScreen<Values extends FieldValues, Output extends Set
           <Button
             label={submitLabel}
             disabled={!(isDirty || canSubmitUnchanged) || !isOnline}
-            onPress={form.handleSubmit(proposeChange)}
+            onPress={form.handleSubmit(proposeChange, onInvalid)}
           />
         </>
       }

@@ -61,7 +61,9 @@ function TodayContent() {
   const state = getTodayState(sessions, today);
   const isFullRest = isFullRestDate(lifeMode, today) && state.kind !== 'in_progress';
   const days = listWeekDates(today).map((date) => createCalendarDay(plan, sessions, date, today));
-  const cardioCard = <TodayCardioCard day={createCalendarDay(plan, sessions, today, today)} />;
+  const currentDay = createCalendarDay(plan, sessions, today, today);
+  const hasCardio = currentDay.plannedCardio !== undefined || currentDay.cardioSessions.length > 0;
+  const cardioCard = <TodayCardioCard day={currentDay} />;
   const weekSessions = days.flatMap((day) => day.sessions);
 
   const stripAndBanner = (
@@ -111,7 +113,7 @@ function TodayContent() {
         state.finishedSessions.map((session) => (
           <DoneSessionCard key={session.id} session={session} />
         ))}
-      {state.kind === 'rest' && <RestDayCard />}
+      {state.kind === 'rest' && !hasCardio && <RestDayCard />}
       {cardioCard}
       {state.kind !== 'in_progress' &&
         (state.nextSession ? (
