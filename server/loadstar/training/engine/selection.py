@@ -7,11 +7,13 @@ from loadstar.exercises.types import Exercise, Experience, LoadType, MovementPat
 from loadstar.training.engine.calibration import estimate_unrounded_kg
 from loadstar.training.engine.loads import get_increment_kg, is_heavier
 from loadstar.training.engine.profile import TrainingProfile, is_eligible, suits_ability
-from loadstar.training.engine.progression import MAX_RELATIVE_INCREASE
 from loadstar.training.engine.splits import Role
 
 # A barbell exercise estimated below this fraction of the empty bar is never generated.
 MIN_FRACTION_OF_BAR = 0.7
+# A weight stack is coarse if its increment exceeds this fraction of the first estimate.
+MAX_COMPOUND_INCREMENT_FRACTION = 0.1
+MAX_ISOLATION_INCREMENT_FRACTION = 0.15
 
 
 def list_candidates(pattern: MovementPattern, profile: TrainingProfile) -> list[Exercise]:
@@ -24,7 +26,12 @@ def list_candidates(pattern: MovementPattern, profile: TrainingProfile) -> list[
         and suits_ability(exercise, profile)
         and not is_below_bar(exercise, profile, MIN_FRACTION_OF_BAR)
     ]
-    if any(item.has_external_load and not _has_coarse_steps(item, profile) for item in candidates):
+    if any(
+        item.has_external_load
+        and not _has_coarse_steps(item, profile)
+        and not is_below_bar(item, profile)
+        for item in candidates
+    ):
         candidates = [
             item
             for item in candidates
@@ -74,7 +81,12 @@ def _has_coarse_steps(exercise: Exercise, profile: TrainingProfile) -> bool:
     if exercise.load_type not in (LoadType.CABLE, LoadType.MACHINE):
         return False
     increment_kg = get_increment_kg(exercise, profile.load_settings.weight_unit)
-    return increment_kg > estimate_unrounded_kg(exercise, profile) * MAX_RELATIVE_INCREASE
+    max_fraction = (
+        MAX_COMPOUND_INCREMENT_FRACTION
+        if exercise.is_compound
+        else MAX_ISOLATION_INCREMENT_FRACTION
+    )
+    return increment_kg > estimate_unrounded_kg(exercise, profile) * max_fraction
 
 
 def is_below_bar(exercise: Exercise, profile: TrainingProfile, fraction: float = 1) -> bool:
