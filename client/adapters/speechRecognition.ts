@@ -3,6 +3,7 @@ import {
   ExpoSpeechRecognitionModule,
   type ExpoSpeechRecognitionErrorCode,
 } from 'expo-speech-recognition';
+import { Platform } from 'react-native';
 
 import type { PermissionSource, PermissionState } from './permission';
 
@@ -38,6 +39,18 @@ function toPermissionState({ status }: PermissionResponse): PermissionState {
   return ExpoSpeechRecognitionModule.isRecognitionAvailable() ? status : 'denied';
 }
 
+/** The module leaves its iOS audio session active, which keeps the user's music interrupted. */
+function deactivateAudioSession(): void {
+  if (Platform.OS !== 'ios') return;
+  try {
+    ExpoSpeechRecognitionModule.setAudioSessionActiveIOS(false, {
+      notifyOthersOnDeactivation: true,
+    });
+  } catch (error) {
+    console.warn('Deactivating the audio session failed', error);
+  }
+}
+
 export const nativeSpeechRecognition: SpeechRecognition = {
   getPermission: async () =>
     toPermissionState(await ExpoSpeechRecognitionModule.getPermissionsAsync()),
@@ -47,22 +60,23 @@ export const nativeSpeechRecognition: SpeechRecognition = {
 
   start({ onTranscript, onEnd }) {
     let failure: RecognitionFailure | null = null;
-    let hasEnded = false;
+    let isActive = true;
     const subscriptions = [
       ExpoSpeechRecognitionModule.addListener('result', ({ results: [result] }) => {
-        if (result) onTranscript(result.transcript);
+        if (result && isActive) onTranscript(result.transcript);
       }),
       ExpoSpeechRecognitionModule.addListener('error', ({ error }) => {
         failure = FAILURES[error] ?? 'unavailable';
       }),
-      // The module emits "end" after an error too.
+      // The module emits "end" after an error or an abort too.
       ExpoSpeechRecognitionModule.addListener('end', () => {
-        hasEnded = true;
-        removeListeners();
+        subscriptions.forEach((subscription) => subscription.remove());
+        deactivateAudioSession();
+        if (!isActive) return;
+        isActive = false;
         onEnd(failure);
       }),
     ];
-    const removeListeners = () => subscriptions.forEach((subscription) => subscription.remove());
 
     ExpoSpeechRecognitionModule.start({
       lang: 'en-US',
@@ -74,8 +88,8 @@ export const nativeSpeechRecognition: SpeechRecognition = {
     return {
       stop: () => ExpoSpeechRecognitionModule.stop(),
       cancel() {
-        if (hasEnded) return;
-        removeListeners();
+        if (!isActive) return;
+        isActive = false;
         ExpoSpeechRecognitionModule.abort();
       },
     };
