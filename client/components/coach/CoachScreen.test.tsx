@@ -4,6 +4,7 @@ import type { Adapters } from '@/adapters/types';
 import type { MessagePageResponse } from '@/api/generated';
 import { queryKeys } from '@/api/queryKeys';
 import { createExchange, createMessage, createThread } from '@/test/coachFactories';
+import { createDeferred } from '@/test/createDeferred';
 import { FakeConnectivity } from '@/test/fakeAdapters';
 import { FakeNotifications } from '@/test/FakeNotifications';
 import { FakeSpeechRecognition } from '@/test/FakeSpeechRecognition';
@@ -58,6 +59,34 @@ it('sends a quick reply with the id of the message that offered it', async () =>
   expect(server.getRequests(SEND_ROUTE)).toMatchObject([
     { body: { body: 'Knee', quick_reply_message_id: question.id } },
   ]);
+});
+
+it('ignores a second tap on a quick reply that is being stored', async () => {
+  const { account, services } = await renderScreen(
+    { messages: [createMessage({ quick_replies: ['Knee'] })] },
+    { connectivity: new FakeConnectivity(false) },
+  );
+  const write = createDeferred<void>();
+  jest.spyOn(services.storage, 'setItem').mockReturnValue(write.promise);
+
+  await fireEvent.press(getButton('Knee'));
+  await fireEvent.press(getButton('Knee'));
+  await act(async () => write.resolve());
+
+  expect(account.messageOutbox.queue.getState()).toHaveLength(1);
+});
+
+it('ignores a second tap on a starter that is waiting to be sent', async () => {
+  const { account } = await renderScreen(
+    { messages: [createMessage()], starters: ['What’s today?'] },
+    { connectivity: new FakeConnectivity(false) },
+  );
+  await fireEvent.press(getButton('What’s today?'));
+  await screen.findByText(/^Offline/);
+
+  await fireEvent.press(getButton('What’s today?'));
+
+  expect(account.messageOutbox.queue.getState()).toHaveLength(1);
 });
 
 it('labels a message that is sent offline', async () => {

@@ -22,9 +22,10 @@ interface ComposerProps {
   starters: string[];
   /** Resolves to whether the message was stored. */
   onSend: (body: string) => Promise<boolean>;
+  onSelectStarter: (starter: string) => void;
 }
 
-export function Composer({ isVisible, starters, onSend }: ComposerProps) {
+export function Composer({ isVisible, starters, onSend, onSelectStarter }: ComposerProps) {
   const { colors, scheme } = useTheme();
   const { messageDraft } = useAccount();
   const text = useDraftText();
@@ -44,7 +45,7 @@ export function Composer({ isVisible, starters, onSend }: ComposerProps) {
     <View className="gap-1 bg-background pb-2 pt-1">
       {dictation.isListening && <ListeningLabel />}
       {!dictation.isListening && length === 0 && (
-        <StarterChips starters={starters} onSelect={(starter) => void onSend(starter)} />
+        <StarterChips starters={starters} onSelect={onSelectStarter} />
       )}
       {length >= COUNTER_THRESHOLD && <LengthNotice length={length} />}
       <View

@@ -59,6 +59,7 @@ export function Thread({ isVisible }: { isVisible: boolean }) {
   const { hasSendFailed } = useMessageSenderState();
   // GiftedChat's type omits the null that a ref holds before mounting.
   const listRef = useRef<ListRef['current']>(null) as ListRef;
+  const isStoringRef = useRef(false);
 
   const items = useMemo(
     () => createThreadItems(query.data, queuedMessages),
@@ -83,13 +84,22 @@ export function Thread({ isVisible }: { isVisible: boolean }) {
     return true;
   }
 
+  /** Sends a starter or a quick reply. A double tap sends it once. */
+  async function sendSuggestion(body: string, quickReplyMessageId?: string): Promise<void> {
+    const isWaiting = items.some((item) => isWaitingItem(item) && item.text === body);
+    if (isWaiting || isStoringRef.current) return;
+    isStoringRef.current = true;
+    await sendMessage(body, quickReplyMessageId);
+    isStoringRef.current = false;
+  }
+
   function renderFooter() {
     if (isAwaitingReply) return <TypingIndicator />;
     if (!quickReplyMessage) return null;
     return (
       <QuickReplies
         labels={quickReplyMessage.quick_replies}
-        onSelect={(label) => void sendMessage(label, quickReplyMessage.id)}
+        onSelect={(label) => void sendSuggestion(label, quickReplyMessage.id)}
       />
     );
   }
@@ -122,7 +132,7 @@ export function Thread({ isVisible }: { isVisible: boolean }) {
         inverted: items.length > 0,
         ListEmptyComponent: (
           <View className="grow">
-            <ThreadPlaceholder query={query} onSend={(body) => void sendMessage(body)} />
+            <ThreadPlaceholder query={query} onSend={(body) => void sendSuggestion(body)} />
           </View>
         ),
       }}
@@ -137,7 +147,12 @@ export function Thread({ isVisible }: { isVisible: boolean }) {
       renderMessage={renderMessage}
       renderFooter={renderFooter}
       renderInputToolbar={() => (
-        <Composer isVisible={isVisible} starters={starters} onSend={sendMessage} />
+        <Composer
+          isVisible={isVisible}
+          starters={starters}
+          onSend={sendMessage}
+          onSelectStarter={(starter) => void sendSuggestion(starter)}
+        />
       )}
     />
   );
