@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { useMarkReadMutation } from '@/api/coach';
@@ -9,12 +9,17 @@ import { useAccount } from '@/context/AccountContext';
 export function useReadReceipt(firstPage: MessagePageResponse | undefined, isVisible: boolean) {
   const { notifier } = useAccount();
   const { mutate: markRead } = useMarkReadMutation();
+  const announcedIdRef = useRef<string>(undefined);
   const unreadMessage = firstPage?.unread_count ? firstPage.messages[0] : undefined;
 
   useEffect(() => {
     if (!isVisible || !unreadMessage) return;
     markRead(unreadMessage.id);
-    AccessibilityInfo.announceForAccessibility(unreadMessage.body);
+    // A refetch that predates the receipt reports the same message as unread again.
+    if (announcedIdRef.current !== unreadMessage.id) {
+      announcedIdRef.current = unreadMessage.id;
+      AccessibilityInfo.announceForAccessibility(unreadMessage.body);
+    }
     notifier
       .dismissMessageNotifications()
       .catch((error) => console.warn('Dismissing the notifications failed', error));
