@@ -82,14 +82,21 @@ async function sendAction(
   }
 }
 
-/** Succeeds once the caches reflect the result. Approve, decline and undo are idempotent. */
-export function useProposalActionMutation() {
+/**
+ * Succeeds once the caches reflect the result. Approve, decline and undo are idempotent.
+ * `onAlreadyApproved` is called, even after unmounting, if a decline finds the proposal approved.
+ */
+export function useProposalActionMutation(
+  onAlreadyApproved?: (proposal: ProposalResponse) => void,
+) {
   const account = useAccount();
 
   return useMutation({
     mutationFn: async ({ proposalId, action }: { proposalId: string; action: ProposalAction }) => {
       const proposal = await sendAction(account, proposalId, action);
       // A decline also returns "approved" if the response to an earlier approval was lost.
+      if (action.type === 'decline' && proposal.status === 'approved')
+        onAlreadyApproved?.(proposal);
       if (proposal.status === 'approved' || proposal.status === 'undone') {
         await refetchAfterPlanChange(account);
       } else {

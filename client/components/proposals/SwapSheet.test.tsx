@@ -200,6 +200,20 @@ test('a failed approval says why and can be retried', async () => {
   await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
 });
 
+test('dismissing a card whose approval response was lost says that it was approved', async () => {
+  const { server, openSheet, dismissSheet } = await setUpSwap();
+  server.refuse(APPROVE_ROUTE, 504, { message: 'The request timed out.' });
+  server.on(DECLINE_ROUTE, () => ({ ...PROPOSAL, status: 'approved' }));
+  await openSheet();
+  await selectReplacement();
+  await pressButton('Approve');
+  await screen.findByText('The request timed out.');
+
+  await dismissSheet();
+
+  expect(await screen.findByText('That change was already approved')).toBeOnTheScreen();
+});
+
 test('asks for a connection while offline, and continues once there is one', async () => {
   const { connectivity, openSheet } = await setUpSwap();
   connectivity.setOnline(false);

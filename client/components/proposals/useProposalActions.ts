@@ -4,10 +4,20 @@ import type { ProposalResponse } from '@/api/generated';
 import { useProposalActionMutation, type ProposalAction } from '@/api/proposals';
 import { useServices } from '@/context/ServicesContext';
 
+import { useUndoToast } from './useUndoToast';
+
 export interface ProposalCallbacks {
   /** Called once the plan and profile caches contain the change. */
   onApproved?: (proposal: ProposalResponse) => void;
   onDeclined?: () => void;
+}
+
+/** Sends actions, and tells the user if the change that they decline is already in their plan. */
+export function useAnswerMutation() {
+  const showUndoToast = useUndoToast();
+  return useProposalActionMutation((proposal) =>
+    showUndoToast('That change was already approved', proposal),
+  );
 }
 
 /** Runs actions on `source`. The server's latest answer replaces it until `source` changes. */
@@ -16,7 +26,7 @@ export function useProposalActions<Source extends ProposalResponse | undefined>(
   { onApproved, onDeclined }: ProposalCallbacks,
 ) {
   const { haptics } = useServices();
-  const mutation = useProposalActionMutation();
+  const mutation = useAnswerMutation();
   const [answer, setAnswer] = useState<{ source: Source; proposal: ProposalResponse } | null>(null);
   const proposal = answer && answer.source === source ? answer.proposal : source;
 

@@ -1,9 +1,13 @@
 import { useEffect, useRef } from 'react';
 
 import type { ProposalRequest } from '@/api/generated';
-import { useProposalActionMutation, useProposalQuery, type ProposalAction } from '@/api/proposals';
+import { useProposalQuery, type ProposalAction } from '@/api/proposals';
 
-import { useProposalActions, type ProposalCallbacks } from './useProposalActions';
+import {
+  useAnswerMutation,
+  useProposalActions,
+  type ProposalCallbacks,
+} from './useProposalActions';
 
 /**
  * Builds a proposal for `request` and tracks the answer. One that is still unanswered when
@@ -15,7 +19,7 @@ export function useProposalReview(
 ) {
   const query = useProposalQuery(request);
   const actions = useProposalActions(query.data, { onApproved });
-  const { mutate: sendAction } = useProposalActionMutation();
+  const { mutate: sendAction } = useAnswerMutation();
   const answeredIdRef = useRef<string | undefined>(undefined);
   const proposalId = actions.proposal?.id;
 
