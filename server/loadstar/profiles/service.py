@@ -1,5 +1,6 @@
 """Loads the profile and converts it to and from the engine's view of it."""
 
+import datetime as dt
 import uuid
 
 from sqlalchemy.orm import Session
@@ -9,6 +10,8 @@ from loadstar.memory.plan_memory import PlanMemory
 from loadstar.profiles.models import Profile
 from loadstar.training.engine.loads import LoadSettings
 from loadstar.training.engine.profile import TrainingProfile
+
+ADULT_AGE = 18
 
 
 class NotOnboardedError(ConflictError):
@@ -23,6 +26,10 @@ def require_profile(db: Session, user_id: uuid.UUID) -> Profile:
     if profile is None:
         raise NotOnboardedError
     return profile
+
+
+def is_adult(profile: Profile, today: dt.date) -> bool:
+    return today.year - profile.birth_year >= ADULT_AGE
 
 
 def build_training_profile(profile: Profile, memory: PlanMemory) -> TrainingProfile:

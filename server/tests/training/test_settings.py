@@ -112,3 +112,11 @@ def test_invalid_setting_is_refused(phone, operation):
     )
 
     assert response.status_code == 422
+
+
+def test_glp1_mode_is_refused_under_18(new_phone):
+    new_phone.onboard(birth_year=2011)
+
+    response = new_phone.request_proposal({"kind": "change_glp1_mode", "is_enabled": True})
+
+    assert response.json()["message"] == "GLP-1 mode is for ages 18 and up."

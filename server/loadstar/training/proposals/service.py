@@ -11,12 +11,14 @@ from loadstar.accounts.models import User
 from loadstar.accounts.service import lock_user
 from loadstar.core.errors import ConflictError, NotFoundError
 from loadstar.events.publishing import EventTopic, publish_event
+from loadstar.profiles.service import ADULT_AGE, is_adult, require_profile
 from loadstar.training.engine.alternatives import Alternative, list_alternatives
 from loadstar.training.engine.choices import AppliedChange, capture_choices
 from loadstar.training.engine.comparison import compare_plans
 from loadstar.training.engine.diffs import apply_diff
 from loadstar.training.engine.errors import PlanError
 from loadstar.training.engine.operations import (
+    ChangeGlp1Mode,
     Diff,
     DiffScope,
     ModifyExercise,
@@ -33,6 +35,8 @@ from loadstar.training.plans.saving import save_plan
 from loadstar.training.proposals.dislikes import forget_dislikes, remember_dislikes
 from loadstar.training.proposals.models import ChangeProposal, ProposalStatus
 from loadstar.training.proposals.undo import build_undone_state
+
+ENABLE_GLP1_MODE = ChangeGlp1Mode("change_glp1_mode", is_enabled=True)
 
 
 def find_alternatives(
@@ -55,6 +59,10 @@ def create_proposal(
     A caller that has already loaded the plan passes it as `state`.
     """
     state = state or load_plan(db, user, now).state
+    if ENABLE_GLP1_MODE in diff.operations and not is_adult(
+        require_profile(db, user.id), state.today
+    ):
+        raise PlanError(f"GLP-1 mode is for ages {ADULT_AGE} and up.")
     comparison = compare_plans(state, apply_diff(state, diff), diff)
     proposal = ChangeProposal(
         id=uuid.uuid4(),
