@@ -26,7 +26,9 @@ from loadstar.coach.interpretation.classifier import (
     compute_network_logits,
     encode_request,
 )
+from loadstar.coach.interpretation.emergency import is_probable_emergency
 from loadstar.coach.interpretation.tokens import split_words
+from loadstar.coach.interpretation.types import Intent
 from loadstar.coach.interpretation.vectors import FloatArray
 
 FOLD_COUNT = 4
@@ -102,6 +104,12 @@ def print_accuracy(examples: Sequence[Example], probabilities: FloatArray) -> No
         is_confident = probabilities.max(axis=1) >= threshold
         right, wrong = (is_confident & is_correct).mean(), (is_confident & ~is_correct).mean()
         print(f"Threshold {threshold}: {right:.1%} right, {wrong:.1%} acted on wrongly")
+    is_emergency = np.array([item.message.intent == Intent.REPORT_EMERGENCY for item in examples])
+    is_alarm = np.array([is_probable_emergency(row) for row in probabilities])
+    recall, false_alarm_rate = is_alarm[is_emergency].mean(), is_alarm[~is_emergency].mean()
+    print(
+        f"Emergencies, classifier alone: {recall:.1%} caught, {false_alarm_rate:.1%} false alarms"
+    )
 
 
 def write_errors(examples: Sequence[Example], probabilities: FloatArray, path: Path) -> None:

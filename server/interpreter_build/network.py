@@ -16,13 +16,13 @@ from loadstar.coach.interpretation.features import TOKEN_SIZE
 from loadstar.coach.interpretation.vectors import FloatArray
 
 FILTER_COUNT = 384
-EPOCH_COUNT = 14
+EPOCH_COUNT = 22
 BATCH_SIZE = 64
 LEARNING_RATE = 0.006
 WEIGHT_DECAY = 0.02
 FILTER_DROPOUT = 0.4
 TOKEN_DROPOUT = 0.1
-COMPONENT_DROPOUT = 0.25
+COMPONENT_DROPOUT = 0.35
 LABEL_SMOOTHING = 0.05
 
 

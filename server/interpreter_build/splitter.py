@@ -20,8 +20,9 @@ from loadstar.coach.interpretation.types import Intent
 from loadstar.coach.interpretation.vectors import FloatArray
 
 HIDDEN_SIZE = 96
-JOINED_MESSAGE_RATIO = 0.6
-THREE_REQUEST_RATIO = 0.08
+JOINED_MESSAGE_RATIO = 1.0
+THREE_REQUEST_RATIO = 0.12
+SAME_INTENT_RATIO = 0.05
 
 _WEIGHTS_BY_JOINER = {
     " and ": 24, ", and ": 10, ". ": 10, ", ": 10, ". also ": 10, ", also ": 9, " and also ": 4,
@@ -29,8 +30,8 @@ _WEIGHTS_BY_JOINER = {
     ", plus ": 2, " plus ": 1, ". btw ": 1, ", then ": 1, " and then ": 1, ", but ": 2, " but ": 2,
     " so ": 1, ", so ": 1, "; ": 1, "! ": 1, " ": 1,
 }  # fmt: skip
-# An emergency is never split from its context, and small talk is dropped beside a request.
-_UNJOINED_INTENTS = frozenset({Intent.REPORT_EMERGENCY, Intent.SMALL_TALK})
+# These often come in opposite pairs: "less chest and more glutes".
+_PAIRED_INTENTS = (Intent.CHANGE_VOLUME, Intent.CHANGE_PRESCRIPTION)
 
 SplitExample = tuple[FloatArray, bool]
 
@@ -42,12 +43,17 @@ def create_split_examples(
     for message in messages:
         yield from _label_boundaries(split_words(message.text), [], weights)
 
-    joinable = [message for message in messages if message.intent not in _UNJOINED_INTENTS]
+    # Small talk beside a request is not a second request.
+    joinable = [message for message in messages if message.intent != Intent.SMALL_TALK]
     for _ in range(round(len(messages) * JOINED_MESSAGE_RATIO)):
         part_count = 3 if rng.random() < THREE_REQUEST_RATIO else 2
+        pool = joinable
+        if rng.random() < SAME_INTENT_RATIO:
+            intent = rng.choice(_PAIRED_INTENTS)
+            pool = [message for message in messages if message.intent == intent]
         # Requests that share a message are terser than those that stand alone.
         texts = [
-            min((message.text for message in rng.sample(joinable, 2)), key=len)
+            min((message.text for message in rng.sample(pool, rng.randint(1, 4))), key=len)
             for _ in range(part_count)
         ]
         words = split_words(texts[0].rstrip(".?! "))

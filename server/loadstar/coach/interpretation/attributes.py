@@ -2,11 +2,18 @@
 
 from collections.abc import Sequence
 
-from loadstar.coach.interpretation.lexicon import PhraseMatch, find_phrases
+import numpy as np
+
+from loadstar.coach.interpretation.lexicon import PhraseMatch, find_phrases, load_lexicon
 from loadstar.coach.interpretation.tokens import get_clause_range, is_negated
 from loadstar.coach.interpretation.types import Direction, Goal, Scope, Sentiment
+from loadstar.coach.interpretation.vectors import load_word_vectors
 from loadstar.exercises.types import BodyRegion, Muscle
 from loadstar.training.engine.adjustments import LifeModeKind
+
+# The most frequent words are similar to too many others.
+FUNCTION_WORD_COUNT = 1_000
+MIN_MODE_SIMILARITY = 0.55
 
 # "back" is the verb particle, and not the body part, next to these words.
 _WORDS_BEFORE_PARTICLE = frozenset(
@@ -47,7 +54,7 @@ def read_direction(words: Sequence[str]) -> Direction | None:
         or [match for match in asserted_requests if words[match.start] in {"less", "fewer"}]
         or asserted_requests[::-1]
         or complaints
-        or find_phrases("direction_particles", words)
+        or find_phrases("direction_particles", words)[::-1]
     )
     if matches:
         return Direction(matches[0].key)
@@ -78,7 +85,9 @@ def read_mode(words: Sequence[str]) -> LifeModeKind | None:
     matches = find_phrases("modes", words)
     modes = {match.key for match in matches if not is_negated(words, match.start, window=2)}
     by_precedence = (LifeModeKind.ILLNESS, LifeModeKind.TRAVEL, LifeModeKind.BUSY)
-    return next((mode for mode in by_precedence if mode in modes), None)
+    return next((mode for mode in by_precedence if mode in modes), None) or _find_nearest_mode(
+        words
+    )
 
 
 def read_goal(words: Sequence[str]) -> Goal | None:
@@ -90,6 +99,21 @@ def read_goal(words: Sequence[str]) -> Goal | None:
     if named_matches:
         return Goal(named_matches[-1].key)
     return Goal(matches[0].key) if matches else None
+
+
+def _find_nearest_mode(words: Sequence[str]) -> LifeModeKind | None:
+    """Return the mode with a word similar to one of `words`, as "lisbon" is to "paris"."""
+    vectors = load_word_vectors()
+    rare_words = [word for word in words if vectors.row_by_word.get(word, 0) > FUNCTION_WORD_COUNT]
+    if not rare_words:
+        return None
+    rows = np.stack([vectors.get_vector(word) for word in rare_words])
+    similarity, mode = max(
+        (float((rows @ vectors.get_vector(phrase)).max()), mode)
+        for mode, phrases in load_lexicon()["modes"].items()
+        for phrase in phrases
+    )
+    return LifeModeKind(mode) if similarity >= MIN_MODE_SIMILARITY else None
 
 
 def _is_goal_ended(words: Sequence[str], match: PhraseMatch) -> bool:
@@ -109,7 +133,7 @@ def _find_back(words: Sequence[str], key: str) -> list[PhraseMatch]:
         for index, word in enumerate(words)
         if word in {"back", "backs"}
         and (
-            padded_words[index] in {"my", "the"}
+            padded_words[index] in {"my", "the", "more", "less", "enough", "much", "for"}
             or (
                 padded_words[index] not in _WORDS_BEFORE_PARTICLE
                 and padded_words[index + 2] not in _WORDS_AFTER_PARTICLE

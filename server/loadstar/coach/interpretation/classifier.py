@@ -65,7 +65,7 @@ def stack_windows(token_rows: FloatArray) -> FloatArray:
 
 def apply_softmax(logits: FloatArray) -> FloatArray:
     exponentials = np.exp(logits - logits.max(axis=-1, keepdims=True))
-    return np.divide(exponentials, exponentials.sum(axis=-1, keepdims=True), dtype=np.float32)
+    return np.asarray(exponentials / exponentials.sum(axis=-1, keepdims=True), np.float32)
 
 
 @cache

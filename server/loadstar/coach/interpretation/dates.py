@@ -19,7 +19,7 @@ _MONTH = "|".join(MONTH_NAMES)
 _ORDINAL = r"\d{1,2}(?:st|nd|rd|th)"
 _DAY = rf"(?:{_ORDINAL}|\d{{1,2}})"
 _LENGTH = (
-    r"(?:(?P<count>\d{1,3}|a couple(?: of)?|couple(?: of)?|a few|few|a|another) )(?:more )?"
+    r"(?:(?P<count>\d{1,3}|a couple(?: of)?|couple(?: of)?|a few|few|a|another(?! day)) )(?:more )?"
     r"(?P<unit>day|night|week|fortnight|month|year)s?"
 )
 _DAYS_BY_UNIT = {"day": 1, "night": 1, "week": 7, "fortnight": 14, "month": 30, "year": 365}
@@ -40,8 +40,9 @@ _OFFSETS_BY_PHRASE = {
     "this evening": 0,
 }
 # "sat" and "sun" are weekdays only after one of these.
-_DATE_PREPOSITIONS = frozenset(
-    {"on", "to", "until", "for", "this", "next", "do", "and", "or", "is"}
+_WORDS_BEFORE_WEEKDAY = frozenset(
+    {"on", "to", "until", "for", "this", "next", "do", "and", "or", "is", "of", "it", "skip"}
+    | {"train", "about", ",", *WEEKDAY_NAMES}
 )
 
 
@@ -96,7 +97,7 @@ def find_weekdays(words: Sequence[str]) -> dict[int, int]:
 def _expand_weekdays(words: Sequence[str]) -> list[str]:
     names = {"sat": "saturday", "sun": "sunday"}
     return [
-        names.get(word, word) if index == 0 or words[index - 1] in _DATE_PREPOSITIONS else word
+        names.get(word, word) if index == 0 or words[index - 1] in _WORDS_BEFORE_WEEKDAY else word
         for index, word in enumerate(words)
     ]
 
@@ -203,7 +204,7 @@ def _get_calendar_period(unit: str, date: dt.date, shift: int) -> _Period:
 # In order of precedence.
 _RULES: tuple[tuple[str, Callable[[re.Match[str], _Reference], _Period | None]], ...] = (
     (
-        rf"(?:(?:{_WEEKDAY}) (?:the )?)?(?P<date>\d{{4}}-\d\d-\d\d|\d+/\d+(?:/\d+)?"
+        rf"(?:(?:{_WEEKDAY}) (?:the )?)?(?P<date>20\d\d-\d\d-\d\d|\d+/\d+(?:/(?:20)?\d\d)?"
         rf"|{_DAY} (?:of )?(?:{_MONTH})|(?:{_MONTH}) (?:the )?{_DAY})",
         _resolve_calendar_date,
     ),
@@ -223,7 +224,8 @@ _RULES: tuple[tuple[str, Callable[[re.Match[str], _Reference], _Period | None]],
         _resolve_calendar_period,
     ),
     (
-        rf"(?P<end>end of )?(?!may (?:i|be|have|need|not))(?P<month>{_MONTH})(?: (?P<year>20\d\d))?",
+        r"(?P<end>end of )?(?!may (?:i|be|have|need|not))"
+        rf"(?P<month>{_MONTH})(?: (?P<year>20\d\d))?",
         _resolve_month,
     ),
 )

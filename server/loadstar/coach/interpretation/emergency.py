@@ -8,7 +8,7 @@ from loadstar.coach.interpretation.tokens import get_clause_range, is_negated
 from loadstar.coach.interpretation.types import Intent
 from loadstar.coach.interpretation.vectors import FloatArray
 
-EMERGENCY_THRESHOLD = 0.15
+EMERGENCY_THRESHOLD = 0.12
 MAX_SYMPTOM_DISTANCE = 6
 
 _EMERGENCY_INDEX = INTENTS.index(Intent.REPORT_EMERGENCY)

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from loadstar.coach.interpretation.lexicon import PhraseMatch, find_phrases
-from loadstar.coach.interpretation.tokens import get_clause_range
+from loadstar.coach.interpretation.tokens import get_clause_range, is_negated
 from loadstar.coach.interpretation.types import EquipmentChange
 from loadstar.exercises.types import Equipment
 
@@ -24,8 +24,14 @@ def read_equipment(words: Sequence[str]) -> EquipmentReport:
         dict.fromkeys(Equipment(item.key) for item in items if _is_missing(words, item, cues))
     )
     cue_keys = {cue.key for cue in cues}
+    if not named and any(
+        cue.key == "full_gym" and not is_negated(words, cue.start) for cue in cues
+    ):
+        return EquipmentReport(tuple(Equipment), (), EquipmentChange.GAINED)
     has_just = any("just" in words[max(item.start - 4, 0) : item.start] for item in items)
-    is_purchase = any(cue.key == "gained" and words[cue.start] != "have" for cue in cues)
+    is_purchase = any(
+        cue.key == "gained" and words[cue.start] not in {"have", "has"} for cue in cues
+    )
     is_limited = bool(cue_keys & {"only", "bodyweight"}) or (has_just and not is_purchase)
 
     change = None

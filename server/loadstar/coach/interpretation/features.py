@@ -111,7 +111,7 @@ def weigh_ngrams(buckets: NDArray[np.int64], inverse_frequencies: FloatArray) ->
 def pool_tokens(token_rows: FloatArray) -> FloatArray:
     """Return the unit-length mean of `token_rows`."""
     total = token_rows.sum(axis=0)
-    return np.divide(total, np.linalg.norm(total), dtype=np.float32)
+    return np.asarray(total / np.linalg.norm(total), np.float32)
 
 
 def _mask_word(word: str) -> str:

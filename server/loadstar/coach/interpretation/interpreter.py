@@ -7,11 +7,12 @@ from dataclasses import replace
 from loadstar.coach.interpretation.classifier import INTENTS, Weights, load_weights
 from loadstar.coach.interpretation.emergency import has_emergency_phrase, is_probable_emergency
 from loadstar.coach.interpretation.slots import extract_slots
+from loadstar.coach.interpretation.spelling import is_known_word
 from loadstar.coach.interpretation.splitting import Segment, classify_segment, split_requests
-from loadstar.coach.interpretation.tokens import PUNCTUATION, Token, tokenize_text
+from loadstar.coach.interpretation.tokens import Token, tokenize_text
 from loadstar.coach.interpretation.types import Command, Intent, Interpretation, Slots
 
-CONFIDENCE_THRESHOLD = 0.5
+CONFIDENCE_THRESHOLD = 0.6
 GUESS_COUNT = 3
 # Requests are read from this many tokens. Emergencies are detected in the whole message.
 MAX_TOKEN_COUNT = 80
@@ -26,6 +27,14 @@ _INTENTS_NEEDING_EXERCISE = frozenset(
         Intent.ASK_TECHNIQUE,
     }
 )
+_REPEATABLE_INTENTS = _INTENTS_NEEDING_EXERCISE | {
+    Intent.CHANGE_VOLUME,
+    Intent.REPORT_INJURY,
+    Intent.STATE_PREFERENCE,
+    Intent.ASK_HISTORY,
+    Intent.ASK_PLAN,
+    Intent.ASK_CONCEPT,
+}
 
 
 def interpret_message(text: str, today: dt.date) -> Interpretation:
@@ -35,7 +44,7 @@ def interpret_message(text: str, today: dt.date) -> Interpretation:
 def interpret_with_weights(text: str, today: dt.date, weights: Weights) -> Interpretation:
     tokens = tokenize_text(text)
     words = [token.word for token in tokens]
-    if PUNCTUATION.issuperset(words):
+    if not any(is_known_word(word) or word[0].isdigit() for word in words):
         return Interpretation(commands=())
 
     emergency = Interpretation((Command(Intent.REPORT_EMERGENCY, Slots(), text, confidence=1),))
@@ -46,7 +55,7 @@ def interpret_with_weights(text: str, today: dt.date, weights: Weights) -> Inter
     if any(is_probable_emergency(segment.probabilities) for segment in checked_segments):
         return emergency
 
-    segments = _drop_small_talk(segments)
+    segments = _merge_repetitions(words, _drop_small_talk(segments), weights)
     least_certain = min(segments, key=lambda segment: segment.probabilities.max())
     if least_certain.probabilities.max() < CONFIDENCE_THRESHOLD:
         return Interpretation(commands=(), guesses=_list_guesses(text, tokens, segments, today))
@@ -70,12 +79,26 @@ def _classify_windows(words: Sequence[str], weights: Weights) -> list[Segment]:
 
 def _drop_small_talk(segments: list[Segment]) -> list[Segment]:
     """Remove a greeting or thanks that accompanies a request."""
-    requests = [
-        segment
-        for segment in segments
-        if INTENTS[segment.probabilities.argmax()] != Intent.SMALL_TALK
-    ]
+    requests = [segment for segment in segments if _get_intent(segment) != Intent.SMALL_TALK]
     return requests or segments[:1]
+
+
+def _merge_repetitions(
+    words: Sequence[str], segments: Sequence[Segment], weights: Weights
+) -> list[Segment]:
+    """Rejoin adjacent halves of one request, as in "done bulking, time to cut"."""
+    merged: list[Segment] = []
+    for segment in segments:
+        intent = _get_intent(segment)
+        if merged and intent == _get_intent(merged[-1]) and intent not in _REPEATABLE_INTENTS:
+            merged[-1] = classify_segment(words, merged[-1].start, segment.end, weights)
+        else:
+            merged.append(segment)
+    return merged
+
+
+def _get_intent(segment: Segment) -> Intent:
+    return INTENTS[segment.probabilities.argmax()]
 
 
 def _list_guesses(

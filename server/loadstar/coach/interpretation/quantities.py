@@ -8,6 +8,7 @@ from loadstar.coach.interpretation.types import Direction
 from loadstar.training.engine.units import WeightUnit
 
 MAX_SET_COUNT = 10
+MAX_REP_COUNT = 30
 MIN_BARE_MINUTES = 10
 LB_PER_STONE = 14
 
@@ -19,15 +20,21 @@ _OLD_VALUE = rf"\b(?:instead of|rather than|not|from|was|used to be) {_NUMBER}"
 _DIFFERENCE_VERB = (
     r"(?:add|adding|by|another|extra|plus|\+|minus|knock|take|shave|remove|lose|drop|cut|up|down)"
 )
-_REP_COUNTS_BY_WORD = {"singles": 1, "doubles": 2, "triples": 3, "fives": 5, "tens": 10}
-_COUNTS_BY_ORDINAL = {"third": 3, "fourth": 4, "fifth": 5, "sixth": 6}
+_REP_COUNTS_BY_WORD = {
+    "singles": 1,
+    "doubles": 2,
+    "triples": 3,
+    "fives": 5,
+    "eights": 8,
+    "tens": 10,
+    "twelves": 12,
+}
 _MINUTES_BY_PHRASE = {
     "hour and a half": 90,
     "3 quarters of an hour": 45,
     "quarter of an hour": 15,
     "half an hour": 30,
     "half hour": 30,
-    "hour": 60,
 }
 
 
@@ -45,30 +52,36 @@ class Prescription:
     weight: Quantity | None
 
 
-def read_prescription(words: Sequence[str]) -> Prescription:
+def read_prescription(words: Sequence[str], *, is_unweighted: bool) -> Prescription:
     text = _remove_old_values(" ".join(words))
     set_count = _read_count(text, "set")
     rep_count = _read_count(text, "rep")
     weight = read_weight(words)
 
-    scheme = re.search(rf"{_NUMBER} (?:kg |lb )?(?:x|sets? of|by|for) {_INTEGER}(?! kg| lb)", text)
+    scheme = re.search(
+        rf"{_NUMBER} (?:kg |lb )?(?:x|sets? of|lots of|by|for) {_INTEGER}(?! kg| lb)", text
+    )
     if scheme and float(scheme[1]) <= MAX_SET_COUNT:
         set_count, rep_count = Quantity(float(scheme[1])), Quantity(int(scheme[2]))
     elif scheme and "by" not in scheme.group():
         weight, rep_count = weight or Quantity(float(scheme[1])), Quantity(int(scheme[2]))
     elif match := re.search(rf"sets of {_INTEGER}(?! kg| lb)", text):
         rep_count = Quantity(int(match[1]))
-    for word in _REP_COUNTS_BY_WORD.keys() & set(words):
-        rep_count = rep_count or Quantity(_REP_COUNTS_BY_WORD[word])
+    named_counts = (
+        Quantity(_REP_COUNTS_BY_WORD[word]) for word in words if word in _REP_COUNTS_BY_WORD
+    )
+    rep_count = rep_count or next(named_counts, None)
 
     bare_number = _read_bare_number(text.replace(scheme.group(), "") if scheme else text)
     if bare_number is None or weight is not None:
         return Prescription(set_count, rep_count, weight)
     # A number without a unit takes the unit that the message talks about.
-    if not scheme and re.search(r"\breps?\b", text) and bare_number.value <= 30:
+    if not scheme and re.search(r"\breps?\b|\d s\b", text) and bare_number.value <= MAX_REP_COUNT:
         return Prescription(set_count, bare_number, None)
-    if not scheme and re.search(r"\bsets?\b", text) and bare_number.value <= MAX_SET_COUNT:
+    if not scheme and re.search(r"\bsets\b", text) and bare_number.value <= MAX_SET_COUNT:
         return Prescription(bare_number, rep_count, None)
+    if is_unweighted:
+        return Prescription(set_count, rep_count or bare_number, None)
     return Prescription(set_count, rep_count, bare_number)
 
 
@@ -110,13 +123,12 @@ def read_duration_minutes(words: Sequence[str], *, should_accept_bare: bool) -> 
     bare_number = _read_bare_number(text) if should_accept_bare else None
     if bare_number is not None and bare_number.value >= MIN_BARE_MINUTES:
         return round(bare_number.value)
-    return None
+    return 60 if re.search(r"(?:^|\ban )hour\b", text) else None
 
 
 def read_days_per_week(words: Sequence[str], *, should_accept_bare: bool) -> int | None:
-    text = re.sub(r"\btwice\b", "2 times", _remove_old_values(" ".join(words)))
-    for ordinal, count in _COUNTS_BY_ORDINAL.items():
-        text = text.replace(ordinal, str(count))
+    text = _remove_old_values(" ".join(words))
+    text = text.replace("twice", "2 times").replace("thrice", "3 times").replace("third", "3rd")
     text = re.sub(r"\bonce (?=a|per)", "1 times ", text)
     unit = r"(?:days?|times|x|sessions?|workouts?|mornings|evenings|nights|a week|per week)"
     patterns = [rf"(?<!\S)([1-7])(?:th|rd)? (?:(?:training|gym|lifting) )?{unit}\b"]
@@ -160,7 +172,8 @@ def _read_count(text: str, noun: str) -> Quantity | None:
 def _read_bare_number(text: str) -> Quantity | None:
     """Return the last number that no unit follows."""
     units = (
-        "sets?|reps?|kg|lb|%|percent|minutes|hour|days?|weeks?|times|x|am|pm|working|_exercise set"
+        "sets?|reps?|working|_exercise sets?|kg|lb|plates?|%|percent|"
+        "minutes|hour|days?|weeks?|times|x|am|pm"
     )
     pattern = (
         rf"(?<!sets of )(?<!that )(?<!this ){_NUMBER}(?! (?:{_COMPARATIVE} )?(?:{units})(?!\S))"

@@ -13,7 +13,9 @@ from loadstar.coach.interpretation.tokens import get_clause_range
 _Cue = tuple[str, str, int]
 
 _ARTICLE = r"(?: (?:the|my|a|an|some|doing|those|these|this))*"
-_REPLACED = rf"\b(?:instead of|rather than|than|in place of|not|from|hate){_ARTICLE}$"
+_REPLACED = (
+    rf"\b(?:instead of|rather than|than|in place of|in lieu of|where|not|from|hate){_ARTICLE}$"
+)
 _EXERCISE_CUES: tuple[_Cue, ...] = (
     (_REPLACED, "", -4),
     (rf"\b(?:over|replace|replacing|swap|switch|trade|change|out|ditch){_ARTICLE}$", "", -2),
@@ -25,7 +27,7 @@ _EXERCISE_CUES: tuple[_Cue, ...] = (
     (rf"\b(?:in|rather do|prefer|give me){_ARTICLE}$", "", 2),
     (rf"\b(?:with|to|into){_ARTICLE}$", "", 1),
     ("", r"^(?:instead|in for|in place|replace|could replace|can replace|take the place)\b", 3),
-    ("", r"^out\b", -2),
+    ("", r"^(?:out|s? ?(?:slot|spot|place))\b", -2),
 )
 _MOVE_CUES: tuple[_Cue, ...] = (
     (_REPLACED, "", -4),
@@ -35,9 +37,15 @@ _MOVE_CUES: tuple[_Cue, ...] = (
     ("", r"^(?:s|session|workout)\b", -2),
     ("", r"^(?:is|does|will) (?:not|no|out|packed|busy)\b", -3),
     ("", r"^instead\b(?! of)", 2),
+    (r"\b(?:do|make) it(?: up)?(?: on)?$", "", 1),
 )
 _START_WORDS = frozenset({"from", "starting", "start", "starts", "leave", "leaving", "between"})
-_END_WORDS = frozenset({"until", "through", "back", "return", "returning", "home", "by", "ends"})
+_EARLIER_WORDS = frozenset({"early", "earlier", "sooner", "forward"})
+_ELAPSED_WORDS = frozenset({"been", "had", "last", "past"})
+_END_WORDS = frozenset(
+    {"until", "through", "back", "return", "returning", "home", "by", "ends", "extended"}
+    | {"deadline", "due", "over", "finish", "done"}
+)
 
 
 def assign_swap_roles(
@@ -48,7 +56,8 @@ def assign_swap_roles(
         return None, None
     if len(spans) == 1:
         following_text = " ".join(words[spans[0].end : spans[0].end + 2])
-        is_replacement = re.match(r"instead\b(?! of)", following_text) is not None
+        is_object = "for" in words[max(spans[0].start - 2, 0) : spans[0].start]
+        is_replacement = not is_object and re.match(r"instead\b(?! of)", following_text)
         return (None, spans[0]) if is_replacement else (spans[0], None)
     ranked_spans = sorted(spans, key=lambda span: _score_span(words, span, _EXERCISE_CUES))
     old_span = ranked_spans[0]
@@ -57,20 +66,27 @@ def assign_swap_roles(
 
 
 def assign_move_roles(
-    words: Sequence[str], spans: Sequence[DateSpan]
+    words: Sequence[str], spans: Sequence[DateSpan], today: dt.date
 ) -> tuple[dt.date | None, dt.date | None]:
     """Return the date that a session leaves and the date that it moves to."""
-    spans = [span for span in spans if not span.is_length] or spans
-    if not spans:
-        return None, None
-    ranked_spans = sorted(spans, key=lambda span: _score_span(words, span, _MOVE_CUES))
-    source, target = ranked_spans[0], ranked_spans[-1]
-    if target.is_length:
-        return None, target.last_date
-    if source.first_date != target.first_date:
-        return source.first_date, target.first_date
-    is_source = _score_span(words, target, _MOVE_CUES) < 0
-    return (target.first_date, None) if is_source else (None, target.first_date)
+    # A day outranks a period: "Saturday instead of Friday this week".
+    dated_spans = [span for span in spans if not span.is_length]
+    days = [span for span in dated_spans if span.first_date == span.last_date]
+    periods = [span for span in dated_spans if span not in days and span.first_date > today]
+    candidates = days if len(days) > 1 else [*periods, *days]
+    ranked_spans = sorted(candidates, key=lambda span: _score_span(words, span, _MOVE_CUES))
+    dates = [span.first_date for span in ranked_spans]
+    if dates and dates[0] != dates[-1]:
+        return dates[0], dates[-1]
+
+    date = next(iter(dates), None)
+    score = _score_span(words, ranked_spans[-1], _MOVE_CUES) if ranked_spans else 0
+    offset = next((span.last_date - span.first_date for span in spans if span.is_length), None)
+    if offset is not None and score <= 0:
+        if _EARLIER_WORDS.isdisjoint(words):
+            return date, (date or today) + offset
+        return date, date and date - offset
+    return (date, None) if score < 0 else (None, date)
 
 
 def assign_period_roles(
@@ -85,7 +101,8 @@ def assign_period_roles(
         preceding_words = set(words[max(clause_start, span.start - 3) : span.start])
         is_period = span.first_date != span.last_date
         if span.is_length:
-            length = span.last_date - span.first_date
+            is_elapsed = not _ELAPSED_WORDS.isdisjoint(words[clause_start : span.start])
+            length = length if is_elapsed else span.last_date - span.first_date
         elif preceding_words & _END_WORDS or (start_date and preceding_words & {"to", "and"}):
             end_date = span.first_date if span.first_date > today else span.last_date
         elif is_period and not preceding_words & _START_WORDS:

@@ -12,6 +12,7 @@ from loadstar.coach.interpretation.quantities import Quantity
 from loadstar.coach.interpretation.tokens import Token, tokenize_text
 from loadstar.coach.interpretation.types import DateRange, ExerciseMention, Intent, Slots
 from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.types import UNWEIGHTED_LOAD_TYPES
 
 
 @dataclass(frozen=True)
@@ -129,7 +130,10 @@ def _fill_equipment(request: _Request, slots: Slots) -> Slots:
 
 
 def _fill_prescription(request: _Request, slots: Slots) -> Slots:
-    prescription = quantities.read_prescription(request.masked_words)
+    is_unweighted = slots.exercise is not None and (
+        load_catalogue()[slots.exercise.candidate_ids[0]].load_type in UNWEIGHTED_LOAD_TYPES
+    )
+    prescription = quantities.read_prescription(request.masked_words, is_unweighted=is_unweighted)
     if set_count := prescription.set_count:
         slots = replace(
             slots, set_count=round(set_count.value), is_set_count_difference=set_count.is_difference
@@ -163,6 +167,8 @@ def _fill_duration(request: _Request, slots: Slots) -> Slots:
 
 def _fill_days_per_week(request: _Request, slots: Slots) -> Slots:
     day_count = quantities.read_days_per_week(request.masked_words, should_accept_bare=True)
+    if day_count is None and len(slots.weekdays) > 1 and "not" not in request.words:
+        day_count = len(slots.weekdays)
     return replace(slots, days_per_week=day_count)
 
 
@@ -206,7 +212,8 @@ def _fill_past_range(request: _Request, slots: Slots) -> Slots:
 
 
 def _fill_move(request: _Request, slots: Slots) -> Slots:
-    source_date, target_date = roles.assign_move_roles(request.words, _find_future_spans(request))
+    spans = _find_future_spans(request)
+    source_date, target_date = roles.assign_move_roles(request.words, spans, request.today)
     return replace(slots, source_date=source_date, session_date=target_date)
 
 

@@ -18,10 +18,10 @@ COMMON_WORD_COUNT = 10_000
 @lru_cache(maxsize=10_000)
 def correct_spelling(word: str) -> str:
     """Return `word` if it is known, else the nearest known word, preferring domain words."""
-    if len(word) < MIN_CORRECTED_LENGTH or not word.isalpha() or _is_known(word):
+    if len(word) < MIN_CORRECTED_LENGTH or not word.isalpha() or is_known_word(word):
         return word
     word = re.sub(r"(.)\1{2,}", r"\1\1", word)
-    if _is_known(word):
+    if is_known_word(word):
         return word
 
     correction = _find_nearest(word, _list_domain_words(), 1)
@@ -51,8 +51,9 @@ def collect_lexicon_words() -> frozenset[str]:
     return frozenset(words)
 
 
-def _is_known(word: str) -> bool:
-    return word in load_word_vectors().row_by_word or word in collect_lexicon_words()
+def is_known_word(word: str) -> bool:
+    is_listed = word in load_word_vectors().row_by_word or word in collect_lexicon_words()
+    return is_listed and word.isalpha()
 
 
 def _find_nearest(word: str, choices: tuple[str, ...], max_distance: int) -> str | None:

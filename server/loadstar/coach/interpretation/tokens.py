@@ -29,6 +29,13 @@ _NUMBERS_BY_WORD = {
     **{word: index for index, word in enumerate(_UNITS.split(), start=1)},
     **{word: index * 10 for index, word in enumerate(_TENS.split(), start=2)},
 }
+_ORDINALS = (
+    "first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth "
+    "fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth"
+)
+_NUMBERS_BY_ORDINAL = {word: index for index, word in enumerate(_ORDINALS.split(), start=1)}
+# "First", "second" and "third" are seldom dates.
+_MIN_DATE_ORDINAL = 4
 _CLAUSE_BREAKS = PUNCTUATION | {"but", "so", "because"}
 
 
@@ -48,6 +55,9 @@ def tokenize_text(text: str) -> list[Token]:
         if previous_word in _TENS.split() and _NUMBERS_BY_WORD.get(typed_word, 10) < 10:
             total = _NUMBERS_BY_WORD[previous_word] + _NUMBERS_BY_WORD[typed_word]
             tokens[-1] = replace(tokens[-1], word=str(total), end=match.end())
+        elif previous_word in _TENS.split() and typed_word in _NUMBERS_BY_ORDINAL:
+            total = _NUMBERS_BY_WORD[previous_word] + _NUMBERS_BY_ORDINAL[typed_word]
+            tokens[-1] = replace(tokens[-1], word=f"{total}th", end=match.end())
         else:
             tokens += [Token(word, *match.span()) for word in _normalize_word(typed_word)]
         previous_word = typed_word
@@ -96,6 +106,9 @@ def _normalize_word(word: str) -> list[str]:
         return standard_form.split()
     if word.endswith("'s"):
         return [*_normalize_word(word.removesuffix("'s")), "s"]
+
+    if _NUMBERS_BY_ORDINAL.get(word, 0) >= _MIN_DATE_ORDINAL:
+        return [f"{_NUMBERS_BY_ORDINAL[word]}th"]
 
     corrected_word = correct_spelling(plain_word)
     if corrected_word in _NUMBERS_BY_WORD:

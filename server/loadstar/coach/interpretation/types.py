@@ -149,7 +149,7 @@ class Command:
 
 @dataclass(frozen=True)
 class Interpretation:
-    # In message order. Empty when the confidence is below the threshold.
+    # In message order. Empty when a request is below the confidence threshold.
     commands: tuple[Command, ...]
     # The likeliest readings, best first. Empty unless `commands` is empty.
     guesses: tuple[Command, ...] = ()

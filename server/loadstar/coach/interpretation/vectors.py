@@ -29,7 +29,7 @@ class WordVectors:
         row = self.row_by_word.get(word)
         if row is None:
             return np.zeros(VECTOR_SIZE, np.float32)
-        return np.divide(self.quantized_rows[row], QUANTIZATION_SCALE, dtype=np.float32)
+        return np.asarray(self.quantized_rows[row] / QUANTIZATION_SCALE, np.float32)
 
 
 @cache
