@@ -21,6 +21,7 @@ afterEach(() => jest.useRealTimers());
 
 async function startSpeaking() {
   const nativeModule = createFakeNativeModule();
+  nativeModule.duckAudio.mockResolvedValue();
   jest.mocked(getAndroidModule).mockReturnValue(nativeModule);
   const speech = createNativeSpeech();
   const outcome = speech.speak('Go', VOICE).catch((error: Error) => error.message);
@@ -36,9 +37,26 @@ async function startSpeaking() {
 it('ducks other audio while it speaks', async () => {
   const { nativeModule, options } = await startSpeaking();
 
+  options?.onStart?.();
+
   expect(options).toMatchObject({ ...VOICE, useApplicationAudioSession: false });
   expect(nativeModule.duckAudio).toHaveBeenCalledTimes(FOCUS_CALL_COUNT);
   expect(nativeModule.restoreAudio).not.toHaveBeenCalled();
+});
+
+it('does not duck other audio before the engine starts', async () => {
+  const { nativeModule } = await startSpeaking();
+
+  expect(nativeModule.duckAudio).not.toHaveBeenCalled();
+});
+
+it('does not duck other audio when the engine starts after the timeout', async () => {
+  const { nativeModule, options } = await startSpeaking();
+  await jest.advanceTimersByTimeAsync(SPEECH_TIMEOUT_MS);
+
+  options?.onStart?.();
+
+  expect(nativeModule.duckAudio).not.toHaveBeenCalled();
 });
 
 it('restores other audio when speech ends', async () => {

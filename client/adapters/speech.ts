@@ -17,7 +17,7 @@ export interface Speech {
 /** An engine can fail without calling back: iOS has no error event at all. */
 export const SPEECH_TIMEOUT_MS = 15_000;
 
-function speakUtterance(text: string, voice: Voice): Promise<void> {
+function speakUtterance(text: string, voice: Voice, onStart: () => void): Promise<void> {
   let timeoutId: ReturnType<typeof setTimeout>;
   return new Promise<void>((resolve, reject) => {
     timeoutId = setTimeout(() => {
@@ -28,6 +28,7 @@ function speakUtterance(text: string, voice: Voice): Promise<void> {
       language: 'en',
       // iOS then speaks in a separate audio session, which ducks and restores other audio itself.
       useApplicationAudioSession: false,
+      onStart,
       onDone: () => resolve(),
       onStopped: () => resolve(),
       onError: reject,
@@ -43,11 +44,19 @@ export function createNativeSpeech(): Speech {
   return {
     async speak(text, voice) {
       const requestId = ++latestRequestId;
+      let isFinished = false;
+
+      // An engine that has shut down never starts or calls back, so ducking waits for the start.
+      function duckAudio() {
+        if (isFinished) return;
+        audioFocus?.duckAudio().catch((error) => console.warn('Ducking audio failed', error));
+      }
+
       try {
         await ExpoSpeech.stop();
-        await audioFocus?.duckAudio();
-        if (requestId === latestRequestId) await speakUtterance(text, voice);
+        if (requestId === latestRequestId) await speakUtterance(text, voice, duckAudio);
       } finally {
+        isFinished = true;
         // A later request is still speaking, and restores the audio when it ends.
         if (requestId === latestRequestId) await audioFocus?.restoreAudio();
       }
