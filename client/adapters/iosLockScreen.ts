@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import type { SetAlert } from '@/lockScreen/alert';
 import { BUTTON_LABELS } from '@/lockScreen/buttons';
 import { getIosModule, IOS_ALERT_ID } from '@/modules/lock-screen';
+import { TaskQueue } from '@/utils/TaskQueue';
 
 import type { Clock } from './clock';
 import { showLiveActivity, stopLiveActivity } from './liveActivity';
@@ -52,30 +53,34 @@ async function scheduleAlert({ title, body, timeMs, buttons }: SetAlert): Promis
 /** The Live Activity has no buttons, so they are on a notification. */
 export function createIosLockScreen(storage: KeyValueStorage, clock: Clock): LockScreen {
   const nativeModule = getIosModule();
+  /** Keeps a prompt from being posted after a later call has removed the alert. */
+  const alertTasks = new TaskQueue();
   let currentAlert: SetAlert | null = null;
+
+  async function postPrompt(): Promise<void> {
+    if (!currentAlert) return;
+    const isPending = currentAlert.timeMs !== null && currentAlert.timeMs > clock.now().getTime();
+    if (!isPending) await scheduleAlert({ ...currentAlert, timeMs: null });
+  }
+
+  async function replaceAlert(alert: SetAlert | null): Promise<void> {
+    currentAlert = alert;
+    await ExpoNotifications.cancelScheduledNotificationAsync(IOS_ALERT_ID);
+    await ExpoNotifications.dismissNotificationAsync(IOS_ALERT_ID);
+    const isDeferred = alert?.timeMs === null && AppState.currentState !== 'background';
+    if (alert && !isDeferred) await scheduleAlert(alert);
+  }
 
   // The lock screen omits a notification that arrived while the app was open, so post it again.
   AppState.addEventListener('change', (state) => {
-    if (state !== 'background' || !currentAlert) return;
-    const isPending = currentAlert.timeMs !== null && currentAlert.timeMs > clock.now().getTime();
-    if (isPending) return;
-    scheduleAlert({ ...currentAlert, timeMs: null }).catch((error) =>
-      console.warn('Posting the prompt failed', error),
-    );
+    if (state !== 'background') return;
+    alertTasks.run(postPrompt).catch((error) => console.warn('Posting the prompt failed', error));
   });
 
   return {
     show: (content) => showLiveActivity(storage, content),
     clear: () => stopLiveActivity(storage),
-
-    async setAlert(alert) {
-      currentAlert = alert;
-      await ExpoNotifications.cancelScheduledNotificationAsync(IOS_ALERT_ID);
-      await ExpoNotifications.dismissNotificationAsync(IOS_ALERT_ID);
-      const isDeferred = alert?.timeMs === null && AppState.currentState !== 'background';
-      if (alert && !isDeferred) await scheduleAlert(alert);
-    },
-
+    setAlert: (alert) => alertTasks.run(() => replaceAlert(alert)),
     listActions: () => nativeModule.listActions(),
     removeAction: (id) => nativeModule.removeAction(id),
 

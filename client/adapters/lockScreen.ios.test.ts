@@ -167,6 +167,24 @@ describe('the alert', () => {
     ]);
   });
 
+  it('is removed when the session ends while the prompt is being posted', async () => {
+    const { lockScreen } = createLockScreen();
+    await lockScreen.setAlert(createAlert({ timeMs: null }));
+    const { dismissNotificationAsync, setNotificationCategoryAsync } =
+      jest.mocked(ExpoNotifications);
+    setNotificationCategoryAsync.mockImplementationOnce(async (identifier, actions) => {
+      await new Promise((resolve) => setTimeout(resolve));
+      return { identifier, actions };
+    });
+
+    await Promise.all([changeAppState('background'), lockScreen.setAlert(null)]);
+    await new Promise((resolve) => setTimeout(resolve));
+
+    expect(dismissNotificationAsync.mock.invocationCallOrder.at(-1)).toBeGreaterThan(
+      Math.max(...scheduleNotificationAsync.mock.invocationCallOrder),
+    );
+  });
+
   it('is posted as a silent prompt only once the phone is locked', async () => {
     await createLockScreen().lockScreen.setAlert(createAlert({ timeMs: null }));
     expect(scheduleNotificationAsync).not.toHaveBeenCalled();
