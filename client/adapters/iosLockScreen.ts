@@ -1,9 +1,10 @@
 import * as ExpoNotifications from 'expo-notifications';
 import { AppState } from 'react-native';
 
-import type { SetAlert } from '@/lockScreen/alert';
+import { alertSchema, type SetAlert } from '@/lockScreen/alert';
 import { BUTTON_LABELS } from '@/lockScreen/buttons';
 import { getIosModule, IOS_ALERT_ID } from '@/modules/lock-screen';
+import { createStoredValue } from '@/storage/storedValue';
 import { TaskQueue } from '@/utils/TaskQueue';
 
 import type { Clock } from './clock';
@@ -55,20 +56,26 @@ export function createIosLockScreen(storage: KeyValueStorage, clock: Clock): Loc
   const nativeModule = getIosModule();
   /** Keeps a prompt from being posted after a later call has removed the alert. */
   const alertTasks = new TaskQueue();
-  let currentAlert: SetAlert | null = null;
+  /** Stored, because `setAlert` is not called again for an alert that outlived the process. */
+  const storedAlert = createStoredValue(storage, {
+    key: 'ios-alert',
+    version: 1,
+    schema: alertSchema,
+  });
 
   async function postPrompt(): Promise<void> {
+    const currentAlert = await storedAlert.read();
     if (!currentAlert) return;
     const isPending = currentAlert.timeMs !== null && currentAlert.timeMs > clock.now().getTime();
     if (!isPending) await scheduleAlert({ ...currentAlert, timeMs: null });
   }
 
   async function replaceAlert(alert: SetAlert | null): Promise<void> {
-    currentAlert = alert;
     await ExpoNotifications.cancelScheduledNotificationAsync(IOS_ALERT_ID);
     await ExpoNotifications.dismissNotificationAsync(IOS_ALERT_ID);
     const isDeferred = alert?.timeMs === null && AppState.currentState !== 'background';
     if (alert && !isDeferred) await scheduleAlert(alert);
+    await (alert ? storedAlert.write(alert) : storedAlert.remove());
   }
 
   // The lock screen omits a notification that arrived while the app was open, so post it again.

@@ -167,6 +167,17 @@ describe('the alert', () => {
     ]);
   });
 
+  it('is posted again by a later process', async () => {
+    const { lockScreen, storage } = createLockScreen();
+    await lockScreen.setAlert(createAlert());
+    jest.clearAllMocks();
+    createLockScreen(storage).clock.advanceBy(130_000);
+
+    await changeAppState('background');
+
+    expect(scheduleNotificationAsync.mock.calls).toMatchObject([[{ trigger: null }]]);
+  });
+
   it('is removed when the session ends while the prompt is being posted', async () => {
     const { lockScreen } = createLockScreen();
     await lockScreen.setAlert(createAlert({ timeMs: null }));
