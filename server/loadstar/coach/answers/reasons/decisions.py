@@ -106,10 +106,18 @@ def list_target_changes(
         source = (change.inputs.session_id, rule)
         earlier = changes.get(source)
         # A return to an earlier source means that the later ones were deleted or undone.
-        while source in changes:
+        while source in changes or _is_revisited(change.inputs.session_id, changes):
             changes.popitem()
         changes[source] = replace(change, before=earlier.before) if earlier else change
     return _remove_averted_breaks(changes.values())[::-1]
+
+
+def _is_revisited(
+    session_id: uuid.UUID | None, sources: Iterable[tuple[uuid.UUID | None, TargetRule | None]]
+) -> bool:
+    """Whether `session_id` is among `sources`, and another session follows it."""
+    session_ids = [source_session_id for source_session_id, _ in sources]
+    return session_id in session_ids and session_ids[-1] != session_id
 
 
 def _remove_averted_breaks(changes: Iterable[TargetChange]) -> list[TargetChange]:
