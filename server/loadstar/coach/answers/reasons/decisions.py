@@ -104,11 +104,11 @@ def list_target_changes(
     for change in reversed(_CHANGES_ADAPTER.validate_python(map(dict, rows.mappings()))):
         rule = change.rule if change.rule in BETWEEN_SESSION_RULES else None
         source = (change.inputs.session_id, rule)
-        earlier = changes.get(source)
+        before = change.before
         # A return to an earlier source means that the later ones were deleted or undone.
         while source in changes or _is_revisited(change.inputs.session_id, changes):
-            changes.popitem()
-        changes[source] = replace(change, before=earlier.before) if earlier else change
+            before = changes.popitem()[1].before
+        changes[source] = replace(change, before=before)
     return _remove_averted_breaks(changes.values())[::-1]
 
 
