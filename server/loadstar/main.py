@@ -5,7 +5,7 @@ import logging
 from loadstar.accounts.mailer import SmtpMailer
 from loadstar.app import Services, create_app
 from loadstar.core.clock import SystemClock
-from loadstar.core.process import freeze_startup_objects
+from loadstar.core.process import tune_garbage_collection
 from loadstar.core.settings import Settings, SmtpSettings
 
 logging.basicConfig(level=logging.INFO, format="%(asctime)s %(levelname)s %(name)s %(message)s")
@@ -14,4 +14,4 @@ clock = SystemClock()
 settings = Settings()
 services = Services(clock=clock, mailer=SmtpMailer(SmtpSettings(), clock))
 app = create_app(settings, services, should_run_jobs=True)
-freeze_startup_objects()
+tune_garbage_collection()

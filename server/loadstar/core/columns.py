@@ -16,7 +16,7 @@ from sqlalchemy import (
     cast,
     type_coerce,
 )
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.dialects.postgresql import JSON, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 T = TypeVar("T")
@@ -36,12 +36,13 @@ def create_enum_type(enum_class: type[StrEnum]) -> Enum:
 
 
 class TypedJson(TypeDecorator[T], Generic[T]):
-    """A JSONB column holding an immutable value. Assign a new value to change it.
+    """A JSON column holding an immutable value. Assign a new value to change it.
 
-    Values cross the driver as text, which Pydantic handles much faster than dicts.
+    Values cross the driver as text, which Pydantic handles much faster than dicts. The type
+    is not JSONB, because no query looks inside a value and JSONB is converted on every access.
     """
 
-    impl = JSONB(none_as_null=True)
+    impl = JSON(none_as_null=True)
     cache_ok = True
 
     def __init__(self, adapter: TypeAdapter[T]) -> None:
@@ -49,7 +50,7 @@ class TypedJson(TypeDecorator[T], Generic[T]):
         self.adapter = adapter
 
     def bind_expression(self, parameter: BindParameter[T]) -> ColumnElement[Any]:
-        return cast(type_coerce(parameter, _JsonText(self.adapter)), JSONB)
+        return cast(type_coerce(parameter, _JsonText(self.adapter)), JSON)
 
     def column_expression(self, column: ColumnElement[Any]) -> ColumnElement[T]:
         return cast(column, _JsonText(self.adapter))

@@ -21,6 +21,8 @@ from loadstar.training.engine.targets import Target, TargetRule
 REPEAT_AFTER_DAYS = 14
 REDUCE_AFTER_DAYS = 28
 STALL_MISS_COUNT = 2
+# An accessory that sits out one block is back well within this.
+MAX_ROTATION_BREAK_DAYS = 56
 
 
 def calculate_next_target(
@@ -43,7 +45,9 @@ def calculate_next_target(
         kg = _get_repeat_kg(exercise, last_set)
         if needs_calibration:
             kg = min(kg, calibrate_target(last_set, starting_reps, scale).kg)
-        elif _is_still_reduced(exercise, last_set, history):
+        elif break_days < MAX_ROTATION_BREAK_DAYS and _is_still_reduced(
+            exercise, last_set, history
+        ):
             kg = min(history.calculate_bests().kg, kg / (1 - REDUCTION_FRACTION))
         return _build_reduction(exercise, kg, last_set, scale, TargetRule.REDUCTION_AFTER_BREAK)
     if needs_calibration:

@@ -4,7 +4,8 @@ import uuid
 from collections import defaultdict
 from collections.abc import Collection
 
-from sqlalchemy import ColumnElement, select, true, tuple_
+from pydantic import TypeAdapter
+from sqlalchemy import ColumnElement, bindparam, select, true, tuple_
 from sqlalchemy.orm import Session
 
 from loadstar.core.errors import NotFoundError
@@ -20,18 +21,26 @@ from loadstar.training.plans.models import PlannedSession, SessionStatus
 
 HISTORY_PAGE_SIZE = 20
 
+_SET_FIELDS = tuple(LoggedSetResponse.model_fields)
+_SETS_ADAPTER = TypeAdapter(list[LoggedSetResponse])
+_LOGGED_SETS_QUERY = (
+    select(*(getattr(LoggedSet, name) for name in _SET_FIELDS))
+    .where(
+        LoggedSet.session_id.in_(bindparam("session_ids", expanding=True)), ~LoggedSet.is_deleted
+    )
+    .order_by(LoggedSet.logged_at, LoggedSet.order)
+)
+
 
 def get_logged_sets_by_session(
     db: Session, session_ids: Collection[uuid.UUID]
 ) -> defaultdict[uuid.UUID, list[LoggedSetResponse]]:
-    rows = db.execute(
-        select(*(getattr(LoggedSet, name) for name in LoggedSetResponse.model_fields))
-        .where(LoggedSet.session_id.in_(session_ids), ~LoggedSet.is_deleted)
-        .order_by(LoggedSet.logged_at, LoggedSet.order)
-    )
+    rows = db.execute(_LOGGED_SETS_QUERY, {"session_ids": list(session_ids)})
     sets_by_session = defaultdict(list)
-    for row in rows.mappings():
-        sets_by_session[row["session_id"]].append(LoggedSetResponse(**row))
+    for logged_set in _SETS_ADAPTER.validate_python(
+        dict(zip(_SET_FIELDS, row, strict=True)) for row in rows
+    ):
+        sets_by_session[logged_set.session_id].append(logged_set)
     return sets_by_session
 
 

@@ -5,7 +5,7 @@ import uuid
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from sqlalchemy import and_, func, or_, select
+from sqlalchemy import Uuid, and_, bindparam, func, or_, select
 from sqlalchemy.orm import Session, defer
 
 from loadstar.accounts.models import User
@@ -23,6 +23,41 @@ from loadstar.training.plans.models import (
 )
 
 OPEN_STATUSES = (SessionStatus.PLANNED, SessionStatus.IN_PROGRESS)
+
+# These run for every logged set, and building a statement costs more than executing it.
+_USER_ID = bindparam("user_id", type_=Uuid)
+_PROGRAM_AND_PROFILE_QUERY = (
+    select(Program, Profile)
+    .join(Profile, Profile.user_id == Program.user_id)
+    .where(Program.user_id == _USER_ID)
+    # The rows may have been read before the lock was taken.
+    .execution_options(populate_existing=True)
+)
+_EXERCISE_STATES_QUERY = select(ExerciseState).filter_by(user_id=_USER_ID)
+# With no unstarted session left, the last session tells where the rotation continues.
+_FIRST_SEQUENCE = func.coalesce(
+    select(func.min(PlannedSession.sequence))
+    .filter_by(user_id=_USER_ID, status=SessionStatus.PLANNED)
+    .scalar_subquery(),
+    select(func.max(PlannedSession.sequence)).filter_by(user_id=_USER_ID).scalar_subquery(),
+)
+# The open sessions, and the finished ones that affect how they are scheduled.
+_CURRENT_SESSIONS_QUERY = (
+    select(PlannedSession)
+    .filter_by(user_id=_USER_ID)
+    .where(
+        or_(
+            PlannedSession.sequence >= _FIRST_SEQUENCE,
+            PlannedSession.status == SessionStatus.IN_PROGRESS,
+            and_(
+                PlannedSession.status == SessionStatus.DONE,
+                PlannedSession.date >= bindparam("done_since"),
+            ),
+        )
+    )
+    .options(defer(PlannedSession.exercises))
+    .order_by(PlannedSession.sequence)
+)
 
 
 @dataclass(frozen=True)
@@ -43,22 +78,16 @@ def require_program(db: Session, user_id: uuid.UUID) -> Program:
 
 def load_plan(db: Session, user: User, now: dt.datetime) -> StoredPlan:
     """A caller that goes on to write must already hold the lock on `user`."""
-    row = db.execute(
-        select(Program, Profile)
-        .join(Profile, Profile.user_id == Program.user_id)
-        .where(Program.user_id == user.id)
-        # The rows may have been read before the lock was taken.
-        .execution_options(populate_existing=True)
-    ).one_or_none()
+    user_key = {"user_id": user.id}
+    row = db.execute(_PROGRAM_AND_PROFILE_QUERY, user_key).one_or_none()
     if row is None:
         raise NotOnboardedError
     program, profile = row
 
     today = get_local_date(user, now)
-    sessions = _load_current_sessions(db, user.id, today)
-    exercise_states = {
-        row.exercise_id: row for row in db.scalars(select(ExerciseState).filter_by(user_id=user.id))
-    }
+    last_sunday = get_week_start(today) - ONE_DAY
+    sessions = db.scalars(_CURRENT_SESSIONS_QUERY, {**user_key, "done_since": last_sunday}).all()
+    exercise_states = {row.exercise_id: row for row in db.scalars(_EXERCISE_STATES_QUERY, user_key)}
     state = PlanState(
         program_id=program.id,
         today=today,
@@ -78,35 +107,6 @@ def load_plan(db: Session, user: User, now: dt.datetime) -> StoredPlan:
     )
     sessions_by_id = {session.id: session for session in sessions}
     return StoredPlan(profile, program, sessions_by_id, exercise_states, state)
-
-
-def _load_current_sessions(
-    db: Session, user_id: uuid.UUID, today: dt.date
-) -> Sequence[PlannedSession]:
-    """The open sessions, and the finished ones that affect how they are scheduled."""
-    # With no unstarted session left, the last session tells where the rotation continues.
-    first_sequence = func.coalesce(
-        select(func.min(PlannedSession.sequence))
-        .filter_by(user_id=user_id, status=SessionStatus.PLANNED)
-        .scalar_subquery(),
-        select(func.max(PlannedSession.sequence)).filter_by(user_id=user_id).scalar_subquery(),
-    )
-    return db.scalars(
-        select(PlannedSession)
-        .filter_by(user_id=user_id)
-        .where(
-            or_(
-                PlannedSession.sequence >= first_sequence,
-                PlannedSession.status == SessionStatus.IN_PROGRESS,
-                and_(
-                    PlannedSession.status == SessionStatus.DONE,
-                    PlannedSession.date >= get_week_start(today) - ONE_DAY,
-                ),
-            )
-        )
-        .options(defer(PlannedSession.exercises))
-        .order_by(PlannedSession.sequence)
-    ).all()
 
 
 def _get_first_unstarted_sequence(sessions: Sequence[PlannedSession]) -> int:
