@@ -15,6 +15,7 @@ import numpy as np
 from interpreter_build.corpus import Message, load_messages
 from interpreter_build.linear import train_linear_model
 from interpreter_build.network import merge_networks, train_network
+from interpreter_build.remarks import Remarks, load_remarks, sample_with_remarks
 from interpreter_build.splitter import create_split_examples, train_splitter
 from loadstar.coach.interpretation.classifier import (
     CLASSIFIER_PATH,
@@ -33,6 +34,7 @@ from loadstar.coach.interpretation.vectors import FloatArray
 
 FOLD_COUNT = 4
 NETWORK_COUNT = 3
+REMARK_EXAMPLE_RATIO = 0.25
 REPORTED_THRESHOLDS = (0.4, 0.5, 0.6, 0.7)
 
 
@@ -46,25 +48,43 @@ class Example:
 @dataclass(frozen=True)
 class Fold:
     held_out_examples: Sequence[Example]
+    held_out_remarks: Remarks
     weights: Weights
 
 
-def train_classifier(examples: Sequence[Example], network_count: int) -> Weights:
+def encode_messages(messages: Sequence[Message]) -> list[Example]:
+    return [
+        Example(message, encode_request(words), INTENTS.index(message.intent))
+        for message in messages
+        if (words := split_words(message.text))
+    ]
+
+
+def train_classifier(examples: Sequence[Example], remarks: Remarks, network_count: int) -> Weights:
+    messages = [example.message for example in examples]
+    augmented = sample_with_remarks(messages, remarks, REMARK_EXAMPLE_RATIO, random.Random(0))
+    examples = [*examples, *encode_messages(augmented)]
     requests = [example.request for example in examples]
     labels = np.array([example.label for example in examples])
     networks = [train_network(requests, labels, seed) for seed in range(network_count)]
     return {**train_linear_model(requests, labels), **merge_networks(networks)}
 
 
-def train_folds(examples: Sequence[Example]) -> list[Fold]:
-    """Hold each voice out of one classifier."""
+def train_folds(examples: Sequence[Example], remarks: Remarks) -> list[Fold]:
+    """Hold each voice and each remark out of one classifier."""
     voices = sorted({example.message.voice for example in examples})
     folds = []
     for index in range(FOLD_COUNT):
         held_out_voices = voices[index::FOLD_COUNT]
         held_out = [example for example in examples if example.message.voice in held_out_voices]
         rest = [example for example in examples if example.message.voice not in held_out_voices]
-        folds.append(Fold(held_out, train_classifier(rest, network_count=1)))
+        held_out_remarks = {topic: texts[index::FOLD_COUNT] for topic, texts in remarks.items()}
+        training_remarks = {
+            topic: [text for text in texts if text not in held_out_remarks[topic]]
+            for topic, texts in remarks.items()
+        }
+        weights = train_classifier(rest, training_remarks, network_count=1)
+        folds.append(Fold(held_out, held_out_remarks, weights))
     return folds
 
 
@@ -126,12 +146,9 @@ def main() -> None:
     parser.add_argument("--errors", type=Path, help="where to write the held-out errors, as TSV")
     errors_path = parser.parse_args().errors
 
-    examples = [
-        Example(message, encode_request(words), INTENTS.index(message.intent))
-        for message in load_messages()
-        if (words := split_words(message.text))
-    ]
-    folds = train_folds(examples)
+    examples = encode_messages(load_messages())
+    remarks = load_remarks()
+    folds = train_folds(examples, remarks)
     held_out = [example for fold in folds for example in fold.held_out_examples]
     linear_logits, network_logits = compute_held_out_logits(folds)
     scales = fit_scales(linear_logits, network_logits, [example.label for example in held_out])
@@ -146,12 +163,13 @@ def main() -> None:
         for fold in folds
         for split_example in create_split_examples(
             [example.message for example in fold.held_out_examples],
+            fold.held_out_remarks,
             scale_logits(fold.weights, *scales),
             rng,
         )
     ]
     weights = {
-        **scale_logits(train_classifier(examples, NETWORK_COUNT), *scales),
+        **scale_logits(train_classifier(examples, remarks, NETWORK_COUNT), *scales),
         **train_splitter(split_examples),
     }
     arrays = {name: array.astype(np.float16) for name, array in weights.items()}

@@ -1,4 +1,4 @@
-"""Trains the boundary model on single messages and on messages joined at random."""
+"""Trains the boundary model on single messages, with and without a remark, and on joined ones."""
 
 import random
 import warnings
@@ -9,6 +9,7 @@ from sklearn.exceptions import ConvergenceWarning
 from sklearn.neural_network import MLPClassifier
 
 from interpreter_build.corpus import Message
+from interpreter_build.remarks import Remarks, sample_with_remarks
 from loadstar.coach.interpretation.classifier import Weights
 from loadstar.coach.interpretation.splitting import (
     classify_segment,
@@ -21,6 +22,7 @@ from loadstar.coach.interpretation.vectors import FloatArray
 
 HIDDEN_SIZE = 96
 JOINED_MESSAGE_RATIO = 1.0
+REMARK_MESSAGE_RATIO = 0.7
 THREE_REQUEST_RATIO = 0.12
 SAME_INTENT_RATIO = 0.05
 
@@ -37,10 +39,10 @@ SplitExample = tuple[FloatArray, bool]
 
 
 def create_split_examples(
-    messages: Sequence[Message], weights: Weights, rng: random.Random
+    messages: Sequence[Message], remarks: Remarks, weights: Weights, rng: random.Random
 ) -> Iterator[SplitExample]:
     """Yield the labelled boundaries. `weights` must not have been trained on `messages`."""
-    for message in messages:
+    for message in [*messages, *sample_with_remarks(messages, remarks, REMARK_MESSAGE_RATIO, rng)]:
         yield from _label_boundaries(split_words(message.text), [], weights)
 
     # Small talk beside a request is not a second request.

@@ -12,7 +12,7 @@ from loadstar.coach.interpretation.splitting import Segment, classify_segment, s
 from loadstar.coach.interpretation.tokens import Token, tokenize_text
 from loadstar.coach.interpretation.types import Command, Intent, Interpretation, Slots
 
-CONFIDENCE_THRESHOLD = 0.6
+CONFIDENCE_THRESHOLD = 0.7
 GUESS_COUNT = 3
 # Requests are read from this many tokens. Emergencies are detected in the whole message.
 MAX_TOKEN_COUNT = 80

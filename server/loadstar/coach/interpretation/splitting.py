@@ -13,7 +13,7 @@ from loadstar.coach.interpretation.vectors import VECTOR_SIZE, FloatArray
 MAX_REQUEST_COUNT = 4
 MAX_BOUNDARY_COUNT = 8
 MIN_REQUEST_LENGTH = 2
-SPLIT_THRESHOLD = 0.4
+SPLIT_THRESHOLD = 0.55
 
 _SEPARATORS = (",", ".", ";", "!", "?", "and", "also", "plus", "then", "but", "oh", "btw", "so")
 

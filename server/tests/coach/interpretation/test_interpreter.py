@@ -47,6 +47,18 @@ def test_one_request_with_several_clauses_is_not_split(text, expected):
     assert list_intents(text) == [expected]
 
 
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("my lifts are stalling and I'm tired, let's deload", "request_deload"),
+        ("what's my calorie target again, i forgot", "ask_nutrition"),
+        ("is creatine worth it, my brother takes it", "ask_concept"),
+    ],
+)
+def test_remark_is_not_a_second_command(text, expected):
+    assert list_intents(text) == [expected]
+
+
 def test_command_keeps_its_typed_text():
     commands = interpret_message("Remove Lunges, and what's on Friday?", TODAY).commands
 
