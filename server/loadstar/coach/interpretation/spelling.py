@@ -27,7 +27,9 @@ def correct_spelling(word: str) -> str:
     correction = _find_nearest(word, _list_domain_words(), 1)
     correction = correction or _find_nearest(word, _list_common_words(), 1)
     if correction is None and len(word) >= MIN_LENGTH_FOR_TWO_EDITS:
-        correction = _find_nearest(word, _list_domain_words(), 2)
+        # Two edits that include the first letter give another word, not a correction.
+        choices = tuple(choice for choice in _list_domain_words() if choice[0] == word[0])
+        correction = _find_nearest(word, choices, 2)
     return correction or word
 
 

@@ -43,6 +43,7 @@ def test_emergency_is_detected_at_end_of_longest_message():
     "text",
     [
         "no chest pain, just a sore knee",
+        "my knee is niggling",
         "more chest work please",
         "chest press hurts my wrist",
         "leg day killed me lol",
