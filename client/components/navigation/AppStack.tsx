@@ -26,7 +26,11 @@ export function AppStack({ area }: AppStackProps) {
         <Stack.Screen name="cardio" options={{ animation: 'slide_from_bottom' }} />
         <Stack.Screen name="history/[id]" />
         <Stack.Screen name="life-mode" />
+        <Stack.Screen name="meal" options={{ animation: 'slide_from_bottom' }} />
         <Stack.Screen name="memory" />
+        <Stack.Screen name="phase" />
+        <Stack.Screen name="trends" />
+        <Stack.Screen name="import" />
         <Stack.Screen name="settings" />
         <Stack.Screen name="sync" />
       </Stack.Protected>

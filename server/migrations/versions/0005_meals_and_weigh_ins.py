@@ -1,0 +1,12 @@
+"""meals_and_weigh_ins"""
+
+revision = "0005"
+down_revision = "0004"
+
+
+def upgrade() -> None:
+    pass
+
+
+def downgrade() -> None:
+    pass
