@@ -1,7 +1,7 @@
-"""The table of logged sets."""
+"""The tables of logged sets and of the imports that added some of them."""
 
 import uuid
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 
 from sqlalchemy import ForeignKey, Index, text
@@ -15,6 +15,29 @@ from loadstar.training.engine.plan import SetKind
 class SetSource(StrEnum):
     PHONE = "phone"
     WATCH = "watch"
+    IMPORT = "import"
+
+
+class ImportSource(StrEnum):
+    STRONG = "strong"
+    HEVY = "hevy"
+    LOADSTAR = "loadstar"
+
+
+class WorkoutImport(Base):
+    """One imported file. Deleting the row deletes its sessions and their sets."""
+
+    __tablename__ = "workout_imports"
+
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[UserId] = mapped_column(index=True)
+    file_name: Mapped[str]
+    source: Mapped[ImportSource] = mapped_column(create_enum_type(ImportSource))
+    workout_count: Mapped[int]
+    set_count: Mapped[int]
+    first_date: Mapped[date]
+    last_date: Mapped[date]
+    created_at: Mapped[datetime]
 
 
 class LoggedSet(SyncedMixin, Base):
@@ -45,7 +68,7 @@ class LoggedSet(SyncedMixin, Base):
     duration_seconds: Mapped[int | None]
     rir: Mapped[int | None]
     is_failed_attempt: Mapped[bool]
-    # A copy of the target that the set was lifted against.
+    # A copy of the target that the set was lifted against. For an imported set, its result.
     target_kg: Mapped[float]
     target_reps: Mapped[int]
     target_duration_seconds: Mapped[int | None]

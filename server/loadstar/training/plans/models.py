@@ -1,6 +1,7 @@
 """Tables for the plan."""
 
 import datetime as dt
+import uuid
 from enum import StrEnum
 from typing import Any
 

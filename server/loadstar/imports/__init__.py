@@ -1,0 +1,1 @@
+"""Imports workout history from Strong, Hevy and Loadstar CSV files, and exports it."""
