@@ -1,0 +1,69 @@
+"""The weekly best e1RM of the main lifts."""
+
+import datetime as dt
+import uuid
+from collections import defaultdict
+from collections.abc import Iterable, Mapping
+from dataclasses import dataclass
+
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import Session
+
+from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.types import Exercise
+from loadstar.profiles.service import NotOnboardedError
+from loadstar.progress.exercise_days import ExerciseDay, list_exercise_days
+from loadstar.progress.series import WeeklyPoint, build_weekly_series
+from loadstar.training.engine.template import Template
+from loadstar.training.plans.models import Program
+
+MAX_MAIN_LIFT_COUNT = 5
+
+_TEMPLATE_QUERY = select(Program.template).filter_by(user_id=bindparam("user_id"))
+
+
+@dataclass(frozen=True)
+class LiftTrend:
+    exercise_id: str
+    # The best e1RM of each week in kg, without lightened sessions. Never empty.
+    points: list[WeeklyPoint]
+
+
+def load_strength_trends(
+    db: Session, user_id: uuid.UUID, start_date: dt.date, end_date: dt.date
+) -> list[LiftTrend]:
+    """The main lifts that have an e1RM from `start_date` to `end_date`, inclusive."""
+    days = list_exercise_days(db, user_id, start_date, end_date)
+    return build_strength_trends(days, load_template(db, user_id), load_catalogue())
+
+
+def load_template(db: Session, user_id: uuid.UUID) -> Template:
+    template = db.scalar(_TEMPLATE_QUERY, {"user_id": user_id})
+    if template is None:
+        raise NotOnboardedError
+    return template
+
+
+def build_strength_trends(
+    days: Iterable[ExerciseDay], template: Template, catalogue: Mapping[str, Exercise]
+) -> list[LiftTrend]:
+    """Main lifts are weighted compounds: those that open a template day, then the most trained."""
+    results = defaultdict(list)
+    for day in days:
+        exercise = catalogue[day.exercise_id]
+        if day.e1rm_kg and exercise.is_compound and exercise.has_external_load:
+            results[day.exercise_id].append((day.date, day.e1rm_kg))
+    most_trained_ids = sorted(results, key=lambda id_: (-len(results[id_]), id_))
+    return [
+        LiftTrend(exercise_id, build_weekly_series(results[exercise_id], max))
+        for exercise_id in sort_by_slot_index(most_trained_ids, template)[:MAX_MAIN_LIFT_COUNT]
+    ]
+
+
+def sort_by_slot_index(exercise_ids: Iterable[str], template: Template) -> list[str]:
+    """A stable sort by the lowest index in a day. Exercises outside `template` come last."""
+    indexes: dict[str, int] = {}
+    for day in template.days:
+        for index, slot in enumerate(day.slots):
+            indexes[slot.exercise_id] = min(index, indexes.get(slot.exercise_id, index))
+    return sorted(exercise_ids, key=lambda exercise_id: indexes.get(exercise_id, len(indexes)))
