@@ -6,7 +6,7 @@ from enum import StrEnum
 from typing import Any
 
 from pydantic import TypeAdapter
-from sqlalchemy import BigInteger, Identity, Index, String, UniqueConstraint
+from sqlalchemy import BigInteger, DateTime, ForeignKey, Identity, Index, String, UniqueConstraint
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -60,6 +60,7 @@ class PlannedSession(SyncedMixin, Base):
 
     id: Mapped[UuidPrimaryKey]
     user_id: Mapped[UserId]
+    # The position in the rotation. Negative for an imported session, which is outside it.
     sequence: Mapped[int]
     date: Mapped[dt.date]
     name: Mapped[str]
@@ -76,6 +77,11 @@ class PlannedSession(SyncedMixin, Base):
     finished_at: Mapped[dt.datetime | None]
     # A session that left the schedule is kept, because a phone may have started it offline.
     is_deleted: Mapped[bool] = mapped_column(default=False)
+    import_id: Mapped[uuid.UUID | None] = mapped_column(
+        ForeignKey("workout_imports.id", ondelete="CASCADE"), index=True
+    )
+    # The start time as the imported file states it, with no time zone.
+    imported_start_time: Mapped[dt.datetime | None] = mapped_column(DateTime())
 
 
 class ExerciseState(Base):
