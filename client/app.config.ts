@@ -53,6 +53,10 @@ export default function createConfig(): ExpoConfig {
       ['expo-dev-client', { addGeneratedScheme: variant === 'development' }],
       ['expo-secure-store', { faceIDPermission: false }],
       'expo-background-task',
+      [
+        'expo-camera',
+        { cameraPermission: 'Loadstar uses the camera to scan barcodes and to take your photos.' },
+      ],
       'expo-live-activity',
       ['./plugins/withLiveActivityScheme.ts', { scheme }],
       // Android draws only the icon's alpha channel.
@@ -60,8 +64,9 @@ export default function createConfig(): ExpoConfig {
       [
         'expo-speech-recognition',
         {
-          microphonePermission: 'Loadstar uses the microphone when you dictate to your coach.',
-          speechRecognitionPermission: 'Loadstar turns what you dictate into a message.',
+          microphonePermission:
+            'Loadstar uses the microphone when you dictate a meal or a message.',
+          speechRecognitionPermission: 'Loadstar turns what you dictate into a meal or a message.',
         },
       ],
       [

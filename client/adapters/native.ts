@@ -5,6 +5,7 @@ import { systemClock } from './clock';
 import { nativeConnectivity } from './connectivity';
 import { nativeHaptics } from './haptics';
 import { nativeKeepAwake } from './keepAwake';
+import { nativeCamera } from './nativeCamera';
 import { createNativeLockScreen } from './nativeLockScreen';
 import { NativeDatePicker } from './NativeDatePicker';
 import { createNativeNotifications } from './notifications';
@@ -19,6 +20,7 @@ export function createNativeAdapters(apiBaseUrl: string): Adapters {
   return {
     apiBaseUrl,
     backgroundTask: nativeBackgroundTask,
+    camera: nativeCamera,
     clock: systemClock,
     connectivity: nativeConnectivity,
     DatePicker: NativeDatePicker,

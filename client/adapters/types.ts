@@ -1,6 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 
 import type { BackgroundTask } from './backgroundTask';
+import type { Camera } from './camera';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { DatePicker } from './datePicker';
@@ -18,6 +19,7 @@ import type { KeyValueStorage } from './storage';
 export interface Adapters {
   apiBaseUrl: string;
   backgroundTask: BackgroundTask;
+  camera: Camera;
   clock: Clock;
   connectivity: Connectivity;
   DatePicker: DatePicker;

@@ -31,6 +31,9 @@ const lightColors = {
   dangerTint: '#FEF7F7',
   info: '#0369A1',
   infoTint: '#E3F0F8',
+  protein: '#0369A1',
+  carbs: '#D97706',
+  fat: '#7C3AED',
   scrim: '#0B112080',
   shadow: '#0F172A14',
 };
@@ -56,6 +59,9 @@ const darkColors: ThemeColors = {
   dangerTint: '#352A37',
   info: '#38BDF8',
   infoTint: '#1A344A',
+  protein: '#38BDF8',
+  carbs: '#FBBF24',
+  fat: '#8B5CF6',
   scrim: '#02050CB3',
   shadow: '#00000000',
 };

@@ -5,6 +5,7 @@ import type { Connectivity } from '@/adapters/connectivity';
 import type { KeyValueStorage } from '@/adapters/storage';
 import type { Adapters } from '@/adapters/types';
 
+import { FakeCamera } from './FakeCamera';
 import { FakeDatePicker } from './FakeDatePicker';
 import { FakeLockScreen } from './FakeLockScreen';
 import { FakeNotifications } from './FakeNotifications';
@@ -59,6 +60,7 @@ export function createFakeAdapters(overrides: Partial<Adapters> = {}): Adapters 
   return {
     apiBaseUrl: 'https://api.loadstar.test',
     backgroundTask: { register: jest.fn() },
+    camera: new FakeCamera(),
     clock: new FakeClock(),
     connectivity: new FakeConnectivity(),
     DatePicker: FakeDatePicker,

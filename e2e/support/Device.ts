@@ -13,6 +13,8 @@ interface DeviceSettings {
   clockOffsetMs: number;
   notificationPermission: PermissionState;
   microphonePermission: PermissionState;
+  cameraPermission: PermissionState;
+  barcode: string;
   transcript: string;
 }
 

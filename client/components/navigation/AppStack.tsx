@@ -24,6 +24,8 @@ export function AppStack({ area }: AppStackProps) {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="session" options={{ animation: 'slide_from_bottom' }} />
         <Stack.Screen name="cardio" options={{ animation: 'slide_from_bottom' }} />
+        <Stack.Screen name="plan" />
+        <Stack.Screen name="history/index" />
         <Stack.Screen name="history/[id]" />
         <Stack.Screen name="life-mode" />
         <Stack.Screen name="meal" options={{ animation: 'slide_from_bottom' }} />

@@ -8,6 +8,7 @@ import type { Adapters } from '@/adapters/types';
 
 import { subscribeToDeviceCommands } from './deviceCommands';
 import { getDeviceSettings, getDeviceTime, subscribeToDeviceSettings } from './deviceSettings';
+import { fakeCamera } from './fakeCamera';
 import { FakeDatePicker } from './FakeDatePicker';
 import { fakeLockScreen, fakeSpeech } from './fakeLockScreen';
 import { fakeNotifications } from './fakeNotifications';
@@ -74,6 +75,7 @@ export function createBrowserAdapters(): Adapters {
   return {
     apiBaseUrl: getDeviceSettings().apiBaseUrl,
     backgroundTask: fakeBackgroundTask,
+    camera: fakeCamera,
     clock: { now: getDeviceTime },
     connectivity: fakeConnectivity,
     DatePicker: FakeDatePicker,

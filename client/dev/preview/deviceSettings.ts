@@ -24,6 +24,9 @@ const deviceSettingsSchema = z.object({
   clockOffsetMs: z.number().default(0),
   notificationPermission: permissionSchema,
   microphonePermission: permissionSchema,
+  cameraPermission: permissionSchema,
+  /** The digits of the barcode that the camera sees. Empty for none. */
+  barcode: z.string().default(''),
   transcript: z.string().default('I only have 30 minutes today'),
   notifications: z.array(notificationSchema).default([]),
   lockScreenContent: contentSchema.nullable().default(null),
