@@ -31,7 +31,7 @@ test('a walk logged by minutes can be deleted from History', async ({ app, user 
   await app.getField('Minutes').fill('40');
   await app.getButton('Log walk').click();
   await expect.poll(() => user.listCardioSessions()).toMatchObject([{ minutes: 40 }]);
-  await app.openTab('History');
+  await app.history.open();
 
   await app.getButton(/^Delete walk/).click();
   await app.getButton('Delete').click();

@@ -63,7 +63,7 @@ test('a new user onboards, swaps, trains offline and gets the next targets', asy
   });
 
   await test.step('find the next targets', async () => {
-    await app.openTab('Plan');
+    await app.plan.open();
     await app.plan.expandSessionOfNextWeek('Full body A');
 
     await expect(app.plan.getExercise('Back squat')).toContainText('3 × 5 · 62.5 kg');

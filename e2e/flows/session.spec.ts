@@ -19,7 +19,7 @@ test('acceptance check 2: 100 kg × 5 at RIR 2 gives 102.5 kg and its warm-ups',
   await app.session.finishEarly();
   await app.session.closeSummary();
 
-  await app.openTab('Plan');
+  await app.plan.open();
   await app.plan.expandSessionOfNextWeek('Full body A');
   const details = await app.plan.openExercise('Back squat');
 

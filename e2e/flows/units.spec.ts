@@ -24,7 +24,7 @@ test('a set in pounds is stored in kilograms and progresses by 5 lb', async ({
   await app.session.closeSummary();
 
   await expect.poll(() => user.listLoggedSets()).toMatchObject([{ kg: expect.closeTo(102.058) }]);
-  await app.openTab('Plan');
+  await app.plan.open();
   await app.plan.expandSessionOfNextWeek('Full body A');
   await expect(app.plan.getExercise('Back squat')).toContainText('3 × 5 · 230 lb');
 });

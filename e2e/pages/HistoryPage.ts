@@ -3,6 +3,11 @@ import type { Locator } from '@playwright/test';
 import { Region } from './Region';
 
 export class HistoryPage extends Region {
+  /** Opens History from Today. */
+  async open(): Promise<void> {
+    await this.getButton(/^History/).click();
+  }
+
   /** Opens the most recent session with this name. */
   async openSession(sessionName: string): Promise<void> {
     await this.getButton(new RegExp(sessionName)).first().click();

@@ -3,6 +3,11 @@ import type { Locator } from '@playwright/test';
 import { ExerciseListPage } from './ExerciseListPage';
 
 export class PlanPage extends ExerciseListPage {
+  /** Opens Plan from Today. */
+  async open(): Promise<void> {
+    await this.getButton(/^Plan Your/).click();
+  }
+
   getSession(sessionName: string): Locator {
     return this.getButton(new RegExp(`^\\w+ \\d+ \\w+ ${sessionName}`));
   }

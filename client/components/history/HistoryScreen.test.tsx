@@ -13,7 +13,7 @@ import { HistoryScreen } from './HistoryScreen';
 
 jest.mock('expo-router', () => {
   const mockRouter = { push: jest.fn(), navigate: jest.fn() };
-  return { router: mockRouter, useRouter: () => mockRouter, useScrollToTop: jest.fn() };
+  return { router: mockRouter, useRouter: () => mockRouter };
 });
 
 it('lists a session under its month with its totals', async () => {

@@ -1,6 +1,7 @@
-import { router, useScrollToTop } from 'expo-router';
-import { useMemo, useRef } from 'react';
+import { router } from 'expo-router';
+import { useMemo } from 'react';
 import { SectionList, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getErrorMessage } from '@/api/errors';
 import { useCardioHistory, useHistoryQuery } from '@/api/history';
@@ -15,15 +16,11 @@ import {
 } from '@/components/ui';
 import { GUTTER } from '@/constants/layout';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { goBack } from '@/utils/goBack';
 
 import { CardioSessionCard } from './CardioSessionCard';
 import { FinishedSessionCard } from './FinishedSessionCard';
-import {
-  groupSessionsByMonth,
-  isLiftingSession,
-  type HistoryEntry,
-  type MonthSection,
-} from './grouping';
+import { groupSessionsByMonth, isLiftingSession } from './grouping';
 import { MonthHeader } from './MonthHeader';
 
 type HistoryQuery = ReturnType<typeof useHistoryQuery>;
@@ -36,8 +33,7 @@ export function HistoryScreen() {
     () => groupSessionsByMonth([...(query.data ?? []), ...(cardioSessions ?? [])]),
     [query.data, cardioSessions],
   );
-  const listRef = useRef<SectionList<HistoryEntry, MonthSection>>(null);
-  useScrollToTop(listRef);
+  const insets = useSafeAreaInsets();
 
   function fetchOlderSessions() {
     if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
@@ -46,9 +42,11 @@ export function HistoryScreen() {
   }
 
   return (
-    <Screen hasTabBar scroll={false} header={<ScreenHeader title="History" />}>
+    <Screen
+      scroll={false}
+      header={<ScreenHeader title="History" navigation={{ type: 'back', onPress: goBack }} />}
+    >
       <SectionList
-        ref={listRef}
         sections={sections}
         stickySectionHeadersEnabled
         renderItem={({ item }) => (
@@ -75,7 +73,7 @@ export function HistoryScreen() {
         ListFooterComponent={sections.length > 0 ? <OlderSessionsStatus query={query} /> : null}
         onEndReached={fetchOlderSessions}
         refreshControl={refreshControl}
-        contentContainerStyle={{ flexGrow: 1, paddingBottom: GUTTER }}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: GUTTER + insets.bottom }}
       />
     </Screen>
   );
@@ -88,7 +86,7 @@ function EmptyHistory({ query }: { query: HistoryQuery }) {
         icon="time-outline"
         title="No sessions yet"
         message="Finish your first session and it appears here, with every set you logged."
-        action={{ label: 'Go to Today', onPress: () => router.navigate('/') }}
+        action={{ label: 'Go to Today', onPress: () => router.dismissTo('/') }}
       />
     );
   }

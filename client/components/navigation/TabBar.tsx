@@ -1,4 +1,6 @@
+import { router } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { Fragment } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useUnreadCount } from '@/api/coach';
@@ -15,16 +17,23 @@ interface Tab {
 
 const TABS: Tab[] = [
   { routeName: 'index', label: 'Today', icon: 'barbell-outline', selectedIcon: 'barbell' },
-  { routeName: 'plan', label: 'Plan', icon: 'calendar-outline', selectedIcon: 'calendar' },
+  { routeName: 'food', label: 'Food', icon: 'restaurant-outline', selectedIcon: 'restaurant' },
   {
     routeName: 'coach',
     label: 'Coach',
     icon: 'chatbubble-ellipses-outline',
     selectedIcon: 'chatbubble-ellipses',
   },
-  { routeName: 'history', label: 'History', icon: 'time-outline', selectedIcon: 'time' },
+  {
+    routeName: 'progress',
+    label: 'Progress',
+    icon: 'stats-chart-outline',
+    selectedIcon: 'stats-chart',
+  },
 ];
 
+const CAMERA_BUTTON_INDEX = 2;
+// Five columns leave no room for larger labels.
 const MAX_LABEL_FONT_SCALE = 1.3;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
@@ -47,29 +56,50 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       className="flex-row border-t border-track bg-surface"
       style={{ paddingBottom: insets.bottom }}
     >
-      {TABS.map(({ routeName, label, icon, selectedIcon }) => {
+      {TABS.map(({ routeName, label, icon, selectedIcon }, index) => {
         const isSelected = routeName === selectedRouteName;
         const color = isSelected ? 'accent' : 'muted';
         const hasBadge = routeName === 'coach' && !isSelected && unreadCount > 0;
         return (
-          <Pressable
-            key={routeName}
-            role="tab"
-            aria-label={hasBadge ? `${label}, ${unreadCount} unread` : label}
-            aria-selected={isSelected}
-            onPress={() => selectTab(routeName)}
-            className="flex-1 items-center gap-0.5 pb-1 pt-2 active:opacity-60"
-          >
-            <View>
-              <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />
-              {hasBadge && <UnreadBadge count={unreadCount} />}
-            </View>
-            <Text variant="labelStrong" color={color} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
-              {label}
-            </Text>
-          </Pressable>
+          <Fragment key={routeName}>
+            {index === CAMERA_BUTTON_INDEX && <CameraButton />}
+            <Pressable
+              role="tab"
+              aria-label={hasBadge ? `${label}, ${unreadCount} unread` : label}
+              aria-selected={isSelected}
+              onPress={() => selectTab(routeName)}
+              className="flex-1 items-center gap-0.5 pb-1 pt-2 active:opacity-60"
+            >
+              <View>
+                <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />
+                {hasBadge && <UnreadBadge count={unreadCount} />}
+              </View>
+              <Text
+                variant="labelStrong"
+                color={color}
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              >
+                {label}
+              </Text>
+            </Pressable>
+          </Fragment>
         );
       })}
+    </View>
+  );
+}
+
+function CameraButton() {
+  return (
+    <View className="flex-1 items-center">
+      <Pressable
+        role="button"
+        aria-label="Log a meal"
+        onPress={() => router.navigate('/meal')}
+        className="-mt-2 h-14 w-14 items-center justify-center rounded-full bg-accent active:opacity-80"
+      >
+        <Icon name="camera" size={26} color="onAccent" />
+      </Pressable>
     </View>
   );
 }

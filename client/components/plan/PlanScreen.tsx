@@ -18,6 +18,7 @@ import {
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useToday } from '@/hooks/useToday';
 import { listWeekDates } from '@/utils/dates';
+import { goBack } from '@/utils/goBack';
 
 import { createCalendarDay, listWeekStarts, selectWeekStart } from './calendar';
 import { NoSessionsState } from './NoSessionsState';
@@ -39,10 +40,11 @@ export function PlanScreen({ date, week, onWeekChange }: PlanScreenProps) {
   const refreshControl = usePullToRefresh(refetch);
   const scrollRef = useRef<ScreenScrollRef>(null);
   const sessions = useScheduledSessions(today);
+  const header = <ScreenHeader title="Plan" navigation={{ type: 'back', onPress: goBack }} />;
 
   if (!plan || sessions.length === 0) {
     return (
-      <Screen hasTabBar header={<ScreenHeader title="Plan" />} refreshControl={refreshControl}>
+      <Screen header={header} refreshControl={refreshControl}>
         {plan && <NoSessionsState isRefreshing={isFetching} onRefresh={() => void refetch()} />}
         {!plan && error && (
           <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />
@@ -65,12 +67,11 @@ export function PlanScreen({ date, week, onWeekChange }: PlanScreenProps) {
 
   return (
     <Screen
-      hasTabBar
       scrollRef={scrollRef}
       refreshControl={refreshControl}
       header={
         <View className="gap-1">
-          <ScreenHeader title="Plan" />
+          {header}
           <WeekSwitcher
             weekStarts={weekStarts}
             weekStart={weekStart}

@@ -27,6 +27,7 @@ import { StreakPill } from './StreakPill';
 import { TodaySkeleton } from './TodaySkeleton';
 import { getTodayState } from './todayState';
 import { TrainingDay } from './TrainingDay';
+import { TrainingLinks } from './TrainingLinks';
 import { WeekStrip } from './WeekStrip';
 import { WeekSummaryCard } from './WeekSummaryCard';
 
@@ -83,6 +84,7 @@ function TodayContent() {
         {stripAndBanner}
         <FullRestCard lifeMode={lifeMode} />
         {cardioCard}
+        <TrainingLinks />
       </Screen>
     );
   }
@@ -97,6 +99,7 @@ function TodayContent() {
             <>
               {cardioCard}
               {weekSummary}
+              <TrainingLinks />
             </>
           }
           refreshControl={refreshControl}
@@ -122,6 +125,7 @@ function TodayContent() {
           <NoSessionsState isRefreshing={isFetching} onRefresh={() => void refetch()} />
         ))}
       {weekSummary}
+      <TrainingLinks />
     </Screen>
   );
 }
