@@ -3,7 +3,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '@/context/ServicesContext';
 
 /** `state` is undefined until it is read. `request` resolves to the state after the prompt. */
-export function usePermission(capability: 'notifications' | 'speechRecognition') {
+export function usePermission(capability: 'camera' | 'notifications' | 'speechRecognition') {
   const source = useServices()[capability];
   const queryClient = useQueryClient();
   const queryKey = ['permission', capability];

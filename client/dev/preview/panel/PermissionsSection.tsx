@@ -6,6 +6,7 @@ import { useDeviceSettings } from './useDeviceSettings';
 const PERMISSIONS: { setting: PermissionSetting; label: string }[] = [
   { setting: 'notificationPermission', label: 'Notifications' },
   { setting: 'microphonePermission', label: 'Microphone' },
+  { setting: 'cameraPermission', label: 'Camera' },
 ];
 
 const STATE_LABELS: Record<PermissionState, string> = {
@@ -44,6 +45,14 @@ export function PermissionsSection({ onChange }: { onChange: () => void }) {
         <input
           value={settings.transcript}
           onChange={(event) => updateDeviceSettings({ transcript: event.target.value })}
+        />
+      </label>
+      <label className="row field">
+        <span>Barcode in view</span>
+        <input
+          inputMode="numeric"
+          value={settings.barcode}
+          onChange={(event) => updateDeviceSettings({ barcode: event.target.value })}
         />
       </label>
     </section>

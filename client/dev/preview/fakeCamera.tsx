@@ -1,0 +1,58 @@
+import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
+import { Image, StyleSheet } from 'react-native';
+
+import type { Camera, CameraPreviewProps, Picture, ScannedBarcode } from '@/adapters/camera';
+
+import { getDeviceSettings } from './deviceSettings';
+import { createFakePermission } from './fakePermission';
+
+const SCAN_INTERVAL_MS = 500;
+const FORMATS_BY_LENGTH: Record<number, ScannedBarcode['format']> = {
+  8: 'ean8',
+  12: 'upc_a',
+  13: 'ean13',
+};
+
+/** Draws what the simulated camera sees: a blurred surface, brighter under the torch. */
+function drawScene(isTorchOn: boolean): Picture {
+  const canvas = Object.assign(document.createElement('canvas'), { width: 600, height: 800 });
+  const context = canvas.getContext('2d');
+  if (!context) throw new Error('The canvas has no 2d context.');
+  const gradient = context.createRadialGradient(300, 360, 40, 300, 400, 520);
+  gradient.addColorStop(0, isTorchOn ? 'silver' : 'slategray');
+  gradient.addColorStop(1, 'black');
+  context.fillStyle = gradient;
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  return { uri: canvas.toDataURL('image/jpeg'), width: canvas.width, height: canvas.height };
+}
+
+function FakeCameraPreview({ ref, isTorchOn = false, onReady, onBarcode }: CameraPreviewProps) {
+  const scene = drawScene(isTorchOn);
+  useImperativeHandle(ref, () => ({ takePicture: async () => scene }));
+
+  const scanBarcode = useEffectEvent(() => {
+    const digits = getDeviceSettings().barcode;
+    const format = FORMATS_BY_LENGTH[digits.length];
+    if (format) onBarcode?.({ digits, format });
+  });
+
+  useEffect(() => {
+    const interval = setInterval(scanBarcode, SCAN_INTERVAL_MS);
+    return () => clearInterval(interval);
+  }, []);
+
+  return (
+    <Image
+      aria-hidden
+      source={{ uri: scene.uri }}
+      style={StyleSheet.absoluteFill}
+      onLoad={onReady}
+    />
+  );
+}
+
+/** Scans the barcode of the device settings. */
+export const fakeCamera: Camera = {
+  ...createFakePermission('cameraPermission'),
+  Preview: FakeCameraPreview,
+};

@@ -1,0 +1,34 @@
+import { useEffect, useImperativeHandle } from 'react';
+
+import type { Camera, CameraPreviewProps, ScannedBarcode } from '@/adapters/camera';
+import type { PermissionState } from '@/adapters/permission';
+
+import { FakePermission } from './FakePermission';
+
+export class FakeCamera extends FakePermission implements Camera {
+  /** The props of the mounted preview. */
+  previewProps: CameraPreviewProps | null = null;
+
+  readonly Preview = createPreview((props) => (this.previewProps = props));
+
+  constructor(permission: PermissionState = 'granted') {
+    super(permission);
+  }
+
+  emitBarcode(digits: string, format: ScannedBarcode['format'] = 'ean13'): void {
+    this.previewProps?.onBarcode?.({ digits, format });
+  }
+}
+
+function createPreview(setProps: (props: CameraPreviewProps | null) => void) {
+  return function FakeCameraPreview({ ref, ...props }: CameraPreviewProps) {
+    useImperativeHandle(ref, () => ({
+      takePicture: async () => ({ uri: 'file:///cache/picture.jpg', width: 1200, height: 1600 }),
+    }));
+    useEffect(() => {
+      setProps(props);
+      return () => setProps(null);
+    });
+    return null;
+  };
+}
