@@ -1,0 +1,1 @@
+"""Turns the description of a meal into entries: tokenise, segment, match, weigh."""
