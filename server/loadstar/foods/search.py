@@ -1,0 +1,66 @@
+"""Search over the user's own foods, the bundled table and the USDA loader's rows."""
+
+import uuid
+from collections.abc import Sequence
+from dataclasses import dataclass
+from functools import cache
+
+from sqlalchemy.orm import Session
+
+from loadstar.foods.catalogue import load_catalogue, load_products
+from loadstar.foods.matching import FoodIndex
+from loadstar.foods.queries import list_labels, search_loaded_foods
+from loadstar.foods.terms import list_terms
+from loadstar.foods.types import Food, FoodKind
+
+GROUP_SIZE = 20
+
+
+@dataclass(frozen=True)
+class SearchResults:
+    own_foods: list[Food]
+    foods: list[Food]
+    products: list[Food]
+
+
+def search_foods(db: Session, user_id: uuid.UUID, query: str) -> SearchResults:
+    """A blank `query` returns only the user's own foods."""
+    own_foods = _list_own_foods(db, user_id)
+    if not query.strip():
+        return SearchResults(own_foods[:GROUP_SIZE], [], [])
+
+    own_index, bundled_index = FoodIndex(own_foods), _build_bundled_index()
+    terms = list_terms(query)
+    # The terms as typed go to the database first, since a brand can look like a typo.
+    loaded_foods = []
+    bundled_foods = bundled_index.search(terms)
+    if len(bundled_foods) < 2 * GROUP_SIZE:
+        loaded_foods = search_loaded_foods(db, terms, 2 * GROUP_SIZE)
+    corrected_terms = [bundled_index.correct_term(term) for term in terms]
+    if corrected_terms != terms:
+        bundled_foods = bundled_index.search(corrected_terms)
+        loaded_foods = loaded_foods or search_loaded_foods(db, corrected_terms, 2 * GROUP_SIZE)
+
+    own_matches = own_index.search([own_index.correct_term(term) for term in terms])
+    return _group_results(own_matches[:GROUP_SIZE], [*bundled_foods, *loaded_foods])
+
+
+def _list_own_foods(db: Session, user_id: uuid.UUID) -> list[Food]:
+    return list_labels(db, user_id)
+
+
+@cache
+def _build_bundled_index() -> FoodIndex:
+    return FoodIndex([*load_catalogue().values(), *load_products().values()])
+
+
+def _group_results(own_foods: list[Food], matches: Sequence[Food]) -> SearchResults:
+    own_ids = {food.id for food in own_foods}
+    # USDA lists a product once for each package size.
+    distinct_foods: dict[tuple[str | None, str], Food] = {}
+    for food in matches:
+        if food.id not in own_ids:
+            distinct_foods.setdefault((food.brand, food.name), food)
+    foods = [food for food in distinct_foods.values() if food.kind == FoodKind.FOOD]
+    products = [food for food in distinct_foods.values() if food.kind == FoodKind.PRODUCT]
+    return SearchResults(own_foods, foods[:GROUP_SIZE], products[:GROUP_SIZE])
