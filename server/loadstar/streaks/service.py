@@ -8,12 +8,14 @@ from sqlalchemy import CompoundSelect, distinct, exists, func, select, union_all
 from sqlalchemy.orm import Session
 
 from loadstar.accounts.models import User
+from loadstar.nutrition.meals.models import IS_COUNTED_MEAL, Meal
 from loadstar.training.cardio.models import CardioSession
 from loadstar.training.engine.dates import ONE_DAY
 from loadstar.training.logs.models import LoggedSet
 from loadstar.training.plans.missed_sessions import MissedSession, is_expected
 from loadstar.training.plans.models import PlannedSession, SessionStatus
 from loadstar.training.plans.service import require_current_program
+from loadstar.weigh_ins.models import WeighIn, WeighInSource
 
 
 @dataclass(frozen=True)
@@ -45,6 +47,11 @@ def _select_active_dates(user_id: uuid.UUID) -> CompoundSelect[dt.date]:
     return union_all(
         select(PlannedSession.date).filter_by(user_id=user_id).where(has_set).correlate(None),
         select(CardioSession.date).filter_by(user_id=user_id, is_deleted=False),
+        select(Meal.date).filter_by(user_id=user_id).where(IS_COUNTED_MEAL),
+        # A health sample arrives without any action by the user.
+        select(WeighIn.date).filter_by(
+            user_id=user_id, source=WeighInSource.MANUAL, is_deleted=False
+        ),
     )
 
 

@@ -3,7 +3,7 @@
 import uuid
 
 from loadstar.core.columns import SyncedMixin
-from loadstar.sync.schemas import SyncItemHeader
+from loadstar.sync.schemas import SessionItem, SyncItem, SyncItemHeader
 
 
 def is_already_applied(row: SyncedMixin, device_id: uuid.UUID, item: SyncItemHeader) -> bool:
@@ -11,11 +11,14 @@ def is_already_applied(row: SyncedMixin, device_id: uuid.UUID, item: SyncItemHea
     return item.sequence <= row.device_sequences.get(str(device_id), 0)
 
 
-def is_conflict(row: SyncedMixin, device_id: uuid.UUID, item: SyncItemHeader) -> bool:
+def is_conflict(row: SyncedMixin, device_id: uuid.UUID, item: SyncItem) -> bool:
     """Whether `row` holds a write that the device had not seen.
 
-    A device's own last write is never a conflict: its response may have been lost.
+    A device's own last write is never a conflict: its response may have been lost. Two deletions
+    of one record agree.
     """
+    if not isinstance(item, SessionItem) and item.data.is_deleted and row.is_deleted:
+        return False
     return item.base_revision < row.revision and row.last_device_id != device_id
 
 

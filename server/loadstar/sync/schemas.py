@@ -10,8 +10,10 @@ from pydantic import Field, ValidationError, ValidatorFunctionWrapHandler, WrapV
 from loadstar.core.errors import InvalidInputError
 from loadstar.core.schemas import RequestSchema, ResponseSchema
 from loadstar.core.validation import create_invalid_input_error
+from loadstar.nutrition.meals.schemas import MealData
 from loadstar.training.cardio.schemas import CardioSessionData
 from loadstar.training.logs.schemas import LoggedSetData, SessionLogData
+from loadstar.weigh_ins.schemas import WeighInData
 
 MAX_BATCH_SIZE = 500
 MAX_COUNTER = 2**31 - 1
@@ -42,7 +44,17 @@ class CardioSessionItem(SyncItemHeader):
     data: CardioSessionData
 
 
-SyncItem = LoggedSetItem | SessionItem | CardioSessionItem
+class MealItem(SyncItemHeader):
+    entity: Literal["meal"]
+    data: MealData
+
+
+class WeighInItem(SyncItemHeader):
+    entity: Literal["weigh_in"]
+    data: WeighInData
+
+
+SyncItem = LoggedSetItem | SessionItem | CardioSessionItem | MealItem | WeighInItem
 
 
 @dataclass(frozen=True)

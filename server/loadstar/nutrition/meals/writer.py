@@ -1,0 +1,80 @@
+"""Stores a meal. Requires the lock on the user. A function that raises has changed nothing."""
+
+import datetime as dt
+import uuid
+from collections.abc import Sequence
+
+from sqlalchemy.orm import Session
+
+from loadstar.core.errors import InvalidInputError
+from loadstar.core.log_dates import correct_log_time, validate_log_date
+from loadstar.core.ownership import find_own_row
+from loadstar.nutrition.meals.entries import (
+    MAX_ENTRY_KCAL,
+    MealEntry,
+    compute_entry_nutrients,
+    sum_entry_nutrients,
+)
+from loadstar.nutrition.meals.models import Meal, MealStatus
+from loadstar.nutrition.meals.schemas import MAX_ENTRY_COUNT, MealData
+
+
+def write_meal(
+    db: Session, user_id: uuid.UUID, meal_id: uuid.UUID, data: MealData, now: dt.datetime
+) -> Meal:
+    meal = find_own_row(db, Meal, meal_id, user_id) or Meal(
+        id=meal_id, user_id=user_id, revision=0, device_sequences={}
+    )
+    entries: list[MealEntry] = []
+    if not data.is_deleted:
+        validate_log_date(data.date, now)
+        entries = _build_entries(db, user_id, data)
+        # A draft is checked when the user confirms it, and can be corrected until then.
+        if data.status == MealStatus.SAVED:
+            _validate_entries(entries)
+
+    meal.date = data.date
+    meal.logged_at = correct_log_time(data.logged_at, now)
+    meal.method = data.method
+    meal.status = data.status
+    meal.text = None if data.is_deleted else data.text
+    meal.photo_storage_key = data.photo_storage_key
+    meal.is_deleted = data.is_deleted
+    _set_entries(meal, entries)
+    db.add(meal)
+    return meal
+
+
+def _build_entries(db: Session, user_id: uuid.UUID, data: MealData) -> list[MealEntry]:
+    """A pending parse adds only the items of `data.text` that have no entry yet."""
+    entries = [MealEntry.model_validate(entry) for entry in data.entries]
+    if data.is_parse_pending and data.text:
+        source_texts = {entry.source_text for entry in entries}
+        parsed_entries: list[MealEntry] = []
+        entries += [entry for entry in parsed_entries if entry.source_text not in source_texts]
+    return entries
+
+
+def _validate_entries(entries: Sequence[MealEntry]) -> None:
+    if not entries:
+        raise InvalidInputError("Add a food to this meal.")
+    if len(entries) > MAX_ENTRY_COUNT:
+        raise InvalidInputError(f"A meal holds up to {MAX_ENTRY_COUNT} foods. Split it in two.")
+    for entry in entries:
+        nutrients = compute_entry_nutrients(entry)
+        if nutrients and nutrients.kcal > MAX_ENTRY_KCAL:
+            raise InvalidInputError(
+                f"{entry.name} is over the {MAX_ENTRY_KCAL:,} kcal limit for one item."
+                " Check the amount."
+            )
+
+
+def _set_entries(meal: Meal, entries: list[MealEntry]) -> None:
+    total = sum_entry_nutrients(entries)
+    meal.entries = entries
+    meal.kcal = total.kcal
+    meal.protein_g = total.protein_g
+    meal.carbs_g = total.carbs_g
+    meal.fat_g = total.fat_g
+    meal.has_unmatched_entry = any(compute_entry_nutrients(entry) is None for entry in entries)
+    meal.has_correction = any(entry.is_corrected for entry in entries)
