@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { ProfileResponse } from '@/api/generated';
 import { usePlanQuery } from '@/api/plan';
 import { formatLifeModeTitle, getUnfinishedLifeMode } from '@/components/lifeMode/lifeModes';
+import { describeDiet } from '@/components/profile/DietFields';
 import { describeEquipment } from '@/components/profile/equipmentPresets';
 import { ListGroup, ListRow, Logo, Screen, ScreenHeader, Text } from '@/components/ui';
 import { useTheme } from '@/context/ThemeContext';
@@ -62,6 +63,14 @@ export function SettingsScreen({ profile }: { profile: ProfileResponse }) {
           title="Memory"
           subtitle="Injuries, limits and dislikes"
           onPress={() => router.push('/memory')}
+        />
+      </ListGroup>
+      <ListGroup title="Food">
+        <ListRow
+          icon="restaurant-outline"
+          title="Diet and allergies"
+          subtitle={describeDiet(profile.diet_type, profile.allergies)}
+          onPress={() => router.push('/settings/diet')}
         />
       </ListGroup>
       <Glp1Group profile={profile} />
