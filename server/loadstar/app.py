@@ -20,6 +20,7 @@ from loadstar.core.settings import Settings
 from loadstar.events.hub import EventHub
 from loadstar.events.routes import router as events_router
 from loadstar.exercises.routes import router as exercises_router
+from loadstar.foods.routes import router as foods_router
 from loadstar.jobs.scheduler import JobScheduler
 from loadstar.onboarding.routes import router as onboarding_router
 from loadstar.profiles.routes import router as profiles_router
@@ -63,6 +64,7 @@ def create_api() -> FastAPI:
     app.include_router(health_router)
     app.include_router(accounts_router)
     app.include_router(exercises_router)
+    app.include_router(foods_router)
     app.include_router(profiles_router)
     app.include_router(onboarding_router)
     app.include_router(plans_router)
