@@ -3,7 +3,11 @@ export const queryKeys = {
   coachMessages: ['coachMessages'],
   exercises: ['exercises'],
   history: ['history'],
+  /** The prefix of the days that are older than `recentMeals`. */
+  mealsByDate: ['mealsByDate'],
   memory: ['memory'],
+  recentMeals: ['recentMeals'],
+  weighIns: ['weighIns'],
   plan: ['plan'],
   profile: ['profile'],
   streak: ['streak'],

@@ -22,6 +22,7 @@ from loadstar.events.routes import router as events_router
 from loadstar.exercises.routes import router as exercises_router
 from loadstar.foods.routes import router as foods_router
 from loadstar.jobs.scheduler import JobScheduler
+from loadstar.nutrition.meals.routes import router as meals_router
 from loadstar.onboarding.routes import router as onboarding_router
 from loadstar.profiles.routes import router as profiles_router
 from loadstar.streaks.routes import router as streak_router
@@ -29,6 +30,7 @@ from loadstar.sync.routes import router as sync_router
 from loadstar.training.logs.routes import router as logs_router
 from loadstar.training.plans.routes import router as plans_router
 from loadstar.training.proposals.routes import router as proposals_router
+from loadstar.weigh_ins.routes import router as weigh_ins_router
 
 
 @dataclass(frozen=True)
@@ -71,6 +73,8 @@ def create_api() -> FastAPI:
     app.include_router(logs_router)
     app.include_router(proposals_router)
     app.include_router(sync_router)
+    app.include_router(meals_router)
+    app.include_router(weigh_ins_router)
     app.include_router(memory_router)
     app.include_router(streak_router)
     app.include_router(events_router)

@@ -13,6 +13,8 @@ CHANNEL = "loadstar_events"
 class EventTopic(StrEnum):
     COACH = "coach"
     PLAN = "plan"
+    MEALS = "meals"
+    WEIGH_INS = "weigh_ins"
     MEMORY = "memory"
     PROFILE = "profile"
     # One of the user's tokens was revoked. Sockets check theirs and forward nothing.
