@@ -29,8 +29,9 @@ MAX_ADJUSTMENT_POINTS = 5
 MIN_RECOVERED_SCORE = 75
 MIN_RECOVERING_SCORE = 50
 
+_AGES = [day_count * ONE_DAY for day_count in range(HEART_RATE_BASELINE_DAY_COUNT)]
 _FATIGUE_WEIGHTS = [
-    (age * ONE_DAY, 0.5 ** (age / FATIGUE_HALF_LIFE_DAYS)) for age in range(FATIGUE_DAY_COUNT)
+    (age, 0.5 ** (age.days / FATIGUE_HALF_LIFE_DAYS)) for age in _AGES[:FATIGUE_DAY_COUNT]
 ]
 
 
@@ -82,6 +83,16 @@ def calculate_recovery(inputs: RecoveryInputs, date: dt.date) -> Recovery | None
     return Recovery(training_points, sleep_points, heart_rate_points)
 
 
+def list_daily_scores(
+    inputs: RecoveryInputs, start_date: dt.date, end_date: dt.date
+) -> list[tuple[dt.date, int]]:
+    """The dates from `start_date` to `end_date`, inclusive, that have a score."""
+    input_dates = (*inputs.effort, *inputs.sleep_minutes, *inputs.resting_heart_rate_bpm)
+    first_date = max(start_date, min(input_dates, default=end_date))
+    dates = (first_date + offset * ONE_DAY for offset in range((end_date - first_date).days + 1))
+    return [(date, item.score) for date in dates if (item := calculate_recovery(inputs, date))]
+
+
 def _calculate_sleep_points(minutes: Mapping[dt.date, int], date: dt.date) -> int | None:
     nights = _list_recent_values(minutes, date, SLEEP_DAY_COUNT)
     if not nights:
@@ -104,7 +115,7 @@ def _calculate_heart_rate_points(bpm: Mapping[dt.date, int], date: dt.date) -> i
 def _list_recent_values(
     values: Mapping[dt.date, int], end_date: dt.date, day_count: int
 ) -> list[int]:
-    dates = (end_date - age * ONE_DAY for age in range(day_count))
+    dates = (end_date - age for age in _AGES[:day_count])
     return [values[date] for date in dates if date in values]
 
 

@@ -3,14 +3,13 @@
 import datetime as dt
 import uuid
 from collections import defaultdict
-from collections.abc import Iterable, Mapping
+from collections.abc import Iterable
 from dataclasses import dataclass
 
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from loadstar.exercises.catalogue import load_catalogue
-from loadstar.exercises.types import Exercise
 from loadstar.profiles.service import NotOnboardedError
 from loadstar.progress.exercise_days import ExerciseDay, list_exercise_days
 from loadstar.progress.series import WeeklyPoint, build_weekly_series
@@ -34,7 +33,7 @@ def load_strength_trends(
 ) -> list[LiftTrend]:
     """The main lifts that have an e1RM from `start_date` to `end_date`, inclusive."""
     days = list_exercise_days(db, user_id, start_date, end_date)
-    return build_strength_trends(days, load_template(db, user_id), load_catalogue())
+    return build_strength_trends(days, load_template(db, user_id))
 
 
 def load_template(db: Session, user_id: uuid.UUID) -> Template:
@@ -44,14 +43,12 @@ def load_template(db: Session, user_id: uuid.UUID) -> Template:
     return template
 
 
-def build_strength_trends(
-    days: Iterable[ExerciseDay], template: Template, catalogue: Mapping[str, Exercise]
-) -> list[LiftTrend]:
+def build_strength_trends(days: Iterable[ExerciseDay], template: Template) -> list[LiftTrend]:
     """Main lifts are weighted compounds: those that open a template day, then the most trained."""
     results = defaultdict(list)
     for day in days:
-        exercise = catalogue[day.exercise_id]
-        if day.e1rm_kg and exercise.is_compound and exercise.has_external_load:
+        exercise = load_catalogue().get(day.exercise_id)
+        if day.e1rm_kg and exercise and exercise.is_compound and exercise.has_external_load:
             results[day.exercise_id].append((day.date, day.e1rm_kg))
     most_trained_ids = sorted(results, key=lambda id_: (-len(results[id_]), id_))
     return [

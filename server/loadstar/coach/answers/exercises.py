@@ -9,6 +9,7 @@ from loadstar.coach.interpretation.types import DateRange, ExerciseMention
 from loadstar.coach.replies import QuickReply, Request, create_mention
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import Exercise, Muscle
+from loadstar.progress.strength import sort_by_slot_index
 from loadstar.training.engine.plan import PlannedExercise, ResolvedSession
 
 
@@ -27,12 +28,8 @@ def resolve_performed_exercise(
 
 def list_main_lifts(context: CoachContext, muscles: Collection[Muscle] = ()) -> list[Exercise]:
     """Return the performed exercises, of `muscles` if given, by their index in a template day."""
-    indexes: dict[str, int] = {}
-    for day in context.state.template.days:
-        for index, slot in enumerate(day.slots):
-            indexes[slot.exercise_id] = min(index, indexes.get(slot.exercise_id, index))
     performed_ids = sorted(id_ for id_, item in context.state.histories.items() if item.recent)
-    performed_ids.sort(key=lambda id_: indexes.get(id_, len(indexes)))
+    performed_ids = sort_by_slot_index(performed_ids, context.state.template)
     exercises = (load_catalogue()[exercise_id] for exercise_id in performed_ids)
     return [item for item in exercises if not muscles or item.primary_muscle in muscles]
 

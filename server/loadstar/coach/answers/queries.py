@@ -4,22 +4,22 @@ import datetime as dt
 import uuid
 from dataclasses import dataclass
 
-from sqlalchemy import ColumnElement, and_, exists, func, literal, select
+from sqlalchemy import ColumnElement, and_, exists, func, select
 from sqlalchemy.orm import Session
 
 from loadstar.coach.interpretation.types import DateRange
 from loadstar.exercises.types import Exercise, LoadType
-from loadstar.training.engine.adjustments import LIGHTENING_ADJUSTMENTS
-from loadstar.training.engine.history import MAX_RECORD_REPS, PerformedSet, estimate_one_rep_max
-from loadstar.training.engine.plan import SetKind
+from loadstar.progress.conditions import (
+    E1RM_KG,
+    HAS_RECORD_REPS,
+    IS_LIGHTENED,
+    REPS_OR_SECONDS,
+    is_started_session,
+    is_working_set,
+)
+from loadstar.training.engine.history import PerformedSet, estimate_one_rep_max
 from loadstar.training.logs.models import LoggedSet
-from loadstar.training.plans.models import PlannedSession, SessionStatus
-
-# Seconds for a hold.
-_REPS = func.coalesce(LoggedSet.duration_seconds, LoggedSet.reps)
-# Orders sets as the Epley estimate does.
-_E1RM_RANK = LoggedSet.kg * (30 + LoggedSet.reps)
-_IS_LIGHTENED = PlannedSession.adjustments.overlap(sorted(LIGHTENING_ADJUSTMENTS))
+from loadstar.training.plans.models import PlannedSession
 
 
 @dataclass(frozen=True)
@@ -51,14 +51,14 @@ def list_sessions(
 ) -> tuple[list[LoggedSession], int]:
     """Return the latest `limit` sessions with a working set, newest first, and the total count."""
     has_sets = exists().where(
-        LoggedSet.session_id == PlannedSession.id, _is_working_set(user_id, exercise_id)
+        LoggedSet.session_id == PlannedSession.id, is_working_set(user_id, exercise_id)
     )
     rows = db.execute(
         select(
             PlannedSession.id,
             PlannedSession.date,
             PlannedSession.name,
-            _IS_LIGHTENED,
+            IS_LIGHTENED,
             func.count().over(),
         )
         .where(_is_started_in(user_id, period), has_sets)
@@ -77,12 +77,12 @@ def load_session_sets(
             LoggedSet.exercise_id,
             LoggedSet.order,
             LoggedSet.kg,
-            _REPS,
+            REPS_OR_SECONDS,
             LoggedSet.rir,
             LoggedSet.target_kg,
             func.coalesce(LoggedSet.target_duration_seconds, LoggedSet.target_reps),
         )
-        .where(LoggedSet.session_id == session_id, _is_working_set(user_id))
+        .where(LoggedSet.session_id == session_id, is_working_set(user_id))
         .order_by(LoggedSet.logged_at, LoggedSet.order)
     )
     sets: dict[str, list[PerformedSet]] = {}
@@ -98,7 +98,7 @@ def count_sets_by_exercise(
     rows = db.execute(
         select(LoggedSet.exercise_id, func.count())
         .join(PlannedSession)
-        .where(_is_started_in(user_id, period), _is_working_set(user_id))
+        .where(_is_started_in(user_id, period), is_working_set(user_id))
         .group_by(LoggedSet.exercise_id)
     )
     return [(exercise_id, count) for exercise_id, count in rows]
@@ -109,7 +109,9 @@ def find_heaviest_set(
 ) -> DatedSet | None:
     """The hardest load, then the most reps. For an assisted exercise, the least assistance."""
     load = _get_load(exercise)
-    return _find_top_set(db, user_id, exercise, period, _REPS > 0, load.desc(), _REPS.desc())
+    return _find_top_set(
+        db, user_id, exercise, period, REPS_OR_SECONDS > 0, load.desc(), REPS_OR_SECONDS.desc()
+    )
 
 
 def find_record_set(
@@ -118,22 +120,21 @@ def find_record_set(
     """The set with the highest e1RM. None for an exercise that has no e1RM."""
     if not exercise.has_external_load:
         return None
-    is_counted = LoggedSet.reps.between(1, MAX_RECORD_REPS)
-    return _find_top_set(db, user_id, exercise, period, is_counted, _E1RM_RANK.desc())
+    return _find_top_set(db, user_id, exercise, period, HAS_RECORD_REPS, E1RM_KG.desc())
 
 
 def list_daily_top_sets(
     db: Session, user_id: uuid.UUID, exercise: Exercise, period: DateRange
 ) -> list[DatedSet]:
     """The best set of each date in `period`, oldest first, without the lightened sessions."""
-    is_counted = and_(_REPS > 0, ~_IS_LIGHTENED)
-    difficulty = _E1RM_RANK if exercise.has_external_load else _get_load(exercise)
+    is_counted = and_(REPS_OR_SECONDS > 0, ~IS_LIGHTENED)
+    difficulty = E1RM_KG if exercise.has_external_load else _get_load(exercise)
     rows = db.execute(
-        select(PlannedSession.date, LoggedSet.kg, _REPS)
+        select(PlannedSession.date, LoggedSet.kg, REPS_OR_SECONDS)
         .select_from(LoggedSet)
         .join(PlannedSession)
-        .where(_is_started_in(user_id, period), _is_working_set(user_id, exercise.id), is_counted)
-        .order_by(PlannedSession.date, difficulty.desc(), _REPS.desc())
+        .where(_is_started_in(user_id, period), is_working_set(user_id, exercise.id), is_counted)
+        .order_by(PlannedSession.date, difficulty.desc(), REPS_OR_SECONDS.desc())
     )
     top_sets: dict[dt.date, DatedSet] = {}
     for date, kg, reps in rows:
@@ -151,10 +152,10 @@ def _find_top_set(
 ) -> DatedSet | None:
     """A tie goes to the earliest set."""
     row = db.execute(
-        select(PlannedSession.date, LoggedSet.kg, _REPS)
+        select(PlannedSession.date, LoggedSet.kg, REPS_OR_SECONDS)
         .select_from(LoggedSet)
         .join(PlannedSession)
-        .where(_is_started_in(user_id, period), _is_working_set(user_id, exercise.id), is_counted)
+        .where(_is_started_in(user_id, period), is_working_set(user_id, exercise.id), is_counted)
         .order_by(*ordering, LoggedSet.logged_at)
         .limit(1)
     ).first()
@@ -166,21 +167,8 @@ def _get_load(exercise: Exercise) -> ColumnElement[float]:
     return LoggedSet.kg * (-1 if exercise.load_type == LoadType.ASSISTED else 1)
 
 
-def _is_working_set(user_id: uuid.UUID, exercise_id: str | None = None) -> ColumnElement[bool]:
-    condition = and_(
-        LoggedSet.user_id == user_id,
-        # Rendered inline, so that a prepared statement can still use the partial index.
-        LoggedSet.kind == literal(SetKind.WORKING.value, literal_execute=True),
-        ~LoggedSet.is_deleted,
-    )
-    return and_(condition, LoggedSet.exercise_id == exercise_id) if exercise_id else condition
-
-
 def _is_started_in(user_id: uuid.UUID, period: DateRange | None) -> ColumnElement[bool]:
-    condition = and_(
-        PlannedSession.user_id == user_id,
-        PlannedSession.status.in_((SessionStatus.IN_PROGRESS, SessionStatus.DONE)),
-    )
+    condition = is_started_session(user_id)
     if period is None:
         return condition
     return and_(condition, PlannedSession.date.between(period.start_date, period.end_date))
