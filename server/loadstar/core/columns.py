@@ -74,6 +74,7 @@ class _JsonText(TypeDecorator[T], Generic[T]):
 class SyncedMixin:
     """A row that phones write through `POST /sync`."""
 
+    is_deleted: Mapped[bool]
     # Counts the writes applied to the row.
     revision: Mapped[int] = mapped_column(default=0)
     last_device_id: Mapped[uuid.UUID | None]

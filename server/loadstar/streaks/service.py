@@ -45,7 +45,10 @@ def _select_active_dates(user_id: uuid.UUID) -> CompoundSelect[dt.date]:
     """The dates that have a log. This is the only definition of activity."""
     has_set = exists().where(LoggedSet.session_id == PlannedSession.id, ~LoggedSet.is_deleted)
     return union_all(
-        select(PlannedSession.date).filter_by(user_id=user_id).where(has_set).correlate(None),
+        select(PlannedSession.date)
+        .filter_by(user_id=user_id, import_id=None)
+        .where(has_set)
+        .correlate(None),
         select(CardioSession.date).filter_by(user_id=user_id, is_deleted=False),
         select(Meal.date).filter_by(user_id=user_id).where(IS_COUNTED_MEAL),
         # A health sample arrives without any action by the user.

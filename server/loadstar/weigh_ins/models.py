@@ -30,7 +30,6 @@ class WeighIn(SyncedMixin, Base):
     source: Mapped[WeighInSource] = mapped_column(create_enum_type(WeighInSource))
     # Kept after an edit or a deletion, so that reading the sample again adds nothing.
     health_sample_id: Mapped[str | None]
-    is_deleted: Mapped[bool]
 
 
 class StartingWeight(Base):

@@ -50,7 +50,6 @@ class Meal(SyncedMixin, Base):
     text: Mapped[str | None]
     photo_storage_key: Mapped[str | None]
     entries: Mapped[list[MealEntry]] = mapped_column(TypedJson(TypeAdapter(list[MealEntry])))
-    is_deleted: Mapped[bool]
 
     # Derived from `entries` on every write, so that queries need not load them.
     kcal: Mapped[float]

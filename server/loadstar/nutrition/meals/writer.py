@@ -17,6 +17,7 @@ from loadstar.nutrition.meals.entries import (
 )
 from loadstar.nutrition.meals.models import Meal, MealStatus
 from loadstar.nutrition.meals.schemas import MAX_ENTRY_COUNT, MealData
+from loadstar.nutrition.parsing.service import parse_entries
 
 
 def write_meal(
@@ -50,7 +51,7 @@ def _build_entries(db: Session, user_id: uuid.UUID, data: MealData) -> list[Meal
     entries = [MealEntry.model_validate(entry) for entry in data.entries]
     if data.is_parse_pending and data.text:
         source_texts = {entry.source_text for entry in entries}
-        parsed_entries: list[MealEntry] = []
+        parsed_entries = parse_entries(db, user_id, data.text)
         entries += [entry for entry in parsed_entries if entry.source_text not in source_texts]
     return entries
 

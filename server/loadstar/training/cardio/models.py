@@ -22,4 +22,3 @@ class CardioSession(SyncedMixin, Base):
     minutes: Mapped[int]
     kcal: Mapped[int]
     average_heart_rate_bpm: Mapped[int | None]
-    is_deleted: Mapped[bool]
