@@ -2,8 +2,10 @@ import { z } from 'zod';
 
 import type { Adapters } from '@/adapters/types';
 import type { MessagePageResponse, MessageResponse, StreakResponse } from '@/api/generated';
+import { getMergedMeals } from '@/api/meals';
 import { getMergedPlan } from '@/api/plan';
 import { queryKeys } from '@/api/queryKeys';
+import { getMergedWeighIns } from '@/api/weighIns';
 import type { Account } from '@/auth/account';
 import { listUnreadMessages } from '@/coach/thread';
 import { createStoredValue, type StoredValue } from '@/storage/storedValue';
@@ -102,7 +104,11 @@ export class Notifier {
       const streak = queryClient.getQueryData<StreakResponse>(queryKeys.streak);
       if (!streak) return;
 
-      const reminder = createStreakReminder(streak, getMergedPlan(this.dependencies));
+      const reminder = createStreakReminder(streak, {
+        plan: getMergedPlan(this.dependencies),
+        meals: getMergedMeals(this.dependencies),
+        weighIns: getMergedWeighIns(this.dependencies),
+      });
       // Once its time has passed, the delivered reminder stays until a log replaces it.
       if (reminder && reminder.date <= clock.now()) return;
       if (JSON.stringify(reminder) === this.scheduledReminder) return;

@@ -3,12 +3,14 @@ import { onlineManager } from '@tanstack/react-query';
 import type {
   CardioSessionResponse,
   LoggedSetResponse,
+  MealResponse,
   SessionLogData,
   SessionResponse,
+  WeighInResponse,
 } from '@/api/generated';
 import { Store } from '@/utils/Store';
 
-import type { OutboxItem, OutboxWrite } from './outboxItem';
+import { getEditRevision, type OutboxItem, type OutboxWrite } from './outboxItem';
 import type { OutboxQueue } from './OutboxQueue';
 import type { OutboxSender } from './OutboxSender';
 import type { SenderState } from './RetryingSender';
@@ -36,6 +38,21 @@ function createCardioWrite(session: CardioLog, isDeleted: boolean): OutboxWrite 
     id,
     base_revision: revision,
     data: { type, date, started_at, minutes, average_heart_rate_bpm, is_deleted: isDeleted },
+  };
+}
+
+function createMealWrite(meal: MealResponse, isDeleted: boolean): OutboxWrite {
+  const { id, revision, ...data } = meal;
+  return { entity: 'meal', id, base_revision: revision, data: { ...data, is_deleted: isDeleted } };
+}
+
+function createWeighInWrite(weighIn: WeighInResponse, isDeleted: boolean): OutboxWrite {
+  const { id, revision, ...data } = weighIn;
+  return {
+    entity: 'weigh_in',
+    id,
+    base_revision: revision,
+    data: { ...data, is_deleted: isDeleted },
   };
 }
 
@@ -97,6 +114,25 @@ export class Outbox extends Store<OutboxState> {
     return this.writeTombstone(createCardioWrite(session, true));
   }
 
+  /** Saves a new, edited or confirmed meal. Saving a deleted meal restores it. */
+  saveMeal(meal: MealResponse): Promise<void> {
+    return this.write(createMealWrite(meal, false));
+  }
+
+  deleteMeal(meal: MealResponse): Promise<void> {
+    // Without its contents, which may be what the server has refused.
+    const emptyMeal = { ...meal, text: null, entries: [] };
+    return this.writeTombstone(createMealWrite(emptyMeal, true));
+  }
+
+  saveWeighIn(weighIn: WeighInResponse): Promise<void> {
+    return this.write(createWeighInWrite(weighIn, false));
+  }
+
+  deleteWeighIn(weighIn: WeighInResponse): Promise<void> {
+    return this.writeTombstone(createWeighInWrite(weighIn, true));
+  }
+
   /** Starts, finishes or, with the status `planned`, discards `session`. */
   async saveSession(session: SessionResponse, data: SessionLogData): Promise<void> {
     if (data.status === 'planned') await this.cancelSetWrites(session.logged_sets);
@@ -105,7 +141,7 @@ export class Outbox extends Store<OutboxState> {
 
   /** Sends an item that needs attention again. After a conflict it overwrites the server's value. */
   resendItem(item: OutboxItem): Promise<void> {
-    return this.write({ ...item, base_revision: item.problem?.revision ?? item.base_revision });
+    return this.write({ ...item, base_revision: getEditRevision(item) });
   }
 
   /** Drops an item that needs attention, so that screens show the server's value again. */

@@ -1,4 +1,5 @@
 import { getCoachMessagesQueryOptions } from '@/api/coach';
+import { getRecentMealsQueryOptions } from '@/api/meals';
 import { getPlanQueryOptions } from '@/api/plan';
 import { getProfileQueryOptions } from '@/api/profile';
 import { getStreakQueryOptions } from '@/api/streak';
@@ -25,6 +26,7 @@ export async function runBackgroundSync(auth: AuthStore): Promise<void> {
     queryClient.prefetchInfiniteQuery({ ...threadOptions, ...FETCH_OPTIONS }),
     queryClient.prefetchQuery({ ...getPlanQueryOptions(account), ...FETCH_OPTIONS }),
     queryClient.prefetchQuery({ ...getStreakQueryOptions(account), ...FETCH_OPTIONS }),
+    queryClient.prefetchQuery({ ...getRecentMealsQueryOptions(account), ...FETCH_OPTIONS }),
   ]);
 
   const firstPage = queryClient.getQueryData(threadOptions.queryKey)?.pages[0];

@@ -2,9 +2,11 @@ import type { Catalogue } from '@/api/exercises';
 import type { SessionLogData, WeightUnit } from '@/api/generated';
 import { CARDIO_LABELS } from '@/constants/labels';
 import { formatMinutes, formatShortDate, getLocalDate } from '@/utils/dates';
+import { formatKcal, getMealTitle, sumEntryNutrients } from '@/utils/nutrients';
 import { formatSet } from '@/utils/prescription';
+import { formatWeight } from '@/utils/weight';
 
-import type { OutboxItem } from './outboxItem';
+import type { OutboxItem, OutboxMealItem } from './outboxItem';
 
 export interface ItemDescription {
   title: string;
@@ -23,6 +25,13 @@ const SESSION_ACTIONS: Record<SessionLogData['status'], string> = {
   done: 'Finished',
 };
 
+function describeMealState({ data }: OutboxMealItem): string {
+  if (data.is_deleted) return 'Deleted';
+  if (data.status === 'draft') return 'Draft';
+  if (data.is_parse_pending) return 'Macros pending';
+  return `${formatKcal(sumEntryNutrients(data.entries).kcal)} kcal`;
+}
+
 /** Returns `item` in the user's words. */
 export function describeItem(
   item: OutboxItem,
@@ -39,6 +48,17 @@ export function describeItem(
     const { type, minutes, date, is_deleted: isDeleted } = item.data;
     const parts = [isDeleted && 'Deleted', formatMinutes(minutes), formatShortDate(date)];
     return { title: CARDIO_LABELS[type], detail: parts.filter(Boolean).join(' · ') };
+  }
+
+  if (item.entity === 'meal') {
+    const detail = `${describeMealState(item)} · ${formatShortDate(item.data.date)}`;
+    return { title: getMealTitle(item.data), detail };
+  }
+
+  if (item.entity === 'weigh_in') {
+    const { kg, date, is_deleted: isDeleted } = item.data;
+    const parts = [isDeleted && 'Deleted', formatWeight(kg, unit), formatShortDate(date)];
+    return { title: 'Weigh-in', detail: parts.filter(Boolean).join(' · ') };
   }
 
   const { data } = item;

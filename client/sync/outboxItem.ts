@@ -3,7 +3,9 @@ import { z } from 'zod';
 import {
   zCardioSessionResponse,
   zLoggedSetResponse,
+  zMealResponse,
   zSessionLogData,
+  zWeighInResponse,
 } from '@/api/generated/zod.gen';
 
 const problemSchema = z.object({
@@ -32,22 +34,39 @@ const cardioDataSchema = zCardioSessionResponse
   .omit({ id: true, revision: true, kcal: true })
   .extend({ is_deleted: z.boolean() });
 
+const mealDataSchema = zMealResponse
+  .omit({ id: true, revision: true })
+  .extend({ is_deleted: z.boolean() });
+
+const weighInDataSchema = zWeighInResponse
+  .omit({ id: true, revision: true })
+  .extend({ is_deleted: z.boolean() });
+
 export const outboxItemSchema = z.discriminatedUnion('entity', [
   headerSchema.extend({ entity: z.literal('logged_set'), data: setDataSchema }),
   headerSchema.extend({ entity: z.literal('session'), data: zSessionLogData }),
   headerSchema.extend({ entity: z.literal('cardio_session'), data: cardioDataSchema }),
+  headerSchema.extend({ entity: z.literal('meal'), data: mealDataSchema }),
+  headerSchema.extend({ entity: z.literal('weigh_in'), data: weighInDataSchema }),
 ]);
 
 export type OutboxItem = z.infer<typeof outboxItemSchema>;
 export type OutboxSetItem = Extract<OutboxItem, { entity: 'logged_set' }>;
 export type OutboxSessionItem = Extract<OutboxItem, { entity: 'session' }>;
 export type OutboxCardioItem = Extract<OutboxItem, { entity: 'cardio_session' }>;
+export type OutboxMealItem = Extract<OutboxItem, { entity: 'meal' }>;
+export type OutboxWeighInItem = Extract<OutboxItem, { entity: 'weigh_in' }>;
 export type OutboxProblem = z.infer<typeof problemSchema>;
 
 type WriteOf<Item> = Item extends OutboxItem ? Omit<Item, 'sequence' | 'problem'> : never;
 
 /** An item before the queue has numbered it. */
 export type OutboxWrite = WriteOf<OutboxItem>;
+
+/** A write based on the returned revision also settles a conflict of `item`. */
+export function getEditRevision(item: OutboxItem): number {
+  return item.problem?.revision ?? item.base_revision;
+}
 
 export function getSessionId(item: OutboxItem): string {
   return item.entity === 'logged_set' ? item.data.session_id : item.id;

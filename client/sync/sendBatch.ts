@@ -10,7 +10,7 @@ export interface ItemResult {
 }
 
 const MAX_BATCH_SIZE = 500;
-// The server accepts 1 MB. Items are ASCII today; the margin covers the envelope and other text.
+// The server accepts 1 MB. A batch that exceeds it through multi-byte text is refused and halved.
 export const MAX_BATCH_LENGTH = 750_000;
 
 /** Returns the first items that can be sent in one request. */

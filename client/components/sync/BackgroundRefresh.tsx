@@ -2,10 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
 import { getHistoryQueryOptions } from '@/api/history';
+import { getRecentMealsQueryOptions } from '@/api/meals';
 import { getPlanQueryOptions } from '@/api/plan';
 import { queryKeys } from '@/api/queryKeys';
 import { getStreakQueryOptions } from '@/api/streak';
 import { useUpdateUserMutation, useUserQuery } from '@/api/user';
+import { getWeighInsQueryOptions } from '@/api/weighIns';
 import { useAccount } from '@/context/AccountContext';
 import { useIsForeground } from '@/hooks/useIsForeground';
 import { useToday } from '@/hooks/useToday';
@@ -16,6 +18,8 @@ function useOfflineQueries(): void {
   // An observer makes a query refetch on reconnect, on foreground and after a sync.
   useQuery(getPlanQueryOptions(account));
   useQuery(getStreakQueryOptions(account));
+  useQuery(getRecentMealsQueryOptions(account));
+  useQuery(getWeighInsQueryOptions(account));
 
   useEffect(() => {
     void account.queryClient.prefetchInfiniteQuery(getHistoryQueryOptions(account));

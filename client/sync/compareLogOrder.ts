@@ -1,0 +1,12 @@
+interface DatedLog {
+  date: string;
+  logged_at: string;
+}
+
+/** Sorts oldest first. The date decides, because a record can be logged for an earlier day. */
+export function compareLogOrder(first: DatedLog, second: DatedLog): number {
+  return (
+    first.date.localeCompare(second.date) ||
+    Date.parse(first.logged_at) - Date.parse(second.logged_at)
+  );
+}

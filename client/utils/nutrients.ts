@@ -1,0 +1,62 @@
+import type { MealEntry, MealResponse, Nutrients } from '@/api/generated';
+
+export const MAX_ENTRY_KCAL = 5000;
+
+export function scaleNutrients(nutrients: Nutrients, factor: number): Nutrients {
+  return {
+    kcal: nutrients.kcal * factor,
+    protein_g: nutrients.protein_g * factor,
+    carbs_g: nutrients.carbs_g * factor,
+    fat_g: nutrients.fat_g * factor,
+  };
+}
+
+/** Returns null for an unmatched `entry`. `quantity` is already part of `grams`. */
+export function computeEntryNutrients(entry: MealEntry): Nutrients | null {
+  if (entry.nutrients_per_100g && entry.grams !== null) {
+    return scaleNutrients(entry.nutrients_per_100g, entry.grams / 100);
+  }
+  return entry.fixed_nutrients;
+}
+
+export function sumEntryNutrients(entries: readonly MealEntry[]): Nutrients {
+  const parts = entries.map(computeEntryNutrients).filter((nutrients) => nutrients !== null);
+  const sumField = (field: keyof Nutrients) => parts.reduce((sum, part) => sum + part[field], 0);
+  return {
+    kcal: sumField('kcal'),
+    protein_g: sumField('protein_g'),
+    carbs_g: sumField('carbs_g'),
+    fat_g: sumField('fat_g'),
+  };
+}
+
+/** Drafts add nothing. */
+export function sumMealNutrients(meals: readonly MealResponse[]): Nutrients {
+  const savedMeals = meals.filter(({ status }) => status === 'saved');
+  return sumEntryNutrients(savedMeals.flatMap(({ entries }) => entries));
+}
+
+/** Returns the number alone, such as "1,240". */
+export function formatKcal(kcal: number): string {
+  return Math.round(kcal).toLocaleString('en-US');
+}
+
+/** Returns the message with which the server would reject `entry`, or null. */
+export function findEntryError(entry: MealEntry): string | null {
+  const kcal = computeEntryNutrients(entry)?.kcal ?? 0;
+  if (kcal <= MAX_ENTRY_KCAL) return null;
+  return `${entry.name} is over the ${formatKcal(MAX_ENTRY_KCAL)} kcal limit for one item. Check the amount.`;
+}
+
+/** Returns "2 × large · 100 g" or "150 g", and null for an entry that has no weight. */
+export function formatEntryAmount({ grams, quantity, portion_label }: MealEntry): string | null {
+  if (grams === null) return null;
+  const weight = `${Math.round(grams)} g`;
+  if (!portion_label) return weight;
+  return `${Number(quantity.toFixed(2))} × ${portion_label} · ${weight}`;
+}
+
+/** Returns the names of the foods, or the user's own words until they are parsed. */
+export function getMealTitle({ entries, text }: Pick<MealResponse, 'entries' | 'text'>): string {
+  return entries.map(({ name }) => name).join(', ') || text || 'Meal';
+}
