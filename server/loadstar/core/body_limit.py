@@ -9,12 +9,17 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from loadstar.core.error_handlers import create_error_response
 from loadstar.core.errors import PayloadTooLargeError
 
-MAX_BODY_MEGABYTES = 1
-MAX_BODY_BYTES = MAX_BODY_MEGABYTES * 1024 * 1024
+BYTES_PER_MEGABYTE = 1024 * 1024
+DEFAULT_LIMIT_MEGABYTES = 1
+# The routes that take a file, keyed by (method, path).
+ROUTE_LIMIT_MEGABYTES = {
+    ("POST", "/imports"): 25,
+    ("POST", "/imports/preview"): 25,
+}
 
 
 class BodyLimitMiddleware:
-    """Buffers the body before routing, and answers 413 as soon as it exceeds `MAX_BODY_BYTES`."""
+    """Buffers the body before routing, and answers 413 as soon as it exceeds the route's limit."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
@@ -24,9 +29,11 @@ class BodyLimitMiddleware:
             await self.app(scope, receive, send)
             return
 
+        route = (scope["method"], scope["path"].removeprefix(scope.get("root_path", "")))
+        limit_megabytes = ROUTE_LIMIT_MEGABYTES.get(route, DEFAULT_LIMIT_MEGABYTES)
         try:
-            _check_size(int(Headers(scope=scope).get("content-length", 0)))
-            pending_messages = [await _receive_body(receive)]
+            _check_size(int(Headers(scope=scope).get("content-length", 0)), limit_megabytes)
+            pending_messages = [await _receive_body(receive, limit_megabytes)]
         except PayloadTooLargeError as error:
             await create_error_response(error)(scope, receive, send)
             return
@@ -37,7 +44,7 @@ class BodyLimitMiddleware:
         await self.app(scope, receive_buffered, send)
 
 
-async def _receive_body(receive: Receive) -> Message:
+async def _receive_body(receive: Receive, limit_megabytes: int) -> Message:
     """Return the whole body as one message, or the disconnect message that interrupted it."""
     body = bytearray()
     while True:
@@ -45,11 +52,11 @@ async def _receive_body(receive: Receive) -> Message:
         if message["type"] != "http.request":
             return message
         body += message.get("body", b"")
-        _check_size(len(body))
+        _check_size(len(body), limit_megabytes)
         if not message.get("more_body", False):
             return {"type": "http.request", "body": bytes(body)}
 
 
-def _check_size(byte_count: int) -> None:
-    if byte_count > MAX_BODY_BYTES:
-        raise PayloadTooLargeError(f"That request is over the {MAX_BODY_MEGABYTES} MB limit.")
+def _check_size(byte_count: int, limit_megabytes: int) -> None:
+    if byte_count > limit_megabytes * BYTES_PER_MEGABYTE:
+        raise PayloadTooLargeError(f"That request is over the {limit_megabytes} MB limit.")

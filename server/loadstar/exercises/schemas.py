@@ -6,6 +6,7 @@ from pydantic import AfterValidator, Field
 
 from loadstar.core.schemas import ResponseSchema
 from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.own import MAX_OWN_NAME_LENGTH, OWN_ID_PREFIX, is_own_exercise_id
 from loadstar.exercises.types import Equipment, LoadType, MovementPattern, Muscle
 
 
@@ -15,7 +16,16 @@ def validate_exercise_id(exercise_id: str) -> str:
     return exercise_id
 
 
+def validate_logged_exercise_id(exercise_id: str) -> str:
+    return exercise_id if is_own_exercise_id(exercise_id) else validate_exercise_id(exercise_id)
+
+
 CatalogueExerciseId = Annotated[str, Field(max_length=80), AfterValidator(validate_exercise_id)]
+LoggedExerciseId = Annotated[
+    str,
+    Field(max_length=len(OWN_ID_PREFIX) + MAX_OWN_NAME_LENGTH),
+    AfterValidator(validate_logged_exercise_id),
+]
 
 
 class ExerciseResponse(ResponseSchema):

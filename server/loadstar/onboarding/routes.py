@@ -13,9 +13,11 @@ router = APIRouter(tags=["onboarding"])
 
 
 @router.post("/onboarding/preview")
-def preview_first_week(body: OnboardingRequest, user: CurrentUser, now: Now) -> WeekPreviewResponse:
+def preview_first_week(
+    body: OnboardingRequest, user: CurrentUser, db: DatabaseSession, now: Now
+) -> WeekPreviewResponse:
     """Return the first week that these answers would give. Stores nothing."""
-    return service.preview_first_week(user, body, now)
+    return service.preview_first_week(db, user, body, now)
 
 
 @router.post("/onboarding", status_code=status.HTTP_201_CREATED)

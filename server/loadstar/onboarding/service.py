@@ -20,6 +20,7 @@ from loadstar.training.engine.generation import generate_template
 from loadstar.training.engine.loads import get_default_bar_kg
 from loadstar.training.engine.resolution import resolve_plan
 from loadstar.training.engine.state import PlanState
+from loadstar.training.plans.loading import load_histories
 from loadstar.training.plans.schemas import SessionContent
 from loadstar.training.plans.service import start_program
 
@@ -27,12 +28,18 @@ MIN_AGE = 13
 
 
 def preview_first_week(
-    user: User, request: OnboardingRequest, now: datetime
+    db: Session, user: User, request: OnboardingRequest, now: datetime
 ) -> WeekPreviewResponse:
     profile = build_training_profile(
         _build_profile(user, request, now), PlanMemory(frozenset(request.disliked_exercise_ids))
     )
-    state = PlanState(uuid.uuid4(), get_local_date(user, now), profile, generate_template(profile))
+    state = PlanState(
+        uuid.uuid4(),
+        get_local_date(user, now),
+        profile,
+        generate_template(profile),
+        histories=load_histories(db, user.id),
+    )
     sessions = resolve_plan(state).sessions[: len(profile.weekdays)]
     return WeekPreviewResponse(
         sessions=[SessionContent.model_validate(session) for session in sessions],

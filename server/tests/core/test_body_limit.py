@@ -5,8 +5,9 @@ import pytest
 from fastapi import Request
 
 from loadstar.app import create_api
-from loadstar.core.body_limit import MAX_BODY_BYTES
+from loadstar.core.body_limit import BYTES_PER_MEGABYTE, DEFAULT_LIMIT_MEGABYTES
 
+MAX_BODY_BYTES = DEFAULT_LIMIT_MEGABYTES * BYTES_PER_MEGABYTE
 CHUNK_BYTES = MAX_BODY_BYTES // 4
 
 

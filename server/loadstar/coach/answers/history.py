@@ -23,8 +23,10 @@ from loadstar.coach.replies import Link, LinkKind, Reply, Request
 from loadstar.coach.wording.formatting import format_count, format_day
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.names import format_name
+from loadstar.exercises.own import get_exercise_name
 from loadstar.exercises.types import Exercise
 from loadstar.training.engine.dates import ONE_DAY
+from loadstar.training.engine.history import PerformedSet
 
 RECORD_PATTERN = (
     r"prs?|pbs?|records?|best|heaviest|max|maxes|e?1 ?rm|most(?! recent)|top|strongest|highest"
@@ -121,7 +123,7 @@ def _describe_latest_session(context: CoachContext, period: DateRange | None) ->
     sessions, _ = list_sessions(context.db, context.user.id, period, limit=1)
     if not sessions:
         return _describe_empty_period(context, period)
-    session, catalogue = sessions[0], load_catalogue()
+    session = sessions[0]
     sets_by_exercise = load_session_sets(context.db, context.user.id, session.id)
     return format_bullets(
         context.render(
@@ -129,11 +131,14 @@ def _describe_latest_session(context: CoachContext, period: DateRange | None) ->
             session=session.name,
             day=format_day(session.date, context.today),
         ),
-        (
-            f"{catalogue[id_].name}: {format_sets(context, catalogue[id_], sets)}"
-            for id_, sets in sets_by_exercise.items()
-        ),
+        (_format_exercise_line(context, id_, sets) for id_, sets in sets_by_exercise.items()),
     )
+
+
+def _format_exercise_line(context: CoachContext, exercise_id: str, sets: list[PerformedSet]) -> str:
+    if exercise := load_catalogue().get(exercise_id):
+        return f"{exercise.name}: {format_sets(context, exercise, sets)}"
+    return f"{get_exercise_name(exercise_id)}: {format_count(len(sets), 'set')}"
 
 
 def _describe_attendance(context: CoachContext, period: DateRange | None) -> str:

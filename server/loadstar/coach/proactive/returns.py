@@ -52,7 +52,8 @@ def send_welcome_back(db: Session, user: User, now: dt.datetime) -> None:
     """Greet the first session after a break that lowered the weights. Nobody absent is chased."""
     dates = db.scalars(
         select(PlannedSession.date)
-        .where(PlannedSession.user_id == user.id, PlannedSession.started_at.is_not(None))
+        .filter_by(user_id=user.id, import_id=None)
+        .where(PlannedSession.started_at.is_not(None))
         .order_by(PlannedSession.started_at.desc())
         .limit(2)
     ).all()

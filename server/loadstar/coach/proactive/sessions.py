@@ -36,7 +36,9 @@ def send_session_prompts(
     finished = [
         (session.finished_at, session.id)
         for session in sessions
-        if session.finished_at and now - session.finished_at <= MAX_SESSION_AGE
+        if session.finished_at
+        and now - session.finished_at <= MAX_SESSION_AGE
+        and session.import_id is None
     ]
     if not finished:
         return

@@ -35,6 +35,7 @@ class Performance:
     sets: tuple[PerformedSet, ...]
     is_lightened: bool = False
     is_life_mode: bool = False
+    is_imported: bool = False
 
 
 @dataclass(frozen=True)

@@ -11,7 +11,13 @@ from loadstar.training.engine.calibration import (
     estimate_first_target,
     is_load_confirmed,
 )
-from loadstar.training.engine.history import ExerciseHistory, Performance, PerformedSet
+from loadstar.training.engine.history import (
+    MAX_RECORD_REPS,
+    ExerciseHistory,
+    Performance,
+    PerformedSet,
+    estimate_one_rep_max,
+)
 from loadstar.training.engine.loads import LoadScale, get_load_scale, is_heavier
 from loadstar.training.engine.profile import TrainingProfile
 from loadstar.training.engine.progression import progress_target
@@ -72,6 +78,8 @@ def _get_last_set(
     exercise: Exercise, recent: tuple[Performance, ...], scale: LoadScale
 ) -> PerformedSet:
     """A first session's later sets count against the calibrated weight, also when offline."""
+    if recent[0].is_imported:
+        return _get_top_set(exercise, recent[0])
     first_set, *later_sets = recent[0].sets
     if not later_sets:
         return first_set
@@ -81,8 +89,22 @@ def _get_last_set(
     return replace(later_sets[-1], target_kg=calibrated.kg)
 
 
+def _get_top_set(exercise: Exercise, performance: Performance) -> PerformedSet:
+    """An imported session had no targets, and its last set is often a lighter back-off set."""
+
+    def rank_set(item: PerformedSet) -> tuple[float, ...]:
+        if exercise.has_external_load:
+            return item.reps > 0, estimate_one_rep_max(item.kg, min(item.reps, MAX_RECORD_REPS))
+        assistance_kg = item.kg if exercise.load_type == LoadType.ASSISTED else 0
+        return item.reps > 0, -assistance_kg, item.reps
+
+    # Of equal sets, the last shows the effort.
+    top_set = max(reversed(performance.sets), key=rank_set)
+    return replace(top_set, target_kg=top_set.kg, target_reps=top_set.reps or top_set.target_reps)
+
+
 def _needs_calibration(exercise: Exercise, recent: tuple[Performance, ...]) -> bool:
-    is_only_set = len(recent) == 1 and len(recent[0].sets) == 1
+    is_only_set = len(recent) == 1 and len(recent[0].sets) == 1 and not recent[0].is_imported
     return exercise.has_external_load and is_only_set and not is_load_confirmed(recent[0].sets[0])
 
 

@@ -33,6 +33,7 @@ _RECENT_SETS_QUERY = (
         LoggedSet.session_id,
         PlannedSession.date,
         PlannedSession.adjustments,
+        PlannedSession.import_id,
         LoggedSet.order,
         LoggedSet.kg,
         func.coalesce(LoggedSet.duration_seconds, LoggedSet.reps),
@@ -71,7 +72,7 @@ def _load_recent_performances(db: Session, key: Mapping[str, object]) -> tuple[P
     db.flush()
     rows = db.connection().execute(_RECENT_SETS_QUERY, key)
     performances: dict[uuid.UUID, Performance] = {}
-    for session_id, date, adjustments, order, kg, reps, rir, target_kg, target_reps in rows:
+    for session_id, date, adjustments, import_id, *set_values in rows:
         if session_id not in performances:
             if sum(not item.is_lightened for item in performances.values()) == RECENT_SESSION_COUNT:
                 break
@@ -81,7 +82,9 @@ def _load_recent_performances(db: Session, key: Mapping[str, object]) -> tuple[P
                 sets=(),
                 is_lightened=not LIGHTENING_ADJUSTMENTS.isdisjoint(adjustments),
                 is_life_mode=not LIFE_MODE_ADJUSTMENTS.isdisjoint(adjustments),
+                is_imported=import_id is not None,
             )
+        order, kg, reps, rir, target_kg, target_reps = set_values
         performance = performances[session_id]
         performed_set = PerformedSet(order, kg, reps or 0, rir, target_kg, target_reps or 0)
         performances[session_id] = replace(performance, sets=(performed_set, *performance.sets))

@@ -8,7 +8,7 @@ from pydantic import AwareDatetime, Field, model_validator
 
 from loadstar.core.schemas import RequestSchema, ResponseSchema
 from loadstar.exercises.catalogue import load_catalogue
-from loadstar.exercises.schemas import CatalogueExerciseId
+from loadstar.exercises.schemas import LoggedExerciseId
 from loadstar.exercises.types import LoadType
 from loadstar.training.cardio.schemas import CardioSessionResponse
 from loadstar.training.engine.loads import MAX_KG
@@ -17,34 +17,42 @@ from loadstar.training.logs.models import SetSource
 from loadstar.training.plans.models import SessionStatus
 
 MAX_SETS_PER_EXERCISE = 50
+MAX_REPS = 100
+MAX_HOLD_SECONDS = 3600
+MAX_RIR = 10
+MIN_HEART_RATE_BPM = 25
+MAX_HEART_RATE_BPM = 250
 
 Kilograms = Annotated[float, Field(ge=0, le=MAX_KG)]
-Reps = Annotated[int, Field(ge=0, le=100)]
-Seconds = Annotated[int, Field(ge=1, le=3600)]
+Reps = Annotated[int, Field(ge=0, le=MAX_REPS)]
+Seconds = Annotated[int, Field(ge=1, le=MAX_HOLD_SECONDS)]
 
 
 class LoggedSetData(RequestSchema):
     session_id: uuid.UUID
     planned_set_id: uuid.UUID | None = Field(description="Null for a set that the user added.")
-    exercise_id: CatalogueExerciseId
+    exercise_id: LoggedExerciseId
     kind: SetKind
     order: Annotated[int, Field(ge=0, lt=MAX_SETS_PER_EXERCISE)]
     kg: Kilograms
     reps: Reps = Field(description="0 for a hold or a failed attempt, otherwise at least 1.")
     duration_seconds: Seconds | None = Field(description="Only for a hold.")
-    rir: Annotated[int, Field(ge=0, le=10)] | None
+    rir: Annotated[int, Field(ge=0, le=MAX_RIR)] | None
     is_failed_attempt: bool
     target_kg: Kilograms
     target_reps: Reps
     target_duration_seconds: Seconds | None
     logged_at: AwareDatetime
     source: SetSource
-    heart_rate_bpm: Annotated[int, Field(ge=25, le=250)] | None
+    heart_rate_bpm: Annotated[int, Field(ge=MIN_HEART_RATE_BPM, le=MAX_HEART_RATE_BPM)] | None
     is_deleted: bool
 
     @model_validator(mode="after")
     def validate_result(self) -> Self:
-        is_hold = load_catalogue()[self.exercise_id].load_type == LoadType.HOLD
+        if exercise := load_catalogue().get(self.exercise_id):
+            is_hold = exercise.load_type == LoadType.HOLD
+        else:
+            is_hold = self.target_duration_seconds is not None
         if is_hold != bool(self.target_duration_seconds) or is_hold == bool(self.target_reps):
             raise ValueError("This set's target doesn't match its exercise.")
         if self.is_failed_attempt:

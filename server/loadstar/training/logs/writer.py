@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session, defer
 from loadstar.accounts.models import User
 from loadstar.accounts.service import get_local_date
 from loadstar.core.errors import ConflictError, NotFoundError
+from loadstar.exercises.own import is_own_exercise_id
 from loadstar.training.engine.overrides import list_period_adjustments
 from loadstar.training.engine.plan import SetKind
 from loadstar.training.logs.histories import rebuild_history
@@ -95,6 +96,9 @@ class LogWriter:
     def write_set(self, set_id: uuid.UUID, data: LoggedSetData) -> LoggedSet:
         session = self.get_session(data.session_id)
         logged_set = self.get_set(set_id)
+        is_correction = logged_set is not None and logged_set.exercise_id == data.exercise_id
+        if is_own_exercise_id(data.exercise_id) and not (is_correction and session.import_id):
+            raise NotFoundError("That exercise isn't in the catalogue.")
         if logged_set is None:
             logged_set = LoggedSet(
                 id=set_id, user_id=self._user.id, revision=0, device_sequences={}
@@ -185,7 +189,7 @@ class LogWriter:
         ]
 
     def _mark_changed(self, logged_set: LoggedSet) -> None:
-        if logged_set.kind == SetKind.WORKING:
+        if logged_set.kind == SetKind.WORKING and not is_own_exercise_id(logged_set.exercise_id):
             self._changed_exercise_ids.add(logged_set.exercise_id)
 
     @staticmethod

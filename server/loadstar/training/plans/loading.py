@@ -14,6 +14,7 @@ from loadstar.memory.plan_memory import load_plan_memory
 from loadstar.profiles.models import Profile
 from loadstar.profiles.service import NotOnboardedError, build_training_profile
 from loadstar.training.engine.dates import ONE_DAY, get_week_start
+from loadstar.training.engine.history import ExerciseHistory
 from loadstar.training.engine.state import PlanState, StartedSession
 from loadstar.training.plans.models import (
     ExerciseState,
@@ -44,7 +45,7 @@ _FIRST_SEQUENCE = func.coalesce(
 # The open sessions, and the finished ones that affect how they are scheduled.
 _CURRENT_SESSIONS_QUERY = (
     select(PlannedSession)
-    .filter_by(user_id=_USER_ID)
+    .filter_by(user_id=_USER_ID, import_id=None)
     .where(
         or_(
             PlannedSession.sequence >= _FIRST_SEQUENCE,
@@ -74,6 +75,12 @@ def require_program(db: Session, user_id: uuid.UUID) -> Program:
     if program is None:
         raise NotOnboardedError
     return program
+
+
+def load_histories(db: Session, user_id: uuid.UUID) -> dict[str, ExerciseHistory]:
+    """For a user with no program yet, who has histories only from an import."""
+    rows = db.scalars(_EXERCISE_STATES_QUERY, {"user_id": user_id})
+    return {row.exercise_id: row.history for row in rows}
 
 
 def load_plan(db: Session, user: User, now: dt.datetime) -> StoredPlan:

@@ -123,7 +123,7 @@ def _load_visible_sessions(
     )
     return db.scalars(
         select(PlannedSession)
-        .filter_by(user_id=user_id, is_deleted=False)
+        .filter_by(user_id=user_id, is_deleted=False, import_id=None)
         .where(or_(PlannedSession.status.in_(OPEN_STATUSES), is_done_this_week))
         .order_by(PlannedSession.date, PlannedSession.started_at)
     ).all()

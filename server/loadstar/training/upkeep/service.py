@@ -47,6 +47,7 @@ def _count_working_sets(db: Session, user_id: uuid.UUID, sunday: dt.date) -> lis
         .join(PlannedSession)
         .where(
             PlannedSession.user_id == user_id,
+            PlannedSession.import_id.is_(None),
             PlannedSession.status.in_((SessionStatus.IN_PROGRESS, SessionStatus.DONE)),
             PlannedSession.date.between(get_week_start(sunday), sunday),
             LoggedSet.kind == SetKind.WORKING,

@@ -1,0 +1,71 @@
+"""Writes a user's workouts as a CSV file that the import reads back."""
+
+import csv
+import io
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from loadstar.accounts.models import User
+from loadstar.exercises.own import get_exercise_name, is_own_exercise_id
+from loadstar.imports.duplicates import select_start_time
+from loadstar.imports.text import escape_cell
+from loadstar.training.logs.models import LoggedSet
+from loadstar.training.plans.models import PlannedSession
+
+# The "Exercise ID" of an own exercise. Like any id outside the catalogue, it is imported as one.
+OWN_EXERCISE_LABEL = "own"
+HEADER = (
+    "Date",
+    "Workout Name",
+    "Duration (sec)",
+    "Exercise Name",
+    "Exercise ID",
+    "Set Type",
+    "Weight (kg)",
+    "Reps",
+    "Seconds",
+    "RIR",
+    "Failed Attempt",
+    "Heart Rate (bpm)",
+)
+
+
+def export_workouts_csv(db: Session, user: User) -> bytes:
+    """One row a set, oldest first. The byte-order mark makes spreadsheets read it as UTF-8."""
+    rows = db.execute(
+        select(
+            select_start_time(user),
+            PlannedSession.name,
+            PlannedSession.finished_at - PlannedSession.started_at,
+            LoggedSet,
+        )
+        .select_from(LoggedSet)
+        .join(PlannedSession)
+        .where(LoggedSet.user_id == user.id, ~LoggedSet.is_deleted)
+        .order_by(
+            PlannedSession.started_at, PlannedSession.name, LoggedSet.logged_at, LoggedSet.order
+        )
+        .execution_options(yield_per=1000)
+    )
+    output = io.StringIO()
+    writer = csv.writer(output)
+    writer.writerow(HEADER)
+    for start_time, name, duration, item in rows:
+        writer.writerow(
+            (
+                start_time.isoformat(" ", "seconds"),
+                escape_cell(name),
+                round(duration.total_seconds()) if duration else None,
+                escape_cell(get_exercise_name(item.exercise_id)),
+                OWN_EXERCISE_LABEL if is_own_exercise_id(item.exercise_id) else item.exercise_id,
+                item.kind,
+                item.kg,
+                item.reps,
+                item.duration_seconds,
+                item.rir,
+                "yes" if item.is_failed_attempt else None,
+                item.heart_rate_bpm,
+            )
+        )
+    return output.getvalue().encode("utf-8-sig")
