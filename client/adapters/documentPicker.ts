@@ -1,0 +1,28 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+export interface PickedDocument {
+  name: string;
+  /** Null if the file's provider does not report it. */
+  sizeBytes: number | null;
+  /** The value that `FormData.append` takes to upload the file. */
+  formPart: Blob | { uri: string; name: string; type: string };
+}
+
+export interface DocumentPicker {
+  /** Resolves to null if the user cancels. */
+  pickDocument(): Promise<PickedDocument | null>;
+}
+
+export const nativeDocumentPicker: DocumentPicker = {
+  async pickDocument() {
+    // Providers label CSV files with many types, so a type filter would disable some of them.
+    const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+    const asset = assets?.[0];
+    if (!asset) return null;
+    return {
+      name: asset.name,
+      sizeBytes: asset.size ?? null,
+      formPart: { uri: asset.uri, name: asset.name, type: asset.mimeType ?? 'text/csv' },
+    };
+  },
+};
