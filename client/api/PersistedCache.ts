@@ -8,10 +8,12 @@ import { TaskQueue } from '@/utils/TaskQueue';
 import {
   zHistoryPageResponse,
   zListExercisesResponse,
+  zListWeighInsResponse,
   zMemoryResponse,
   zMessagePageResponse,
   zPlanResponse,
   zProfileResponse,
+  zRecentMealsResponse,
   zStreakResponse,
 } from './generated/zod.gen';
 import { queryKeys } from './queryKeys';
@@ -41,6 +43,8 @@ const PERSISTED_QUERIES: PersistedQuery[] = [
   { queryKey: queryKeys.history, schema: createFirstPageSchema(zHistoryPageResponse) },
   { queryKey: queryKeys.coachMessages, schema: createFirstPageSchema(zMessagePageResponse) },
   { queryKey: queryKeys.streak, schema: zStreakResponse },
+  { queryKey: queryKeys.recentMeals, schema: zRecentMealsResponse },
+  { queryKey: queryKeys.weighIns, schema: zListWeighInsResponse },
   { queryKey: queryKeys.memory, schema: zMemoryResponse },
 ];
 

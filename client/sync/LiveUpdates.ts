@@ -7,9 +7,10 @@ import { queryKeys } from '@/api/queryKeys';
 import { getBackoffDelayMs } from '@/utils/backoff';
 import { parseJson } from '@/utils/parseJson';
 
+import { MEAL_QUERY_KEYS, WEIGH_IN_QUERY_KEYS } from './affectedQueries';
 import type { Outbox } from './Outbox';
 
-const topicSchema = z.enum(['coach', 'memory', 'plan', 'profile']);
+const topicSchema = z.enum(['coach', 'meals', 'weigh_ins', 'memory', 'plan', 'profile']);
 
 const frameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
@@ -20,6 +21,8 @@ type QueryKey = (typeof queryKeys)[keyof typeof queryKeys];
 
 const TOPIC_QUERY_KEYS: Record<z.infer<typeof topicSchema>, QueryKey[]> = {
   coach: [queryKeys.coachMessages],
+  meals: MEAL_QUERY_KEYS,
+  weigh_ins: WEIGH_IN_QUERY_KEYS,
   memory: [queryKeys.memory],
   // A change to the plan can make a proposal in the thread stale.
   plan: [queryKeys.plan, queryKeys.history, queryKeys.streak, queryKeys.coachMessages],
