@@ -10,6 +10,8 @@ export const queryKeys = {
   weighIns: ['weighIns'],
   plan: ['plan'],
   profile: ['profile'],
+  /** Also the prefix of the longer ranges, records and exercise histories. */
+  progress: ['progress'],
   streak: ['streak'],
   user: ['user'],
 } as const;

@@ -25,6 +25,7 @@ from loadstar.jobs.scheduler import JobScheduler
 from loadstar.nutrition.meals.routes import router as meals_router
 from loadstar.onboarding.routes import router as onboarding_router
 from loadstar.profiles.routes import router as profiles_router
+from loadstar.progress.routes import router as progress_router
 from loadstar.streaks.routes import router as streak_router
 from loadstar.sync.routes import router as sync_router
 from loadstar.training.logs.routes import router as logs_router
@@ -75,6 +76,7 @@ def create_api() -> FastAPI:
     app.include_router(sync_router)
     app.include_router(meals_router)
     app.include_router(weigh_ins_router)
+    app.include_router(progress_router)
     app.include_router(memory_router)
     app.include_router(streak_router)
     app.include_router(events_router)
