@@ -8,6 +8,9 @@ export const queryKeys = {
   memory: ['memory'],
   recentMeals: ['recentMeals'],
   weighIns: ['weighIns'],
+  nutritionTargets: ['nutritionTargets'],
+  phases: ['phases'],
+  phaseSetup: ['phaseSetup'],
   plan: ['plan'],
   profile: ['profile'],
   /** Also the prefix of the longer ranges, records and exercise histories. */

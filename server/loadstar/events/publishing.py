@@ -17,6 +17,7 @@ class EventTopic(StrEnum):
     WEIGH_INS = "weigh_ins"
     MEMORY = "memory"
     PROFILE = "profile"
+    PHASES = "phases"
     # One of the user's tokens was revoked. Sockets check theirs and forward nothing.
     REVOCATION = "revocation"
     # Never published: the hub delivers it whenever it starts to listen.
