@@ -1,0 +1,102 @@
+"""Loads the parser's vocabulary, and stems words."""
+
+import tomllib
+from collections.abc import Mapping
+from dataclasses import dataclass
+from enum import StrEnum
+from functools import cache
+from pathlib import Path
+
+LEXICON_PATH = Path(__file__).parent / "data" / "lexicon.toml"
+MIN_STEMMED_LENGTH = 4
+_IRREGULAR_PLURALS = {"leaves": "leaf", "loaves": "loaf", "halves": "half", "chilies": "chili"}
+_SINGULARS_IN_IE = ("cookie", "brownie", "smoothie", "veggie", "pie", "calorie", "krispie")
+
+
+class Link(StrEnum):
+    """The relation of a phrase to the phrase before it."""
+
+    SEPARATE = "separate"  # "then", "alongside", a full stop
+    LISTED = "listed"  # "and", a comma
+    ACCOMPANYING = "accompanying"  # "with", "on"
+    CONTAINING = "containing"  # "filled with", "made with"
+    DESCRIBING = "describing"  # "from", "which"
+    NEGATED = "negated"  # "no", "without"
+
+
+@dataclass(frozen=True)
+class Lexicon:
+    """The tables of lexicon.toml, with stemmed words."""
+
+    spellings: Mapping[tuple[str, ...], tuple[str, ...]]
+    links: Mapping[str, Link]
+    filler: frozenset[str]
+    modifiers: frozenset[str]
+    sizes: frozenset[str]
+    containers: frozenset[str]
+    dishes: frozenset[str]
+    filled_dishes: frozenset[str]
+    sauces: frozenset[str]
+    sandwiches: frozenset[str]
+    breads: frozenset[str]
+    hot_drinks: frozenset[str]
+    articles: frozenset[str]
+    numbers: Mapping[str, float]
+    grams: Mapping[str, float]
+    milliliters: Mapping[str, float]
+    container_milliliters: Mapping[str, float]
+    size_factors: Mapping[str, float]
+
+    def list_words(self) -> list[str]:
+        variants = [word for variant in self.spellings for word in variant]
+        canonical_forms = [word for form in self.spellings.values() for word in form]
+        units = [*self.containers, *self.grams, *self.milliliters]
+        other_words = [*self.links, *self.filler, *self.modifiers, *self.sizes, *self.numbers]
+        return [*variants, *canonical_forms, *units, *other_words]
+
+    def is_measure(self, word: str) -> bool:
+        return word in self.grams or word in self.milliliters
+
+    def is_unit(self, word: str) -> bool:
+        return self.is_measure(word) or word in self.containers
+
+    def is_qualifier(self, word: str) -> bool:
+        """Whether `word` can tell foods apart but cannot name one."""
+        return word in self.modifiers or word in self.sizes or self.is_unit(word)
+
+
+def stem_word(word: str) -> str:
+    """Return the singular of `word`. The result need not be a word, only consistent."""
+    if word in _IRREGULAR_PLURALS:
+        return _IRREGULAR_PLURALS[word]
+    if len(word) < MIN_STEMMED_LENGTH or not word.endswith("s") or word.endswith(("ss", "us")):
+        return word
+    if word.endswith("ies") and not word[:-1].endswith(_SINGULARS_IN_IE):
+        return f"{word[:-3]}y"
+    if word.endswith(("oes", "ches", "shes", "xes", "sses")) and word != "quiches":
+        return word[:-2]
+    return word[:-1]
+
+
+@cache
+def load_lexicon() -> Lexicon:
+    tables = tomllib.loads(LEXICON_PATH.read_text(encoding="utf-8"))
+    spellings = {
+        variant: tuple(canonical_form.split())
+        for canonical_form, variants in tables.pop("spellings").items()
+        for variant in _split_phrases(variants)
+    }
+    links = {
+        word: Link(name)
+        for name, words in tables.pop("links").items()
+        for (word,) in _split_phrases(words)
+    }
+    word_sets = {
+        name: frozenset(word for (word,) in _split_phrases(words))
+        for name, words in tables.pop("words").items()
+    }
+    return Lexicon(spellings, {**links, ",": Link.LISTED}, **word_sets, **tables)
+
+
+def _split_phrases(text: str) -> list[tuple[str, ...]]:
+    return [tuple(stem_word(word) for word in phrase.split()) for phrase in text.split(",")]

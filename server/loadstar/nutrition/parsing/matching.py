@@ -1,0 +1,106 @@
+"""Ranks foods for a phrase."""
+
+from collections.abc import Collection, Iterable, Sequence
+from dataclasses import dataclass, field
+
+from loadstar.foods.types import Food, FoodKind
+from loadstar.nutrition.parsing.index import NameIndex, load_bundled_index
+from loadstar.nutrition.parsing.lexicon import load_lexicon
+from loadstar.nutrition.parsing.names import Name, NamedFood, find_head, read_food_names
+
+# Each multiplies the weight of a word.
+NAME_WORD_FACTOR = 1.0  # Typed, and in the name that fits best.
+OTHER_NAME_WORD_FACTOR = 0.7  # Typed, and only in another name of the food.
+CONTEXT_WORD_FACTOR = 0.6  # In a phrase that describes the food.
+MISSING_WORD_FACTOR = 0.7  # In the name that fits best, but not typed.
+
+HEAD_BONUS = 0.5
+COMMON_BONUS = 0.1
+PRIMARY_NAME_BONUS = 0.03
+OWN_FOOD_BONUS = 0.15
+PRODUCT_PENALTY = 0.3
+
+
+@dataclass(frozen=True)
+class Query:
+    words: Sequence[str]
+    nouns: Sequence[str]
+    # Words that count one by one: the ingredients after "filled with".
+    context_words: frozenset[str] = frozenset()
+    # Groups of words that count only if a food has all of them: "cream cheese" after "with".
+    context_groups: Sequence[frozenset[str]] = ()
+
+
+@dataclass(frozen=True)
+class Match:
+    food: Food
+    score: float
+    # Every word of the food's names.
+    words: frozenset[str]
+    # The name that fits best, and its words that the text lacks.
+    name: Name
+    missing_words: frozenset[str]
+
+
+@dataclass
+class Matcher:
+    """Searches the bundled foods and the user's own, which rank first among equals."""
+
+    own_foods: Collection[NamedFood] = ()
+    _own_ids: frozenset[str] = field(init=False)
+    _indexes: tuple[NameIndex, NameIndex] = field(init=False)
+
+    def __post_init__(self) -> None:
+        self._own_ids = frozenset(food.food.id for food in self.own_foods)
+        self._indexes = (load_bundled_index(), NameIndex(self.own_foods))
+
+    def is_name(self, sequence: tuple[str, ...]) -> bool:
+        return any(sequence in index.sequences for index in self._indexes)
+
+    def rank_foods(self, query: Query, extra_foods: Iterable[Food] = ()) -> list[Match]:
+        """Return the foods that have a noun of `query`, and `extra_foods`, best first."""
+        other_words = query.context_words.union(query.words, *query.context_groups)
+        candidates = {
+            food.food.id: food
+            for index in self._indexes
+            for food in index.list_candidates(query.nouns, other_words)
+        } | {food.id: read_food_names(food) for food in extra_foods}
+        matches = [self._score_food(query, food) for food in candidates.values() if food.names]
+        return sorted(matches, key=lambda match: -match.score)
+
+    def _score_food(self, query: Query, food: NamedFood) -> Match:
+        typed_words = food.words.intersection(query.words)
+        groups = [group for group in query.context_groups if group <= food.words]
+        context_words = (query.context_words & food.words).union(*groups) - typed_words
+        is_own = food.food.id in self._own_ids
+        head = find_head(query.nouns)
+
+        def score_name(name: Name) -> float:
+            missing_words = set(name.words) - typed_words - context_words
+            # The user's "whole milk" is what their "milk" means, but "milk chocolate" is not.
+            is_own_variety = is_own and name.head == head and _are_qualifiers(missing_words)
+            return (
+                NAME_WORD_FACTOR * _sum_weights(typed_words.intersection(name.words))
+                + OTHER_NAME_WORD_FACTOR * _sum_weights(typed_words.difference(name.words))
+                - (0 if is_own_variety else MISSING_WORD_FACTOR * _sum_weights(missing_words))
+                + HEAD_BONUS * (name.head == head)
+                + PRIMARY_NAME_BONUS * (name is food.names[0])
+            )
+
+        name = max(food.names, key=score_name)
+        score = (
+            score_name(name)
+            + CONTEXT_WORD_FACTOR * _sum_weights(context_words)
+            + COMMON_BONUS * food.food.is_common
+            + (OWN_FOOD_BONUS if is_own else -PRODUCT_PENALTY * (food.food.kind != FoodKind.FOOD))
+        )
+        missing_words = frozenset(name.words) - typed_words - context_words
+        return Match(food.food, score, food.words, name, missing_words)
+
+
+def _sum_weights(words: Iterable[str]) -> float:
+    return sum(map(load_bundled_index().get_word_weight, words))
+
+
+def _are_qualifiers(words: Iterable[str]) -> bool:
+    return all(map(load_lexicon().is_qualifier, words))

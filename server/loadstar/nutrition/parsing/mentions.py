@@ -1,0 +1,151 @@
+"""Groups each phrase that names a food with the phrases after it that only describe it."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+
+from loadstar.nutrition.parsing.amounts import Amount
+from loadstar.nutrition.parsing.lexicon import Link, load_lexicon
+from loadstar.nutrition.parsing.matching import Match, Matcher, Query
+from loadstar.nutrition.parsing.names import NEGATION_PREFIX
+from loadstar.nutrition.parsing.phrases import Phrase
+
+MAX_MENTION_COUNT = 50
+MAX_DEPENDENT_COUNT = 8
+
+
+@dataclass(frozen=True)
+class Mention:
+    """One food in the text."""
+
+    phrase: Phrase
+    amount: Amount
+    query: Query
+    matches: Sequence[Match]
+    # The character offset after the last phrase that describes it.
+    end: int
+
+
+def find_mentions(phrases: Sequence[Phrase], matcher: Matcher) -> list[Mention]:
+    """Return at most MAX_MENTION_COUNT. The last then spans all the remaining text, unmatched."""
+    mentions: list[Mention] = []
+    pending = list(phrases)
+    while pending:
+        head = pending.pop(0)
+        if not _names_food(head):
+            continue
+        if len(mentions) == MAX_MENTION_COUNT - 1 and pending:
+            return [*mentions, Mention(head, Amount(), Query((), ()), [], pending[-1].end)]
+
+        dependents = _list_dependents(head, pending)
+        query = _build_query(head, dependents)
+        matches = matcher.rank_foods(query)
+        food_words = matches[0].words if matches else frozenset()
+        parts = [phrase for phrase in dependents if _is_part(phrase, head, food_words)]
+        other_foods = [phrase for phrase in dependents if phrase not in parts]
+        pending[: len(dependents)] = _mark_additions(head, other_foods)
+
+        next_start = other_foods[0].start if other_foods else None
+        end = max(
+            phrase.end
+            for phrase in (head, *parts)
+            if next_start is None or phrase.end <= next_start or phrase is head
+        )
+        mentions.append(Mention(head, _find_amount(head, parts), query, matches, end))
+    return mentions
+
+
+def _names_food(phrase: Phrase) -> bool:
+    if phrase.link == Link.NEGATED:
+        return False
+    if phrase.nouns:
+        return True
+    # An amount of something that has no known name: "200g of goo", "a bar".
+    last_word = phrase.words[-1] if phrase.words else None
+    is_unknown = last_word is not None and not load_lexicon().is_qualifier(last_word)
+    is_measured = bool(phrase.amount.measure or phrase.amount.container)
+    return is_measured and (is_unknown or last_word in load_lexicon().dishes)
+
+
+def _list_dependents(head: Phrase, phrases: Sequence[Phrase]) -> list[Phrase]:
+    """Return the first of `phrases`, as far as they may describe `head`."""
+    dependents: list[Phrase] = []
+    list_link = Link.LISTED
+    for phrase in phrases[:MAX_DEPENDENT_COUNT]:
+        # A list continues the link that introduced it: "with lettuce, tomato and cheese".
+        link = list_link if phrase.link == Link.LISTED else phrase.link
+        if phrase.link == Link.LISTED and phrase.nouns and phrase.amount.has_article:
+            link = Link.LISTED if phrase.nouns[-1] not in load_lexicon().sauces else link
+        is_other_food = link in (Link.SEPARATE, Link.LISTED) or (
+            phrase.amount.is_explicit and link != Link.NEGATED and not _is_detail(head, phrase)
+        )
+        if is_other_food and _names_food(replace(phrase, link=link)):
+            break
+        dependents.append(replace(phrase, link=link))
+        if phrase.link != Link.LISTED:
+            is_list = link in (Link.ACCOMPANYING, Link.CONTAINING)
+            list_link = link if is_list else Link.LISTED
+    return dependents
+
+
+def _is_detail(head: Phrase, phrase: Phrase) -> bool:
+    """Whether `phrase` counts a part of a sandwich: "a burger with 2 beef patties"."""
+    return _is_sandwich(head) and phrase.amount.measure is None and "patty" in phrase.words
+
+
+def _build_query(head: Phrase, dependents: Sequence[Phrase]) -> Query:
+    context_words: set[str] = set()
+    context_groups = []
+    for phrase in dependents:
+        if phrase.link == Link.NEGATED:
+            context_words.update(NEGATION_PREFIX + word for word in phrase.words)
+        elif phrase.link != Link.ACCOMPANYING or not phrase.nouns or _is_bread(phrase, head):
+            context_words.update(phrase.words if phrase.link != Link.SEPARATE else ())
+        elif not _is_side(phrase):
+            context_groups.append(frozenset(phrase.nouns))
+    return Query(head.words, head.nouns, frozenset(context_words), context_groups)
+
+
+def _is_part(phrase: Phrase, head: Phrase, food_words: frozenset[str]) -> bool:
+    """Whether the dependent `phrase` adds no food to the one with `food_words`."""
+    if not phrase.nouns or phrase.link in (Link.NEGATED, Link.DESCRIBING):
+        return True
+    if _is_bread(phrase, head) or _is_detail(head, phrase):
+        return True
+    if phrase.link == Link.CONTAINING:
+        is_dish = not load_lexicon().dishes.isdisjoint(head.words) or _is_sandwich(head)
+        return is_dish or phrase.nouns[-1] in food_words
+    return not _is_side(phrase) and food_words.issuperset(phrase.nouns)
+
+
+def _is_side(phrase: Phrase) -> bool:
+    """Whether `phrase` counts a food of its own, as "with a banana" does."""
+    is_sauce = phrase.nouns[-1] in load_lexicon().sauces
+    return phrase.link_word == "with" and phrase.amount.has_article and not is_sauce
+
+
+def _is_sandwich(phrase: Phrase) -> bool:
+    return not load_lexicon().sandwiches.isdisjoint(phrase.nouns)
+
+
+def _is_bread(phrase: Phrase, head: Phrase) -> bool:
+    return _is_sandwich(head) and phrase.nouns[-1] in load_lexicon().breads
+
+
+def _find_amount(head: Phrase, parts: Sequence[Phrase]) -> Amount:
+    """Take a measure that follows the food: "a bagel, 105g"."""
+    measures = [part.amount.measure for part in parts if part.amount.measure and not part.nouns]
+    if head.amount.measure or not measures:
+        return head.amount
+    return replace(head.amount, count=None, measure=measures[0])
+
+
+def _mark_additions(head: Phrase, phrases: Sequence[Phrase]) -> list[Phrase]:
+    """The milk of "coffee with milk" is a splash, not milk's usual glass."""
+    if load_lexicon().hot_drinks.isdisjoint(head.nouns):
+        return list(phrases)
+    return [
+        replace(phrase, amount=Amount(container="splash"))
+        if phrase.nouns[-1] in ("milk", "cream") and not phrase.amount.is_stated
+        else phrase
+        for phrase in phrases
+    ]

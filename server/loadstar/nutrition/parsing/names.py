@@ -1,0 +1,66 @@
+"""The words of a food's name, aliases and USDA description."""
+
+import re
+import sys
+from dataclasses import dataclass
+
+from loadstar.foods.types import Food
+from loadstar.nutrition.parsing.lexicon import Link, load_lexicon
+from loadstar.nutrition.parsing.tokens import split_words
+
+NEGATION_PREFIX = "no:"
+# USDA's "NS as to fat" means that the attribute is not specified.
+_UNSPECIFIED_PATTERN = re.compile(r"\bNS as to [^,]*")
+
+
+@dataclass(frozen=True, slots=True)
+class Name:
+    # In order, with link words: ("mac", "and", "cheese").
+    sequence: tuple[str, ...]
+    # Without link words. A negated word has NEGATION_PREFIX.
+    words: tuple[str, ...]
+    # The noun that the other words qualify: "cookie" in "oatmeal cookie with raisins".
+    head: str
+
+
+@dataclass(frozen=True, slots=True)
+class NamedFood:
+    food: Food
+    # The food's own name is first.
+    names: tuple[Name, ...]
+    # Every word of `names` and of the brand.
+    words: frozenset[str]
+
+
+def read_food_names(food: Food) -> NamedFood:
+    description = _UNSPECIFIED_PATTERN.sub("", food.usda_description)
+    names = [_read_name(text) for text in (food.name, *food.aliases, description)]
+    words = {word for name in (*names, _read_name(food.brand or "")) for word in name.words}
+    distinct_names = dict.fromkeys(name for name in names if name.words)
+    return NamedFood(food, tuple(distinct_names), frozenset(words))
+
+
+def find_head(words: list[str] | tuple[str, ...]) -> str:
+    """Return the last of `words` that can name a food, or else the last one."""
+    nouns = [word for word in words if not load_lexicon().is_qualifier(word)] or words
+    return nouns[-1] if nouns else ""
+
+
+def _read_name(text: str) -> Name:
+    lexicon = load_lexicon()
+    sequence = [
+        sys.intern(word)
+        for word in split_words(text)
+        if word not in lexicon.filler and word not in lexicon.articles
+    ]
+    words: list[str] = []
+    head, is_negated = "", False
+    for word in sequence:
+        link = lexicon.links.get(word)
+        if link is None:
+            words.append(NEGATION_PREFIX + word if is_negated else word)
+            continue
+        is_negated = link == Link.NEGATED
+        if word != "and":
+            head = head or find_head(words)
+    return Name(tuple(sequence), tuple(words), head or find_head(words))

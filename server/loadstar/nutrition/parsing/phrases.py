@@ -1,0 +1,105 @@
+"""Splits tokens into phrases, at link words and at amounts."""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass, replace
+
+from loadstar.nutrition.parsing.amounts import Amount, read_amount
+from loadstar.nutrition.parsing.lexicon import Link, load_lexicon
+from loadstar.nutrition.parsing.tokens import Token
+from loadstar.nutrition.parsing.vocabulary import Vocabulary
+
+
+@dataclass(frozen=True)
+class Phrase:
+    """At most one amount, and the words that describe its food."""
+
+    link: Link
+    # Empty if only an amount or a second food starts the phrase.
+    link_word: str
+    amount: Amount
+    # Without the amount's numbers and measure, and without filler.
+    tokens: tuple[Token, ...]
+    # The words of `tokens` that can name a food.
+    nouns: tuple[str, ...]
+    # Character offsets.
+    start: int
+    end: int
+
+    @property
+    def words(self) -> tuple[str, ...]:
+        return tuple(token.word for token in self.tokens)
+
+
+def split_phrases(tokens: Sequence[Token], vocabulary: Vocabulary) -> list[Phrase]:
+    filler = load_lexicon().filler
+    phrases = []
+    for link, link_word, clause in _split_clauses([t for t in tokens if t.word not in filler]):
+        first, *others = (
+            _create_phrase(part, vocabulary) for part in _split_at_amounts(clause, vocabulary)
+        )
+        phrases += [replace(first, link=link, link_word=link_word), *others]
+    return phrases
+
+
+def join_phrases(phrases: Sequence[Phrase]) -> Phrase:
+    """Return one phrase with the link and the amount of the first."""
+    return replace(
+        phrases[0],
+        tokens=tuple(token for phrase in phrases for token in phrase.tokens),
+        nouns=tuple(noun for phrase in phrases for noun in phrase.nouns),
+        end=phrases[-1].end,
+    )
+
+
+def _split_clauses(tokens: Sequence[Token]) -> Iterator[tuple[Link, str, list[Token]]]:
+    """Yield the tokens between link words, each run with the link before it."""
+    links = load_lexicon().links
+    link, link_word = Link.SEPARATE, ""
+    clause: list[Token] = []
+    for token in tokens:
+        if token.word not in links:
+            clause.append(token)
+            continue
+        if clause:
+            yield link, link_word, clause
+        # In a run of link words, such as ", and with no", the last that is not a list's decides.
+        if clause or links[token.word] != Link.LISTED or link == Link.LISTED:
+            link, link_word = links[token.word], token.word
+        clause = []
+    if clause:
+        yield link, link_word, clause
+
+
+def _split_at_amounts(clause: Sequence[Token], vocabulary: Vocabulary) -> list[list[Token]]:
+    """Split "200g chicken 150g rice" before each amount, and "chicken 200g rice 150g" after."""
+
+    def has_noun(tokens: Sequence[Token]) -> bool:
+        return any(not _starts_amount(t) and vocabulary.can_name_food(t.word) for t in tokens)
+
+    parts: list[list[Token]] = [[]]
+    for token in clause:
+        if _starts_amount(token) and has_noun(parts[-1]):
+            parts.append([])
+        parts[-1].append(token)
+
+    if len(parts) == 1 or has_noun(parts[-1]) or parts[-1][0].number is None:
+        return parts
+    if any(token.number is not None for token in parts[0]):
+        # Only the last amount follows its food: "2 eggs 120g".
+        return [*parts[:-2], parts[-2] + parts[-1]]
+    for previous_part, part in zip(parts, parts[1:], strict=False):
+        while part and (_starts_amount(part[0]) or load_lexicon().is_unit(part[0].word)):
+            previous_part.append(part.pop(0))
+    return [part for part in parts if part]
+
+
+def _starts_amount(token: Token) -> bool:
+    return token.number is not None or token.word in load_lexicon().articles
+
+
+def _create_phrase(tokens: Sequence[Token], vocabulary: Vocabulary) -> Phrase:
+    amount, food_tokens = read_amount(tokens, vocabulary.can_name_food)
+    nouns = tuple(token.word for token in food_tokens if vocabulary.can_name_food(token.word))
+    return Phrase(
+        Link.LISTED, "", amount, tuple(food_tokens), nouns, tokens[0].start, tokens[-1].end
+    )

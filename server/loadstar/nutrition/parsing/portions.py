@@ -1,0 +1,149 @@
+"""Converts the amount of a food to grams, by the food's own portions where it has them."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from functools import lru_cache
+
+from loadstar.foods.types import Food, Portion
+from loadstar.nutrition.parsing.amounts import Amount, Measure
+from loadstar.nutrition.parsing.lexicon import load_lexicon
+from loadstar.nutrition.parsing.tokens import split_words
+
+UNIT_LABELS = {"floz": "fl oz"}
+# Containers that stand in for each other when a food lacks the one typed.
+SIMILAR_CONTAINERS = (
+    ("piece", "slice", "wedge", "square", "strip", "rasher", "link", "stick"),
+    ("package", "packet", "bag", "pouch", "box"),
+    ("container", "tub", "pot", "carton", "jar"),
+    ("order", "serving"),
+)
+# The label of one item, when it does not repeat the food's name. In order of preference.
+ITEM_WORDS = (
+    *("medium", "regular", "whole", "fruit", "item", "nut", "berry", "link", "patty", "piece"),
+    *("slice", "fillet", "bar", "stick"),
+)
+PART_WORDS = frozenset({"piece", "slice", "half", "wedge"})
+PACKAGE_WORDS = frozenset({"serving", "package", "packet", "bag", "pouch", "box", "order"})
+
+
+@dataclass(frozen=True)
+class Weight:
+    quantity: float
+    # None for a weight in grams.
+    portion: Portion | None
+
+    @property
+    def grams(self) -> float:
+        return self.quantity * (self.portion.grams if self.portion else 1)
+
+
+def weigh_food(food: Food, amount: Amount, words: Sequence[str]) -> Weight:
+    """`words` are those of the phrase, which can name a size or a container."""
+    count = 1 if amount.count is None else amount.count
+    if amount.measure:
+        return _weigh_measure(food, Measure(count * amount.measure.value, amount.measure.unit))
+
+    lexicon = load_lexicon()
+    # "Thin" in "thin crust pizza" is part of the name, and says nothing of the portion.
+    hints = list(words)
+    for word in split_words(food.name):
+        if word in hints and word in lexicon.sizes:
+            hints.remove(word)
+    sizes = [word for word in hints if word in lexicon.sizes]
+    containers = [word for word in hints if lexicon.is_unit(word)]
+    if amount.container:
+        containers.insert(0, amount.container)
+
+    portion = (
+        _find_container_portion(food, containers, hints)
+        or (_find_portion(food, sizes, hints) if sizes else None)
+        or (_find_item_portion(food, hints) if amount.is_stated and not amount.container else None)
+        or food.usual_portion
+    )
+    has_size = not lexicon.sizes.isdisjoint(_read_label(portion.label)) and bool(
+        _read_label(portion.label).intersection(sizes)
+    )
+    factor = 1 if has_size or not sizes else lexicon.size_factors.get(sizes[0], 1)
+    return Weight(count * factor, portion)
+
+
+def _weigh_measure(food: Food, measure: Measure) -> Weight:
+    lexicon = load_lexicon()
+    # A drink's ounces are fluid ounces.
+    is_fluid = measure.unit == "oz" and _find_portion(food, ["floz"], []) is not None
+    unit = "floz" if is_fluid else measure.unit
+    if unit in ("g", "kg"):
+        return Weight(measure.value * lexicon.grams[unit], None)
+    grams = lexicon.grams.get(unit) or _weigh_volume(food, lexicon.milliliters[unit])
+    return Weight(measure.value, Portion(UNIT_LABELS.get(unit, unit), grams))
+
+
+def _weigh_volume(food: Food, milliliters: float) -> float:
+    """Use the density of the food's nearest volume portion, or else that of water."""
+    volumes = load_lexicon().milliliters
+    for unit in sorted(volumes, key=lambda unit: abs(volumes[unit] - milliliters)):
+        portions = [p for p in food.portions if split_words(p.label)[:1] == [unit]]
+        if portions:
+            plainest = min(portions, key=lambda portion: len(_read_label(portion.label)))
+            return milliliters * plainest.grams / volumes[unit]
+    return milliliters
+
+
+def _find_container_portion(
+    food: Food, containers: Sequence[str], hints: Sequence[str]
+) -> Portion | None:
+    lexicon = load_lexicon()
+    for container in containers:
+        if container == "serving":
+            continue
+        if portion := _find_portion(food, [container], hints):
+            return portion
+    if not containers:
+        return None
+    container = containers[0]
+    similar = next((group for group in SIMILAR_CONTAINERS if container in group), ())
+    if portion := _find_portion(food, similar, hints):
+        return portion
+    if container in lexicon.container_milliliters:
+        return Portion(container, _weigh_volume(food, lexicon.container_milliliters[container]))
+    return None
+
+
+def _find_portion(food: Food, keywords: Sequence[str], hints: Sequence[str]) -> Portion | None:
+    """Return the portion with one of `keywords` whose label best agrees with `hints`."""
+    sizes = load_lexicon().sizes
+
+    def rank_portion(portion: Portion) -> tuple[int, bool, bool, bool, int]:
+        label = _read_label(portion.label)
+        other_words = label.difference(hints, keywords)
+        has_other_size = label.isdisjoint({"medium", "regular"}) and bool(other_words & sizes)
+        return (
+            -len(label.intersection(hints) & sizes),
+            has_other_size and label.isdisjoint(set(hints) & sizes),
+            not other_words.isdisjoint(PART_WORDS) and label.isdisjoint(PART_WORDS & {*keywords}),
+            portion is not food.usual_portion,
+            len(other_words),
+        )
+
+    portions = [p for p in food.portions if not _read_label(p.label).isdisjoint(keywords)]
+    return min(portions, key=rank_portion, default=None)
+
+
+def _find_item_portion(food: Food, hints: Sequence[str]) -> Portion | None:
+    """Return one countable item, if the usual portion is a helping: an almond, not a handful."""
+    lexicon = load_lexicon()
+    usual_label = _read_label(food.usual_portion.label)
+    is_helping = any(lexicon.is_measure(word) or word in PACKAGE_WORDS for word in usual_label)
+    if not is_helping and usual_label.isdisjoint(PART_WORDS):
+        return None
+    nouns = [word for word in hints if not lexicon.is_qualifier(word)][-1:]
+    for keyword in (*nouns, *(ITEM_WORDS if is_helping else ())):
+        portion = _find_portion(food, [keyword], hints)
+        if portion and _read_label(portion.label).isdisjoint({*PACKAGE_WORDS, "cup"}):
+            return portion
+    return None
+
+
+@lru_cache(maxsize=4096)
+def _read_label(label: str) -> frozenset[str]:
+    return frozenset(split_words(label))

@@ -1,0 +1,102 @@
+"""Tells food words from typos and from the other words of a sentence."""
+
+import re
+from collections.abc import Collection
+from dataclasses import dataclass
+from functools import cache, lru_cache
+
+import numpy as np
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from loadstar.coach.interpretation.vectors import FloatArray, load_word_vectors
+from loadstar.nutrition.parsing.index import load_bundled_index
+from loadstar.nutrition.parsing.lexicon import load_lexicon, stem_word
+
+MIN_LENGTH_FOR_ONE_EDIT = 4
+MIN_LENGTH_FOR_TWO_EDITS = 7
+MAX_CORRECTED_LENGTH = 20
+# The cosine to the mean food word, above which an English word may be a food.
+MIN_FOOD_SIMILARITY = 0.45
+_NON_NOUN_PATTERN = re.compile(r"\w{3,}(?:ed|ing|ly|ness|ful|ous|ive|zy|ity|ment)|.{1,2}")
+
+
+@dataclass(frozen=True)
+class Vocabulary:
+    # The words of the user's own foods and corrections.
+    own_words: Collection[str] = ()
+
+    def correct_word(self, word: str) -> str:
+        """Return the nearest food word if `word` is a typo, or else `word`."""
+        return word if stem_word(word) in self.own_words else _correct_word(word)
+
+    def is_listed(self, word: str) -> bool:
+        """Whether the stemmed `word` occurs in the name of a food."""
+        return word in self.own_words or word in load_bundled_index().positions_by_word
+
+    def can_name_food(self, word: str) -> bool:
+        """Whether the stemmed `word` is a noun of a known food, or may be an unknown food."""
+        if load_lexicon().is_qualifier(word) or not word[-1].isalpha():
+            return False
+        return self.is_listed(word) or _is_possible_food(word)
+
+
+@lru_cache(maxsize=10_000)
+def _correct_word(word: str) -> str:
+    stem, known_words = stem_word(word), _count_known_words()
+    is_correctable = MIN_LENGTH_FOR_ONE_EDIT <= len(word) <= MAX_CORRECTED_LENGTH and word.isalpha()
+    if not is_correctable or stem in known_words or _is_english(word):
+        return word
+
+    max_edits = 2 if len(stem) >= MIN_LENGTH_FOR_TWO_EDITS else 1
+    choices = _list_known_words(word[0])
+    # A typo can hide a plural ("egss") or fake one ("chees").
+    matches = [
+        (edit_count, -known_words[choice], choice)
+        for spelling in {stem, word, re.sub(r"(.)\1+$", r"\1", word)}
+        for choice, edit_count, _ in process.extract(
+            spelling, choices, scorer=OSA.distance, score_cutoff=max_edits, limit=None
+        )
+    ]
+    return min(matches)[2] if matches else word
+
+
+def _is_english(word: str) -> bool:
+    """Whether `word`, or the verb that it inflects, has a word vector."""
+    root = re.sub(r"(?:ed|ing|ly)$", "", word)
+    forms = {word, stem_word(word)} | ({root, root + "e", root[:-1]} if root != word else set())
+    return not load_word_vectors().row_by_word.keys().isdisjoint(forms)
+
+
+@lru_cache(maxsize=10_000)
+def _is_possible_food(word: str) -> bool:
+    if word.isascii() and _NON_NOUN_PATTERN.fullmatch(word):
+        return False
+    vectors = load_word_vectors()
+    # Stemming can remove the last letter of a word that is not a plural: "always".
+    for form in (word, word + "s"):
+        if form in vectors.row_by_word:
+            similarity = vectors.get_vector(form) @ _compute_food_direction()
+            return float(similarity) >= MIN_FOOD_SIMILARITY
+    return True
+
+
+@cache
+def _compute_food_direction() -> FloatArray:
+    heads = {sequence[0] for sequence in load_bundled_index().sequences if len(sequence) == 1}
+    total = np.sum([load_word_vectors().get_vector(head) for head in sorted(heads)], axis=0)
+    return np.asarray(total / np.linalg.norm(total), np.float32)
+
+
+@cache
+def _count_known_words() -> dict[str, int]:
+    """Return each word of the lexicon and of the food names, with its number of foods."""
+    positions_by_word = load_bundled_index().positions_by_word
+    counts = {word: len(positions) for word, positions in positions_by_word.items()}
+    return dict.fromkeys(load_lexicon().list_words(), 1) | counts
+
+
+@lru_cache(maxsize=100)
+def _list_known_words(first_letter: str) -> list[str]:
+    # Typos rarely change the first letter.
+    return [word for word in _count_known_words() if word[0] == first_letter]
