@@ -76,7 +76,7 @@ def _is_one_food(left: Phrase, right: Phrase, matcher: Matcher) -> bool:
     if "or" in right.words:
         return True
     # The first noun of an English compound is singular.
-    if left.tokens[-1].is_plural and not left.link_word == "from":
+    if left.tokens[-1].is_plural:
         return _has_compound_name(left, right, matcher)
     if dish := next((word for word in reversed(right.words) if word in lexicon.dishes), None):
         is_bare_dish = right.words[0] == dish or dish in lexicon.filled_dishes

@@ -35,6 +35,9 @@ def _reduce_last_tokens(tokens: list[Token]) -> bool:
         case [*_, fraction, Token(word="of")] if _is_fraction(fraction):
             del tokens[-1]
             return True
+        # "a cup and a half"
+        case [count, unit, Token(word="and"), Token(word="half")] if _is_counted_unit(count, unit):
+            tokens[-4:] = [replace(count, number=(count.number or 1) + 0.5), unit]
         # "one and a half", "two hundred and fifty"
         case [*_, Token(number=float(left)) as first, Token(word="and"), last] if last.number:
             if _is_fraction(last) or (first.word == "hundred" and last.word.isalpha()):
@@ -62,6 +65,10 @@ def _combine_numbers(first: Token, last: Token) -> float | None:
 
 def _join_tokens(first: Token, last: Token, number: float) -> Token:
     return Token(last.word, first.start, last.end, number)
+
+
+def _is_counted_unit(count: Token, unit: Token) -> bool:
+    return (count.number is not None or _is_article(count)) and load_lexicon().is_unit(unit.word)
 
 
 def _is_article(token: Token) -> bool:

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
+from itertools import pairwise
 
 from loadstar.nutrition.parsing.amounts import Amount, read_amount
 from loadstar.nutrition.parsing.lexicon import Link, load_lexicon
@@ -87,7 +88,7 @@ def _split_at_amounts(clause: Sequence[Token], vocabulary: Vocabulary) -> list[l
     if any(token.number is not None for token in parts[0]):
         # Only the last amount follows its food: "2 eggs 120g".
         return [*parts[:-2], parts[-2] + parts[-1]]
-    for previous_part, part in zip(parts, parts[1:], strict=False):
+    for previous_part, part in pairwise(parts):
         while part and (_starts_amount(part[0]) or load_lexicon().is_unit(part[0].word)):
             previous_part.append(part.pop(0))
     return [part for part in parts if part]

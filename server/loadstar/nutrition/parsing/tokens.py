@@ -12,7 +12,7 @@ _TOKEN_PATTERN = re.compile(
     r"""
     (?P<time> [0-9]{1,2}:[0-9]{2}(?:\s?[ap]m\b)? | [0-9]{1,2}\s?[ap]m\b )
     | (?P<percentage> [0-9]{1,3}\s?(?:%|percent\b) )
-    | (?P<fraction> [0-9]{1,2}[/⁄][1-9][0-9]? | [¼-¾⅐-⅞] )
+    | (?P<fraction> [0-9]{1,2}/[1-9][0-9]? | [¼-¾⅐-⅞] )
     | (?P<thousands> [1-9][0-9]?,[0-9]{3}(?![0-9]) )
     | (?P<decimal> [0-9]+(?:\.[0-9]+|,[0-9]{1,2}(?![0-9]))? | (?<!\w)\.[0-9]+ )
     | \bw/(?:out\b|o\b)?
@@ -69,7 +69,7 @@ def _read_digits(text: str, kind: str) -> float:
         return float(text.replace(",", "."))
     if len(text) == 1:
         return unicodedata.numeric(text)
-    numerator, denominator = re.split("[/⁄]", text)
+    numerator, denominator = text.split("/")
     return int(numerator) / int(denominator)
 
 

@@ -14,7 +14,7 @@ from loadstar.nutrition.parsing.index import load_bundled_index
 from loadstar.nutrition.parsing.lexicon import load_lexicon, stem_word
 
 MIN_LENGTH_FOR_ONE_EDIT = 4
-MIN_LENGTH_FOR_TWO_EDITS = 7
+MIN_LENGTH_FOR_TWO_EDITS = 8
 MAX_CORRECTED_LENGTH = 20
 # The cosine to the mean food word, above which an English word may be a food.
 MIN_FOOD_SIMILARITY = 0.45
@@ -57,6 +57,8 @@ def _correct_word(word: str) -> str:
         for choice, edit_count, _ in process.extract(
             spelling, choices, scorer=OSA.distance, score_cutoff=max_edits, limit=None
         )
+        # Two letters too many make another word: "paprikash" is not "paprika".
+        if len(spelling) - len(choice) < 2
     ]
     return min(matches)[2] if matches else word
 
