@@ -1,8 +1,11 @@
-from concurrent.futures import ThreadPoolExecutor
+import subprocess
+import sys
+from contextlib import ExitStack
 
 import pytest
 from sqlalchemy import select
 
+from loadstar.accounts.models import User
 from loadstar.coach.proactive import upkeep
 from loadstar.training.plans.models import PlanDecision
 from tests.training.helpers import create_schedule_change, create_swap
@@ -14,6 +17,7 @@ from tests.upkeep.helpers import (
 )
 
 SUNDAY_EVENING = "2027-01-17T20:00"
+TIMEOUT_SECONDS = 60
 
 
 @pytest.fixture
@@ -36,14 +40,43 @@ def tick(clock, run_jobs):
     return run
 
 
-def fail_next_report(monkeypatch, error_type):
+@pytest.fixture
+def start_process(settings):
+    """Starts `job_process` on Sunday evening, and kills it when the test ends."""
+    with ExitStack() as exit_stack:
+
+        def start(*options):
+            arguments = [settings.database_url, f"{SUNDAY_EVENING}Z", *options]
+            command = [sys.executable, "-m", "tests.upkeep.job_process", *arguments]
+            process = exit_stack.enter_context(
+                subprocess.Popen(command, stdin=subprocess.PIPE, stdout=subprocess.PIPE, text=True)
+            )
+            exit_stack.callback(process.kill)
+            return process
+
+        yield start
+
+
+def start_ticks(*processes):
+    for process in processes:
+        assert process.stdout.readline() == "ready\n"
+    for process in processes:
+        process.stdin.close()
+
+
+def wait_for_unlocked_users(db):
+    db.execute(select(User).with_for_update())
+    db.rollback()
+
+
+def fail_next_report(monkeypatch):
     """Raise once, after the plan has been written and before the report is posted."""
     post_message = upkeep.post_coach_message
 
     def raise_once(context, *_arguments):
         monkeypatch.setattr(upkeep, "post_coach_message", post_message)
         context.db.flush()
-        raise error_type
+        raise RuntimeError
 
     monkeypatch.setattr(upkeep, "post_coach_message", raise_once)
 
@@ -56,24 +89,28 @@ def test_upkeep_waits_until_sunday_at_20(create_trained_phone, tick):
     assert list_reports(phone) == []
 
 
-def test_two_workers_run_each_upkeep_once(create_trained_phone, clock, run_jobs):
+def test_two_processes_run_each_upkeep_once(create_trained_phone, clock, start_process):
     phones = [create_trained_phone() for _ in range(4)]
     set_time(clock, SUNDAY_EVENING)
+    processes = [start_process(), start_process()]
 
-    with ThreadPoolExecutor(2) as executor:
-        list(executor.map(lambda _: run_jobs(), range(2)))
+    start_ticks(*processes)
 
+    assert [process.wait(TIMEOUT_SECONDS) for process in processes] == [0, 0]
     assert [len(list_reports(phone)) for phone in phones] == [1] * 4
 
 
-def test_killed_run_is_repeated_without_doubling_sets(create_trained_phone, tick, monkeypatch):
+def test_killed_run_is_repeated_without_doubling_sets(
+    create_trained_phone, db, start_process, tick
+):
     phone = create_trained_phone()
     set_count = count_next_week_sets(phone, "chest")
-    fail_next_report(monkeypatch, SystemExit)
-    with pytest.raises(SystemExit):
-        tick()
-    assert count_next_week_sets(phone, "chest") == set_count
+    process = start_process("--block")
+    start_ticks(process)
+    assert process.stdout.readline() == "blocked\n"
 
+    process.kill()
+    wait_for_unlocked_users(db)
     tick()
 
     assert len(list_reports(phone)) == 1
@@ -123,7 +160,7 @@ def test_flight_east_does_not_skip_upkeep(create_trained_phone, clock, tick):
 
 def test_one_failure_stops_no_other_upkeep(create_trained_phone, tick, monkeypatch):
     phones = [create_trained_phone() for _ in range(2)]
-    fail_next_report(monkeypatch, RuntimeError)
+    fail_next_report(monkeypatch)
 
     tick()
 
