@@ -23,6 +23,7 @@ from loadstar.exercises.routes import router as exercises_router
 from loadstar.foods.routes import router as foods_router
 from loadstar.jobs.scheduler import JobScheduler
 from loadstar.nutrition.meals.routes import router as meals_router
+from loadstar.nutrition.parsing.routes import router as meal_parsing_router
 from loadstar.nutrition.targets.routes import router as targets_router
 from loadstar.onboarding.routes import router as onboarding_router
 from loadstar.profiles.routes import router as profiles_router
@@ -76,6 +77,7 @@ def create_api() -> FastAPI:
     app.include_router(proposals_router)
     app.include_router(sync_router)
     app.include_router(meals_router)
+    app.include_router(meal_parsing_router)
     app.include_router(weigh_ins_router)
     app.include_router(progress_router)
     app.include_router(targets_router)
