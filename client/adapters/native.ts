@@ -3,6 +3,7 @@ import { getAdapter } from 'axios';
 import { nativeBackgroundTask } from './backgroundTask';
 import { systemClock } from './clock';
 import { nativeConnectivity } from './connectivity';
+import { nativeDocumentPicker } from './documentPicker';
 import { nativeHaptics } from './haptics';
 import { nativeKeepAwake } from './keepAwake';
 import { nativeCamera } from './nativeCamera';
@@ -24,6 +25,7 @@ export function createNativeAdapters(apiBaseUrl: string): Adapters {
     clock: systemClock,
     connectivity: nativeConnectivity,
     DatePicker: NativeDatePicker,
+    documentPicker: nativeDocumentPicker,
     haptics: nativeHaptics,
     httpTransport: getAdapter('xhr'),
     keepAwake: nativeKeepAwake,

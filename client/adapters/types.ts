@@ -5,6 +5,7 @@ import type { Camera } from './camera';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { DatePicker } from './datePicker';
+import type { DocumentPicker } from './documentPicker';
 import type { Haptics } from './haptics';
 import type { KeepAwake } from './keepAwake';
 import type { LockScreen } from './lockScreen';
@@ -23,6 +24,7 @@ export interface Adapters {
   clock: Clock;
   connectivity: Connectivity;
   DatePicker: DatePicker;
+  documentPicker: DocumentPicker;
   haptics: Haptics;
   /** Sends every API request; passed to axios as its `adapter` option. */
   httpTransport: AxiosAdapter;

@@ -3,6 +3,7 @@ export const queryKeys = {
   coachMessages: ['coachMessages'],
   exercises: ['exercises'],
   history: ['history'],
+  imports: ['imports'],
   /** The prefix of the days that are older than `recentMeals`. */
   mealsByDate: ['mealsByDate'],
   memory: ['memory'],

@@ -7,6 +7,7 @@ import type { Adapters } from '@/adapters/types';
 
 import { FakeCamera } from './FakeCamera';
 import { FakeDatePicker } from './FakeDatePicker';
+import { FakeDocumentPicker } from './FakeDocumentPicker';
 import { FakeLockScreen } from './FakeLockScreen';
 import { FakeNotifications } from './FakeNotifications';
 import { FakeSocketServer } from './FakeSocketServer';
@@ -64,6 +65,7 @@ export function createFakeAdapters(overrides: Partial<Adapters> = {}): Adapters 
     clock: new FakeClock(),
     connectivity: new FakeConnectivity(),
     DatePicker: FakeDatePicker,
+    documentPicker: new FakeDocumentPicker(),
     haptics: { play: jest.fn() },
     httpTransport: (config) =>
       Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config)),

@@ -21,6 +21,7 @@ from loadstar.events.hub import EventHub
 from loadstar.events.routes import router as events_router
 from loadstar.exercises.routes import router as exercises_router
 from loadstar.foods.routes import router as foods_router
+from loadstar.imports.routes import router as imports_router
 from loadstar.jobs.scheduler import JobScheduler
 from loadstar.nutrition.meals.routes import router as meals_router
 from loadstar.nutrition.parsing.routes import router as meal_parsing_router
@@ -74,6 +75,7 @@ def create_api() -> FastAPI:
     app.include_router(onboarding_router)
     app.include_router(plans_router)
     app.include_router(logs_router)
+    app.include_router(imports_router)
     app.include_router(proposals_router)
     app.include_router(sync_router)
     app.include_router(meals_router)

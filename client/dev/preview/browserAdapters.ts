@@ -10,6 +10,7 @@ import { subscribeToDeviceCommands } from './deviceCommands';
 import { getDeviceSettings, getDeviceTime, subscribeToDeviceSettings } from './deviceSettings';
 import { fakeCamera } from './fakeCamera';
 import { FakeDatePicker } from './FakeDatePicker';
+import { fakeDocumentPicker } from './fakeDocumentPicker';
 import { fakeLockScreen, fakeSpeech } from './fakeLockScreen';
 import { fakeNotifications } from './fakeNotifications';
 import { fakeSpeechRecognition } from './fakeSpeechRecognition';
@@ -79,6 +80,7 @@ export function createBrowserAdapters(): Adapters {
     clock: { now: getDeviceTime },
     connectivity: fakeConnectivity,
     DatePicker: FakeDatePicker,
+    documentPicker: fakeDocumentPicker,
     haptics: { play: () => {} },
     httpTransport: sendUnlessOffline,
     keepAwake: { activate: () => {}, deactivate: () => {} },
