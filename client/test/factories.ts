@@ -40,6 +40,7 @@ export function createProfile(overrides: Partial<ProfileResponse> = {}): Profile
     step_kg_by_exercise: {},
     coach_persona: 'warm',
     has_voice_cues: true,
+    max_protein_g: null,
     is_glp1_mode: false,
     ...overrides,
   };

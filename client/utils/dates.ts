@@ -20,7 +20,7 @@ export function addDaysToDate(date: string, dayCount: number): string {
   return getLocalDate(addDays(parseISO(date), dayCount));
 }
 
-function countDaysBetween(startDate: string, endDate: string): number {
+export function countDaysBetween(startDate: string, endDate: string): number {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
 }
 

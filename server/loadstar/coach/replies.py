@@ -47,6 +47,8 @@ class LinkKind(StrEnum):
     MEMORY = "memory"
     EXERCISE = "exercise"
     PLAN = "plan"
+    PHASE = "phase"
+    PHASE_SETUP = "phase_setup"
     HISTORY = "history"
     SETTINGS = "settings"
 

@@ -3,8 +3,11 @@
 from fastapi import APIRouter
 
 from loadstar.accounts.dependencies import CurrentUser
+from loadstar.accounts.service import get_local_date, lock_user
+from loadstar.core.clock import Now
 from loadstar.core.database import DatabaseSession
 from loadstar.events.publishing import EventTopic, publish_event
+from loadstar.phases.service import enforce_limits
 from loadstar.profiles import service
 from loadstar.profiles.models import Profile
 from loadstar.profiles.schemas import ProfileResponse, ProfileUpdateRequest
@@ -21,11 +24,12 @@ def get_profile(user: CurrentUser, db: DatabaseSession) -> ProfileResponse | Non
 
 @router.patch("/profile")
 def update_profile(
-    body: ProfileUpdateRequest, user: CurrentUser, db: DatabaseSession
+    body: ProfileUpdateRequest, user: CurrentUser, db: DatabaseSession, now: Now
 ) -> ProfileResponse:
     """Change settings that do not affect the plan. The others change through a proposal."""
+    lock_user(db, user.id)
     profile = service.require_profile(db, user.id)
-    for name, value in body.model_dump(exclude_none=True).items():
-        setattr(profile, name, value)
+    service.update_profile(profile, body, get_local_date(user, now))
+    enforce_limits(db, user, now)
     publish_event(db, user.id, EventTopic.PROFILE)
     return ProfileResponse.model_validate(profile)

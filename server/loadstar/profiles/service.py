@@ -5,13 +5,15 @@ import uuid
 
 from sqlalchemy.orm import Session
 
-from loadstar.core.errors import ConflictError
+from loadstar.core.errors import ConflictError, InvalidInputError
 from loadstar.memory.plan_memory import PlanMemory
+from loadstar.profiles.body import ADULT_AGE, Body
 from loadstar.profiles.models import Profile
+from loadstar.profiles.schemas import ProfileUpdateRequest
 from loadstar.training.engine.loads import LoadSettings
 from loadstar.training.engine.profile import TrainingProfile
 
-ADULT_AGE = 18
+MIN_AGE = 13
 
 
 class NotOnboardedError(ConflictError):
@@ -28,8 +30,39 @@ def require_profile(db: Session, user_id: uuid.UUID) -> Profile:
     return profile
 
 
+def calculate_age(birth_year: int, today: dt.date) -> int:
+    """The age that the user reaches this year."""
+    return today.year - birth_year
+
+
 def is_adult(profile: Profile, today: dt.date) -> bool:
-    return today.year - profile.birth_year >= ADULT_AGE
+    return build_body(profile, today).is_adult
+
+
+def build_body(profile: Profile, today: dt.date) -> Body:
+    age = calculate_age(profile.birth_year, today)
+    return Body(profile.sex, age, profile.height_cm, profile.bodyweight_kg)
+
+
+def validate_birth_year(birth_year: int, today: dt.date, *, is_glp1_mode: bool = False) -> None:
+    age = calculate_age(birth_year, today)
+    if age < MIN_AGE:
+        message = f"Loadstar is for ages {MIN_AGE} and up."
+    elif is_glp1_mode and age < ADULT_AGE:
+        message = f"GLP-1 mode is for ages {ADULT_AGE} and up. Turn it off first."
+    else:
+        return
+    raise InvalidInputError(message, field_errors={"birth_year": message})
+
+
+def update_profile(profile: Profile, request: ProfileUpdateRequest, today: dt.date) -> None:
+    if request.birth_year is not None:
+        validate_birth_year(request.birth_year, today, is_glp1_mode=profile.is_glp1_mode)
+    for name, value in request.model_dump(exclude_none=True).items():
+        setattr(profile, name, value)
+    profile.allergies = sorted(set(profile.allergies))
+    if "max_protein_g" in request.model_fields_set:
+        profile.max_protein_g = request.max_protein_g
 
 
 def build_training_profile(profile: Profile, memory: PlanMemory) -> TrainingProfile:

@@ -1,6 +1,6 @@
-"""Answers `ask_progress` with the strength trend of the logged sets."""
+"""Answers `ask_progress` with the strength trend, the bodyweight trend or both."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from loadstar.coach.answers.exercises import list_main_lifts, resolve_performed_exercise
 from loadstar.coach.answers.formatting import (
@@ -10,6 +10,7 @@ from loadstar.coach.answers.formatting import (
     format_set,
     format_short_date,
 )
+from loadstar.coach.answers.phases import answer_weight_progress
 from loadstar.coach.answers.queries import DatedSet, list_daily_top_sets
 from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
@@ -18,6 +19,7 @@ from loadstar.coach.replies import QuickReply, Reply, Request, create_mention, c
 from loadstar.coach.wording.formatting import format_date, format_day
 from loadstar.exercises.names import format_name
 from loadstar.exercises.types import Exercise, LoadType
+from loadstar.phases.queries import get_active_phase
 from loadstar.training.engine.dates import ONE_DAY
 
 DEFAULT_PERIOD_DAYS = 84
@@ -27,9 +29,9 @@ MAX_LISTED_LIFT_COUNT = 5
 MIN_CHANGE_FRACTION = 0.02
 BODYWEIGHT_PATTERN = (
     r"cut|cutting|bulk|bulking|shred|diet|fat|scale|pace|weigh|weight|bodyweight|leaner|loss"
-    r"|lost|losing|dropped"
+    r"|lost|losing|dropped|gaining|phase|maintenance|maintaining"
 )
-BODYWEIGHT_NOTE = "I don’t track bodyweight, so I can only speak for your lifting."
+STRENGTH_PATTERN = r"strong\w*|strength|lift\w*|weak\w*"
 
 
 @dataclass(frozen=True)
@@ -57,10 +59,16 @@ def answer_progress(context: CoachContext, request: Request) -> Reply:
             context, request.slots.exercise, request.slots.date_range
         )
         return _describe_exercise(context, exercise, request.slots.date_range)
-    text = _describe_main_lifts(context, request)
-    if contains_pattern(request.text, BODYWEIGHT_PATTERN):
-        text = f"{BODYWEIGHT_NOTE} {text}"
-    return Reply(text)
+    is_about_weight = contains_pattern(request.text, BODYWEIGHT_PATTERN)
+    is_about_strength = request.slots.muscles or contains_pattern(request.text, STRENGTH_PATTERN)
+    if is_about_weight and not is_about_strength:
+        return answer_weight_progress(context)
+    lifts_text = _describe_main_lifts(context, request)
+    has_phase = get_active_phase(context.db, context.user.id) is not None
+    if is_about_weight or (has_phase and not is_about_strength):
+        reply = answer_weight_progress(context)
+        return replace(reply, text=f"{reply.text}\n\n{lifts_text}")
+    return Reply(lifts_text)
 
 
 def _describe_exercise(

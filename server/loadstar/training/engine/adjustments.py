@@ -9,6 +9,11 @@ class LifeModeKind(StrEnum):
     BUSY = "busy"
 
 
+class EmphasisKind(StrEnum):
+    KEEP_STRENGTH = "keep_strength"
+    BUILD_MUSCLE = "build_muscle"
+
+
 class Adjustment(StrEnum):
     TRAVEL = "travel"
     ILLNESS = "illness"

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 
 from loadstar.training.engine import operations as ops
 from loadstar.training.engine.coverage import describe_equipment_gaps
+from loadstar.training.engine.dates import ONE_DAY
 from loadstar.training.engine.diffs.periods import DELOAD_DURATION, end_life_mode
 from loadstar.training.engine.exercise_changes import ExerciseChange, list_exercise_changes
 from loadstar.training.engine.operations import Diff, DiffScope
@@ -12,6 +13,7 @@ from loadstar.training.engine.overrides import (
     Deload,
     get_life_mode_on,
     get_unfinished_life_mode,
+    list_period_adjustments,
     select_overrides,
 )
 from loadstar.training.engine.plan import ResolvedSession
@@ -94,6 +96,8 @@ def compare_plans(before: PlanState, after: PlanState, diff: Diff) -> Comparison
 def _get_sample_date(before: PlanState, after: PlanState, diff: Diff) -> dt.date | None:
     """A date inside the period that `diff` starts or ends, if there is one."""
     for operation in diff.operations:
+        if isinstance(operation, ops.ChangeEmphasis):
+            return _find_next_usual_date(after)
         if isinstance(operation, ops.StartDeload):
             return select_overrides(after.overrides, Deload)[-1].end_date - DELOAD_DURATION
         if isinstance(operation, ops.StartLifeMode | ops.EndLifeMode):
@@ -101,6 +105,14 @@ def _get_sample_date(before: PlanState, after: PlanState, diff: Diff) -> dt.date
             if life_mode := get_unfinished_life_mode(state.overrides, state.today):
                 return max(life_mode.start_date, state.today)
     return None
+
+
+def _find_next_usual_date(state: PlanState) -> dt.date:
+    """The first date after today with no life mode or deload."""
+    date = state.today + ONE_DAY
+    while list_period_adjustments(state.overrides, date):
+        date += ONE_DAY
+    return date
 
 
 def _resolve_sessions(

@@ -9,7 +9,7 @@ from uuid import UUID
 from annotated_types import Interval, Len, MaxLen
 
 from loadstar.exercises.types import BodyRegion, Equipment
-from loadstar.training.engine.adjustments import LifeModeKind
+from loadstar.training.engine.adjustments import EmphasisKind, LifeModeKind
 from loadstar.training.engine.units import WeightUnit
 
 ExerciseId = Annotated[str, Len(1, 80)]
@@ -132,6 +132,14 @@ class EndLifeMode:
 
 
 @dataclass(frozen=True)
+class ChangeEmphasis:
+    """Replaces a phase's training emphasis. None returns to the usual plan."""
+
+    kind: Literal["change_emphasis"]
+    emphasis: EmphasisKind | None
+
+
+@dataclass(frozen=True)
 class ChangeGlp1Mode:
     kind: Literal["change_glp1_mode"]
     is_enabled: bool
@@ -174,9 +182,11 @@ SettingsOperation = ChangeSchedule | ChangeEquipment | ChangeUnits | ChangeLoadS
 # Session scope only.
 SessionOperation = ShortenSession | LightenSession | LimitEquipment | MoveSession | SkipSession
 PeriodOperation = StartDeload | CoverInjury | EndInjuryCover | StartLifeMode | EndLifeMode
-Operation = (
+RequestableOperation = (
     ExerciseOperation | SessionOperation | SettingsOperation | PeriodOperation | ExcludeExercises
 )
+# Only the start or the end of a phase changes the emphasis.
+Operation = RequestableOperation | ChangeEmphasis
 
 
 class DiffScope(StrEnum):

@@ -10,7 +10,7 @@ from typing import Literal, TypeVar
 from uuid import UUID
 
 from loadstar.exercises.types import BodyRegion, Equipment
-from loadstar.training.engine.adjustments import Adjustment, LifeModeKind
+from loadstar.training.engine.adjustments import Adjustment, EmphasisKind, LifeModeKind
 from loadstar.training.engine.operations import ExerciseOperation
 
 
@@ -85,6 +85,17 @@ class LifeMode:
 
 
 @dataclass(frozen=True)
+class Emphasis:
+    """A phase's training emphasis."""
+
+    emphasis: EmphasisKind
+    start_date: dt.date
+    # `date.max` while the phase runs.
+    end_date: dt.date = dt.date.max
+    kind: Literal["emphasis"] = "emphasis"
+
+
+@dataclass(frozen=True)
 class InjuryCover:
     """Substitutes for the exercises that load `body_region`, until the user approves the return."""
 
@@ -109,6 +120,7 @@ Override = (
     | RequestedTarget
     | Deload
     | LifeMode
+    | Emphasis
     | InjuryCover
     | InjuryReturn
 )
@@ -133,6 +145,11 @@ def get_unfinished_life_mode(overrides: Iterable[Override], today: dt.date) -> L
     return next((item for item in life_modes if today < item.end_date), None)
 
 
+def get_emphasis_on(overrides: Iterable[Override], date: dt.date) -> Emphasis | None:
+    emphases = select_overrides(overrides, Emphasis)
+    return next((item for item in emphases if item.start_date <= date < item.end_date), None)
+
+
 def list_period_adjustments(overrides: Sequence[Override], date: dt.date) -> list[Adjustment]:
     """The life mode and the deload that cover `date`."""
     life_mode = get_life_mode_on(overrides, date)
@@ -147,7 +164,7 @@ def has_passed(override: Override, today: dt.date) -> bool:
     match override:
         case DateChange():
             return all(date < today for date in (override.freed_date, override.new_date) if date)
-        case Deload() | LifeMode():
+        case Deload() | LifeMode() | Emphasis():
             return override.end_date <= today
         case _:
             return False
@@ -162,7 +179,7 @@ def prune_overrides(
         match override:
             case SessionEdit() | SessionLimit() | RequestedTarget():
                 return override.session_id not in {None, *open_session_ids}
-            case DateChange() | Deload() | LifeMode():
+            case DateChange() | Deload() | LifeMode() | Emphasis():
                 return has_passed(override, today - RETENTION)
             case InjuryReturn():
                 return override.date + RETENTION < today

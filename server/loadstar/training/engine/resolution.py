@@ -5,6 +5,7 @@ from uuid import UUID, uuid5
 
 from loadstar.exercises.types import LoadType
 from loadstar.training.engine.calibration import calibrate_target
+from loadstar.training.engine.emphasis import apply_emphasis
 from loadstar.training.engine.loads import get_load_scale
 from loadstar.training.engine.plan import (
     PlannedExercise,
@@ -40,6 +41,7 @@ def resolve_session(
 ) -> ResolvedSession:
     prescriptions = prescribe_session(state, session, targets)
     trimmed = trim_session(_drop_paused_if_over_time(prescriptions, session), session.profile)
+    emphasized = apply_emphasis(state, session, trimmed)
     return ResolvedSession(
         id=session.id,
         sequence=session.sequence,
@@ -48,10 +50,10 @@ def resolve_session(
         is_started=session.is_started,
         adjustments=session.adjustments,
         estimated_minutes=estimate_minutes(
-            item for item in trimmed if not is_paused(item.exercise, state.profile)
+            item for item in emphasized if not is_paused(item.exercise, state.profile)
         ),
         trimmed_set_count=count_sets(prescriptions) - count_sets(trimmed),
-        exercises=tuple(_build_exercise(state, session.id, item) for item in trimmed),
+        exercises=tuple(_build_exercise(state, session.id, item) for item in emphasized),
     )
 
 

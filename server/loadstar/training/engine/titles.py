@@ -20,6 +20,7 @@ _FIXED_TITLES: dict[type, str] = {
     ops.LimitEquipment: "Different equipment",
     ops.SkipSession: "Skip a session",
     ops.StartDeload: "A lighter week",
+    ops.ChangeEmphasis: "Training for your phase",
     ops.EndLifeMode: "Back to your usual plan",
 }
 _EXERCISE_VERBS: dict[type, str] = {

@@ -8,7 +8,7 @@ from pydantic import Field
 
 from loadstar.core.schemas import RequestSchema, ResponseSchema
 from loadstar.training.engine.comparison import Comparison
-from loadstar.training.engine.operations import DiffScope, Operation
+from loadstar.training.engine.operations import DiffScope, RequestableOperation
 from loadstar.training.proposals.models import ProposalStatus
 
 MAX_OPERATION_COUNT = 10
@@ -17,7 +17,7 @@ MAX_OPERATION_COUNT = 10
 class ProposalRequest(RequestSchema):
     scope: DiffScope = Field(description="`session` is today only; `template` is from now on.")
     session_id: uuid.UUID | None = Field(description="Required by exercise and session operations.")
-    operations: list[Annotated[Operation, Field(discriminator="kind")]] = Field(
+    operations: list[Annotated[RequestableOperation, Field(discriminator="kind")]] = Field(
         min_length=1, max_length=MAX_OPERATION_COUNT
     )
 

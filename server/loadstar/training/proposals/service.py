@@ -11,7 +11,8 @@ from loadstar.accounts.models import User
 from loadstar.accounts.service import lock_user
 from loadstar.core.errors import ConflictError, NotFoundError
 from loadstar.events.publishing import EventTopic, publish_event
-from loadstar.profiles.service import ADULT_AGE, is_adult, require_profile
+from loadstar.profiles.body import ADULT_AGE
+from loadstar.profiles.service import is_adult, require_profile
 from loadstar.training.engine.alternatives import Alternative, list_alternatives
 from loadstar.training.engine.choices import AppliedChange, capture_choices
 from loadstar.training.engine.comparison import compare_plans

@@ -9,8 +9,9 @@ from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.names import format_name
 from loadstar.exercises.types import BodyRegion, Exercise
 from loadstar.training.engine import operations as ops
-from loadstar.training.engine.adjustments import LIGHTENING_ADJUSTMENTS, Adjustment
+from loadstar.training.engine.adjustments import LIGHTENING_ADJUSTMENTS, Adjustment, EmphasisKind
 from loadstar.training.engine.exercise_changes import ExerciseChange
+from loadstar.training.engine.overrides import get_emphasis_on
 from loadstar.training.engine.plan import PlannedExercise, ResolvedSession
 
 MAX_LISTED_CHANGE_COUNT = 4
@@ -31,6 +32,7 @@ OPERATION_NAMES: dict[type, str] = {
     ops.EndInjuryCover: "bringing paused lifts back",
     ops.StartLifeMode: "a temporary plan",
     ops.EndLifeMode: "going back to your usual plan",
+    ops.ChangeEmphasis: "training to suit your phase",
     ops.ChangeGlp1Mode: "a change to GLP-1 mode",
     ops.ChangeSchedule: "a new schedule",
     ops.ChangeEquipment: "a change of equipment",
@@ -47,6 +49,12 @@ ADJUSTMENTS: dict[Adjustment, tuple[type, str]] = {
     Adjustment.LOW_ENERGY: (ops.LightenSession, "lighter for a low-energy day"),
     Adjustment.SHORTENED: (ops.ShortenSession, "shortened"),
     Adjustment.LIMITED_EQUIPMENT: (ops.LimitEquipment, "adapted to different equipment"),
+}
+EMPHASIS_REASONS = {
+    EmphasisKind.KEEP_STRENGTH: "Your cut takes a set from up to two exercises a session, so that "
+    "you recover on less food while your weights stay heavy.",
+    EmphasisKind.BUILD_MUSCLE: "Your bulk adds a set to up to two exercises a session, to put the "
+    "extra food to work.",
 }
 
 
@@ -74,7 +82,12 @@ def explain_adjustments(context: CoachContext, session: ResolvedSession) -> str 
             f"I trimmed {format_count(session.trimmed_set_count, 'set')} from {subject} to fit "
             f"your {context.profile.session_minutes} minutes. Accessory sets go first."
         )
-    return " ".join(sentences) or None
+    return " ".join(sentences) or _explain_emphasis(context, session)
+
+
+def _explain_emphasis(context: CoachContext, session: ResolvedSession) -> str | None:
+    emphasis = get_emphasis_on(context.state.overrides, session.date)
+    return EMPHASIS_REASONS[emphasis.emphasis] if emphasis else None
 
 
 def explain_set_count(
@@ -83,9 +96,11 @@ def explain_set_count(
     slots = context.state.template.get_day(session.sequence).slots
     usual_count = next((item.set_count for item in slots if item.exercise_id == exercise.id), 0)
     is_reduced = planned.working_set_count < usual_count
+    is_increased = planned.working_set_count > usual_count > 0
     cause = (
         (explain_adjustments(context, session) if is_reduced else None)
         or explain_exercise_approval(context, exercise, is_modification=True)
+        or (_explain_emphasis(context, session) if is_increased else None)
         or explain_exercise_upkeep(context, exercise, is_about_sets=True)
         or f"That’s what fits your {context.profile.session_minutes} minutes and a sensible weekly "
         f"total for your {exercise.primary_muscle}."

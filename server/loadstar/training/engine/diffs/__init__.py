@@ -1,11 +1,12 @@
 """Validates a diff against a plan and applies it."""
 
 from loadstar.training.engine.diffs.exercises import apply_exclusion, apply_exercise_operation
-from loadstar.training.engine.diffs.periods import apply_period_operation
+from loadstar.training.engine.diffs.periods import apply_period_operation, change_emphasis
 from loadstar.training.engine.diffs.sessions import apply_session_operation
 from loadstar.training.engine.diffs.settings import apply_settings_operation
 from loadstar.training.engine.errors import PlanError
 from loadstar.training.engine.operations import (
+    ChangeEmphasis,
     Diff,
     DiffScope,
     ExcludeExercises,
@@ -38,6 +39,8 @@ def _apply_operation(state: PlanState, diff: Diff, operation: Operation) -> Plan
         raise PlanError(f"{subject} to your whole plan, not to one session.")
     if isinstance(operation, ExcludeExercises):
         return apply_exclusion(state, operation)
+    if isinstance(operation, ChangeEmphasis):
+        return change_emphasis(state, operation)
     if isinstance(operation, PeriodOperation):
         return apply_period_operation(state, operation)
     return apply_settings_operation(state, operation)

@@ -1,4 +1,4 @@
-"""Operations that start or end a period: a deload, an injury's cover or a life mode."""
+"""Operations that start or end a period: a deload, an injury's cover, a life mode or an emphasis."""
 
 import datetime as dt
 from dataclasses import replace
@@ -8,6 +8,7 @@ from loadstar.training.engine.adjustments import LifeModeKind
 from loadstar.training.engine.dates import ONE_DAY
 from loadstar.training.engine.errors import PlanError
 from loadstar.training.engine.operations import (
+    ChangeEmphasis,
     CoverInjury,
     EndInjuryCover,
     EndLifeMode,
@@ -17,6 +18,7 @@ from loadstar.training.engine.operations import (
 )
 from loadstar.training.engine.overrides import (
     Deload,
+    Emphasis,
     InjuryCover,
     InjuryReturn,
     LifeMode,
@@ -60,6 +62,17 @@ def end_life_mode(state: PlanState) -> PlanState:
     if life_mode.start_date < state.today:
         return state.add_overrides(replace(life_mode, end_date=state.today))
     return state
+
+
+def change_emphasis(state: PlanState, operation: ChangeEmphasis) -> PlanState:
+    """A session in progress keeps the emphasis that it started with."""
+    date = state.today + ONE_DAY if schedule_sessions(state)[0].is_started else state.today
+    for emphasis in select_overrides(state.overrides, Emphasis):
+        if emphasis.end_date > date:
+            state = state.remove_overrides(emphasis)
+            if emphasis.start_date < date:
+                state = state.add_overrides(replace(emphasis, end_date=date))
+    return state.add_overrides(Emphasis(operation.emphasis, date)) if operation.emphasis else state
 
 
 def _start_deload(state: PlanState) -> PlanState:

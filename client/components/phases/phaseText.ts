@@ -1,0 +1,39 @@
+import type { Pace, PhaseGoal, PhaseSummary } from '@/api/generated';
+import type { IconName, Tone } from '@/components/ui';
+import { DAYS_PER_WEEK, countDaysBetween } from '@/utils/dates';
+
+export const GOALS: Record<PhaseGoal, { label: string; icon: IconName }> = {
+  cut: { label: 'Cut', icon: 'trending-down' },
+  maintain: { label: 'Maintain', icon: 'swap-horizontal' },
+  bulk: { label: 'Bulk', icon: 'trending-up' },
+};
+
+export const PACES: Record<Pace, { label: string; tone: Tone }> = {
+  ahead: { label: 'ahead of pace', tone: 'info' },
+  on_pace: { label: 'on pace', tone: 'accent' },
+  behind: { label: 'behind pace', tone: 'warning' },
+  drifting: { label: 'drifting', tone: 'warning' },
+  too_early: { label: 'just started', tone: 'neutral' },
+  no_weigh_ins: { label: 'needs weigh-ins', tone: 'neutral' },
+  paused: { label: 'pace paused', tone: 'neutral' },
+};
+
+/** For example "−0.55%". */
+export function formatRate(percent: number): string {
+  const sign = percent === 0 ? '' : percent < 0 ? '−' : '+';
+  return `${sign}${Math.abs(percent)}%`;
+}
+
+/** Counts from 1. */
+export function getWeekNumber(startDate: string, date: string): number {
+  return Math.floor(Math.max(0, countDaysBetween(startDate, date)) / DAYS_PER_WEEK) + 1;
+}
+
+export function formatWeek(
+  { start_date, planned_week_count }: PhaseSummary,
+  today: string,
+): string {
+  const weekNumber = getWeekNumber(start_date, today);
+  const isWithinPlan = planned_week_count !== null && weekNumber <= planned_week_count;
+  return isWithinPlan ? `Week ${weekNumber} of ${planned_week_count}` : `Week ${weekNumber}`;
+}

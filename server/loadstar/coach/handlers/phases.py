@@ -1,0 +1,100 @@
+"""Handles `change_phase`. A phase starts only in Phase Setup, and ends here after a yes."""
+
+from dataclasses import replace
+
+from loadstar.coach.answers.medication import find_drug_referral
+from loadstar.coach.answers.phases import (
+    PHASE_LINK,
+    PHASE_SETUP_LINK,
+    answer_weight_progress,
+    describe_advice,
+    describe_end,
+)
+from loadstar.coach.answers.text import contains_pattern
+from loadstar.coach.context import CoachContext
+from loadstar.coach.replies import QuickReply, Reply, Request
+from loadstar.coach.wording.formatting import format_count
+from loadstar.phases import texts
+from loadstar.phases.models import Phase
+from loadstar.phases.queries import get_active_phase
+from loadstar.phases.rules.goals import PhaseGoal
+from loadstar.phases.schemas import SetupRequest
+from loadstar.phases.service import end_phase
+from loadstar.phases.setup import assess_user
+from loadstar.phases.summaries import summarize_phase
+
+END_PATTERN = (
+    r"end|ends|ending|stop|stopping|quit|finish|finished|done|cancel|enough|no more|break|off"
+    r"|(?:sick|tired|out) of"
+)
+
+
+def change_phase(context: CoachContext, request: Request) -> Reply:
+    if referral := find_drug_referral(request.text):
+        return Reply(referral)
+    phase = get_active_phase(context.db, context.user.id)
+    if request.is_confirmed:
+        return _end_phase(context, phase) if phase else Reply("That phase has already ended.")
+
+    is_undecided = contains_pattern(request.text, "or")
+    goal = PhaseGoal(request.slots.goal) if request.slots.goal and not is_undecided else None
+    is_ending = contains_pattern(request.text, END_PATTERN)
+    if phase and is_ending and goal in (None, phase.goal):
+        return _offer_to_end(context, request, phase)
+    if phase and goal == phase.goal:
+        reply = answer_weight_progress(context)
+        return replace(reply, text=f"You’re already on a {texts.GOAL_NOUNS[goal]}. {reply.text}")
+    if phase and goal == PhaseGoal.MAINTAIN:
+        return _offer_to_end(context, request, phase)
+    if is_ending and goal is None:
+        text = "You have no phase running, so your targets are already at maintenance."
+        return Reply(text, links=(PHASE_SETUP_LINK,))
+    return _offer_goal(context, goal)
+
+
+def _offer_goal(context: CoachContext, goal: PhaseGoal | None) -> Reply:
+    """With no `goal`, offer the recommended one."""
+    assessment = assess_user(context.db, context.profile, SetupRequest(), context.today)
+    recommendation = assessment.recommend_goal()
+    goal = goal or recommendation.goal
+    if limit := assessment.limits.get(goal):
+        return Reply(texts.LIMIT_TEXTS[limit])
+    if assessment.missing_weigh_in_count:
+        weigh_ins = format_count(assessment.missing_weigh_in_count, "weigh-in")
+        text = context.render("phases.weigh_ins_missing", weigh_ins=weigh_ins)
+        return Reply(text, links=(PHASE_SETUP_LINK,))
+
+    _, targets = assessment.plan_goal(goal)
+    offer = context.render(
+        "phases.offer",
+        phase=texts.GOAL_NOUNS[goal],
+        kcal=f"{targets.kcal:,}",
+        protein=targets.protein_g,
+    )
+    reason = texts.RECOMMENDATION_TEXTS[recommendation.cause]
+    suggestion = f"I’d suggest a {texts.GOAL_NOUNS[recommendation.goal]}. {reason}"
+    text = f"{suggestion} {offer}" if goal == recommendation.goal else f"{offer} {suggestion}"
+    return Reply(
+        f"{text} Nothing changes until you accept it.",
+        links=(PHASE_SETUP_LINK,),
+        explanation=reason,
+    )
+
+
+def _offer_to_end(context: CoachContext, request: Request, phase: Phase) -> Reply:
+    noun = texts.GOAL_NOUNS[phase.goal]
+    advice = summarize_phase(context.db, context.profile, phase, context.today).advice
+    opinion = describe_advice(advice) if advice else "Nothing says you have to stop yet."
+    choice = QuickReply(f"End my {noun}", replace(request, is_confirmed=True))
+    return Reply(
+        f"{opinion} Shall I end your {noun} today and set your food to maintenance?",
+        (choice,),
+        links=(PHASE_LINK,),
+        yes_reply=choice,
+    )
+
+
+def _end_phase(context: CoachContext, phase: Phase) -> Reply:
+    end_phase(context.db, context.user, phase.id, context.now)
+    context.discard_cached_plan()
+    return Reply(describe_end(context, phase), links=(PHASE_SETUP_LINK,))

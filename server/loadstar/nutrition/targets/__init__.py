@@ -1,0 +1,1 @@
+"""Daily calorie and macronutrient targets, and the TDEE that they come from."""

@@ -1,0 +1,1 @@
+"""Cuts, bulks and maintenance phases."""

@@ -1,0 +1,37 @@
+"""Feeds a user's weigh-ins and meals to the rules."""
+
+import datetime as dt
+import uuid
+
+from sqlalchemy.orm import Session
+
+from loadstar.nutrition.meals.queries import list_daily_intake
+from loadstar.nutrition.targets import tdee
+from loadstar.nutrition.targets.service import calculate_carried_tdee, calculate_formula_kcal
+from loadstar.phases.rules.pace import calculate_week_average
+from loadstar.profiles.models import Profile
+from loadstar.weigh_ins.queries import list_daily_weights
+
+
+def load_weights(db: Session, user_id: uuid.UUID, last_date: dt.date) -> dict[dt.date, float]:
+    """Bodyweight by date, for the longest period that any rule reads."""
+    weights = list_daily_weights(db, user_id, last_date - tdee.WINDOW, last_date)
+    return {weight.date: weight.kg for weight in weights}
+
+
+def load_average_kg(db: Session, profile: Profile, today: dt.date) -> float:
+    """The 7-day mean, or the latest weight after a week with no weigh-in."""
+    weights = load_weights(db, profile.user_id, today)
+    return calculate_week_average(weights, today) or profile.bodyweight_kg
+
+
+def load_tdee(db: Session, profile: Profile, today: dt.date) -> int:
+    """The adaptive estimate or, with too little data for one, the TDEE in use."""
+    intakes = list_daily_intake(db, profile.user_id, today - tdee.WINDOW, today)
+    estimate = tdee.estimate_tdee(
+        calculate_formula_kcal(profile, today),
+        {day.date: day.nutrients.kcal for day in intakes if not day.has_unmatched_entry},
+        load_weights(db, profile.user_id, today),
+        today,
+    )
+    return estimate or calculate_carried_tdee(db, profile, today)

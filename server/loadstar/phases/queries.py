@@ -1,0 +1,80 @@
+"""Reads phases, and the training data that their rules need."""
+
+import datetime as dt
+import uuid
+from collections import defaultdict
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from loadstar.exercises.catalogue import load_catalogue
+from loadstar.phases.models import Phase
+from loadstar.phases.rules import strength
+from loadstar.phases.rules.strength import LiftResult, StrengthTrend
+from loadstar.training.engine.adjustments import (
+    LIFE_MODE_ADJUSTMENTS,
+    LIGHTENING_ADJUSTMENTS,
+    LifeModeKind,
+)
+from loadstar.training.engine.history import MAX_RECORD_REPS, estimate_one_rep_max
+from loadstar.training.engine.overrides import LifeMode, select_overrides
+from loadstar.training.engine.plan import SetKind
+from loadstar.training.logs.models import LoggedSet
+from loadstar.training.plans.loading import require_program
+from loadstar.training.plans.models import PlannedSession
+
+
+def get_active_phase(db: Session, user_id: uuid.UUID) -> Phase | None:
+    return db.scalar(select(Phase).filter_by(user_id=user_id, end_date=None))
+
+
+def list_phases(db: Session, user_id: uuid.UUID) -> list[Phase]:
+    """Newest first."""
+    return list(
+        db.scalars(select(Phase).filter_by(user_id=user_id).order_by(Phase.created_at.desc()))
+    )
+
+
+def was_ill(db: Session, user_id: uuid.UUID, first_date: dt.date, last_date: dt.date) -> bool:
+    """Whether illness mode covers any day from `first_date` to `last_date`, inclusive."""
+    return any(
+        item.mode == LifeModeKind.ILLNESS
+        and item.start_date <= last_date
+        and item.end_date > first_date
+        for item in select_overrides(require_program(db, user_id).overrides, LifeMode)
+    )
+
+
+def load_strength_trend(db: Session, user_id: uuid.UUID, today: dt.date) -> StrengthTrend:
+    """The main lifts are the compounds with an external load."""
+    main_lift_ids = [
+        item.id for item in load_catalogue().values() if item.is_compound and item.has_external_load
+    ]
+    rows = db.execute(
+        select(
+            LoggedSet.exercise_id,
+            PlannedSession.date,
+            func.array_agg(LoggedSet.kg),
+            func.array_agg(LoggedSet.reps),
+            func.bool_or(
+                (LoggedSet.kg < LoggedSet.target_kg) | (LoggedSet.reps < LoggedSet.target_reps)
+            ),
+        )
+        .join(PlannedSession)
+        .where(
+            PlannedSession.user_id == user_id,
+            PlannedSession.date.between(today - strength.WINDOW, today),
+            ~PlannedSession.adjustments.overlap([*LIFE_MODE_ADJUSTMENTS, *LIGHTENING_ADJUSTMENTS]),
+            LoggedSet.exercise_id.in_(main_lift_ids),
+            LoggedSet.kind == SetKind.WORKING,
+            LoggedSet.kg > 0,
+            LoggedSet.reps.between(1, MAX_RECORD_REPS),
+            ~LoggedSet.is_deleted,
+        )
+        .group_by(LoggedSet.exercise_id, PlannedSession.date)
+    )
+    results_by_exercise = defaultdict(list)
+    for exercise_id, date, weights_kg, rep_counts, is_below_target in rows:
+        e1rm_kg = max(map(estimate_one_rep_max, weights_kg, rep_counts))
+        results_by_exercise[exercise_id].append(LiftResult(date, e1rm_kg, is_below_target))
+    return strength.assess_strength(results_by_exercise.values(), today)

@@ -1,0 +1,1 @@
+"""The rules of a phase, as pure functions."""

@@ -1,0 +1,95 @@
+"""Reviews a user's week: the pace of their phase, and their calorie target."""
+
+import datetime as dt
+from dataclasses import dataclass
+
+from sqlalchemy.orm import Session
+
+from loadstar.accounts.models import User
+from loadstar.accounts.service import get_local_date
+from loadstar.events.publishing import EventTopic, publish_event
+from loadstar.nutrition.targets.service import get_calorie_target, save_calorie_target
+from loadstar.nutrition.targets.tdee import step_tdee
+from loadstar.phases.measurements import load_tdee, load_weights
+from loadstar.phases.models import Phase, PhaseReport
+from loadstar.phases.queries import get_active_phase, load_strength_trend, was_ill
+from loadstar.phases.rules import pace
+from loadstar.phases.rules.goals import calculate_target_kcal
+from loadstar.phases.rules.strength import StrengthTrend
+from loadstar.phases.service import enforce_limits
+from loadstar.profiles.models import Profile
+from loadstar.profiles.service import require_profile
+
+# A verdict compares two 7-day means, and illness distorts either.
+COMPARED_PERIOD = dt.timedelta(days=13)
+
+
+@dataclass(frozen=True)
+class TargetChange:
+    kcal: int
+    kcal_change: int
+
+
+@dataclass(frozen=True)
+class WeeklyCheck:
+    is_losing_too_fast: bool = False
+    # None before the first phase.
+    target: TargetChange | None = None
+    # The phase that was reported on, or that a limit ended.
+    phase: Phase | None = None
+
+
+def check_week(db: Session, user: User, sunday: dt.date, now: dt.datetime) -> WeeklyCheck:
+    """Review the week that ends on `sunday`. Requires the lock on `user`."""
+    if ended_phase := enforce_limits(db, user, now):
+        return WeeklyCheck(phase=ended_phase)
+    profile, phase = require_profile(db, user.id), get_active_phase(db, user.id)
+    if phase and phase.start_date >= sunday:
+        return WeeklyCheck()
+
+    weights = load_weights(db, user.id, sunday)
+    is_paused = was_ill(db, user.id, sunday - COMPARED_PERIOD, sunday)
+    is_too_fast = profile.is_glp1_mode and pace.is_losing_too_fast(weights, sunday)
+    today = get_local_date(user, now)
+    target = _adapt_target(db, profile, phase, today, can_fall=not (is_paused or is_too_fast))
+    if phase and target:
+        rate = pace.calculate_rate(weights, sunday)
+        verdict = pace.judge_pace(
+            phase.goal,
+            phase.target_rate_percent,
+            rate,
+            phase_age=sunday - phase.start_date,
+            was_ill=is_paused,
+        )
+        judged_rate = rate if verdict in pace.VERDICTS else None
+        report = PhaseReport(
+            date=sunday,
+            pace=verdict,
+            average_kg=pace.calculate_week_average(weights, sunday),
+            rate_percent=judged_rate.percent if judged_rate else None,
+            is_early_estimate=judged_rate is not None and judged_rate.is_early_estimate,
+            is_strength_falling=load_strength_trend(db, user.id, sunday) == StrengthTrend.FALLING,
+            is_losing_too_fast=is_too_fast,
+            kcal=target.kcal,
+            kcal_change=target.kcal_change,
+        )
+        phase.reports.insert(0, report)
+    if target:
+        publish_event(db, user.id, EventTopic.PHASES)
+    return WeeklyCheck(is_too_fast, target, phase)
+
+
+def _adapt_target(
+    db: Session, profile: Profile, phase: Phase | None, today: dt.date, *, can_fall: bool
+) -> TargetChange | None:
+    """Move the target towards the estimated TDEE. Before the first phase there is none to move."""
+    current = get_calorie_target(db, profile.user_id, today)
+    if current is None:
+        return None
+    tdee_kcal = step_tdee(current.tdee_kcal, load_tdee(db, profile, today))
+    if tdee_kcal == current.tdee_kcal or (tdee_kcal < current.tdee_kcal and not can_fall):
+        return TargetChange(current.kcal, 0)
+    kcal = calculate_target_kcal(tdee_kcal, phase.offset_kcal if phase else 0, profile.sex)
+    change = TargetChange(kcal, kcal - current.kcal)
+    save_calorie_target(db, profile, today, kcal=kcal, tdee_kcal=tdee_kcal)
+    return change

@@ -1,0 +1,117 @@
+"""Applies a phase's training emphasis to a session that already fits its time limit."""
+
+from dataclasses import replace
+
+from loadstar.exercises.types import Muscle
+from loadstar.training.engine.adjustments import LIGHTENING_ADJUSTMENTS, SET_FRACTIONS, EmphasisKind
+from loadstar.training.engine.operations import AddExercise, ModifyExercise
+from loadstar.training.engine.overrides import SessionEdit, get_emphasis_on, select_overrides
+from loadstar.training.engine.schedule import ScheduledSession
+from loadstar.training.engine.state import PlanState
+from loadstar.training.engine.timing import MIN_COMPOUND_SET_COUNT, Prescription, estimate_minutes
+from loadstar.training.engine.volume import MAX_WEEKLY_SETS, count_sets_by_muscle
+
+CHANGED_EXERCISE_COUNT = 2
+REST_REDUCTION_SECONDS = 15
+MIN_REST_SECONDS = 45
+# These sessions are scaled from the usual plan, so the two changes never compound.
+_SCALING_ADJUSTMENTS = LIGHTENING_ADJUSTMENTS.union(SET_FRACTIONS)
+
+
+def apply_emphasis(
+    state: PlanState, session: ScheduledSession, prescriptions: list[Prescription]
+) -> list[Prescription]:
+    """Changes no exercise and no target, and no set count that the user chose."""
+    emphasis = get_emphasis_on(state.overrides, session.date)
+    if emphasis is None or not _SCALING_ADJUSTMENTS.isdisjoint(session.adjustments):
+        return prescriptions
+    if emphasis.emphasis == EmphasisKind.KEEP_STRENGTH:
+        return _remove_sets(state, session, prescriptions)
+    return prescriptions if session.injured_regions else _add_sets(state, session, prescriptions)
+
+
+def _remove_sets(
+    state: PlanState, session: ScheduledSession, prescriptions: list[Prescription]
+) -> list[Prescription]:
+    """Take a set from the most-trained muscles, sparing the session's first exercise."""
+    weekly_counts = _count_weekly_sets(state)
+    candidates = [
+        item
+        for item in prescriptions[:0:-1]
+        if not (state.profile.is_glp1_mode and item.exercise.is_compound)
+        and item.set_count > (MIN_COMPOUND_SET_COUNT if item.exercise.is_compound else 1)
+    ]
+    candidates.sort(key=lambda item: -weekly_counts[item.exercise.primary_muscle])
+    for exercise_id in _select_exercise_ids(state, session, candidates):
+        prescriptions = _change_set_count(prescriptions, exercise_id, -1)
+    return prescriptions
+
+
+def _add_sets(
+    state: PlanState, session: ScheduledSession, prescriptions: list[Prescription]
+) -> list[Prescription]:
+    """Give a set to the least-trained muscles, with shorter rests if it does not fit otherwise."""
+    weekly_counts = _count_weekly_sets(state)
+    # Leaves room for one more set on every day of the week.
+    max_count = MAX_WEEKLY_SETS - len(state.template.days)
+    candidates = [
+        item for item in prescriptions if weekly_counts[item.exercise.primary_muscle] <= max_count
+    ]
+    candidates.sort(key=lambda item: weekly_counts[item.exercise.primary_muscle])
+    has_usual_rests = True
+    for exercise_id in _select_exercise_ids(state, session, candidates):
+        extended = _change_set_count(prescriptions, exercise_id, 1)
+        if _fits_time_limit(extended, session):
+            prescriptions = extended
+        elif has_usual_rests and _fits_time_limit(_shorten_rests(extended), session):
+            prescriptions, has_usual_rests = _shorten_rests(extended), False
+    return prescriptions
+
+
+def _select_exercise_ids(
+    state: PlanState, session: ScheduledSession, candidates: list[Prescription]
+) -> list[str]:
+    """The first candidates, one for each muscle, less those whose set count the user chose."""
+    ids_by_muscle: dict[Muscle, str] = {}
+    for item in candidates:
+        ids_by_muscle.setdefault(item.exercise.primary_muscle, item.exercise.id)
+    session_edits = select_overrides(state.overrides, SessionEdit)
+    operations = [edit.operation for edit in state.template.edits]
+    operations += [edit.operation for edit in session_edits if edit.session_id == session.id]
+    fixed_ids = {
+        operation.exercise_id
+        for operation in operations
+        if isinstance(operation, AddExercise | ModifyExercise) and operation.set_count
+    }
+    selected_ids = list(ids_by_muscle.values())[:CHANGED_EXERCISE_COUNT]
+    return [exercise_id for exercise_id in selected_ids if exercise_id not in fixed_ids]
+
+
+def _count_weekly_sets(state: PlanState) -> dict[Muscle, float]:
+    return count_sets_by_muscle(
+        (slot.exercise_id, slot.set_count) for day in state.template.days for slot in day.slots
+    )
+
+
+def _change_set_count(
+    prescriptions: list[Prescription], exercise_id: str, difference: int
+) -> list[Prescription]:
+    return [
+        replace(item, set_count=item.set_count + difference)
+        if item.exercise.id == exercise_id
+        else item
+        for item in prescriptions
+    ]
+
+
+def _shorten_rests(prescriptions: list[Prescription]) -> list[Prescription]:
+    return [
+        replace(
+            item, rest_seconds=max(MIN_REST_SECONDS, item.rest_seconds - REST_REDUCTION_SECONDS)
+        )
+        for item in prescriptions
+    ]
+
+
+def _fits_time_limit(prescriptions: list[Prescription], session: ScheduledSession) -> bool:
+    return estimate_minutes(prescriptions) <= session.profile.session_minutes
