@@ -8,15 +8,21 @@ import { Chip, type IconName } from '@/components/ui';
 
 const LINK_ICONS: Record<LinkKind, IconName> = {
   exercise: 'body-outline',
+  food: 'restaurant-outline',
   history: 'time-outline',
   memory: 'bookmark-outline',
+  phase: 'speedometer-outline',
+  phase_setup: 'flag-outline',
   plan: 'calendar-outline',
   settings: 'settings-outline',
 };
 
 const LINK_ROUTES: Record<Exclude<LinkKind, 'exercise'>, string> = {
+  food: '/food',
   history: '/history',
   memory: '/memory',
+  phase: '/phase',
+  phase_setup: '/phase/setup',
   plan: '/plan',
   settings: '/settings',
 };

@@ -8,6 +8,7 @@ from typing import Any
 from loadstar.coach.interpretation.types import Command, ExerciseMention, Intent, Slots
 from loadstar.exercises.types import Exercise
 from loadstar.training.proposals.models import ChangeProposal
+from loadstar.weigh_ins.schemas import WeighInDraft
 
 
 @dataclass(frozen=True)
@@ -50,6 +51,7 @@ class LinkKind(StrEnum):
     PHASE = "phase"
     PHASE_SETUP = "phase_setup"
     HISTORY = "history"
+    FOOD = "food"
     SETTINGS = "settings"
 
 
@@ -60,6 +62,7 @@ class Link:
     exercise_id: str | None = None
 
 
+FOOD_LINK = Link(LinkKind.FOOD, "Open Food")
 MEMORY_LINK = Link(LinkKind.MEMORY, "Open Memory")
 SETTINGS_LINK = Link(LinkKind.SETTINGS, "Open Settings")
 
@@ -80,6 +83,8 @@ class Reply:
     quick_replies: tuple[QuickReply, ...] = ()
     links: tuple[Link, ...] = ()
     proposal: ChangeProposal | None = None
+    meal_draft_id: uuid.UUID | None = None
+    weigh_in_draft: WeighInDraft | None = None
     question: Question | None = None
     # What a typed "yes" and "no" choose, when `text` ends in a yes-or-no question.
     yes_reply: QuickReply | None = None

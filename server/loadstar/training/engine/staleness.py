@@ -11,7 +11,6 @@ from loadstar.training.engine import operations as ops
 from loadstar.training.engine.choices import capture_choices
 from loadstar.training.engine.operations import Diff
 from loadstar.training.engine.overrides import (
-    Emphasis,
     InjuryCover,
     InjuryReturn,
     RequestedTarget,
@@ -37,10 +36,8 @@ def _get_touched_state(state: PlanState, diff: Diff, operation: ops.Operation) -
             return state.profile.load_settings
         case ops.ChangeSchedule() | ops.ChangeEquipment() | ops.ChangeGlp1Mode():
             return capture_choices(state).settings, state.template.days
-        case ops.StartDeload() | ops.StartLifeMode() | ops.EndLifeMode():
+        case ops.StartDeload() | ops.StartLifeMode() | ops.EndLifeMode() | ops.ChangeEmphasis():
             return get_unfinished_life_mode(state.overrides, state.today), state.template.days
-        case ops.ChangeEmphasis():
-            return select_overrides(state.overrides, Emphasis), state.template.days
         case ops.CoverInjury() | ops.EndInjuryCover():
             return _get_injury_state(state, operation.body_region)
         case ops.ExcludeExercises():

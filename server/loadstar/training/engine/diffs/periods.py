@@ -1,4 +1,4 @@
-"""Operations that start or end a period: a deload, an injury's cover, a life mode or an emphasis."""
+"""Operations that start or end a deload, an injury's cover, a life mode or an emphasis."""
 
 import datetime as dt
 from dataclasses import replace
