@@ -11,6 +11,7 @@ import {
   zListWeighInsResponse,
   zMemoryResponse,
   zMessagePageResponse,
+  zNutritionTargetsResponse,
   zPlanResponse,
   zProfileResponse,
   zRecentMealsResponse,
@@ -45,6 +46,7 @@ const PERSISTED_QUERIES: PersistedQuery[] = [
   { queryKey: queryKeys.streak, schema: zStreakResponse },
   { queryKey: queryKeys.recentMeals, schema: zRecentMealsResponse },
   { queryKey: queryKeys.weighIns, schema: zListWeighInsResponse },
+  { queryKey: queryKeys.nutritionTargets, schema: zNutritionTargetsResponse },
   { queryKey: queryKeys.memory, schema: zMemoryResponse },
 ];
 

@@ -19,3 +19,10 @@ export const queryKeys = {
   streak: ['streak'],
   user: ['user'],
 } as const;
+
+/** The queries that depend on the phase, the bodyweight and the profile. */
+export const PHASE_QUERY_KEYS = [
+  queryKeys.nutritionTargets,
+  queryKeys.phases,
+  queryKeys.phaseSetup,
+];

@@ -3,14 +3,14 @@ import { z } from 'zod';
 
 import type { Socket } from '@/adapters/socket';
 import type { Adapters } from '@/adapters/types';
-import { queryKeys } from '@/api/queryKeys';
+import { PHASE_QUERY_KEYS, queryKeys } from '@/api/queryKeys';
 import { getBackoffDelayMs } from '@/utils/backoff';
 import { parseJson } from '@/utils/parseJson';
 
 import { MEAL_QUERY_KEYS, WEIGH_IN_QUERY_KEYS } from './affectedQueries';
 import type { Outbox } from './Outbox';
 
-const topicSchema = z.enum(['coach', 'meals', 'weigh_ins', 'memory', 'plan', 'profile']);
+const topicSchema = z.enum(['coach', 'meals', 'weigh_ins', 'memory', 'phases', 'plan', 'profile']);
 
 const frameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
@@ -24,9 +24,16 @@ const TOPIC_QUERY_KEYS: Record<z.infer<typeof topicSchema>, QueryKey[]> = {
   meals: MEAL_QUERY_KEYS,
   weigh_ins: WEIGH_IN_QUERY_KEYS,
   memory: [queryKeys.memory],
-  // A change to the plan can make a proposal in the thread stale.
-  plan: [queryKeys.plan, queryKeys.history, queryKeys.streak, queryKeys.coachMessages],
-  profile: [queryKeys.profile],
+  phases: PHASE_QUERY_KEYS,
+  // A change to the plan can make a proposal in the thread stale, or change the food targets.
+  plan: [
+    queryKeys.plan,
+    queryKeys.history,
+    queryKeys.streak,
+    queryKeys.coachMessages,
+    ...PHASE_QUERY_KEYS,
+  ],
+  profile: [queryKeys.profile, ...PHASE_QUERY_KEYS],
 };
 
 // The server sends a ping after 30 idle seconds.

@@ -27,6 +27,7 @@ from loadstar.nutrition.meals.routes import router as meals_router
 from loadstar.nutrition.parsing.routes import router as meal_parsing_router
 from loadstar.nutrition.targets.routes import router as targets_router
 from loadstar.onboarding.routes import router as onboarding_router
+from loadstar.phases.routes import router as phases_router
 from loadstar.profiles.routes import router as profiles_router
 from loadstar.progress.routes import router as progress_router
 from loadstar.streaks.routes import router as streak_router
@@ -83,6 +84,7 @@ def create_api() -> FastAPI:
     app.include_router(weigh_ins_router)
     app.include_router(progress_router)
     app.include_router(targets_router)
+    app.include_router(phases_router)
     app.include_router(memory_router)
     app.include_router(streak_router)
     app.include_router(events_router)

@@ -5,12 +5,16 @@ import datetime as dt
 
 from loadstar.coach.proactive import streaks
 from loadstar.coach.proactive.injury_checks import send_injury_check
+from loadstar.coach.proactive.phases import run_phase_check
 from loadstar.coach.proactive.returns import send_life_mode_return
 from loadstar.coach.proactive.stalls import send_stall_prompt
 from loadstar.coach.proactive.upkeep import run_weekly_upkeep
 from loadstar.jobs.queue import Job
 
 JOBS = (
+    Job(
+        name="phase_check", local_time=dt.time(19, 45), weekday=calendar.SUNDAY, run=run_phase_check
+    ),
     Job(
         name="weekly_upkeep", local_time=dt.time(20), weekday=calendar.SUNDAY, run=run_weekly_upkeep
     ),

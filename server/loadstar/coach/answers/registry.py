@@ -20,7 +20,6 @@ ANSWER_HANDLERS: dict[Intent, Handler] = {
     Intent.ASK_PROGRESS: answer_progress,
     Intent.ASK_REASON: answer_reason,
     Intent.ASK_TECHNIQUE: answer_technique,
-    Intent.CHANGE_PHASE: unsupported.answer_phase,
     Intent.LOG_MEAL: unsupported.answer_meal,
     Intent.LOG_WEIGHT: unsupported.answer_weigh_in,
     Intent.OUT_OF_SCOPE: unsupported.answer_out_of_scope,

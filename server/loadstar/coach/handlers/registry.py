@@ -7,6 +7,7 @@ from loadstar.coach.handlers.constraints import state_constraint
 from loadstar.coach.handlers.equipment import change_equipment
 from loadstar.coach.handlers.injuries import report_injury, report_recovery
 from loadstar.coach.handlers.life_modes import end_life_mode, start_life_mode
+from loadstar.coach.handlers.phases import change_phase
 from loadstar.coach.handlers.preferences import state_preference
 from loadstar.coach.handlers.prescriptions import change_prescription
 from loadstar.coach.handlers.recall import delete_memory, list_memory
@@ -36,6 +37,7 @@ HANDLERS: dict[Intent, Handler] = {
     Intent.REQUEST_DELOAD: request_deload,
     Intent.START_LIFE_MODE: start_life_mode,
     Intent.END_LIFE_MODE: end_life_mode,
+    Intent.CHANGE_PHASE: change_phase,
     Intent.REPORT_INJURY: report_injury,
     Intent.REPORT_RECOVERY: report_recovery,
     Intent.STATE_PREFERENCE: state_preference,
