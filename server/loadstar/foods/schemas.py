@@ -5,12 +5,13 @@ from typing import Annotated, Self
 from pydantic import Field, StringConstraints, model_validator
 
 from loadstar.core.schemas import RequestSchema, ResponseSchema
-from loadstar.foods.types import FoodKind
+from loadstar.foods.types import (
+    MAX_KCAL_PER_100_G,
+    MAX_MACROS_PER_100_G,
+    MAX_SERVING_GRAMS,
+    FoodKind,
+)
 
-# Pure fat has 902 kcal per 100 g, and a label's rounding can add to that.
-MAX_KCAL_PER_100_G = 950
-MAX_MACROS_PER_100_G = 105
-MAX_SERVING_GRAMS = 5_000
 MAX_SERVING_KCAL = 5_000
 
 LabelText = Annotated[

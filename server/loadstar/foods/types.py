@@ -5,6 +5,11 @@ from enum import StrEnum
 
 from loadstar.profiles.models import Allergen, DietType
 
+# Pure fat has 902 kcal per 100 g, and a label's rounding can add to that.
+MAX_KCAL_PER_100_G = 950
+MAX_MACROS_PER_100_G = 105
+MAX_SERVING_GRAMS = 5_000
+MAX_NAME_LENGTH = 120
 # Each diet permits the foods of every diet before it.
 DIETS_BY_STRICTNESS = (DietType.VEGAN, DietType.VEGETARIAN, DietType.PESCATARIAN, DietType.OMNIVORE)
 
