@@ -3,11 +3,11 @@
 from collections.abc import Sequence
 from dataclasses import replace
 
-from loadstar.nutrition.parsing.amounts import Amount, read_amount
+from loadstar.nutrition.parsing.amounts import Amount
 from loadstar.nutrition.parsing.index import load_bundled_index
 from loadstar.nutrition.parsing.lexicon import Link, load_lexicon
 from loadstar.nutrition.parsing.matching import Matcher, Query
-from loadstar.nutrition.parsing.phrases import Phrase, join_phrases
+from loadstar.nutrition.parsing.phrases import Phrase, create_phrase, join_phrases
 
 MAX_NAME_LENGTH = 6
 MAX_LISTED_INGREDIENT_COUNT = 4
@@ -16,7 +16,7 @@ MAX_LISTED_INGREDIENT_COUNT = 4
 def resolve_compounds(phrases: Sequence[Phrase], matcher: Matcher) -> list[Phrase]:
     result: list[Phrase] = []
     for whole_phrase in phrases:
-        phrase, *others = _split_foods(_promote_qualifiers(whole_phrase, matcher), matcher)
+        phrase, *others = _split_foods(whole_phrase, matcher)
         joined_count = _count_joined_phrases(result, phrase, matcher)
         if joined_count:
             result[-joined_count:] = [_join_compound([*result[-joined_count:], phrase])]
@@ -26,18 +26,11 @@ def resolve_compounds(phrases: Sequence[Phrase], matcher: Matcher) -> list[Phras
     return result
 
 
-def _promote_qualifiers(phrase: Phrase, matcher: Matcher) -> Phrase:
-    """Give nouns to a name that has only qualifiers: "energy drink", "sweets"."""
-    if phrase.nouns or not phrase.tokens:
-        return phrase
-    words = phrase.words[-1:] if phrase.tokens[-1].is_plural else phrase.words[-2:]
-    is_name = (len(words) == 2 or phrase.tokens[-1].is_plural) and matcher.is_name(words)
-    return replace(phrase, nouns=words) if is_name else phrase
-
-
 def _split_foods(phrase: Phrase, matcher: Matcher) -> list[Phrase]:
     """Split a list that has no punctuation. The first food keeps the amount."""
     ends = _find_name_ends(phrase, matcher)
+    if len(ends) == 1:
+        return [phrase]
     starts = [0, *ends[:-1]]
     parts = [_slice_phrase(phrase, *bounds) for bounds in zip(starts, ends, strict=True)]
     # From the right, since the last noun of a compound decides what the others are.
@@ -63,12 +56,8 @@ def _find_name_ends(phrase: Phrase, matcher: Matcher) -> list[int]:
 
 def _slice_phrase(phrase: Phrase, start: int, end: int) -> Phrase:
     tokens = phrase.tokens[start:end]
-    nouns = tuple(token.word for token in tokens if token.word in phrase.nouns)
-    end_offset = phrase.end if end == len(phrase.tokens) else tokens[-1].end
-    if start == 0:
-        return replace(phrase, tokens=tokens, nouns=nouns, end=end_offset)
-    amount, _ = read_amount(tokens, nouns.__contains__)
-    return Phrase(Link.LISTED, "", amount, tokens, nouns, tokens[0].start, end_offset)
+    part = create_phrase(tokens) if start else replace(phrase, tokens=tokens)
+    return replace(part, end=phrase.end if end == len(phrase.tokens) else tokens[-1].end)
 
 
 def _is_one_food(left: Phrase, right: Phrase, matcher: Matcher) -> bool:
@@ -79,19 +68,31 @@ def _is_one_food(left: Phrase, right: Phrase, matcher: Matcher) -> bool:
     if left.tokens[-1].is_plural:
         return _has_compound_name(left, right, matcher)
     if dish := next((word for word in reversed(right.words) if word in lexicon.dishes), None):
-        is_bare_dish = right.words[0] == dish or dish in lexicon.filled_dishes
-        if is_bare_dish or load_bundled_index().has_food_with(left.nouns[-1], dish):
+        takes_any_noun = dish in lexicon.filled_dishes or dish in lexicon.modifiers
+        if (
+            right.words[0] == dish
+            or takes_any_noun
+            or load_bundled_index().has_food_with(left.nouns[-1], dish)
+        ):
             return True
     return _has_compound_name(left, right, matcher)
 
 
 def _has_compound_name(left: Phrase, right: Phrase, matcher: Matcher) -> bool:
-    """Whether the best food for both has their last nouns, and is not a mix of the two."""
-    query = Query(left.words + right.words, left.nouns + right.nouns)
-    best = matcher.rank_foods(query)[0]
-    is_mix = not {"and", "with"}.isdisjoint(best.name.sequence)
-    has_both = {left.nouns[-1], right.nouns[-1]} <= best.words
-    return has_both and not is_mix and not best.missing_words
+    """Whether one food has both last nouns, and is not a mix of the two foods."""
+    nouns = {left.nouns[-1], right.nouns[-1]}
+    queries = (
+        Query(left.words + right.words, left.nouns + right.nouns),
+        # The second noun can repeat the kind of the first: "gatorade sports drink".
+        Query(left.words, left.nouns),
+    )
+    return any(
+        nouns <= best.words
+        and not best.missing_words
+        and {"and", "with"}.isdisjoint(best.name.sequence)
+        for query in queries
+        for best in matcher.rank_foods(query)[:1]
+    )
 
 
 def _count_joined_phrases(previous: Sequence[Phrase], phrase: Phrase, matcher: Matcher) -> int:
@@ -101,23 +102,30 @@ def _count_joined_phrases(previous: Sequence[Phrase], phrase: Phrase, matcher: M
     last = previous[-1]
     if _spans_name(last, phrase, matcher):
         return 1
-    if phrase.link != Link.LISTED or phrase.amount.is_stated or not phrase.nouns:
+    if phrase.amount.is_stated or not phrase.nouns:
         return 0
-    # "a soft, white roll"
-    if not last.nouns and last.amount.is_stated and last.link != Link.NEGATED:
-        return int(phrase.link_word != "" and not _ends_in_unit(last))
+    if not last.nouns and last.amount.is_stated:
+        return int(_continues_amount(last, phrase))
     return _count_listed_ingredients(previous, phrase)
 
 
-def _ends_in_unit(phrase: Phrase) -> bool:
-    return not phrase.tokens or load_lexicon().is_unit(phrase.words[-1])
+def _continues_amount(amount_phrase: Phrase, phrase: Phrase) -> bool:
+    """Whether `phrase` names the food of the nounless phrase before it."""
+    # "a bowl filled with rice", "a bar from Clif"
+    if phrase.link in (Link.CONTAINING, Link.DESCRIBING):
+        return amount_phrase.amount.is_explicit
+    # "a soft, white roll", but not "bagel, 105g, coffee"
+    ends_in_adjective = bool(amount_phrase.tokens) and not load_lexicon().is_unit(
+        amount_phrase.words[-1]
+    )
+    return phrase.link == Link.LISTED and ends_in_adjective
 
 
 def _spans_name(left: Phrase, right: Phrase, matcher: Matcher) -> bool:
     """Whether a name ends `left` and takes in all the nouns of `right`: "fish and chips"."""
-    if right.link_word == "," or not right.nouns:
+    if right.link_word == ",":
         return False
-    right_end = right.words.index(right.nouns[-1]) + 1
+    right_end = right.words.index(right.nouns[-1]) + 1 if right.nouns else 1
     return any(
         matcher.is_name((*left.words[start:], right.link_word, *right.words[:end]))
         for start in range(len(left.words))[-MAX_NAME_LENGTH:]
@@ -145,8 +153,9 @@ def _is_ingredient(phrase: Phrase, dish: str) -> bool:
     if not phrase.nouns or phrase.tokens[-1].is_plural:
         return False
     noun = phrase.nouns[-1]
-    is_dish = noun in load_lexicon().filled_dishes
-    return not is_dish and load_bundled_index().has_food_with(noun, dish)
+    if noun in load_lexicon().filled_dishes:
+        return False
+    return noun in load_lexicon().fillings or load_bundled_index().has_food_with(noun, dish)
 
 
 def _join_compound(phrases: Sequence[Phrase]) -> Phrase:

@@ -10,6 +10,8 @@ from pathlib import Path
 LEXICON_PATH = Path(__file__).parent / "data" / "lexicon.toml"
 MIN_STEMMED_LENGTH = 4
 _IRREGULAR_PLURALS = {"leaves": "leaf", "loaves": "loaf", "halves": "half", "chilies": "chili"}
+# Foods whose singular is an adjective.
+_INVARIANT_PLURALS = frozenset({"crisps", "sweets", "greens"})
 _SINGULARS_IN_IE = ("cookie", "brownie", "smoothie", "veggie", "pie", "calorie", "krispie")
 
 
@@ -36,6 +38,9 @@ class Lexicon:
     containers: frozenset[str]
     dishes: frozenset[str]
     filled_dishes: frozenset[str]
+    fillings: frozenset[str]
+    confections: frozenset[str]
+    attributes: frozenset[str]
     sauces: frozenset[str]
     sandwiches: frozenset[str]
     breads: frozenset[str]
@@ -69,7 +74,8 @@ def stem_word(word: str) -> str:
     """Return the singular of `word`. The result need not be a word, only consistent."""
     if word in _IRREGULAR_PLURALS:
         return _IRREGULAR_PLURALS[word]
-    if len(word) < MIN_STEMMED_LENGTH or not word.endswith("s") or word.endswith(("ss", "us")):
+    is_plural = word.endswith("s") and not word.endswith(("ss", "us"))
+    if len(word) < MIN_STEMMED_LENGTH or not is_plural or word in _INVARIANT_PLURALS:
         return word
     if word.endswith("ies") and not word[:-1].endswith(_SINGULARS_IN_IE):
         return f"{word[:-3]}y"

@@ -10,11 +10,12 @@ from loadstar.nutrition.parsing.names import Name, NamedFood, find_head, read_fo
 
 # Each multiplies the weight of a word.
 NAME_WORD_FACTOR = 1.0  # Typed, and in the name that fits best.
-OTHER_NAME_WORD_FACTOR = 0.7  # Typed, and only in another name of the food.
+OTHER_NAME_WORD_FACTOR = 0.55  # Typed, and only in another name of the food.
 CONTEXT_WORD_FACTOR = 0.6  # In a phrase that describes the food.
 MISSING_WORD_FACTOR = 0.7  # In the name that fits best, but not typed.
 
 HEAD_BONUS = 0.5
+MISSING_HEAD_PENALTY = 0.4
 COMMON_BONUS = 0.1
 PRIMARY_NAME_BONUS = 0.03
 OWN_FOOD_BONUS = 0.15
@@ -72,11 +73,12 @@ class Matcher:
         typed_words = food.words.intersection(query.words)
         groups = [group for group in query.context_groups if group <= food.words]
         context_words = (query.context_words & food.words).union(*groups) - typed_words
+        context_score = CONTEXT_WORD_FACTOR * _sum_weights(context_words)
         is_own = food.food.id in self._own_ids
         head = find_head(query.nouns)
 
         def score_name(name: Name) -> float:
-            missing_words = set(name.words) - typed_words - context_words
+            missing_words = set(name.words) - typed_words - (context_words - {name.head})
             # The user's "whole milk" is what their "milk" means, but "milk chocolate" is not.
             is_own_variety = is_own and name.head == head and _are_qualifiers(missing_words)
             return (
@@ -84,13 +86,15 @@ class Matcher:
                 + OTHER_NAME_WORD_FACTOR * _sum_weights(typed_words.difference(name.words))
                 - (0 if is_own_variety else MISSING_WORD_FACTOR * _sum_weights(missing_words))
                 + HEAD_BONUS * (name.head == head)
+                - MISSING_HEAD_PENALTY * (name.head in missing_words)
+                # "A burger on a bun" is not a burger bun.
+                + (0 if name.head in context_words else context_score)
                 + PRIMARY_NAME_BONUS * (name is food.names[0])
             )
 
         name = max(food.names, key=score_name)
         score = (
             score_name(name)
-            + CONTEXT_WORD_FACTOR * _sum_weights(context_words)
             + COMMON_BONUS * food.food.is_common
             + (OWN_FOOD_BONUS if is_own else -PRODUCT_PENALTY * (food.food.kind != FoodKind.FOOD))
         )

@@ -88,8 +88,22 @@ def _list_dependents(head: Phrase, phrases: Sequence[Phrase]) -> list[Phrase]:
 
 
 def _is_detail(head: Phrase, phrase: Phrase) -> bool:
-    """Whether `phrase` counts a part of a sandwich: "a burger with 2 beef patties"."""
-    return _is_sandwich(head) and phrase.amount.measure is None and "patty" in phrase.words
+    """Whether `phrase` is the bread or the patty of a sandwich: "on a white bun"."""
+    if not _is_sandwich(head) or not phrase.nouns:
+        return False
+    is_enclosing = phrase.link_word in ("on", "in") or phrase.link == Link.CONTAINING
+    is_bread = is_enclosing and phrase.nouns[-1] in load_lexicon().breads
+    return is_bread or (phrase.amount.measure is None and "patty" in phrase.words)
+
+
+def _is_filling(phrase: Phrase, head: Phrase) -> bool:
+    lexicon = load_lexicon()
+    if phrase.words[-1] in lexicon.attributes:
+        return True
+    if phrase.link_word == "in" and phrase.nouns[-1] in lexicon.sauces:
+        return True
+    can_be_filled = lexicon.filled_dishes | lexicon.sandwiches | lexicon.confections
+    return phrase.nouns[-1] in lexicon.fillings and not can_be_filled.isdisjoint(head.words)
 
 
 def _build_query(head: Phrase, dependents: Sequence[Phrase]) -> Query:
@@ -98,7 +112,7 @@ def _build_query(head: Phrase, dependents: Sequence[Phrase]) -> Query:
     for phrase in dependents:
         if phrase.link == Link.NEGATED:
             context_words.update(NEGATION_PREFIX + word for word in phrase.words)
-        elif phrase.link != Link.ACCOMPANYING or not phrase.nouns or _is_bread(phrase, head):
+        elif phrase.link != Link.ACCOMPANYING or not phrase.nouns or _is_detail(head, phrase):
             context_words.update(phrase.words if phrase.link != Link.SEPARATE else ())
         elif not _is_side(phrase):
             context_groups.append(frozenset(phrase.nouns))
@@ -109,7 +123,7 @@ def _is_part(phrase: Phrase, head: Phrase, food_words: frozenset[str]) -> bool:
     """Whether the dependent `phrase` adds no food to the one with `food_words`."""
     if not phrase.nouns or phrase.link in (Link.NEGATED, Link.DESCRIBING):
         return True
-    if _is_bread(phrase, head) or _is_detail(head, phrase):
+    if _is_detail(head, phrase) or _is_filling(phrase, head):
         return True
     if phrase.link == Link.CONTAINING:
         is_dish = not load_lexicon().dishes.isdisjoint(head.words) or _is_sandwich(head)
@@ -127,13 +141,9 @@ def _is_sandwich(phrase: Phrase) -> bool:
     return not load_lexicon().sandwiches.isdisjoint(phrase.nouns)
 
 
-def _is_bread(phrase: Phrase, head: Phrase) -> bool:
-    return _is_sandwich(head) and phrase.nouns[-1] in load_lexicon().breads
-
-
 def _find_amount(head: Phrase, parts: Sequence[Phrase]) -> Amount:
     """Take a measure that follows the food: "a bagel, 105g"."""
-    measures = [part.amount.measure for part in parts if part.amount.measure and not part.nouns]
+    measures = [part.amount.measure for part in parts if part.amount.measure]
     if head.amount.measure or not measures:
         return head.amount
     return replace(head.amount, count=None, measure=measures[0])

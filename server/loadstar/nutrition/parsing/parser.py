@@ -8,10 +8,11 @@ from loadstar.foods.types import Food
 from loadstar.nutrition.meals.entries import MealEntry, Nutrients
 from loadstar.nutrition.meals.schemas import MAX_AMOUNT, MAX_MEAL_TEXT_LENGTH
 from loadstar.nutrition.parsing.compounds import resolve_compounds
+from loadstar.nutrition.parsing.index import load_bundled_index
 from loadstar.nutrition.parsing.lexicon import load_lexicon
 from loadstar.nutrition.parsing.matching import Match, Matcher
 from loadstar.nutrition.parsing.mentions import Mention, find_mentions
-from loadstar.nutrition.parsing.names import read_food_names
+from loadstar.nutrition.parsing.names import find_head, read_food_names
 from loadstar.nutrition.parsing.numbers import join_numbers
 from loadstar.nutrition.parsing.phrases import split_phrases
 from loadstar.nutrition.parsing.portions import weigh_food
@@ -20,6 +21,8 @@ from loadstar.nutrition.parsing.vocabulary import Vocabulary
 
 ALTERNATIVE_COUNT = 4
 MAX_SEARCH_COUNT = 4
+# A word that so few foods have identifies one without the rest of its name.
+MAX_FOODS_PER_BRAND = 2
 
 _read_own_food_names = lru_cache(maxsize=2048)(read_food_names)
 
@@ -55,10 +58,12 @@ def parse_text(text: str, sources: FoodSources | None = None) -> list[Item]:
     text, sources = text[:MAX_MEAL_TEXT_LENGTH], sources or FoodSources()
     own_foods = [_read_own_food_names(food) for food in sources.own_foods]
     own_words = set[str]().union(*(food.words for food in own_foods), *sources.corrections)
-    vocabulary, matcher = Vocabulary(own_words), Matcher(own_foods)
+    matcher = Matcher(own_foods)
+    vocabulary = Vocabulary(own_words, matcher.is_name)
 
     tokens = join_numbers(tokenize_text(text, vocabulary.correct_word))
-    phrases = resolve_compounds(split_phrases(tokens, vocabulary), matcher)
+    tokens = [token for token in tokens if token.word not in load_lexicon().filler]
+    phrases = resolve_compounds(split_phrases(vocabulary.mark_nouns(tokens)), matcher)
     items, search_count = [], 0
     for mention in find_mentions(phrases, matcher):
         matches = mention.matches
@@ -120,13 +125,17 @@ def _create_item(
 
 
 def _is_certain(mention: Mention, match: Match) -> bool:
-    """False if the last noun is in no food's name, as in "chicken paprikash"."""
-    head = mention.phrase.nouns[-1:]
-    return all(word in match.words or Vocabulary().is_listed(word) for word in head)
+    """False for "chicken paprikash" as chicken, and for "protein" as a protein bar."""
+    head = find_head(mention.phrase.nouns)
+    if head not in match.words and head not in load_bundled_index().positions_by_word:
+        return False
+    typed_word_count = len(match.words.intersection(mention.phrase.words))
+    is_brand = len(load_bundled_index().positions_by_word.get(head, ())) <= MAX_FOODS_PER_BRAND
+    return match.name.head not in match.missing_words or typed_word_count > 1 or is_brand
 
 
 def _create_entry(source_text: str, mention: Mention, food: Food) -> MealEntry:
-    weight = weigh_food(food, mention.amount, mention.phrase.words)
+    weight = weigh_food(food, mention.amount, mention.phrase.tokens)
     return MealEntry(
         name=food.name,
         food_id=food.id,

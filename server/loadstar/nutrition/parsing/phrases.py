@@ -2,12 +2,12 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
+from functools import cached_property
 from itertools import pairwise
 
 from loadstar.nutrition.parsing.amounts import Amount, read_amount
 from loadstar.nutrition.parsing.lexicon import Link, load_lexicon
 from loadstar.nutrition.parsing.tokens import Token
-from loadstar.nutrition.parsing.vocabulary import Vocabulary
 
 
 @dataclass(frozen=True)
@@ -20,26 +20,30 @@ class Phrase:
     amount: Amount
     # Without the amount's numbers and measure, and without filler.
     tokens: tuple[Token, ...]
-    # The words of `tokens` that can name a food.
-    nouns: tuple[str, ...]
     # Character offsets.
     start: int
     end: int
 
-    @property
+    @cached_property
+    def nouns(self) -> tuple[str, ...]:
+        return tuple(token.word for token in self.tokens if token.is_noun)
+
+    @cached_property
     def words(self) -> tuple[str, ...]:
         return tuple(token.word for token in self.tokens)
 
 
-def split_phrases(tokens: Sequence[Token], vocabulary: Vocabulary) -> list[Phrase]:
-    filler = load_lexicon().filler
+def split_phrases(tokens: Sequence[Token]) -> list[Phrase]:
     phrases = []
-    for link, link_word, clause in _split_clauses([t for t in tokens if t.word not in filler]):
-        first, *others = (
-            _create_phrase(part, vocabulary) for part in _split_at_amounts(clause, vocabulary)
-        )
+    for link, link_word, clause in _split_clauses(tokens):
+        first, *others = map(create_phrase, _split_at_amounts(clause))
         phrases += [replace(first, link=link, link_word=link_word), *others]
     return phrases
+
+
+def create_phrase(tokens: Sequence[Token]) -> Phrase:
+    amount, food_tokens = read_amount(tokens)
+    return Phrase(Link.LISTED, "", amount, tuple(food_tokens), tokens[0].start, tokens[-1].end)
 
 
 def join_phrases(phrases: Sequence[Phrase]) -> Phrase:
@@ -47,7 +51,6 @@ def join_phrases(phrases: Sequence[Phrase]) -> Phrase:
     return replace(
         phrases[0],
         tokens=tuple(token for phrase in phrases for token in phrase.tokens),
-        nouns=tuple(noun for phrase in phrases for noun in phrase.nouns),
         end=phrases[-1].end,
     )
 
@@ -71,19 +74,15 @@ def _split_clauses(tokens: Sequence[Token]) -> Iterator[tuple[Link, str, list[To
         yield link, link_word, clause
 
 
-def _split_at_amounts(clause: Sequence[Token], vocabulary: Vocabulary) -> list[list[Token]]:
+def _split_at_amounts(clause: Sequence[Token]) -> list[list[Token]]:
     """Split "200g chicken 150g rice" before each amount, and "chicken 200g rice 150g" after."""
-
-    def has_noun(tokens: Sequence[Token]) -> bool:
-        return any(not _starts_amount(t) and vocabulary.can_name_food(t.word) for t in tokens)
-
     parts: list[list[Token]] = [[]]
     for token in clause:
-        if _starts_amount(token) and has_noun(parts[-1]):
+        if _starts_amount(token) and _has_noun(parts[-1]):
             parts.append([])
         parts[-1].append(token)
 
-    if len(parts) == 1 or has_noun(parts[-1]) or parts[-1][0].number is None:
+    if len(parts) == 1 or _has_noun(parts[-1]) or parts[-1][0].number is None:
         return parts
     if any(token.number is not None for token in parts[0]):
         # Only the last amount follows its food: "2 eggs 120g".
@@ -94,13 +93,9 @@ def _split_at_amounts(clause: Sequence[Token], vocabulary: Vocabulary) -> list[l
     return [part for part in parts if part]
 
 
+def _has_noun(tokens: Sequence[Token]) -> bool:
+    return any(token.is_noun for token in tokens)
+
+
 def _starts_amount(token: Token) -> bool:
     return token.number is not None or token.word in load_lexicon().articles
-
-
-def _create_phrase(tokens: Sequence[Token], vocabulary: Vocabulary) -> Phrase:
-    amount, food_tokens = read_amount(tokens, vocabulary.can_name_food)
-    nouns = tuple(token.word for token in food_tokens if vocabulary.can_name_food(token.word))
-    return Phrase(
-        Link.LISTED, "", amount, tuple(food_tokens), nouns, tokens[0].start, tokens[-1].end
-    )

@@ -7,13 +7,13 @@ from functools import lru_cache
 from loadstar.foods.types import Food, Portion
 from loadstar.nutrition.parsing.amounts import Amount, Measure
 from loadstar.nutrition.parsing.lexicon import load_lexicon
-from loadstar.nutrition.parsing.tokens import split_words
+from loadstar.nutrition.parsing.tokens import Token, split_words
 
 UNIT_LABELS = {"floz": "fl oz"}
 # Containers that stand in for each other when a food lacks the one typed.
 SIMILAR_CONTAINERS = (
     ("piece", "slice", "wedge", "square", "strip", "rasher", "link", "stick"),
-    ("package", "packet", "bag", "pouch", "box"),
+    ("package", "packet", "bag", "pouch", "box", "bar"),
     ("container", "tub", "pot", "carton", "jar"),
     ("order", "serving"),
 )
@@ -37,32 +37,34 @@ class Weight:
         return self.quantity * (self.portion.grams if self.portion else 1)
 
 
-def weigh_food(food: Food, amount: Amount, words: Sequence[str]) -> Weight:
-    """`words` are those of the phrase, which can name a size or a container."""
+def weigh_food(food: Food, amount: Amount, tokens: Sequence[Token]) -> Weight:
+    """`tokens` are those of the phrase, which can name a size or a container."""
     count = 1 if amount.count is None else amount.count
     if amount.measure:
         return _weigh_measure(food, Measure(count * amount.measure.value, amount.measure.unit))
 
     lexicon = load_lexicon()
     # "Thin" in "thin crust pizza" is part of the name, and says nothing of the portion.
-    hints = list(words)
+    hints = [token.word for token in tokens]
     for word in split_words(food.name):
         if word in hints and word in lexicon.sizes:
             hints.remove(word)
     sizes = [word for word in hints if word in lexicon.sizes]
-    containers = [word for word in hints if lexicon.is_unit(word)]
+    # "Some potato sticks" are a helping, and "3 potato sticks" or "a potato stick" are items.
+    is_counted = amount.count is not None or not any(token.is_plural for token in tokens[-1:])
+    containers = [word for word in hints if lexicon.is_unit(word) and is_counted]
     if amount.container:
         containers.insert(0, amount.container)
+
+    is_item = is_counted and amount.is_stated and not amount.container
 
     portion = (
         _find_container_portion(food, containers, hints)
         or (_find_portion(food, sizes, hints) if sizes else None)
-        or (_find_item_portion(food, hints) if amount.is_stated and not amount.container else None)
+        or (_find_item_portion(food, hints) if is_item else None)
         or food.usual_portion
     )
-    has_size = not lexicon.sizes.isdisjoint(_read_label(portion.label)) and bool(
-        _read_label(portion.label).intersection(sizes)
-    )
+    has_size = not _read_label(portion.label).isdisjoint(sizes)
     factor = 1 if has_size or not sizes else lexicon.size_factors.get(sizes[0], 1)
     return Weight(count * factor, portion)
 
@@ -95,7 +97,7 @@ def _find_container_portion(
     lexicon = load_lexicon()
     for container in containers:
         if container == "serving":
-            continue
+            return None
         if portion := _find_portion(food, [container], hints):
             return portion
     if not containers:

@@ -32,6 +32,8 @@ class Token:
     end: int
     number: float | None = None
     is_plural: bool = False
+    # Whether it can name a food. `Vocabulary.mark_nouns` sets it.
+    is_noun: bool = False
 
 
 def tokenize_text(text: str, correct_word: Callable[[str], str] = str) -> list[Token]:

@@ -1,8 +1,8 @@
 """Tells food words from typos and from the other words of a sentence."""
 
 import re
-from collections.abc import Collection
-from dataclasses import dataclass
+from collections.abc import Callable, Collection, Sequence
+from dataclasses import dataclass, replace
 from functools import cache, lru_cache
 
 import numpy as np
@@ -12,7 +12,9 @@ from rapidfuzz.distance import OSA
 from loadstar.coach.interpretation.vectors import FloatArray, load_word_vectors
 from loadstar.nutrition.parsing.index import load_bundled_index
 from loadstar.nutrition.parsing.lexicon import load_lexicon, stem_word
+from loadstar.nutrition.parsing.tokens import Token
 
+MAX_ORDINARY_NAME_LENGTH = 3
 MIN_LENGTH_FOR_ONE_EDIT = 4
 MIN_LENGTH_FOR_TWO_EDITS = 8
 MAX_CORRECTED_LENGTH = 20
@@ -24,28 +26,37 @@ _NON_NOUN_PATTERN = re.compile(r"\w{3,}(?:ed|ing|ly|ness|ful|ous|ive|zy|ity|ment
 @dataclass(frozen=True)
 class Vocabulary:
     # The words of the user's own foods and corrections.
-    own_words: Collection[str] = ()
+    own_words: Collection[str]
+    is_name: Callable[[tuple[str, ...]], bool]
 
     def correct_word(self, word: str) -> str:
         """Return the nearest food word if `word` is a typo, or else `word`."""
         return word if stem_word(word) in self.own_words else _correct_word(word)
 
-    def is_listed(self, word: str) -> bool:
-        """Whether the stemmed `word` occurs in the name of a food."""
-        return word in self.own_words or word in load_bundled_index().positions_by_word
+    def mark_nouns(self, tokens: Sequence[Token]) -> list[Token]:
+        """Set `is_noun` on the words of known foods, and on those that may be unknown foods."""
+        words = tuple(token.word for token in tokens)
+        flags = [token.number is None and self._is_noun(token.word) for token in tokens]
+        # Ordinary words can form a name: "milky way", "energy drink".
+        for start in range(len(words)):
+            for end in range(start + 2, min(start + MAX_ORDINARY_NAME_LENGTH, len(words)) + 1):
+                is_qualified = any(flags[start:end]) and load_lexicon().is_qualifier(words[end - 1])
+                if not is_qualified and self.is_name(words[start:end]):
+                    flags[end - 1] = True
+        return [replace(token, is_noun=flag) for token, flag in zip(tokens, flags, strict=True)]
 
-    def can_name_food(self, word: str) -> bool:
-        """Whether the stemmed `word` is a noun of a known food, or may be an unknown food."""
-        if load_lexicon().is_qualifier(word) or not word[-1].isalpha():
+    def _is_noun(self, word: str) -> bool:
+        lexicon = load_lexicon()
+        if lexicon.is_qualifier(word) or word in lexicon.links or word in lexicon.articles:
             return False
-        return self.is_listed(word) or _is_possible_food(word)
+        return self.is_name((word,)) or word in lexicon.dishes or _is_possible_food(word)
 
 
 @lru_cache(maxsize=10_000)
 def _correct_word(word: str) -> str:
     stem, known_words = stem_word(word), _count_known_words()
     is_correctable = MIN_LENGTH_FOR_ONE_EDIT <= len(word) <= MAX_CORRECTED_LENGTH and word.isalpha()
-    if not is_correctable or stem in known_words or _is_english(word):
+    if not is_correctable or word.endswith("ness") or stem in known_words or _is_english(word):
         return word
 
     max_edits = 2 if len(stem) >= MIN_LENGTH_FOR_TWO_EDITS else 1
@@ -72,7 +83,7 @@ def _is_english(word: str) -> bool:
 
 @lru_cache(maxsize=10_000)
 def _is_possible_food(word: str) -> bool:
-    if word.isascii() and _NON_NOUN_PATTERN.fullmatch(word):
+    if not word[-1].isalpha() or (word.isascii() and _NON_NOUN_PATTERN.fullmatch(word)):
         return False
     vectors = load_word_vectors()
     # Stemming can remove the last letter of a word that is not a plural: "always".
