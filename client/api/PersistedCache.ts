@@ -12,6 +12,7 @@ import {
   zMemoryResponse,
   zMessagePageResponse,
   zNutritionTargetsResponse,
+  zPhasesResponse,
   zPlanResponse,
   zProfileResponse,
   zRecentMealsResponse,
@@ -47,6 +48,7 @@ const PERSISTED_QUERIES: PersistedQuery[] = [
   { queryKey: queryKeys.recentMeals, schema: zRecentMealsResponse },
   { queryKey: queryKeys.weighIns, schema: zListWeighInsResponse },
   { queryKey: queryKeys.nutritionTargets, schema: zNutritionTargetsResponse },
+  { queryKey: queryKeys.phases, schema: zPhasesResponse },
   { queryKey: queryKeys.memory, schema: zMemoryResponse },
 ];
 
