@@ -48,10 +48,12 @@ def answer_message(
     responses = []
     for reply in turn.replies:
         stored = post_coach_message(context, reply, reply_to_id=message.id)
-        responses.append(build_message_response(stored, reply.proposal, reply is turn.replies[-1]))
+        is_newest = reply is turn.replies[-1]
+        responses.append(build_message_response(db, stored, reply.proposal, is_newest))
     context.thread.dialogue = turn.dialogue
     return ExchangeResponse(
-        message=build_message_response(message, proposal=None, is_newest=False), replies=responses
+        message=build_message_response(db, message, proposal=None, is_newest=False),
+        replies=responses,
     )
 
 

@@ -15,6 +15,7 @@ from loadstar.coach.replies import Link, QuickReply
 from loadstar.core.columns import TypedJson, UserId, UuidPrimaryKey, create_enum_type
 from loadstar.core.database import Base
 from loadstar.training.engine.upkeep.report import UpkeepReport
+from loadstar.weigh_ins.schemas import WeighInDraft
 
 
 class MessageRole(StrEnum):
@@ -45,6 +46,11 @@ class CoachMessage(Base):
     reply_to_id: Mapped[uuid.UUID | None] = mapped_column(index=True)
     is_streak_prompt: Mapped[bool] = mapped_column(default=False)
     upkeep_report: Mapped[UpkeepReport | None] = mapped_column(TypedJson(TypeAdapter(UpkeepReport)))
+    # The card of a meal or a weigh-in that the user stated in the chat.
+    meal_id: Mapped[uuid.UUID | None]
+    weigh_in_draft: Mapped[WeighInDraft | None] = mapped_column(
+        TypedJson(TypeAdapter(WeighInDraft))
+    )
     quick_replies: Mapped[tuple[QuickReply, ...]] = mapped_column(
         TypedJson(TypeAdapter(tuple[QuickReply, ...])), default=()
     )

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 
 from loadstar.accounts.models import User
 from loadstar.coach.dialogue.starters import STARTERS
+from loadstar.coach.log_cards import load_meal_card, load_weigh_in_card
 from loadstar.coach.models import CoachMessage, CoachThread, MessageRole
 from loadstar.coach.schemas import LinkResponse, MessagePageResponse, MessageResponse
 from loadstar.core.errors import NotFoundError
@@ -88,14 +89,14 @@ def load_message_responses(
     proposals_by_message = {proposal.message_id: proposal for proposal in proposals}
     return [
         build_message_response(
-            message, proposals_by_message.get(message.id), message.id == newest_id
+            db, message, proposals_by_message.get(message.id), message.id == newest_id
         )
         for message in messages
     ]
 
 
 def build_message_response(
-    message: CoachMessage, proposal: ChangeProposal | None, is_newest: bool
+    db: Session, message: CoachMessage, proposal: ChangeProposal | None, is_newest: bool
 ) -> MessageResponse:
     return MessageResponse(
         id=message.id,
@@ -108,4 +109,6 @@ def build_message_response(
         is_streak_prompt=message.is_streak_prompt,
         proposal=ProposalResponse.model_validate(proposal) if proposal else None,
         upkeep_report=message.upkeep_report,
+        meal_card=load_meal_card(db, message),
+        weigh_in_card=load_weigh_in_card(db, message),
     )

@@ -2,14 +2,17 @@
 
 import datetime as dt
 import uuid
+from enum import StrEnum
 
 from pydantic import Field, field_validator
 
 from loadstar.coach.models import MessageKind, MessageRole
 from loadstar.coach.replies import LinkKind
 from loadstar.core.schemas import RequestSchema, ResponseSchema
+from loadstar.nutrition.meals.schemas import MealResponse
 from loadstar.training.engine.upkeep.report import UpkeepReport
 from loadstar.training.proposals.schemas import ProposalResponse
+from loadstar.weigh_ins.schemas import WeighInResponse
 
 MAX_BODY_LENGTH = 2000
 
@@ -41,6 +44,22 @@ class LinkResponse(ResponseSchema):
     exercise_id: str | None
 
 
+class LogCardStatus(StrEnum):
+    PENDING = "pending"
+    SAVED = "saved"
+    DISCARDED = "discarded"
+
+
+class MealCardResponse(ResponseSchema):
+    status: LogCardStatus
+    meal: MealResponse = Field(description="Save or delete it through `POST /sync`.")
+
+
+class WeighInCardResponse(ResponseSchema):
+    status: LogCardStatus
+    weigh_in: WeighInResponse = Field(description="Save or delete it through `POST /sync`.")
+
+
 class MessageResponse(ResponseSchema):
     id: uuid.UUID
     role: MessageRole
@@ -54,6 +73,8 @@ class MessageResponse(ResponseSchema):
     is_streak_prompt: bool = Field(description="The phone shows its own reminder for these.")
     proposal: ProposalResponse | None
     upkeep_report: UpkeepReport | None
+    meal_card: MealCardResponse | None
+    weigh_in_card: WeighInCardResponse | None
 
 
 class MessagePageResponse(ResponseSchema):

@@ -55,6 +55,8 @@ def post_coach_message(
         reply_to_id=reply_to_id,
         quick_replies=reply.quick_replies,
         links=reply.links,
+        meal_id=reply.meal_draft_id,
+        weigh_in_draft=reply.weigh_in_draft,
     )
     db.add(message)
     context.thread.dialogue = DialogueState.from_reply(reply)

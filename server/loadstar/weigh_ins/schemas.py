@@ -2,6 +2,7 @@
 
 import datetime as dt
 import uuid
+from dataclasses import dataclass
 from typing import Annotated, Self
 
 from pydantic import AwareDatetime, Field, model_validator
@@ -38,3 +39,12 @@ class WeighInResponse(ResponseSchema):
     kg: float
     source: WeighInSource
     health_sample_id: str | None
+
+
+@dataclass(frozen=True)
+class WeighInDraft:
+    """A weight from the chat. It is stored under `id` only when the user answers its card."""
+
+    id: uuid.UUID
+    date: dt.date
+    kg: float

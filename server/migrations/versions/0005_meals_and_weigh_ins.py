@@ -1,4 +1,4 @@
-"""Create the tables for meals and weigh-ins."""
+"""Create the tables for meals and weigh-ins, and the columns of their cards in the chat."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -67,9 +67,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_starting_weights")),
     )
+    op.add_column("coach_messages", sa.Column("meal_id", sa.Uuid(), nullable=True))
+    op.add_column("coach_messages", sa.Column("weigh_in_draft", postgresql.JSON(), nullable=True))
 
 
 def downgrade() -> None:
+    op.drop_column("coach_messages", "weigh_in_draft")
+    op.drop_column("coach_messages", "meal_id")
     op.drop_table("starting_weights")
     op.drop_table("weigh_ins")
     op.drop_table("meals")

@@ -9,6 +9,7 @@ from loadstar.coach.dialogue.starters import STARTERS
 from loadstar.coach.dialogue.state import DialogueState, Turn
 from loadstar.coach.handlers.drafts import list_cards
 from loadstar.coach.interpretation.types import Intent, Slots
+from loadstar.coach.log_cards import has_pending_log_card
 from loadstar.coach.replies import MEMORY_LINK, Reply, create_mention, create_request
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.training.proposals.models import ProposalStatus
@@ -16,6 +17,7 @@ from loadstar.training.proposals.service import decline_proposal
 
 # After one of these, "forget that" deletes the note that it stored.
 _NOTE_INTENTS = (Intent.STATE_CONSTRAINT, Intent.STATE_PREFERENCE)
+_CARD_ANSWERS = (DialogueAct.AFFIRM, DialogueAct.DENY, DialogueAct.CANCEL, DialogueAct.UNDO)
 EMERGENCY_REMINDER = (
     "I can’t judge this from here, and your safety matters more than any session. "
     "Please get help now. Training can wait."
@@ -27,6 +29,8 @@ def answer_dialogue_act(
 ) -> Turn:
     if dialogue.last_request and dialogue.last_request.intent == Intent.REPORT_EMERGENCY:
         return _keep_dialogue(dialogue, EMERGENCY_REMINDER)
+    if act in _CARD_ANSWERS and has_pending_log_card(context.db, context.user.id):
+        return _keep_dialogue(dialogue, context.render("nutrition.use_card"))
     match act:
         case DialogueAct.AFFIRM:
             return _answer_yes(context, dialogue)

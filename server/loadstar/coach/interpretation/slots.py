@@ -14,6 +14,8 @@ from loadstar.coach.interpretation.types import DateRange, ExerciseMention, Inte
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import UNWEIGHTED_LOAD_TYPES
 
+MAX_PAST_DAY_COUNT = 365
+
 
 @dataclass(frozen=True)
 class _Request:
@@ -37,6 +39,15 @@ def extract_slots(intent: Intent, text: str, today: dt.date) -> Slots:
 def extract_all_slots(text: str, today: dt.date) -> Slots:
     """Return every slot of a short answer to the coach's question, whatever the intent."""
     return _apply_fillers(_ANSWER_FILLERS, text, today)
+
+
+def read_past_day(text: str, today: dt.date) -> dt.date:
+    """Return the day within the past year that `text` names, or else `today`."""
+    period = _apply_fillers((_fill_past_range,), text, today).date_range
+    if period is None or period.start_date != period.end_date:
+        return today
+    is_in_past_year = 0 <= (today - period.start_date).days <= MAX_PAST_DAY_COUNT
+    return period.start_date if is_in_past_year else today
 
 
 def _apply_fillers(fillers: Sequence[_Filler], text: str, today: dt.date) -> Slots:

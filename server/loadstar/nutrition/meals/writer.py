@@ -9,13 +9,14 @@ from sqlalchemy.orm import Session
 from loadstar.core.errors import InvalidInputError
 from loadstar.core.log_dates import correct_log_time, validate_log_date
 from loadstar.core.ownership import find_own_row
+from loadstar.events.publishing import EventTopic, publish_event
 from loadstar.nutrition.meals.entries import (
     MAX_ENTRY_KCAL,
     MealEntry,
     compute_entry_nutrients,
     sum_entry_nutrients,
 )
-from loadstar.nutrition.meals.models import Meal, MealStatus
+from loadstar.nutrition.meals.models import Meal, MealMethod, MealStatus
 from loadstar.nutrition.meals.schemas import MAX_ENTRY_COUNT, MealData
 from loadstar.nutrition.parsing.service import parse_entries
 
@@ -43,6 +44,33 @@ def write_meal(
     meal.is_deleted = data.is_deleted
     _set_entries(meal, entries)
     db.add(meal)
+    return meal
+
+
+def create_draft(
+    db: Session,
+    user_id: uuid.UUID,
+    entries: list[MealEntry],
+    *,
+    method: MealMethod,
+    text: str | None,
+    date: dt.date,
+    now: dt.datetime,
+) -> Meal:
+    """Store a meal that the server has worked out, for the user to confirm on the phone."""
+    meal = Meal(
+        id=uuid.uuid4(),
+        user_id=user_id,
+        date=date,
+        logged_at=now,
+        method=method,
+        status=MealStatus.DRAFT,
+        text=text,
+        is_deleted=False,
+    )
+    _set_entries(meal, entries)
+    db.add(meal)
+    publish_event(db, user_id, EventTopic.MEALS)
     return meal
 
 

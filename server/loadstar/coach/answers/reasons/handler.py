@@ -8,6 +8,7 @@ from loadstar.coach.answers.exercises import (
 )
 from loadstar.coach.answers.formatting import format_period, format_set
 from loadstar.coach.answers.knowledge.articles import load_articles
+from loadstar.coach.answers.nutrition import answer_nutrition
 from loadstar.coach.answers.reasons.decisions import (
     BREAK_RULES,
     TargetChange,
@@ -35,7 +36,6 @@ from loadstar.coach.answers.reasons.questions import (
 from loadstar.coach.answers.reasons.targets import explain_change
 from loadstar.coach.answers.reasons.upkeep import explain_exercise_upkeep, explain_latest_upkeep
 from loadstar.coach.answers.text import contains_pattern
-from loadstar.coach.answers.unsupported import answer_nutrition
 from loadstar.coach.context import CoachContext
 from loadstar.coach.replies import Reply, Request
 from loadstar.coach.wording.formatting import format_date, format_day, format_list

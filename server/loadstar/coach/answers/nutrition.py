@@ -1,0 +1,169 @@
+"""Answers questions about food from the user's targets and log."""
+
+import datetime as dt
+import re
+from zoneinfo import ZoneInfo
+
+from loadstar.coach.answers.formatting import format_bullets
+from loadstar.coach.answers.knowledge.search import search_articles
+from loadstar.coach.answers.meal_ideas import Course, select_meal_ideas
+from loadstar.coach.answers.medication import find_drug_referral
+from loadstar.coach.answers.phases import explain_calorie_target
+from loadstar.coach.answers.text import contains_pattern
+from loadstar.coach.context import CoachContext
+from loadstar.coach.interpretation.slots import read_past_day
+from loadstar.coach.interpretation.types import Intent
+from loadstar.coach.replies import FOOD_LINK, QuickReply, Reply, Request, create_request
+from loadstar.coach.wording.formatting import format_day, format_list
+from loadstar.coach.wording.nutrition import format_kcal, format_kcal_and_protein, format_macros
+from loadstar.nutrition.meals.entries import Nutrients, sum_entry_nutrients
+from loadstar.nutrition.meals.queries import list_daily_intake
+from loadstar.nutrition.parsing.service import parse_items
+from loadstar.nutrition.targets.service import get_daily_targets
+from loadstar.profiles.models import DietType
+
+ARTICLE_CATEGORIES = ("nutrition", "supplements")
+BREAKFAST_END_HOUR = 11
+MACRO_NAMES = {"protein_g": "Protein", "carbs_g": "Carbs", "fat_g": "Fat"}
+
+REASON_PATTERN = r"why|how come|tdee|maintenance|deficit|surplus"
+CALORIE_PATTERN = r"calories?|k?cals?|targets?|macros|tdee|deficit|surplus"
+IDEA_PATTERN = (
+    r"ideas?|suggest\w*|recommend\w*|inspire|hungry|starving|peckish|cook|snack|what fits"
+    r"|what(?:ll| should| can| could| do| to| i should)(?: i)? (?:eat|have|order)(?! left)"
+    r"|(?:breakfast|lunch|dinner) be|give me a meal|good (?:\w+ ){0,3}to eat"
+)
+INTAKE_PATTERN = (
+    r"left|remain\w*|over|under|hit|so far|enough|short|still|eaten|ate|did i|have i|am i doing"
+    r"|intake|budget|looking|room|missing|where\w*"
+)
+TARGET_PATTERN = (
+    r"targets?|goals?|limit|allow\w*|meant to|supposed to|should i (?:be )?(?:eat|hav|get)\w*"
+    r"|do i (?:need|get)|(?:per|a) day|daily|my (?:\w+ )?(?:macros|calories|numbers|protein)"
+)
+# The group is the food, in "can I fit a pizza in", "room for dessert" or "calories in a banana".
+_FOOD_QUESTION_PATTERN = re.compile(
+    r"\b(?:can i (?:still )?(?:fit|have|eat|afford|get away with)|(?:room|space) for|would"
+    r"|(?:calories|k?cals?|protein|carbs|fat|macros)(?: is| are)?(?: there)? in) (.+?)"
+    r"(?: (?:in|today|tonight|fit|be|wreck)\b|[?.!]|$)",
+    re.IGNORECASE,
+)
+
+IDEAS_REPLY, REMAINING_REPLY = (
+    QuickReply(label, create_request(Intent.ASK_NUTRITION, text=label))
+    for label in ("What should I eat?", "What’s left today?")
+)
+
+
+def answer_nutrition(context: CoachContext, request: Request) -> Reply:
+    text = request.text
+    if referral := find_drug_referral(text):
+        return Reply(referral)
+    if contains_pattern(text, REASON_PATTERN) and contains_pattern(text, CALORIE_PATTERN):
+        return Reply(explain_calorie_target(context), (REMAINING_REPLY,))
+    if contains_pattern(text, IDEA_PATTERN):
+        return _suggest_meals(context, _read_course(context, text))
+    if reply := _answer_food_question(context, text):
+        return reply
+    date = read_past_day(text, context.today)
+    if contains_pattern(text, INTAKE_PATTERN):
+        return _report_intake(context, date)
+    if contains_pattern(text, TARGET_PATTERN):
+        return _report_targets(context)
+    result = search_articles(text)
+    if result.article and result.is_close_match and result.article.category in ARTICLE_CATEGORIES:
+        return Reply(result.article.answer, (REMAINING_REPLY,))
+    return _report_intake(context, date)
+
+
+def _get_targets(context: CoachContext, date: dt.date) -> Nutrients:
+    return Nutrients.model_validate(get_daily_targets(context.db, context.profile, date))
+
+
+def _get_remaining_kcal(context: CoachContext) -> float:
+    days = list_daily_intake(context.db, context.user.id, context.today, context.today)
+    return _get_targets(context, context.today).kcal - sum(day.nutrients.kcal for day in days)
+
+
+def _report_targets(context: CoachContext) -> Reply:
+    targets = format_macros(_get_targets(context, context.today))
+    text = context.render("nutrition.targets", targets=targets)
+    return Reply(text, (REMAINING_REPLY, IDEAS_REPLY), (FOOD_LINK,))
+
+
+def _report_intake(context: CoachContext, date: dt.date) -> Reply:
+    targets, day = _get_targets(context, date), format_day(date, context.today)
+    quick_replies = (IDEAS_REPLY,) if date == context.today else ()
+    intake = next(iter(list_daily_intake(context.db, context.user.id, date, date)), None)
+    if intake is None:
+        text = context.render("nutrition.nothing_logged", day=day, targets=format_macros(targets))
+        return Reply(text, quick_replies, (FOOD_LINK,))
+
+    eaten = intake.nutrients
+    remaining_kcal = targets.kcal - eaten.kcal
+    if date != context.today:
+        heading = context.render("nutrition.past_intake", day=day)
+    elif round(remaining_kcal) >= 0:
+        heading = context.render("nutrition.remaining", kcal=format_kcal(remaining_kcal))
+    else:
+        heading = context.render("nutrition.over_target", kcal=format_kcal(-remaining_kcal))
+    lines = [f"Calories: {round(eaten.kcal):,} of {format_kcal(targets.kcal)}"]
+    for field, name in MACRO_NAMES.items():
+        eaten_g, target_g = round(getattr(eaten, field)), round(getattr(targets, field))
+        remainder = (
+            f", {target_g - eaten_g} g to go" if quick_replies and eaten_g < target_g else ""
+        )
+        lines.append(f"{name}: {eaten_g} of {target_g} g{remainder}")
+    text = format_bullets(heading, lines)
+    if intake.has_unmatched_entry:
+        text += "\n" + context.render("nutrition.incomplete_day")
+    return Reply(text, quick_replies, (FOOD_LINK,))
+
+
+def _read_course(context: CoachContext, text: str) -> Course:
+    if contains_pattern(text, r"breakfast|brekkie|morning"):
+        return Course.BREAKFAST
+    if contains_pattern(text, r"snack\w*|peckish|dessert|before|pre"):
+        return Course.SNACK
+    if contains_pattern(text, r"lunch|dinner|tea|supper|tonight"):
+        return Course.MAIN
+    hour = context.now.astimezone(ZoneInfo(context.user.time_zone)).hour
+    return Course.BREAKFAST if hour < BREAKFAST_END_HOUR else Course.MAIN
+
+
+def _suggest_meals(context: CoachContext, course: Course) -> Reply:
+    profile, remaining_kcal = context.profile, _get_remaining_kcal(context)
+    allergies = frozenset(profile.allergies)
+    ideas = select_meal_ideas(course, profile.diet_type, allergies, remaining_kcal)
+    if not ideas:
+        return Reply(context.render("nutrition.no_ideas"), (REMAINING_REPLY,))
+    text = format_bullets(
+        context.render("nutrition.ideas", kcal=format_kcal(remaining_kcal)),
+        [f"{idea.name}: {format_kcal_and_protein(idea.nutrients)}" for idea in ideas],
+    )
+    if allergies:
+        text += "\n" + context.render("nutrition.check_labels")
+    return Reply(text, links=(FOOD_LINK,))
+
+
+def _answer_food_question(context: CoachContext, text: str) -> Reply | None:
+    """Return None unless `text` asks about foods that are all known."""
+    match = _FOOD_QUESTION_PATTERN.search(text)
+    items = parse_items(context.db, context.user.id, match[1]) if match else []
+    foods = [item.food for item in items if item.food]
+    if not foods or len(foods) < len(items):
+        return None
+
+    nutrients = sum_entry_nutrients(item.entry for item in items)
+    names = format_list(f"{item.entry.name} ({item.entry.grams:.0f} g)" for item in items)
+    sentences = [f"{names}: about {format_macros(nutrients)}."]
+    allergies = frozenset(context.profile.allergies)
+    has_restriction = allergies or context.profile.diet_type != DietType.OMNIVORE
+    if has_restriction and not all(
+        food.is_permitted(context.profile.diet_type, allergies) for food in foods
+    ):
+        sentences.append(context.render("nutrition.food_restricted"))
+    remaining_kcal = _get_remaining_kcal(context) - nutrients.kcal
+    key = "nutrition.food_fits" if remaining_kcal >= 0 else "nutrition.food_exceeds"
+    sentences.append(context.render(key, kcal=format_kcal(abs(remaining_kcal))))
+    return Reply(" ".join(sentences))

@@ -1,0 +1,50 @@
+"""Turns a stated bodyweight into a card. Nothing is stored until the user answers it."""
+
+import uuid
+
+from loadstar.coach.context import CoachContext
+from loadstar.coach.interpretation.slots import read_past_day
+from loadstar.coach.replies import Question, Reply, Request
+from loadstar.coach.wording.formatting import format_day
+from loadstar.profiles.models import Profile
+from loadstar.training.engine.units import WeightUnit, convert_to_kg
+from loadstar.weigh_ins.schemas import MAX_WEIGH_IN_KG, MIN_WEIGH_IN_KG, WeighInDraft
+
+# A weight within this fraction of the profile's bodyweight is plausible.
+MAX_PLAUSIBLE_CHANGE = 0.15
+
+
+def log_weight(context: CoachContext, request: Request) -> Reply:
+    slots, question = request.slots, Question(request, "weight")
+    if slots.weight is None:
+        unit = context.profile.weight_unit
+        return Reply(context.render("nutrition.which_weight", unit=unit), question=question)
+
+    kg = convert_to_kg(
+        slots.weight, slots.weight_unit or _infer_unit(slots.weight, context.profile)
+    )
+    if not MIN_WEIGH_IN_KG <= kg <= MAX_WEIGH_IN_KG:
+        is_lb = context.profile.weight_unit == WeightUnit.LB
+        limits = "67 to 661 lb" if is_lb else f"{MIN_WEIGH_IN_KG} to {MAX_WEIGH_IN_KG} kg"
+        return Reply(context.render("nutrition.weight_range", limits=limits), question=question)
+
+    draft = WeighInDraft(uuid.uuid4(), read_past_day(request.text, context.today), kg)
+    text = context.render(
+        "nutrition.weigh_in_draft",
+        weight=context.format_weight(kg),
+        day=format_day(draft.date, context.today),
+    )
+    if not _is_plausible(kg, context.profile):
+        last_weight = context.format_weight(context.profile.bodyweight_kg)
+        text += " " + context.render("nutrition.unusual_weight", weight=last_weight)
+    return Reply(text, weigh_in_draft=draft)
+
+
+def _infer_unit(weight: float, profile: Profile) -> WeightUnit:
+    """The user's own unit, unless `weight` is plausible only in the other."""
+    units = (unit for unit in WeightUnit if _is_plausible(convert_to_kg(weight, unit), profile))
+    return next(units, profile.weight_unit)
+
+
+def _is_plausible(kg: float, profile: Profile) -> bool:
+    return abs(kg / profile.bodyweight_kg - 1) <= MAX_PLAUSIBLE_CHANGE
