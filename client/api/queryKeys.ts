@@ -2,6 +2,8 @@
 export const queryKeys = {
   coachMessages: ['coachMessages'],
   exercises: ['exercises'],
+  /** The prefix of food searches, barcode lookups and parsed text. */
+  foods: ['foods'],
   history: ['history'],
   imports: ['imports'],
   /** The prefix of the days that are older than `recentMeals`. */
