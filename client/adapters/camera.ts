@@ -2,14 +2,6 @@ import type { ComponentType, Ref } from 'react';
 
 import type { PermissionSource } from './permission';
 
-/** UPC-E and EAN-8 both have eight digits, so the digits alone do not identify a product. */
-export const BARCODE_FORMATS = ['ean13', 'ean8', 'upc_a', 'upc_e'] as const;
-
-export interface ScannedBarcode {
-  digits: string;
-  format: (typeof BARCODE_FORMATS)[number];
-}
-
 export interface Picture {
   /** A JPEG file in the cache directory. */
   uri: string;
@@ -30,10 +22,12 @@ export interface CameraPreviewProps {
   /** Called if the camera cannot start. */
   onError: () => void;
   /** Enables scanning. It is called repeatedly for as long as a barcode is in view. */
-  onBarcode?: (barcode: ScannedBarcode) => void;
+  onBarcode?: (digits: string) => void;
 }
 
 export interface Camera extends PermissionSource {
   /** Fills its parent. It needs the permission, and only one may be mounted at a time. */
   Preview: ComponentType<CameraPreviewProps>;
+  /** Opens the system's settings for the app, where a denied permission can be granted. */
+  openSettings(): Promise<void>;
 }

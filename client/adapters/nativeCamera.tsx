@@ -1,9 +1,10 @@
-import { Camera as ExpoCamera, CameraView, type BarcodeScanningResult } from 'expo-camera';
+import { Camera as ExpoCamera, CameraView, type BarcodeType } from 'expo-camera';
 import { useImperativeHandle, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 
-import { BARCODE_FORMATS, type Camera, type CameraPreviewProps } from './camera';
+import type { Camera, CameraPreviewProps } from './camera';
 
+const BARCODE_TYPES: BarcodeType[] = ['ean13', 'ean8', 'upc_a', 'upc_e'];
 const JPEG_QUALITY = 0.8;
 
 function NativeCameraPreview({
@@ -24,19 +25,14 @@ function NativeCameraPreview({
     },
   }));
 
-  function handleBarcode({ data, type }: BarcodeScanningResult) {
-    const format = BARCODE_FORMATS.find((name) => name === type);
-    if (format) onBarcode?.({ digits: data, format });
-  }
-
   return (
     <CameraView
       ref={viewRef}
       style={StyleSheet.absoluteFill}
       facing={facing}
       enableTorch={isTorchOn}
-      barcodeScannerSettings={{ barcodeTypes: [...BARCODE_FORMATS] }}
-      onBarcodeScanned={onBarcode && handleBarcode}
+      barcodeScannerSettings={{ barcodeTypes: BARCODE_TYPES }}
+      onBarcodeScanned={onBarcode && (({ data }) => onBarcode(data))}
       onCameraReady={onReady}
       onMountError={({ message }) => {
         console.warn(`Starting the camera failed: ${message}`);
@@ -50,4 +46,5 @@ export const nativeCamera: Camera = {
   getPermission: async () => (await ExpoCamera.getCameraPermissionsAsync()).status,
   requestPermission: async () => (await ExpoCamera.requestCameraPermissionsAsync()).status,
   Preview: NativeCameraPreview,
+  openSettings: () => Linking.openSettings(),
 };

@@ -1,6 +1,6 @@
 import { useEffect, useImperativeHandle } from 'react';
 
-import type { Camera, CameraPreviewProps, ScannedBarcode } from '@/adapters/camera';
+import type { Camera, CameraPreviewProps } from '@/adapters/camera';
 import type { PermissionState } from '@/adapters/permission';
 
 import { FakePermission } from './FakePermission';
@@ -11,12 +11,14 @@ export class FakeCamera extends FakePermission implements Camera {
 
   readonly Preview = createPreview((props) => (this.previewProps = props));
 
+  readonly openSettings = jest.fn(async () => {});
+
   constructor(permission: PermissionState = 'granted') {
     super(permission);
   }
 
-  emitBarcode(digits: string, format: ScannedBarcode['format'] = 'ean13'): void {
-    this.previewProps?.onBarcode?.({ digits, format });
+  emitBarcode(digits: string): void {
+    this.previewProps?.onBarcode?.(digits);
   }
 }
 

@@ -12,11 +12,12 @@ const DEFAULT_SIZE = 60;
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 interface ProgressRingProps {
-  /** From 0 to 1. */
+  /** From 0 to 1. A larger value draws a full ring. */
   progress: number;
-  icon: IconName;
+  icon?: IconName;
   color: ColorToken;
   size?: number;
+  strokeWidth?: number;
   /** Shown below the icon, in a ring large enough for them. */
   children?: ReactNode;
 }
@@ -27,16 +28,15 @@ export function ProgressRing({
   icon,
   color,
   size = DEFAULT_SIZE,
+  strokeWidth = size > DEFAULT_SIZE ? 14 : 7,
   children,
 }: ProgressRingProps) {
   const { colors } = useTheme();
-  const isLarge = size > DEFAULT_SIZE;
-  const strokeWidth = isLarge ? 14 : 7;
   const radius = (size - strokeWidth) / 2;
   const circumference = 2 * Math.PI * radius;
   const circleProps = { cx: size / 2, cy: size / 2, r: radius, strokeWidth, fill: 'none' };
   const arcProps = useAnimatedProps(() => ({
-    strokeDashoffset: withTiming(circumference * (1 - progress), { duration: 600 }),
+    strokeDashoffset: withTiming(circumference * Math.max(0, 1 - progress), { duration: 600 }),
   }));
 
   return (
@@ -57,7 +57,7 @@ export function ProgressRing({
           />
         </Svg>
       </View>
-      <Icon name={icon} size={isLarge ? 32 : 20} color={color} />
+      {icon && <Icon name={icon} size={size > DEFAULT_SIZE ? 32 : 20} color={color} />}
       {children}
     </View>
   );

@@ -21,6 +21,7 @@ import { formatLongDate, listWeekDates } from '@/utils/dates';
 
 import { ActiveSessionCard } from './ActiveSessionCard';
 import { DoneSessionCard } from './DoneSessionCard';
+import { LeftToEatCard } from './LeftToEatCard';
 import { NextSessionCard } from './NextSessionCard';
 import { StatusHeading } from './StatusHeading';
 import { StreakPill } from './StreakPill';
@@ -65,6 +66,7 @@ function TodayContent() {
   const currentDay = createCalendarDay(plan, sessions, today, today);
   const hasCardio = currentDay.plannedCardio !== undefined || currentDay.cardioSessions.length > 0;
   const cardioCard = <TodayCardioCard day={currentDay} />;
+  const foodCard = <LeftToEatCard today={today} />;
   const weekSessions = days.flatMap((day) => day.sessions);
 
   const stripAndBanner = (
@@ -83,6 +85,7 @@ function TodayContent() {
       <Screen hasTabBar header={header} refreshControl={refreshControl}>
         {stripAndBanner}
         <FullRestCard lifeMode={lifeMode} />
+        {foodCard}
         {cardioCard}
         <TrainingLinks />
       </Screen>
@@ -97,6 +100,7 @@ function TodayContent() {
           above={stripAndBanner}
           below={
             <>
+              {foodCard}
               {cardioCard}
               {weekSummary}
               <TrainingLinks />
@@ -124,6 +128,7 @@ function TodayContent() {
         ) : (
           <NoSessionsState isRefreshing={isFetching} onRefresh={() => void refetch()} />
         ))}
+      {foodCard}
       {weekSummary}
       <TrainingLinks />
     </Screen>

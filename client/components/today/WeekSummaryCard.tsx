@@ -8,7 +8,7 @@ import type { ColorToken } from '@/constants/colors';
 import { formatCount } from '@/utils/formatCount';
 import { formatTotalWeight } from '@/utils/weight';
 
-import { ProgressRing } from './ProgressRing';
+import { RingStat } from './RingStat';
 import { calculateWeekProgress } from './weekProgress';
 
 export function WeekSummaryCard({ weekSessions }: { weekSessions: SessionResponse[] }) {
@@ -26,14 +26,14 @@ export function WeekSummaryCard({ weekSessions }: { weekSessions: SessionRespons
         )}
       </View>
       <View className="flex-row flex-wrap gap-3">
-        <RingStat
+        <CountStat
           icon="barbell"
           color="accent"
           noun="session"
           count={progress.doneSessionCount}
           expectedCount={progress.expectedSessionCount}
         />
-        <RingStat
+        <CountStat
           icon="layers"
           color="info"
           noun="set"
@@ -45,7 +45,7 @@ export function WeekSummaryCard({ weekSessions }: { weekSessions: SessionRespons
   );
 }
 
-interface RingStatProps {
+interface CountStatProps {
   icon: IconName;
   color: ColorToken;
   noun: string;
@@ -53,25 +53,18 @@ interface RingStatProps {
   expectedCount: number;
 }
 
-function RingStat({ icon, color, noun, count, expectedCount }: RingStatProps) {
+function CountStat({ noun, count, expectedCount, ...ringProps }: CountStatProps) {
   return (
-    <View
-      accessible
-      aria-label={`${count} of ${formatCount(expectedCount, noun)} this week`}
-      className="grow flex-row items-center gap-2.5"
+    <RingStat
+      {...ringProps}
+      progress={count / Math.max(1, expectedCount)}
+      label={`${count} of ${formatCount(expectedCount, noun)} this week`}
+      caption={`${noun}s`}
     >
-      <ProgressRing progress={count / Math.max(1, expectedCount)} icon={icon} color={color} />
-      <View>
-        <Text variant="title">
-          {count}
-          <Text variant="heading" color="muted">
-            /{expectedCount}
-          </Text>
-        </Text>
-        <Text variant="caption" color="muted">
-          {noun}s
-        </Text>
-      </View>
-    </View>
+      {count}
+      <Text variant="heading" color="muted">
+        /{expectedCount}
+      </Text>
+    </RingStat>
   );
 }

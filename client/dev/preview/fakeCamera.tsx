@@ -1,17 +1,12 @@
 import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
-import type { Camera, CameraPreviewProps, Picture, ScannedBarcode } from '@/adapters/camera';
+import type { Camera, CameraPreviewProps, Picture } from '@/adapters/camera';
 
 import { getDeviceSettings } from './deviceSettings';
 import { createFakePermission } from './fakePermission';
 
 const SCAN_INTERVAL_MS = 500;
-const FORMATS_BY_LENGTH: Record<number, ScannedBarcode['format']> = {
-  8: 'ean8',
-  12: 'upc_a',
-  13: 'ean13',
-};
 
 /** Draws what the simulated camera sees: a blurred surface, brighter under the torch. */
 function drawScene(isTorchOn: boolean): Picture {
@@ -32,8 +27,7 @@ function FakeCameraPreview({ ref, isTorchOn = false, onReady, onBarcode }: Camer
 
   const scanBarcode = useEffectEvent(() => {
     const digits = getDeviceSettings().barcode;
-    const format = FORMATS_BY_LENGTH[digits.length];
-    if (format) onBarcode?.({ digits, format });
+    if (digits) onBarcode?.(digits);
   });
 
   useEffect(() => {
@@ -55,4 +49,5 @@ function FakeCameraPreview({ ref, isTorchOn = false, onReady, onBarcode }: Camer
 export const fakeCamera: Camera = {
   ...createFakePermission('cameraPermission'),
   Preview: FakeCameraPreview,
+  openSettings: async () => {},
 };

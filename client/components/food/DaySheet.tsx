@@ -1,0 +1,34 @@
+import { DateField } from '@/components/lifeMode/DateField';
+import { Sheet } from '@/components/ui';
+import { addDaysToDate, DAYS_PER_WEEK, formatRelativeDate } from '@/utils/dates';
+
+/** The server refuses a meal before this date. */
+export const EARLIEST_DATE = '2000-01-01';
+
+interface DaySheetProps {
+  visible: boolean;
+  date: string;
+  today: string;
+  onSelect: (date: string) => void;
+  onClose: () => void;
+}
+
+export function DaySheet({ visible, date, today, onSelect, onClose }: DaySheetProps) {
+  const choices = Array.from({ length: DAYS_PER_WEEK }, (_, dayCount) => {
+    const choiceDate = addDaysToDate(today, -dayCount);
+    return { date: choiceDate, label: formatRelativeDate(choiceDate, today) };
+  });
+
+  return (
+    <Sheet visible={visible} title="Pick a day" onClose={onClose}>
+      <DateField
+        label="Day"
+        value={date}
+        minDate={EARLIEST_DATE}
+        maxDate={today}
+        choices={choices}
+        onChange={onSelect}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,85 @@
+import { View } from 'react-native';
+
+import type { Nutrients } from '@/api/generated';
+import { ProgressRing } from '@/components/today/ProgressRing';
+import { Card, ProgressBar, Skeleton, Text } from '@/components/ui';
+import { formatKcal } from '@/utils/nutrients';
+
+import { formatRemainder, getRemainder, MACROS } from './macros';
+
+const RING_SIZE = 116;
+// The ring does not grow with its text.
+const MAX_RING_FONT_SCALE = 1.15;
+
+interface DaySummaryCardProps {
+  eaten: Nutrients;
+  targets: Nutrients;
+}
+
+export function DaySummaryCard({ eaten, targets }: DaySummaryCardProps) {
+  const kcal = getRemainder(eaten.kcal, targets.kcal);
+
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-center gap-4">
+        <ProgressRing progress={kcal.progress} color="accent" size={RING_SIZE} strokeWidth={11}>
+          <View accessible aria-label={formatRemainder(kcal)} className="items-center">
+            <Text
+              variant="display"
+              maxFontSizeMultiplier={MAX_RING_FONT_SCALE}
+              numberOfLines={1}
+              className="-my-1"
+            >
+              {formatKcal(kcal.amount)}
+            </Text>
+            <Text variant="label" color="muted" maxFontSizeMultiplier={MAX_RING_FONT_SCALE}>
+              {kcal.isOver ? 'kcal over' : 'kcal left'}
+            </Text>
+          </View>
+        </ProgressRing>
+        <View className="flex-1 gap-2.5">
+          {MACROS.map(({ field, label, color }) => (
+            <View key={field} className="gap-1">
+              <View className="flex-row flex-wrap justify-between gap-x-2">
+                <Text variant="caption" color="muted">
+                  {label}
+                </Text>
+                <Text variant="captionStrong" tabular>
+                  {Math.round(eaten[field])} / {Math.round(targets[field])} g
+                </Text>
+              </View>
+              <ProgressBar
+                label={label}
+                color={color}
+                progress={getRemainder(eaten[field], targets[field]).progress}
+              />
+            </View>
+          ))}
+        </View>
+      </View>
+      {kcal.isOver && (
+        <Text variant="caption" color="muted">
+          One day changes little. It’s the week that counts.
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+export function DaySummarySkeleton() {
+  return (
+    <Card
+      accessible
+      aria-busy
+      aria-label="Loading your targets"
+      className="flex-row items-center gap-4"
+    >
+      <Skeleton className="h-[116px] w-[116px]" radius={RING_SIZE / 2} />
+      <View className="flex-1 gap-4">
+        {MACROS.map(({ field }) => (
+          <Skeleton key={field} className="h-5" />
+        ))}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,91 @@
+import { View } from 'react-native';
+
+import { getErrorMessage } from '@/api/errors';
+import { useDraftMeals } from '@/api/meals';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { StatusHeading } from '@/components/today/StatusHeading';
+import { Banner, Card, ListSkeleton, Screen, ScreenHeader } from '@/components/ui';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useToday } from '@/hooks/useToday';
+
+import { DaySummaryCard, DaySummarySkeleton } from './DaySummaryCard';
+import { DaySwitcher } from './DaySwitcher';
+import { DraftMealCard } from './DraftMealCard';
+import { EntryModeButtons } from './EntryModeButtons';
+import { MealRow } from './MealRow';
+import { MealShortcuts } from './MealShortcuts';
+import { useDayNutrition } from './useDayNutrition';
+
+interface FoodScreenProps {
+  /** An earlier day to show. Without it the screen shows today, also after midnight. */
+  date: string | undefined;
+  onDateChange: (date: string | undefined) => void;
+}
+
+export function FoodScreen({ date: earlierDate, onDateChange }: FoodScreenProps) {
+  const today = useToday();
+  const date = earlierDate ?? today;
+  const { meals, isComplete, eaten, targets, error, refetch } = useDayNutrition(date);
+  const drafts = useDraftMeals();
+  const refreshControl = usePullToRefresh(refetch);
+
+  return (
+    <Screen
+      hasTabBar
+      refreshControl={refreshControl}
+      header={
+        <ScreenHeader
+          title="Food"
+          actions={
+            <DaySwitcher
+              date={date}
+              onChange={(newDate) => onDateChange(newDate === today ? undefined : newDate)}
+            />
+          }
+        />
+      }
+    >
+      <SyncBanner />
+      {targets && <DaySummaryCard eaten={eaten} targets={targets} />}
+      {!targets && !error && <DaySummarySkeleton />}
+      {!targets && error && (
+        <Banner
+          tone="warning"
+          icon="cloud-offline-outline"
+          title={isComplete ? 'Your targets didn’t load' : 'This day didn’t load'}
+          message={`${getErrorMessage(error)} You can still log a meal.`}
+          action={{ label: 'Retry', onPress: () => void refetch() }}
+        />
+      )}
+      <EntryModeButtons date={date} />
+      <MealShortcuts date={date} />
+      {drafts.map((draft) => (
+        <DraftMealCard key={draft.id} meal={draft} />
+      ))}
+      {meals.length > 0 && (
+        <Card padded={false} className="py-2">
+          <View role="group" aria-label="Meals">
+            {meals.map((meal) => (
+              <MealRow key={meal.id} meal={meal} />
+            ))}
+          </View>
+        </Card>
+      )}
+      {meals.length === 0 && isComplete && <EmptyDayCard isToday={date === today} />}
+      {!isComplete && !error && <ListSkeleton label="Loading your meals" rowCount={2} />}
+    </Screen>
+  );
+}
+
+function EmptyDayCard({ isToday }: { isToday: boolean }) {
+  return (
+    <Card>
+      <StatusHeading
+        icon="restaurant"
+        tone="accent"
+        title={isToday ? 'Nothing logged yet' : 'Nothing logged that day'}
+        message="Scan a pack, or tell us what you ate in your own words."
+      />
+    </Card>
+  );
+}

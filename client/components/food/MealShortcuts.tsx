@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+
+import type { MealEntry, MealMethod } from '@/api/generated';
+import { useRepeatableMeals } from '@/api/meals';
+import { Chip } from '@/components/ui';
+import { getMealTitle } from '@/utils/nutrients';
+
+import { ItemSheet } from './editor/ItemSheet';
+import { QuickAddSheet } from './QuickAddSheet';
+import { useMealActions } from './useMealActions';
+
+const MAX_REPEAT_CHIP_COUNT = 8;
+const MAX_CHIP_LENGTH = 26;
+
+function truncateTitle(title: string): string {
+  if (title.length <= MAX_CHIP_LENGTH) return title;
+  return `${title.slice(0, MAX_CHIP_LENGTH - 1).replace(/[ ,]+$/, '')}…`;
+}
+
+/** Chips that log a meal on `date` without leaving the tab: repeat, quick add and search. */
+export function MealShortcuts({ date }: { date: string }) {
+  const { logMeal, showError } = useMealActions();
+  const [openSheet, setOpenSheet] = useState<'quickAdd' | 'search' | null>(null);
+  const repeatableMeals = useRepeatableMeals().slice(0, MAX_REPEAT_CHIP_COUNT);
+  const closeSheet = () => setOpenSheet(null);
+
+  async function logEntries(method: MealMethod, entries: MealEntry[]) {
+    await logMeal({ method, entries, date });
+    closeSheet();
+  }
+
+  return (
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        className="-mx-4 -my-1 grow-0"
+        contentContainerClassName="gap-2 px-4"
+      >
+        <Chip icon="search" label="Search" onPress={() => setOpenSheet('search')} />
+        <Chip icon="add" label="Quick add" onPress={() => setOpenSheet('quickAdd')} />
+        {repeatableMeals.map(({ meal }) => (
+          <Chip
+            key={meal.id}
+            icon="repeat"
+            label={truncateTitle(getMealTitle(meal))}
+            aria-label={`Repeat ${getMealTitle(meal)}`}
+            onPress={() => void logEntries('repeat', meal.entries).catch(showError)}
+          />
+        ))}
+      </ScrollView>
+      <QuickAddSheet
+        visible={openSheet === 'quickAdd'}
+        onSubmit={(entry) => logEntries('quick_add', [entry])}
+        onClose={closeSheet}
+      />
+      <ItemSheet
+        visible={openSheet === 'search'}
+        submitLabel="Log it"
+        onSubmit={({ entry }) => void logEntries('search', [entry]).catch(showError)}
+        onClose={closeSheet}
+      />
+    </>
+  );
+}

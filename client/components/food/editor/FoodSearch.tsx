@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { getErrorMessage } from '@/api/errors';
+import { MAX_SEARCH_LENGTH, useFoodSearchQuery } from '@/api/foods';
+import type { FoodResponse } from '@/api/generated';
+import { Banner, Button, RowSkeleton, Text, TextField } from '@/components/ui';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+
+import { FoodRow } from './FoodRow';
+import { createFoodItem } from './mealInput';
+
+const DEBOUNCE_MS = 200;
+const SECTIONS = [
+  { field: 'own_foods', title: 'Your foods' },
+  { field: 'foods', title: 'Foods' },
+  { field: 'products', title: 'Products' },
+] as const;
+/** A fixed share of the window, so that the sheet does not resize with each result. */
+const MIN_HEIGHT_RATIO = 0.8;
+
+interface FoodSearchProps {
+  initialQuery: string;
+  onSelect: (food: FoodResponse) => void;
+  onEnterTotals: (name: string) => void;
+}
+
+export function FoodSearch({ initialQuery, onSelect, onEnterTotals }: FoodSearchProps) {
+  const [query, setQuery] = useState(initialQuery.slice(0, MAX_SEARCH_LENGTH));
+  const debouncedQuery = useDebouncedValue(query.trim(), DEBOUNCE_MS);
+  const { data, error, refetch } = useFoodSearchQuery(debouncedQuery);
+  const sections = SECTIONS.map(({ field, title }) => ({
+    title,
+    foods: data?.[field] ?? [],
+  })).filter(({ foods }) => foods.length > 0);
+
+  return (
+    <View className="gap-3" style={{ minHeight: useWindowDimensions().height * MIN_HEIGHT_RATIO }}>
+      <TextField
+        label="Food or brand"
+        icon="search"
+        autoFocus
+        autoCorrect={false}
+        returnKeyType="search"
+        maxLength={MAX_SEARCH_LENGTH}
+        value={query}
+        onChangeText={setQuery}
+      />
+      {!data && !error && (
+        <View accessible aria-busy aria-label="Searching" className="gap-3">
+          <RowSkeleton />
+          <RowSkeleton />
+        </View>
+      )}
+      {!data && error && (
+        <Banner
+          tone="warning"
+          icon="cloud-offline-outline"
+          message={getErrorMessage(error)}
+          action={{ label: 'Retry', onPress: () => void refetch() }}
+        />
+      )}
+      {data && sections.length === 0 && (
+        <Text color="muted" className="px-4 pt-4 text-center">
+          {debouncedQuery
+            ? 'Nothing matches that. Try a simpler name.'
+            : 'Search by name or brand. The foods you log will be listed here.'}
+        </Text>
+      )}
+      {sections.map(({ title, foods }) => (
+        <View key={title}>
+          <Text role="heading" variant="captionStrong" color="muted">
+            {title}
+          </Text>
+          {foods.map((food) => (
+            <FoodRow key={food.id} item={createFoodItem(food)} onPress={() => onSelect(food)} />
+          ))}
+        </View>
+      ))}
+      <Button
+        label="Enter the numbers yourself"
+        variant="ghost"
+        size="medium"
+        onPress={() => onEnterTotals(query.trim())}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openMealEditor(mealId: string): void {
+  router.navigate({ pathname: '/meal/edit', params: { id: mealId } });
+}

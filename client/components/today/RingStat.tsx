@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text, type IconName } from '@/components/ui';
+import type { ColorToken } from '@/constants/colors';
+
+import { ProgressRing } from './ProgressRing';
+
+interface RingStatProps {
+  icon: IconName;
+  color: ColorToken;
+  progress: number;
+  /** What a screen reader announces. */
+  label: string;
+  /** The figure, as text. */
+  children: ReactNode;
+  caption: string;
+}
+
+export function RingStat({ label, children, caption, ...ringProps }: RingStatProps) {
+  return (
+    <View accessible aria-label={label} className="min-w-[45%] grow flex-row items-center gap-2.5">
+      <ProgressRing {...ringProps} />
+      <View>
+        <Text variant="title">{children}</Text>
+        <Text variant="caption" color="muted">
+          {caption}
+        </Text>
+      </View>
+    </View>
+  );
+}
