@@ -6,6 +6,7 @@ from datetime import datetime, timedelta
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
+from dev.seed_meals import seed_meals
 from dev.seed_phases import seed_cut
 from dev.simulation import SimulatedUser
 from loadstar.accounts.models import User
@@ -61,7 +62,9 @@ GYM_USER_ANSWERS = OnboardingRequest(
 def seed_test_logins(db: Session, now: datetime) -> None:
     """Create the accounts that are missing. It runs on every start, and the caller commits."""
     get_or_create_user(db, NEW_USER_LOGIN.email, "UTC", now)
-    seed_cut(db, seed_user_with_history(db, HISTORY_LOGIN.email, now), now)
+    history_user = seed_user_with_history(db, HISTORY_LOGIN.email, now)
+    seed_cut(db, history_user, now)
+    seed_meals(db, history_user, now)
     _seed_travelling_user(db, now)
 
 

@@ -7,6 +7,7 @@ from loadstar.coach.handlers.constraints import state_constraint
 from loadstar.coach.handlers.equipment import change_equipment
 from loadstar.coach.handlers.injuries import report_injury, report_recovery
 from loadstar.coach.handlers.life_modes import end_life_mode, start_life_mode
+from loadstar.coach.handlers.meals import log_meal
 from loadstar.coach.handlers.phases import change_phase
 from loadstar.coach.handlers.preferences import state_preference
 from loadstar.coach.handlers.prescriptions import change_prescription
@@ -21,6 +22,7 @@ from loadstar.coach.handlers.sessions import (
 )
 from loadstar.coach.handlers.swaps import swap_exercise
 from loadstar.coach.handlers.volume import change_volume
+from loadstar.coach.handlers.weigh_ins import log_weight
 from loadstar.coach.interpretation.types import Intent
 
 HANDLERS: dict[Intent, Handler] = {
@@ -38,6 +40,8 @@ HANDLERS: dict[Intent, Handler] = {
     Intent.START_LIFE_MODE: start_life_mode,
     Intent.END_LIFE_MODE: end_life_mode,
     Intent.CHANGE_PHASE: change_phase,
+    Intent.LOG_MEAL: log_meal,
+    Intent.LOG_WEIGHT: log_weight,
     Intent.REPORT_INJURY: report_injury,
     Intent.REPORT_RECOVERY: report_recovery,
     Intent.STATE_PREFERENCE: state_preference,
