@@ -46,12 +46,12 @@ def read_amount(tokens: Sequence[Token]) -> tuple[Amount, list[Token]]:
                 # The contents of "a pack of two" do not multiply it.
                 continue
             numbers.append(token.number)
-            # An amount after the food has its own unit: "rice 2 cups".
+            if has_noun and _is_before_measure(tokens, index):
+                # A measure after the food is the total: "2 eggs 120g".
+                numbers = numbers[-1:]
             has_noun = False
         elif token.word in lexicon.articles:
             has_article = True
-        elif token.word == "kcal":
-            numbers = numbers[:-1]
         elif lexicon.is_measure(token.word) and not has_noun:
             measure = measure or Measure(numbers.pop() if numbers else 1, token.word)
         else:

@@ -2,21 +2,29 @@
 
 from collections.abc import Sequence
 from dataclasses import replace
+from itertools import pairwise
 
 from loadstar.nutrition.parsing.amounts import Amount
 from loadstar.nutrition.parsing.index import load_bundled_index
 from loadstar.nutrition.parsing.lexicon import Link, load_lexicon
 from loadstar.nutrition.parsing.matching import Matcher, Query
-from loadstar.nutrition.parsing.phrases import Phrase, create_phrase, join_phrases
+from loadstar.nutrition.parsing.phrases import Phrase, create_phrase, has_noun, join_phrases
 
 MAX_NAME_LENGTH = 6
+# Each boundary between two names costs up to two searches.
+MAX_CHECKED_BOUNDARY_COUNT = 50
 MAX_LISTED_INGREDIENT_COUNT = 4
 
 
 def resolve_compounds(phrases: Sequence[Phrase], matcher: Matcher) -> list[Phrase]:
     result: list[Phrase] = []
+    boundary_count = 0
     for whole_phrase in phrases:
-        phrase, *others = _split_foods(whole_phrase, matcher)
+        ends = _find_name_ends(whole_phrase, matcher)
+        boundary_count += len(ends) - 1
+        can_merge = boundary_count <= MAX_CHECKED_BOUNDARY_COUNT
+        parts = _split_phrase(whole_phrase, ends)
+        phrase, *others = _merge_compounds(parts, matcher) if can_merge else parts
         joined_count = _count_joined_phrases(result, phrase, matcher)
         if joined_count:
             result[-joined_count:] = [_join_compound([*result[-joined_count:], phrase])]
@@ -26,13 +34,15 @@ def resolve_compounds(phrases: Sequence[Phrase], matcher: Matcher) -> list[Phras
     return result
 
 
-def _split_foods(phrase: Phrase, matcher: Matcher) -> list[Phrase]:
-    """Split a list that has no punctuation. The first food keeps the amount."""
-    ends = _find_name_ends(phrase, matcher)
+def _split_phrase(phrase: Phrase, ends: Sequence[int]) -> list[Phrase]:
+    """Split `phrase` at the token indexes `ends`. The first part keeps the amount."""
     if len(ends) == 1:
         return [phrase]
-    starts = [0, *ends[:-1]]
-    parts = [_slice_phrase(phrase, *bounds) for bounds in zip(starts, ends, strict=True)]
+    return [_slice_phrase(phrase, start, end) for start, end in pairwise([0, *ends])]
+
+
+def _merge_compounds(parts: Sequence[Phrase], matcher: Matcher) -> list[Phrase]:
+    parts = list(parts)
     # From the right, since the last noun of a compound decides what the others are.
     for index in reversed(range(len(parts) - 1)):
         if _is_one_food(parts[index], parts[index + 1], matcher):
@@ -45,12 +55,15 @@ def _find_name_ends(phrase: Phrase, matcher: Matcher) -> list[int]:
     words, ends, start = phrase.words, [], 0
     while start < len(words):
         for end in range(min(len(words), start + MAX_NAME_LENGTH), start, -1):
-            if matcher.is_name(words[start:end]) and set(words[start:end]) & set(phrase.nouns):
+            if matcher.is_name(words[start:end]) and has_noun(phrase.tokens[start:end]):
                 ends.append(end)
                 start = end
                 break
         else:
             start += 1
+    # Words after the last name belong to it, unless a plural ends it: "2 eggs zorblax".
+    if ends and phrase.tokens[ends[-1] - 1].is_plural and has_noun(phrase.tokens[ends[-1] :]):
+        return [*ends, len(words)]
     return [*ends[:-1], len(words)]
 
 
@@ -69,11 +82,9 @@ def _is_one_food(left: Phrase, right: Phrase, matcher: Matcher) -> bool:
         return _has_compound_name(left, right, matcher)
     if dish := next((word for word in reversed(right.words) if word in lexicon.dishes), None):
         takes_any_noun = dish in lexicon.filled_dishes or dish in lexicon.modifiers
-        if (
-            right.words[0] == dish
-            or takes_any_noun
-            or load_bundled_index().has_food_with(left.nouns[-1], dish)
-        ):
+        is_bare_singular = right.words[0] == dish and not right.tokens[0].is_plural
+        is_known_variety = load_bundled_index().has_food_with(left.nouns[-1], dish)
+        if takes_any_noun or is_bare_singular or is_known_variety:
             return True
     return _has_compound_name(left, right, matcher)
 

@@ -4,14 +4,14 @@ import heapq
 import math
 from collections import Counter, defaultdict
 from collections.abc import Iterable, Sequence
-from functools import cache
+from functools import cache, lru_cache
 
 from loadstar.foods.catalogue import load_catalogue, load_products
 from loadstar.foods.types import FoodKind
 from loadstar.nutrition.parsing.lexicon import load_lexicon
 from loadstar.nutrition.parsing.names import NEGATION_PREFIX, NamedFood, read_food_names
 
-CANDIDATE_COUNT = 60
+CANDIDATE_COUNT = 40
 QUALIFIER_WEIGHT = 0.5
 # The share of a word's weight that depends on its rarity.
 RARITY_WEIGHT = 0.6
@@ -42,18 +42,24 @@ class NameIndex:
         positions = set(self.positions_by_word.get(first_word, ()))
         return not positions.isdisjoint(self.positions_by_word.get(second_word, ()))
 
-    def get_word_weight(self, word: str) -> float:
-        """Return up to 1: more for a rare word, and less for a qualifier or a negated word."""
-        food_count = len(self.positions_by_word.get(word, ())) or 1
-        rarity = 1 - math.log(food_count) / math.log(len(self._foods))
-        weight = 1 - RARITY_WEIGHT + RARITY_WEIGHT * rarity
-        is_qualifier = load_lexicon().is_qualifier(word) or word.startswith(NEGATION_PREFIX)
-        return weight * QUALIFIER_WEIGHT if is_qualifier else weight
+    def __len__(self) -> int:
+        return len(self._foods)
 
 
 @cache
 def load_bundled_index() -> NameIndex:
     return NameIndex(map(read_food_names, [*load_catalogue().values(), *load_products().values()]))
+
+
+@lru_cache(maxsize=10_000)
+def get_word_weight(word: str) -> float:
+    """Return up to 1: more for a rare word, and less for a qualifier or a negated word."""
+    index = load_bundled_index()
+    food_count = len(index.positions_by_word.get(word, ())) or 1
+    rarity = 1 - math.log(food_count) / math.log(len(index))
+    weight = 1 - RARITY_WEIGHT + RARITY_WEIGHT * rarity
+    is_qualifier = load_lexicon().is_qualifier(word) or word.startswith(NEGATION_PREFIX)
+    return weight * QUALIFIER_WEIGHT if is_qualifier else weight
 
 
 def _rank_by_plainness(food: NamedFood) -> tuple[bool, int, bool]:

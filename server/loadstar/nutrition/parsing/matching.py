@@ -4,7 +4,7 @@ from collections.abc import Collection, Iterable, Sequence
 from dataclasses import dataclass, field
 
 from loadstar.foods.types import Food, FoodKind
-from loadstar.nutrition.parsing.index import NameIndex, load_bundled_index
+from loadstar.nutrition.parsing.index import NameIndex, get_word_weight, load_bundled_index
 from loadstar.nutrition.parsing.lexicon import load_lexicon
 from loadstar.nutrition.parsing.names import Name, NamedFood, find_head, read_food_names
 
@@ -103,7 +103,7 @@ class Matcher:
 
 
 def _sum_weights(words: Iterable[str]) -> float:
-    return sum(map(load_bundled_index().get_word_weight, words))
+    return sum(map(get_word_weight, words))
 
 
 def _are_qualifiers(words: Iterable[str]) -> bool:

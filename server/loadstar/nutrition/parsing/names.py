@@ -2,6 +2,7 @@
 
 import re
 import sys
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 from loadstar.foods.types import Food
@@ -40,10 +41,12 @@ def read_food_names(food: Food) -> NamedFood:
     return NamedFood(food, tuple(distinct_names), frozenset(words))
 
 
-def find_head(words: list[str] | tuple[str, ...]) -> str:
+def find_head(words: Sequence[str]) -> str:
     """Return the last of `words` that can name a food, or else the last one."""
-    nouns = [word for word in words if not load_lexicon().is_qualifier(word)] or words
-    return nouns[-1] if nouns else ""
+    lexicon = load_lexicon()
+    dish_containers = lexicon.dishes & lexicon.containers
+    nouns = [word for word in words if not lexicon.is_qualifier(word) or word in dish_containers]
+    return (nouns or words or [""])[-1]
 
 
 def _read_name(text: str) -> Name:

@@ -23,6 +23,9 @@ def join_numbers(tokens: Sequence[Token]) -> list[Token]:
 def _reduce_last_tokens(tokens: list[Token]) -> bool:
     """Join the end of `tokens` in place. Return whether anything changed."""
     match tokens[-4:]:
+        # An energy figure is no amount of food.
+        case [*_, Token(number=float()), Token(word="kcal")]:
+            del tokens[-2:]
         # "a half", "a couple"
         case [*_, article, Token(number=float()) as last] if _is_article(article):
             if last.word.isalpha() or _is_fraction(last):

@@ -75,7 +75,7 @@ def parse_text(text: str, sources: FoodSources | None = None) -> list[Item]:
             _create_item(text[mention.phrase.start : mention.end], mention, matches, sources)
         )
 
-    if not items and any(character.isalnum() for character in text):
+    if not items and text.strip():
         return [Item(MealEntry(name=text.strip(), source_text=text.strip()), None)]
     return items
 

@@ -78,11 +78,11 @@ def _split_at_amounts(clause: Sequence[Token]) -> list[list[Token]]:
     """Split "200g chicken 150g rice" before each amount, and "chicken 200g rice 150g" after."""
     parts: list[list[Token]] = [[]]
     for token in clause:
-        if _starts_amount(token) and _has_noun(parts[-1]):
+        if _starts_amount(token) and has_noun(parts[-1]):
             parts.append([])
         parts[-1].append(token)
 
-    if len(parts) == 1 or _has_noun(parts[-1]) or parts[-1][0].number is None:
+    if len(parts) == 1 or has_noun(parts[-1]) or parts[-1][0].number is None:
         return parts
     if any(token.number is not None for token in parts[0]):
         # Only the last amount follows its food: "2 eggs 120g".
@@ -93,7 +93,7 @@ def _split_at_amounts(clause: Sequence[Token]) -> list[list[Token]]:
     return [part for part in parts if part]
 
 
-def _has_noun(tokens: Sequence[Token]) -> bool:
+def has_noun(tokens: Sequence[Token]) -> bool:
     return any(token.is_noun for token in tokens)
 
 

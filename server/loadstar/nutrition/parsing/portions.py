@@ -9,7 +9,7 @@ from loadstar.nutrition.parsing.amounts import Amount, Measure
 from loadstar.nutrition.parsing.lexicon import load_lexicon
 from loadstar.nutrition.parsing.tokens import Token, split_words
 
-UNIT_LABELS = {"floz": "fl oz"}
+UNIT_LABELS = {"floz": "fl oz", "tablespoon": "tbsp", "teaspoon": "tsp"}
 # Containers that stand in for each other when a food lacks the one typed.
 SIMILAR_CONTAINERS = (
     ("piece", "slice", "wedge", "square", "strip", "rasher", "link", "stick"),
@@ -20,7 +20,7 @@ SIMILAR_CONTAINERS = (
 # The label of one item, when it does not repeat the food's name. In order of preference.
 ITEM_WORDS = (
     *("medium", "regular", "whole", "fruit", "item", "nut", "berry", "link", "patty", "piece"),
-    *("slice", "fillet", "bar", "stick"),
+    *("slice", "fillet", "bar", "stick", "biscuit", "cookie", "cracker", "drummette", "teaspoon"),
 )
 PART_WORDS = frozenset({"piece", "slice", "half", "wedge"})
 PACKAGE_WORDS = frozenset({"serving", "package", "packet", "bag", "pouch", "box", "order"})
@@ -46,7 +46,7 @@ def weigh_food(food: Food, amount: Amount, tokens: Sequence[Token]) -> Weight:
     lexicon = load_lexicon()
     # "Thin" in "thin crust pizza" is part of the name, and says nothing of the portion.
     hints = [token.word for token in tokens]
-    for word in split_words(food.name):
+    for word in _read_label(food.name):
         if word in hints and word in lexicon.sizes:
             hints.remove(word)
     sizes = [word for word in hints if word in lexicon.sizes]
@@ -72,8 +72,7 @@ def weigh_food(food: Food, amount: Amount, tokens: Sequence[Token]) -> Weight:
 def _weigh_measure(food: Food, measure: Measure) -> Weight:
     lexicon = load_lexicon()
     # A drink's ounces are fluid ounces.
-    is_fluid = measure.unit == "oz" and _find_portion(food, ["floz"], []) is not None
-    unit = "floz" if is_fluid else measure.unit
+    unit = "floz" if measure.unit == "oz" and _is_drink(food) else measure.unit
     if unit in ("g", "kg"):
         return Weight(measure.value * lexicon.grams[unit], None)
     grams = lexicon.grams.get(unit) or _weigh_volume(food, lexicon.milliliters[unit])
@@ -84,7 +83,7 @@ def _weigh_volume(food: Food, milliliters: float) -> float:
     """Use the density of the food's nearest volume portion, or else that of water."""
     volumes = load_lexicon().milliliters
     for unit in sorted(volumes, key=lambda unit: abs(volumes[unit] - milliliters)):
-        portions = [p for p in food.portions if split_words(p.label)[:1] == [unit]]
+        portions = [p for p in food.portions if _read_label_unit(p.label) == unit]
         if portions:
             plainest = min(portions, key=lambda portion: len(_read_label(portion.label)))
             return milliliters * plainest.grams / volumes[unit]
@@ -132,18 +131,29 @@ def _find_portion(food: Food, keywords: Sequence[str], hints: Sequence[str]) -> 
 
 
 def _find_item_portion(food: Food, hints: Sequence[str]) -> Portion | None:
-    """Return one countable item, if the usual portion is a helping: an almond, not a handful."""
+    """Return one whole item if the usual portion is not one: an almond, not a handful."""
     lexicon = load_lexicon()
     usual_label = _read_label(food.usual_portion.label)
     is_helping = any(lexicon.is_measure(word) or word in PACKAGE_WORDS for word in usual_label)
-    if not is_helping and usual_label.isdisjoint(PART_WORDS):
+    keywords = [word for word in hints if not lexicon.is_qualifier(word)][-1:]
+    if is_helping:
+        keywords += ("can", "medium") if _is_drink(food) else ITEM_WORDS
+    elif usual_label.isdisjoint(PART_WORDS):
         return None
-    nouns = [word for word in hints if not lexicon.is_qualifier(word)][-1:]
-    for keyword in (*nouns, *(ITEM_WORDS if is_helping else ())):
+    for keyword in keywords:
         portion = _find_portion(food, [keyword], hints)
         if portion and _read_label(portion.label).isdisjoint({*PACKAGE_WORDS, "cup"}):
             return portion
     return None
+
+
+def _is_drink(food: Food) -> bool:
+    return any("floz" in _read_label(portion.label) for portion in food.portions)
+
+
+@lru_cache(maxsize=4096)
+def _read_label_unit(label: str) -> str | None:
+    return next(iter(split_words(label)), None)
 
 
 @lru_cache(maxsize=4096)

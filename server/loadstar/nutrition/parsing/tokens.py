@@ -11,7 +11,7 @@ from loadstar.nutrition.parsing.lexicon import load_lexicon, stem_word
 _TOKEN_PATTERN = re.compile(
     r"""
     (?P<time> [0-9]{1,2}:[0-9]{2}(?:\s?[ap]m\b)? | [0-9]{1,2}\s?[ap]m\b )
-    | (?P<percentage> [0-9]{1,3}\s?(?:%|percent\b) )
+    | (?P<percentage> [0-9]{1,3}\s?(?:%|percent\b) | [7-9][0-9]/[0-9]{1,2} )  # "93/7" is 93% lean
     | (?P<fraction> [0-9]{1,2}/[1-9][0-9]? | [¼-¾⅐-⅞] )
     | (?P<thousands> [1-9][0-9]?,[0-9]{3}(?![0-9]) )
     | (?P<decimal> [0-9]+(?:\.[0-9]+|,[0-9]{1,2}(?![0-9]))? | (?<!\w)\.[0-9]+ )
@@ -53,7 +53,7 @@ def split_words(text: str) -> list[str]:
 def _create_token(match: re.Match[str], correct_word: Callable[[str], str]) -> Token:
     text = match.group()
     if match.lastgroup == "percentage":
-        return Token(re.sub(r"\D", "", text) + "%", *match.span())
+        return Token(re.split(r"\D", text)[0] + "%", *match.span())
     if match.lastgroup:
         return Token(text, *match.span(), number=_read_digits(text, match.lastgroup))
 

@@ -35,12 +35,17 @@ class Vocabulary:
 
     def mark_nouns(self, tokens: Sequence[Token]) -> list[Token]:
         """Set `is_noun` on the words of known foods, and on those that may be unknown foods."""
+        lexicon = load_lexicon()
         words = tuple(token.word for token in tokens)
         flags = [token.number is None and self._is_noun(token.word) for token in tokens]
+        for index in range(1, len(words)):
+            # A container after a noun can be the food: "protein bar", "burrito bowl".
+            is_dish = words[index] in lexicon.dishes and words[index] in lexicon.containers
+            flags[index] |= is_dish and flags[index - 1]
         # Ordinary words can form a name: "milky way", "energy drink".
         for start in range(len(words)):
             for end in range(start + 2, min(start + MAX_ORDINARY_NAME_LENGTH, len(words)) + 1):
-                is_qualified = any(flags[start:end]) and load_lexicon().is_qualifier(words[end - 1])
+                is_qualified = any(flags[start:end]) and lexicon.is_qualifier(words[end - 1])
                 if not is_qualified and self.is_name(words[start:end]):
                     flags[end - 1] = True
         return [replace(token, is_noun=flag) for token, flag in zip(tokens, flags, strict=True)]

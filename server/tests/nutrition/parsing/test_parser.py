@@ -1,0 +1,173 @@
+import random
+
+import pytest
+
+from loadstar.foods.catalogue import get_food_by_name, load_catalogue
+from loadstar.nutrition.meals.schemas import MAX_ENTRY_COUNT, MealEntryData
+from loadstar.nutrition.parsing.lexicon import load_lexicon
+from loadstar.nutrition.parsing.parser import parse_text
+
+
+def parse_foods(text):
+    return [item.food for item in parse_text(text)]
+
+
+def get_foods(*names):
+    foods = [get_food_by_name(name) for name in names]
+    assert None not in foods
+    return foods
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_names"),
+    [
+        ("2 eggs, toast w butter and a large latte", ["egg", "toast", "butter", "latte"]),
+        ("200g chicken 150g rice", ["chicken", "rice"]),
+        ("chicken 200g rice 150g", ["chicken", "rice"]),
+        ("chicken rice broccoli", ["chicken", "rice", "broccoli"]),
+        ("two eggs a banana some toast", ["egg", "banana", "toast"]),
+        ("apple + banana\nmilk", ["apple", "banana", "milk"]),
+        ("a burger with fries", ["burger", "fries"]),
+        ("peanut butter on toast", ["peanut butter", "toast"]),
+        ("a cola and chicken sandwich", ["cola", "chicken sandwich"]),
+    ],
+)
+def test_separates_foods(text, expected_names):
+    assert parse_foods(text) == get_foods(*expected_names)
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "mac and cheese",
+        "mac & cheese",
+        "half and half",
+        "chocolate milk",
+        "a milky way",
+        "a ham and cheese sandwich",
+        "an egg, ham and cheese sandwich",
+        "a hamburger on a white bun",
+        "a burrito filled with beans, rice and cheese",
+        "a soft, white roll",
+    ],
+)
+def test_compound_is_one_food(text):
+    (food,) = parse_foods(text)
+
+    assert food is not None
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_names"),
+    [
+        ("coffee no sugar", ["coffee"]),
+        ("coffee without milk or sugar", ["coffee"]),
+        ("burger no cheese, fries", ["burger", "fries"]),
+        ("no breakfast just coffee", ["coffee"]),
+    ],
+)
+def test_omits_negated_food(text, expected_names):
+    assert parse_foods(text) == get_foods(*expected_names)
+
+
+def test_ignores_chatter():
+    text = "Um, so after the gym I treated myself to a lovely banana to keep me going!"
+
+    assert parse_foods(text) == get_foods("banana")
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_name"),
+    [("chiken brest", "chicken breast"), ("brocoli", "broccoli"), ("2 bannanas", "banana")],
+)
+def test_corrects_typo(text, expected_name):
+    assert parse_foods(text) == get_foods(expected_name)
+
+
+@pytest.mark.parametrize("name", ["fried egg", "boiled egg", "baked potato", "dry pasta"])
+def test_cooking_method_selects_the_food(name):
+    assert parse_foods(f"100g {name}") == get_foods(name)
+
+
+def test_item_keeps_its_source_text():
+    items = parse_text("I had 2 Eggs, then a large latte")
+
+    assert [item.entry.source_text for item in items] == ["2 Eggs", "a large latte"]
+
+
+def test_alternatives_have_the_typed_amount():
+    (item,) = parse_text("150g rice")
+
+    assert {alternative.entry.grams for alternative in item.alternatives} == {150}
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_name"),
+    [
+        ("2 eggs and zorblax", "zorblax"),
+        ("2 eggs zorblax", "zorblax"),
+        ("2 eggs and 200g of goo", "200g of goo"),
+        ("2 eggs and chicken zorblax", "chicken zorblax"),
+        ("2 eggs and a bar", "a bar"),
+    ],
+)
+def test_flags_unknown_food(text, expected_name):
+    _, item = parse_text(text)
+
+    assert (item.entry.name, item.food, item.entry.nutrients_per_100g) == (
+        expected_name,
+        None,
+        None,
+    )
+
+
+@pytest.mark.parametrize("text", ["hello there", "🍕", "寿司"])
+def test_text_without_a_food_is_one_unknown_item(text):
+    assert [(item.entry.name, item.food) for item in parse_text(text)] == [(text, None)]
+
+
+def test_blank_text_has_no_items():
+    assert parse_text(" \n") == []
+
+
+def test_foods_beyond_the_entry_limit_become_one_unknown_item():
+    items = parse_text("1 egg, " * 60 + "1 banana")
+
+    assert len(items) == MAX_ENTRY_COUNT
+    assert items[-1].food is None
+    assert items[-1].entry.name.endswith("1 banana")
+
+
+def test_any_text_gives_entries_that_sync_accepts():
+    generator = random.Random(6)
+    pools = [
+        [food.name for food in load_catalogue().values()],
+        load_lexicon().list_words(),
+        ["and", "with", "no", "a", "of", ",", ".", "in", "on", "filled with", "or", "half"],
+        [
+            "0",
+            "2",
+            "1/0",
+            "0/3",
+            "½",
+            "1,5",
+            "9" * 400,
+            "²",
+            "٣",
+            "\u0301",
+            "İ",
+            "ß",
+            "'",
+            "%",
+            "🍕",
+        ],
+    ]
+    for _ in range(400):
+        words = [generator.choice(generator.choice(pools)) for _ in range(generator.randint(1, 12))]
+        text = generator.choice([" ", " ", " ", ""]).join(words)
+
+        items = parse_text(text)
+
+        assert items, text
+        for item in items:
+            MealEntryData.model_validate(item.entry.model_dump())
