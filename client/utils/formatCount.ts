@@ -1,4 +1,9 @@
+/** "6,935". */
+export function formatInteger(value: number): string {
+  return value.toLocaleString('en-GB');
+}
+
 /** "1 set", "3 sets". `noun` must form its plural with "s". */
 export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+  return `${formatInteger(count)} ${noun}${count === 1 ? '' : 's'}`;
 }

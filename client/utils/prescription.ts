@@ -11,7 +11,10 @@ import { formatCount } from './formatCount';
 import { getWarmupSets, getWorkingSets } from './totals';
 import { formatWeight, formatWeightNumber } from './weight';
 
-type ExerciseLoad = Pick<ExerciseResponse, 'load_type' | 'implement_count' | 'is_unilateral'>;
+export type ExerciseLoad = Pick<
+  ExerciseResponse,
+  'load_type' | 'implement_count' | 'is_unilateral'
+>;
 
 /** A performed set, or a target converted by `getTargetValues`. */
 export type SetValues = PreviousSet & { is_failed_attempt?: boolean };

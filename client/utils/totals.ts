@@ -5,6 +5,8 @@ import type {
   SetKind,
 } from '@/api/generated';
 
+import { isOwnExerciseId } from './exerciseName';
+
 type WeightedSet = Pick<LoggedSetResponse, 'exercise_id' | 'kind' | 'kg' | 'reps'>;
 
 export function getWorkingSets<T extends { kind: SetKind }>(sets: readonly T[]): T[] {
@@ -22,6 +24,7 @@ export function countPlannedWorkingSets(exercises: readonly PlannedExercise[]): 
 }
 
 function calculateSetKg(set: WeightedSet, exercise: ExerciseResponse | undefined): number {
+  if (isOwnExerciseId(set.exercise_id)) return set.kg * set.reps;
   if (!exercise || exercise.load_type === 'assisted') return 0;
   const sideCount = exercise.is_unilateral ? 2 : 1;
   return set.kg * set.reps * exercise.implement_count * sideCount;

@@ -4,9 +4,12 @@ import { useCatalogue } from '@/api/exercises';
 import type { LoggedSetResponse } from '@/api/generated';
 import { useWeightUnit } from '@/api/profile';
 import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
+import { OwnExerciseThumbnail } from '@/components/exercises/OwnExerciseThumbnail';
 import { formatRir, getSetName } from '@/components/sets/setLabels';
 import { Card, Icon, Text } from '@/components/ui';
+import { getExerciseName } from '@/utils/exerciseName';
 import { formatCount } from '@/utils/formatCount';
+import { getLoggedExercise } from '@/utils/loggedExercise';
 import { formatSet } from '@/utils/prescription';
 import { calculateTotalKg, getWorkingSets } from '@/utils/totals';
 import { formatTotalWeight } from '@/utils/weight';
@@ -22,18 +25,21 @@ export function LoggedExerciseCard({ group, onSelectSet }: LoggedExerciseCardPro
   const catalogue = useCatalogue();
   const unit = useWeightUnit();
   const exercise = catalogue.get(group.exerciseId);
-  if (!exercise) return null;
-
+  const exerciseName = getExerciseName(catalogue, group.exerciseId);
   const workingSetCount = getWorkingSets(group.sets).length;
   const totalKg = calculateTotalKg(group.sets, catalogue);
 
   return (
     <Card padded={false} className="px-4 pb-1 pt-4">
       <View className="flex-row items-center gap-3 pb-3">
-        <ExerciseThumbnail muscle={exercise.primary_muscle} />
+        {exercise ? (
+          <ExerciseThumbnail muscle={exercise.primary_muscle} />
+        ) : (
+          <OwnExerciseThumbnail />
+        )}
         <View className="flex-1">
           <Text role="heading" variant="heading">
-            {exercise.name}
+            {exerciseName}
           </Text>
           <Text variant="caption" color="muted">
             {workingSetCount > 0 ? formatCount(workingSetCount, 'set') : 'Warm-up only'}
@@ -45,8 +51,8 @@ export function LoggedExerciseCard({ group, onSelectSet }: LoggedExerciseCardPro
         <LoggedSetRow
           key={set.id}
           set={set}
-          exerciseName={exercise.name}
-          result={formatSet(set, exercise, unit)}
+          exerciseName={exerciseName}
+          result={formatSet(set, getLoggedExercise(catalogue, set), unit)}
           onPress={() => onSelectSet(set)}
         />
       ))}

@@ -5,6 +5,7 @@ import { useCompleteOnboardingMutation } from '@/api/onboarding';
 import { Banner, Button, Screen, type ScreenScrollRef } from '@/components/ui';
 import { useBackHandler } from '@/hooks/useBackHandler';
 
+import { ImportOffer } from './ImportOffer';
 import { StepContent } from './StepContent';
 import { StepHeader } from './StepHeader';
 import { STEPS } from './steps';
@@ -92,10 +93,13 @@ function OnboardingSteps({ initialDraft, saveDraft }: OnboardingStepsProps) {
       <StepContent
         key={stepIndex}
         title="Your first week"
-        description="Weights are a careful first guess. They adjust as soon as you log a set."
+        description="New lifts start at a careful guess. They adjust as soon as you log a set."
       >
         {request ? (
-          <WeekPreview request={request} />
+          <>
+            <ImportOffer unit={request.weight_unit} />
+            <WeekPreview request={request} />
+          </>
         ) : (
           <Banner
             tone="warning"

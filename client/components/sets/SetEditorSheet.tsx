@@ -3,13 +3,14 @@ import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import { useCatalogue } from '@/api/exercises';
-import type { ExerciseResponse, LoggedSetResponse } from '@/api/generated';
+import type { LoggedSetResponse } from '@/api/generated';
 import { usePlanQuery } from '@/api/plan';
 import { useWeightUnit } from '@/api/profile';
 import { Banner, Button, Chip, FieldError, Sheet } from '@/components/ui';
 import { useAccount } from '@/context/AccountContext';
 import { useToast } from '@/context/ToastContext';
 import { getDefaultLoadScale } from '@/utils/loadScale';
+import { getLoggedExercise, type LoggedExercise } from '@/utils/loggedExercise';
 import { formatSet, getTargetValues } from '@/utils/prescription';
 import {
   getSetInput,
@@ -39,16 +40,17 @@ export function SetEditorSheet({ set, error, onClose }: SetEditorSheetProps) {
   const [shownSet, setShownSet] = useState(set);
   if (set && set !== shownSet) setShownSet(set);
 
-  const exercise = shownSet && catalogue.get(shownSet.exercise_id);
-  if (!shownSet || !exercise) return null;
+  if (!shownSet) return null;
+  const exercise = getLoggedExercise(catalogue, shownSet);
   const target = formatSet(getTargetValues(shownSet), exercise, unit);
+  const targetLabel = shownSet.source === 'import' ? 'imported as' : 'target';
 
   return (
     <Sheet
       visible={set !== null}
       onClose={onClose}
       title={exercise.name}
-      subtitle={`${getSetName(shownSet)} · target ${target}`}
+      subtitle={`${getSetName(shownSet)} · ${targetLabel} ${target}`}
     >
       {error ? <Banner tone="danger" message={error} /> : null}
       <SetForm key={shownSet.id} set={shownSet} exercise={exercise} onDone={onClose} />
@@ -58,7 +60,7 @@ export function SetEditorSheet({ set, error, onClose }: SetEditorSheetProps) {
 
 interface SetFormProps {
   set: LoggedSetResponse;
-  exercise: ExerciseResponse;
+  exercise: LoggedExercise;
   onDone: () => void;
 }
 

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import type { ExerciseResponse, SetKind, WeightUnit } from '@/api/generated';
+import type { SetKind, WeightUnit } from '@/api/generated';
 import { Chip, Stepper, Text } from '@/components/ui';
 import { getAdjacentKg, type LoadScale } from '@/utils/loadScale';
-import { hasWeight } from '@/utils/prescription';
+import { hasWeight, type ExerciseLoad } from '@/utils/prescription';
 import {
   getFieldMessage,
   listInvalidFields,
@@ -27,7 +27,7 @@ const DURATION_FIELD = {
 } as const;
 
 interface SetFieldsProps {
-  exercise: ExerciseResponse;
+  exercise: ExerciseLoad;
   kind: SetKind;
   scale: LoadScale;
   unit: WeightUnit;

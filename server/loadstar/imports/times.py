@@ -10,6 +10,7 @@ from functools import lru_cache
 import dateparser
 
 from loadstar.imports.errors import FileError, quote_value
+from loadstar.imports.text import clean_text
 
 MONTH_LANGUAGES = ["en", "fr", "es", "pt", "de", "it", "tr", "nl", "pl", "ru"]
 # Bounds the slow look-ups in a file whose date column holds other text.
@@ -35,7 +36,9 @@ class _Parts:
 
 def parse_times(texts: Collection[str], today: dt.date) -> dict[str, dt.datetime]:
     """Map each readable text to its naive time. Raises FileError if the order is uncertain."""
-    parts_by_text = {text: _split_text(text) for text in texts if len(text) <= MAX_TEXT_LENGTH}
+    parts_by_text = {
+        text: _split_text(clean_text(text)) for text in texts if len(text) <= MAX_TEXT_LENGTH
+    }
     word_counts = Counter(word for parts in parts_by_text.values() for word in parts.words)
     months = {word: _find_month(word) for word, _ in word_counts.most_common(MAX_MONTH_WORD_COUNT)}
 

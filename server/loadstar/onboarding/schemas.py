@@ -7,7 +7,8 @@ from pydantic import Field
 from loadstar.core.schemas import RequestSchema, ResponseSchema
 from loadstar.exercises.schemas import CatalogueExerciseId
 from loadstar.exercises.types import Experience
-from loadstar.profiles.models import Allergen, DietType, HeightUnit, Sex
+from loadstar.profiles.models import DietType, HeightUnit, Sex
+from loadstar.profiles.schemas import Allergies, BirthYear, HeightCm
 from loadstar.training.engine.operations import (
     EquipmentList,
     MaxDumbbellKg,
@@ -22,8 +23,8 @@ MAX_DISLIKE_COUNT = 30
 
 class OnboardingRequest(RequestSchema):
     sex: Sex
-    birth_year: Annotated[int, Field(ge=1900, description="The user must be at least 13.")]
-    height_cm: Annotated[float, Field(ge=100, le=250)]
+    birth_year: BirthYear
+    height_cm: HeightCm
     bodyweight_kg: Annotated[float, Field(ge=30, le=300)]
     height_unit: HeightUnit
     weight_unit: WeightUnit
@@ -33,7 +34,7 @@ class OnboardingRequest(RequestSchema):
     equipment: Annotated[EquipmentList, Field(description="Empty means bodyweight only.")]
     max_dumbbell_kg: MaxDumbbellKg | None
     diet_type: DietType
-    allergies: Annotated[list[Allergen], Field(max_length=len(Allergen))]
+    allergies: Allergies
     disliked_exercise_ids: Annotated[list[CatalogueExerciseId], Field(max_length=MAX_DISLIKE_COUNT)]
 
 

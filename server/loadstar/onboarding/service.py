@@ -7,14 +7,14 @@ from sqlalchemy.orm import Session
 
 from loadstar.accounts.models import User
 from loadstar.accounts.service import get_local_date, lock_user
-from loadstar.core.errors import ConflictError, InvalidInputError
+from loadstar.core.errors import ConflictError
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.jobs.runner import schedule_jobs
 from loadstar.memory.plan_memory import PlanMemory
 from loadstar.memory.service import add_dislike
 from loadstar.onboarding.schemas import OnboardingRequest, WeekPreviewResponse
 from loadstar.profiles.models import Profile
-from loadstar.profiles.service import build_training_profile
+from loadstar.profiles.service import build_training_profile, validate_birth_year
 from loadstar.training.engine.coverage import describe_equipment_gaps
 from loadstar.training.engine.generation import generate_template
 from loadstar.training.engine.loads import get_default_bar_kg
@@ -23,8 +23,6 @@ from loadstar.training.engine.state import PlanState
 from loadstar.training.plans.loading import load_histories
 from loadstar.training.plans.schemas import SessionContent
 from loadstar.training.plans.service import start_program
-
-MIN_AGE = 13
 
 
 def preview_first_week(
@@ -65,9 +63,7 @@ def complete_onboarding(
 
 
 def _build_profile(user: User, request: OnboardingRequest, now: datetime) -> Profile:
-    if now.year - request.birth_year < MIN_AGE:
-        message = f"Loadstar is for ages {MIN_AGE} and up."
-        raise InvalidInputError(message, field_errors={"birth_year": message})
+    validate_birth_year(request.birth_year, now.date())
     return Profile(
         user_id=user.id,
         sex=request.sex,

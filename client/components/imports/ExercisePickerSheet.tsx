@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { useCatalogue } from '@/api/exercises';
+import type { ExerciseResponse, ImportedName } from '@/api/generated';
+import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
+import { OwnExerciseThumbnail } from '@/components/exercises/OwnExerciseThumbnail';
+import { searchExercises } from '@/components/onboarding/exerciseSearch';
+import { OptionCard, Sheet, Text, TextField } from '@/components/ui';
+import { MUSCLE_LABELS } from '@/constants/labels';
+import { zEquipment } from '@/api/generated/zod.gen';
+
+interface ExercisePickerSheetProps {
+  /** The sheet is open while this is not null. */
+  item: ImportedName | null;
+  getExercise: (item: ImportedName) => ExerciseResponse | undefined;
+  onSelect: (item: ImportedName, exerciseId: string | null) => void;
+  onClose: () => void;
+}
+
+export function ExercisePickerSheet(props: ExercisePickerSheetProps) {
+  const { item, getExercise, onSelect, onClose } = props;
+  // The last name stays on screen while the sheet animates out.
+  const [shownItem, setShownItem] = useState(item);
+  if (item && item !== shownItem) setShownItem(item);
+  if (!shownItem) return null;
+
+  return (
+    <Sheet visible={item !== null} title="Import as" subtitle={shownItem.name} onClose={onClose}>
+      <ExerciseOptions
+        key={shownItem.name}
+        item={shownItem}
+        selectedId={getExercise(shownItem)?.id}
+        onSelect={(exerciseId) => onSelect(shownItem, exerciseId)}
+      />
+    </Sheet>
+  );
+}
+
+interface ExerciseOptionsProps {
+  item: ImportedName;
+  selectedId: string | undefined;
+  onSelect: (exerciseId: string | null) => void;
+}
+
+function ExerciseOptions({ item, selectedId, onSelect }: ExerciseOptionsProps) {
+  const catalogue = useCatalogue();
+  const [query, setQuery] = useState('');
+  const isSearching = query.trim() !== '';
+  // Timed sets fit only a hold, and counted sets only the other exercises.
+  const candidates = [...catalogue.values()].filter(
+    (exercise) => (exercise.load_type === 'hold') === item.is_timed,
+  );
+  const suggestedIds = new Set([...item.suggested_exercise_ids, selectedId]);
+  const options = isSearching
+    ? searchExercises(candidates, query, zEquipment.options)
+    : [...suggestedIds].flatMap((id) => catalogue.get(id ?? '') ?? []);
+
+  return (
+    <>
+      <TextField
+        label="Search exercises"
+        icon="search"
+        placeholder={item.is_timed ? 'Plank, wall sit…' : 'Row, curl, squat…'}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        value={query}
+        onChangeText={setQuery}
+      />
+      <View role="radiogroup" aria-label="Exercise" className="gap-2">
+        {options.map(({ id, name, primary_muscle }) => (
+          <OptionCard
+            key={id}
+            title={name}
+            description={MUSCLE_LABELS[primary_muscle]}
+            leading={<ExerciseThumbnail muscle={primary_muscle} size={40} />}
+            selected={id === selectedId}
+            onPress={() => onSelect(id)}
+          />
+        ))}
+        {isSearching && options.length === 0 && (
+          <Text color="muted">No exercise by that name. Try one word, or keep it as your own.</Text>
+        )}
+        <OptionCard
+          title="Keep as my own"
+          description="In your history, but not in your plan"
+          leading={<OwnExerciseThumbnail size={40} />}
+          selected={selectedId === undefined}
+          onPress={() => onSelect(null)}
+        />
+      </View>
+    </>
+  );
+}

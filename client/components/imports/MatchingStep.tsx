@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { SectionList, View } from 'react-native';
+
+import { useCatalogue } from '@/api/exercises';
+import type { ImportedName } from '@/api/generated';
+import type { Choices } from '@/api/imports';
+import { Button, Text } from '@/components/ui';
+import { formatCount } from '@/utils/formatCount';
+
+import { ExercisePickerSheet } from './ExercisePickerSheet';
+import { MatchCard } from './MatchCard';
+import { StepScreen } from './StepScreen';
+import type { Draft } from './useImportFlow';
+
+interface MatchingStepProps {
+  draft: Draft;
+  error: string | undefined;
+  onChange: (choices: Choices) => void;
+  onImport: () => void;
+  onBack: () => void;
+}
+
+export function MatchingStep({ draft, error, onChange, onImport, onBack }: MatchingStepProps) {
+  const catalogue = useCatalogue();
+  const [editedName, setEditedName] = useState<ImportedName | null>(null);
+  const { preview, choices } = draft;
+  const sections = [
+    {
+      title: 'To check',
+      description:
+        'Match only the same lift, or keep it as your own. Every set is imported either way, and we’ll remember.',
+      data: preview.names.filter((item) => item.exercise_id === null),
+    },
+    {
+      title: 'Matched',
+      description: 'Tap one to change it.',
+      data: preview.names.filter((item) => item.exercise_id !== null),
+    },
+  ].filter(({ data }) => data.length > 0);
+
+  /** Undefined for an own exercise. */
+  function getExercise({ name, exercise_id }: ImportedName) {
+    return catalogue.get((choices.has(name) ? choices.get(name) : exercise_id) ?? '');
+  }
+
+  function selectExercise({ name }: ImportedName, exerciseId: string | null) {
+    onChange(new Map(choices).set(name, exerciseId));
+    setEditedName(null);
+  }
+
+  return (
+    <StepScreen
+      title="Match exercises"
+      subtitle="Most used first"
+      scroll={false}
+      error={error}
+      footer={
+        <Button label={`Import ${formatCount(preview.set_count, 'set')}`} onPress={onImport} />
+      }
+      onBack={onBack}
+    >
+      <SectionList
+        sections={sections}
+        keyExtractor={({ name }) => name}
+        stickySectionHeadersEnabled={false}
+        contentContainerClassName="gap-2 px-4 pb-4"
+        renderSectionHeader={({ section }) => (
+          <View className="px-1 pb-1">
+            <Text role="heading" variant="heading">
+              {section.title} · {section.data.length}
+            </Text>
+            <Text variant="caption" color="muted">
+              {section.description}
+            </Text>
+          </View>
+        )}
+        renderItem={({ item }) => (
+          <MatchCard
+            item={item}
+            exercise={getExercise(item)}
+            suggestions={item.suggested_exercise_ids.flatMap((id) => catalogue.get(id) ?? [])}
+            onSelect={(exerciseId) => selectExercise(item, exerciseId)}
+            onOpenPicker={() => setEditedName(item)}
+          />
+        )}
+      />
+      <ExercisePickerSheet
+        item={editedName}
+        getExercise={getExercise}
+        onSelect={selectExercise}
+        onClose={() => setEditedName(null)}
+      />
+    </StepScreen>
+  );
+}

@@ -1,0 +1,126 @@
+import type { ImportPreviewResponse } from '@/api/generated';
+import { Button, EmptyState, ListGroup, ListRow } from '@/components/ui';
+import { formatCount } from '@/utils/formatCount';
+
+import { SOURCE_LABELS } from './importText';
+import { ImportTotals } from './ImportTotals';
+import { StepScreen } from './StepScreen';
+import type { Draft, DraftStep } from './useImportFlow';
+
+interface PreviewStepProps {
+  draft: Draft;
+  error: string | undefined;
+  onOpenStep: (step: DraftStep) => void;
+  onImport: () => void;
+  onBack: () => void;
+}
+
+export function PreviewStep({ draft, error, onOpenStep, onImport, onBack }: PreviewStepProps) {
+  const { preview } = draft;
+  const unknownCount = preview.names.filter((name) => name.exercise_id === null).length;
+
+  function renderFooter() {
+    if (preview.set_count === 0) return <Button label="Choose another file" onPress={onBack} />;
+    if (unknownCount === 0) {
+      return (
+        <Button label={`Import ${formatCount(preview.set_count, 'set')}`} onPress={onImport} />
+      );
+    }
+    return (
+      <Button
+        label={`Match ${formatCount(unknownCount, 'exercise')}`}
+        trailingIcon="arrow-forward"
+        onPress={() => onOpenStep('matching')}
+      />
+    );
+  }
+
+  return (
+    <StepScreen
+      title={`From ${SOURCE_LABELS[preview.source]}`}
+      subtitle={draft.document.name}
+      error={error}
+      footer={renderFooter()}
+      onBack={onBack}
+    >
+      {preview.set_count > 0 ? (
+        <ImportTotals totals={preview} />
+      ) : (
+        <EmptyState
+          icon="checkmark-done"
+          title="Nothing new here"
+          message="Every set we can read in this file is already in your history."
+        />
+      )}
+      {(preview.names.length > 0 || preview.unit_example) && (
+        <ListGroup>
+          {preview.names.length > 0 && (
+            <ListRow
+              icon="barbell-outline"
+              title={formatCount(preview.names.length, 'exercise')}
+              subtitle={
+                unknownCount > 0
+                  ? `${preview.names.length - unknownCount} matched, ${unknownCount} to check`
+                  : 'All matched'
+              }
+              onPress={() => onOpenStep('matching')}
+            />
+          )}
+          {preview.unit_example && (
+            <ListRow
+              icon="scale-outline"
+              title="Unit"
+              value={draft.unit}
+              onPress={() => onOpenStep('unit')}
+            />
+          )}
+        </ListGroup>
+      )}
+      <LeftOutGroup preview={preview} onOpenRejectedRows={() => onOpenStep('rejectedRows')} />
+    </StepScreen>
+  );
+}
+
+interface LeftOutGroupProps {
+  preview: ImportPreviewResponse;
+  onOpenRejectedRows: () => void;
+}
+
+function LeftOutGroup({ preview, onOpenRejectedRows }: LeftOutGroupProps) {
+  const rows = [
+    {
+      count: preview.rejected_count,
+      noun: 'rejected row',
+      icon: 'alert-circle-outline' as const,
+      subtitle: 'See each line and why',
+      onPress: onOpenRejectedRows,
+    },
+    {
+      count: preview.duplicate_count,
+      noun: 'duplicate',
+      icon: 'copy-outline' as const,
+      subtitle: 'Already in your history',
+    },
+    {
+      count: preview.distance_row_count,
+      noun: 'distance row',
+      icon: 'walk-outline' as const,
+      subtitle: 'Runs, rides and carries have no reps',
+    },
+    {
+      count: preview.empty_row_count,
+      noun: 'empty set',
+      icon: 'remove-circle-outline' as const,
+      subtitle: 'No reps and no time',
+    },
+  ].filter(({ count }) => count > 0);
+
+  if (rows.length === 0) return null;
+  return (
+    <ListGroup title="Left out">
+      {rows.map(({ count, noun, ...row }) => (
+        <ListRow key={noun} title={formatCount(count, noun)} {...row} />
+      ))}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ImportPreviewResponse, ImportResponse, ImportSource } from '@/api/generated';
+import { formatDate } from '@/utils/dates';
+import { formatCount } from '@/utils/formatCount';
+
+export const SOURCE_LABELS: Record<ImportSource, string> = {
+  strong: 'Strong',
+  hevy: 'Hevy',
+  loadstar: 'Loadstar',
+};
+
+export function formatFullDate(date: string): string {
+  return formatDate(date, 'd MMM yyyy');
+}
+
+export function formatDateRange(range: Pick<ImportResponse, 'first_date' | 'last_date'>): string {
+  const dates = new Set([range.first_date, range.last_date]);
+  return [...dates].map(formatFullDate).join(' – ');
+}
+
+export function formatImportSize(
+  item: Pick<ImportPreviewResponse, 'workout_count' | 'set_count'>,
+): string {
+  return `${formatCount(item.workout_count, 'workout')} · ${formatCount(item.set_count, 'set')}`;
+}
