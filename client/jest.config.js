@@ -2,13 +2,16 @@ const expoPreset = require('jest-expo/jest-preset');
 
 const sharedConfig = {
   resolver: 'react-native-worklets/jest/resolver',
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/emptyModule.ts',
     '^@/(.*)$': '<rootDir>/$1',
   },
-  transformIgnorePatterns: expoPreset.transformIgnorePatterns,
+  // Skia ships ES modules. A test that calls its API also selects its `jestEnv` in a docblock.
+  transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(@shopify/react-native-skia|'),
+  ),
 };
 
 module.exports = {

@@ -1,10 +1,12 @@
-/** Renders the app icons and muscle masks into client/assets. Run by `npm run generate:images`. */
+/** Writes the app icons, muscle masks and body figures to client/assets: `npm run generate:images`. */
+import fs from 'node:fs';
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
 import { findChromium } from '../../e2e/findChromium';
 import { APP_ICONS } from './appIcons';
+import { BODY_FIGURES } from './bodyFigures';
 import { MUSCLE_MASKS } from './muscleMasks';
 
 async function renderImages(): Promise<void> {
@@ -21,4 +23,8 @@ async function renderImages(): Promise<void> {
   }
 }
 
+fs.writeFileSync(
+  'client/assets/muscles/figures.json',
+  `${JSON.stringify(BODY_FIGURES, null, 2)}\n`,
+);
 void renderImages();

@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 import './preview.css';
 
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerRootComponent } from 'expo';
 
 import { createAppRoot } from '@/createAppRoot';
@@ -19,6 +20,12 @@ async function signInAndReload(email: string): Promise<void> {
   location.replace(location.pathname);
 }
 
+/** Skia reads CanvasKit when a route first imports it, which happens in the first render. */
+async function startApp(): Promise<void> {
+  await LoadSkiaWeb({ locateFile: (fileName) => `/${fileName}` });
+  registerRootComponent(createAppRoot(createServices(createBrowserAdapters())));
+}
+
 const loginEmail = new URLSearchParams(location.search).get('login');
 
 if (loginEmail) {
@@ -28,5 +35,7 @@ if (loginEmail) {
 } else if (window.innerWidth > MAX_PHONE_WIDTH) {
   registerRootComponent(Workbench);
 } else {
-  registerRootComponent(createAppRoot(createServices(createBrowserAdapters())));
+  startApp().catch((error) => {
+    document.body.textContent = `Starting the app failed: ${error}`;
+  });
 }

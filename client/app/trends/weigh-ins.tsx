@@ -1,0 +1,1 @@
+export { WeighInsScreen as default } from '@/components/weighIns/WeighInsScreen';

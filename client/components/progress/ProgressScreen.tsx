@@ -1,0 +1,90 @@
+import { router, useIsFocused, useScrollToTop } from 'expo-router';
+import { useRef } from 'react';
+import { View } from 'react-native';
+
+import { getErrorMessage } from '@/api/errors';
+import { useProgressQuery } from '@/api/progress';
+import { PhaseCard } from '@/components/phases/PhaseCard';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import {
+  Card,
+  ErrorState,
+  ListGroup,
+  ListRow,
+  Screen,
+  ScreenHeader,
+  Skeleton,
+  type ScreenScrollRef,
+} from '@/components/ui';
+import { WeighInButton } from '@/components/weighIns/WeighInButton';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+
+import { BodyweightCard } from './BodyweightCard';
+import { RecordsCard } from './RecordsCard';
+import { RecoveryCard } from './RecoveryCard';
+import { StrengthCard } from './StrengthCard';
+import { VolumeCard } from './VolumeCard';
+
+export function ProgressScreen() {
+  const { data: progress, error, isFetching, refetch } = useProgressQuery(useIsFocused());
+  const refreshControl = usePullToRefresh(refetch);
+  const scrollRef = useRef<ScreenScrollRef>(null);
+  useScrollToTop(scrollRef);
+
+  return (
+    <Screen
+      hasTabBar
+      scrollRef={scrollRef}
+      refreshControl={refreshControl}
+      header={<ScreenHeader title="Progress" actions={<WeighInButton />} />}
+    >
+      <SyncBanner />
+      {progress && (
+        <>
+          <VolumeCard progress={progress} />
+          <BodyweightCard progress={progress} />
+          <PhaseCard />
+          <StrengthCard progress={progress} />
+          <RecoveryCard progress={progress} />
+          <RecordsCard liftBests={progress.lift_bests} />
+        </>
+      )}
+      {!progress && error && (
+        <ErrorState
+          message={getErrorMessage(error)}
+          retrying={isFetching}
+          onRetry={() => void refetch()}
+        />
+      )}
+      {!progress && !error && <ProgressSkeleton />}
+      <ListGroup>
+        <ListRow
+          icon="time"
+          title="Workout history"
+          subtitle="Every session, walk and run"
+          onPress={() => router.push('/history')}
+        />
+      </ListGroup>
+    </Screen>
+  );
+}
+
+function ProgressSkeleton() {
+  return (
+    <View accessible aria-busy aria-label="Loading your progress" className="gap-3">
+      <Card className="gap-4">
+        <Skeleton className="h-5 w-2/5" />
+        <View className="flex-row justify-around">
+          <Skeleton className="h-60 w-24" radius={48} />
+          <Skeleton className="h-60 w-24" radius={48} />
+        </View>
+        <Skeleton className="h-7 w-4/5" />
+      </Card>
+      <Card className="gap-3">
+        <Skeleton className="h-5 w-1/3" />
+        <Skeleton className="h-8 w-2/5" />
+        <Skeleton className="h-32" />
+      </Card>
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+
+import type { WeightUnit } from '@/api/generated';
+import { useWeightUnit } from '@/api/profile';
+import { OutboxStatusLabel } from '@/components/history/UnsyncedLabel';
+import { Card, Icon, Text } from '@/components/ui';
+import { useToday } from '@/hooks/useToday';
+import { useOutboxItems } from '@/sync/useOutboxState';
+import { formatRelativeDate } from '@/utils/dates';
+import { convertFromKg, formatWeight } from '@/utils/weight';
+
+import type { WeighInEntry } from './weighInSections';
+
+export function WeighInRow({ entry, onPress }: { entry: WeighInEntry; onPress: () => void }) {
+  const { weighIn, isCounted, changeKg } = entry;
+  const unit = useWeightUnit();
+  const today = useToday();
+  const items = useOutboxItems().filter(({ id }) => id === weighIn.id);
+  const notes = [
+    weighIn.source === 'health' && 'From your health app',
+    !isCounted && 'Another one counts for this day',
+  ].filter(Boolean);
+
+  return (
+    <Card
+      padded={false}
+      onPress={onPress}
+      className="min-h-14 flex-row items-center gap-3 py-2 pl-4 pr-3"
+    >
+      <View className="flex-1">
+        <Text variant="bodyStrong">{formatRelativeDate(weighIn.date, today)}</Text>
+        {notes.length > 0 && (
+          <Text variant="caption" color="muted">
+            {notes.join(' · ')}
+          </Text>
+        )}
+        <OutboxStatusLabel items={items} />
+      </View>
+      {changeKg !== null && (
+        <Text tabular variant="caption" color="muted">
+          {formatChange(changeKg, unit)}
+        </Text>
+      )}
+      <Text variant="heading" color={isCounted ? 'text' : 'muted'} className="min-w-16 text-right">
+        {formatWeight(weighIn.kg, unit)}
+      </Text>
+      <Icon name="chevron-forward" size={18} color="muted" />
+    </Card>
+  );
+}
+
+/** "+0.3", "−0.4" or "0.0" */
+function formatChange(changeKg: number, unit: WeightUnit): string {
+  const amount = Math.abs(convertFromKg(changeKg, unit)).toFixed(1);
+  if (Number(amount) === 0) return amount;
+  return `${changeKg > 0 ? '+' : '−'}${amount}`;
+}

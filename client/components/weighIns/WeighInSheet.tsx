@@ -1,0 +1,128 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { getErrorMessage } from '@/api/errors';
+import type { WeighInResponse } from '@/api/generated';
+import { useProfileQuery, useWeightUnit } from '@/api/profile';
+import { createWeighIn, selectDailyWeighIns, useWeighInsQuery } from '@/api/weighIns';
+import { BODYWEIGHT_KG_RANGE, describeWeightRange } from '@/components/profile/limits';
+import { Banner, Button, FieldError, IconButton, Sheet } from '@/components/ui';
+import { useAccount } from '@/context/AccountContext';
+import { useServices } from '@/context/ServicesContext';
+import { useToast } from '@/context/ToastContext';
+import { useToday } from '@/hooks/useToday';
+import { useOutboxItems } from '@/sync/useOutboxState';
+import { formatWeight, getDisplayWeight, resolveEditedKg } from '@/utils/weight';
+
+import { BodyweightInput } from './BodyweightInput';
+import { DayChoice } from './DayChoice';
+
+interface WeighInSheetProps {
+  visible: boolean;
+  /** The weigh-in to edit. Without it, the sheet adds one. */
+  weighIn?: WeighInResponse;
+  onClose: () => void;
+}
+
+/** Adds, edits or deletes a weigh-in through the outbox, so it works offline. */
+export function WeighInSheet({ visible, weighIn, onClose }: WeighInSheetProps) {
+  return (
+    <Sheet visible={visible} onClose={onClose} title={weighIn ? 'Edit weigh-in' : 'Weigh in'}>
+      <WeighInForm key={weighIn?.id} weighIn={weighIn} onDone={onClose} />
+    </Sheet>
+  );
+}
+
+function WeighInForm({ weighIn, onDone }: { weighIn?: WeighInResponse; onDone: () => void }) {
+  const { outbox } = useAccount();
+  const { clock, haptics } = useServices();
+  const showToast = useToast();
+  const unit = useWeightUnit();
+  const today = useToday();
+  const previousKg = usePreviousKg();
+  const problem = useOutboxItems().find(({ id }) => id === weighIn?.id)?.problem;
+
+  const [weight, setWeight] = useState(weighIn ? getDisplayWeight(weighIn.kg, unit) : null);
+  const [date, setDate] = useState(weighIn?.date ?? today);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [isWriting, setIsWriting] = useState(false);
+  const [writeError, setWriteError] = useState<string>();
+
+  const kg = resolveEditedKg(weight ?? 0, unit, weighIn?.kg ?? previousKg);
+  const isValid = kg >= BODYWEIGHT_KG_RANGE.min && kg <= BODYWEIGHT_KG_RANGE.max;
+
+  /** After a success `isWriting` stays true, so a tap on the closing sheet writes nothing. */
+  async function submitWrite(write: () => Promise<void>) {
+    if (isWriting) return;
+    setIsWriting(true);
+    try {
+      await write();
+      onDone();
+    } catch (error) {
+      setWriteError(getErrorMessage(error));
+      setIsWriting(false);
+    }
+  }
+
+  async function saveWeighIn() {
+    await outbox.saveWeighIn(
+      weighIn
+        ? { ...weighIn, kg, date, source: 'manual' }
+        : createWeighIn({ kg, date }, clock.now()),
+    );
+    haptics.play('success');
+    showToast({ message: `Saved ${formatWeight(kg, unit)}` });
+  }
+
+  function submitForm() {
+    setIsSubmitted(true);
+    if (isValid) void submitWrite(saveWeighIn);
+  }
+
+  async function deleteWeighIn(deleted: WeighInResponse) {
+    function restoreWeighIn() {
+      outbox.saveWeighIn(deleted).catch((error) => {
+        showToast({ type: 'error', message: getErrorMessage(error) });
+      });
+    }
+    await outbox.deleteWeighIn(deleted);
+    showToast({ message: 'Weigh-in deleted', action: { label: 'Undo', onPress: restoreWeighIn } });
+  }
+
+  return (
+    <View className="gap-2 pb-2">
+      {problem && <Banner tone="danger" message={problem.message} />}
+      <BodyweightInput
+        value={weight}
+        previousValue={getDisplayWeight(previousKg, unit)}
+        unit={unit}
+        error={isSubmitted && !isValid ? describeWeightRange(BODYWEIGHT_KG_RANGE, unit) : undefined}
+        autoFocus={!weighIn}
+        onChange={setWeight}
+        onSubmit={submitForm}
+      />
+      <DayChoice date={date} onChange={setDate} />
+      <FieldError message={writeError} />
+      <View className="flex-row items-center gap-2">
+        {weighIn && (
+          <IconButton
+            icon="trash-outline"
+            label="Delete weigh-in"
+            shape="square"
+            color="danger"
+            className="min-h-[52px] min-w-[52px]"
+            onPress={() => void submitWrite(() => deleteWeighIn(weighIn))}
+          />
+        )}
+        <Button label="Save" className="flex-1" loading={isWriting} onPress={submitForm} />
+      </View>
+    </View>
+  );
+}
+
+/** The latest weigh-in that counts, or else the profile's bodyweight. */
+function usePreviousKg(): number {
+  const [latest] = selectDailyWeighIns(useWeighInsQuery().data ?? []);
+  const profile = useProfileQuery().data;
+  return latest?.kg ?? profile?.bodyweight_kg ?? BODYWEIGHT_KG_RANGE.min;
+}
