@@ -4,6 +4,7 @@ import type { Server } from '../support/Server';
 import { AdjustSheet } from './AdjustSheet';
 import { CoachPage } from './CoachPage';
 import { HistoryPage } from './HistoryPage';
+import { ImportPage } from './ImportPage';
 import { LifeModePage } from './LifeModePage';
 import { OnboardingPage } from './OnboardingPage';
 import { PlanPage } from './PlanPage';
@@ -18,6 +19,7 @@ export class App extends Region {
   readonly adjust = new AdjustSheet(this.root);
   readonly coach = new CoachPage(this.root);
   readonly history = new HistoryPage(this.root);
+  readonly imports = new ImportPage(this.root);
   readonly lifeMode = new LifeModePage(this.root);
   readonly onboarding = new OnboardingPage(this.root);
   readonly plan = new PlanPage(this.root);

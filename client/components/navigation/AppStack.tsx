@@ -32,9 +32,11 @@ export function AppStack({ area }: AppStackProps) {
         <Stack.Screen name="memory" />
         <Stack.Screen name="phase" />
         <Stack.Screen name="trends" />
-        <Stack.Screen name="import" />
         <Stack.Screen name="settings" />
         <Stack.Screen name="sync" />
+      </Stack.Protected>
+      <Stack.Protected guard={area !== 'signIn'}>
+        <Stack.Screen name="import" />
       </Stack.Protected>
     </Stack>
   );

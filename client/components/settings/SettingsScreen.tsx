@@ -85,6 +85,14 @@ export function SettingsScreen({ profile }: { profile: ProfileResponse }) {
           onChange={setPreference}
         />
       </ListGroup>
+      <ListGroup title="Your data">
+        <ListRow
+          icon="download-outline"
+          title="Import workouts"
+          subtitle="From Strong or Hevy"
+          onPress={() => router.push('/import')}
+        />
+      </ListGroup>
       <AccountGroup />
       <View className="items-center gap-1 pt-3">
         <Logo size={32} />
