@@ -5,6 +5,7 @@ import {
   createProposal,
   getPlan,
   getProfile,
+  getRecentMeals,
   listMemory,
   reportInjury,
   listCoachMessages,
@@ -16,12 +17,15 @@ import {
   type CardioSessionResponse,
   type LoggedSetData,
   type LoggedSetResponse,
+  type MealData,
+  type MealResponse,
   type MemoryItemResponse,
   type MessageResponse,
   type ProfileResponse,
   type ProposalRequest,
   type SessionResponse,
   type StartLifeMode,
+  type SyncRequest,
   type TokenResponse,
 } from '../../client/api/generated';
 import { createClient, type Client } from '../../client/api/generated/client';
@@ -65,13 +69,14 @@ export class User {
   async updateSet(set: LoggedSetResponse, changes: Partial<LoggedSetData>): Promise<void> {
     const { id, revision, ...values } = set;
     const data = { ...values, is_deleted: false, ...changes };
+    await this.syncItem({ entity: 'logged_set', id, sequence: 1, base_revision: revision, data });
+  }
+
+  private async syncItem(item: SyncRequest['items'][number]): Promise<void> {
     const { data: response } = await syncItems({
       client: this.client,
       throwOnError: true,
-      body: {
-        device_id: randomUUID(),
-        items: [{ entity: 'logged_set', id, sequence: 1, base_revision: revision, data }],
-      },
+      body: { device_id: randomUUID(), items: [item] },
     });
     const [result] = response.results;
     if (result?.status !== 'applied') throw new Error(`Sync returned ${JSON.stringify(result)}.`);
@@ -100,6 +105,27 @@ export class User {
   /** This week's walks and runs. */
   async listCardioSessions(): Promise<CardioSessionResponse[]> {
     return (await getPlan({ client: this.client, throwOnError: true })).data.cardio_sessions;
+  }
+
+  /** The recent meals and the drafts, oldest first. */
+  async listMeals(): Promise<MealResponse[]> {
+    return (await getRecentMeals({ client: this.client, throwOnError: true })).data.meals;
+  }
+
+  /** Logs a text meal at `time` as another device would. The server parses `text`. */
+  async logMeal(text: string, time: Date, changes: Partial<MealData> = {}): Promise<void> {
+    const data: MealData = {
+      date: time.toISOString().slice(0, 10),
+      logged_at: time.toISOString(),
+      method: 'text',
+      status: 'saved',
+      text,
+      is_parse_pending: true,
+      entries: [],
+      is_deleted: false,
+      ...changes,
+    };
+    await this.syncItem({ entity: 'meal', id: randomUUID(), sequence: 1, base_revision: 0, data });
   }
 
   /** Leaves the proposal with replacements unanswered. */

@@ -45,3 +45,12 @@ export const FULL_REST: typeof TRAVEL = {
 export function addSeconds(time: Date, seconds: number): Date {
   return new Date(time.getTime() + seconds * 1000);
 }
+
+/** A bundled product of 80 kcal per 100 g, with a serving of 150 g. */
+export const YOGURT = {
+  barcode: '818290011329',
+  name: /Strawberry Greek Yogurt/,
+  servingKcal: 120,
+};
+/** It has a valid check digit, and lies in a range that GS1 reserves for use inside shops. */
+export const UNKNOWN_BARCODE = '2000000000008';
