@@ -49,7 +49,7 @@ export function ProductForm({ header, item, onSave, onScan, onContinueAsText }: 
           </View>
           <View className="flex-1">
             <Text role="heading" variant="heading">
-              {entry.name}
+              {item.food?.name ?? entry.name}
             </Text>
             {subtitle ? (
               <Text variant="caption" color="muted">

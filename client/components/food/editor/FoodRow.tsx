@@ -20,7 +20,7 @@ export function FoodRow({ item: { entry, food }, onPress }: FoodRowProps) {
     >
       <View className="flex-1">
         <Text variant="bodyStrong" numberOfLines={2}>
-          {entry.name}
+          {food?.name ?? entry.name}
         </Text>
         <Text variant="caption" color="muted" numberOfLines={2}>
           {[food?.brand, formatEntryAmount(entry)].filter(Boolean).join(' · ')}

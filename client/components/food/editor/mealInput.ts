@@ -46,12 +46,17 @@ export function createMealInput(meal: MealContent): MealInput {
   };
 }
 
+/** A product's name, such as "Cherry", can mean little without its brand. */
+function getEntryName({ name, brand }: FoodResponse): string {
+  return !brand || name.toLowerCase().includes(brand.toLowerCase()) ? name : `${brand} ${name}`;
+}
+
 /** Returns the usual portion of `food`, or the amount of `replacedEntry` if `food` has its unit. */
 export function createFoodItem(food: FoodResponse, replacedEntry?: MealEntry): MealItem {
   const { kcal, protein_g, carbs_g, fat_g } = food;
   const entry = {
     ...EMPTY_ENTRY,
-    name: food.name,
+    name: getEntryName(food),
     food_id: food.id,
     barcode: food.barcode,
     nutrients_per_100g: { kcal, protein_g, carbs_g, fat_g },
