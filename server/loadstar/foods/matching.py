@@ -43,15 +43,18 @@ class FoodIndex:
             (self._names[index] for index in sorted(indexes)),
             key=lambda name: (
                 name.terms != query_terms,
+                name.is_alias,
                 not name.food.is_common,
                 len(query_terms - name.terms),
-                name.is_alias,
-                len(name.terms),
+                len(name.food.name),
             ),
         )
         return list({name.food.id: name.food for name in names}.values())
 
-    def correct_term(self, term: str) -> str:
+    def correct_terms(self, terms: Sequence[str]) -> list[str]:
+        return [self._correct_term(term) for term in terms]
+
+    def _correct_term(self, term: str) -> str:
         """Return the closest indexed term, or `term` if it starts one or has no close one."""
         if len(term) < MIN_LENGTH_FOR_ONE_EDIT or self._find_name_indexes(term):
             return term

@@ -43,7 +43,9 @@ def list_labels(db: Session, user_id: uuid.UUID) -> list[Food]:
     return [_create_food(row) for row in rows]
 
 
-def search_loaded_foods(db: Session, terms: Sequence[str], limit: int) -> list[Food]:
+def search_loaded_foods(
+    db: Session, terms: Sequence[str], limit: int, kind: FoodKind | None = None
+) -> list[Food]:
     """Return the USDA loader's rows that have every one of `terms`, the last as a prefix.
 
     Generic foods come before products, and short names before long ones.
@@ -59,6 +61,8 @@ def search_loaded_foods(db: Session, terms: Sequence[str], limit: int) -> list[F
         )
         .limit(limit)
     )
+    if kind:
+        statement = statement.where(FoodRecord.barcode.is_(None) == (kind == FoodKind.FOOD))
     return [_create_food(row) for row in db.execute(statement)]
 
 

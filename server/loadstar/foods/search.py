@@ -15,6 +15,7 @@ from loadstar.foods.types import Food, FoodKind
 from loadstar.nutrition.meals.queries import list_past_foods
 
 GROUP_SIZE = 20
+MAX_BUNDLED_MATCH_COUNT = 40
 
 
 @dataclass(frozen=True)
@@ -30,20 +31,30 @@ def search_foods(db: Session, user_id: uuid.UUID, query: str) -> SearchResults:
     if not query.strip():
         return SearchResults(own_foods[:GROUP_SIZE], [], [])
 
-    own_index, bundled_index = FoodIndex(own_foods), _build_bundled_index()
     terms = list_terms(query)
-    # The terms as typed go to the database first, since a brand can look like a typo.
-    loaded_foods = []
-    bundled_foods = bundled_index.search(terms)
-    if len(bundled_foods) < 2 * GROUP_SIZE:
-        loaded_foods = search_loaded_foods(db, terms, 2 * GROUP_SIZE)
-    corrected_terms = [bundled_index.correct_term(term) for term in terms]
-    if corrected_terms != terms:
-        bundled_foods = bundled_index.search(corrected_terms)
-        loaded_foods = loaded_foods or search_loaded_foods(db, corrected_terms, 2 * GROUP_SIZE)
+    own_index = FoodIndex(own_foods)
+    own_ids = {food.id for food in own_index.search(terms)}
+    own_matches = [food for food in own_foods if food.id in own_ids]
+    matches = _search_shared_foods(db, terms)
 
-    own_matches = own_index.search([own_index.correct_term(term) for term in terms])
-    return _group_results(own_matches[:GROUP_SIZE], [*bundled_foods, *loaded_foods])
+    corrected_terms = _build_bundled_index().correct_terms(terms)
+    if corrected_terms != terms:
+        # Matches of the terms as typed stay first, since a brand can look like a typo.
+        matches += _search_shared_foods(db, corrected_terms)
+        own_matches = own_matches or own_index.search(corrected_terms)
+    return _group_results(own_matches[:GROUP_SIZE], matches)
+
+
+def _search_shared_foods(db: Session, terms: Sequence[str]) -> list[Food]:
+    matches = _build_bundled_index().search(terms)
+    # Terms this common in the bundled table would make PostgreSQL rank many thousands of rows.
+    if len(matches) >= MAX_BUNDLED_MATCH_COUNT:
+        return matches
+    return [
+        *matches,
+        *search_loaded_foods(db, terms, GROUP_SIZE, kind=FoodKind.FOOD),
+        *search_loaded_foods(db, terms, GROUP_SIZE, kind=FoodKind.PRODUCT),
+    ]
 
 
 def _list_own_foods(db: Session, user_id: uuid.UUID) -> list[Food]:

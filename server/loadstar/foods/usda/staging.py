@@ -17,8 +17,14 @@ BRANDED_FILE, SURVEY_FILE, LEGACY_FILE = DATASET_FILES = (
 )
 # `nutrient_id` holds a nutrient's id, or in some survey downloads its legacy number.
 NUTRIENT_NAMES = {
-    **{"1008": "kcal", "1003": "protein_g", "1005": "carbs_g", "1004": "fat_g"},
-    **{"208": "kcal", "203": "protein_g", "205": "carbs_g", "204": "fat_g"},
+    "1008": "kcal",
+    "1003": "protein_g",
+    "1005": "carbs_g",
+    "1004": "fat_g",
+    "208": "kcal",
+    "203": "protein_g",
+    "205": "carbs_g",
+    "204": "fat_g",
 }
 NDB_NUMBER_LENGTH = 5
 
@@ -62,7 +68,14 @@ def _read_items(download: Download) -> Iterator[Row]:
 
 
 def _read_products(download: Download) -> Iterator[Row]:
-    columns = "fdc_id gtin_upc brand_name brand_owner serving_size serving_size_unit".split()  # noqa: SIM905
+    columns = [
+        "fdc_id",
+        "gtin_upc",
+        "brand_name",
+        "brand_owner",
+        "serving_size",
+        "serving_size_unit",
+    ]
     for fdc_id, gtin, brand, owner, size, unit in download.read_rows(BRANDED_FILE, columns):
         if barcode := parse_gtin(gtin):
             product_id, grams = format_product_id(barcode), parse_serving_grams(size, unit)
