@@ -10,6 +10,7 @@ from dev.databases import DatabaseUnreachableError, create_database_if_missing, 
 from dev.seed import seed_test_logins
 from loadstar.core.clock import SystemClock
 from loadstar.core.database import Database
+from loadstar.foods.seeding import seed_foods
 
 DEFAULT_PORT = 8000
 
@@ -31,6 +32,7 @@ def prepare_database(settings: DevSettings) -> None:
     migrate_database(settings.database_url)
     database = Database(settings)
     with database.session_factory() as db:
+        seed_foods(db)
         seed_test_logins(db, SystemClock().now())
         db.commit()
     database.engine.dispose()
