@@ -15,6 +15,7 @@ import {
   zPhasesResponse,
   zPlanResponse,
   zProfileResponse,
+  zProgressResponse,
   zRecentMealsResponse,
   zStreakResponse,
 } from './generated/zod.gen';
@@ -44,6 +45,7 @@ const PERSISTED_QUERIES: PersistedQuery[] = [
   { queryKey: queryKeys.plan, schema: zPlanResponse },
   { queryKey: queryKeys.history, schema: createFirstPageSchema(zHistoryPageResponse) },
   { queryKey: queryKeys.coachMessages, schema: createFirstPageSchema(zMessagePageResponse) },
+  { queryKey: queryKeys.progress, schema: zProgressResponse },
   { queryKey: queryKeys.streak, schema: zStreakResponse },
   { queryKey: queryKeys.recentMeals, schema: zRecentMealsResponse },
   { queryKey: queryKeys.weighIns, schema: zListWeighInsResponse },

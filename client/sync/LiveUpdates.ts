@@ -29,6 +29,7 @@ const TOPIC_QUERY_KEYS: Record<z.infer<typeof topicSchema>, QueryKey[]> = {
   plan: [
     queryKeys.plan,
     queryKeys.history,
+    queryKeys.progress,
     queryKeys.streak,
     queryKeys.coachMessages,
     ...PHASE_QUERY_KEYS,

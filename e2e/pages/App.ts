@@ -10,6 +10,7 @@ import { LifeModePage } from './LifeModePage';
 import { MealEntryPage } from './MealEntryPage';
 import { OnboardingPage } from './OnboardingPage';
 import { PlanPage } from './PlanPage';
+import { ProgressPage } from './ProgressPage';
 import { Region } from './Region';
 import { SessionPage } from './SessionPage';
 import { SettingsPage } from './SettingsPage';
@@ -27,6 +28,7 @@ export class App extends Region {
   readonly mealEntry = new MealEntryPage(this.root);
   readonly onboarding = new OnboardingPage(this.root);
   readonly plan = new PlanPage(this.root);
+  readonly progress = new ProgressPage(this.root);
   readonly session = new SessionPage(this.root);
   readonly settings = new SettingsPage(this.root);
   readonly signIn: SignInPage;
