@@ -72,6 +72,12 @@ export function SettingsScreen({ profile }: { profile: ProfileResponse }) {
           subtitle={describeDiet(profile.diet_type, profile.allergies)}
           onPress={() => router.push('/settings/diet')}
         />
+        <ListRow
+          icon="body-outline"
+          title="Body and protein"
+          subtitle="What your food targets come from"
+          onPress={() => router.push('/settings/body')}
+        />
       </ListGroup>
       <Glp1Group profile={profile} />
       <UnitsGroup profile={profile} />
