@@ -48,4 +48,7 @@ export async function addExchange(
   for (const queryKey of [queryKeys.coachMessages, queryKeys.memory, queryKeys.plan]) {
     void queryClient.invalidateQueries({ queryKey });
   }
+  if (replies.some((reply) => reply.meal_card)) {
+    void queryClient.invalidateQueries({ queryKey: queryKeys.recentMeals });
+  }
 }

@@ -3,7 +3,7 @@ import type { MealResponse } from '@/api/generated';
 import { compareLogOrder } from './compareLogOrder';
 import { getEditRevision, type OutboxItem, type OutboxMealItem } from './outboxItem';
 
-function getItemMeal(item: OutboxMealItem): MealResponse {
+export function getItemMeal(item: OutboxMealItem): MealResponse {
   const { is_deleted: _isDeleted, ...values } = item.data;
   return { id: item.id, revision: getEditRevision(item), ...values };
 }

@@ -9,10 +9,12 @@ import type {
   WeighInResponse,
 } from '@/api/generated';
 import { queryKeys } from '@/api/queryKeys';
+import type { ThreadData } from '@/coach/thread';
 import { formatDate } from '@/utils/dates';
 
 import { MEAL_QUERY_KEYS, WEIGH_IN_QUERY_KEYS } from './affectedQueries';
 import { mergeHistory, type HistoryData } from './mergeHistory';
+import { mergeLogCards } from './mergeLogCards';
 import { mergeMeals } from './mergeMeals';
 import { mergePlan } from './mergePlan';
 import { mergeWeighIns } from './mergeWeighIns';
@@ -65,6 +67,12 @@ async function updateTraining(queryClient: QueryClient, items: OutboxItem[]): Pr
   }
 }
 
+function updateLogCards(queryClient: QueryClient, items: OutboxItem[]): Promise<void> {
+  return mergeIntoQueries<ThreadData>(queryClient, queryKeys.coachMessages, (thread) =>
+    mergeLogCards(thread, items),
+  );
+}
+
 async function updateMeals(queryClient: QueryClient, items: OutboxItem[]): Promise<void> {
   await mergeIntoQueries<RecentMealsResponse>(queryClient, queryKeys.recentMeals, (recent) => ({
     ...recent,
@@ -73,6 +81,7 @@ async function updateMeals(queryClient: QueryClient, items: OutboxItem[]): Promi
   await mergeIntoQueries<MealResponse[]>(queryClient, queryKeys.mealsByDate, (meals) =>
     mergeMeals(meals, items),
   );
+  await updateLogCards(queryClient, items);
   refetchQueries(queryClient, MEAL_QUERY_KEYS);
 }
 
@@ -80,6 +89,7 @@ async function updateWeighIns(queryClient: QueryClient, items: OutboxItem[]): Pr
   await mergeIntoQueries<WeighInResponse[]>(queryClient, queryKeys.weighIns, (weighIns) =>
     mergeWeighIns(weighIns, items),
   );
+  await updateLogCards(queryClient, items);
   refetchQueries(queryClient, WEIGH_IN_QUERY_KEYS);
 }
 

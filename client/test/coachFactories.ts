@@ -20,6 +20,8 @@ export function createMessage(overrides: Partial<MessageResponse> = {}): Message
     links: [],
     proposal: null,
     upkeep_report: null,
+    meal_card: null,
+    weigh_in_card: null,
     ...overrides,
   };
 }

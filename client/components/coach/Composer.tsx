@@ -6,10 +6,10 @@ import { FieldError, Icon, IconButton, Text } from '@/components/ui';
 import { MAX_FONT_SCALE } from '@/constants/typography';
 import { useAccount } from '@/context/AccountContext';
 import { useTheme } from '@/context/ThemeContext';
+import { useDictation } from '@/hooks/useDictation';
 import { joinClassNames } from '@/utils/joinClassNames';
 
 import { StarterChips } from './StarterChips';
-import { useDictation } from './useDictation';
 
 const MAX_LENGTH = zSendMessageRequest.shape.body.maxLength ?? Infinity;
 const COUNTER_THRESHOLD = MAX_LENGTH * 0.9;
@@ -29,7 +29,11 @@ export function Composer({ isVisible, starters, onSend, onSelectStarter }: Compo
   const { colors, scheme } = useTheme();
   const { messageDraft } = useAccount();
   const text = useDraftText();
-  const dictation = useDictation(isVisible);
+  const dictation = useDictation({
+    isEnabled: isVisible,
+    text,
+    onTextChange: (newText) => messageDraft.setText(newText),
+  });
   const length = text.trim().length;
   const isTooLong = length > MAX_LENGTH;
 

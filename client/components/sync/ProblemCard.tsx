@@ -1,16 +1,20 @@
 import { View } from 'react-native';
 
 import { Banner, Button, Card } from '@/components/ui';
-import type { OutboxItem, OutboxProblem, OutboxSetItem } from '@/sync/outboxItem';
+import type { OutboxItem, OutboxProblem } from '@/sync/outboxItem';
 
 import { OutboxItemRow } from './OutboxItemRow';
 
 interface ProblemCardProps {
   item: OutboxItem;
   problem: OutboxProblem;
-  onEdit: (item: OutboxSetItem) => void;
+  onEdit: (item: OutboxItem) => void;
   onResend: (item: OutboxItem) => void;
   onDiscard: (item: OutboxItem) => void;
+}
+
+function isEditable(item: OutboxItem): boolean {
+  return item.entity !== 'session' && item.entity !== 'cardio_session' && !item.data.is_deleted;
 }
 
 export function ProblemCard({ item, problem, onEdit, onResend, onDiscard }: ProblemCardProps) {
@@ -28,7 +32,7 @@ export function ProblemCard({ item, problem, onEdit, onResend, onDiscard }: Prob
           className="grow"
           onPress={() => onDiscard(item)}
         />
-        {item.entity === 'logged_set' && !item.data.is_deleted && (
+        {isEditable(item) && (
           <Button
             label="Edit"
             variant={isConflict ? 'secondary' : 'primary'}

@@ -41,7 +41,7 @@ export function SyncBanner() {
     <Banner
       tone="neutral"
       icon="cloud-offline-outline"
-      message="Offline · you can still train, and your sets sync later"
+      message="Offline · whatever you log syncs later"
     />
   );
 }

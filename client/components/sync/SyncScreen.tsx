@@ -3,15 +3,18 @@ import { SectionList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getErrorMessage } from '@/api/errors';
-import type { LoggedSetResponse } from '@/api/generated';
+import type { LoggedSetResponse, WeighInResponse } from '@/api/generated';
+import { openMealEditor } from '@/components/food/openMealEditor';
 import { SetEditorSheet } from '@/components/sets/SetEditorSheet';
 import { Button, Card, EmptyState, Screen, ScreenHeader, Text } from '@/components/ui';
+import { WeighInSheet } from '@/components/weighIns/WeighInSheet';
 import { GUTTER } from '@/constants/layout';
 import { useAccount } from '@/context/AccountContext';
 import { useToast } from '@/context/ToastContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getItemSet } from '@/sync/mergeSets';
-import type { OutboxItem, OutboxSetItem } from '@/sync/outboxItem';
+import { getItemWeighIn } from '@/sync/mergeWeighIns';
+import { getEditRevision, type OutboxItem } from '@/sync/outboxItem';
 import { useOutboxState } from '@/sync/useOutboxState';
 import { goBack } from '@/utils/goBack';
 
@@ -37,6 +40,7 @@ export function SyncScreen() {
   const { outbox } = useAccount();
   const { items, isSending, hasSendFailed } = useOutboxState();
   const [setEdit, setSetEdit] = useState<SetEdit | null>(null);
+  const [editedWeighIn, setEditedWeighIn] = useState<WeighInResponse>();
   const [itemToDiscard, setItemToDiscard] = useState<OutboxItem | null>(null);
 
   const waitingItems = items.filter((item) => !item.problem);
@@ -49,11 +53,13 @@ export function SyncScreen() {
     { title: 'Waiting to sync', note: getWaitingNote(isOnline, hasSendFailed), data: waitingItems },
   ].filter((section) => section.data.length > 0);
 
-  function handleEdit(item: OutboxSetItem) {
-    // Based on the server's revision, the edit also settles a conflict.
-    const revision = item.problem?.revision ?? item.base_revision;
-    const error = item.problem?.status === 'rejected' ? item.problem.message : undefined;
-    setSetEdit({ set: { ...getItemSet(item), revision }, error });
+  function handleEdit(item: OutboxItem) {
+    if (item.entity === 'meal') openMealEditor(item.id);
+    if (item.entity === 'weigh_in') setEditedWeighIn(getItemWeighIn(item));
+    if (item.entity === 'logged_set') {
+      const error = item.problem?.status === 'rejected' ? item.problem.message : undefined;
+      setSetEdit({ set: { ...getItemSet(item), revision: getEditRevision(item) }, error });
+    }
   }
 
   function handleResend(item: OutboxItem) {
@@ -111,7 +117,7 @@ export function SyncScreen() {
           <EmptyState
             icon="cloud-done-outline"
             title="Everything is synced"
-            message="All your sets and sessions are saved to your account."
+            message="Everything you’ve logged is saved to your account."
             action={{ label: 'Done', onPress: goBack }}
           />
         }
@@ -120,6 +126,11 @@ export function SyncScreen() {
         set={setEdit?.set ?? null}
         error={setEdit?.error}
         onClose={() => setSetEdit(null)}
+      />
+      <WeighInSheet
+        visible={editedWeighIn !== undefined}
+        weighIn={editedWeighIn}
+        onClose={() => setEditedWeighIn(undefined)}
       />
       {itemToDiscard && (
         <DiscardItemDialog item={itemToDiscard} onClose={() => setItemToDiscard(null)} />

@@ -5,6 +5,7 @@ import uuid
 from dataclasses import dataclass
 
 from sqlalchemy import Select, select
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
 from loadstar.weigh_ins.models import WeighIn, WeighInSource
@@ -51,7 +52,7 @@ def _select_daily_weights(user_id: uuid.UUID) -> Select[dt.date, float]:
     return (
         select(WeighIn.date, WeighIn.kg)
         .filter_by(user_id=user_id, is_deleted=False)
-        .distinct(WeighIn.date)
+        .ext(distinct_on(WeighIn.date))
         .order_by(
             WeighIn.date.desc(),
             (WeighIn.source == WeighInSource.MANUAL).desc(),
