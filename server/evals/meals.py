@@ -36,11 +36,11 @@ def format_report(rows: Sequence[Mapping[str, str]], predictions: Sequence[Nutri
     return "\n".join(lines)
 
 
-def main() -> None:
+def main(argv: Sequence[str] | None = None) -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("file", type=Path)
     parser.add_argument("--output", type=Path, help="the JSON Lines file to write predictions to")
-    arguments = parser.parse_args()
+    arguments = parser.parse_args(argv)
 
     with arguments.file.open(encoding="utf-8-sig", newline="") as file:
         rows = list(csv.DictReader(file))

@@ -5,12 +5,14 @@ from dataclasses import replace
 from itertools import pairwise
 
 from loadstar.nutrition.parsing.amounts import Amount
-from loadstar.nutrition.parsing.index import load_bundled_index
+from loadstar.nutrition.parsing.index import get_word_weight, load_bundled_index
 from loadstar.nutrition.parsing.lexicon import Link, load_lexicon
 from loadstar.nutrition.parsing.matching import Matcher, Query
 from loadstar.nutrition.parsing.phrases import Phrase, create_phrase, has_noun, join_phrases
 
 MAX_NAME_LENGTH = 6
+# The weight of a word that about ten foods have.
+MIN_BRAND_WEIGHT = 0.83
 # Each boundary between two names costs up to two searches.
 MAX_CHECKED_BOUNDARY_COUNT = 50
 MAX_LISTED_INGREDIENT_COUNT = 4
@@ -75,12 +77,16 @@ def _slice_phrase(phrase: Phrase, start: int, end: int) -> Phrase:
 
 def _is_one_food(left: Phrase, right: Phrase, matcher: Matcher) -> bool:
     lexicon = load_lexicon()
-    if "or" in right.words:
+    if "or" in right.words or right.words[0] in lexicon.attributes:
         return True
     # The first noun of an English compound is singular.
     if left.tokens[-1].is_plural:
-        return _has_compound_name(left, right, matcher)
-    if dish := next((word for word in reversed(right.words) if word in lexicon.dishes), None):
+        # A brand can be plural: "cheerios cereal".
+        is_brand = get_word_weight(left.nouns[-1]) >= MIN_BRAND_WEIGHT
+        is_kind = right.words[0] in lexicon.kinds
+        return (is_brand and is_kind) or _has_compound_name(left, right, matcher)
+    dishes = lexicon.dishes | lexicon.filled_dishes
+    if dish := next((word for word in reversed(right.words) if word in dishes), None):
         takes_any_noun = dish in lexicon.filled_dishes or dish in lexicon.modifiers
         is_bare_singular = right.words[0] == dish and not right.tokens[0].is_plural
         is_known_variety = load_bundled_index().has_food_with(left.nouns[-1], dish)
@@ -111,13 +117,12 @@ def _count_joined_phrases(previous: Sequence[Phrase], phrase: Phrase, matcher: M
     if not previous or phrase.link == Link.SEPARATE or phrase.amount.is_explicit:
         return 0
     last = previous[-1]
-    if _spans_name(last, phrase, matcher):
-        return 1
-    if phrase.amount.is_stated or not phrase.nouns:
-        return 0
-    if not last.nouns and last.amount.is_stated:
-        return int(_continues_amount(last, phrase))
-    return _count_listed_ingredients(previous, phrase)
+    if phrase.nouns and not phrase.amount.is_stated:
+        if not last.nouns and last.amount.is_stated:
+            return int(_continues_amount(last, phrase))
+        if ingredient_count := _count_listed_ingredients(previous, phrase):
+            return ingredient_count
+    return int(_spans_name(last, phrase, matcher))
 
 
 def _continues_amount(amount_phrase: Phrase, phrase: Phrase) -> bool:
@@ -170,5 +175,9 @@ def _is_ingredient(phrase: Phrase, dish: str) -> bool:
 
 
 def _join_compound(phrases: Sequence[Phrase]) -> Phrase:
+    *others, last = phrases
+    if last.link == Link.ACCOMPANYING and others[-1].nouns:
+        # The head of "hamburger on a bun" is the hamburger.
+        last = replace(last, tokens=tuple(replace(token, is_noun=False) for token in last.tokens))
     amount = next((phrase.amount for phrase in phrases if phrase.amount.is_stated), Amount())
-    return replace(join_phrases(phrases), amount=amount)
+    return replace(join_phrases([*others, last]), amount=amount)

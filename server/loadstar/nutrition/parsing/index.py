@@ -9,7 +9,7 @@ from functools import cache, lru_cache
 from loadstar.foods.catalogue import load_catalogue, load_products
 from loadstar.foods.types import FoodKind
 from loadstar.nutrition.parsing.lexicon import load_lexicon
-from loadstar.nutrition.parsing.names import NEGATION_PREFIX, NamedFood, read_food_names
+from loadstar.nutrition.parsing.names import NamedFood, read_food_names
 
 CANDIDATE_COUNT = 40
 QUALIFIER_WEIGHT = 0.5
@@ -53,13 +53,12 @@ def load_bundled_index() -> NameIndex:
 
 @lru_cache(maxsize=10_000)
 def get_word_weight(word: str) -> float:
-    """Return up to 1: more for a rare word, and less for a qualifier or a negated word."""
+    """Return up to 1: more for a rare word, and less for a qualifier."""
     index = load_bundled_index()
     food_count = len(index.positions_by_word.get(word, ())) or 1
     rarity = 1 - math.log(food_count) / math.log(len(index))
     weight = 1 - RARITY_WEIGHT + RARITY_WEIGHT * rarity
-    is_qualifier = load_lexicon().is_qualifier(word) or word.startswith(NEGATION_PREFIX)
-    return weight * QUALIFIER_WEIGHT if is_qualifier else weight
+    return weight * QUALIFIER_WEIGHT if load_lexicon().is_qualifier(word) else weight
 
 
 def _rank_by_plainness(food: NamedFood) -> tuple[bool, int, bool]:

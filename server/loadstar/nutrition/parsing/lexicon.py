@@ -34,6 +34,7 @@ class Lexicon:
     links: Mapping[str, Link]
     filler: frozenset[str]
     modifiers: frozenset[str]
+    varieties: frozenset[str]
     sizes: frozenset[str]
     containers: frozenset[str]
     dishes: frozenset[str]
@@ -41,6 +42,7 @@ class Lexicon:
     fillings: frozenset[str]
     confections: frozenset[str]
     attributes: frozenset[str]
+    kinds: frozenset[str]
     sauces: frozenset[str]
     sandwiches: frozenset[str]
     breads: frozenset[str]
@@ -101,7 +103,7 @@ def load_lexicon() -> Lexicon:
         name: frozenset(word for (word,) in _split_phrases(words))
         for name, words in tables.pop("words").items()
     }
-    return Lexicon(spellings, {**links, ",": Link.LISTED}, **word_sets, **tables)
+    return Lexicon(spellings, {**links, ",": Link.LISTED}, **(word_sets | tables))
 
 
 def _split_phrases(text: str) -> list[tuple[str, ...]]:

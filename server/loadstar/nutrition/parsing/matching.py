@@ -1,12 +1,12 @@
 """Ranks foods for a phrase."""
 
 from collections.abc import Collection, Iterable, Sequence
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 
 from loadstar.foods.types import Food, FoodKind
 from loadstar.nutrition.parsing.index import NameIndex, get_word_weight, load_bundled_index
 from loadstar.nutrition.parsing.lexicon import load_lexicon
-from loadstar.nutrition.parsing.names import Name, NamedFood, find_head, read_food_names
+from loadstar.nutrition.parsing.names import Name, NamedFood, read_food_names
 
 # Each multiplies the weight of a word.
 NAME_WORD_FACTOR = 1.0  # Typed, and in the name that fits best.
@@ -19,6 +19,7 @@ MISSING_HEAD_PENALTY = 0.4
 COMMON_BONUS = 0.1
 PRIMARY_NAME_BONUS = 0.03
 OWN_FOOD_BONUS = 0.15
+OWN_VARIETY_BONUS = 0.7
 PRODUCT_PENALTY = 0.3
 
 
@@ -30,6 +31,10 @@ class Query:
     context_words: frozenset[str] = frozenset()
     # Groups of words that count only if a food has all of them: "cream cheese" after "with".
     context_groups: Sequence[frozenset[str]] = ()
+
+    @property
+    def head(self) -> str:
+        return self.nouns[-1] if self.nouns else ""
 
 
 @dataclass(frozen=True)
@@ -73,38 +78,53 @@ class Matcher:
         typed_words = food.words.intersection(query.words)
         groups = [group for group in query.context_groups if group <= food.words]
         context_words = (query.context_words & food.words).union(*groups) - typed_words
-        context_score = CONTEXT_WORD_FACTOR * _sum_weights(context_words)
-        is_own = food.food.id in self._own_ids
-        head = find_head(query.nouns)
-
-        def score_name(name: Name) -> float:
-            missing_words = set(name.words) - typed_words - (context_words - {name.head})
-            # The user's "whole milk" is what their "milk" means, but "milk chocolate" is not.
-            is_own_variety = is_own and name.head == head and _are_qualifiers(missing_words)
-            return (
-                NAME_WORD_FACTOR * _sum_weights(typed_words.intersection(name.words))
-                + OTHER_NAME_WORD_FACTOR * _sum_weights(typed_words.difference(name.words))
-                - (0 if is_own_variety else MISSING_WORD_FACTOR * _sum_weights(missing_words))
-                + HEAD_BONUS * (name.head == head)
-                - MISSING_HEAD_PENALTY * (name.head in missing_words)
-                # "A burger on a bun" is not a burger bun.
-                + (0 if name.head in context_words else context_score)
-                + PRIMARY_NAME_BONUS * (name is food.names[0])
-            )
-
-        name = max(food.names, key=score_name)
-        score = (
-            score_name(name)
-            + COMMON_BONUS * food.food.is_common
-            + (OWN_FOOD_BONUS if is_own else -PRODUCT_PENALTY * (food.food.kind != FoodKind.FOOD))
-        )
+        scores = [_score_name(name, query.head, typed_words, context_words) for name in food.names]
+        scores[0] += PRIMARY_NAME_BONUS
+        score = max(scores)
+        name = food.names[scores.index(score)]
         missing_words = frozenset(name.words) - typed_words - context_words
-        return Match(food.food, score, food.words, name, missing_words)
+        match = Match(food.food, score, food.words, name, missing_words)
+
+        bonus = COMMON_BONUS * food.food.is_common
+        if food.food.id not in self._own_ids:
+            bonus -= PRODUCT_PENALTY * (food.food.kind != FoodKind.FOOD)
+        elif _is_own_variety(query, match):
+            bonus += OWN_VARIETY_BONUS + MISSING_WORD_FACTOR * _sum_weights(missing_words)
+        else:
+            bonus += OWN_FOOD_BONUS
+        return replace(match, score=score + bonus)
+
+
+def _score_name(
+    name: Name, head: str, typed_words: frozenset[str], context_words: frozenset[str]
+) -> float:
+    # Context cannot supply the head: "a burger on a bun" is not a burger bun.
+    if name.head in context_words:
+        context_words = frozenset()
+    missing_words = set(name.words) - typed_words - context_words
+    return (
+        NAME_WORD_FACTOR * _sum_weights(typed_words.intersection(name.words))
+        + OTHER_NAME_WORD_FACTOR * _sum_weights(typed_words.difference(name.words))
+        + CONTEXT_WORD_FACTOR * _sum_weights(context_words)
+        - MISSING_WORD_FACTOR * _sum_weights(missing_words)
+        + HEAD_BONUS * (name.head == head)
+        - MISSING_HEAD_PENALTY * (name.head in missing_words)
+    )
+
+
+def _is_own_variety(query: Query, match: Match) -> bool:
+    """Whether the user's own food is what they mean by a plainer name.
+
+    Their whole milk is their "milk", and their brand of Greek yogurt their "greek yogurt". Their
+    hot chocolate is not their "chocolate".
+    """
+    lexicon = load_lexicon()
+    words = [w for w in query.words if not lexicon.is_unit(w) and w not in lexicon.sizes]
+    if match.name.head != query.head or not match.words.issuperset(words):
+        return False
+    is_product = match.food.kind != FoodKind.FOOD
+    return match.missing_words <= lexicon.varieties or (is_product and len(words) > 1)
 
 
 def _sum_weights(words: Iterable[str]) -> float:
     return sum(map(get_word_weight, words))
-
-
-def _are_qualifiers(words: Iterable[str]) -> bool:
-    return all(map(load_lexicon().is_qualifier, words))

@@ -3,11 +3,12 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
-from loadstar.nutrition.parsing.amounts import Amount
+from loadstar.nutrition.parsing.amounts import Amount, read_amount
 from loadstar.nutrition.parsing.lexicon import Link, load_lexicon
 from loadstar.nutrition.parsing.matching import Match, Matcher, Query
 from loadstar.nutrition.parsing.names import NEGATION_PREFIX
 from loadstar.nutrition.parsing.phrases import Phrase
+from loadstar.nutrition.parsing.tokens import Token
 
 MAX_MENTION_COUNT = 50
 MAX_DEPENDENT_COUNT = 8
@@ -34,7 +35,7 @@ def find_mentions(phrases: Sequence[Phrase], matcher: Matcher) -> list[Mention]:
         if not _names_food(head):
             continue
         if len(mentions) == MAX_MENTION_COUNT - 1 and pending:
-            return [*mentions, Mention(head, Amount(), Query((), ()), [], pending[-1].end)]
+            return [*mentions, create_unknown_mention([], head.start, pending[-1].end)]
 
         dependents = _list_dependents(head, pending)
         query = _build_query(head, dependents)
@@ -44,14 +45,17 @@ def find_mentions(phrases: Sequence[Phrase], matcher: Matcher) -> list[Mention]:
         other_foods = [phrase for phrase in dependents if phrase not in parts]
         pending[: len(dependents)] = _mark_additions(head, other_foods)
 
-        next_start = other_foods[0].start if other_foods else None
-        end = max(
-            phrase.end
-            for phrase in (head, *parts)
-            if next_start is None or phrase.end <= next_start or phrase is head
-        )
+        end = _find_end(head, dependents, parts)
         mentions.append(Mention(head, _find_amount(head, parts), query, matches, end))
     return mentions
+
+
+def create_unknown_mention(tokens: Sequence[Token], start: int, end: int) -> Mention:
+    """Return a mention with no matches, which only a correction by the user can resolve."""
+    amount, _ = read_amount(tokens)
+    return Mention(
+        Phrase(Link.SEPARATE, "", amount, (), start, end), amount, Query((), ()), [], end
+    )
 
 
 def _names_food(phrase: Phrase) -> bool:
@@ -107,14 +111,14 @@ def _is_filling(phrase: Phrase, head: Phrase) -> bool:
 
 
 def _build_query(head: Phrase, dependents: Sequence[Phrase]) -> Query:
-    context_words: set[str] = set()
+    context_words = {"canned"} if head.amount.container == "can" else set()
     context_groups = []
     for phrase in dependents:
         if phrase.link == Link.NEGATED:
             context_words.update(NEGATION_PREFIX + word for word in phrase.words)
         elif phrase.link != Link.ACCOMPANYING or not phrase.nouns or _is_detail(head, phrase):
             context_words.update(phrase.words if phrase.link != Link.SEPARATE else ())
-        elif not _is_side(phrase):
+        elif not _is_side(phrase, head):
             context_groups.append(frozenset(phrase.nouns))
     return Query(head.words, head.nouns, frozenset(context_words), context_groups)
 
@@ -128,34 +132,53 @@ def _is_part(phrase: Phrase, head: Phrase, food_words: frozenset[str]) -> bool:
     if phrase.link == Link.CONTAINING:
         is_dish = not load_lexicon().dishes.isdisjoint(head.words) or _is_sandwich(head)
         return is_dish or phrase.nouns[-1] in food_words
-    return not _is_side(phrase) and food_words.issuperset(phrase.nouns)
+    return not _is_side(phrase, head) and food_words.issuperset(phrase.nouns)
 
 
-def _is_side(phrase: Phrase) -> bool:
-    """Whether `phrase` counts a food of its own, as "with a banana" does."""
+def _is_side(phrase: Phrase, head: Phrase) -> bool:
+    """Whether `phrase` is a food of its own, even if a name has both: "yogurt with a banana"."""
     is_sauce = phrase.nouns[-1] in load_lexicon().sauces
-    return phrase.link_word == "with" and phrase.amount.has_article and not is_sauce
+    is_counted = phrase.link_word == "with" and phrase.amount.has_article and not is_sauce
+    return is_counted or _is_milk_in_hot_drink(phrase, head)
+
+
+def _is_milk_in_hot_drink(phrase: Phrase, head: Phrase) -> bool:
+    is_hot_drink = not load_lexicon().hot_drinks.isdisjoint(head.nouns)
+    return is_hot_drink and phrase.nouns[-1] in ("milk", "cream")
 
 
 def _is_sandwich(phrase: Phrase) -> bool:
     return not load_lexicon().sandwiches.isdisjoint(phrase.nouns)
 
 
+def _find_end(head: Phrase, dependents: Sequence[Phrase], parts: Sequence[Phrase]) -> int:
+    """Return the offset at which the first other food, or a remark, interrupts the description."""
+    end = head.end
+    for phrase in dependents:
+        is_remark = phrase.link in (Link.SEPARATE, Link.LISTED) and not phrase.amount.measure
+        if is_remark or phrase not in parts:
+            break
+        end = phrase.end
+    return end
+
+
 def _find_amount(head: Phrase, parts: Sequence[Phrase]) -> Amount:
-    """Take a measure that follows the food: "a bagel, 105g"."""
-    measures = [part.amount.measure for part in parts if part.amount.measure]
-    if head.amount.measure or not measures:
-        return head.amount
-    return replace(head.amount, count=None, measure=measures[0])
+    """Take an amount that follows the food: "a bagel, 105g" or "pizza, 3 slices"."""
+    for part in parts:
+        # "A pack of Reese's, which has 2 cups" keeps its pack.
+        is_contents = part.link == Link.CONTAINING and head.amount.container
+        if part.amount.measure and not head.amount.measure and not is_contents:
+            return replace(head.amount, count=None, measure=part.amount.measure)
+        if part.amount.count and part.amount.container and not head.amount.is_stated:
+            return head.amount if part.nouns else part.amount
+    return head.amount
 
 
 def _mark_additions(head: Phrase, phrases: Sequence[Phrase]) -> list[Phrase]:
     """The milk of "coffee with milk" is a splash, not milk's usual glass."""
-    if load_lexicon().hot_drinks.isdisjoint(head.nouns):
-        return list(phrases)
     return [
         replace(phrase, amount=Amount(container="splash"))
-        if phrase.nouns[-1] in ("milk", "cream") and not phrase.amount.is_stated
+        if _is_milk_in_hot_drink(phrase, head) and not phrase.amount.is_stated
         else phrase
         for phrase in phrases
     ]

@@ -41,11 +41,10 @@ def read_food_names(food: Food) -> NamedFood:
     return NamedFood(food, tuple(distinct_names), frozenset(words))
 
 
-def find_head(words: Sequence[str]) -> str:
-    """Return the last of `words` that can name a food, or else the last one."""
+def _find_head(words: Sequence[str]) -> str:
+    """Return the last of `words` that is not a portion: "pizza" in "pizza slice"."""
     lexicon = load_lexicon()
-    dish_containers = lexicon.dishes & lexicon.containers
-    nouns = [word for word in words if not lexicon.is_qualifier(word) or word in dish_containers]
+    nouns = [word for word in words if not lexicon.is_unit(word) or word in lexicon.dishes]
     return (nouns or words or [""])[-1]
 
 
@@ -65,5 +64,5 @@ def _read_name(text: str) -> Name:
             continue
         is_negated = link == Link.NEGATED
         if word != "and":
-            head = head or find_head(words)
-    return Name(tuple(sequence), tuple(words), head or find_head(words))
+            head = head or _find_head(words)
+    return Name(tuple(sequence), tuple(words), head or _find_head(words))

@@ -27,35 +27,36 @@ def _reduce_last_tokens(tokens: list[Token]) -> bool:
         case [*_, Token(number=float()), Token(word="kcal")]:
             del tokens[-2:]
         # "a half", "a couple"
-        case [*_, article, Token(number=float()) as last] if _is_article(article):
-            if last.word.isalpha() or _is_fraction(last):
-                tokens[-2:] = [replace(last, start=article.start)]
-                return True
+        case [*_, article, last] if _is_article(article) and _takes_article(last):
+            tokens[-2:] = [replace(last, start=article.start)]
         # "half a", "a quarter of a"
-        case [*_, fraction, article] if _is_fraction(fraction) and _is_article(article):
-            tokens[-2:] = [replace(fraction, end=article.end)]
-            return True
-        case [*_, fraction, Token(word="of")] if _is_fraction(fraction):
-            del tokens[-1]
-            return True
+        case [*_, first, last] if _is_fraction(first) and (_is_article(last) or last.word == "of"):
+            tokens[-2:] = [replace(first, end=last.end)]
         # "a cup and a half"
         case [count, unit, Token(word="and"), Token(word="half")] if _is_counted_unit(count, unit):
             tokens[-4:] = [replace(count, number=(count.number or 1) + 0.5), unit]
         # "one and a half", "two hundred and fifty"
-        case [*_, Token(number=float(left)) as first, Token(word="and"), last] if last.number:
-            if _is_fraction(last) or (first.word == "hundred" and last.word.isalpha()):
-                tokens[-3:] = [_join_tokens(first, last, left + last.number)]
-                return True
-        case [*_, Token(number=float()) as first, Token(number=float()) as last]:
-            if (number := _combine_numbers(first, last)) is not None:
-                tokens[-2:] = [_join_tokens(first, last, number)]
-                return True
-    return False
+        case [*_, first, Token(word="and"), last] if number := _add_across_and(first, last):
+            tokens[-3:] = [_join_tokens(first, last, number)]
+        case [*_, first, last] if number := _combine_numbers(first, last):
+            tokens[-2:] = [_join_tokens(first, last, number)]
+        case _:
+            return False
+    return True
+
+
+def _add_across_and(first: Token, last: Token) -> float | None:
+    if first.number is None or last.number is None:
+        return None
+    is_sum = _is_fraction(last) or (first.word == "hundred" and last.word.isalpha())
+    return first.number + last.number if is_sum else None
 
 
 def _combine_numbers(first: Token, last: Token) -> float | None:
     """Return None if the two are separate numbers, as in "2 12 oz cans"."""
-    left, right = first.number or 0, last.number or 0
+    left, right = first.number, last.number
+    if left is None or right is None:
+        return None
     if last.word in _MULTIPLIERS or (last.word in _DENOMINATORS and last.is_plural):
         return left * right
     if _is_fraction(last) and last.word != "half" and left >= 1:
@@ -72,6 +73,10 @@ def _join_tokens(first: Token, last: Token, number: float) -> Token:
 
 def _is_counted_unit(count: Token, unit: Token) -> bool:
     return (count.number is not None or _is_article(count)) and load_lexicon().is_unit(unit.word)
+
+
+def _takes_article(token: Token) -> bool:
+    return _is_fraction(token) or (token.number is not None and token.word.isalpha())
 
 
 def _is_article(token: Token) -> bool:

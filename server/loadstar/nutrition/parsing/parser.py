@@ -4,18 +4,18 @@ from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass, field
 from functools import lru_cache
 
-from loadstar.foods.types import Food
+from loadstar.foods.types import Food, FoodKind
 from loadstar.nutrition.meals.entries import MealEntry, Nutrients
 from loadstar.nutrition.meals.schemas import MAX_AMOUNT, MAX_MEAL_TEXT_LENGTH
 from loadstar.nutrition.parsing.compounds import resolve_compounds
 from loadstar.nutrition.parsing.index import load_bundled_index
 from loadstar.nutrition.parsing.lexicon import load_lexicon
 from loadstar.nutrition.parsing.matching import Match, Matcher
-from loadstar.nutrition.parsing.mentions import Mention, find_mentions
-from loadstar.nutrition.parsing.names import find_head, read_food_names
+from loadstar.nutrition.parsing.mentions import Mention, create_unknown_mention, find_mentions
+from loadstar.nutrition.parsing.names import read_food_names
 from loadstar.nutrition.parsing.numbers import join_numbers
 from loadstar.nutrition.parsing.phrases import split_phrases
-from loadstar.nutrition.parsing.portions import weigh_food
+from loadstar.nutrition.parsing.portions import borrow_volumes, weigh_food
 from loadstar.nutrition.parsing.tokens import tokenize_text
 from loadstar.nutrition.parsing.vocabulary import Vocabulary
 
@@ -55,28 +55,27 @@ class Item:
 
 def parse_text(text: str, sources: FoodSources | None = None) -> list[Item]:
     """Return an item per food. Text with no recognisable food gives one unknown item."""
-    text, sources = text[:MAX_MEAL_TEXT_LENGTH], sources or FoodSources()
+    text, sources = text[:MAX_MEAL_TEXT_LENGTH].strip(), sources or FoodSources()
+    if not text:
+        return []
     own_foods = [_read_own_food_names(food) for food in sources.own_foods]
-    own_words = set[str]().union(*(food.words for food in own_foods), *sources.corrections)
     matcher = Matcher(own_foods)
-    vocabulary = Vocabulary(own_words, matcher.is_name)
+    vocabulary = Vocabulary({word for food in own_foods for word in food.words}, matcher.is_name)
 
     tokens = join_numbers(tokenize_text(text, vocabulary.correct_word))
-    tokens = [token for token in tokens if token.word not in load_lexicon().filler]
-    phrases = resolve_compounds(split_phrases(vocabulary.mark_nouns(tokens)), matcher)
+    tokens = vocabulary.mark_nouns([t for t in tokens if t.word not in load_lexicon().filler])
+    phrases = resolve_compounds(split_phrases(tokens), matcher)
+    mentions = find_mentions(phrases, matcher) or [create_unknown_mention(tokens, 0, len(text))]
+
     items, search_count = [], 0
-    for mention in find_mentions(phrases, matcher):
+    for mention in mentions:
         matches = mention.matches
         if search_count < MAX_SEARCH_COUNT and (search_text := _get_search_text(text, mention)):
             search_count += 1
             if loaded_foods := sources.search_foods(search_text):
                 matches = matcher.rank_foods(mention.query, loaded_foods)
-        items.append(
-            _create_item(text[mention.phrase.start : mention.end], mention, matches, sources)
-        )
-
-    if not items and text.strip():
-        return [Item(MealEntry(name=text.strip(), source_text=text.strip()), None)]
+        source_text = text[mention.phrase.start : mention.end]
+        items.append(_create_item(source_text, mention, matches, sources))
     return items
 
 
@@ -110,8 +109,9 @@ def _create_item(
     foods = [match.food for match in matches]
     if corrected_food := sources.corrections.get(create_correction_key(source_text)):
         foods = [corrected_food, *(food for food in foods if food.id != corrected_food.id)]
+    generic_food = next((food for food in foods if food.kind == FoodKind.FOOD), None)
     candidates = [
-        Candidate(_create_entry(source_text, mention, food), food)
+        Candidate(_create_entry(source_text, mention, food, generic_food), food)
         for food in foods[: ALTERNATIVE_COUNT + 1]
     ]
     if corrected_food:
@@ -126,7 +126,7 @@ def _create_item(
 
 def _is_certain(mention: Mention, match: Match) -> bool:
     """False for "chicken paprikash" as chicken, and for "protein" as a protein bar."""
-    head = find_head(mention.phrase.nouns)
+    head = mention.query.head
     if head not in match.words and head not in load_bundled_index().positions_by_word:
         return False
     typed_word_count = len(match.words.intersection(mention.phrase.words))
@@ -134,8 +134,10 @@ def _is_certain(mention: Mention, match: Match) -> bool:
     return match.name.head not in match.missing_words or typed_word_count > 1 or is_brand
 
 
-def _create_entry(source_text: str, mention: Mention, food: Food) -> MealEntry:
-    weight = weigh_food(food, mention.amount, mention.phrase.tokens)
+def _create_entry(
+    source_text: str, mention: Mention, food: Food, generic_food: Food | None
+) -> MealEntry:
+    weight = weigh_food(borrow_volumes(food, generic_food), mention.amount, mention.phrase.tokens)
     return MealEntry(
         name=food.name,
         food_id=food.id,

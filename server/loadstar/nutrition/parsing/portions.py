@@ -1,10 +1,10 @@
 """Converts the amount of a food to grams, by the food's own portions where it has them."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from functools import lru_cache
 
-from loadstar.foods.types import Food, Portion
+from loadstar.foods.types import Food, FoodKind, Portion
 from loadstar.nutrition.parsing.amounts import Amount, Measure
 from loadstar.nutrition.parsing.lexicon import load_lexicon
 from loadstar.nutrition.parsing.tokens import Token, split_words
@@ -69,6 +69,15 @@ def weigh_food(food: Food, amount: Amount, tokens: Sequence[Token]) -> Weight:
     return Weight(count * factor, portion)
 
 
+def borrow_volumes(food: Food, generic_food: Food | None) -> Food:
+    """Give a product, which has only a serving, the cup and spoon weights of `generic_food`."""
+    if food.kind == FoodKind.FOOD or generic_food is None:
+        return food
+    units = load_lexicon().milliliters
+    volumes = [p for p in generic_food.portions if _read_label_unit(p.label) in units]
+    return replace(food, portions=(*food.portions, *volumes))
+
+
 def _weigh_measure(food: Food, measure: Measure) -> Weight:
     lexicon = load_lexicon()
     # A drink's ounces are fluid ounces.
@@ -113,16 +122,21 @@ def _find_container_portion(
 def _find_portion(food: Food, keywords: Sequence[str], hints: Sequence[str]) -> Portion | None:
     """Return the portion with one of `keywords` whose label best agrees with `hints`."""
     sizes = load_lexicon().sizes
+    typed_sizes = sizes.intersection(hints)
 
     def rank_portion(portion: Portion) -> tuple[int, bool, bool, bool, int]:
         label = _read_label(portion.label)
         other_words = label.difference(hints, keywords)
-        has_other_size = label.isdisjoint({"medium", "regular"}) and bool(other_words & sizes)
+        # "A large pizza" is not the "slice, large pizza".
+        is_other_part = label.isdisjoint(PART_WORDS & {*keywords}) and bool(
+            other_words & PART_WORDS
+        )
+        is_unusual_size = label.isdisjoint({"medium", "regular"}) and bool(other_words & sizes)
         return (
-            -len(label.intersection(hints) & sizes),
-            has_other_size and label.isdisjoint(set(hints) & sizes),
-            not other_words.isdisjoint(PART_WORDS) and label.isdisjoint(PART_WORDS & {*keywords}),
+            -len(label & typed_sizes),
+            is_other_part,
             portion is not food.usual_portion,
+            is_unusual_size,
             len(other_words),
         )
 

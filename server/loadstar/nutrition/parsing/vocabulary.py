@@ -11,7 +11,7 @@ from rapidfuzz.distance import OSA
 
 from loadstar.coach.interpretation.vectors import FloatArray, load_word_vectors
 from loadstar.nutrition.parsing.index import load_bundled_index
-from loadstar.nutrition.parsing.lexicon import load_lexicon, stem_word
+from loadstar.nutrition.parsing.lexicon import Link, load_lexicon, stem_word
 from loadstar.nutrition.parsing.tokens import Token
 
 MAX_ORDINARY_NAME_LENGTH = 3
@@ -25,7 +25,7 @@ _NON_NOUN_PATTERN = re.compile(r"\w{3,}(?:ed|ing|ly|ness|ful|ous|ive|zy|ity|ment
 
 @dataclass(frozen=True)
 class Vocabulary:
-    # The words of the user's own foods and corrections.
+    # The words of the user's own foods, which are never typos.
     own_words: Collection[str]
     is_name: Callable[[tuple[str, ...]], bool]
 
@@ -38,16 +38,16 @@ class Vocabulary:
         lexicon = load_lexicon()
         words = tuple(token.word for token in tokens)
         flags = [token.number is None and self._is_noun(token.word) for token in tokens]
-        for index in range(1, len(words)):
+        for index, word in enumerate(words):
             # A container after a noun can be the food: "protein bar", "burrito bowl".
-            is_dish = words[index] in lexicon.dishes and words[index] in lexicon.containers
-            flags[index] |= is_dish and flags[index - 1]
+            is_dish = word in lexicon.dishes and word in lexicon.containers
+            flags[index] |= is_dish and index > 0 and flags[index - 1]
+            flags[index] |= _is_short_name(words, index)
         # Ordinary words can form a name: "milky way", "energy drink".
         for start in range(len(words)):
             for end in range(start + 2, min(start + MAX_ORDINARY_NAME_LENGTH, len(words)) + 1):
-                is_qualified = any(flags[start:end]) and lexicon.is_qualifier(words[end - 1])
-                if not is_qualified and self.is_name(words[start:end]):
-                    flags[end - 1] = True
+                is_portion = any(flags[start:end]) and lexicon.is_unit(words[end - 1])
+                flags[end - 1] |= not is_portion and self.is_name(words[start:end])
         return [replace(token, is_noun=flag) for token, flag in zip(tokens, flags, strict=True)]
 
     def _is_noun(self, word: str) -> bool:
@@ -55,6 +55,19 @@ class Vocabulary:
         if lexicon.is_qualifier(word) or word in lexicon.links or word in lexicon.articles:
             return False
         return self.is_name((word,)) or word in lexicon.dishes or _is_possible_food(word)
+
+
+def _is_short_name(words: Sequence[str], index: int) -> bool:
+    """Whether one word of a food's name is a whole list item: "swiss" in "ham and swiss"."""
+    lexicon = load_lexicon()
+    word, neighbors = words[index], (*words[index - 1 : index], *words[index + 1 : index + 2])
+    links = [lexicon.links.get(neighbor) for neighbor in neighbors]
+    return (
+        all(link in (Link.LISTED, Link.ACCOMPANYING) for link in links)
+        and word in load_bundled_index().positions_by_word
+        and not lexicon.is_qualifier(word)
+        and not _NON_NOUN_PATTERN.fullmatch(word)
+    )
 
 
 @lru_cache(maxsize=10_000)
