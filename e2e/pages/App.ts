@@ -9,6 +9,7 @@ import { ImportPage } from './ImportPage';
 import { LifeModePage } from './LifeModePage';
 import { MealEntryPage } from './MealEntryPage';
 import { OnboardingPage } from './OnboardingPage';
+import { PhasePage } from './PhasePage';
 import { PlanPage } from './PlanPage';
 import { ProgressPage } from './ProgressPage';
 import { Region } from './Region';
@@ -27,6 +28,7 @@ export class App extends Region {
   readonly lifeMode = new LifeModePage(this.root);
   readonly mealEntry = new MealEntryPage(this.root);
   readonly onboarding = new OnboardingPage(this.root);
+  readonly phase = new PhasePage(this.root);
   readonly plan = new PlanPage(this.root);
   readonly progress = new ProgressPage(this.root);
   readonly session = new SessionPage(this.root);
