@@ -3,6 +3,7 @@
 import uuid
 
 from sqlalchemy import ColumnElement, and_, case, func, select
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
 from loadstar.exercises.catalogue import load_catalogue
@@ -126,7 +127,7 @@ def _find_top_sets(
         )
         .join_from(LoggedSet, PlannedSession)
         .where(is_counted)
-        .distinct(LoggedSet.exercise_id)
+        .ext(distinct_on(LoggedSet.exercise_id))
         .order_by(LoggedSet.exercise_id, *ordering, LoggedSet.logged_at)
     )
     return {row.exercise_id: RecordSet.model_validate(row) for row in rows}
