@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 
 import { zWeightUnit } from '@/api/generated/zod.gen';
 import { useWeightUnit } from '@/api/profile';
@@ -8,5 +8,11 @@ import { ImportScreen } from '@/components/imports/ImportScreen';
 export default function ImportRoute() {
   const profileUnit = useWeightUnit();
   const { unit } = useLocalSearchParams();
-  return <ImportScreen displayUnit={zWeightUnit.catch(profileUnit).parse(unit)} />;
+  return (
+    <>
+      {/* The swipe would leave every step at once. */}
+      <Stack.Screen options={{ gestureEnabled: false }} />
+      <ImportScreen displayUnit={zWeightUnit.catch(profileUnit).parse(unit)} />
+    </>
+  );
 }

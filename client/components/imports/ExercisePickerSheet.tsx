@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { useCatalogue } from '@/api/exercises';
 import type { ExerciseResponse, ImportedName } from '@/api/generated';
+import { zEquipment } from '@/api/generated/zod.gen';
 import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
 import { OwnExerciseThumbnail } from '@/components/exercises/OwnExerciseThumbnail';
 import { searchExercises } from '@/components/onboarding/exerciseSearch';
 import { OptionCard, Sheet, Text, TextField } from '@/components/ui';
 import { MUSCLE_LABELS } from '@/constants/labels';
-import { zEquipment } from '@/api/generated/zod.gen';
 
 interface ExercisePickerSheetProps {
   /** The sheet is open while this is not null. */
@@ -84,7 +84,7 @@ function ExerciseOptions({ item, selectedId, onSelect }: ExerciseOptionsProps) {
         )}
         <OptionCard
           title="Keep as my own"
-          description="In your history, but not in your plan"
+          description="In your history, not your plan"
           leading={<OwnExerciseThumbnail size={40} />}
           selected={selectedId === undefined}
           onPress={() => onSelect(null)}

@@ -30,7 +30,7 @@ export function ImportScreen({ displayUnit }: { displayUnit: WeightUnit }) {
           draft={draft}
           error={error}
           onAnswer={(unit) => flow.answerUnit(draft, unit)}
-          onBack={openStart}
+          onBack={draft.choices.size > 0 ? () => openDraftStep('preview') : openStart}
         />
       );
     case 'preview':

@@ -5,6 +5,7 @@ import { useCatalogue } from '@/api/exercises';
 import type { ImportedName } from '@/api/generated';
 import type { Choices } from '@/api/imports';
 import { Button, Text } from '@/components/ui';
+import { GUTTER } from '@/constants/layout';
 import { formatCount } from '@/utils/formatCount';
 
 import { ExercisePickerSheet } from './ExercisePickerSheet';
@@ -63,7 +64,7 @@ export function MatchingStep({ draft, error, onChange, onImport, onBack }: Match
         sections={sections}
         keyExtractor={({ name }) => name}
         stickySectionHeadersEnabled={false}
-        contentContainerClassName="gap-2 px-4 pb-4"
+        contentContainerStyle={{ gap: 8, paddingHorizontal: GUTTER, paddingBottom: GUTTER }}
         renderSectionHeader={({ section }) => (
           <View className="px-1 pb-1">
             <Text role="heading" variant="heading">

@@ -1,5 +1,7 @@
+import { useState } from 'react';
+
 import type { ImportPreviewResponse } from '@/api/generated';
-import { Button, EmptyState, ListGroup, ListRow } from '@/components/ui';
+import { Button, ConfirmDialog, EmptyState, ListGroup, ListRow } from '@/components/ui';
 import { formatCount } from '@/utils/formatCount';
 
 import { SOURCE_LABELS } from './importText';
@@ -16,8 +18,11 @@ interface PreviewStepProps {
 }
 
 export function PreviewStep({ draft, error, onOpenStep, onImport, onBack }: PreviewStepProps) {
-  const { preview } = draft;
-  const unknownCount = preview.names.filter((name) => name.exercise_id === null).length;
+  const { preview, choices } = draft;
+  const [isConfirmingExit, setIsConfirmingExit] = useState(false);
+  const unknownCount = preview.names.filter(
+    (name) => name.exercise_id === null && !choices.has(name.name),
+  ).length;
 
   function renderFooter() {
     if (preview.set_count === 0) return <Button label="Choose another file" onPress={onBack} />;
@@ -41,7 +46,7 @@ export function PreviewStep({ draft, error, onOpenStep, onImport, onBack }: Prev
       subtitle={draft.document.name}
       error={error}
       footer={renderFooter()}
-      onBack={onBack}
+      onBack={choices.size > 0 ? () => setIsConfirmingExit(true) : onBack}
     >
       {preview.set_count > 0 ? (
         <ImportTotals totals={preview} />
@@ -77,6 +82,16 @@ export function PreviewStep({ draft, error, onOpenStep, onImport, onBack }: Prev
         </ListGroup>
       )}
       <LeftOutGroup preview={preview} onOpenRejectedRows={() => onOpenStep('rejectedRows')} />
+      <ConfirmDialog
+        visible={isConfirmingExit}
+        destructive
+        title="Leave this import?"
+        message="Nothing has been imported, and your matches will be lost."
+        confirmLabel="Leave"
+        cancelLabel="Stay"
+        onConfirm={onBack}
+        onCancel={() => setIsConfirmingExit(false)}
+      />
     </StepScreen>
   );
 }

@@ -14,10 +14,10 @@ const APP_OPTIONS = [
 ] as const;
 
 const INSTRUCTIONS = {
-  strong: ['In Strong, open Profile, then Settings.', 'Tap the export option.'],
-  hevy: ['In Hevy, open Profile, then Settings.', 'Tap Export & Import Data, and export workouts.'],
+  strong: ['Open Settings in Strong.', 'Export your workout data.'],
+  hevy: ['Open Settings in Hevy.', 'Export workouts, not measurements.'],
 };
-const LAST_INSTRUCTION = 'Save the CSV file, then choose it here.';
+const LAST_INSTRUCTION = 'Save the CSV, and choose it here.';
 
 interface StartStepProps {
   error: string | undefined;

@@ -44,15 +44,16 @@ export function useImportFlow(defaultUnit: WeightUnit) {
     setError(getErrorMessage(cause));
   }
 
-  function readFile(document: PickedDocument, unit: WeightUnit, isUnitAnswered: boolean) {
+  /** `previousDraft` is given when the user has answered with another unit. */
+  function readFile(document: PickedDocument, unit: WeightUnit, previousDraft?: Draft) {
     setProgress(0);
     previewMutation.mutate(
       { document, unit, onProgress: setProgress },
       {
         onSuccess: (preview) =>
           openStep({
-            step: preview.unit_example && !isUnitAnswered ? 'unit' : 'preview',
-            draft: { document, unit, preview, choices: new Map() },
+            step: preview.unit_example && !previousDraft ? 'unit' : 'preview',
+            draft: { document, unit, preview, choices: previousDraft?.choices ?? new Map() },
           }),
         onError: showError,
       },
@@ -63,12 +64,12 @@ export function useImportFlow(defaultUnit: WeightUnit) {
     const document = await documentPicker.pickDocument().catch(() => setError(PICKER_MESSAGE));
     if (!document) return;
     if ((document.sizeBytes ?? 0) > MAX_FILE_BYTES) setError(OVERSIZED_MESSAGE);
-    else readFile(document, defaultUnit, false);
+    else readFile(document, defaultUnit);
   }
 
   function answerUnit(draft: Draft, unit: WeightUnit) {
     if (unit === draft.unit) openStep({ step: 'preview', draft });
-    else readFile(draft.document, unit, true);
+    else readFile(draft.document, unit, draft);
   }
 
   function importFile({ document, unit, choices }: Draft) {

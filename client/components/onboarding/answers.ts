@@ -9,8 +9,8 @@ import {
   BODYWEIGHT_KG_RANGE,
   MAX_DUMBBELL_KG_RANGE,
   MIN_AGE,
-  MIN_BIRTH_YEAR,
   SCHEDULE_MESSAGES,
+  describeBirthYearError,
   describeHeightRange,
   describeWeightRange,
 } from '@/components/profile/limits';
@@ -64,13 +64,6 @@ export function createRequestSchema(currentYear: number): z.ZodType<OnboardingRe
     (answers: Answers) => ({ ...answers, max_dumbbell_kg: getEffectiveMaxDumbbellKg(answers) }),
     zOnboardingRequest.extend({ birth_year: shape.birth_year.lte(currentYear - MIN_AGE) }),
   );
-}
-
-function describeBirthYearError(birthYear: number | null, currentYear: number): string {
-  const isPastYear = birthYear !== null && birthYear >= MIN_BIRTH_YEAR && birthYear <= currentYear;
-  return isPastYear && currentYear - birthYear < MIN_AGE
-    ? `Loadstar is for ages ${MIN_AGE} and up.`
-    : 'Enter the year you were born, like 1995.';
 }
 
 export function createAnswersResolver(currentYear: number) {

@@ -6,7 +6,7 @@ import math
 from loadstar.exercises.own import MAX_OWN_NAME_LENGTH
 from loadstar.imports.columns import UNITS_BY_NAME, Column
 from loadstar.imports.errors import FileError, RowError, quote_value
-from loadstar.imports.numbers import parse_duration, parse_number, parse_optional_number
+from loadstar.imports.numbers import NumberParser, parse_duration
 from loadstar.imports.table import Row, Table, read_table
 from loadstar.imports.text import clean_text, split_words, unescape_cell
 from loadstar.imports.times import parse_times
@@ -71,6 +71,7 @@ class _RowParser:
             for column in (Column.START_TIME, Column.END_TIME)
         )
         self._times = parse_times(dict.fromkeys(time_texts), today)
+        self._numbers = NumberParser(table.get_cell(row, Column.WEIGHT) for row in table.rows)
         self._workouts: dict[tuple[str, str], Workout] = {}
 
     def add_row(self, row: Row) -> None:
@@ -79,7 +80,7 @@ class _RowParser:
         reps = self._parse_reps(row)
         if not reps and _is_annotation(set_type):
             return
-        if not reps and parse_optional_number(self._get_cell(row, Column.DISTANCE), math.inf):
+        if not reps and self._has_distance(row):
             self.file.distance_row_count += 1
             return
         seconds = self._parse_seconds(row, reps)
@@ -114,38 +115,47 @@ class _RowParser:
         if len(row.cells) <= self._table.header.indexes[Column.REPS]:
             raise RowError("The row ends before its reps.")
 
+    def _has_distance(self, row: Row) -> bool:
+        return any(digit in self._get_cell(row, Column.DISTANCE) for digit in "123456789")
+
     def _parse_reps(self, row: Row) -> int:
         text = self._get_cell(row, Column.REPS)
-        # A partial rep, as in 7.5, was not completed.
-        return math.floor(parse_number(text, "Rep count", MAX_REPS))
+        reps = self._numbers.parse(text, "Rep count", MAX_REPS)
+        if reps % 1:
+            raise RowError(f"Rep count {quote_value(text)} isn’t a whole number.")
+        return int(reps)
 
     def _parse_seconds(self, row: Row, reps: int) -> int:
         text = self._get_cell(row, Column.SECONDS)
         if reps:
-            return round(parse_optional_number(text, MAX_HOLD_SECONDS) or 0)
-        return round(parse_number(text, "Time in seconds", MAX_HOLD_SECONDS))
+            return round(self._numbers.parse_optional(text, MAX_HOLD_SECONDS) or 0)
+        return round(self._numbers.parse(text, "Time in seconds", MAX_HOLD_SECONDS))
 
     def _parse_weight(self, row: Row) -> tuple[float, bool]:
         """Return the kilograms, and whether they rest on the assumed unit."""
         unit_name = self._get_cell(row, Column.WEIGHT_UNIT)
-        stated_unit = UNITS_BY_NAME.get(unit_name.lower(), self._table.header.weight_unit)
+        stated_unit = UNITS_BY_NAME.get(
+            "".join(split_words(unit_name)), self._table.header.weight_unit
+        )
         if unit_name and not stated_unit:
             raise RowError(f"Weight unit {quote_value(unit_name)} isn’t kg or lbs.")
         unit = stated_unit or self._assumed_unit
         maximum = MAX_KG / convert_to_kg(1, unit)
-        weight = parse_number(self._get_cell(row, Column.WEIGHT), "Weight", maximum)
+        weight = self._numbers.parse(self._get_cell(row, Column.WEIGHT), "Weight", maximum)
         return convert_to_kg(weight, unit), weight > 0 and not stated_unit
 
     def _parse_rir(self, row: Row, set_type: str) -> int | None:
         if set_type in FAILURE_TYPES:
             return 0
-        if rpe := parse_optional_number(self._get_cell(row, Column.RPE), MAX_RPE):
+        if rpe := self._numbers.parse_optional(self._get_cell(row, Column.RPE), MAX_RPE):
             return math.floor(MAX_RPE - rpe)
-        rir = parse_optional_number(self._get_cell(row, Column.RIR), MAX_RIR)
+        rir = self._numbers.parse_optional(self._get_cell(row, Column.RIR), MAX_RIR)
         return None if rir is None else math.floor(rir)
 
     def _parse_heart_rate(self, row: Row) -> int | None:
-        bpm = parse_optional_number(self._get_cell(row, Column.HEART_RATE), MAX_HEART_RATE_BPM)
+        bpm = self._numbers.parse_optional(
+            self._get_cell(row, Column.HEART_RATE), MAX_HEART_RATE_BPM
+        )
         return round(bpm) if bpm and bpm >= MIN_HEART_RATE_BPM else None
 
     def _parse_exercise_name(self, row: Row) -> str:

@@ -3,6 +3,7 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from loadstar.imports.errors import FileError
+from loadstar.training.engine.units import KG_PER_LB, WeightUnit
 from tests.imports.helpers import HEADER, create_file, create_row, parse
 
 ORIGINAL = create_file(create_row(weight=82.5, order="W"), create_row(weight=100, rpe=8)).decode()
@@ -42,6 +43,7 @@ def test_spreadsheet_copy_gives_the_same_sets(text):
         (create_row(weight="NaN"), "Weight “NaN” isn’t a number."),
         (create_row(weight="82,5"), "more cells than the header"),
         (create_row(reps=0, seconds='"1,200"'), "“1,200” could be a decimal or thousands."),
+        (create_row(reps=7.5), "Rep count “7.5” isn’t a whole number."),
         (create_row(name=" "), "The exercise has no name."),
         (create_row(date=""), "The date is missing."),
         (create_row(date="46083.75"), "Date “46083.75” isn’t a date"),
@@ -53,6 +55,15 @@ def test_bad_row_is_rejected_with_its_reason(row, expected_reason):
     [rejected_row] = parse(create_file(create_row(), row)).rejected_rows
 
     assert expected_reason in rejected_row.reason
+
+
+@pytest.mark.parametrize(
+    ("other_weight", "expected_lb"), [("82.5", 1050), ('"82,5"', 1.05), ('"61,235"', 1.05)]
+)
+def test_other_weights_decide_what_a_comma_means(other_weight, expected_lb):
+    content = create_file(create_row(weight='"1,050"'), create_row(weight=other_weight))
+
+    assert parse(content, WeightUnit.LB).sets[0].kg == expected_lb * KG_PER_LB
 
 
 def test_line_number_counts_the_lines_of_notes():
