@@ -51,7 +51,7 @@ def format_name(text: str) -> str:
 
 def parse_portions(measures: Iterable[tuple[str, float]]) -> tuple[Portion, ...]:
     """Convert (description, grams) pairs such as ("2 tbsp", 32) to single units, usual first."""
-    portions = []
+    portions: list[Portion] = []
     for description, grams in measures:
         match = PORTION_PATTERN.fullmatch(description)
         if description == USUAL_PORTION_DESCRIPTION:
