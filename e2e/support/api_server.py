@@ -6,9 +6,10 @@ import sys
 import threading
 
 import uvicorn
-
 from dev.app import DevSettings, create_dev_app
 from dev.databases import create_temporary_database
+from loadstar.core.database import Database
+from loadstar.foods.seeding import seed_foods
 
 
 def stop_at_end_of_input(server: uvicorn.Server) -> None:
@@ -24,10 +25,17 @@ def main() -> None:
         create_temporary_database() as database_url,
         socket.create_server(("127.0.0.1", 0)) as listener,
     ):
-        app = create_dev_app(DevSettings(database_url=database_url))
+        settings = DevSettings(database_url=database_url)
+        with Database(settings).session_factory.begin() as db:
+            seed_foods(db)
+        app = create_dev_app(settings)
         # A keep-alive timeout during a test would race with the reuse of its connection.
-        server = uvicorn.Server(uvicorn.Config(app, log_level="warning", timeout_keep_alive=3600))
-        threading.Thread(target=stop_at_end_of_input, args=[server], daemon=True).start()
+        server = uvicorn.Server(
+            uvicorn.Config(app, log_level="warning", timeout_keep_alive=3600)
+        )
+        threading.Thread(
+            target=stop_at_end_of_input, args=[server], daemon=True
+        ).start()
         sys.stdout.write(f"http://127.0.0.1:{listener.getsockname()[1]}\n")
         sys.stdout.flush()
         server.run(sockets=[listener])
