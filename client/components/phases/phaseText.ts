@@ -1,6 +1,7 @@
-import type { Pace, PhaseGoal, PhaseSummary } from '@/api/generated';
+import type { Pace, PhaseGoal, PhaseSummary, WeightUnit } from '@/api/generated';
 import type { IconName, Tone } from '@/components/ui';
 import { DAYS_PER_WEEK, countDaysBetween } from '@/utils/dates';
+import { convertFromKg } from '@/utils/weight';
 
 export const GOALS: Record<PhaseGoal, { label: string; icon: IconName }> = {
   cut: { label: 'Cut', icon: 'trending-down' },
@@ -18,10 +19,19 @@ export const PACES: Record<Pace, { label: string; tone: Tone }> = {
   paused: { label: 'pace paused', tone: 'neutral' },
 };
 
-/** For example "−0.55%". */
+function formatSigned(value: number): string {
+  const sign = value === 0 ? '' : value < 0 ? '−' : '+';
+  return `${sign}${Math.abs(value)}`;
+}
+
+/** "−0.55%" */
 export function formatRate(percent: number): string {
-  const sign = percent === 0 ? '' : percent < 0 ? '−' : '+';
-  return `${sign}${Math.abs(percent)}%`;
+  return `${formatSigned(percent)}%`;
+}
+
+/** "−2.4 kg" */
+export function formatWeightChange(kg: number, unit: WeightUnit): string {
+  return `${formatSigned(Number(convertFromKg(kg, unit).toFixed(1)))} ${unit}`;
 }
 
 /** Counts from 1. */

@@ -52,3 +52,10 @@ export function describeHeightRange(unit: HeightUnit): string {
   const maxHeight = formatInches(Math.floor(max / CM_PER_INCH));
   return `Enter a height from ${minHeight} to ${maxHeight}.`;
 }
+
+export function describeBirthYearError(birthYear: number | null, currentYear: number): string {
+  const isPastYear = birthYear !== null && birthYear >= MIN_BIRTH_YEAR && birthYear <= currentYear;
+  return isPastYear && currentYear - birthYear < MIN_AGE
+    ? `Loadstar is for ages ${MIN_AGE} and up.`
+    : 'Enter the year you were born, like 1995.';
+}

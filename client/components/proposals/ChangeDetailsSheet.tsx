@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import type { ProposalResponse } from '@/api/generated';
 import { Sheet, Text } from '@/components/ui';
 
 import { ChangeRow } from './ChangeRow';
@@ -11,9 +10,10 @@ import {
   type DisplayContext,
 } from './describeChange';
 import { compareSessions } from './describeSchedule';
+import type { ComparedChange } from './WeekComparison';
 
 interface ChangeDetailsSheetProps {
-  proposal: ProposalResponse;
+  proposal: ComparedChange;
   context: DisplayContext;
   visible: boolean;
   onClose: () => void;

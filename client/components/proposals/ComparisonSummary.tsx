@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
-import type { Comparison, ProposalResponse } from '@/api/generated';
+import type { Comparison } from '@/api/generated';
 import { Banner, Text } from '@/components/ui';
 
 import { ChangeDetailsSheet } from './ChangeDetailsSheet';
@@ -9,12 +9,12 @@ import { ChangeRow } from './ChangeRow';
 import { ComparisonTile } from './ComparisonTile';
 import { describeChange, type DisplayContext } from './describeChange';
 import { describeScheduleChanges } from './describeSchedule';
-import { isWeekScaled, WeekComparison } from './WeekComparison';
+import { isWeekScaled, WeekComparison, type ComparedChange } from './WeekComparison';
 
 const MAX_CHANGE_ROW_COUNT = 3;
 
 interface ComparisonProps {
-  proposal: ProposalResponse;
+  proposal: ComparedChange;
   context: DisplayContext;
 }
 
@@ -43,7 +43,7 @@ export function ComparisonSummary({ proposal, context }: ComparisonProps) {
   );
 }
 
-function TotalTiles({ proposal }: { proposal: ProposalResponse }) {
+function TotalTiles({ proposal }: { proposal: ComparedChange }) {
   const { before, after } = proposal.comparison;
   const isWholePlan = proposal.scope === 'template';
 

@@ -6,8 +6,11 @@ import { joinClassNames } from '@/utils/joinClassNames';
 
 import { formatSessionSummary } from './describeSchedule';
 
+/** The part of a proposal that its before and after are drawn from. */
+export type ComparedChange = Pick<ProposalResponse, 'title' | 'scope' | 'comparison'>;
+
 /** True if the week keeps its sessions and more than one changes size, or if it loses them all. */
-export function isWeekScaled({ scope, comparison: { before, after } }: ProposalResponse): boolean {
+export function isWeekScaled({ scope, comparison: { before, after } }: ComparedChange): boolean {
   if (scope !== 'template') return false;
   if (before.sessions.length === 0 || after.sessions.length === 0) {
     return before.sessions.length !== after.sessions.length;

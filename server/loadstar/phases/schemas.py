@@ -107,6 +107,7 @@ class ActivePhaseResponse(ResponseSchema):
     targets: DailyTargets
     tdee_kcal: int
     current_kg: float
+    tolerance_percent: float = Field(description="How far from the target rate is on pace.")
     emphasis_text: str
     end_rule_text: str
     next_step_text: str

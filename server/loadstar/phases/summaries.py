@@ -11,7 +11,7 @@ from loadstar.phases.models import Phase
 from loadstar.phases.queries import list_phases, was_ill
 from loadstar.phases.rules.endings import MAX_CUT_WEEK_COUNT, EndReason, WeekResult, find_end_reason
 from loadstar.phases.rules.goals import PhaseGoal, find_limit
-from loadstar.phases.rules.pace import Pace
+from loadstar.phases.rules.pace import TOLERANCE_PERCENT, Pace
 from loadstar.phases.schemas import (
     ActivePhaseResponse,
     PastPhaseResponse,
@@ -41,6 +41,7 @@ def describe_active_phase(
         targets=get_daily_targets(db, profile, today),
         tdee_kcal=get_tdee_in_use(db, profile, today),
         current_kg=load_average_kg(db, profile, today),
+        tolerance_percent=TOLERANCE_PERCENT,
         emphasis_text=texts.EMPHASIS_TEXTS[phase.goal],
         end_rule_text=texts.END_RULE_TEXTS[phase.goal],
         next_step_text=texts.NEXT_STEP_TEXTS[phase.goal],

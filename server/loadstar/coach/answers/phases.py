@@ -4,7 +4,8 @@ from loadstar.coach.answers.formatting import format_estimate
 from loadstar.coach.context import CoachContext
 from loadstar.coach.replies import Link, LinkKind, Reply
 from loadstar.coach.wording.formatting import format_date
-from loadstar.nutrition.targets.service import get_daily_targets
+from loadstar.nutrition.targets.service import get_calorie_target, get_daily_targets
+from loadstar.nutrition.targets.tdee import MAX_WEEKLY_STEP_KCAL
 from loadstar.phases import texts
 from loadstar.phases.measurements import load_average_kg, load_weights
 from loadstar.phases.models import Phase
@@ -48,6 +49,26 @@ def describe_advice(advice: PhaseAdvice) -> str:
 def describe_end(context: CoachContext, phase: Phase) -> str:
     kcal = get_daily_targets(context.db, context.profile, context.today).kcal
     return context.render("phases.ended", phase=texts.GOAL_NOUNS[phase.goal], kcal=f"{kcal:,}")
+
+
+def explain_calorie_target(context: CoachContext) -> str:
+    target = get_calorie_target(context.db, context.user.id, context.today)
+    if target is None:
+        kcal = get_daily_targets(context.db, context.profile, context.today).kcal
+        return (
+            f"Your {kcal:,} kcal is an estimate of what holds your weight steady, from your size, "
+            "age, sex and training days."
+        )
+    offset_kcal = target.kcal - target.tdee_kcal
+    relation = (
+        f"{abs(offset_kcal)} {'over' if offset_kcal > 0 else 'under'} " if offset_kcal else ""
+    )
+    return (
+        f"Your target has been {target.kcal:,} kcal since "
+        f"{format_date(target.start_date, context.today)}. That’s {relation}the "
+        f"{target.tdee_kcal:,} I reckon you burn. Each Sunday I check that against your fully "
+        f"logged days and your weight trend, and move it by {MAX_WEEKLY_STEP_KCAL} kcal at most."
+    )
 
 
 def _describe_total_change(context: CoachContext, phase: Phase) -> str:

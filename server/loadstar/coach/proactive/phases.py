@@ -5,13 +5,17 @@ import datetime as dt
 from sqlalchemy.orm import Session
 
 from loadstar.accounts.models import User
-from loadstar.coach.answers.phases import PHASE_LINK, describe_advice, describe_end, describe_pace
+from loadstar.coach.answers.phases import (
+    PHASE_LINK,
+    describe_advice,
+    describe_end,
+    describe_pace,
+    explain_calorie_target,
+)
 from loadstar.coach.context import CoachContext
 from loadstar.coach.models import MessageKind
 from loadstar.coach.replies import Reply
 from loadstar.coach.service import create_context, post_coach_message
-from loadstar.nutrition.targets.service import get_tdee_in_use
-from loadstar.nutrition.targets.tdee import MAX_WEEKLY_STEP_KCAL
 from loadstar.phases import texts
 from loadstar.phases.rules.goals import Limit
 from loadstar.phases.summaries import summarize_phase
@@ -28,7 +32,7 @@ def run_phase_check(db: Session, user: User, period: dt.date, now: dt.datetime) 
     reply = Reply(
         " ".join(_list_sentences(context, check)),
         links=(PHASE_LINK,) if check.phase else (),
-        explanation=_explain_target(context),
+        explanation=explain_calorie_target(context),
     )
     post_coach_message(context, reply, MessageKind.PROACTIVE)
 
@@ -56,12 +60,3 @@ def _describe_target(context: CoachContext, target: TargetChange) -> str:
         return context.render("phases.target_unchanged", kcal=kcal)
     key = "phases.target_raised" if target.kcal_change > 0 else "phases.target_lowered"
     return context.render(key, kcal=kcal, change=abs(target.kcal_change))
-
-
-def _explain_target(context: CoachContext) -> str:
-    tdee_kcal = get_tdee_in_use(context.db, context.profile, context.today)
-    return (
-        f"I reckon you burn about {tdee_kcal:,} kcal a day. Each Sunday I check that against your "
-        f"fully logged days and your weight trend, and move your target by {MAX_WEEKLY_STEP_KCAL} "
-        "kcal at most."
-    )

@@ -59,13 +59,13 @@ def plan_energy(goal: PhaseGoal, body: Body, tdee_kcal: int) -> EnergyPlan:
     min_rate, max_rate = _RATE_BANDS[goal]
     # The daily kcal that change bodyweight by 1% a week.
     kcal_per_percent = body.weight_kg / 100 * KCAL_PER_KG / 7
-    needed_kcal = round_kcal((min_rate + max_rate) / 2 * kcal_per_percent)
+    needed_kcal = (min_rate + max_rate) / 2 * kcal_per_percent
     offset_kcal = min(max(needed_kcal, MIN_OFFSET_KCAL), MAX_OFFSET_KCAL)
     if goal == PhaseGoal.CUT:
         offset_kcal = min(offset_kcal, tdee_kcal - MIN_CUT_KCAL[body.sex])
     rate = round(min(max(offset_kcal / kcal_per_percent, min_rate), max_rate), 2)
     sign = -1 if goal == PhaseGoal.CUT else 1
-    return EnergyPlan(sign * offset_kcal, sign * rate)
+    return EnergyPlan(sign * round_kcal(offset_kcal), sign * rate)
 
 
 def calculate_target_kcal(tdee_kcal: int, offset_kcal: int, sex: Sex) -> int:

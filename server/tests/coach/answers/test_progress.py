@@ -32,7 +32,7 @@ def test_one_session_gives_no_trend(log_squats, ask):
     assert ask(Intent.ASK_PROGRESS).text.startswith("I need two sessions")
 
 
-def test_bodyweight_question_says_that_it_is_not_tracked(phone, ask):
+def test_bodyweight_question_without_weigh_ins_asks_for_one(phone, ask):
     reply = ask(Intent.ASK_PROGRESS, "am I losing weight?")
 
-    assert reply.text.startswith("I don’t track bodyweight")
+    assert reply.text.startswith("I have no weigh-in")

@@ -1,0 +1,1 @@
+export { PhaseScreen as default } from '@/components/phases/PhaseScreen';

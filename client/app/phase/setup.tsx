@@ -1,0 +1,1 @@
+export { PhaseSetupScreen as default } from '@/components/phases/setup/PhaseSetupScreen';

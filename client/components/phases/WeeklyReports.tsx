@@ -1,0 +1,59 @@
+import { useState } from 'react';
+
+import type { ActivePhaseResponse, ReportResponse, WeightUnit } from '@/api/generated';
+import { useWeightUnit } from '@/api/profile';
+import { Badge, ListGroup, ListRow } from '@/components/ui';
+import { formatKcal } from '@/utils/nutrients';
+import { formatEstimatedWeight } from '@/utils/weight';
+
+import { PACES, formatRate, getWeekNumber } from './phaseText';
+
+const COLLAPSED_REPORT_COUNT = 4;
+
+function describeReport(report: ReportResponse, unit: WeightUnit): string {
+  const { average_kg: averageKg, kcal_change: kcalChange } = report;
+  const target = formatKcal(report.kcal);
+  return [
+    averageKg !== null && `${formatEstimatedWeight(averageKg, unit)} average`,
+    report.is_early_estimate && 'early estimate',
+    kcalChange === 0
+      ? `${target} kcal`
+      : `${kcalChange > 0 ? 'up' : 'down'} ${Math.abs(kcalChange)} to ${target} kcal`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function WeeklyReports({ phase: { summary, reports } }: { phase: ActivePhaseResponse }) {
+  const unit = useWeightUnit();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleReports = isExpanded ? reports : reports.slice(0, COLLAPSED_REPORT_COUNT);
+
+  return (
+    <ListGroup title="Weekly reports">
+      {reports.length === 0 && (
+        <ListRow
+          icon="calendar-outline"
+          title="Your first report comes on Sunday"
+          subtitle="Weigh in three or more times a week and log your food, so that it has something to go on."
+        />
+      )}
+      {visibleReports.map((report) => {
+        const week = `Week ${getWeekNumber(summary.start_date, report.date)}`;
+        return (
+          <ListRow
+            key={report.date}
+            title={
+              report.rate_percent === null ? week : `${week} · ${formatRate(report.rate_percent)}`
+            }
+            subtitle={describeReport(report, unit)}
+            trailing={<Badge {...PACES[report.pace]} className="max-w-[45%]" />}
+          />
+        );
+      })}
+      {visibleReports.length < reports.length && (
+        <ListRow title={`Show all ${reports.length} weeks`} onPress={() => setIsExpanded(true)} />
+      )}
+    </ListGroup>
+  );
+}

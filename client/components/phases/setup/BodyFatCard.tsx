@@ -1,0 +1,78 @@
+import { useController } from 'react-hook-form';
+import { Pressable, View } from 'react-native';
+
+import type { BandBounds, BodyFatBand } from '@/api/generated';
+import { Card, NumberField, Text } from '@/components/ui';
+import { joinClassNames } from '@/utils/joinClassNames';
+
+import type { SetupForm } from './useSetupForm';
+
+interface BodyFatCardProps {
+  setupForm: SetupForm;
+  estimatedBand: BodyFatBand;
+  bounds: BandBounds;
+}
+
+const BANDS: Record<BodyFatBand, { label: string; description: string }> = {
+  lean: { label: 'Lean', description: 'Muscle definition shows, with little to pinch.' },
+  moderate: { label: 'Moderate', description: 'Some shape shows, with a little softness.' },
+  high: { label: 'Higher', description: 'Softer at the waist, with little definition.' },
+};
+
+export function BodyFatCard({ setupForm, estimatedBand, bounds }: BodyFatCardProps) {
+  const { control } = setupForm.form;
+  const waist = useController({ control, name: 'waist' });
+  const correction = useController({ control, name: 'band' }).field;
+  const selectedBand = correction.value ?? estimatedBand;
+  const ranges: [BodyFatBand, string][] = [
+    ['lean', `under ${bounds.moderate_percent}%`],
+    ['moderate', `${bounds.moderate_percent}–${bounds.high_percent}%`],
+    ['high', `over ${bounds.high_percent}%`],
+  ];
+
+  return (
+    <Card className="gap-3">
+      <View>
+        <Text role="heading" variant="heading">
+          Body fat
+        </Text>
+        <Text variant="caption" color="muted">
+          {selectedBand === estimatedBand
+            ? 'A rough estimate from your details. Pick another if it doesn’t look like you.'
+            : `Your pick. The estimate was “${BANDS[estimatedBand].label}”.`}
+        </Text>
+      </View>
+      <View role="radiogroup" aria-label="Body fat" className="flex-row flex-wrap gap-2">
+        {ranges.map(([band, range]) => (
+          <Pressable
+            key={band}
+            role="radio"
+            aria-label={`${BANDS[band].label}, ${range}`}
+            aria-checked={band === selectedBand}
+            onPress={() => correction.onChange(band === estimatedBand ? null : band)}
+            className={joinClassNames(
+              'grow items-center rounded-control border-[1.5px] px-2 py-2.5 active:opacity-70',
+              band === selectedBand ? 'border-accent bg-accent-tint' : 'border-inset bg-inset',
+            )}
+          >
+            <Text variant="bodyStrong" color={band === selectedBand ? 'accent' : 'text'}>
+              {BANDS[band].label}
+            </Text>
+            <Text variant="label" color="muted">
+              {range}
+            </Text>
+          </Pressable>
+        ))}
+      </View>
+      <Text variant="caption">{BANDS[selectedBand].description}</Text>
+      <NumberField
+        label="Waist (optional)"
+        unit={setupForm.waistUnit}
+        hint="Measure at the navel, relaxed. It tells muscle from fat better than weight does."
+        maxLength={5}
+        {...waist.field}
+        error={waist.fieldState.error?.message}
+      />
+    </Card>
+  );
+}

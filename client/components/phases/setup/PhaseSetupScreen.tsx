@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { getErrorMessage } from '@/api/errors';
+import { usePhaseSetupQuery } from '@/api/phases';
+import { Banner, Button, ErrorState, Screen, ScreenHeader, Skeleton } from '@/components/ui';
+import { RADIUS } from '@/constants/layout';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { goBack } from '@/utils/goBack';
+
+import { BodyFatCard } from './BodyFatCard';
+import { RecommendationStep } from './RecommendationStep';
+import { useSetupForm } from './useSetupForm';
+import { WeighInsCard } from './WeighInsCard';
+
+export function PhaseSetupScreen() {
+  const isOnline = useIsOnline();
+  const setupForm = useSetupForm();
+  const { data, error, isPlaceholderData, refetch } = usePhaseSetupQuery(setupForm.request);
+  const [isChoosingGoal, setIsChoosingGoal] = useState(false);
+  // A failed request for edited fields has no data, and the form must stay on screen.
+  const [setup, setSetup] = useState(data);
+  if (data && data !== setup) setSetup(data);
+  const recommendation = isPlaceholderData ? null : data?.recommendation;
+
+  if (isChoosingGoal && recommendation) {
+    return (
+      <RecommendationStep
+        recommendation={recommendation}
+        request={setupForm.request}
+        onBack={() => setIsChoosingGoal(false)}
+      />
+    );
+  }
+
+  function renderCards() {
+    if (!setup) {
+      if (!error) return <SetupSkeleton />;
+      return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />;
+    }
+    return (
+      <>
+        <WeighInsCard setup={setup} />
+        {setup.estimated_band && (
+          <BodyFatCard
+            setupForm={setupForm}
+            estimatedBand={setup.estimated_band}
+            bounds={setup.band_bounds}
+          />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title="Where you are now"
+          subtitle="Step 1 of 2"
+          navigation={{ type: 'back', onPress: goBack }}
+        />
+      }
+      footer={
+        setup && (
+          <>
+            {(error || !isOnline) && (
+              <Banner
+                tone="warning"
+                icon="cloud-offline-outline"
+                message={
+                  isOnline
+                    ? getErrorMessage(error)
+                    : 'You’re offline. Weigh-ins are saved, and count here once you’re back.'
+                }
+                action={isOnline ? { label: 'Retry', onPress: () => void refetch() } : undefined}
+              />
+            )}
+            <Button
+              label="See my recommendation"
+              disabled={!data?.recommendation}
+              loading={isChoosingGoal && isPlaceholderData}
+              onPress={setupForm.form.handleSubmit(() => setIsChoosingGoal(true))}
+            />
+          </>
+        )
+      }
+    >
+      {renderCards()}
+    </Screen>
+  );
+}
+
+function SetupSkeleton() {
+  return (
+    <View role="progressbar" aria-label="Loading phase setup" className="gap-3">
+      <Skeleton className="h-40 w-full" radius={RADIUS.card} />
+      <Skeleton className="h-72 w-full" radius={RADIUS.card} />
+    </View>
+  );
+}

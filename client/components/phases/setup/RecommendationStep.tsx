@@ -1,0 +1,118 @@
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { getErrorMessage } from '@/api/errors';
+import type { PhaseGoal, ReasonTopic, SetupRecommendation, SetupRequest } from '@/api/generated';
+import { useNutritionTargetsQuery } from '@/api/nutritionTargets';
+import { useStartPhaseMutation } from '@/api/phases';
+import {
+  Banner,
+  Button,
+  Card,
+  Icon,
+  Screen,
+  ScreenHeader,
+  SegmentedControl,
+  Text,
+  type IconName,
+} from '@/components/ui';
+import { useBackHandler } from '@/hooks/useBackHandler';
+import { createId } from '@/utils/createId';
+
+import { GoalIcon } from '../GoalIcon';
+import { GOALS } from '../phaseText';
+import { GoalPreview } from './GoalPreview';
+
+const REASON_ICONS: Record<ReasonTopic, IconName> = {
+  body_fat: 'body-outline',
+  weight: 'scale-outline',
+  strength: 'barbell-outline',
+};
+
+interface RecommendationStepProps {
+  recommendation: SetupRecommendation;
+  request: SetupRequest;
+  onBack: () => void;
+}
+
+export function RecommendationStep({ recommendation, request, onBack }: RecommendationStepProps) {
+  const router = useRouter();
+  const hasRunningPhase = Boolean(useNutritionTargetsQuery().data?.phase);
+  const { mutate: startPhase, error, isPending, isSuccess } = useStartPhaseMutation();
+  // The id is kept for a retry of the same goal, so that a lost response starts one phase.
+  const [choice, setChoice] = useState<{ id: string; goal: PhaseGoal }>(() => ({
+    id: createId(),
+    goal: recommendation.goal,
+  }));
+  const option = recommendation.options.find(({ goal }) => goal === choice.goal);
+  useBackHandler(true, onBack);
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title="Choose your phase"
+          subtitle="Step 2 of 2"
+          navigation={{ type: 'back', onPress: onBack }}
+        />
+      }
+      footer={
+        <>
+          {error && <Banner tone="danger" message={getErrorMessage(error)} />}
+          <Button
+            label={`Accept and ${GOALS[choice.goal].label.toLowerCase()}`}
+            disabled={!option?.plan}
+            loading={isPending || isSuccess}
+            onPress={() =>
+              startPhase({ ...request, ...choice }, { onSuccess: () => router.dismissTo('/phase') })
+            }
+          />
+        </>
+      }
+    >
+      <RecommendationCard recommendation={recommendation} />
+      <SegmentedControl
+        label="Goal"
+        options={recommendation.options.map(({ goal }) => ({
+          value: goal,
+          label: GOALS[goal].label,
+        }))}
+        value={choice.goal}
+        onChange={(goal) => setChoice({ id: createId(), goal })}
+      />
+      {option?.limit_text && <Banner title="Not available" message={option.limit_text} />}
+      {option?.plan && <GoalPreview plan={option.plan} />}
+      {option?.plan && hasRunningPhase && !isPending && !isSuccess && (
+        <Banner message="Accepting ends your current phase today." />
+      )}
+    </Screen>
+  );
+}
+
+function RecommendationCard({ recommendation }: { recommendation: SetupRecommendation }) {
+  return (
+    <Card highlighted className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <GoalIcon goal={recommendation.goal} />
+        <View accessible role="heading" className="flex-1">
+          <Text variant="captionStrong" color="accent">
+            Recommended
+          </Text>
+          <Text variant="title">{GOALS[recommendation.goal].label}</Text>
+        </View>
+      </View>
+      <Text>{recommendation.text}</Text>
+      <View className="gap-2">
+        {recommendation.reasons.map(({ topic, text }) => (
+          <View key={topic} className="flex-row items-center gap-2.5">
+            <Icon name={REASON_ICONS[topic]} size={18} color="muted" />
+            <Text variant="caption" color="muted" className="flex-1">
+              {text}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import type { SetupResponse } from '@/api/generated';
+import { Badge, Button, Card, Icon, Text } from '@/components/ui';
+import { WeighInSheet } from '@/components/weighIns/WeighInSheet';
+import { formatCount } from '@/utils/formatCount';
+import { joinClassNames } from '@/utils/joinClassNames';
+
+function describeWeighIns(setup: SetupResponse): string {
+  if (setup.missing_weigh_in_count === 0) return 'You have enough from the last 14 days.';
+  const need = `${formatCount(setup.missing_weigh_in_count, 'more weigh-in')} to go, one a day.`;
+  return setup.has_weighed_in_today
+    ? `${need} Today’s is in, so come back tomorrow.`
+    : `${need} Any day in the last 14 counts.`;
+}
+
+export function WeighInsCard({ setup }: { setup: SetupResponse }) {
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const requiredCount = setup.required_weigh_in_count;
+  const doneCount = requiredCount - setup.missing_weigh_in_count;
+  const isComplete = doneCount === requiredCount;
+
+  return (
+    <Card highlighted={!isComplete} className="gap-3">
+      <View className="flex-row items-center justify-between gap-2">
+        <Text role="heading" variant="heading">
+          Weigh-ins
+        </Text>
+        <Badge
+          label={`${doneCount} of ${requiredCount}`}
+          tone={isComplete ? 'accent' : 'warning'}
+        />
+      </View>
+      <View aria-hidden className="flex-row gap-2">
+        {Array.from({ length: requiredCount }, (_, index) => (
+          <View
+            key={index}
+            className={joinClassNames(
+              'h-11 flex-1 items-center justify-center rounded-control',
+              index < doneCount ? 'bg-accent-tint' : 'bg-inset',
+            )}
+          >
+            <Icon
+              name={index < doneCount ? 'checkmark-circle' : 'scale-outline'}
+              size={22}
+              color={index < doneCount ? 'accent' : 'muted'}
+            />
+          </View>
+        ))}
+      </View>
+      <Text variant="caption" color="muted">
+        {describeWeighIns(setup)}
+      </Text>
+      {!isComplete && (
+        <Button
+          label="Add a weigh-in"
+          icon="add"
+          size="medium"
+          variant={setup.has_weighed_in_today ? 'secondary' : 'primary'}
+          onPress={() => setIsSheetVisible(true)}
+        />
+      )}
+      <WeighInSheet visible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+    </Card>
+  );
+}

@@ -1,0 +1,141 @@
+import { useRouter } from 'expo-router';
+import { useEffect } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import * as z from 'zod';
+
+import { getErrorMessage } from '@/api/errors';
+import type { ProfileResponse, Sex } from '@/api/generated';
+import { zProfileUpdateRequest } from '@/api/generated/zod.gen';
+import { useUpdateProfileMutation } from '@/api/profile';
+import { ImperialHeightField } from '@/components/profile/ImperialHeightField';
+import {
+  MIN_AGE,
+  describeBirthYearError,
+  describeHeightRange,
+  getRange,
+} from '@/components/profile/limits';
+import { SexField } from '@/components/profile/SexField';
+import { Banner, Button, NumberField, Screen, ScreenHeader, Text } from '@/components/ui';
+import { useServices } from '@/context/ServicesContext';
+import { useToast } from '@/context/ToastContext';
+import { createResolver } from '@/utils/createResolver';
+
+import { UnsavedChangesDialog } from './UnsavedChangesDialog';
+
+interface BodyValues {
+  sex: Sex;
+  birth_year: number | null;
+  height_cm: number | null;
+  max_protein_g: number | null;
+}
+
+const { shape } = zProfileUpdateRequest;
+const PROTEIN_RANGE = getRange(shape.max_protein_g.unwrap().unwrap());
+
+function createBodyResolver({ height_unit }: ProfileResponse, currentYear: number) {
+  const schema = z.object({
+    sex: shape.sex,
+    birth_year: shape.birth_year
+      .unwrap()
+      .unwrap()
+      .lte(currentYear - MIN_AGE),
+    height_cm: shape.height_cm.unwrap().unwrap(),
+    max_protein_g: shape.max_protein_g,
+  });
+  return createResolver(
+    z.preprocess((values: BodyValues) => values, schema),
+    (values) => ({
+      birth_year: describeBirthYearError(values.birth_year, currentYear),
+      height_cm: describeHeightRange(height_unit),
+      max_protein_g: `Enter ${PROTEIN_RANGE.min} to ${PROTEIN_RANGE.max} whole grams.`,
+    }),
+  );
+}
+
+export function BodyScreen({ profile }: { profile: ProfileResponse }) {
+  const router = useRouter();
+  const showToast = useToast();
+  const { clock } = useServices();
+  const { mutate: updateProfile, error, isPending, isSuccess } = useUpdateProfileMutation();
+  const { control, formState, handleSubmit } = useForm({
+    resolver: createBodyResolver(profile, clock.now().getFullYear()),
+    defaultValues: {
+      sex: profile.sex,
+      birth_year: profile.birth_year,
+      height_cm: profile.height_cm,
+      max_protein_g: profile.max_protein_g,
+    },
+  });
+  const sex = useController({ control, name: 'sex' }).field;
+  const birthYear = useController({ control, name: 'birth_year' }).field;
+  const height = useController({ control, name: 'height_cm' }).field;
+  const protein = useController({ control, name: 'max_protein_g' }).field;
+  const { errors, isDirty } = formState;
+
+  // Navigates after the render that lifts the unsaved-changes guard.
+  useEffect(() => {
+    if (!isSuccess) return;
+    showToast({ type: 'success', message: 'Details saved' });
+    router.dismissTo('/settings');
+  }, [isSuccess, router, showToast]);
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title="Body and protein"
+          navigation={{ type: 'back', onPress: () => router.dismissTo('/settings') }}
+        />
+      }
+      footer={
+        <>
+          {error && <Banner tone="danger" message={getErrorMessage(error)} />}
+          <Button
+            label="Save"
+            disabled={!isDirty}
+            loading={isPending}
+            onPress={handleSubmit((values) => updateProfile(values))}
+          />
+        </>
+      }
+    >
+      <View className="gap-5 pt-1">
+        <Text color="muted">Your food targets come from these and your latest weigh-in.</Text>
+        <SexField value={sex.value} onChange={sex.onChange} />
+        <NumberField
+          label="Birth year"
+          integer
+          maxLength={4}
+          {...birthYear}
+          error={errors.birth_year?.message}
+        />
+        {profile.height_unit === 'cm' ? (
+          <NumberField
+            label="Height"
+            unit="cm"
+            maxLength={5}
+            {...height}
+            error={errors.height_cm?.message}
+          />
+        ) : (
+          <ImperialHeightField
+            initialCm={profile.height_cm}
+            onChange={height.onChange}
+            error={errors.height_cm?.message}
+          />
+        )}
+        <NumberField
+          label="Lower protein target (optional)"
+          unit="g a day"
+          hint="Leave it empty to follow your weight. Set it if you’ve been advised to eat less."
+          integer
+          maxLength={3}
+          {...protein}
+          error={errors.max_protein_g?.message}
+        />
+      </View>
+      <UnsavedChangesDialog hasUnsavedChanges={isDirty && !isSuccess} />
+    </Screen>
+  );
+}
