@@ -1,9 +1,11 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { queryKeys } from '@/api/queryKeys';
+import { createWeighIn } from '@/api/weighIns';
 import { createStreak } from '@/test/coachFactories';
 import { FakeClock } from '@/test/fakeAdapters';
 import { FakeNotifications } from '@/test/FakeNotifications';
+import { createTestMeal, MEAL_TIME } from '@/test/mealFactories';
 import { setUpOutbox } from '@/test/outboxSetup';
 
 const TODAY_AT_20 = new Date('2027-01-13T20:00:00');
@@ -28,6 +30,22 @@ it('moves the reminder to the next date after a log that has not synced', async 
   const { listReminderDates, outbox, set } = await setUp();
 
   await outbox.saveSet({ ...set, logged_at: new Date('2027-01-13T10:00:00').toISOString() });
+
+  await waitFor(() => expect(listReminderDates()).toEqual([FRIDAY_AT_20]));
+});
+
+it('moves the reminder after a meal that has not synced', async () => {
+  const { listReminderDates, outbox } = await setUp();
+
+  await outbox.saveMeal(createTestMeal());
+
+  await waitFor(() => expect(listReminderDates()).toEqual([FRIDAY_AT_20]));
+});
+
+it('moves the reminder after a weigh-in that has not synced', async () => {
+  const { listReminderDates, outbox } = await setUp();
+
+  await outbox.saveWeighIn(createWeighIn({ kg: 80 }, MEAL_TIME));
 
   await waitFor(() => expect(listReminderDates()).toEqual([FRIDAY_AT_20]));
 });

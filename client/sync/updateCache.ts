@@ -48,7 +48,7 @@ async function updateTraining(queryClient: QueryClient, items: OutboxItem[]): Pr
   await mergeIntoQueries<PlanResponse>(queryClient, queryKeys.plan, (plan) =>
     mergePlan(plan, items, exercises),
   );
-  refetchQueries(queryClient, [queryKeys.plan]);
+  refetchQueries(queryClient, [queryKeys.plan, queryKeys.progress]);
 
   const streak = queryClient.getQueryData<StreakResponse>(queryKeys.streak);
   if (items.some((item) => canChangeStreak(item, streak))) {

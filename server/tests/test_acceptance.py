@@ -1,6 +1,7 @@
 from loadstar.exercises.catalogue import load_catalogue
 from tests.coach.proactive.helpers import create_result, list_prompts
 from tests.memory.helpers import list_items, report_injury, request_check
+from tests.nutrition.meals.helpers import create_text_meal, list_entry_names
 from tests.training.helpers import (
     create_schedule_change,
     get_exercise,
@@ -85,6 +86,16 @@ def test_acceptance_check_6_upkeep_adds_two_chest_sets(phone, clock, run_jobs):
     assert (change["kind"], change["set_count_change"]) == ("sets_added", 2)
     assert change["reason"].startswith("6 sets last week")
     assert count_next_week_sets(phone, "chest") == planned_count + 2
+
+
+def test_acceptance_check_7_queued_set_and_text_meal_reach_the_server(phone, first_session, clock):
+    queued_items = [phone.create_set(first_session), create_text_meal(phone, "a banana")]
+    clock.advance(hours=2)
+
+    phone.sync(*queued_items)
+
+    assert len(phone.get_logged_sets(first_session)) == 1
+    assert list_entry_names(phone) == ["Banana"]
 
 
 def test_acceptance_check_9_accessory_sets_are_removed_to_meet_the_time_limit(phone):

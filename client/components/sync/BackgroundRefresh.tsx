@@ -4,6 +4,7 @@ import { useEffect, useRef } from 'react';
 import { getHistoryQueryOptions } from '@/api/history';
 import { getRecentMealsQueryOptions } from '@/api/meals';
 import { getPlanQueryOptions } from '@/api/plan';
+import { getProgressQueryOptions } from '@/api/progress';
 import { queryKeys } from '@/api/queryKeys';
 import { getStreakQueryOptions } from '@/api/streak';
 import { useUpdateUserMutation, useUserQuery } from '@/api/user';
@@ -23,6 +24,7 @@ function useOfflineQueries(): void {
 
   useEffect(() => {
     void account.queryClient.prefetchInfiniteQuery(getHistoryQueryOptions(account));
+    void account.queryClient.prefetchQuery(getProgressQueryOptions(account));
   }, [account]);
 }
 
@@ -36,6 +38,7 @@ function useNewDayRefetch(): void {
     previousDay.current = today;
     void queryClient.invalidateQueries({ queryKey: queryKeys.plan });
     void queryClient.invalidateQueries({ queryKey: queryKeys.streak });
+    void queryClient.invalidateQueries({ queryKey: queryKeys.progress });
   }, [queryClient, today]);
 }
 

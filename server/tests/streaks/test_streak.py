@@ -2,6 +2,9 @@
 
 import pytest
 
+from tests.nutrition.meals.helpers import create_meal
+from tests.weigh_ins.helpers import create_sample, create_weigh_in
+
 
 def log_session(phone):
     phone.sync(*create_session_items(phone))
@@ -139,3 +142,22 @@ def test_reminder_text_follows_persona(phone):
     phone.client.patch("/profile", json={"coach_persona": "loud"})
 
     assert get_reminder(phone)["body"] != warm_body
+
+
+@pytest.mark.parametrize(("status", "expected_day_count"), [("saved", 1), ("draft", 0)])
+def test_meal_counts_once_it_is_saved(phone, status, expected_day_count):
+    phone.sync(create_meal(phone, status=status))
+
+    assert get_day_count(phone) == expected_day_count
+
+
+def test_manual_weigh_in_counts(phone):
+    phone.sync(create_weigh_in(phone, 80))
+
+    assert get_day_count(phone) == 1
+
+
+def test_health_sample_does_not_count(phone):
+    phone.sync(create_sample(phone, 80))
+
+    assert get_day_count(phone) == 0

@@ -4,6 +4,7 @@ import datetime as dt
 import re
 from zoneinfo import ZoneInfo
 
+from loadstar.coach.answers.concepts import answer_concept
 from loadstar.coach.answers.formatting import format_bullets
 from loadstar.coach.answers.knowledge.search import search_articles
 from loadstar.coach.answers.meal_ideas import Course, select_meal_ideas
@@ -27,15 +28,15 @@ BREAKFAST_END_HOUR = 11
 MACRO_NAMES = {"protein_g": "Protein", "carbs_g": "Carbs", "fat_g": "Fat"}
 
 REASON_PATTERN = r"why|how come|tdee|maintenance|deficit|surplus"
-CALORIE_PATTERN = r"calories?|k?cals?|targets?|macros|tdee|deficit|surplus"
+CALORIE_PATTERN = r"calories?|k?cals?|targets?|macros|tdee|maintenance|deficit|surplus"
 IDEA_PATTERN = (
-    r"ideas?|suggest\w*|recommend\w*|inspire|hungry|starving|peckish|cook|snack|what fits"
+    r"ideas?|suggest\w*|recommend\w*|inspire|hungry|starving|peckish|cook|snack"
     r"|what(?:ll| should| can| could| do| to| i should)(?: i)? (?:eat|have|order)(?! left)"
-    r"|(?:breakfast|lunch|dinner) be|give me a meal|good (?:\w+ ){0,3}to eat"
+    r"|(?:what|that) fits|(?:breakfast|lunch|dinner) be|give me a meal|good (?:\w+ ){0,3}to eat"
 )
 INTAKE_PATTERN = (
     r"left|remain\w*|over|under|hit|so far|enough|short|still|eaten|ate|did i|have i|am i doing"
-    r"|intake|budget|looking|room|missing|where\w*"
+    r"|exceed\w*|intake|budget|looking|room|missing|where\w*"
 )
 TARGET_PATTERN = (
     r"targets?|goals?|limit|allow\w*|meant to|supposed to|should i (?:be )?(?:eat|hav|get)\w*"
@@ -59,8 +60,10 @@ def answer_nutrition(context: CoachContext, request: Request) -> Reply:
     text = request.text
     if referral := find_drug_referral(text):
         return Reply(referral)
-    if contains_pattern(text, REASON_PATTERN) and contains_pattern(text, CALORIE_PATTERN):
-        return Reply(explain_calorie_target(context), (REMAINING_REPLY,))
+    if contains_pattern(text, REASON_PATTERN):
+        if contains_pattern(text, CALORIE_PATTERN):
+            return Reply(explain_calorie_target(context), (REMAINING_REPLY,))
+        return answer_concept(context, request)
     if contains_pattern(text, IDEA_PATTERN):
         return _suggest_meals(context, _read_course(context, text))
     if reply := _answer_food_question(context, text):
