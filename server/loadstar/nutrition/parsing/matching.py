@@ -1,5 +1,6 @@
 """Ranks foods for a phrase."""
 
+import math
 from collections.abc import Collection, Iterable, Sequence
 from dataclasses import dataclass, field, replace
 
@@ -127,4 +128,5 @@ def _is_own_variety(query: Query, match: Match) -> bool:
 
 
 def _sum_weights(words: Iterable[str]) -> float:
-    return sum(map(get_word_weight, words))
+    # The result of fsum does not depend on the order of a set, so ties resolve alike on every run.
+    return math.fsum(map(get_word_weight, words))

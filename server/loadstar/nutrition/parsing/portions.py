@@ -22,6 +22,7 @@ ITEM_WORDS = (
     *("medium", "regular", "whole", "fruit", "item", "nut", "berry", "link", "patty", "piece"),
     *("slice", "fillet", "bar", "stick", "biscuit", "cookie", "cracker", "drummette", "teaspoon"),
 )
+STANDARD_SIZES = frozenset({"medium", "regular"})
 PART_WORDS = frozenset({"piece", "slice", "half", "wedge"})
 PACKAGE_WORDS = frozenset({"serving", "package", "packet", "bag", "pouch", "box", "order"})
 
@@ -131,7 +132,7 @@ def _find_portion(food: Food, keywords: Sequence[str], hints: Sequence[str]) -> 
         is_other_part = label.isdisjoint(PART_WORDS & {*keywords}) and bool(
             other_words & PART_WORDS
         )
-        is_unusual_size = label.isdisjoint({"medium", "regular"}) and bool(other_words & sizes)
+        is_unusual_size = label.isdisjoint(STANDARD_SIZES) and bool(other_words & sizes)
         return (
             -len(label & typed_sizes),
             is_other_part,
@@ -145,20 +146,30 @@ def _find_portion(food: Food, keywords: Sequence[str], hints: Sequence[str]) -> 
 
 
 def _find_item_portion(food: Food, hints: Sequence[str]) -> Portion | None:
-    """Return one whole item if the usual portion is not one: an almond, not a handful."""
+    """Return one whole item, which the usual portion may not be: an almond, not a handful."""
     lexicon = load_lexicon()
+    nouns = [word for word in reversed(hints) if not lexicon.is_qualifier(word)]
+    # The label can repeat a typed noun: the "submarine" of "turkey submarine sandwich".
+    for noun in nouns[:1] + [noun for noun in nouns[1:] if noun in lexicon.sandwiches]:
+        portion = _find_portion(food, [noun], hints)
+        if portion and _is_standard_item(_read_label(portion.label) - {noun}):
+            return portion
+
     usual_label = _read_label(food.usual_portion.label)
-    is_helping = any(lexicon.is_measure(word) or word in PACKAGE_WORDS for word in usual_label)
-    keywords = [word for word in hints if not lexicon.is_qualifier(word)][-1:]
-    if is_helping:
-        keywords += ("can", "medium") if _is_drink(food) else ITEM_WORDS
-    elif usual_label.isdisjoint(PART_WORDS):
-        return None
+    keywords = ["whole"] if usual_label & PART_WORDS else []
+    if any(lexicon.is_measure(word) or word in PACKAGE_WORDS for word in usual_label):
+        keywords += ("can", "medium") if _is_drink(food) else (*ITEM_WORDS, *nouns[:1])
     for keyword in keywords:
         portion = _find_portion(food, [keyword], hints)
         if portion and _read_label(portion.label).isdisjoint({*PACKAGE_WORDS, "cup"}):
             return portion
     return None
+
+
+def _is_standard_item(other_words: frozenset[str]) -> bool:
+    """True for the other words of "medium pizza", and false for those of "grape tomato"."""
+    is_part = not other_words.isdisjoint(PART_WORDS | PACKAGE_WORDS)
+    return not other_words or (not other_words.isdisjoint(STANDARD_SIZES) and not is_part)
 
 
 def _is_drink(food: Food) -> bool:

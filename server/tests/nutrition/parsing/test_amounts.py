@@ -115,3 +115,12 @@ def test_time_of_day_is_not_a_count():
 
 def test_milk_in_a_hot_drink_is_a_splash():
     assert parse_text("coffee with milk")[1].entry.portion_label == "splash"
+
+
+@pytest.mark.parametrize("text", ["a bagel", "a tomato", "an onion"])
+def test_one_item_is_whole_and_of_standard_size(text):
+    assert 80 <= parse_entry(text).grams <= 200
+
+
+def test_product_measured_in_cups_has_the_generic_foods_density():
+    assert parse_entry("1 cup honey nut cheerios").grams < 60
