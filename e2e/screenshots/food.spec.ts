@@ -27,6 +27,10 @@ test('food-day', async ({ app, capture, device, user }) => {
   await capture('food-edit', app.mealEntry.total);
 
   await app.getButton('Close').click();
+  await app.getButton('Text').click();
+  await capture('food-text-recent', app.getHeading('Or start from a recent meal'));
+
+  await app.getButton('Close').click();
   await app.getButton('Previous day').click();
   await capture('food-empty', app.getText('Nothing logged that day'));
 

@@ -5,6 +5,7 @@ import { useDraftMeals } from '@/api/meals';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { StatusHeading } from '@/components/today/StatusHeading';
 import { Banner, Card, ListSkeleton, Screen, ScreenHeader } from '@/components/ui';
+import { WeighInButton } from '@/components/weighIns/WeighInButton';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useToday } from '@/hooks/useToday';
 
@@ -37,10 +38,13 @@ export function FoodScreen({ date: earlierDate, onDateChange }: FoodScreenProps)
         <ScreenHeader
           title="Food"
           actions={
-            <DaySwitcher
-              date={date}
-              onChange={(newDate) => onDateChange(newDate === today ? undefined : newDate)}
-            />
+            <>
+              <WeighInButton isCompact />
+              <DaySwitcher
+                date={date}
+                onChange={(newDate) => onDateChange(newDate === today ? undefined : newDate)}
+              />
+            </>
           }
         />
       }

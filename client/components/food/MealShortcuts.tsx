@@ -25,9 +25,9 @@ export function MealShortcuts({ date }: { date: string }) {
   const repeatableMeals = useRepeatableMeals().slice(0, MAX_REPEAT_CHIP_COUNT);
   const closeSheet = () => setOpenSheet(null);
 
-  async function logEntries(method: MealMethod, entries: MealEntry[]) {
-    await logMeal({ method, entries, date });
+  function logEntries(method: MealMethod, entries: MealEntry[]) {
     closeSheet();
+    logMeal({ method, entries, date }).catch(showError);
   }
 
   return (
@@ -46,19 +46,21 @@ export function MealShortcuts({ date }: { date: string }) {
             icon="repeat"
             label={truncateTitle(getMealTitle(meal))}
             aria-label={`Repeat ${getMealTitle(meal)}`}
-            onPress={() => void logEntries('repeat', meal.entries).catch(showError)}
+            onPress={() => logEntries('repeat', meal.entries)}
           />
         ))}
       </ScrollView>
       <QuickAddSheet
         visible={openSheet === 'quickAdd'}
-        onSubmit={(entry) => logEntries('quick_add', [entry])}
+        onSubmit={(entry) =>
+          logMeal({ method: 'quick_add', entries: [entry], date }).then(closeSheet)
+        }
         onClose={closeSheet}
       />
       <ItemSheet
         visible={openSheet === 'search'}
         submitLabel="Log it"
-        onSubmit={({ entry }) => void logEntries('search', [entry]).catch(showError)}
+        onSubmit={({ entry }) => logEntries('search', [entry])}
         onClose={closeSheet}
       />
     </>

@@ -6,14 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorMessage } from '@/api/errors';
 import { useCardioHistory, useHistoryQuery } from '@/api/history';
 import { SyncBanner } from '@/components/sync/SyncBanner';
-import {
-  Banner,
-  EmptyState,
-  ErrorState,
-  ListSkeleton,
-  Screen,
-  ScreenHeader,
-} from '@/components/ui';
+import { EmptyState, ErrorState, ListSkeleton, Screen, ScreenHeader } from '@/components/ui';
 import { GUTTER } from '@/constants/layout';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { goBack } from '@/utils/goBack';
@@ -22,6 +15,7 @@ import { CardioSessionCard } from './CardioSessionCard';
 import { FinishedSessionCard } from './FinishedSessionCard';
 import { groupSessionsByMonth, isLiftingSession } from './grouping';
 import { MonthHeader } from './MonthHeader';
+import { OlderSessionsStatus } from './OlderSessionsStatus';
 
 type HistoryQuery = ReturnType<typeof useHistoryQuery>;
 
@@ -70,7 +64,9 @@ export function HistoryScreen() {
           </View>
         }
         ListEmptyComponent={<EmptyHistory query={query} />}
-        ListFooterComponent={sections.length > 0 ? <OlderSessionsStatus query={query} /> : null}
+        ListFooterComponent={
+          sections.length > 0 ? <OlderSessionsStatus query={query} className="px-4" /> : null
+        }
         onEndReached={fetchOlderSessions}
         refreshControl={refreshControl}
         contentContainerStyle={{ flexGrow: 1, paddingBottom: GUTTER + insets.bottom }}
@@ -96,21 +92,4 @@ function EmptyHistory({ query }: { query: HistoryQuery }) {
     );
   }
   return <ListSkeleton label="Loading your history" rowCount={6} className="px-4 pt-2" />;
-}
-
-function OlderSessionsStatus({ query }: { query: HistoryQuery }) {
-  if (query.isFetchingNextPage) {
-    return <ListSkeleton label="Loading older sessions" rowCount={2} className="px-4" />;
-  }
-  if (!query.isFetchNextPageError) return null;
-  return (
-    <View className="px-4">
-      <Banner
-        icon="cloud-offline-outline"
-        title="Older sessions didn’t load"
-        message={getErrorMessage(query.error)}
-        action={{ label: 'Retry', onPress: () => void query.fetchNextPage() }}
-      />
-    </View>
-  );
 }

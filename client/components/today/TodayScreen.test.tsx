@@ -11,6 +11,7 @@ import {
   createPlan,
   createSession,
 } from '@/test/factories';
+import { cacheNutrition, createFoodMeal, OAT_BAR } from '@/test/foodFactories';
 import { renderWithProviders } from '@/test/renderWithProviders';
 import { createSignedInServices } from '@/test/signedInServices';
 
@@ -27,6 +28,7 @@ const FRIDAY = '2027-01-15';
 
 async function renderToday(sessions: SessionResponse[], exercises = [createExercise()]) {
   const context = await createSignedInServices({ plan: createPlan({ sessions }), exercises });
+  cacheNutrition(context.account, [createFoodMeal(OAT_BAR)]);
   await renderWithProviders(<TodayScreen />, context.services);
   return context;
 }
@@ -36,6 +38,14 @@ function createDoneSession(date: string): SessionResponse {
 }
 
 beforeEach(() => jest.clearAllMocks());
+
+test('the rings show what is left to eat', async () => {
+  await renderToday([createSession()]);
+
+  expect(
+    screen.getByRole('button', { name: '2,450 kcal left, 160 g protein left' }),
+  ).toBeOnTheScreen();
+});
 
 describe('on a training day', () => {
   it('shows the cached session while the server is unreachable', async () => {

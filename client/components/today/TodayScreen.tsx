@@ -15,6 +15,7 @@ import { NoSessionsState } from '@/components/plan/NoSessionsState';
 import { useScheduledSessions } from '@/components/plan/useScheduledSessions';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Card, ErrorState, IconButton, Screen, ScreenHeader } from '@/components/ui';
+import { WeighInButton } from '@/components/weighIns/WeighInButton';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useToday } from '@/hooks/useToday';
 import { formatLongDate, listWeekDates } from '@/utils/dates';
@@ -143,6 +144,7 @@ function TodayHeader({ today }: { today: string }) {
       actions={
         <>
           <StreakPill />
+          <WeighInButton isCompact />
           <IconButton
             icon="settings-outline"
             label="Settings"

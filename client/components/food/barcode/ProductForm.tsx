@@ -4,12 +4,11 @@ import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import type { MealEntry } from '@/api/generated';
-import { Button, Card, FieldError, Icon, Screen, Text } from '@/components/ui';
-import { sumEntryNutrients } from '@/utils/nutrients';
+import { Button, Card, Icon, Screen, Text } from '@/components/ui';
 
 import { AmountFields } from '../editor/AmountFields';
 import type { MealItem } from '../editor/mealInput';
-import { NutrientTotals } from '../editor/NutrientTotals';
+import { SaveFooter } from '../editor/SaveFooter';
 import { useItemAmount } from '../editor/useItemAmount';
 
 interface ProductFormProps {
@@ -30,16 +29,14 @@ export function ProductForm({ header, item, onSave, onScan, onContinueAsText }: 
     <Screen
       header={header}
       footer={
-        <>
-          <FieldError message={save.error ? getErrorMessage(save.error) : undefined} />
-          <NutrientTotals nutrients={sumEntryNutrients([entry])} />
-          <Button
-            label="Save"
-            disabled={isInvalid}
-            loading={save.isPending || save.isSuccess}
-            onPress={() => save.mutate()}
-          />
-        </>
+        <SaveFooter
+          entries={[entry]}
+          error={save.error && getErrorMessage(save.error)}
+          label="Save"
+          disabled={isInvalid}
+          loading={save.isPending || save.isSuccess}
+          onPress={() => save.mutate()}
+        />
       }
     >
       <Card className="gap-4">

@@ -29,8 +29,7 @@ export function EditMealScreen({ mealId }: { mealId: string | undefined }) {
   const [openedMeal, setOpenedMeal] = useState(meal);
   if (meal && !openedMeal) setOpenedMeal(meal);
 
-  if (openedMeal)
-    return <EditMealForm meal={openedMeal} revision={(meal ?? openedMeal).revision} />;
+  if (openedMeal) return <EditMealForm meal={openedMeal} />;
   return (
     <Screen header={<ScreenHeader title="Edit meal" navigation={CLOSE_BUTTON} />}>
       {isFetching ? (
@@ -47,7 +46,7 @@ export function EditMealScreen({ mealId }: { mealId: string | undefined }) {
   );
 }
 
-function EditMealForm({ meal, revision }: { meal: MealResponse; revision: number }) {
+function EditMealForm({ meal }: { meal: MealResponse }) {
   const { saveMeal, deleteMeal, showError } = useMealActions();
   const [changedInput, setChangedInput] = useState<MealInput | null>(null);
   const [initialInput] = useState(() => createMealInput(meal));
@@ -62,12 +61,12 @@ function EditMealForm({ meal, revision }: { meal: MealResponse; revision: number
   }, [isClosing]);
 
   async function handleSave(content: MealContent) {
-    await saveMeal({ ...meal, ...content, text: content.text ?? meal.text, revision });
+    await saveMeal({ ...meal, ...content, text: content.text ?? meal.text });
     setIsClosing(true);
   }
 
   function handleDelete() {
-    deleteMeal({ ...meal, revision }).then(() => setIsClosing(true), showError);
+    deleteMeal(meal).then(() => setIsClosing(true), showError);
   }
 
   return (

@@ -35,7 +35,7 @@ function getFirstStep(item: MealItem | undefined): Step {
   return { type: 'search', query: item?.entry.name ?? '' };
 }
 
-export function ItemSheet({ visible, onClose, ...props }: ItemSheetProps) {
+export function ItemSheet({ visible, onSubmit, onClose, ...props }: ItemSheetProps) {
   const sourceText = props.item?.entry.source_text;
   return (
     <Sheet
@@ -44,7 +44,8 @@ export function ItemSheet({ visible, onClose, ...props }: ItemSheetProps) {
       subtitle={sourceText ? `From “${sourceText}”` : undefined}
       onClose={onClose}
     >
-      <ItemSteps {...props} />
+      {/* The button can be pressed again while the sheet slides away. */}
+      <ItemSteps {...props} onSubmit={(item) => visible && onSubmit(item)} />
     </Sheet>
   );
 }

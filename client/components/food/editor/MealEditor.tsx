@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import { useParsedItems } from '@/api/mealParsing';
-import { Banner, Button, FieldError, ListGroup, ListSkeleton, Screen } from '@/components/ui';
-import { findEntryError, sumEntryNutrients } from '@/utils/nutrients';
+import { Banner, Button, ListGroup, ListSkeleton, Screen } from '@/components/ui';
+import { findEntryError } from '@/utils/nutrients';
 
 import { ItemRow } from './ItemRow';
 import { ItemSheet } from './ItemSheet';
@@ -17,7 +17,7 @@ import {
   type MealInput,
   type MealItem,
 } from './mealInput';
-import { NutrientTotals } from './NutrientTotals';
+import { SaveFooter } from './SaveFooter';
 
 interface MealEditorProps {
   header: ReactNode;
@@ -28,6 +28,13 @@ interface MealEditorProps {
   saveLabel?: string;
   /** Receives only valid content. A rejection is shown beside the button. */
   onSave: (content: MealContent) => Promise<void>;
+}
+
+/** It can be undone until the next change. */
+interface Removal {
+  name: string;
+  inputBefore: MealInput;
+  inputAfter: MealInput;
 }
 
 /** A screen that lists the items of `input` with their totals, and lets the user change them. */
@@ -46,6 +53,7 @@ export function MealEditor({
   const [sheet, setSheet] = useState<{ isVisible: boolean; index?: number; item?: MealItem }>({
     isVisible: false,
   });
+  const [removal, setRemoval] = useState<Removal | null>(null);
   const closeSheet = () => setSheet({ ...sheet, isVisible: false });
 
   /** The data is the message of a refusal. */
@@ -66,6 +74,12 @@ export function MealEditor({
     return index < input.items.length || parse.isCurrent;
   }
 
+  function removeItem(index: number, name: string) {
+    const inputAfter = replaceItem(input, parse.items, index, null);
+    setRemoval({ name, inputBefore: input, inputAfter });
+    onChange(inputAfter);
+  }
+
   function submitItem(item: MealItem) {
     if (sheet.index === undefined) onChange({ ...input, items: [...input.items, item] });
     else onChange(replaceItem(input, parse.items, sheet.index, item));
@@ -76,16 +90,14 @@ export function MealEditor({
     <Screen
       header={header}
       footer={
-        <>
-          <FieldError message={error ?? undefined} />
-          {items.length > 0 && <NutrientTotals nutrients={sumEntryNutrients(entries)} />}
-          <Button
-            label={saveLabel}
-            disabled={items.length === 0 && !input.text.trim()}
-            loading={save.isPending}
-            onPress={() => save.mutate(input)}
-          />
-        </>
+        <SaveFooter
+          entries={entries}
+          error={error}
+          label={saveLabel}
+          disabled={items.length === 0 && !input.text.trim()}
+          loading={save.isPending}
+          onPress={() => save.mutate(input)}
+        />
       }
     >
       {children}
@@ -99,13 +111,19 @@ export function MealEditor({
                 onPress={() =>
                   canChangeItem(index) && setSheet({ isVisible: true, index, item: items[index] })
                 }
-                onRemove={() =>
-                  canChangeItem(index) && onChange(replaceItem(input, parse.items, index, null))
-                }
+                onRemove={() => canChangeItem(index) && removeItem(index, entry.name)}
               />
             ))}
           </ListGroup>
         </View>
+      )}
+      {removal?.inputAfter === input && (
+        <Banner
+          tone="neutral"
+          icon="trash-outline"
+          message={`${removal.name} removed`}
+          action={{ label: 'Undo', onPress: () => onChange(removal.inputBefore) }}
+        />
       )}
       {parse.isUnavailable && (
         <Banner

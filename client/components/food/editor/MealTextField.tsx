@@ -18,6 +18,7 @@ export function MealTextField({ input, autoFocus, onChange }: MealTextFieldProps
         hasItems ? 'Add more in your own words' : '2 eggs, toast with butter and a latte'
       }
       multiline
+      textAlignVertical="top"
       autoFocus={autoFocus}
       autoCapitalize="none"
       maxLength={MAX_MEAL_TEXT_LENGTH}

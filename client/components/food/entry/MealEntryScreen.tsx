@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -10,11 +11,12 @@ import { goBack } from '@/utils/goBack';
 import { BarcodeEntry } from '../barcode/BarcodeEntry';
 import { DaySwitcher } from '../DaySwitcher';
 import { MealEditor } from '../editor/MealEditor';
-import { EMPTY_INPUT, type MealContent, type MealItem } from '../editor/mealInput';
+import { createItem, EMPTY_INPUT, type MealContent, type MealItem } from '../editor/mealInput';
 import { MealTextField } from '../editor/MealTextField';
 import { useMealActions } from '../useMealActions';
 import { ENTRY_MODES, useEntryModes, type EntryMode } from './entryModes';
 import { ModeSwitcher } from './ModeSwitcher';
+import { RecentMeals } from './RecentMeals';
 import { useStoredMealInput } from './useStoredMealInput';
 import { VoicePanel } from './VoicePanel';
 
@@ -25,6 +27,7 @@ interface MealEntryScreenProps {
 }
 
 export function MealEntryScreen({ initialMode, initialDate }: MealEntryScreenProps) {
+  const navigation = useNavigation();
   const { camera } = useServices();
   const { logMeal } = useMealActions();
   const { input, setInput } = useStoredMealInput();
@@ -68,7 +71,8 @@ export function MealEntryScreen({ initialMode, initialDate }: MealEntryScreenPro
   async function saveContent(content: MealContent) {
     await logMeal({ ...content, method: mode, date });
     setInput(EMPTY_INPUT);
-    goBack();
+    // The user can close the screen while the last parse is awaited.
+    if (navigation.isFocused()) goBack();
   }
 
   return (
@@ -85,6 +89,11 @@ export function MealEntryScreen({ initialMode, initialDate }: MealEntryScreenPro
         <VoicePanel input={input} onChange={setInput} />
       ) : (
         <MealTextField autoFocus input={input} onChange={setInput} />
+      )}
+      {mode === 'text' && !input.text && input.items.length === 0 && (
+        <RecentMeals
+          onSelect={(entries) => setInput({ text: '', items: entries.map(createItem) })}
+        />
       )}
     </MealEditor>
   );
