@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from enum import StrEnum
 from functools import cache
 from pathlib import Path
+from typing import Any
 
 LEXICON_PATH = Path(__file__).parent / "data" / "lexicon.toml"
 MIN_STEMMED_LENGTH = 4
@@ -99,11 +100,11 @@ def load_lexicon() -> Lexicon:
         for name, words in tables.pop("links").items()
         for (word,) in _split_phrases(words)
     }
-    word_sets = {
+    word_sets: dict[str, Any] = {
         name: frozenset(word for (word,) in _split_phrases(words))
         for name, words in tables.pop("words").items()
     }
-    return Lexicon(spellings, {**links, ",": Link.LISTED}, **(word_sets | tables))
+    return Lexicon(spellings, {**links, ",": Link.LISTED}, **word_sets, **tables)
 
 
 def _split_phrases(text: str) -> list[tuple[str, ...]]:
