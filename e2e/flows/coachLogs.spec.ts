@@ -14,6 +14,17 @@ test('a meal told to the coach counts once its card is confirmed', async ({ app 
   await expect(app.coach.coachMessages.first()).toHaveAccessibleName(/Calories: 97 of/);
 });
 
+test('a meal card opens the editor, and shows that the meal was confirmed there', async ({
+  app,
+}) => {
+  await app.coach.sendMessage('Just ate a banana');
+
+  await app.getButton('Edit').click();
+  await app.getButton('Confirm').click();
+
+  await expect(app.root.getByRole('group', { name: 'Meal' })).toContainText('Logged');
+});
+
 test('a weight confirmed offline reaches the profile on reconnect', async ({
   app,
   device,

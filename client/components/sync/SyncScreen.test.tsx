@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { SyncResult } from '@/api/generated';
+import { createWeighIn } from '@/api/weighIns';
 import { FakeConnectivity } from '@/test/fakeAdapters';
+import { MEAL_TIME } from '@/test/mealFactories';
 import { setUpOutbox } from '@/test/outboxSetup';
 import { renderWithProviders } from '@/test/renderWithProviders';
 import { answerAllItems, applyAllItems, getSyncBodies } from '@/test/syncResponses';
@@ -56,6 +58,21 @@ describe('SyncScreen', () => {
     await renderWithProviders(<SyncScreen />, services);
 
     await pressButton('Keep mine');
+
+    expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
+    expect(getSyncBodies(server)[1]?.items).toMatchObject([{ base_revision: 3 }]);
+  });
+
+  test('saving an edit of a weigh-in settles its conflict', async () => {
+    const { services, server, outbox } = await setUpOutbox();
+    server.on('POST /sync', answerAllItems(CONFLICT));
+    await outbox.saveWeighIn(createWeighIn({ kg: 80 }, MEAL_TIME));
+    await outbox.flush();
+    server.on('POST /sync', applyAllItems);
+    await renderWithProviders(<SyncScreen />, services);
+
+    await pressButton('Edit');
+    await pressButton('Save');
 
     expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
     expect(getSyncBodies(server)[1]?.items).toMatchObject([{ base_revision: 3 }]);

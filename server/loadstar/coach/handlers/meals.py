@@ -5,7 +5,7 @@ import re
 from loadstar.coach.context import CoachContext
 from loadstar.coach.interpretation.slots import read_past_day
 from loadstar.coach.replies import FOOD_LINK, Reply, Request
-from loadstar.coach.wording.formatting import format_day, format_list
+from loadstar.coach.wording.formatting import format_list
 from loadstar.coach.wording.nutrition import format_kcal_and_protein
 from loadstar.nutrition.meals.entries import compute_entry_nutrients, sum_entry_nutrients
 from loadstar.nutrition.meals.models import MealMethod
@@ -39,11 +39,8 @@ def log_meal(context: CoachContext, request: Request) -> Reply:
         date=read_past_day(request.text, context.today),
         now=context.now,
     )
-    text = context.render(
-        "nutrition.meal_draft",
-        nutrients=format_kcal_and_protein(sum_entry_nutrients(entries)),
-        day=format_day(meal.date, context.today),
-    )
+    nutrients = format_kcal_and_protein(sum_entry_nutrients(entries))
+    text = context.render("nutrition.meal_draft", nutrients=nutrients)
     if unmatched_names:
         text += " " + context.render("nutrition.unmatched", names=format_list(unmatched_names))
     return Reply(text, meal_draft_id=meal.id)
