@@ -5,6 +5,7 @@ import type { Account } from '@/auth/account';
 import { createFoodItem } from '@/components/food/editor/mealInput';
 
 import { FakeClock } from './fakeAdapters';
+import { createRecentMeals } from './mealFactories';
 import { createNutritionTargets } from './phaseFactories';
 
 export function createFood(overrides: Partial<FoodResponse> = {}): FoodResponse {
@@ -47,8 +48,7 @@ export function createFoodMeal(
 export function cacheNutrition({ queryClient }: Account, meals: MealResponse[] = []): void {
   queryClient.setQueryData(queryKeys.nutritionTargets, createNutritionTargets());
   queryClient.setQueryData<RecentMealsResponse>(queryKeys.recentMeals, {
-    start_date: '2027-01-01',
-    meals,
+    ...createRecentMeals(meals),
     repeatable_meals: meals.map((meal) => ({ meal, log_count: 1 })),
   });
 }

@@ -1,9 +1,11 @@
 import { DateField } from '@/components/lifeMode/DateField';
 import { Sheet } from '@/components/ui';
-import { addDaysToDate, DAYS_PER_WEEK, formatRelativeDate } from '@/utils/dates';
+import { addDaysToDate, formatRelativeDate } from '@/utils/dates';
 
 /** The server refuses a meal before this date. */
 export const EARLIEST_DATE = '2000-01-01';
+
+const CHOICE_COUNT = 6;
 
 interface DaySheetProps {
   visible: boolean;
@@ -14,7 +16,7 @@ interface DaySheetProps {
 }
 
 export function DaySheet({ visible, date, today, onSelect, onClose }: DaySheetProps) {
-  const choices = Array.from({ length: DAYS_PER_WEEK }, (_, dayCount) => {
+  const choices = Array.from({ length: CHOICE_COUNT }, (_, dayCount) => {
     const choiceDate = addDaysToDate(today, -dayCount);
     return { date: choiceDate, label: formatRelativeDate(choiceDate, today) };
   });

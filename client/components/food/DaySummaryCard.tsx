@@ -7,7 +7,7 @@ import { formatKcal } from '@/utils/nutrients';
 
 import { formatRemainder, getRemainder, MACROS } from './macros';
 
-const RING_SIZE = 116;
+const RING_SIZE = 124;
 // The ring does not grow with its text.
 const MAX_RING_FONT_SCALE = 1.15;
 
@@ -22,7 +22,7 @@ export function DaySummaryCard({ eaten, targets }: DaySummaryCardProps) {
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-4">
-        <ProgressRing progress={kcal.progress} color="accent" size={RING_SIZE} strokeWidth={11}>
+        <ProgressRing progress={kcal.progress} color="accent" size={RING_SIZE} strokeWidth={10}>
           <View accessible aria-label={formatRemainder(kcal)} className="items-center">
             <Text
               variant="display"
@@ -74,7 +74,7 @@ export function DaySummarySkeleton() {
       aria-label="Loading your targets"
       className="flex-row items-center gap-4"
     >
-      <Skeleton className="h-[116px] w-[116px]" radius={RING_SIZE / 2} />
+      <Skeleton className="h-[124px] w-[124px]" radius={RING_SIZE / 2} />
       <View className="flex-1 gap-4">
         {MACROS.map(({ field }) => (
           <Skeleton key={field} className="h-5" />

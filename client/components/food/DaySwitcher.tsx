@@ -41,7 +41,8 @@ export function DaySwitcher({ date, onChange }: DaySwitcherProps) {
         role="button"
         aria-label={`${label}, pick a day`}
         onPress={() => setIsSheetVisible(true)}
-        className="min-h-11 min-w-11 items-center justify-center active:opacity-60"
+        // As wide as the longest date, so that the arrows stay under the thumb.
+        className="min-h-11 min-w-[76px] items-center justify-center active:opacity-60"
       >
         <Text variant="captionStrong" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
           {label}

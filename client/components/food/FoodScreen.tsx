@@ -87,7 +87,7 @@ function EmptyDayCard({ isToday }: { isToday: boolean }) {
       <StatusHeading
         icon="restaurant"
         tone="accent"
-        title={isToday ? 'Nothing logged yet' : 'Nothing logged that day'}
+        title={isToday ? 'Nothing logged yet' : 'Nothing logged'}
         message="Scan a pack, or tell us what you ate in your own words."
       />
     </Card>

@@ -12,12 +12,13 @@ import { DigitsForm } from './DigitsForm';
 
 interface BarcodeEntryProps {
   header: ReactNode;
+  date: string;
   onSave: (entry: MealEntry) => Promise<void>;
   /** Receives the scanned item if the user wants to add more foods to it. */
   onContinueAsText: (item?: MealItem) => void;
 }
 
-export function BarcodeEntry({ header, onSave, onContinueAsText }: BarcodeEntryProps) {
+export function BarcodeEntry({ header, date, onSave, onContinueAsText }: BarcodeEntryProps) {
   const { haptics } = useServices();
   const [step, setStep] = useState<'scan' | 'type' | 'lookup'>('scan');
   const [digits, setDigits] = useState('');
@@ -47,6 +48,7 @@ export function BarcodeEntry({ header, onSave, onContinueAsText }: BarcodeEntryP
     return (
       <BarcodeLookup
         header={header}
+        date={date}
         barcode={digits}
         renderInvalid={(message) => (
           <DigitsForm {...digitsFormProps} refusal={{ digits, message }} />

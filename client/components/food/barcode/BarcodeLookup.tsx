@@ -14,6 +14,7 @@ const GTIN_LENGTH = 14;
 
 interface BarcodeLookupProps {
   header: ReactNode;
+  date: string;
   barcode: string;
   renderInvalid: (message: string) => ReactElement;
   onSave: (entry: MealEntry) => Promise<void>;
@@ -61,7 +62,7 @@ export function BarcodeLookup({ barcode, renderInvalid, ...props }: BarcodeLooku
         <EmptyState
           icon="barcode-outline"
           title="That one’s new to us"
-          message={`Type its label once, and ${barcode} will scan from then on.`}
+          message="Type its label once, and it will scan every time after that."
           action={{
             label: 'Type the label',
             onPress: () => router.navigate({ pathname: '/meal/label', params: { barcode } }),

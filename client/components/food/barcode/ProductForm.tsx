@@ -6,6 +6,7 @@ import { getErrorMessage } from '@/api/errors';
 import type { MealEntry } from '@/api/generated';
 import { Button, Card, Icon, Screen, Text } from '@/components/ui';
 
+import { DayPreview } from '../DayPreview';
 import { AmountFields } from '../editor/AmountFields';
 import type { MealItem } from '../editor/mealInput';
 import { SaveFooter } from '../editor/SaveFooter';
@@ -13,13 +14,21 @@ import { useItemAmount } from '../editor/useItemAmount';
 
 interface ProductFormProps {
   header: ReactNode;
+  date: string;
   item: MealItem;
   onSave: (entry: MealEntry) => Promise<void>;
   onScan: () => void;
   onContinueAsText: (item: MealItem) => void;
 }
 
-export function ProductForm({ header, item, onSave, onScan, onContinueAsText }: ProductFormProps) {
+export function ProductForm({
+  header,
+  date,
+  item,
+  onSave,
+  onScan,
+  onContinueAsText,
+}: ProductFormProps) {
   const { entry, fieldProps } = useItemAmount(item);
   const save = useMutation({ mutationFn: () => onSave(entry) });
   const isInvalid = fieldProps.error !== null;
@@ -76,6 +85,7 @@ export function ProductForm({ header, item, onSave, onScan, onContinueAsText }: 
           onPress={() => onContinueAsText({ ...item, entry })}
         />
       </View>
+      <DayPreview date={date} entries={save.isSuccess ? [] : [entry]} />
     </Screen>
   );
 }

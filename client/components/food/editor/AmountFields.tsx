@@ -1,6 +1,9 @@
 import { View } from 'react-native';
+// Unlike React Native's, it also scrolls inside a sheet on Android.
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { Chip, Stepper } from '@/components/ui';
+import { GUTTER } from '@/constants/layout';
 
 import {
   changePortion,
@@ -33,17 +36,25 @@ export function AmountFields({ amount, portions, error, onChange }: AmountFields
         error={error ?? undefined}
         onChange={(newQuantity) => onChange({ portion, quantity: newQuantity })}
       />
-      <View role="radiogroup" aria-label="Unit" className="flex-row flex-wrap gap-x-2">
-        {portions.map((option, index) => (
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label="Unit"
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={{ marginHorizontal: -GUTTER }}
+        contentContainerStyle={{ gap: 8, paddingHorizontal: GUTTER }}
+      >
+        {portions.map((option) => (
           <Chip
-            key={index}
+            key={option.label ?? ''}
             role="radio"
             label={option.label ?? 'grams'}
             selected={option.label === portion.label}
             onPress={() => onChange(changePortion(amount, option))}
           />
         ))}
-      </View>
+      </ScrollView>
     </View>
   );
 }

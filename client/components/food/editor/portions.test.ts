@@ -43,10 +43,10 @@ test.each([
   expect(stepAmount({ portion, quantity }, direction).quantity).toBe(expected);
 });
 
-test('the portions include the entry’s own when the food lacks it', () => {
+test('the entry’s own portion and grams come before the food’s other portions', () => {
   const labels = listPortions(entry, createFood()).map(({ label }) => label);
 
-  expect(labels).toEqual(['serving', 'large', null]);
+  expect(labels).toEqual(['serving', null, 'large']);
 });
 
 test.each([

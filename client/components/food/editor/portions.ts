@@ -37,11 +37,12 @@ export function getUsualAmount(food: FoodResponse, entry?: MealEntry): Amount {
   return { portion: food.portions[0] ?? GRAM, quantity: 1 };
 }
 
-/** Returns the portion of `entry` if `food` lacks it, then those of `food`, then grams. */
+/** The portion of `entry` and grams come first, so that they do not move when `food` loads. */
 export function listPortions(entry: MealEntry, food: FoodResponse | null): Portion[] {
-  const { portion } = getAmount(entry);
-  const portions = [...(food?.portions ?? []), GRAM];
-  return portions.some(({ label }) => label === portion.label) ? portions : [portion, ...portions];
+  const portions = [getAmount(entry).portion, GRAM, ...(food?.portions ?? [])];
+  return portions.filter(
+    (portion, index) => portions.findIndex(({ label }) => label === portion.label) === index,
+  );
 }
 
 /** The weight is always computed from one portion, so that saving again never multiplies twice. */

@@ -62,6 +62,7 @@ export function MealEntryScreen({ initialMode, initialDate }: MealEntryScreenPro
     return (
       <BarcodeEntry
         header={header}
+        date={date}
         onSave={(entry) => logMeal({ method: mode, date, entries: [entry] }).then(goBack)}
         onContinueAsText={continueAsText}
       />
