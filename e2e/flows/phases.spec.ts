@@ -23,7 +23,7 @@ test('the third weigh-in unlocks a cut, which sets the food on Today', async ({
 
   await app.getButton('Back').click();
   await app.openTab('Today');
-  await expect(app.getText('Cut · just started')).toBeVisible();
+  await expect(app.root.getByRole('link', { name: 'Cut · just started' })).toBeVisible();
   await expect(app.getText('2,100')).toBeVisible();
 });
 

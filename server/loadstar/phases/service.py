@@ -9,14 +9,18 @@ from loadstar.accounts.models import User
 from loadstar.accounts.service import get_local_date, lock_user
 from loadstar.core.errors import ConflictError, NotFoundError
 from loadstar.events.publishing import EventTopic, publish_event
-from loadstar.nutrition.targets.service import get_tdee_in_use, save_calorie_target
+from loadstar.nutrition.targets.service import (
+    get_calorie_target,
+    get_tdee_in_use,
+    save_calorie_target,
+)
 from loadstar.phases import texts
 from loadstar.phases.emphasis import save_emphasis
 from loadstar.phases.measurements import load_average_kg
 from loadstar.phases.models import Phase
 from loadstar.phases.queries import get_active_phase
 from loadstar.phases.rules.endings import ENFORCED_REASONS, EndReason
-from loadstar.phases.rules.goals import PhaseGoal
+from loadstar.phases.rules.goals import PhaseGoal, calculate_target_kcal
 from loadstar.phases.schemas import StartPhaseRequest
 from loadstar.phases.setup import assess_user
 from loadstar.phases.summaries import load_end_reason
@@ -79,15 +83,23 @@ def end_phase(db: Session, user: User, phase_id: uuid.UUID, now: dt.datetime) ->
 
 
 def enforce_limits(db: Session, user: User, now: dt.datetime) -> Phase | None:
-    """End the running phase if the user's age or BMI rules it out, and return it if so."""
+    """Hold the running phase to the limits after the user's body details have changed.
+
+    Returns the phase if the user's age or BMI has ended it. Requires the lock on `user`.
+    """
     phase = get_active_phase(db, user.id)
     if phase is None:
         return None
-    reason = load_end_reason(db, require_profile(db, user.id), phase, get_local_date(user, now))
-    if reason not in ENFORCED_REASONS:
-        return None
-    end_phase(db, user, phase.id, now)
-    return phase
+    profile, today = require_profile(db, user.id), get_local_date(user, now)
+    if load_end_reason(db, profile, phase, today) in ENFORCED_REASONS:
+        end_phase(db, user, phase.id, now)
+        return phase
+    # The calorie floor depends on the user's sex.
+    if target := get_calorie_target(db, user.id, today):
+        kcal = calculate_target_kcal(target.tdee_kcal, phase.offset_kcal, profile.sex)
+        if kcal > target.kcal:
+            save_calorie_target(db, profile, today, kcal=kcal, tdee_kcal=target.tdee_kcal)
+    return None
 
 
 def _close_phase(db: Session, profile: Profile, phase: Phase, today: dt.date) -> None:

@@ -20,7 +20,7 @@ LIMIT_TEXTS = {
     Limit.GLP1_MODE: "A bulk isn’t offered in GLP-1 mode, which is about keeping your muscle.",
 }
 RECOMMENDATION_TEXTS: dict[Rationale | Limit, str] = {
-    Rationale.HIGH_BODY_FAT: "You have fat to spare, so a steady cut will show the most.",
+    Rationale.HIGH_BODY_FAT: "A steady cut will make the most difference right now.",
     Rationale.LEAN_AND_STALLING: "You’re lean and your lifts have slowed. More food will help.",
     Rationale.LEAN_AND_NOT_STALLING: "You’re lean, and a bulk can wait until your lifts slow down.",
     Rationale.MODERATE_BODY_FAT: "You’re in a good range to get stronger at the weight you are.",

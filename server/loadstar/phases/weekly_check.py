@@ -14,7 +14,7 @@ from loadstar.phases.measurements import load_tdee, load_weights
 from loadstar.phases.models import Phase, PhaseReport
 from loadstar.phases.queries import get_active_phase, load_strength_trend, was_ill
 from loadstar.phases.rules import pace
-from loadstar.phases.rules.goals import calculate_target_kcal
+from loadstar.phases.rules.goals import PhaseGoal, calculate_target_kcal
 from loadstar.phases.rules.strength import StrengthTrend
 from loadstar.phases.service import enforce_limits
 from loadstar.profiles.models import Profile
@@ -50,44 +50,65 @@ def check_week(db: Session, user: User, sunday: dt.date, now: dt.datetime) -> We
     weights = load_weights(db, user.id, sunday)
     is_paused = was_ill(db, user.id, sunday - COMPARED_PERIOD, sunday)
     is_too_fast = profile.is_glp1_mode and pace.is_losing_too_fast(weights, sunday)
-    today = get_local_date(user, now)
-    target = _adapt_target(db, profile, phase, today, can_fall=not (is_paused or is_too_fast))
-    if phase and target:
-        rate = pace.calculate_rate(weights, sunday)
-        verdict = pace.judge_pace(
-            phase.goal,
-            phase.target_rate_percent,
-            rate,
-            phase_age=sunday - phase.start_date,
-            was_ill=is_paused,
-        )
-        judged_rate = rate if verdict in pace.VERDICTS else None
-        report = PhaseReport(
-            date=sunday,
-            pace=verdict,
-            average_kg=pace.calculate_week_average(weights, sunday),
-            rate_percent=judged_rate.percent if judged_rate else None,
-            is_early_estimate=judged_rate is not None and judged_rate.is_early_estimate,
-            is_strength_falling=load_strength_trend(db, user.id, sunday) == StrengthTrend.FALLING,
-            is_losing_too_fast=is_too_fast,
-            kcal=target.kcal,
-            kcal_change=target.kcal_change,
-        )
+    report = _measure_week(db, phase, weights, sunday, is_paused=is_paused) if phase else None
+    # The target never moves in a way that speeds up a phase that is already ahead.
+    ahead_goal = phase.goal if phase and report and report.pace == pace.Pace.AHEAD else None
+    target = _adapt_target(
+        db,
+        profile,
+        phase,
+        get_local_date(user, now),
+        can_fall=not (is_paused or is_too_fast or ahead_goal == PhaseGoal.CUT),
+        can_rise=ahead_goal != PhaseGoal.BULK,
+    )
+    if phase and report and target:
+        report.kcal, report.kcal_change = target.kcal, target.kcal_change
+        report.is_losing_too_fast = is_too_fast
         phase.reports.insert(0, report)
     if target:
         publish_event(db, user.id, EventTopic.PHASES)
     return WeeklyCheck(is_too_fast, target, phase)
 
 
+def _measure_week(
+    db: Session, phase: Phase, weights: dict[dt.date, float], sunday: dt.date, *, is_paused: bool
+) -> PhaseReport:
+    """An unsaved report with the pace and the strength trend."""
+    rate = pace.calculate_rate(weights, sunday)
+    verdict = pace.judge_pace(
+        phase.goal,
+        phase.target_rate_percent,
+        rate,
+        phase_age=sunday - phase.start_date,
+        was_ill=is_paused,
+    )
+    judged_rate = rate if verdict in pace.VERDICTS else None
+    return PhaseReport(
+        date=sunday,
+        pace=verdict,
+        average_kg=pace.calculate_week_average(weights, sunday),
+        rate_percent=judged_rate.percent if judged_rate else None,
+        is_early_estimate=judged_rate is not None and judged_rate.is_early_estimate,
+        is_strength_falling=load_strength_trend(db, phase.user_id, sunday) == StrengthTrend.FALLING,
+    )
+
+
 def _adapt_target(
-    db: Session, profile: Profile, phase: Phase | None, today: dt.date, *, can_fall: bool
+    db: Session,
+    profile: Profile,
+    phase: Phase | None,
+    today: dt.date,
+    *,
+    can_fall: bool,
+    can_rise: bool,
 ) -> TargetChange | None:
     """Move the target towards the estimated TDEE. Before the first phase there is none to move."""
     current = get_calorie_target(db, profile.user_id, today)
     if current is None:
         return None
     tdee_kcal = step_tdee(current.tdee_kcal, load_tdee(db, profile, today))
-    if tdee_kcal == current.tdee_kcal or (tdee_kcal < current.tdee_kcal and not can_fall):
+    is_allowed = can_fall if tdee_kcal < current.tdee_kcal else can_rise
+    if tdee_kcal == current.tdee_kcal or not is_allowed:
         return TargetChange(current.kcal, 0)
     kcal = calculate_target_kcal(tdee_kcal, phase.offset_kcal if phase else 0, profile.sex)
     change = TargetChange(kcal, kcal - current.kcal)

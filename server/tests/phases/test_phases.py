@@ -149,6 +149,15 @@ def test_correcting_the_age_to_under_18_ends_a_cut(lifter):
     assert lifter.get_summary() is None
 
 
+def test_correcting_the_sex_raises_a_cut_to_its_floor(create_lifter):
+    lifter = create_lifter(sex="female", height_cm=155)
+    assert lifter.start("cut", weight_kg=55)["targets"]["kcal"] < 1500
+
+    lifter.phone.client.patch("/profile", json={"sex": "other"})
+
+    assert lifter.get_targets()["kcal"] == 1500
+
+
 def test_age_under_18_is_refused_in_glp1_mode(lifter):
     lifter.phone.change_plan(ENABLE_GLP1_MODE)
 

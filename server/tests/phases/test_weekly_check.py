@@ -1,7 +1,7 @@
 import pytest
 
 from loadstar.profiles.models import CoachPersona
-from tests.training.helpers import create_life_mode
+from tests.training.helpers import count_working_sets, create_life_mode
 
 
 @pytest.fixture
@@ -66,6 +66,28 @@ def test_target_moves_by_150_kcal_and_is_reported(lifter):
 
     assert lifter.get_targets()["kcal"] == 2180
     assert "added 150 kcal: 2,180 a day" in "".join(lifter.list_coach_texts())
+
+
+@pytest.mark.parametrize(("goal", "weight_kg"), [("cut", 76), ("bulk", 84)])
+def test_target_does_not_speed_up_a_phase_that_is_ahead(lifter, goal, weight_kg):
+    lifter.start(goal)
+    lifter.finish_week(80)
+
+    lifter.finish_week(weight_kg)
+
+    report = lifter.list_reports()[0]
+    assert (report["pace"], report["kcal_change"]) == ("ahead", 0)
+
+
+def test_upkeep_keeps_the_emphasis_out_of_the_usual_plan(lifter):
+    usual_set_count = count_working_sets(*lifter.phone.list_sessions()[:3])
+    lifter.start("cut")
+    lifter.finish_week(80)
+    assert count_working_sets(*lifter.phone.list_sessions()[:3]) < usual_set_count
+
+    lifter.end()
+
+    assert count_working_sets(*lifter.phone.list_sessions()[:3]) == usual_set_count
 
 
 def test_illness_pauses_the_badge_at_once(lifter):

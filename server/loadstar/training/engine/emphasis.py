@@ -62,7 +62,13 @@ def _add_sets(
     candidates = [
         item for item in prescriptions if weekly_counts[item.exercise.primary_muscle] <= max_count
     ]
-    candidates.sort(key=lambda item: weekly_counts[item.exercise.primary_muscle])
+    # Core always has few direct sets, so it would take every addition.
+    candidates.sort(
+        key=lambda item: (
+            item.exercise.primary_muscle == Muscle.CORE,
+            weekly_counts[item.exercise.primary_muscle],
+        )
+    )
     has_usual_rests = True
     for exercise_id in _select_exercise_ids(state, session, candidates):
         extended = _change_set_count(prescriptions, exercise_id, 1)

@@ -67,6 +67,10 @@ def explain_pause(subject: str, region: BodyRegion) -> str:
 
 def explain_adjustments(context: CoachContext, session: ResolvedSession) -> str | None:
     """Why `session` differs from its usual form, or None if it does not."""
+    return _explain_scaling(context, session) or _explain_emphasis(context, session)
+
+
+def _explain_scaling(context: CoachContext, session: ResolvedSession) -> str | None:
     subject = f"{session.name} {format_day(session.date, context.today)}"
     approvals = list_approvals(context.db, context.user.id) if session.adjustments else []
     sentences: list[str] = []
@@ -82,7 +86,7 @@ def explain_adjustments(context: CoachContext, session: ResolvedSession) -> str 
             f"I trimmed {format_count(session.trimmed_set_count, 'set')} from {subject} to fit "
             f"your {context.profile.session_minutes} minutes. Accessory sets go first."
         )
-    return " ".join(sentences) or _explain_emphasis(context, session)
+    return " ".join(sentences) or None
 
 
 def _explain_emphasis(context: CoachContext, session: ResolvedSession) -> str | None:
@@ -98,9 +102,9 @@ def explain_set_count(
     is_reduced = planned.working_set_count < usual_count
     is_increased = planned.working_set_count > usual_count > 0
     cause = (
-        (explain_adjustments(context, session) if is_reduced else None)
+        (_explain_scaling(context, session) if is_reduced else None)
         or explain_exercise_approval(context, exercise, is_modification=True)
-        or (_explain_emphasis(context, session) if is_increased else None)
+        or (_explain_emphasis(context, session) if is_reduced or is_increased else None)
         or explain_exercise_upkeep(context, exercise, is_about_sets=True)
         or f"That’s what fits your {context.profile.session_minutes} minutes and a sensible weekly "
         f"total for your {exercise.primary_muscle}."
