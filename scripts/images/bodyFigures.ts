@@ -21,7 +21,7 @@ const MUSCLES_BY_SLUG: Partial<Record<Slug, string>> = {
 };
 
 const NUMBER = String.raw`[ ,]?-?(?:\d*\.\d+|\d+)`;
-const RELATIVE_START = new RegExp(`^m(${NUMBER}${NUMBER})([a-z])?`, 'i');
+const RELATIVE_START = new RegExp(`^m(${NUMBER}${NUMBER}) ?([a-z])?`, 'i');
 
 /** A leading "m" is absolute only in a path of its own. Pairs that follow it are relative lines. */
 function makeStartAbsolute(path: string): string {

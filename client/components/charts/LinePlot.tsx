@@ -39,7 +39,13 @@ export function LinePlot({ layout, width, height, color, selectedIndex }: LinePl
   return (
     <Canvas style={{ width, height }}>
       {ticks.map(({ value, y }) => (
-        <Line key={value} p1={{ x: 0, y }} p2={{ x: width, y }} color={colors.track}>
+        <Line
+          key={value}
+          p1={{ x: 0, y }}
+          p2={{ x: width, y }}
+          color={colors.track}
+          strokeWidth={1}
+        >
           <DashPathEffect intervals={[3, 4]} />
         </Line>
       ))}

@@ -37,7 +37,7 @@ export function RecoveryCard({ progress }: { progress: ProgressResponse }) {
       </CardHeader>
       {points.length > 0 ? (
         <TrendChart
-          label="Average"
+          label="7-day average"
           points={points}
           scale={SCORE_SCALE}
           color="info"

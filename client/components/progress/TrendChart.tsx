@@ -7,7 +7,13 @@ import { Text } from '@/components/ui';
 import type { ColorToken } from '@/constants/colors';
 import { useToday } from '@/hooks/useToday';
 
-import { convertPoints, formatWeek, summarizeTrend, type ValueScale } from './trends';
+import {
+  convertPoints,
+  describeChange,
+  describeExtremes,
+  formatWeek,
+  type ValueScale,
+} from './trends';
 
 interface TrendChartProps {
   /** What a point is, such as "Average". */
@@ -31,30 +37,30 @@ export function TrendChart({ label, points, scale, color = 'accent', badge }: Tr
   if (!current) return null;
 
   const week = formatWeek(current.date, today);
-  const summary = summarizeTrend(chartPoints, scale, today);
+  const change = describeChange(chartPoints, scale, today);
 
   return (
     <View className="gap-1">
-      <View className="flex-row flex-wrap items-end justify-between gap-x-3">
-        <View accessible>
-          <Text variant="caption" color="muted">
-            {label} · {week}
-          </Text>
+      <View>
+        <Text variant="caption" color="muted">
+          {label} · {week}
+        </Text>
+        <View className="flex-row items-center gap-3">
           <Text variant="display">{scale.format(current.value)}</Text>
+          <View className="flex-1 items-end">{badge}</View>
         </View>
-        <View className="pb-1.5">{badge}</View>
       </View>
       <LineChart
         points={chartPoints}
         minSpan={scale.minSpan}
         color={color}
-        summary={`${label} by week. ${summary}`}
+        summary={`${label} by week. ${change} ${describeExtremes(chartPoints, scale)}`}
         valueText={`${scale.format(current.value)}, ${week}`}
         selectedIndex={selectedIndex < 0 ? null : selectedIndex}
         onSelect={(index) => setSelectedDate(index === null ? undefined : chartPoints[index]?.date)}
       />
       <Text aria-hidden variant="caption" color="muted" className="pt-1">
-        {summary}
+        {change}
       </Text>
     </View>
   );

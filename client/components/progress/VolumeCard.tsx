@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
-import type { Muscle, MuscleVolume, ProgressResponse } from '@/api/generated';
+import type { Muscle, MuscleVolume, ProgressResponse, VolumeWeek } from '@/api/generated';
 import { Badge, Card, IconButton, Text } from '@/components/ui';
 import { MUSCLE_LABELS } from '@/constants/labels';
 import { useToday } from '@/hooks/useToday';
@@ -20,15 +20,17 @@ import {
 
 export function VolumeCard({ progress }: { progress: ProgressResponse }) {
   const today = useToday();
-  const [weekIndex, setWeekIndex] = useState(0);
+  const [selectedIndex, setSelectedIndex] = useState<number>();
   const [sheetMuscle, setSheetMuscle] = useState<Muscle>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // Until this week has a set, last week's map says more than an empty one.
+  const weekIndex = selectedIndex ?? Math.max(0, progress.volume_weeks.findIndex(hasSets));
   const week = progress.volume_weeks[weekIndex];
   if (!week) return null;
 
   const getVolume = (muscle?: Muscle) => week.muscles.find((item) => item.muscle === muscle);
   const sheetVolume = getVolume(sheetMuscle);
-  const summary = week.muscles.some(({ set_count }) => set_count > 0)
+  const summary = hasSets(week)
     ? `${countOnTarget(week.muscles, progress)} of ${week.muscles.length} muscles on target`
     : 'Muscles light up as you log sets';
 
@@ -46,14 +48,14 @@ export function VolumeCard({ progress }: { progress: ProgressResponse }) {
             label="Earlier week"
             variant="ghost"
             disabled={weekIndex === progress.volume_weeks.length - 1}
-            onPress={() => setWeekIndex(weekIndex + 1)}
+            onPress={() => setSelectedIndex(weekIndex + 1)}
           />
           <IconButton
             icon="chevron-forward"
             label="Later week"
             variant="ghost"
             disabled={weekIndex === 0}
-            onPress={() => setWeekIndex(weekIndex - 1)}
+            onPress={() => setSelectedIndex(weekIndex - 1)}
           />
         </View>
       </CardHeader>
@@ -77,6 +79,10 @@ export function VolumeCard({ progress }: { progress: ProgressResponse }) {
       )}
     </Card>
   );
+}
+
+function hasSets(week: VolumeWeek): boolean {
+  return week.muscles.some(({ set_count }) => set_count > 0);
 }
 
 interface MuscleButtonsProps {

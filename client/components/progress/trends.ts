@@ -73,26 +73,20 @@ export function formatWeek(weekStart: string, today: string): string {
   return `week of ${formatDay(weekStart, today)}`;
 }
 
-/** "Up 7.5 kg since 5 Jan" */
-function describeChange(
-  first: ChartPoint,
-  last: ChartPoint,
-  scale: ValueScale,
-  today: string,
-): string {
-  const change = roundToTenth(last.value - first.value);
-  const since = `since ${formatDay(first.date, today)}`;
-  if (change === 0) return `No change ${since}`;
-  return `${change > 0 ? 'Up' : 'Down'} ${scale.format(Math.abs(change))} ${since}`;
-}
-
-/** The text summary of a chart. `points` is not empty. */
-export function summarizeTrend(points: ChartPoint[], scale: ValueScale, today: string): string {
+/** "Up 7.5 kg since 5 Jan." */
+export function describeChange(points: ChartPoint[], scale: ValueScale, today: string): string {
   const [first, last] = [points[0], points.at(-1)];
   if (!first || !last || first === last) return 'One week so far. A second one starts the line.';
+  const change = roundToTenth(last.value - first.value);
+  const since = `since ${formatDay(first.date, today)}`;
+  if (change === 0) return `No change ${since}.`;
+  return `${change > 0 ? 'Up' : 'Down'} ${scale.format(Math.abs(change))} ${since}.`;
+}
+
+/** "Low 100 kg, high 110 kg." `points` is not empty. */
+export function describeExtremes(points: ChartPoint[], scale: ValueScale): string {
   const values = points.map(({ value }) => value);
-  const [low, high] = [Math.min(...values), Math.max(...values)].map(scale.format);
-  return `${describeChange(first, last, scale, today)}. Low ${low}, high ${high}.`;
+  return `Low ${scale.format(Math.min(...values))}, high ${scale.format(Math.max(...values))}.`;
 }
 
 function roundToTenth(value: number): number {

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -15,7 +16,7 @@ import { RANGES, RECENT_RANGE, type TrendRange } from './trends';
 export function useTrendRange(progress: ProgressResponse, label: string) {
   const [range, setRange] = useState(RECENT_RANGE);
   const isRecent = range === RECENT_RANGE;
-  const query = useAllTrendsQuery(!isRecent);
+  const query = useAllTrendsQuery(useIsFocused() && !isRecent);
   const isMissing = !isRecent && !query.data;
 
   const control = progress.has_earlier_data && (

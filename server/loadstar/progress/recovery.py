@@ -6,7 +6,8 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 from enum import StrEnum
 
-from loadstar.training.engine.dates import ONE_DAY
+from loadstar.progress.series import WeeklyPoint, build_weekly_series
+from loadstar.training.engine.dates import ONE_DAY, get_week_start
 
 # How much fatigue one working set adds, by its RIR.
 EFFORT_BY_RIR = {0: 1.5, 1: 1.2, 2: 1.0}
@@ -83,7 +84,21 @@ def calculate_recovery(inputs: RecoveryInputs, date: dt.date) -> Recovery | None
     return Recovery(training_points, sleep_points, heart_rate_points)
 
 
-def list_daily_scores(
+def build_recovery_series(
+    inputs: RecoveryInputs, start_date: dt.date, today: dt.date
+) -> list[WeeklyPoint]:
+    """The mean score of each week. The current week's point covers the last seven days.
+
+    A mean of the days so far would jump every Monday, after the weekend's rest.
+    """
+    scores = _list_daily_scores(inputs, start_date, today)
+    week_start = get_week_start(today)
+    finished = [(date, score) for date, score in scores if date < week_start]
+    current = [(today, score) for date, score in scores if (today - date).days < 7]
+    return build_weekly_series(finished + current, statistics.fmean)
+
+
+def _list_daily_scores(
     inputs: RecoveryInputs, start_date: dt.date, end_date: dt.date
 ) -> list[tuple[dt.date, int]]:
     """The dates from `start_date` to `end_date`, inclusive, that have a score."""

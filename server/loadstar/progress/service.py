@@ -14,8 +14,8 @@ from loadstar.progress.health_days import load_recovery_inputs
 from loadstar.progress.recovery import (
     FATIGUE_DAY_COUNT,
     RecoveryInputs,
+    build_recovery_series,
     calculate_recovery,
-    list_daily_scores,
 )
 from loadstar.progress.schemas import LiftBests, ProgressResponse, RecoveryResponse, TrendsResponse
 from loadstar.progress.series import build_weekly_series
@@ -84,7 +84,6 @@ def _build_trends(
     end_date: dt.date,
 ) -> TrendsResponse:
     weights = list_daily_weights(db, user_id, start_date, end_date)
-    scores = list_daily_scores(inputs, start_date, end_date)
     return TrendsResponse.model_validate(
         {
             "bodyweight": build_weekly_series(
@@ -93,7 +92,7 @@ def _build_trends(
             "lifts": build_strength_trends(
                 (day for day in days if day.date >= start_date), load_template(db, user_id)
             ),
-            "recovery": build_weekly_series(scores, statistics.fmean),
+            "recovery": build_recovery_series(inputs, start_date, end_date),
         }
     )
 

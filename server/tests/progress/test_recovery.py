@@ -2,7 +2,12 @@ import datetime as dt
 
 import pytest
 
-from loadstar.progress.recovery import Recovery, RecoveryInputs, calculate_recovery
+from loadstar.progress.recovery import (
+    Recovery,
+    RecoveryInputs,
+    build_recovery_series,
+    calculate_recovery,
+)
 
 TODAY = dt.date(2027, 1, 11)
 USUAL_HEART_RATE = dict.fromkeys(range(2, 9), 55)
@@ -66,3 +71,11 @@ def test_score_stays_between_0_and_100(points, expected):
 )
 def test_level_follows_the_score(score, expected):
     assert Recovery(score - 100, None, None).level == expected
+
+
+def test_current_weeks_point_covers_the_last_seven_days():
+    effort = {TODAY - dt.timedelta(days=age): 20 for age in range(30) if age % 7 in (3, 5)}
+
+    series = build_recovery_series(RecoveryInputs(effort, {}, {}), min(effort), TODAY)
+
+    assert series[-1].value == series[-2].value
