@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
@@ -21,11 +21,18 @@ const MIN_HEIGHT_RATIO = 0.8;
 
 interface FoodSearchProps {
   initialQuery: string;
+  /** Shown above the results until the query is changed. */
+  suggestions?: ReactNode;
   onSelect: (food: FoodResponse) => void;
   onEnterTotals: (name: string) => void;
 }
 
-export function FoodSearch({ initialQuery, onSelect, onEnterTotals }: FoodSearchProps) {
+export function FoodSearch({
+  initialQuery,
+  suggestions,
+  onSelect,
+  onEnterTotals,
+}: FoodSearchProps) {
   const [query, setQuery] = useState(initialQuery.slice(0, MAX_SEARCH_LENGTH));
   const debouncedQuery = useDebouncedValue(query.trim(), DEBOUNCE_MS);
   const { data, error, refetch } = useFoodSearchQuery(debouncedQuery);
@@ -46,6 +53,7 @@ export function FoodSearch({ initialQuery, onSelect, onEnterTotals }: FoodSearch
         value={query}
         onChangeText={setQuery}
       />
+      {query === initialQuery && suggestions}
       {!data && !error && (
         <View accessible aria-busy aria-label="Searching" className="gap-3">
           <RowSkeleton />

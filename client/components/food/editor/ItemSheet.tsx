@@ -1,19 +1,16 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import type { MealEntry } from '@/api/generated';
 import { Button, Sheet, Text } from '@/components/ui';
 import { sumEntryNutrients } from '@/utils/nutrients';
 
+import { Alternatives } from './Alternatives';
 import { AmountFields } from './AmountFields';
-import { FoodRow } from './FoodRow';
 import { FoodSearch } from './FoodSearch';
 import { correctItem, createFoodItem, createItem, type MealItem } from './mealInput';
 import { NutrientTotals } from './NutrientTotals';
 import { TotalsForm, useTotalsForm } from './TotalsForm';
 import { useItemAmount } from './useItemAmount';
-
-const MAX_ALTERNATIVE_COUNT = 3;
 
 type Step =
   | { type: 'search'; query: string }
@@ -52,15 +49,15 @@ export function ItemSheet({ visible, onSubmit, onClose, ...props }: ItemSheetPro
 
 function ItemSteps({ item, submitLabel, onSubmit }: Omit<ItemSheetProps, 'visible' | 'onClose'>) {
   const [step, setStep] = useState(getFirstStep(item));
+  const selectItem = (newItem: MealItem) => setStep({ type: 'amount', item: newItem });
   const applyCorrection = (newItem: MealItem) => (item ? correctItem(item, newItem) : newItem);
 
   if (step.type === 'search') {
     return (
       <FoodSearch
         initialQuery={step.query}
-        onSelect={(food) =>
-          setStep({ type: 'amount', item: applyCorrection(createFoodItem(food, item?.entry)) })
-        }
+        onSelect={(food) => selectItem(applyCorrection(createFoodItem(food, item?.entry)))}
+        suggestions={item && <Alternatives item={item} onSelect={selectItem} />}
         onEnterTotals={(name) => setStep({ type: 'totals', name })}
       />
     );
@@ -85,20 +82,7 @@ function ItemSteps({ item, submitLabel, onSubmit }: Omit<ItemSheetProps, 'visibl
         submitLabel={submitLabel}
         onSubmit={onSubmit}
       />
-      {step.item.alternatives.length > 0 && (
-        <View>
-          <Text role="heading" variant="captionStrong" color="muted" className="pt-1">
-            Or did you mean
-          </Text>
-          {step.item.alternatives.slice(0, MAX_ALTERNATIVE_COUNT).map((alternative) => (
-            <FoodRow
-              key={alternative.food.id}
-              item={alternative}
-              onPress={() => setStep({ type: 'amount', item: correctItem(step.item, alternative) })}
-            />
-          ))}
-        </View>
-      )}
+      <Alternatives item={step.item} onSelect={selectItem} />
       <Button
         label="Search for another food"
         icon="search"

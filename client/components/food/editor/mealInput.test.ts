@@ -1,6 +1,12 @@
 import { createFood, OAT_BAR } from '@/test/foodFactories';
 
-import { correctItem, createFoodItem, createMealContent, replaceItem } from './mealInput';
+import {
+  correctItem,
+  createFoodItem,
+  createMealContent,
+  EMPTY_ENTRY,
+  replaceItem,
+} from './mealInput';
 
 const egg = createFoodItem(createFood());
 const bar = createFoodItem(OAT_BAR);
@@ -34,6 +40,12 @@ test('a replacement food keeps a weight that was entered in grams', () => {
   const replacedEntry = { ...egg.entry, grams: 85, portion_label: null };
 
   expect(createFoodItem(OAT_BAR, replacedEntry).entry.grams).toBe(85);
+});
+
+test('a replacement food keeps the count of an unmatched entry', () => {
+  const replacedEntry = { ...EMPTY_ENTRY, name: 'zorblats', quantity: 2 };
+
+  expect(createFoodItem(OAT_BAR, replacedEntry).entry.grams).toBe(60);
 });
 
 test('a product’s entry is named with its brand', () => {

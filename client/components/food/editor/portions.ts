@@ -34,7 +34,9 @@ export function getUsualAmount(food: FoodResponse, entry?: MealEntry): Amount {
   if (entry?.grams && !entry.portion_label) return getAmount(entry);
   const portion = food.portions.find(({ label }) => label === entry?.portion_label);
   if (entry && portion) return { portion, quantity: entry.quantity };
-  return { portion: food.portions[0] ?? GRAM, quantity: 1 };
+  // An unmatched entry can have a count but no unit.
+  const quantity = entry && !entry.portion_label ? entry.quantity : 1;
+  return { portion: food.portions[0] ?? GRAM, quantity };
 }
 
 /** The portion of `entry` and grams come first, so that they do not move when `food` loads. */

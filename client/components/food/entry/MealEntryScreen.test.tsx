@@ -21,12 +21,14 @@ jest.mock('expo-router', () => ({
 }));
 
 const BARCODE = '042563008123';
+const BAR_ALTERNATIVES = [{ entry: createFoodItem(OAT_BAR).entry, food: OAT_BAR }];
 const ITEMS: Record<string, MealItem> = {
   egg: {
     ...createFoodItem(createFood()),
-    alternatives: [{ entry: createFoodItem(OAT_BAR).entry, food: OAT_BAR }],
+    alternatives: BAR_ALTERNATIVES,
   },
   bar: createFoodItem(OAT_BAR),
+  flapjack: { ...createItem({ ...EMPTY_ENTRY, name: 'flapjack' }), alternatives: BAR_ALTERNATIVES },
   crate: createFoodItem({ ...OAT_BAR, portions: [{ label: 'crate', grams: 2000 }] }),
 };
 
@@ -113,6 +115,17 @@ describe('text', () => {
     await pressButton('Done');
 
     expect((await saveMeal(account))?.entries).toMatchObject([{ name: 'Oat bar' }]);
+  });
+
+  it('offers the near matches of an unknown item', async () => {
+    await renderEntry('text');
+    await typeMeal('flapjack');
+    await pressButton(/^flapjack/);
+
+    await pressButton(/^Oat bar/);
+    await pressButton('Done');
+
+    expect(screen.getByLabelText(/^Total: 150 kcal/)).toBeOnTheScreen();
   });
 
   it('restores the text when a removal is undone', async () => {
