@@ -7,6 +7,7 @@ from starlette.types import ASGIApp
 from dev.databases import DEFAULT_DATABASE_URL
 from dev.fakes import AdjustableClock, ConsoleMailer
 from dev.routes import router as dev_router
+from dev.sample_estimator import SampleEstimator
 from loadstar.app import Services, create_app
 from loadstar.core.settings import Settings
 
@@ -23,7 +24,9 @@ class DevSettings(Settings):
 
 
 def create_dev_app(settings: Settings | None = None, *, should_run_jobs: bool = True) -> ASGIApp:
-    services = Services(clock=AdjustableClock(), mailer=ConsoleMailer())
+    services = Services(
+        clock=AdjustableClock(), mailer=ConsoleMailer(), photo_estimator=SampleEstimator()
+    )
     app = create_app(settings or DevSettings(), services, should_run_jobs=should_run_jobs)
     app.include_router(dev_router)
     # Wrapping the application, unlike add_middleware, also adds the headers to 500 responses.

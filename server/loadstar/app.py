@@ -35,6 +35,7 @@ from loadstar.sync.routes import router as sync_router
 from loadstar.training.logs.routes import router as logs_router
 from loadstar.training.plans.routes import router as plans_router
 from loadstar.training.proposals.routes import router as proposals_router
+from loadstar.vision.estimator import PhotoEstimator
 from loadstar.weigh_ins.routes import router as weigh_ins_router
 
 
@@ -44,6 +45,8 @@ class Services:
 
     clock: Clock
     mailer: Mailer
+    # None if the server has no photo models.
+    photo_estimator: PhotoEstimator | None = None
 
 
 def create_app(settings: Settings, services: Services, *, should_run_jobs: bool = False) -> FastAPI:

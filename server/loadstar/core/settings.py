@@ -3,7 +3,7 @@
 from typing import Annotated, Literal
 
 from fastapi import Depends
-from pydantic import Field, PositiveFloat, PositiveInt, SecretStr, field_validator
+from pydantic import DirectoryPath, Field, PositiveFloat, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from starlette.requests import HTTPConnection
 
@@ -37,6 +37,7 @@ class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=MIN_SECRET_KEY_LENGTH)
     code_request_limit_per_address: PositiveInt = 5
     code_request_limit_per_client: PositiveInt = 30
+    model_directory: DirectoryPath | None = None
 
 
 class SmtpSettings(EnvironmentSettings):
