@@ -52,6 +52,7 @@ def seed_cut(db: Session, user: User, now: dt.datetime) -> None:
     for week_number in range(1, CUT_WEEK_COUNT + 1):
         sunday = start_date + week_number * ONE_WEEK - ONE_DAY
         check_week(db, user, sunday, now - (today - sunday))
+    update_bodyweight(db, user)
     save_emphasis(db, user, PhaseGoal.CUT, now)
 
 
@@ -69,4 +70,3 @@ def _seed_weigh_ins(db: Session, user: User, phase: Phase, now: dt.datetime) -> 
             is_deleted=False,
         )
         write_weigh_in(db, user.id, uuid.uuid4(), data, now)
-    update_bodyweight(db, user)

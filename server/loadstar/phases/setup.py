@@ -113,7 +113,7 @@ def _build_recommendation(assessment: Assessment, state: PlanState) -> SetupReco
         del reasons[ReasonTopic.BODY_FAT]
     return SetupRecommendation(
         goal=recommendation.goal,
-        text=texts.RECOMMENDATION_TEXTS[recommendation.cause],
+        text=texts.describe_cause(recommendation.cause),
         reasons=[SetupReason(topic=topic, text=text) for topic, text in reasons.items()],
         options=[_build_option(assessment, state, goal) for goal in PhaseGoal],
     )

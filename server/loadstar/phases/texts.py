@@ -19,14 +19,13 @@ LIMIT_TEXTS = {
     Limit.CALORIE_FLOOR: "A cut would leave you too little to eat each day.",
     Limit.GLP1_MODE: "A bulk isn’t offered in GLP-1 mode, which is about keeping your muscle.",
 }
-RECOMMENDATION_TEXTS: dict[Rationale | Limit, str] = {
+RATIONALE_TEXTS = {
     Rationale.HIGH_BODY_FAT: "A steady cut will make the most difference right now.",
     Rationale.LEAN_AND_STALLING: "You’re lean and your lifts have slowed. More food will help.",
     Rationale.LEAN_AND_NOT_STALLING: "You’re lean, and a bulk can wait until your lifts slow down.",
     Rationale.MODERATE_BODY_FAT: "You’re in a good range to get stronger at the weight you are.",
     Rationale.ALREADY_LOSING: "Your weight is already falling fast, so don’t eat any less.",
     Rationale.DIET_BREAK: "After a long cut, two weeks at maintenance let your body settle.",
-    **LIMIT_TEXTS,
 }
 BAND_TEXTS = {
     BodyFatBand.LEAN: "Your body fat is in the lean range.",
@@ -77,6 +76,10 @@ _END_CAUSES = {
     "that will be fat than muscle.",
     **{EndReason(limit): text for limit, text in LIMIT_TEXTS.items()},
 }
+
+
+def describe_cause(cause: Rationale | Limit) -> str:
+    return LIMIT_TEXTS[cause] if isinstance(cause, Limit) else RATIONALE_TEXTS[cause]
 
 
 def write_end_advice(goal: PhaseGoal, reason: EndReason, *, is_glp1_mode: bool) -> PhaseAdvice:

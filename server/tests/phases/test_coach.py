@@ -82,6 +82,6 @@ def test_coach_explains_the_lower_set_count(lifter, chat):
 def test_no_text_about_a_phase_holds_a_shaming_term():
     reasons = set(EndReason) - {EndReason.USER_CHOICE}
     advice = [texts.write_end_advice(PhaseGoal.CUT, item, is_glp1_mode=False) for item in reasons]
-    all_texts = [*texts.RECOMMENDATION_TEXTS.values(), *(item.text for item in advice)]
+    all_texts = [*texts.RATIONALE_TEXTS.values(), *(item.text for item in advice)]
 
     assert list(filter(contains_shaming_term, all_texts)) == []

@@ -3,8 +3,7 @@ import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import { usePhaseSetupQuery } from '@/api/phases';
-import { Banner, Button, ErrorState, Screen, ScreenHeader, Skeleton } from '@/components/ui';
-import { RADIUS } from '@/constants/layout';
+import { Banner, Button, Card, ErrorState, Screen, ScreenHeader, Skeleton } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { goBack } from '@/utils/goBack';
 
@@ -94,8 +93,18 @@ export function PhaseSetupScreen() {
 function SetupSkeleton() {
   return (
     <View role="progressbar" aria-label="Loading phase setup" className="gap-3">
-      <Skeleton className="h-40 w-full" radius={RADIUS.card} />
-      <Skeleton className="h-72 w-full" radius={RADIUS.card} />
+      {[0, 1].map((index) => (
+        <Card key={index} className="gap-3">
+          <Skeleton className="h-6 w-28" />
+          <View className="flex-row gap-2">
+            <Skeleton className="h-12 flex-1" />
+            <Skeleton className="h-12 flex-1" />
+            <Skeleton className="h-12 flex-1" />
+          </View>
+          <Skeleton className="h-4 w-3/4" />
+          <Skeleton className="h-11 w-full" />
+        </Card>
+      ))}
     </View>
   );
 }

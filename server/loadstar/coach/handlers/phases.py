@@ -71,7 +71,7 @@ def _offer_goal(context: CoachContext, goal: PhaseGoal | None) -> Reply:
         kcal=f"{targets.kcal:,}",
         protein=targets.protein_g,
     )
-    reason = texts.RECOMMENDATION_TEXTS[recommendation.cause]
+    reason = texts.describe_cause(recommendation.cause)
     suggestion = f"I’d suggest a {texts.GOAL_NOUNS[recommendation.goal]}. {reason}"
     text = f"{suggestion} {offer}" if goal == recommendation.goal else f"{offer} {suggestion}"
     return Reply(
