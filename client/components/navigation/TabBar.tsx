@@ -96,7 +96,7 @@ function CameraButton() {
         role="button"
         aria-label="Log a meal"
         onPress={() => router.navigate('/meal')}
-        className="-mt-2 h-14 w-14 items-center justify-center rounded-full bg-accent active:opacity-80"
+        className="-mt-1.5 h-14 w-14 items-center justify-center rounded-full bg-accent active:opacity-80"
       >
         <Icon name="camera" size={26} color="onAccent" />
       </Pressable>

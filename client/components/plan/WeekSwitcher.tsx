@@ -29,8 +29,9 @@ export function WeekSwitcher({ weekStarts, weekStart, session, onChange }: WeekS
   const weekIndex = weekStarts.indexOf(weekStart);
 
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="flex-row items-center gap-2 rounded-card bg-inset px-1 py-1">
       <IconButton
+        variant="ghost"
         icon="chevron-back"
         label="Previous week"
         disabled={weekIndex === 0}
@@ -44,6 +45,7 @@ export function WeekSwitcher({ weekStarts, weekStart, session, onChange }: WeekS
         </Text>
       </View>
       <IconButton
+        variant="ghost"
         icon="chevron-forward"
         label="Next week"
         disabled={weekIndex === weekStarts.length - 1}
