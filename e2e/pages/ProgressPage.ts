@@ -1,4 +1,4 @@
-import type { Locator } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 
 import { Region } from './Region';
 
@@ -32,7 +32,8 @@ export class ProgressPage extends Region {
 
   async weighIn(weight: string): Promise<void> {
     const sheet = await this.openWeighInSheet();
-    await sheet.getField('Weight').fill(weight);
+    await expect(sheet.getField('Weight')).toBeFocused();
+    await this.root.keyboard.type(weight);
     await sheet.getButton('Save').click();
     await sheet.root.waitFor({ state: 'hidden' });
   }

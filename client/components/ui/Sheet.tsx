@@ -20,13 +20,15 @@ interface SheetProps {
   visible: boolean;
   /** Called when the user closes the sheet. It must set `visible` to false. */
   onClose: () => void;
+  /** Called once the sheet has slid into view, which is the time to focus a field. */
+  onOpen?: () => void;
   title: string;
   subtitle?: string;
   children: ReactNode;
 }
 
 /** A modal bottom sheet, as tall as its content. Content that exceeds the screen scrolls. */
-export function Sheet({ visible, onClose, title, subtitle, children }: SheetProps) {
+export function Sheet({ visible, onClose, onOpen, title, subtitle, children }: SheetProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -53,6 +55,7 @@ export function Sheet({ visible, onClose, title, subtitle, children }: SheetProp
   return (
     <BottomSheetModal
       ref={modalRef}
+      onChange={(index) => index === 0 && onOpen?.()}
       onDismiss={handleDismiss}
       stackBehavior="push"
       topInset={insets.top + GUTTER}

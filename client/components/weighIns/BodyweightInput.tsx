@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { TextInput, View } from 'react-native';
 
 import type { WeightUnit } from '@/api/generated';
@@ -15,7 +16,7 @@ interface BodyweightInputProps {
   previousValue: number;
   unit: WeightUnit;
   error?: string;
-  autoFocus: boolean;
+  inputRef: Ref<TextInput>;
   onChange: (value: number | null) => void;
   onSubmit: () => void;
 }
@@ -23,7 +24,7 @@ interface BodyweightInputProps {
 const STEPS: Record<WeightUnit, number> = { kg: 0.1, lb: 0.2 };
 
 export function BodyweightInput(props: BodyweightInputProps) {
-  const { value, previousValue, unit, error, autoFocus, onChange, onSubmit } = props;
+  const { value, previousValue, unit, error, inputRef, onChange, onSubmit } = props;
   const { haptics } = useServices();
   const { colors, scheme } = useTheme();
   const inputProps = useNumberInput(value, onChange);
@@ -49,9 +50,9 @@ export function BodyweightInput(props: BodyweightInputProps) {
         />
         <View className="min-w-0 flex-1 pb-2">
           <TextInput
+            ref={inputRef}
             aria-label="Weight"
             accessibilityHint={error ?? unit}
-            autoFocus={autoFocus}
             inputMode="decimal"
             returnKeyType="done"
             submitBehavior="submit"
@@ -73,7 +74,7 @@ export function BodyweightInput(props: BodyweightInputProps) {
             {...inputProps}
           />
           <Text aria-hidden variant="caption" color="muted" className="-mt-3 text-center">
-            {unit}
+            {inputProps.value === '' ? `${unit} last time` : unit}
           </Text>
         </View>
         <IconButton

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useRef, useState, type Ref } from 'react';
+import { View, type TextInput } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import type { WeighInResponse } from '@/api/generated';
@@ -26,14 +26,27 @@ interface WeighInSheetProps {
 
 /** Adds, edits or deletes a weigh-in through the outbox, so it works offline. */
 export function WeighInSheet({ visible, weighIn, onClose }: WeighInSheetProps) {
+  const inputRef = useRef<TextInput>(null);
+
   return (
-    <Sheet visible={visible} onClose={onClose} title={weighIn ? 'Edit weigh-in' : 'Weigh in'}>
-      <WeighInForm key={weighIn?.id} weighIn={weighIn} onDone={onClose} />
+    <Sheet
+      visible={visible}
+      onClose={onClose}
+      onOpen={weighIn ? undefined : () => inputRef.current?.focus()}
+      title={weighIn ? 'Edit weigh-in' : 'Weigh in'}
+    >
+      <WeighInForm key={weighIn?.id} weighIn={weighIn} inputRef={inputRef} onDone={onClose} />
     </Sheet>
   );
 }
 
-function WeighInForm({ weighIn, onDone }: { weighIn?: WeighInResponse; onDone: () => void }) {
+interface WeighInFormProps {
+  weighIn?: WeighInResponse;
+  inputRef: Ref<TextInput>;
+  onDone: () => void;
+}
+
+function WeighInForm({ weighIn, inputRef, onDone }: WeighInFormProps) {
   const { outbox } = useAccount();
   const { clock, haptics } = useServices();
   const showToast = useToast();
@@ -97,7 +110,7 @@ function WeighInForm({ weighIn, onDone }: { weighIn?: WeighInResponse; onDone: (
         previousValue={getDisplayWeight(previousKg, unit)}
         unit={unit}
         error={isSubmitted && !isValid ? describeWeightRange(BODYWEIGHT_KG_RANGE, unit) : undefined}
-        autoFocus={!weighIn}
+        inputRef={inputRef}
         onChange={setWeight}
         onSubmit={submitForm}
       />

@@ -1,6 +1,7 @@
 """The best sets of each exercise, and one exercise's weekly bests."""
 
 import uuid
+from typing import Any
 
 from sqlalchemy import ColumnElement, and_, case, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
@@ -27,7 +28,7 @@ from loadstar.training.engine.history import estimate_one_rep_max
 from loadstar.training.logs.models import LoggedSet
 from loadstar.training.plans.models import PlannedSession
 
-_DAILY_BESTS = {
+_DAILY_BESTS: dict[TrendMetric, ColumnElement[Any]] = {
     TrendMetric.E1RM: func.max(E1RM_KG).filter(HAS_RECORD_REPS),
     TrendMetric.WEIGHT: func.max(LoggedSet.kg),
     TrendMetric.ASSISTANCE: func.min(LoggedSet.kg),
