@@ -14,7 +14,9 @@ export interface SessionTotals {
   totalKg: number;
 }
 
-function getSessionMinutes({ started_at, finished_at }: SessionLog): number {
+function getSessionMinutes({ started_at, finished_at, logged_sets }: SessionLog): number {
+  // An imported workout of unknown length finishes when it starts.
+  if (logged_sets[0]?.source === 'import' && started_at === finished_at) return 0;
   return started_at && finished_at ? getDurationMinutes(started_at, finished_at) : 0;
 }
 
@@ -30,9 +32,10 @@ export function calculateSessionTotals(
   };
 }
 
-/** "13 sets · 44 min · 5,240 kg". The weight is omitted when it is 0. */
+/** "13 sets · 44 min · 5,240 kg". A time or weight of 0 is omitted. */
 export function formatSessionTotals(totals: SessionTotals, unit: WeightUnit): string {
-  const parts = [formatCount(totals.workingSetCount, 'set'), formatMinutes(totals.minutes)];
+  const parts = [formatCount(totals.workingSetCount, 'set')];
+  if (totals.minutes > 0) parts.push(formatMinutes(totals.minutes));
   if (totals.totalKg > 0) parts.push(formatTotalWeight(totals.totalKg, unit));
   return parts.join(' · ');
 }

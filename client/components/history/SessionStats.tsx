@@ -13,7 +13,7 @@ export function SessionStats({ session }: { session: SessionLog }) {
 
   return (
     <View className="flex-row flex-wrap gap-2">
-      <StatTile label="Duration" value={formatMinutes(minutes)} />
+      <StatTile label="Duration" value={minutes > 0 ? formatMinutes(minutes) : '–'} />
       {totalKg > 0 && <StatTile label="Weight moved" value={formatTotalWeight(totalKg, unit)} />}
       <StatTile label="Sets" value={String(workingSetCount)} />
     </View>

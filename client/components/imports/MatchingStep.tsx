@@ -29,7 +29,7 @@ export function MatchingStep({ draft, error, onChange, onImport, onBack }: Match
     {
       title: 'To check',
       description:
-        'Match only the same lift, or keep it as your own. Every set is imported either way, and we’ll remember.',
+        'Pick the same lift, or keep it as your own. No set is lost, and we’ll remember your choice.',
       data: preview.names.filter((item) => item.exercise_id === null),
     },
     {

@@ -46,12 +46,12 @@ export function StartStep({ error, onPickFile }: StartStepProps) {
         </>
       }
     >
-      <View className="items-center gap-1 px-2 pb-1">
+      <View className="grow items-center justify-center gap-1 px-2 pb-1">
         <TransferPicture />
         <Text role="heading" variant="title" className="text-center">
           Bring your history
         </Text>
-        <Text color="muted" className="text-center">
+        <Text color="muted" className="max-w-xs text-center">
           Your past sets become your starting weights, records and charts.
         </Text>
       </View>

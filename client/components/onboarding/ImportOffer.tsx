@@ -16,12 +16,12 @@ export function ImportOffer({ unit }: { unit: WeightUnit }) {
           ? {
               icon: 'checkmark-circle',
               title: `${formatCount(workoutCount, 'workout')} imported`,
-              subtitle: 'Lifts you’ve done start from your history',
+              subtitle: 'Your weights build on it',
             }
           : {
               icon: 'download-outline',
               title: 'Import from Strong or Hevy',
-              subtitle: 'Optional: start from your real weights',
+              subtitle: 'Start from your real weights',
             })}
         onPress={() => router.push({ pathname: '/import', params: { unit } })}
       />

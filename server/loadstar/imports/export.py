@@ -3,7 +3,7 @@
 import csv
 import io
 
-from sqlalchemy import select
+from sqlalchemy import extract, select
 from sqlalchemy.orm import Session
 
 from loadstar.accounts.models import User
@@ -37,7 +37,7 @@ def export_workouts_csv(db: Session, user: User) -> bytes:
         select(
             select_start_time(user),
             PlannedSession.name,
-            PlannedSession.finished_at - PlannedSession.started_at,
+            extract("epoch", PlannedSession.finished_at - PlannedSession.started_at),
             LoggedSet,
         )
         .select_from(LoggedSet)
@@ -51,12 +51,12 @@ def export_workouts_csv(db: Session, user: User) -> bytes:
     output = io.StringIO()
     writer = csv.writer(output)
     writer.writerow(HEADER)
-    for start_time, name, duration, item in rows:
+    for start_time, name, seconds, item in rows:
         writer.writerow(
             (
                 start_time.isoformat(" ", "seconds"),
                 escape_cell(name),
-                round(duration.total_seconds()) if duration else None,
+                round(seconds or 0) or None,
                 escape_cell(get_exercise_name(item.exercise_id)),
                 OWN_EXERCISE_LABEL if is_own_exercise_id(item.exercise_id) else item.exercise_id,
                 item.kind,

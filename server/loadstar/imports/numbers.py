@@ -14,7 +14,8 @@ _CERTAIN_DECIMAL = re.compile(r"(?![1-9][.,]\d{3}$)\d*([.,])\d+")
 # "55s", "1h 12m", "2h 23min", "1 Std. 5 Min." and "1小时13分钟".
 _DURATION_PART = re.compile(r"(\d{1,6})\s*(h|std|小时|m|分|s|秒)", re.IGNORECASE)
 _SECONDS_BY_UNIT = {"h": 3600, "std": 3600, "小时": 3600, "m": 60, "分": 60, "s": 1, "秒": 1}
-_PLAIN_SECONDS = re.compile(r"(\d{1,9})(?:[.,]0+)?")
+# "3000", "3,000" and "3000.0".
+_PLAIN_SECONDS = re.compile(r"(\d{1,3}\W\d{3}|\d{1,9})(?:[.,]\d+)?")
 
 
 class NumberParser:
@@ -53,7 +54,7 @@ class NumberParser:
 def parse_duration(text: str) -> dt.timedelta:
     """A workout's length. Zero if `text` is not a duration."""
     if match := _PLAIN_SECONDS.fullmatch(text):
-        return dt.timedelta(seconds=int(match[1]))
+        return dt.timedelta(seconds=int(re.sub(r"\D", "", match[1])))
     parts = _DURATION_PART.findall(text)
     return dt.timedelta(
         seconds=sum(int(count) * _SECONDS_BY_UNIT[unit.casefold()] for count, unit in parts)

@@ -49,8 +49,8 @@ def parse_file(content: bytes, unit: WeightUnit, today: dt.date) -> ParsedFile:
 
     file = parser.file
     if not file.sets and file.rejected_rows:
-        row = file.rejected_rows[0]
-        raise FileError(f"We couldn’t read any set in this file. Line {row.line}: {row.reason}")
+        first = file.rejected_rows[0]
+        raise FileError(f"We couldn’t read any set in this file. Line {first.line}: {first.reason}")
     if not file.sets:
         raise FileError("This file has no completed sets to import.")
     if len({item.exercise_name for item in file.sets}) > MAX_NAME_COUNT:

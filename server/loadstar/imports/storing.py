@@ -56,7 +56,7 @@ def _insert_sessions(
     lowest_sequence = db.scalar(
         select(func.least(func.min(PlannedSession.sequence), 0)).filter_by(user_id=user.id)
     )
-    rows = [
+    rows: list[dict[str, object]] = [
         {
             "id": session_id,
             "user_id": user.id,

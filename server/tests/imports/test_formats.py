@@ -139,6 +139,8 @@ def test_set_order_and_rpe_give_kind_and_rir(order, rpe, expected):
         ("2h 23min", 8580),
         ("1小时13分钟", 4380),
         ("3000", 3000),
+        ("3.000", 3000),
+        ("3000.0", 3000),
         ("601h 5m", 0),
     ],
 )

@@ -37,6 +37,7 @@ def create_correction(phone, **fields):
         pytest.param([create_row(), create_row(weight=60, reps=20)], 102.5, id="back-off set"),
         pytest.param([create_row(), create_row(rpe=10)], 100, id="last equal set at RIR 0"),
         pytest.param([create_row(weight=100, reps=10)], 115, id="other reps"),
+        pytest.param([create_row(weight=60, reps=30)], 75, id="at most 12 reps count"),
         pytest.param([create_row(date="2026-06-01 18:00:00")], 90, id="after a break"),
     ],
 )

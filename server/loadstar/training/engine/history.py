@@ -57,6 +57,7 @@ class Bests:
 @dataclass(frozen=True)
 class ExerciseHistory:
     # Newest first: RECENT_SESSION_COUNT sessions, plus the lightened ones among them.
+    # It ends early at an imported session.
     recent: tuple[Performance, ...] = ()
     # Covers every session older than those in `recent`.
     older_bests: Bests = Bests()

@@ -20,7 +20,7 @@ from loadstar.training.engine.history import (
 )
 from loadstar.training.engine.loads import LoadScale, get_load_scale, is_heavier
 from loadstar.training.engine.profile import TrainingProfile
-from loadstar.training.engine.progression import progress_target
+from loadstar.training.engine.progression import EXTENDED_REP_LIMIT, progress_target
 from loadstar.training.engine.reduction import REDUCTION_FRACTION, reduce_target
 from loadstar.training.engine.targets import Target, TargetRule
 
@@ -100,7 +100,10 @@ def _get_top_set(exercise: Exercise, performance: Performance) -> PerformedSet:
 
     # Of equal sets, the last shows the effort.
     top_set = max(reversed(performance.sets), key=rank_set)
-    return replace(top_set, target_kg=top_set.kg, target_reps=top_set.reps or top_set.target_reps)
+    reps = top_set.reps or top_set.target_reps
+    if exercise.load_type != LoadType.HOLD:
+        reps = min(reps, MAX_RECORD_REPS if exercise.has_external_load else EXTENDED_REP_LIMIT)
+    return replace(top_set, target_kg=top_set.kg, target_reps=reps)
 
 
 def _needs_calibration(exercise: Exercise, recent: tuple[Performance, ...]) -> bool:

@@ -1,7 +1,7 @@
 """Rebuilds the per-exercise history that the engine reads from the logged sets."""
 
 import uuid
-from collections.abc import Mapping
+from collections.abc import Collection, Mapping
 from dataclasses import replace
 
 from sqlalchemy import and_, bindparam, func, literal, select, update
@@ -72,9 +72,10 @@ def _load_recent_performances(db: Session, key: Mapping[str, object]) -> tuple[P
     db.flush()
     rows = db.connection().execute(_RECENT_SETS_QUERY, key)
     performances: dict[uuid.UUID, Performance] = {}
-    for session_id, date, adjustments, import_id, *set_values in rows:
+    for row in rows:
+        session_id, date, adjustments, import_id, order, kg, reps, rir, target_kg, target_reps = row
         if session_id not in performances:
-            if sum(not item.is_lightened for item in performances.values()) == RECENT_SESSION_COUNT:
+            if _is_complete(performances.values()):
                 break
             performances[session_id] = Performance(
                 session_id,
@@ -84,9 +85,16 @@ def _load_recent_performances(db: Session, key: Mapping[str, object]) -> tuple[P
                 is_life_mode=not LIFE_MODE_ADJUSTMENTS.isdisjoint(adjustments),
                 is_imported=import_id is not None,
             )
-        order, kg, reps, rir, target_kg, target_reps = set_values
         performance = performances[session_id]
         performed_set = PerformedSet(order, kg, reps or 0, rir, target_kg, target_reps or 0)
         performances[session_id] = replace(performance, sets=(performed_set, *performance.sets))
     rows.close()
     return tuple(performances.values())
+
+
+def _is_complete(performances: Collection[Performance]) -> bool:
+    """An imported session had no targets, so no rule reads past it."""
+    unlightened_count = sum(not item.is_lightened for item in performances)
+    return unlightened_count == RECENT_SESSION_COUNT or any(
+        item.is_imported for item in performances
+    )
