@@ -55,6 +55,14 @@ def test_import_sets_the_best_weight(phone):
     assert phone.get("/plan")["results_by_exercise"]["back_squat"]["best_kg"] == 140
 
 
+def test_imported_exercises_have_records(phone):
+    import_file(phone, create_file(create_row(), create_row("Sled")))
+
+    records = phone.get("/progress/records")
+
+    assert {item["exercise_id"] for item in records} == {"back_squat", "own:Sled"}
+
+
 def test_import_before_onboarding_shows_in_the_week_preview(new_phone):
     import_file(new_phone, create_file(create_row()))
 
