@@ -27,3 +27,8 @@ body > div[style*='safe-area-inset'] {
 textarea {
   field-sizing: content;
 }
+
+/* A browser, unlike a phone, scrolls a sheet's clipping container to reveal a focused field. */
+div:has(> div > [aria-label='Bottom Sheet']) {
+  overflow: clip !important;
+}
