@@ -1,0 +1,1 @@
+"""Meal plans: recipes, the portion solver and their endpoints."""
