@@ -8,6 +8,8 @@ export const queryKeys = {
   imports: ['imports'],
   /** The prefix of the days that are older than `recentMeals`. */
   mealsByDate: ['mealsByDate'],
+  /** Written by mutations and never fetched. */
+  mealPlans: ['mealPlans'],
   memory: ['memory'],
   recentMeals: ['recentMeals'],
   weighIns: ['weighIns'],

@@ -25,6 +25,7 @@ from loadstar.imports.routes import router as imports_router
 from loadstar.jobs.scheduler import JobScheduler
 from loadstar.nutrition.meals.routes import router as meals_router
 from loadstar.nutrition.parsing.routes import router as meal_parsing_router
+from loadstar.nutrition.plans.routes import router as meal_plans_router
 from loadstar.nutrition.targets.routes import router as targets_router
 from loadstar.onboarding.routes import router as onboarding_router
 from loadstar.phases.routes import router as phases_router
@@ -84,6 +85,7 @@ def create_api() -> FastAPI:
     app.include_router(sync_router)
     app.include_router(meals_router)
     app.include_router(meal_parsing_router)
+    app.include_router(meal_plans_router)
     app.include_router(weigh_ins_router)
     app.include_router(progress_router)
     app.include_router(targets_router)
