@@ -34,7 +34,7 @@ class Case:
 
 def create_case(seed: int) -> Case:
     """Return a lifter of 50 to 110 kg on 25 to 40 kcal and 2 or 2.2 g of protein per kg."""
-    rng = random.Random(seed)  # noqa: S311 (not used for security)
+    rng = random.Random(seed)
     weight_kg = rng.uniform(50, 110)
     kcal, protein_g = weight_kg * rng.uniform(25, 40), weight_kg * rng.choice([2, 2.2])
     targets = Nutrients.model_validate(split_calories(round(kcal), round(protein_g)))

@@ -17,7 +17,7 @@ RANK_COST = 0.15
 REPEATED_MAIN_INGREDIENT_COST = 3
 REPEATED_RECIPE_COST = 1000
 
-type Vector = NDArray[np.float64]
+Vector = NDArray[np.float64]
 
 
 @dataclass(frozen=True)
