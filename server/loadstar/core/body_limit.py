@@ -15,6 +15,7 @@ DEFAULT_LIMIT_MEGABYTES = 1
 ROUTE_LIMIT_MEGABYTES = {
     ("POST", "/imports"): 25,
     ("POST", "/imports/preview"): 25,
+    ("POST", "/media"): 10,
 }
 
 

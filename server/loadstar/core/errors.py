@@ -37,6 +37,11 @@ class UnauthorizedError(DomainError):
         self.headers["WWW-Authenticate"] = "Bearer"
 
 
+class ForbiddenError(DomainError):
+    status_code = HTTPStatus.FORBIDDEN
+    code = "forbidden"
+
+
 class NotFoundError(DomainError):
     status_code = HTTPStatus.NOT_FOUND
     code = "not_found"

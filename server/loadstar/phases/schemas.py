@@ -67,6 +67,9 @@ class SetupResponse(ResponseSchema):
     missing_weigh_in_count: int
     has_weighed_in_today: bool
     estimated_band: BodyFatBand | None = Field(description="Null for a user under 18.")
+    band_photo_id: uuid.UUID | None = Field(
+        description="The progress photo that is one input of `estimated_band`."
+    )
     band_bounds: BandBounds
     recommendation: SetupRecommendation | None = Field(
         description="Null while weigh-ins are missing."

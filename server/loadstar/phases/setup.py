@@ -1,10 +1,12 @@
 """Works out what Phase Setup recommends, and what each goal would do."""
 
 import datetime as dt
+import uuid
 from dataclasses import dataclass
 
 from sqlalchemy.orm import Session
 
+from loadstar.media.progress_photos.queries import find_estimate_photo
 from loadstar.nutrition.targets.rules import DailyTargets
 from loadstar.nutrition.targets.service import build_targets
 from loadstar.phases import texts
@@ -12,7 +14,12 @@ from loadstar.phases.emphasis import preview_emphasis
 from loadstar.phases.measurements import load_tdee, load_weights
 from loadstar.phases.queries import list_phases, load_strength_trend
 from loadstar.phases.rules import direction
-from loadstar.phases.rules.body_fat import BAND_BOUNDS, BodyFatBand, estimate_band
+from loadstar.phases.rules.body_fat import (
+    BAND_BOUNDS,
+    BodyFatBand,
+    estimate_band,
+    estimate_photo_percent,
+)
 from loadstar.phases.rules.goals import (
     EnergyPlan,
     Limit,
@@ -45,6 +52,7 @@ class Assessment:
     missing_weigh_in_count: int
     has_weighed_in_today: bool
     estimated_band: BodyFatBand
+    band_photo_id: uuid.UUID | None
     evidence: direction.Evidence
     # Holds only the goals that are unavailable.
     limits: dict[PhaseGoal, Limit]
@@ -62,7 +70,10 @@ def assess_user(db: Session, profile: Profile, request: SetupRequest, today: dt.
     body, tdee_kcal = build_body(profile, today), load_tdee(db, profile, today)
     weights = load_weights(db, profile.user_id, today)
     rate = calculate_rate(weights, today)
-    estimated_band = estimate_band(body, waist_cm=request.waist_cm)
+    photo = find_estimate_photo(db, profile.user_id, today)
+    ratio = photo.waist_to_height_ratio if photo else None
+    photo_percent = estimate_photo_percent(body, ratio) if ratio else None
+    estimated_band = estimate_band(body, waist_cm=request.waist_cm, photo_percent=photo_percent)
     weigh_in_count = direction.count_setup_weigh_ins(weights, today)
     return Assessment(
         profile=profile,
@@ -71,6 +82,7 @@ def assess_user(db: Session, profile: Profile, request: SetupRequest, today: dt.
         missing_weigh_in_count=max(0, direction.SETUP_WEIGH_IN_COUNT - weigh_in_count),
         has_weighed_in_today=today in weights,
         estimated_band=estimated_band,
+        band_photo_id=photo.id if photo else None,
         evidence=direction.Evidence(
             band=request.body_fat_band or estimated_band,
             rate_percent=rate.percent if rate and not rate.is_early_estimate else None,
@@ -95,6 +107,7 @@ def build_setup(assessment: Assessment, state: PlanState) -> SetupResponse:
         missing_weigh_in_count=assessment.missing_weigh_in_count,
         has_weighed_in_today=assessment.has_weighed_in_today,
         estimated_band=assessment.estimated_band if assessment.body.is_adult else None,
+        band_photo_id=assessment.band_photo_id,
         band_bounds=BAND_BOUNDS[assessment.body.sex],
         recommendation=None
         if assessment.missing_weigh_in_count

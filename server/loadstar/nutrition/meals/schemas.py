@@ -68,7 +68,7 @@ class MealData(RequestSchema):
     is_parse_pending: bool = Field(
         default=False, description="The server parses `text` and appends the result to `entries`."
     )
-    photo_storage_key: Name | None = None
+    photo_storage_key: uuid.UUID | None = None
     entries: list[MealEntryData] = Field(max_length=MAX_ENTRY_COUNT)
     is_deleted: bool
 

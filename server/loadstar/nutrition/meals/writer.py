@@ -10,6 +10,7 @@ from loadstar.core.errors import InvalidInputError
 from loadstar.core.log_dates import correct_log_time, validate_log_date
 from loadstar.core.ownership import find_own_row
 from loadstar.events.publishing import EventTopic, publish_event
+from loadstar.media.service import release_file, validate_storage_key
 from loadstar.nutrition.meals.entries import (
     MAX_ENTRY_KCAL,
     MealEntry,
@@ -30,6 +31,8 @@ def write_meal(
     entries: list[MealEntry] = []
     if not data.is_deleted:
         validate_log_date(data.date, now)
+        if data.photo_storage_key:
+            validate_storage_key(db, user_id, data.photo_storage_key)
         entries = _build_entries(db, user_id, data)
         # A draft is checked when the user confirms it, and can be corrected until then.
         if data.status == MealStatus.SAVED:
@@ -40,7 +43,7 @@ def write_meal(
     meal.method = data.method
     meal.status = data.status
     meal.text = None if data.is_deleted else data.text
-    meal.photo_storage_key = data.photo_storage_key
+    _set_photo(db, meal, None if data.is_deleted else data.photo_storage_key, now)
     meal.is_deleted = data.is_deleted
     _set_entries(meal, entries)
     db.add(meal)
@@ -96,6 +99,13 @@ def _validate_entries(entries: Sequence[MealEntry]) -> None:
                 f"{entry.name} is over the {MAX_ENTRY_KCAL:,} kcal limit for one item."
                 " Check the amount."
             )
+
+
+def _set_photo(db: Session, meal: Meal, storage_key: uuid.UUID | None, now: dt.datetime) -> None:
+    new_key = str(storage_key) if storage_key else None
+    if meal.photo_storage_key and meal.photo_storage_key != new_key:
+        release_file(db, meal.user_id, uuid.UUID(meal.photo_storage_key), now)
+    meal.photo_storage_key = new_key
 
 
 def _set_entries(meal: Meal, entries: list[MealEntry]) -> None:

@@ -58,6 +58,17 @@ def estimate_band(
     return band_with_photo
 
 
+def estimate_photo_percent(body: Body, waist_to_height_ratio: float) -> float:
+    """The `photo_percent` of `estimate_band`, which still includes the bias."""
+    return _estimate_from_waist(body, waist_to_height_ratio * body.height_cm)
+
+
+def estimate_photo_band(body: Body, waist_to_height_ratio: float) -> BodyFatBand:
+    """The band from a photo alone. It is only shown, and decides nothing."""
+    percent = estimate_photo_percent(body, waist_to_height_ratio)
+    return _get_band(percent - PHOTO_BIAS_PERCENT, body.sex)
+
+
 def _estimate_from_bmi(body: Body) -> float:
     """The Deurenberg equation."""
     return 1.2 * body.bmi + 0.23 * body.age - 10.8 * _MALE_FACTORS[body.sex] - 5.4

@@ -1,0 +1,70 @@
+"""Turns an upload into an upright JPEG with no metadata, in bounded memory."""
+
+import asyncio
+import io
+from concurrent.futures import ThreadPoolExecutor
+from typing import BinaryIO
+
+from PIL import Image, ImageOps
+
+from loadstar.core.errors import InvalidInputError, PayloadTooLargeError
+
+ACCEPTED_FORMATS = ("JPEG", "PNG")
+MAX_MEGAPIXELS = 40
+# Pillow allocates per row, so a very narrow image takes more memory than its pixels do.
+MAX_UPLOAD_SIDE_PIXELS = 65_535
+MAX_STORED_SIDE_PIXELS = 1600
+JPEG_QUALITY = 85
+
+TOO_MANY_PIXELS_MESSAGE = f"That photo is over the {MAX_MEGAPIXELS} megapixel limit."
+
+# One thread, so that a process holds one decoded upload at a time.
+_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image-decoder")
+
+
+async def convert_upload(file: BinaryIO) -> bytes:
+    return await asyncio.wrap_future(_executor.submit(_convert_to_jpeg, file))
+
+
+def load_image(file: BinaryIO) -> Image.Image:
+    """Return an upright RGB image that fits MAX_STORED_SIDE_PIXELS, or raise a DomainError."""
+    try:
+        # This reads only the header.
+        with Image.open(file, formats=ACCEPTED_FORMATS) as source:
+            _validate_size(source)
+            return _decode_image(source)
+    except Image.DecompressionBombError as error:
+        raise PayloadTooLargeError(TOO_MANY_PIXELS_MESSAGE) from error
+    except Image.UnidentifiedImageError as error:
+        message = "That file isn’t a JPEG or PNG photo. Choose another."
+        raise InvalidInputError(message, code="not_an_image") from error
+    except (OSError, SyntaxError, ValueError) as error:
+        message = "That photo is damaged or incomplete. Choose another."
+        raise InvalidInputError(message, code="damaged_image") from error
+
+
+def _convert_to_jpeg(file: BinaryIO) -> bytes:
+    output = io.BytesIO()
+    load_image(file).save(output, "JPEG", quality=JPEG_QUALITY)
+    return output.getvalue()
+
+
+def _validate_size(source: Image.Image) -> None:
+    if source.width * source.height > MAX_MEGAPIXELS * 1_000_000:
+        raise PayloadTooLargeError(TOO_MANY_PIXELS_MESSAGE)
+    if max(source.size) > MAX_UPLOAD_SIDE_PIXELS:
+        message = f"That photo is over the limit of {MAX_UPLOAD_SIDE_PIXELS:,} pixels a side."
+        raise PayloadTooLargeError(message)
+
+
+def _decode_image(source: Image.Image) -> Image.Image:
+    side = MAX_STORED_SIDE_PIXELS
+    # A JPEG is decoded at a reduced scale. NEAREST reduces a PNG without a full-size copy.
+    source.draft("RGB", (side, side))
+    source.thumbnail((2 * side, 2 * side), Image.Resampling.NEAREST, reducing_gap=None)
+    image = source.convert("RGB")
+    image.thumbnail((side, side), Image.Resampling.LANCZOS)
+    ImageOps.exif_transpose(image, in_place=True)
+    # `save` would copy a comment from here.
+    image.info.clear()
+    return image
