@@ -108,6 +108,7 @@ function describeTarget({ planned }: SessionExercise): string {
 function ExerciseHeading({ exercise, canSwap }: { exercise: SessionExercise; canSwap: boolean }) {
   const openSheet = useOpenSheet();
   const { details, planned } = exercise;
+  const isRetargeted = exercise.isRecalibrated || planned?.reason.rule === 'back_off';
 
   return (
     <View className="flex-row items-center gap-2 px-1.5 pb-1 pt-3.5">
@@ -121,11 +122,7 @@ function ExerciseHeading({ exercise, canSwap }: { exercise: SessionExercise; can
         <ExerciseThumbnail muscle={details.primary_muscle} />
         <View className="flex-1">
           <Text variant="heading">{details.name}</Text>
-          <Text
-            variant="caption"
-            color={exercise.isRecalibrated ? 'accent' : 'muted'}
-            aria-live="polite"
-          >
+          <Text variant="caption" color={isRetargeted ? 'accent' : 'muted'} aria-live="polite">
             {describeTarget(exercise)}
           </Text>
         </View>

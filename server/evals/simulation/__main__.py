@@ -47,7 +47,12 @@ def main() -> None:
     arguments.output.write_text(summary + "\n", "utf-8")
     print(summary)
     too_easy_rate = total.too_easy_count / max(1, total.settled_set_count)
-    print(f"{total.set_count} working sets; {too_easy_rate:.1%} leave over 4 reps", file=sys.stderr)
+    back_off_rate = total.back_off_count / max(1, total.set_count)
+    print(
+        f"{total.set_count} working sets; {too_easy_rate:.1%} leave over 4 reps; "
+        f"{back_off_rate:.1%} are back-off sets",
+        file=sys.stderr,
+    )
 
 
 if __name__ == "__main__":

@@ -10,6 +10,7 @@ from evals.simulation.strength import HARD_SET_MAX_RIR, SECONDS_PER_REP, HiddenS
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import Exercise, LoadType
 from loadstar.training.engine.adjustments import LIFE_MODE_ADJUSTMENTS, LIGHTENING_ADJUSTMENTS
+from loadstar.training.engine.back_off import calculate_back_off_target
 from loadstar.training.engine.calibration import calibrate_target
 from loadstar.training.engine.history import (
     RECENT_SESSION_COUNT,
@@ -21,6 +22,7 @@ from loadstar.training.engine.loads import get_load_scale
 from loadstar.training.engine.plan import PlannedExercise, ResolvedSession, SetKind
 from loadstar.training.engine.reasons import OPEN_ENDED_RIR
 from loadstar.training.engine.state import PlanState, StartedSession
+from loadstar.training.engine.targets import Target
 
 # A calibration set stops this far from failure, and at this many reps.
 CALIBRATION_RIR = 2
@@ -66,15 +68,20 @@ class SessionPerformer:
         exercise = load_catalogue()[item.exercise_id]
         self._strength.start_exercise(exercise, session.date)
         self._session_counts[exercise.id] += 1
+        scale = get_load_scale(exercise, self._load_settings)
         sets: list[PerformedSet] = []
         for planned in (each for each in item.sets if each.kind == SetKind.WORKING):
             kg, reps = planned.target_kg, planned.target_duration_seconds or planned.target_reps
+            target = Target(kg, reps, item.reason.rule)
             if item.is_calibration and sets:
-                scale = get_load_scale(exercise, self._load_settings)
                 target = calibrate_target(sets[0], reps, scale)
-                kg, reps = target.kg, target.reps
+            elif back_off := calculate_back_off_target(exercise, target, sets, scale):
+                target = back_off
+                self._results.back_off_count += 1
             is_open_ended = item.is_calibration and not sets
-            sets.append(self._perform_set(exercise, planned.order, kg, reps, is_open_ended))
+            sets.append(
+                self._perform_set(exercise, planned.order, target.kg, target.reps, is_open_ended)
+            )
         return tuple(sets)
 
     def _perform_set(

@@ -12,6 +12,7 @@ class Results:
     violation_counts: Counter[Violation] = field(default_factory=Counter)
     set_count: int = 0
     hit_count: int = 0
+    back_off_count: int = 0
     # Working sets from an exercise's third session on.
     settled_set_count: int = 0
     in_range_count: int = 0

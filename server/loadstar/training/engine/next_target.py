@@ -6,6 +6,7 @@ import math
 from dataclasses import replace
 
 from loadstar.exercises.types import Exercise, LoadType
+from loadstar.training.engine.back_off import remove_back_off_sets
 from loadstar.training.engine.calibration import (
     calibrate_target,
     estimate_first_target,
@@ -42,6 +43,9 @@ def calculate_next_target(
     if not recent:
         return estimate_first_target(exercise, starting_reps, profile)
 
+    if exercise.has_external_load:
+        # The oldest session is either the calibration, which has no back-off, or too old to matter.
+        recent = (*map(remove_back_off_sets, recent[:-1]), recent[-1])
     scale = get_load_scale(exercise, profile.load_settings)
     last_set = _get_last_set(exercise, recent, scale)
     break_days = _count_break_days(history, session_date)

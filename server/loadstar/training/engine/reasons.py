@@ -15,6 +15,7 @@ OPEN_ENDED_RIR = 3
 _FIXED_CAUSES = {
     TargetRule.PROGRESSION_LIMIT: "you've outgrown this one, so try a harder swap",
     TargetRule.REPEAT_AT_ZERO_RIR: "last time took everything you had",
+    TargetRule.BACK_OFF: "lighter for the rest, so you finish with good reps",
     TargetRule.STALL: "a reset to build back up after two tough sessions",
     TargetRule.REPEAT_AFTER_BREAK: "easing back in after a break from this one",
     TargetRule.REDUCTION_AFTER_BREAK: "easing back in after a break from this one",

@@ -4,6 +4,7 @@ from collections.abc import Mapping
 from uuid import UUID, uuid5
 
 from loadstar.exercises.types import LoadType
+from loadstar.training.engine.back_off import calculate_back_off_target
 from loadstar.training.engine.calibration import calibrate_target
 from loadstar.training.engine.emphasis import apply_emphasis
 from loadstar.training.engine.loads import get_load_scale
@@ -90,6 +91,11 @@ def _build_exercise(
             original if order == first_set.order else target
             for order, original in enumerate(working_targets)
         ]
+    elif performance and (
+        back_off := calculate_back_off_target(exercise, target, performance.sets, scale)
+    ):
+        for order in range(performance.sets[-1].order + 1, len(working_targets)):
+            target = working_targets[order] = back_off
 
     def build_set(kind: SetKind, order: int, kg: float, reps: int) -> PlannedSet:
         set_id = uuid5(session_id, f"{exercise.id}/{kind}/{order}")

@@ -14,6 +14,7 @@ class TargetRule(StrEnum):
     PROGRESSION_LIMIT = "progression_limit"
     REPEAT_AT_ZERO_RIR = "repeat_at_zero_rir"
     REPEAT_AFTER_MISS = "repeat_after_miss"
+    BACK_OFF = "back_off"
     STALL = "stall"
     REPEAT_AFTER_BREAK = "repeat_after_break"
     REDUCTION_AFTER_BREAK = "reduction_after_break"

@@ -25,7 +25,8 @@ CAUSES = {
     TargetRule.PROGRESSION_LIMIT: "You’ve outgrown this one, so a harder swap is the next step.",
     TargetRule.REPEAT_AT_ZERO_RIR: "The last set left no reps to spare, so you repeat it before "
     "we add more.",
-    TargetRule.REPEAT_AFTER_MISS: "The last set came in under the target, so you get another go.",
+    TargetRule.REPEAT_AFTER_MISS: "The last set at that weight came in under the target, so you "
+    "get another go.",
     TargetRule.STALL: "The last set came in under the target twice in a row, so I eased it back "
     "for you to build up again.",
     TargetRule.REPEAT_AFTER_BREAK: f"After {REPEAT_AFTER_DAYS} days or more between sessions, "
