@@ -32,7 +32,7 @@ test('food-day', async ({ app, capture, device, user }) => {
 
   await app.getButton('Close').click();
   await app.getButton('Previous day').click();
-  await capture('food-empty', app.getText('Nothing logged that day'));
+  await capture('food-empty', app.getText('Nothing logged'));
 
   await app.getButton(/pick a day$/).click();
   await capture('food-pick-day', app.getSheet('Pick a day').root);
