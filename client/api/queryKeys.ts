@@ -10,6 +10,8 @@ export const queryKeys = {
   mealsByDate: ['mealsByDate'],
   /** Written by mutations and never fetched. */
   mealPlans: ['mealPlans'],
+  /** The prefix of each photo's signed path. */
+  mediaPaths: ['mediaPaths'],
   memory: ['memory'],
   recentMeals: ['recentMeals'],
   weighIns: ['weighIns'],
@@ -20,6 +22,7 @@ export const queryKeys = {
   profile: ['profile'],
   /** Also the prefix of the longer ranges, records and exercise histories. */
   progress: ['progress'],
+  progressPhotos: ['progressPhotos'],
   streak: ['streak'],
   user: ['user'],
 } as const;

@@ -4,6 +4,8 @@ import signal
 import socket
 import sys
 import threading
+from pathlib import Path
+from tempfile import TemporaryDirectory
 
 import uvicorn
 from dev.app import DevSettings, create_dev_app
@@ -23,9 +25,12 @@ def main() -> None:
     signal.signal(signal.SIGTERM, lambda *_: sys.exit())
     with (
         create_temporary_database() as database_url,
+        TemporaryDirectory() as media_directory,
         socket.create_server(("127.0.0.1", 0)) as listener,
     ):
-        settings = DevSettings(database_url=database_url)
+        settings = DevSettings(
+            database_url=database_url, media_directory=Path(media_directory)
+        )
         with Database(settings).session_factory.begin() as db:
             seed_foods(db)
         app = create_dev_app(settings)

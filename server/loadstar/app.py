@@ -23,6 +23,8 @@ from loadstar.exercises.routes import router as exercises_router
 from loadstar.foods.routes import router as foods_router
 from loadstar.imports.routes import router as imports_router
 from loadstar.jobs.scheduler import JobScheduler
+from loadstar.media.progress_photos.routes import router as progress_photos_router
+from loadstar.media.routes import router as media_router
 from loadstar.nutrition.meals.routes import router as meals_router
 from loadstar.nutrition.parsing.routes import router as meal_parsing_router
 from loadstar.nutrition.plans.routes import router as meal_plans_router
@@ -88,6 +90,8 @@ def create_api() -> FastAPI:
     app.include_router(meal_plans_router)
     app.include_router(weigh_ins_router)
     app.include_router(progress_router)
+    app.include_router(media_router)
+    app.include_router(progress_photos_router)
     app.include_router(targets_router)
     app.include_router(phases_router)
     app.include_router(memory_router)
@@ -101,7 +105,9 @@ def create_api() -> FastAPI:
 async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     scheduler = None
     if app.state.should_run_jobs:
-        scheduler = JobScheduler(app.state.database, app.state.services.clock)
+        scheduler = JobScheduler(
+            app.state.database, app.state.services.clock, app.state.settings.media_directory
+        )
         scheduler.start()
     yield
     if scheduler:

@@ -31,10 +31,13 @@ def mailer():
 
 
 @pytest.fixture(scope="session")
-def settings():
+def settings(tmp_path_factory):
     with create_temporary_database() as database_url:
         yield Settings(
-            _env_file=None, database_url=database_url, secret_key="test-secret-key-" + "0" * 32
+            _env_file=None,
+            database_url=database_url,
+            secret_key="test-secret-key-" + "0" * 32,
+            media_directory=tmp_path_factory.mktemp("media"),
         )
 
 

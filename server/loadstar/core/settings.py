@@ -1,5 +1,6 @@
 """Configuration, read from environment variables and `.env`."""
 
+from pathlib import Path
 from typing import Annotated, Literal
 
 from fastapi import Depends
@@ -37,6 +38,7 @@ class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=MIN_SECRET_KEY_LENGTH)
     code_request_limit_per_address: PositiveInt = 5
     code_request_limit_per_client: PositiveInt = 30
+    media_directory: Path = Path("media")
     model_directory: DirectoryPath | None = None
 
 

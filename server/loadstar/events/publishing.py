@@ -18,6 +18,7 @@ class EventTopic(StrEnum):
     MEMORY = "memory"
     PROFILE = "profile"
     PHASES = "phases"
+    PHOTOS = "photos"
     # One of the user's tokens was revoked. Sockets check theirs and forward nothing.
     REVOCATION = "revocation"
     # Never published: the hub delivers it whenever it starts to listen.
