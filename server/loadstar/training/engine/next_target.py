@@ -39,13 +39,10 @@ def calculate_next_target(
     profile: TrainingProfile,
     session_date: dt.date,
 ) -> Target:
-    recent = tuple(performance for performance in history.recent if not performance.is_lightened)
+    recent = _select_full_effort(exercise, history)
     if not recent:
         return estimate_first_target(exercise, starting_reps, profile)
 
-    if exercise.has_external_load:
-        # The oldest session is either the calibration, which has no back-off, or too old to matter.
-        recent = (*map(remove_back_off_sets, recent[:-1]), recent[-1])
     scale = get_load_scale(exercise, profile.load_settings)
     last_set = _get_last_set(exercise, recent, scale)
     break_days = _count_break_days(history, session_date)
@@ -76,6 +73,15 @@ def calculate_next_target(
         return progress_target(exercise, last_set, starting_reps, profile.load_settings)
     kg = scale.round_to_nearest(_get_repeat_kg(exercise, last_set))
     return Target(kg, last_set.target_reps, rule, last_set)
+
+
+def _select_full_effort(exercise: Exercise, history: ExerciseHistory) -> tuple[Performance, ...]:
+    """`history.recent` without the sessions and sets that were lighter on purpose."""
+    recent = tuple(performance for performance in history.recent if not performance.is_lightened)
+    if not exercise.has_external_load:
+        return recent
+    # The oldest session is either the calibration, which has no back-off, or too old to matter.
+    return (*map(remove_back_off_sets, recent[:-1]), *recent[-1:])
 
 
 def _get_last_set(
