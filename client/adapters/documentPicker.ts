@@ -1,11 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
+import type { FormFile } from '@/api/formData';
+
 export interface PickedDocument {
   name: string;
   /** Null if the file's provider does not report it. */
   sizeBytes: number | null;
-  /** The value that `FormData.append` takes to upload the file. */
-  formPart: Blob | { uri: string; name: string; type: string };
+  formPart: FormFile;
 }
 
 export interface DocumentPicker {

@@ -5,12 +5,12 @@ import type { PickedDocument } from '@/adapters/documentPicker';
 import type { Account } from '@/auth/account';
 import { useAccount } from '@/context/AccountContext';
 
+import { MULTIPART_OPTIONS } from './formData';
 import {
   createImport,
   listImports,
   previewImport,
   undoImport,
-  type CreateImportRequest,
   type ImportResponse,
   type WeightUnit,
 } from './generated';
@@ -29,21 +29,12 @@ export interface Upload {
 const UPLOAD_TIMEOUT_MS = 5 * 60_000;
 const UNDO_TIMEOUT_MS = 60_000;
 
-function createFormData(body: unknown): FormData {
-  const form = new FormData();
-  for (const [name, value] of Object.entries(body as CreateImportRequest)) form.append(name, value);
-  return form;
-}
-
 function createUploadOptions({ apiClient }: Account, { document, unit, onProgress }: Upload) {
   return {
+    ...MULTIPART_OPTIONS,
     client: apiClient,
     // React Native's FormData takes a file as an object with a URI, which the DOM types lack.
     body: { file: document.formPart as Blob, unit },
-    // The generated serializer would send that object as JSON.
-    bodySerializer: createFormData,
-    // Without it, axios labels the body as URL-encoded on React Native.
-    headers: { 'Content-Type': 'multipart/form-data' },
     timeout: UPLOAD_TIMEOUT_MS,
     onUploadProgress: ({ progress = 0 }: AxiosProgressEvent) => onProgress(progress),
   };

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import type { KeyValueStorage } from '@/adapters/storage';
-import { PersistedQueue } from '@/sync/PersistedQueue';
 import { QueueStorage } from '@/sync/QueueStorage';
+import { RequestQueue } from '@/sync/RequestQueue';
 
 const queuedMessageSchema = z.object({
   id: z.uuid(),
@@ -17,27 +17,8 @@ const queuedMessageSchema = z.object({
 export type QueuedMessage = z.infer<typeof queuedMessageSchema>;
 
 /** The user's messages that the server has not yet answered. */
-export class MessageQueue extends PersistedQueue<QueuedMessage> {
+export class MessageQueue extends RequestQueue<QueuedMessage> {
   constructor(accountStorage: KeyValueStorage) {
     super(new QueueStorage(accountStorage, 'message-outbox', queuedMessageSchema));
-  }
-
-  enqueue(message: Omit<QueuedMessage, 'sequence' | 'refusal'>): Promise<void> {
-    return this.runChange(() => {
-      const sequence = (this.getState().at(-1)?.sequence ?? 0) + 1;
-      return this.saveItem({ ...message, sequence, refusal: null });
-    });
-  }
-
-  findNextWaiting(): QueuedMessage | undefined {
-    return this.getState().find(({ refusal }) => refusal === null);
-  }
-
-  /** Does nothing if the user has discarded the message meanwhile. */
-  markRefused(id: string, refusal: string): Promise<void> {
-    return this.runChange(async () => {
-      const message = this.findItem(id);
-      if (message) await this.saveItem({ ...message, refusal });
-    });
   }
 }

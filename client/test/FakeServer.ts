@@ -49,7 +49,7 @@ export class FakeServer {
     const url = new URL(config.url ?? '');
     const route = `${config.method?.toUpperCase()} ${url.pathname}`;
     const request = {
-      body: config.data ? JSON.parse(config.data) : undefined,
+      body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
       query: url.searchParams,
       token: config.headers.get('Authorization')?.toString().replace('Bearer ', ''),
     };

@@ -1,0 +1,84 @@
+import { Image, type ImageContentFit } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useMediaPathQuery } from '@/api/media';
+import { Icon } from '@/components/ui';
+import { useServices } from '@/context/ServicesContext';
+import { useQueuedPhoto } from '@/media/hooks';
+import { joinClassNames } from '@/utils/joinClassNames';
+
+interface PhotoProps {
+  storageKey: string;
+  /** For screen readers. */
+  label: string;
+  contentFit?: ImageContentFit;
+  /** Sets the size and the corners. */
+  className?: string;
+}
+
+type PhotoImageProps = Pick<PhotoProps, 'storageKey' | 'contentFit'>;
+
+const FADE_DURATION_MS = 150;
+
+/** One of the user's photos: the phone's copy while it is queued, and the server's afterwards. */
+export function Photo({ storageKey, label, contentFit = 'cover', className }: PhotoProps) {
+  const isQueued = useQueuedPhoto(storageKey) !== undefined;
+  const PhotoImage = isQueued ? QueuedImage : UploadedImage;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      className={joinClassNames('items-center justify-center overflow-hidden bg-inset', className)}
+    >
+      <PhotoImage key={storageKey} storageKey={storageKey} contentFit={contentFit} />
+    </View>
+  );
+}
+
+function QueuedImage({ storageKey, contentFit }: PhotoImageProps) {
+  const { photos } = useServices();
+  return (
+    <Image
+      alt=""
+      source={{ uri: photos.getPhotoUri(storageKey) }}
+      cachePolicy="none"
+      contentFit={contentFit}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+function UploadedImage({ storageKey, contentFit }: PhotoImageProps) {
+  const { apiBaseUrl } = useServices();
+  const query = useMediaPathQuery(storageKey);
+  const [hasFailed, setHasFailed] = useState(false);
+  // Offline there is no signed path, and any URL finds a downloaded photo by its `cacheKey`.
+  const path = query.data ?? (query.isError ? `/media/${storageKey}` : null);
+
+  function handleError() {
+    // The URL may have expired. One that was signed again and still fails is not retried.
+    if (!hasFailed) void query.refetch();
+    setHasFailed(true);
+  }
+
+  return (
+    <>
+      {hasFailed && <Icon name="cloud-offline-outline" size={24} color="muted" />}
+      {path && (
+        <Image
+          alt=""
+          source={{ uri: apiBaseUrl + path, cacheKey: storageKey }}
+          cachePolicy="memory-disk"
+          contentFit={contentFit}
+          transition={FADE_DURATION_MS}
+          style={StyleSheet.absoluteFill}
+          onLoad={() => setHasFailed(false)}
+          onError={handleError}
+        />
+      )}
+    </>
+  );
+}

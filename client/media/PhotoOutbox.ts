@@ -1,0 +1,88 @@
+import { onlineManager } from '@tanstack/react-query';
+
+import type { Picture } from '@/adapters/camera';
+import type { Photos } from '@/adapters/photos';
+import { isRefusal } from '@/api/errors';
+import { uploadPhoto } from '@/api/media';
+import { RetryingSender } from '@/sync/RetryingSender';
+import { createId } from '@/utils/createId';
+
+import { PHOTO_HANDLERS, type PhotoContext } from './photoHandlers';
+import { PhotoQueue, type QueuedPhoto } from './PhotoQueue';
+
+const MISSING_FILE_MESSAGE = 'This photo is no longer on your phone. Take it again.';
+
+/** Stores photos on the phone, and uploads them one at a time; see docs/media.md. */
+export class PhotoOutbox extends RetryingSender {
+  readonly queue: PhotoQueue;
+  private activeHandler: Promise<void> | null = null;
+
+  constructor(private readonly dependencies: PhotoContext & { photos: Photos }) {
+    super();
+    this.queue = new PhotoQueue(dependencies.storage);
+  }
+
+  async open(): Promise<void> {
+    await this.queue.open();
+    this.start();
+  }
+
+  /** Stops sending. The queued photos stay until the same user signs in again. */
+  async close(): Promise<void> {
+    this.stop();
+    await this.queue.close();
+    await this.dependencies.photos.clearImageCache();
+  }
+
+  /** Resolves once the resized photo is in storage, without waiting for the network. */
+  async addPhoto(picture: Picture, details: Pick<QueuedPhoto, 'purpose' | 'date'>) {
+    const { clock, photos } = this.dependencies;
+    const photo = { ...details, id: createId(), taken_at: clock.now().toISOString() };
+    await photos.savePhoto(photo.id, picture);
+    try {
+      await this.queue.enqueue(photo);
+    } catch (error) {
+      await photos.deletePhoto(photo.id);
+      throw error;
+    }
+    if (onlineManager.isOnline()) void this.flush();
+    return photo;
+  }
+
+  /** A handler cannot be cancelled, so this resolves after the one that is running has ended. */
+  async discardPhoto(id: string): Promise<void> {
+    await this.removePhoto(id);
+    await Promise.allSettled([this.activeHandler]);
+  }
+
+  protected async sendWaitingItems(): Promise<void> {
+    let photo = this.queue.findNextWaiting();
+    while (photo && !this.isClosed) {
+      this.setState({ ...this.getState(), isSending: true });
+      try {
+        await this.sendPhoto(photo);
+      } catch (error) {
+        if (!isRefusal(error)) throw error;
+        await this.queue.markRefused(photo.id, error.message);
+      }
+      photo = this.queue.findNextWaiting();
+    }
+  }
+
+  private async sendPhoto(photo: QueuedPhoto): Promise<void> {
+    const { apiClient, photos } = this.dependencies;
+    const file = await photos.getFormFile(photo.id);
+    if (!file) return this.queue.markRefused(photo.id, MISSING_FILE_MESSAGE);
+    await uploadPhoto(apiClient, photo.id, file);
+    if (this.isClosed || !this.queue.findItem(photo.id)) return;
+
+    this.activeHandler = PHOTO_HANDLERS[photo.purpose](this.dependencies, photo);
+    await this.activeHandler;
+    await this.removePhoto(photo.id);
+  }
+
+  private async removePhoto(id: string): Promise<void> {
+    await this.queue.remove(id);
+    await this.dependencies.photos.deletePhoto(id);
+  }
+}
