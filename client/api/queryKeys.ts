@@ -6,6 +6,8 @@ export const queryKeys = {
   foods: ['foods'],
   history: ['history'],
   imports: ['imports'],
+  /** The prefix of each meal photo's estimate. */
+  mealEstimates: ['mealEstimates'],
   /** The prefix of the days that are older than `recentMeals`. */
   mealsByDate: ['mealsByDate'],
   /** Written by mutations and never fetched. */

@@ -29,7 +29,9 @@ def main() -> None:
         socket.create_server(("127.0.0.1", 0)) as listener,
     ):
         settings = DevSettings(
-            database_url=database_url, media_directory=Path(media_directory)
+            database_url=database_url,
+            model_directory=None,
+            media_directory=Path(media_directory),
         )
         with Database(settings).session_factory.begin() as db:
             seed_foods(db)

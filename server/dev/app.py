@@ -10,6 +10,7 @@ from dev.routes import router as dev_router
 from dev.sample_estimator import SampleEstimator
 from loadstar.app import Services, create_app
 from loadstar.core.settings import Settings
+from loadstar.vision.litert_estimator import load_estimator
 
 # The browser preview runs on loopback, on a port that the end-to-end tests can choose.
 PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?"
@@ -24,10 +25,13 @@ class DevSettings(Settings):
 
 
 def create_dev_app(settings: Settings | None = None, *, should_run_jobs: bool = True) -> ASGIApp:
+    settings = settings or DevSettings()
     services = Services(
-        clock=AdjustableClock(), mailer=ConsoleMailer(), photo_estimator=SampleEstimator()
+        clock=AdjustableClock(),
+        mailer=ConsoleMailer(),
+        photo_estimator=load_estimator(settings.model_directory) or SampleEstimator(),
     )
-    app = create_app(settings or DevSettings(), services, should_run_jobs=should_run_jobs)
+    app = create_app(settings, services, should_run_jobs=should_run_jobs)
     app.include_router(dev_router)
     # Wrapping the application, unlike add_middleware, also adds the headers to 500 responses.
     return CORSMiddleware(

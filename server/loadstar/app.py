@@ -39,6 +39,7 @@ from loadstar.training.logs.routes import router as logs_router
 from loadstar.training.plans.routes import router as plans_router
 from loadstar.training.proposals.routes import router as proposals_router
 from loadstar.vision.estimator import PhotoEstimator
+from loadstar.vision.routes import router as vision_router
 from loadstar.weigh_ins.routes import router as weigh_ins_router
 
 
@@ -87,6 +88,7 @@ def create_api() -> FastAPI:
     app.include_router(sync_router)
     app.include_router(meals_router)
     app.include_router(meal_parsing_router)
+    app.include_router(vision_router)
     app.include_router(meal_plans_router)
     app.include_router(weigh_ins_router)
     app.include_router(progress_router)

@@ -7,11 +7,16 @@ from loadstar.app import Services, create_app
 from loadstar.core.clock import SystemClock
 from loadstar.core.process import tune_garbage_collection
 from loadstar.core.settings import Settings, SmtpSettings
+from loadstar.vision.litert_estimator import load_estimator
 
 logging.basicConfig(level=logging.INFO, format="%(asctime)s %(levelname)s %(name)s %(message)s")
 
 clock = SystemClock()
 settings = Settings()
-services = Services(clock=clock, mailer=SmtpMailer(SmtpSettings(), clock))
+services = Services(
+    clock=clock,
+    mailer=SmtpMailer(SmtpSettings(), clock),
+    photo_estimator=load_estimator(settings.model_directory),
+)
 app = create_app(settings, services, should_run_jobs=True)
 tune_garbage_collection()
