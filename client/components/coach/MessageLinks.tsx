@@ -10,6 +10,7 @@ const LINK_ICONS: Record<LinkKind, IconName> = {
   exercise: 'body-outline',
   food: 'restaurant-outline',
   history: 'time-outline',
+  meal_plan: 'sparkles-outline',
   memory: 'bookmark-outline',
   phase: 'speedometer-outline',
   phase_setup: 'flag-outline',
@@ -20,6 +21,7 @@ const LINK_ICONS: Record<LinkKind, IconName> = {
 const LINK_ROUTES: Record<Exclude<LinkKind, 'exercise'>, string> = {
   food: '/food',
   history: '/history',
+  meal_plan: '/meal-plan',
   memory: '/memory',
   phase: '/phase',
   phase_setup: '/phase/setup',

@@ -52,6 +52,7 @@ class LinkKind(StrEnum):
     PHASE_SETUP = "phase_setup"
     HISTORY = "history"
     FOOD = "food"
+    MEAL_PLAN = "meal_plan"
     SETTINGS = "settings"
 
 
@@ -63,6 +64,7 @@ class Link:
 
 
 FOOD_LINK = Link(LinkKind.FOOD, "Open Food")
+MEAL_PLAN_LINK = Link(LinkKind.MEAL_PLAN, "Open meal plan")
 MEMORY_LINK = Link(LinkKind.MEMORY, "Open Memory")
 SETTINGS_LINK = Link(LinkKind.SETTINGS, "Open Settings")
 

@@ -2,38 +2,51 @@
 
 import datetime as dt
 import re
-from zoneinfo import ZoneInfo
 
 from loadstar.coach.answers.concepts import answer_concept
 from loadstar.coach.answers.formatting import format_bullets
 from loadstar.coach.answers.knowledge.search import search_articles
-from loadstar.coach.answers.meal_ideas import Course, select_meal_ideas
 from loadstar.coach.answers.medication import find_drug_referral
 from loadstar.coach.answers.phases import explain_calorie_target
 from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
 from loadstar.coach.interpretation.slots import read_past_day
 from loadstar.coach.interpretation.types import Intent
-from loadstar.coach.replies import FOOD_LINK, QuickReply, Reply, Request, create_request
+from loadstar.coach.replies import (
+    FOOD_LINK,
+    MEAL_PLAN_LINK,
+    QuickReply,
+    Reply,
+    Request,
+    create_request,
+)
 from loadstar.coach.wording.formatting import format_day, format_list
 from loadstar.coach.wording.nutrition import format_kcal, format_kcal_and_protein, format_macros
 from loadstar.nutrition.meals.entries import Nutrients, sum_entry_nutrients
 from loadstar.nutrition.meals.queries import list_daily_intake
 from loadstar.nutrition.parsing.service import parse_items
+from loadstar.nutrition.plans.ideas import suggest_meals
+from loadstar.nutrition.plans.recipes import Course
+from loadstar.nutrition.plans.service import list_remaining_slots, load_preferences
 from loadstar.nutrition.targets.service import get_daily_targets
 from loadstar.profiles.models import DietType
 
 ARTICLE_CATEGORIES = ("nutrition", "supplements")
-BREAKFAST_END_HOUR = 11
 MACRO_NAMES = {"protein_g": "Protein", "carbs_g": "Carbs", "fat_g": "Fat"}
 
 REASON_PATTERN = r"why|how come|tdee|maintenance|deficit|surplus"
 CALORIE_PATTERN = r"calories?|k?cals?|targets?|macros|tdee|maintenance|deficit|surplus"
 IDEA_PATTERN = (
-    r"ideas?|suggest\w*|recommend\w*|inspire|hungry|starving|peckish|cook|snack"
+    r"ideas?|suggest\w*|recommend\w*|inspire|hungry|starving|peckish|cook|snack|meal ?plans?"
     r"|what(?:ll| should| can| could| do| to| i should)(?: i)? (?:eat|have|order)(?! left)"
     r"|(?:what|that) fits|(?:breakfast|lunch|dinner) be|give me a meal|good (?:\w+ ){0,3}to eat"
 )
+COURSE_PATTERNS = {
+    Course.BREAKFAST: r"breakfast|brekkie|morning",
+    Course.SNACK: r"snack\w*|peckish|dessert|before|pre",
+    Course.LUNCH: r"lunch",
+    Course.DINNER: r"dinner|tea|supper|tonight",
+}
 INTAKE_PATTERN = (
     r"left|remain\w*|over|under|hit|so far|enough|short|still|eaten|ate|did i|have i|am i doing"
     r"|exceed\w*|intake|budget|looking|room|missing|where\w*"
@@ -65,7 +78,7 @@ def answer_nutrition(context: CoachContext, request: Request) -> Reply:
             return Reply(explain_calorie_target(context), (REMAINING_REPLY,))
         return answer_concept(context, request)
     if contains_pattern(text, IDEA_PATTERN):
-        return _suggest_meals(context, _read_course(context, text))
+        return _suggest_meals(context, text)
     if reply := _answer_food_question(context, text):
         return reply
     date = read_past_day(text, context.today)
@@ -83,9 +96,13 @@ def _get_targets(context: CoachContext, date: dt.date) -> Nutrients:
     return Nutrients.model_validate(get_daily_targets(context.db, context.profile, date))
 
 
-def _get_remaining_kcal(context: CoachContext) -> float:
+def _get_eaten(context: CoachContext) -> Nutrients:
     days = list_daily_intake(context.db, context.user.id, context.today, context.today)
-    return _get_targets(context, context.today).kcal - sum(day.nutrients.kcal for day in days)
+    return days[0].nutrients if days else sum_entry_nutrients([])
+
+
+def _get_remaining_kcal(context: CoachContext) -> float:
+    return _get_targets(context, context.today).kcal - _get_eaten(context).kcal
 
 
 def _report_targets(context: CoachContext) -> Reply:
@@ -123,30 +140,29 @@ def _report_intake(context: CoachContext, date: dt.date) -> Reply:
     return Reply(text, quick_replies, (FOOD_LINK,))
 
 
-def _read_course(context: CoachContext, text: str) -> Course:
-    if contains_pattern(text, r"breakfast|brekkie|morning"):
-        return Course.BREAKFAST
-    if contains_pattern(text, r"snack\w*|peckish|dessert|before|pre"):
-        return Course.SNACK
-    if contains_pattern(text, r"lunch|dinner|tea|supper|tonight"):
-        return Course.MAIN
-    hour = context.now.astimezone(ZoneInfo(context.user.time_zone)).hour
-    return Course.BREAKFAST if hour < BREAKFAST_END_HOUR else Course.MAIN
-
-
-def _suggest_meals(context: CoachContext, course: Course) -> Reply:
-    profile, remaining_kcal = context.profile, _get_remaining_kcal(context)
-    allergies = frozenset(profile.allergies)
-    ideas = select_meal_ideas(course, profile.diet_type, allergies, remaining_kcal)
-    if not ideas:
-        return Reply(context.render("nutrition.no_ideas"), (REMAINING_REPLY,))
-    text = format_bullets(
-        context.render("nutrition.ideas", kcal=format_kcal(remaining_kcal)),
-        [f"{idea.name}: {format_kcal_and_protein(idea.nutrients)}" for idea in ideas],
+def _suggest_meals(context: CoachContext, text: str) -> Reply:
+    db, today = context.db, context.today
+    courses = (key for key, pattern in COURSE_PATTERNS.items() if contains_pattern(text, pattern))
+    ideas = suggest_meals(
+        next(courses, None),
+        list_remaining_slots(db, context.user, today, context.now),
+        _get_targets(context, today),
+        _get_eaten(context),
+        load_preferences(db, context.profile),
+        seed=int(context.now.timestamp()),
     )
-    if allergies:
-        text += "\n" + context.render("nutrition.check_labels")
-    return Reply(text, links=(FOOD_LINK,))
+    if not ideas:
+        return Reply(context.render("nutrition.no_ideas"), (REMAINING_REPLY,), (MEAL_PLAN_LINK,))
+    reply_text = format_bullets(
+        context.render("nutrition.ideas", kcal=format_kcal(_get_remaining_kcal(context))),
+        [
+            f"{idea.recipe.name}: {format_kcal_and_protein(sum_entry_nutrients(idea.entries))}"
+            for idea in ideas
+        ],
+    )
+    if context.profile.allergies:
+        reply_text += "\n" + context.render("nutrition.check_labels")
+    return Reply(reply_text, links=(MEAL_PLAN_LINK,))
 
 
 def _answer_food_question(context: CoachContext, text: str) -> Reply | None:

@@ -15,6 +15,7 @@ from loadstar.coach.handlers.drafts import draft_plan_change
 from loadstar.coach.handlers.equipment import change_equipment
 from loadstar.coach.handlers.limits import MIN_DAY_COUNT
 from loadstar.coach.handlers.notes import (
+    describe_note_effect,
     format_family,
     list_family_ids,
     propose_exclusion,
@@ -77,7 +78,7 @@ def state_constraint(context: CoachContext, request: Request) -> Reply:
         return change_schedule(context, create_request(Intent.CHANGE_SCHEDULE, limit, text))
 
     save_note(context, MemoryKind.CONSTRAINT, text)
-    reply_text = context.render("notes.not_actionable")
+    reply_text = describe_note_effect(context, text)
     if contains_pattern(text, _MEDICAL_PATTERN):
         reply_text += " Please ask your doctor what to avoid. Tell me, and I’ll leave it out."
     return Reply(reply_text, links=(MEMORY_LINK,))

@@ -10,6 +10,7 @@ from loadstar.coach.replies import MEMORY_LINK, Reply
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.memory.models import MemoryKind
 from loadstar.memory.service import add_note
+from loadstar.nutrition.plans.preferences import find_disliked_ingredients
 from loadstar.training.engine.errors import PlanError
 from loadstar.training.engine.operations import ExcludeExercises
 
@@ -35,6 +36,12 @@ def save_note(
         blocked_weekdays=blocked_weekdays,
     )
     context.discard_cached_plan()
+
+
+def describe_note_effect(context: CoachContext, text: str) -> str:
+    """For a note that changes no training."""
+    is_food_dislike = bool(find_disliked_ingredients([text]))
+    return context.render("notes.food_dislike" if is_food_dislike else "notes.not_actionable")
 
 
 def propose_exclusion(context: CoachContext, text: str, exercise_ids: Collection[str]) -> Reply:

@@ -5,6 +5,7 @@ from dataclasses import replace
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.lookup import describe_obstacle, list_planned_ids
 from loadstar.coach.handlers.notes import (
+    describe_note_effect,
     format_family,
     list_family_ids,
     propose_exclusion,
@@ -50,7 +51,7 @@ def _remember_statement(context: CoachContext, request: Request) -> Reply:
         )
         label = f"{'More' if is_liked else 'Less'} work for {format_list(slots.muscles)}"
         chips = (QuickReply(label, change),)
-    return Reply(context.render("notes.not_actionable"), chips, (MEMORY_LINK,))
+    return Reply(describe_note_effect(context, request.text), chips, (MEMORY_LINK,))
 
 
 def _remember_likes(context: CoachContext, mentions: tuple[ExerciseMention, ...]) -> Reply:

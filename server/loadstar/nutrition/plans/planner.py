@@ -83,7 +83,7 @@ def _rank_by_slot(
     slots: Sequence[MealSlot], preferences: Preferences, seed: int, excluded_names: Collection[str]
 ) -> dict[MealSlot, list[Recipe]]:
     """Omits a slot if its course has no recipe left for it."""
-    rng = random.Random(seed)
+    rng = random.Random(seed)  # noqa: S311 (not used for security)
     rankings: dict[MealSlot, list[Recipe]] = {}
     for slot in slots:
         course = SLOT_RULES[slot].course

@@ -6,18 +6,21 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 
 from loadstar.foods.terms import list_terms
-from loadstar.nutrition.plans.ingredients import Ingredient, load_ingredients
+from loadstar.nutrition.plans.ingredients import Ingredient, Role, load_ingredients
 from loadstar.nutrition.plans.recipes import Course, Recipe, load_recipes
 from loadstar.profiles.models import Allergen, DietType
 
 # The sampling weight that a recipe gains for a familiar main ingredient, and for all ingredients.
 FAMILIAR_MAIN_WEIGHT = 3
 FAMILIAR_FRACTION_WEIGHT = 3
+# Someone who eats meat or fish rarely has tempeh or seitan at home, unless their log says so.
+PLANT_MAIN_WEIGHT = 0.25
 
 _DISLIKE_PATTERN = re.compile(
-    r"\b(?:hate|dislike|detest|loathe|despise|avoid|allergic|intolerant|gross|disgusting|sick of"
+    r"\b(?:hate|dislike|detest|loathe|despise|avoid|gross|disgusting|sick of"
     r"|no|never|not|cannot|(?:do|does|ca|wo)n['’]?t)\b(?! (?:mind|get enough|live without))"
 )
+_ALLERGY_PATTERN = re.compile(r"\b(?:allerg|intoleran)")
 # A comma ends a clause only before a new subject or verb, so that a list of foods stays whole.
 _CLAUSE_BOUNDARY_PATTERN = re.compile(
     r"[.;!?]|\b(?:but|except|though|although)\b|(?:,|\band)\s+(?=(?:i|love|like|prefer|hate)\b)"
@@ -64,18 +67,33 @@ def find_ingredients(texts: Iterable[str]) -> frozenset[Ingredient]:
 
 def find_disliked_ingredients(notes: Iterable[str]) -> frozenset[Ingredient]:
     """Return the ingredients in the negative clauses of `notes`, which are in the user's words."""
-    return find_ingredients(
-        phrase
-        for note in notes
-        for clause in _CLAUSE_BOUNDARY_PATTERN.split(note.casefold())
-        if _DISLIKE_PATTERN.search(clause)
-        for phrase in re.split(r",|\b(?:and|or)\b", clause)
-    )
+    clauses = (part for note in notes for part in _CLAUSE_BOUNDARY_PATTERN.split(note.casefold()))
+    disliked: set[Ingredient] = set()
+    for clause in clauses:
+        is_allergy = _ALLERGY_PATTERN.search(clause)
+        if is_allergy or _DISLIKE_PATTERN.search(clause):
+            named = find_ingredients(re.split(r",|\b(?:and|or)\b", clause))
+            disliked |= named | _find_allergen_carriers(clause, named) if is_allergy else named
+    return frozenset(disliked)
+
+
+def _find_allergen_carriers(clause: str, named: Iterable[Ingredient]) -> set[Ingredient]:
+    """Return the ingredients with an allergen that `clause` names or that `named` contain."""
+    allergens = {allergen for allergen in Allergen if allergen in clause}
+    allergens.update(allergen for item in named for allergen in item.food.allergens or ())
+    return {
+        item
+        for item in load_ingredients().values()
+        if allergens.intersection(item.food.allergens or ())
+    }
 
 
 def _get_weight(recipe: Recipe, preferences: Preferences) -> float:
     familiar_fraction = len(preferences.familiar.intersection(recipe.amounts)) / len(recipe.amounts)
-    is_main_familiar = recipe.main_ingredient in preferences.familiar
-    return (
-        1 + FAMILIAR_MAIN_WEIGHT * is_main_familiar + FAMILIAR_FRACTION_WEIGHT * familiar_fraction
-    )
+    weight = 1 + FAMILIAR_FRACTION_WEIGHT * familiar_fraction
+    if recipe.main_ingredient in preferences.familiar:
+        return weight + FAMILIAR_MAIN_WEIGHT
+    eats_animals = preferences.diet in (DietType.OMNIVORE, DietType.PESCATARIAN)
+    main = recipe.main_ingredient
+    is_plant_protein = main.role == Role.PROTEIN and main.food.diet == DietType.VEGAN
+    return weight * PLANT_MAIN_WEIGHT if eats_animals and is_plant_protein else weight

@@ -12,7 +12,7 @@ from numpy.typing import NDArray
 from loadstar.nutrition.meals.entries import MealEntry, Nutrients
 from loadstar.nutrition.plans.ingredients import Ingredient, Role, load_ingredients, read_rows
 
-SCALE_FACTORS = (0.5, 0.65, 0.8, 1, 1.2, 1.4, 1.7, 2)
+SCALE_FACTORS = (0.55, 0.7, 0.85, 1, 1.2, 1.4, 1.7, 2)
 # Beyond this ratio between the protein and energy factors, a dish no longer resembles its recipe.
 MAX_FACTOR_RATIO = 2.5
 
@@ -55,6 +55,10 @@ class Recipe:
     @property
     def main_ingredient(self) -> Ingredient:
         return next(iter(self.amounts))
+
+    @cached_property
+    def protein_sources(self) -> frozenset[Ingredient]:
+        return frozenset(item for item in self.amounts if item.role == Role.PROTEIN)
 
     @cached_property
     def servings(self) -> Servings:

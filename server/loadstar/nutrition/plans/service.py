@@ -18,13 +18,14 @@ from loadstar.nutrition.plans.preferences import (
     find_disliked_ingredients,
     find_ingredients,
 )
+from loadstar.nutrition.plans.recipes import load_recipes
 from loadstar.nutrition.plans.schemas import (
     MealPlanRequest,
     MealPlanResponse,
     MealSwapRequest,
     PlannedMealResponse,
 )
-from loadstar.nutrition.plans.slots import MealSlot, list_open_slots, select_slots
+from loadstar.nutrition.plans.slots import MealSlot, get_slot, list_open_slots, select_slots
 from loadstar.nutrition.targets.service import get_daily_targets
 from loadstar.profiles.models import Profile
 from loadstar.profiles.service import require_profile
@@ -88,13 +89,19 @@ def list_remaining_slots(
     if date > get_local_date(user, now):
         return list(MealSlot)
     time_zone = ZoneInfo(user.time_zone)
-    # A planned meal fills its own slot, whenever it is logged.
+    meals = [
+        meal for meal in list_meals(db, user.id, date, date) if meal.status == MealStatus.SAVED
+    ]
     eaten = [
         (meal.logged_at.astimezone(time_zone).hour, meal.kcal)
-        for meal in list_meals(db, user.id, date, date)
-        if meal.status == MealStatus.SAVED and meal.method != MealMethod.PLAN
+        for meal in meals
+        if meal.method != MealMethod.PLAN
     ]
-    return list_open_slots(now.astimezone(time_zone).hour, eaten)
+    # A planned meal fills the slot of its course, whenever it is logged.
+    names = {meal.text for meal in meals if meal.method == MealMethod.PLAN}
+    filled_slots = {get_slot(recipe.course) for recipe in load_recipes() if recipe.name in names}
+    open_slots = list_open_slots(now.astimezone(time_zone).hour, eaten)
+    return [slot for slot in open_slots if slot not in filled_slots]
 
 
 def _validate_date(date: dt.date, today: dt.date) -> None:

@@ -61,6 +61,10 @@ def list_open_slots(hour: int, eaten: Iterable[tuple[int, float]] = ()) -> list[
     ]
 
 
+def get_slot(course: Course) -> MealSlot:
+    return MealSlot.AFTERNOON_SNACK if course == Course.SNACK else MealSlot(course.value)
+
+
 def select_slots(open_slots: Collection[MealSlot], kcal: float) -> list[MealSlot]:
     """Return as many of `open_slots` as `kcal` fills, in order. Later main meals have priority."""
     if kcal < MIN_SNACK_KCAL:

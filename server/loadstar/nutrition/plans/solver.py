@@ -13,8 +13,8 @@ MAX_PASS_COUNT = 6
 TOTAL_ERROR_SCALES = np.array([0.015, 0.04, 0.25, 0.2])
 # The same for one meal's distance from its share of the budget.
 SHARE_ERROR_SCALES = np.array([0.05, 0.12, 0.5, 0.5])
-RANK_COST = 0.15
-REPEATED_MAIN_INGREDIENT_COST = 3
+RANK_COST = 0.3
+REPEATED_PROTEIN_COST = 3
 REPEATED_RECIPE_COST = 1000
 
 Vector = NDArray[np.float64]
@@ -58,16 +58,18 @@ def solve_meals(meals: Sequence[Candidates], targets: Vector) -> list[Choice]:
 def _choose_serving(
     candidates: Candidates, remainder: Vector, targets: Vector, other_recipes: Sequence[Recipe]
 ) -> Choice:
-    other_mains = [recipe.main_ingredient for recipe in other_recipes]
     options = []
     for rank, recipe in enumerate(candidates.recipes):
         nutrients = recipe.servings.nutrients
         costs = _compute_costs(nutrients - remainder, targets * TOTAL_ERROR_SCALES)
         costs += _compute_costs(nutrients - candidates.share, targets * SHARE_ERROR_SCALES)
+        repeat_count = sum(
+            len(recipe.protein_sources & other.protein_sources) for other in other_recipes
+        )
         cost = (
             costs.min()
             + RANK_COST * rank
-            + REPEATED_MAIN_INGREDIENT_COST * other_mains.count(recipe.main_ingredient)
+            + REPEATED_PROTEIN_COST * repeat_count
             + REPEATED_RECIPE_COST * (recipe in other_recipes)
         )
         options.append((cost, Choice(recipe, int(costs.argmin()))))
