@@ -56,7 +56,12 @@ export function formatEntryAmount({ grams, quantity, portion_label }: MealEntry)
   return `${Number(quantity.toFixed(2))} × ${portion_label} · ${weight}`;
 }
 
-/** Returns the names of the foods, or the user's own words until they are parsed. */
-export function getMealTitle({ entries, text }: Pick<MealResponse, 'entries' | 'text'>): string {
+/** Returns the recipe of a planned meal, the names of the foods, or the words yet to be parsed. */
+export function getMealTitle({
+  entries,
+  text,
+  method,
+}: Pick<MealResponse, 'entries' | 'text'> & Partial<Pick<MealResponse, 'method'>>): string {
+  if (method === 'plan' && text) return text;
   return entries.map(({ name }) => name).join(', ') || text || 'Meal';
 }
