@@ -57,6 +57,7 @@ export default function createConfig(): ExpoConfig {
         'expo-camera',
         { cameraPermission: 'Loadstar uses the camera to scan barcodes and to take your photos.' },
       ],
+      ['expo-image-picker', { photosPermission: 'Loadstar uses the photos that you choose.' }],
       'expo-live-activity',
       ['./plugins/withLiveActivityScheme.ts', { scheme }],
       // Android draws only the icon's alpha channel.

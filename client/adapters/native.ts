@@ -9,6 +9,7 @@ import { nativeKeepAwake } from './keepAwake';
 import { nativeCamera } from './nativeCamera';
 import { createNativeLockScreen } from './nativeLockScreen';
 import { NativeDatePicker } from './NativeDatePicker';
+import { nativePhotos } from './nativePhotos';
 import { createNativeNotifications } from './notifications';
 import { nativeSecureStore } from './secureStore';
 import { openWebSocket } from './socket';
@@ -31,6 +32,7 @@ export function createNativeAdapters(apiBaseUrl: string): Adapters {
     keepAwake: nativeKeepAwake,
     lockScreen: createNativeLockScreen(nativeStorage, systemClock),
     notifications: createNativeNotifications(),
+    photos: nativePhotos,
     secureStore: nativeSecureStore,
     socketTransport: openWebSocket,
     speech: createNativeSpeech(),

@@ -10,6 +10,7 @@ import type { Haptics } from './haptics';
 import type { KeepAwake } from './keepAwake';
 import type { LockScreen } from './lockScreen';
 import type { Notifications } from './notifications';
+import type { Photos } from './photos';
 import type { SecureStore } from './secureStore';
 import type { SocketTransport } from './socket';
 import type { Speech } from './speech';
@@ -31,6 +32,7 @@ export interface Adapters {
   keepAwake: KeepAwake;
   lockScreen: LockScreen;
   notifications: Notifications;
+  photos: Photos;
   secureStore: SecureStore;
   socketTransport: SocketTransport;
   speech: Speech;

@@ -8,6 +8,7 @@ import { TaskQueue } from '@/utils/TaskQueue';
 import {
   zHistoryPageResponse,
   zListExercisesResponse,
+  zListProgressPhotosResponse,
   zListWeighInsResponse,
   zMemoryResponse,
   zMessagePageResponse,
@@ -46,6 +47,7 @@ const PERSISTED_QUERIES: PersistedQuery[] = [
   { queryKey: queryKeys.history, schema: createFirstPageSchema(zHistoryPageResponse) },
   { queryKey: queryKeys.coachMessages, schema: createFirstPageSchema(zMessagePageResponse) },
   { queryKey: queryKeys.progress, schema: zProgressResponse },
+  { queryKey: queryKeys.progressPhotos, schema: zListProgressPhotosResponse },
   { queryKey: queryKeys.streak, schema: zStreakResponse },
   { queryKey: queryKeys.recentMeals, schema: zRecentMealsResponse },
   { queryKey: queryKeys.weighIns, schema: zListWeighInsResponse },

@@ -12,6 +12,7 @@ import { MessageOutbox } from '@/coach/MessageOutbox';
 import { CuePlayer } from '@/cues/CuePlayer';
 import { VoiceSetting } from '@/cues/VoiceSetting';
 import { LockScreenController } from '@/lockScreen/LockScreenController';
+import { PhotoOutbox } from '@/media/PhotoOutbox';
 import { Notifier } from '@/notifications/Notifier';
 import { RestPreferences } from '@/session/RestPreferences';
 import { SessionStore } from '@/session/SessionStore';
@@ -41,6 +42,7 @@ export interface Account {
   cardioStore: CardioStore;
   messageOutbox: MessageOutbox;
   messageDraft: MessageDraft;
+  photoOutbox: PhotoOutbox;
   liveUpdates: LiveUpdates;
   notifier: Notifier;
   /** Holds only this user's keys. */
@@ -94,6 +96,14 @@ export async function openAccount(
     storage,
   });
   const messageDraft = new MessageDraft(storage);
+  const photoOutbox = new PhotoOutbox({
+    ...adapters,
+    apiClient,
+    cache,
+    outbox,
+    queryClient,
+    storage,
+  });
   const liveUpdates = new LiveUpdates({ ...adapters, outbox, queryClient, token, onUnauthorized });
   const notifier = new Notifier({ ...adapters, outbox, queryClient, storage });
 
@@ -108,6 +118,7 @@ export async function openAccount(
   await cardioStore.open();
   await messageOutbox.open();
   await messageDraft.open();
+  await photoOutbox.open();
   notifier.open();
 
   return {
@@ -124,6 +135,7 @@ export async function openAccount(
     cardioStore,
     messageOutbox,
     messageDraft,
+    photoOutbox,
     liveUpdates,
     notifier,
     storage,
@@ -133,6 +145,7 @@ export async function openAccount(
       voiceSetting.close();
       await lockScreenController.close();
       await messageOutbox.close();
+      await photoOutbox.close();
       await notifier.close();
       await sessionStore.close();
       await outbox.close();

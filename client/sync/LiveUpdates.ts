@@ -10,7 +10,16 @@ import { parseJson } from '@/utils/parseJson';
 import { MEAL_QUERY_KEYS, WEIGH_IN_QUERY_KEYS } from './affectedQueries';
 import type { Outbox } from './Outbox';
 
-const topicSchema = z.enum(['coach', 'meals', 'weigh_ins', 'memory', 'phases', 'plan', 'profile']);
+const topicSchema = z.enum([
+  'coach',
+  'meals',
+  'weigh_ins',
+  'memory',
+  'phases',
+  'photos',
+  'plan',
+  'profile',
+]);
 
 const frameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
@@ -25,6 +34,7 @@ const TOPIC_QUERY_KEYS: Record<z.infer<typeof topicSchema>, QueryKey[]> = {
   weigh_ins: WEIGH_IN_QUERY_KEYS,
   memory: [queryKeys.memory],
   phases: PHASE_QUERY_KEYS,
+  photos: [queryKeys.progressPhotos, queryKeys.phaseSetup],
   // A change to the plan can make a proposal in the thread stale, or change the food targets.
   plan: [
     queryKeys.plan,

@@ -10,6 +10,7 @@ import { FakeDatePicker } from './FakeDatePicker';
 import { FakeDocumentPicker } from './FakeDocumentPicker';
 import { FakeLockScreen } from './FakeLockScreen';
 import { FakeNotifications } from './FakeNotifications';
+import { FakePhotos } from './FakePhotos';
 import { FakeSocketServer } from './FakeSocketServer';
 import { FakeSpeechRecognition } from './FakeSpeechRecognition';
 
@@ -72,6 +73,7 @@ export function createFakeAdapters(overrides: Partial<Adapters> = {}): Adapters 
     keepAwake: { activate: jest.fn(), deactivate: jest.fn() },
     lockScreen: new FakeLockScreen(),
     notifications: new FakeNotifications(),
+    photos: new FakePhotos(),
     secureStore: createFakeStorage(),
     socketTransport: new FakeSocketServer().transport,
     speech: { speak: jest.fn(async () => {}) },

@@ -13,6 +13,7 @@ import { FakeDatePicker } from './FakeDatePicker';
 import { fakeDocumentPicker } from './fakeDocumentPicker';
 import { fakeLockScreen, fakeSpeech } from './fakeLockScreen';
 import { fakeNotifications } from './fakeNotifications';
+import { fakePhotos } from './fakePhotos';
 import { fakeSpeechRecognition } from './fakeSpeechRecognition';
 
 /** Stores each item in localStorage under `prefix`, so that it survives a reload. */
@@ -86,6 +87,7 @@ export function createBrowserAdapters(): Adapters {
     keepAwake: { activate: () => {}, deactivate: () => {} },
     lockScreen: fakeLockScreen,
     notifications: fakeNotifications,
+    photos: fakePhotos,
     secureStore: createBrowserStorage('secure:'),
     socketTransport: openSocketUnlessOffline,
     speech: fakeSpeech,

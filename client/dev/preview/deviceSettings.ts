@@ -27,6 +27,8 @@ const deviceSettingsSchema = z.object({
   cameraPermission: permissionSchema,
   /** The digits of the barcode that the camera sees. Empty for none. */
   barcode: z.string().default(''),
+  /** What the camera and the library return: a name in scenes.ts, or a data URL. */
+  cameraScene: z.string().default('automatic'),
   transcript: z.string().default('I only have 30 minutes today'),
   notifications: z.array(notificationSchema).default([]),
   lockScreenContent: contentSchema.nullable().default(null),

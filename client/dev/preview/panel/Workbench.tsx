@@ -8,6 +8,7 @@ import { SESSION_ROUTE } from '@/adapters/lockScreen';
 
 import { createDevApi } from '../../devApi';
 import { updateDeviceSettings } from '../deviceSettings';
+import { CameraSection } from './CameraSection';
 import { ClockSection } from './ClockSection';
 import { CodeSection } from './CodeSection';
 import { getColorVariables } from './getColorVariables';
@@ -99,6 +100,7 @@ export function Workbench() {
           <CodeSection devApi={devApi} />
           <ClockSection devApi={devApi} onChange={restartApp} />
           <PermissionsSection onChange={restartApp} />
+          <CameraSection />
           <NotificationsSection />
         </aside>
       </main>
