@@ -21,6 +21,7 @@ import {
   zStreakResponse,
 } from './generated/zod.gen';
 import { queryKeys } from './queryKeys';
+import { zStoredMealPlans } from './storedMealPlan';
 
 interface PersistedQuery {
   queryKey: readonly [string];
@@ -54,6 +55,7 @@ const PERSISTED_QUERIES: PersistedQuery[] = [
   { queryKey: queryKeys.nutritionTargets, schema: zNutritionTargetsResponse },
   { queryKey: queryKeys.phases, schema: zPhasesResponse },
   { queryKey: queryKeys.memory, schema: zMemoryResponse },
+  { queryKey: queryKeys.mealPlans, schema: zStoredMealPlans },
 ];
 
 /**

@@ -8,6 +8,7 @@ import { HistoryPage } from './HistoryPage';
 import { ImportPage } from './ImportPage';
 import { LifeModePage } from './LifeModePage';
 import { MealEntryPage } from './MealEntryPage';
+import { MealPlanPage } from './MealPlanPage';
 import { OnboardingPage } from './OnboardingPage';
 import { PhasePage } from './PhasePage';
 import { PlanPage } from './PlanPage';
@@ -23,6 +24,7 @@ export class App extends Region {
   readonly adjust = new AdjustSheet(this.root);
   readonly coach = new CoachPage(this.root);
   readonly food = new FoodPage(this.root);
+  readonly mealPlan = new MealPlanPage(this.root);
   readonly history = new HistoryPage(this.root);
   readonly imports = new ImportPage(this.root);
   readonly lifeMode = new LifeModePage(this.root);

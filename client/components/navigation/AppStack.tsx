@@ -29,6 +29,7 @@ export function AppStack({ area }: AppStackProps) {
         <Stack.Screen name="history/[id]" />
         <Stack.Screen name="life-mode" />
         <Stack.Screen name="meal" options={{ animation: 'slide_from_bottom' }} />
+        <Stack.Screen name="meal-plan" />
         <Stack.Screen name="memory" />
         <Stack.Screen name="phase" />
         <Stack.Screen name="trends" />
