@@ -16,6 +16,7 @@ from loadstar.core.clock import Clock
 from loadstar.core.database import Database
 from loadstar.core.error_handlers import ERROR_RESPONSES, register_error_handlers
 from loadstar.core.health import router as health_router
+from loadstar.core.request_log import RequestLogMiddleware
 from loadstar.core.settings import Settings
 from loadstar.events.hub import EventHub
 from loadstar.events.routes import router as events_router
@@ -74,6 +75,7 @@ def create_api() -> FastAPI:
     )
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
 
     app.include_router(health_router)
     app.include_router(accounts_router)

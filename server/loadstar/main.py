@@ -1,15 +1,14 @@
 """The production entry: `uvicorn loadstar.main:app`."""
 
-import logging
-
 from loadstar.accounts.mailer import SmtpMailer
 from loadstar.app import Services, create_app
 from loadstar.core.clock import SystemClock
+from loadstar.core.logs import configure_logging
 from loadstar.core.process import tune_garbage_collection
 from loadstar.core.settings import Settings, SmtpSettings
 from loadstar.vision.litert_estimator import load_estimator
 
-logging.basicConfig(level=logging.INFO, format="%(asctime)s %(levelname)s %(name)s %(message)s")
+configure_logging()
 
 clock = SystemClock()
 settings = Settings()

@@ -60,8 +60,8 @@ async def _handle_http_exception(_request: Request, error: HTTPException) -> JSO
     return JSONResponse(body.model_dump(), error.status_code, error.headers)
 
 
-async def _handle_database_error(request: Request, error: OperationalError) -> JSONResponse:
-    logger.error("Database failure in %s %s", request.method, request.url.path, exc_info=error)
+async def _handle_database_error(_request: Request, error: OperationalError) -> JSONResponse:
+    logger.error("Database failure", exc_info=error)
     message = "Loadstar is unavailable right now. Try again in a moment."
     return create_error_response(ServiceUnavailableError(message))
 

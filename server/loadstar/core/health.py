@@ -1,4 +1,4 @@
-"""The readiness check for load balancers."""
+"""The liveness and readiness checks, for process supervisors and load balancers."""
 
 from typing import Literal
 
@@ -16,7 +16,13 @@ class HealthResponse(ResponseSchema):
 
 
 @router.get("/health")
-def get_health(db: DatabaseSession) -> HealthResponse:
+async def get_health() -> HealthResponse:
+    """Answer 200 while the process serves requests, whatever the state of the database."""
+    return HealthResponse()
+
+
+@router.get("/ready")
+def get_readiness(db: DatabaseSession) -> HealthResponse:
     """Answer 200 when the database is reachable, and 503 when it is not."""
     db.execute(select(1))
     return HealthResponse()

@@ -51,16 +51,16 @@ def test_datetimes_load_with_time_zone(user, db, clock):
     assert db.scalar(select(User.created_at)) == clock.now()
 
 
-def test_health_succeeds_when_database_is_reachable(client):
-    assert client.get("/health").json() == {"status": "ok"}
+def test_readiness_succeeds_when_database_is_reachable(client):
+    assert client.get("/ready").json() == {"status": "ok"}
 
 
-def test_health_returns_503_when_database_is_unreachable(settings, clock, mailer, tmp_path):
+def test_readiness_returns_503_when_database_is_unreachable(settings, clock, mailer, tmp_path):
     database_url = f"postgresql+psycopg:///loadstar?host={tmp_path}"
     unreachable_settings = settings.model_copy(update={"database_url": database_url})
 
     with TestClient(create_app(unreachable_settings, Services(clock, mailer))) as client:
-        response = client.get("/health")
+        response = client.get("/ready")
 
     assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
 
@@ -72,3 +72,11 @@ def test_full_downgrade_removes_every_table():
         table_names = inspect(create_engine(database_url, poolclass=NullPool)).get_table_names()
 
     assert table_names == ["alembic_version"]
+
+
+def test_health_needs_no_database(settings, clock, mailer, tmp_path):
+    database_url = f"postgresql+psycopg:///loadstar?host={tmp_path}"
+    unreachable_settings = settings.model_copy(update={"database_url": database_url})
+
+    with TestClient(create_app(unreachable_settings, Services(clock, mailer))) as client:
+        assert client.get("/health").json() == {"status": "ok"}
