@@ -1,8 +1,8 @@
 import { useMutation, useQuery, type QueryClient } from '@tanstack/react-query';
 
+import type { Account } from '@/auth/account';
 import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
-import type { PhotoContext } from '@/media/photoHandlers';
 import type { QueuedPhoto } from '@/media/PhotoQueue';
 
 import {
@@ -24,8 +24,9 @@ export function useProgressPhotosQuery() {
   });
 }
 
+/** Adds an uploaded photo to the user's progress photos. A repeat adds nothing. */
 export async function registerProgressPhoto(
-  { apiClient, cache, queryClient }: PhotoContext,
+  { apiClient, cache, queryClient }: Pick<Account, 'apiClient' | 'cache' | 'queryClient'>,
   { id, date }: QueuedPhoto,
 ): Promise<void> {
   const { data: photo } = await createProgressPhoto({

@@ -1,23 +1,27 @@
 import { onlineManager } from '@tanstack/react-query';
 
 import type { Picture } from '@/adapters/camera';
-import type { Photos } from '@/adapters/photos';
+import type { Adapters } from '@/adapters/types';
 import { isRefusal } from '@/api/errors';
 import { uploadPhoto } from '@/api/media';
+import { registerProgressPhoto } from '@/api/progressPhotos';
+import type { Account } from '@/auth/account';
 import { RetryingSender } from '@/sync/RetryingSender';
 import { createId } from '@/utils/createId';
 
-import { PHOTO_HANDLERS, type PhotoContext } from './photoHandlers';
 import { PhotoQueue, type QueuedPhoto } from './PhotoQueue';
+
+type Dependencies = Pick<Adapters, 'clock' | 'photos'> &
+  Pick<Account, 'apiClient' | 'cache' | 'queryClient' | 'storage'>;
 
 const MISSING_FILE_MESSAGE = 'This photo is no longer on your phone. Take it again.';
 
 /** Stores photos on the phone, and uploads them one at a time; see docs/media.md. */
 export class PhotoOutbox extends RetryingSender {
   readonly queue: PhotoQueue;
-  private activeHandler: Promise<void> | null = null;
+  private activeRegistration: Promise<void> | null = null;
 
-  constructor(private readonly dependencies: PhotoContext & { photos: Photos }) {
+  constructor(private readonly dependencies: Dependencies) {
     super();
     this.queue = new PhotoQueue(dependencies.storage);
   }
@@ -49,10 +53,10 @@ export class PhotoOutbox extends RetryingSender {
     return photo;
   }
 
-  /** A handler cannot be cancelled, so this resolves after the one that is running has ended. */
+  /** Resolves after any registration in flight, so that the caller can delete its result. */
   async discardPhoto(id: string): Promise<void> {
     await this.removePhoto(id);
-    await Promise.allSettled([this.activeHandler]);
+    await Promise.allSettled([this.activeRegistration]);
   }
 
   protected async sendWaitingItems(): Promise<void> {
@@ -76,8 +80,10 @@ export class PhotoOutbox extends RetryingSender {
     await uploadPhoto(apiClient, photo.id, file);
     if (this.isClosed || !this.queue.findItem(photo.id)) return;
 
-    this.activeHandler = PHOTO_HANDLERS[photo.purpose](this.dependencies, photo);
-    await this.activeHandler;
+    if (photo.purpose === 'progress') {
+      this.activeRegistration = registerProgressPhoto(this.dependencies, photo);
+      await this.activeRegistration;
+    }
     await this.removePhoto(photo.id);
   }
 

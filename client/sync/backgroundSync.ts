@@ -35,4 +35,6 @@ export async function runBackgroundSync(auth: AuthStore): Promise<void> {
   // Clears the lock screen if its session has been abandoned.
   await account.lockScreenController.refresh();
   await cache.save();
+  // Last, because an upload can use all of the time that the system grants.
+  await account.photoOutbox.flush();
 }

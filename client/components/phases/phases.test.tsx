@@ -22,6 +22,7 @@ const SETUP: SetupResponse = {
   missing_weigh_in_count: 2,
   has_weighed_in_today: false,
   estimated_band: 'moderate',
+  band_photo_id: null,
   band_bounds: { moderate_percent: 15, high_percent: 22 },
   recommendation: null,
 };

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { getErrorMessage } from '@/api/errors';
 import { useProgressQuery } from '@/api/progress';
 import { PhaseCard } from '@/components/phases/PhaseCard';
+import { PhotosCard } from '@/components/photos/PhotosCard';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import {
   Card,
@@ -44,6 +45,7 @@ export function ProgressScreen() {
           <VolumeCard progress={progress} />
           <BodyweightCard progress={progress} />
           <PhaseCard />
+          <PhotosCard />
           <StrengthCard progress={progress} />
           <RecoveryCard progress={progress} />
           <RecordsCard liftBests={progress.lift_bests} />

@@ -1,15 +1,16 @@
-import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useSyncExternalStore } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
-import type { Camera, CameraPreviewProps, Picture } from '@/adapters/camera';
+import type { Camera, CameraPreviewProps } from '@/adapters/camera';
 
-import { getDeviceSettings } from './deviceSettings';
+import { getDeviceSettings, subscribeToDeviceSettings } from './deviceSettings';
 import { createFakePermission } from './fakePermission';
+import { getSceneUri, renderPicture } from './scenes';
 
 const SCAN_INTERVAL_MS = 500;
 
-/** Draws what the simulated camera sees: a blurred surface, brighter under the torch. */
-function drawScene(isTorchOn: boolean): Picture {
+/** Draws what the simulated camera sees while it scans: a blurred surface, brighter under the torch. */
+function drawSurface(isTorchOn: boolean): string {
   const canvas = Object.assign(document.createElement('canvas'), { width: 600, height: 800 });
   const context = canvas.getContext('2d');
   if (!context) throw new Error('The canvas has no 2d context.');
@@ -18,12 +19,12 @@ function drawScene(isTorchOn: boolean): Picture {
   gradient.addColorStop(1, 'black');
   context.fillStyle = gradient;
   context.fillRect(0, 0, canvas.width, canvas.height);
-  return { uri: canvas.toDataURL('image/jpeg'), width: canvas.width, height: canvas.height };
+  return canvas.toDataURL('image/jpeg');
 }
 
 function FakeCameraPreview({ ref, isTorchOn = false, onReady, onBarcode }: CameraPreviewProps) {
-  const scene = drawScene(isTorchOn);
-  useImperativeHandle(ref, () => ({ takePicture: async () => scene }));
+  const sceneUri = useSyncExternalStore(subscribeToDeviceSettings, getSceneUri);
+  useImperativeHandle(ref, () => ({ takePicture: () => renderPicture(sceneUri) }));
 
   const scanBarcode = useEffectEvent(() => {
     const digits = getDeviceSettings().barcode;
@@ -38,14 +39,14 @@ function FakeCameraPreview({ ref, isTorchOn = false, onReady, onBarcode }: Camer
   return (
     <Image
       aria-hidden
-      source={{ uri: scene.uri }}
+      source={{ uri: onBarcode ? drawSurface(isTorchOn) : sceneUri }}
       style={StyleSheet.absoluteFill}
       onLoad={onReady}
     />
   );
 }
 
-/** Scans the barcode of the device settings. */
+/** Sees the scene, and scans the barcode, of the device settings. */
 export const fakeCamera: Camera = {
   ...createFakePermission('cameraPermission'),
   Preview: FakeCameraPreview,

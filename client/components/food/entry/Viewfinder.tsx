@@ -73,13 +73,15 @@ export function Viewfinder({ children, fallback, ...previewProps }: ViewfinderPr
         />
       )}
       {children}
-      <IconButton
-        icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
-        label={isTorchOn ? 'Turn the torch off' : 'Turn the torch on'}
-        variant={isTorchOn ? 'primary' : 'secondary'}
-        className="absolute right-3 top-3"
-        onPress={() => setIsTorchOn(!isTorchOn)}
-      />
+      {previewProps.facing !== 'front' && (
+        <IconButton
+          icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
+          label={isTorchOn ? 'Turn the torch off' : 'Turn the torch on'}
+          variant={isTorchOn ? 'primary' : 'secondary'}
+          className="absolute right-3 top-3"
+          onPress={() => setIsTorchOn(!isTorchOn)}
+        />
+      )}
     </View>
   );
 }

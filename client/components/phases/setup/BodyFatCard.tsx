@@ -5,21 +5,18 @@ import type { BandBounds, BodyFatBand } from '@/api/generated';
 import { Card, NumberField, Text } from '@/components/ui';
 import { joinClassNames } from '@/utils/joinClassNames';
 
+import { BANDS } from '../bodyFatBands';
 import type { SetupForm } from './useSetupForm';
 
 interface BodyFatCardProps {
   setupForm: SetupForm;
   estimatedBand: BodyFatBand;
   bounds: BandBounds;
+  /** Whether a photo is one input of `estimatedBand`. */
+  hasPhoto: boolean;
 }
 
-const BANDS: Record<BodyFatBand, { label: string; description: string }> = {
-  lean: { label: 'Lean', description: 'Muscle definition shows, with little to pinch.' },
-  moderate: { label: 'Moderate', description: 'Some shape shows, with a little softness.' },
-  high: { label: 'Higher', description: 'Softer at the waist, with little definition.' },
-};
-
-export function BodyFatCard({ setupForm, estimatedBand, bounds }: BodyFatCardProps) {
+export function BodyFatCard({ setupForm, estimatedBand, bounds, hasPhoto }: BodyFatCardProps) {
   const { control } = setupForm.form;
   const waist = useController({ control, name: 'waist' });
   const correction = useController({ control, name: 'band' }).field;
@@ -38,7 +35,7 @@ export function BodyFatCard({ setupForm, estimatedBand, bounds }: BodyFatCardPro
         </Text>
         <Text variant="caption" color="muted">
           {selectedBand === estimatedBand
-            ? 'A rough estimate from your details. Pick another if it doesn’t look like you.'
+            ? `A rough estimate from your details${hasPhoto ? ' and photo' : ''}. Pick another if it doesn’t look like you.`
             : `Your pick. The estimate was “${BANDS[estimatedBand].label}”.`}
         </Text>
       </View>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import { usePhaseSetupQuery } from '@/api/phases';
+import { SetupPhotoCard } from '@/components/photos/SetupPhotoCard';
 import { Banner, Button, Card, ErrorState, Screen, ScreenHeader, Skeleton } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { goBack } from '@/utils/goBack';
@@ -41,11 +42,15 @@ export function PhaseSetupScreen() {
       <>
         <WeighInsCard setup={setup} />
         {setup.estimated_band && (
-          <BodyFatCard
-            setupForm={setupForm}
-            estimatedBand={setup.estimated_band}
-            bounds={setup.band_bounds}
-          />
+          <>
+            <SetupPhotoCard bandPhotoId={setup.band_photo_id} />
+            <BodyFatCard
+              setupForm={setupForm}
+              estimatedBand={setup.estimated_band}
+              bounds={setup.band_bounds}
+              hasPhoto={setup.band_photo_id !== null}
+            />
+          </>
         )}
       </>
     );

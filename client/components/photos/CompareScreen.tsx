@@ -1,0 +1,28 @@
+import { Screen, ScreenHeader } from '@/components/ui';
+import { goBack } from '@/utils/goBack';
+
+import { Comparison } from './Comparison';
+import { GalleryPlaceholder } from './GalleryPlaceholder';
+import { useGallery } from './useGallery';
+
+export function CompareScreen() {
+  const { photos, query } = useGallery();
+  const [newest, ...olderPhotos] = photos;
+  const oldest = olderPhotos.at(-1);
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Compare" navigation={{ type: 'back', onPress: goBack }} />}
+    >
+      {newest && oldest ? (
+        <Comparison photos={photos} defaults={{ before: oldest, after: newest }} />
+      ) : (
+        <GalleryPlaceholder
+          query={query}
+          title="It takes two photos"
+          message="Add another in a few weeks to see them side by side."
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { useWeightUnit } from '@/api/profile';
+import { Card, SegmentedControl, Text } from '@/components/ui';
+import { formatEstimatedWeight } from '@/utils/weight';
+
+import { Filmstrip } from './Filmstrip';
+import { formatInterval, formatPhotoDate, getPhotoLabel, type GalleryPhoto } from './gallery';
+import { Photo } from './Photo';
+
+type Side = 'before' | 'after';
+
+interface ComparisonProps {
+  /** Newest first. */
+  photos: GalleryPhoto[];
+  defaults: Record<Side, GalleryPhoto>;
+}
+
+const SIDE_OPTIONS = [
+  { value: 'before', label: 'Before' },
+  { value: 'after', label: 'After' },
+] as const;
+
+export function Comparison({ photos, defaults }: ComparisonProps) {
+  const [chosenIds, setChosenIds] = useState<Partial<Record<Side, string>>>({});
+  const [editedSide, setEditedSide] = useState<Side>('before');
+  const getPhoto = (side: Side) =>
+    photos.find(({ id }) => id === chosenIds[side]) ?? defaults[side];
+
+  return (
+    <>
+      <Card padded={false} className="grow overflow-hidden">
+        <View className="grow flex-row gap-0.5">
+          <ComparedPhoto photo={getPhoto('before')} />
+          <ComparedPhoto photo={getPhoto('after')} />
+        </View>
+        <Difference before={getPhoto('before')} after={getPhoto('after')} />
+      </Card>
+      {photos.length > SIDE_OPTIONS.length && (
+        <>
+          <SegmentedControl
+            label="Photo to change"
+            options={SIDE_OPTIONS}
+            value={editedSide}
+            onChange={setEditedSide}
+          />
+          <Filmstrip
+            key={editedSide}
+            photos={photos}
+            selectedId={getPhoto(editedSide).id}
+            onSelect={(id) => setChosenIds({ ...chosenIds, [editedSide]: id })}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+function ComparedPhoto({ photo }: { photo: GalleryPhoto }) {
+  const unit = useWeightUnit();
+
+  return (
+    <View className="flex-1">
+      <Photo storageKey={photo.id} label={getPhotoLabel(photo)} className="min-h-56 grow" />
+      <View className="items-center px-2 py-2.5">
+        <Text variant="caption" color="muted">
+          {formatPhotoDate(photo.date)}
+        </Text>
+        <Text variant="heading" color={photo.weightKg === null ? 'muted' : 'text'}>
+          {photo.weightKg === null ? 'No weigh-in' : formatEstimatedWeight(photo.weightKg, unit)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function Difference({ before, after }: Record<Side, GalleryPhoto>) {
+  const unit = useWeightUnit();
+  const parts = [formatInterval(before, after)];
+  if (before.weightKg !== null && after.weightKg !== null) {
+    const changeKg = after.weightKg - before.weightKg;
+    const sign = changeKg < 0 ? '−' : '+';
+    parts.push(changeKg ? sign + formatEstimatedWeight(Math.abs(changeKg), unit) : 'same weight');
+  }
+
+  return (
+    <View className="bg-accent-tint px-4 py-2.5">
+      <Text variant="bodyStrong" color="accent" className="text-center">
+        {parts.join(' · ')}
+      </Text>
+    </View>
+  );
+}
