@@ -15,6 +15,7 @@ interface DeviceSettings {
   microphonePermission: PermissionState;
   cameraPermission: PermissionState;
   barcode: string;
+  cameraScene: 'automatic' | 'person' | 'landscape' | 'meal' | 'blank';
   transcript: string;
 }
 

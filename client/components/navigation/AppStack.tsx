@@ -32,6 +32,7 @@ export function AppStack({ area }: AppStackProps) {
         <Stack.Screen name="meal-plan" />
         <Stack.Screen name="memory" />
         <Stack.Screen name="phase" />
+        <Stack.Screen name="photos" />
         <Stack.Screen name="trends" />
         <Stack.Screen name="settings" />
         <Stack.Screen name="sync" />
