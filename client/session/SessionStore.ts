@@ -121,20 +121,20 @@ export class SessionStore extends Store<SessionSnapshot> {
   }
 
   /** Does nothing while a session is running. */
-  startSession(sessionId: string): Promise<void> {
+  startSession(sessionId: string, startedAt = this.dependencies.clock.now()): Promise<void> {
     return this.outboxTasks.run(async () => {
       if (this.getRunningSession()) return;
       const session = getMergedPlan(this.dependencies)?.sessions.find(({ id }) => id === sessionId);
       if (session?.status !== 'planned') throw new Error(`Session ${sessionId} is not planned.`);
       await this.deleteDiscardedSets(sessionId);
-      const now = this.dependencies.clock.now();
       await this.dependencies.outbox.saveSession(session, {
         status: 'in_progress',
-        date: getLocalDate(now),
-        started_at: now.toISOString(),
+        date: getLocalDate(startedAt),
+        started_at: startedAt.toISOString(),
         finished_at: null,
       });
-      this.update(this.sessionState && { ...this.sessionState, lastActionAtMs: now.getTime() });
+      const lastActionAtMs = startedAt.getTime();
+      this.update(this.sessionState && { ...this.sessionState, lastActionAtMs });
     });
   }
 
@@ -177,15 +177,14 @@ export class SessionStore extends Store<SessionSnapshot> {
     });
   }
 
-  finishSession(): Promise<void> {
+  finishSession(finishedAt = this.dependencies.clock.now()): Promise<void> {
     return this.outboxTasks.run(async () => {
       const { session } = this.getState();
       if (!session) return;
-      const now = this.dependencies.clock.now();
       // Set first, so that no subscriber sees a finished session without its summary.
-      this.setState({ session, summary: summarizeSession(session, now) });
+      this.setState({ session, summary: summarizeSession(session, finishedAt) });
       try {
-        await this.endSession({ status: 'done', finished_at: now.toISOString() });
+        await this.endSession({ status: 'done', finished_at: finishedAt.toISOString() });
       } catch (error) {
         this.setState({ ...this.getState(), summary: null });
         throw error;

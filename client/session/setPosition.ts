@@ -7,15 +7,19 @@ export function findExercise(session: ActiveSession, set: SessionSet): SessionEx
   return exercise;
 }
 
-/** The set that becomes current once `set` is logged. */
-export function findFollowingSet(session: ActiveSession, set: SessionSet): SessionSet | null {
+/** The sets that are pending once `set` is logged, in the order in which they become current. */
+export function listFollowingSets(session: ActiveSession, set: SessionSet): SessionSet[] {
   const { exercises } = session;
   const index = exercises.findIndex(({ id }) => id === set.exerciseId);
   const rotatedExercises = [...exercises.slice(index), ...exercises.slice(0, index)];
   const isPassedWarmup = (other: SessionSet) =>
     other.kind === 'warmup' && set.kind === 'working' && other.exerciseId === set.exerciseId;
   const pendingSets = getPendingSets(rotatedExercises.flatMap(({ sets }) => sets));
-  return pendingSets.find((other) => other.key !== set.key && !isPassedWarmup(other)) ?? null;
+  return pendingSets.filter((other) => other.key !== set.key && !isPassedWarmup(other));
+}
+
+export function findFollowingSet(session: ActiveSession, set: SessionSet): SessionSet | null {
+  return listFollowingSets(session, set)[0] ?? null;
 }
 
 /** "set 2" or "warm-up 1". */

@@ -134,7 +134,10 @@ export class Outbox extends Store<OutboxState> {
   }
 
   /** Starts, finishes or, with the status `planned`, discards `session`. */
-  async saveSession(session: SessionResponse, data: SessionLogData): Promise<void> {
+  async saveSession(
+    session: Pick<SessionResponse, 'id' | 'revision' | 'logged_sets'>,
+    data: SessionLogData,
+  ): Promise<void> {
     if (data.status === 'planned') await this.cancelSetWrites(session.logged_sets);
     await this.write({ entity: 'session', id: session.id, base_revision: session.revision, data });
   }

@@ -66,8 +66,12 @@ export function parseSetInput(input: SetInput, exercise: ExerciseLoad): SetResul
   return { ...result, reps: input.reps ?? 0, rir: input.rir, is_failed_attempt: false };
 }
 
+/** The heaviest weight that needs no confirmation. Null if there is no limit. */
+export function getMaxUsualKg(bestKg: number | null, expectedKg: number): number | null {
+  return bestKg ? Math.max(bestKg * UNUSUAL_WEIGHT_RATIO, expectedKg) : null;
+}
+
 /** Whether `kg` exceeds `bestKg` by more than 30%. A weight up to `expectedKg` never does. */
 export function isUnusualWeight(kg: number, bestKg: number | null, expectedKg: number): boolean {
-  if (!bestKg) return false;
-  return kg > Math.max(bestKg * UNUSUAL_WEIGHT_RATIO, expectedKg) + KG_TOLERANCE;
+  return kg > (getMaxUsualKg(bestKg, expectedKg) ?? Infinity) + KG_TOLERANCE;
 }
