@@ -51,5 +51,7 @@ def has_pending_log_card(db: Session, user_id: uuid.UUID) -> bool:
         .order_by(CoachMessage.sequence.desc())
         .limit(1)
     )
-    card = message and (load_meal_card(db, message) or load_weigh_in_card(db, message))
+    if message is None:
+        return False
+    card = load_meal_card(db, message) or load_weigh_in_card(db, message)
     return card is not None and card.status == LogCardStatus.PENDING

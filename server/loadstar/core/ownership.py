@@ -3,13 +3,14 @@
 import uuid
 from typing import Protocol, TypeVar
 
-from sqlalchemy.orm import Mapped, Session
+from sqlalchemy.orm import Session
 
 from loadstar.core.errors import NotFoundError
 
 
 class OwnedRow(Protocol):
-    user_id: Mapped[uuid.UUID]
+    @property
+    def user_id(self) -> uuid.UUID: ...
 
 
 RowT = TypeVar("RowT", bound=OwnedRow)
