@@ -8,6 +8,7 @@ import { nativeHaptics } from './haptics';
 import { nativeKeepAwake } from './keepAwake';
 import { nativeCamera } from './nativeCamera';
 import { createNativeLockScreen } from './nativeLockScreen';
+import { NativeLoopView } from './NativeLoopView';
 import { NativeDatePicker } from './NativeDatePicker';
 import { nativePhotos } from './nativePhotos';
 import { createNativeNotifications } from './notifications';
@@ -31,6 +32,7 @@ export function createNativeAdapters(apiBaseUrl: string): Adapters {
     httpTransport: getAdapter('xhr'),
     keepAwake: nativeKeepAwake,
     lockScreen: createNativeLockScreen(nativeStorage, systemClock),
+    LoopView: NativeLoopView,
     notifications: createNativeNotifications(),
     photos: nativePhotos,
     secureStore: nativeSecureStore,

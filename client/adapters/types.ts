@@ -9,6 +9,7 @@ import type { DocumentPicker } from './documentPicker';
 import type { Haptics } from './haptics';
 import type { KeepAwake } from './keepAwake';
 import type { LockScreen } from './lockScreen';
+import type { LoopView } from './loopView';
 import type { Notifications } from './notifications';
 import type { Photos } from './photos';
 import type { SecureStore } from './secureStore';
@@ -31,6 +32,7 @@ export interface Adapters {
   httpTransport: AxiosAdapter;
   keepAwake: KeepAwake;
   lockScreen: LockScreen;
+  LoopView: LoopView;
   notifications: Notifications;
   photos: Photos;
   secureStore: SecureStore;

@@ -9,6 +9,7 @@ import { FakeCamera } from './FakeCamera';
 import { FakeDatePicker } from './FakeDatePicker';
 import { FakeDocumentPicker } from './FakeDocumentPicker';
 import { FakeLockScreen } from './FakeLockScreen';
+import { FakeLoopView } from './FakeLoopView';
 import { FakeNotifications } from './FakeNotifications';
 import { FakePhotos } from './FakePhotos';
 import { FakeSocketServer } from './FakeSocketServer';
@@ -72,6 +73,7 @@ export function createFakeAdapters(overrides: Partial<Adapters> = {}): Adapters 
       Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config)),
     keepAwake: { activate: jest.fn(), deactivate: jest.fn() },
     lockScreen: new FakeLockScreen(),
+    LoopView: FakeLoopView,
     notifications: new FakeNotifications(),
     photos: new FakePhotos(),
     secureStore: createFakeStorage(),

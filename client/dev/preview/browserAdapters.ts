@@ -2,6 +2,7 @@ import { AxiosError, getAdapter, type AxiosAdapter } from 'axios';
 
 import type { BackgroundTask } from '@/adapters/backgroundTask';
 import type { Connectivity } from '@/adapters/connectivity';
+import { NativeLoopView } from '@/adapters/NativeLoopView';
 import { openWebSocket, type SocketTransport } from '@/adapters/socket';
 import type { KeyValueStorage } from '@/adapters/storage';
 import type { Adapters } from '@/adapters/types';
@@ -86,6 +87,7 @@ export function createBrowserAdapters(): Adapters {
     httpTransport: sendUnlessOffline,
     keepAwake: { activate: () => {}, deactivate: () => {} },
     lockScreen: fakeLockScreen,
+    LoopView: NativeLoopView,
     notifications: fakeNotifications,
     photos: fakePhotos,
     secureStore: createBrowserStorage('secure:'),
