@@ -100,7 +100,6 @@ export async function openAccount(
     ...adapters,
     apiClient,
     cache,
-    outbox,
     queryClient,
     storage,
   });

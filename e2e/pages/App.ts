@@ -11,6 +11,7 @@ import { MealEntryPage } from './MealEntryPage';
 import { MealPlanPage } from './MealPlanPage';
 import { OnboardingPage } from './OnboardingPage';
 import { PhasePage } from './PhasePage';
+import { PhotosPage } from './PhotosPage';
 import { PlanPage } from './PlanPage';
 import { ProgressPage } from './ProgressPage';
 import { Region } from './Region';
@@ -31,6 +32,7 @@ export class App extends Region {
   readonly mealEntry = new MealEntryPage(this.root);
   readonly onboarding = new OnboardingPage(this.root);
   readonly phase = new PhasePage(this.root);
+  readonly photos = new PhotosPage(this.root);
   readonly plan = new PlanPage(this.root);
   readonly progress = new ProgressPage(this.root);
   readonly session = new SessionPage(this.root);
