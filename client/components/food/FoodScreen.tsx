@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import { useDraftMeals } from '@/api/meals';
+import { MealPlanRow } from '@/components/mealPlan/MealPlanRow';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { StatusHeading } from '@/components/today/StatusHeading';
 import { Banner, Card, ListSkeleton, Screen, ScreenHeader } from '@/components/ui';
@@ -77,6 +78,7 @@ export function FoodScreen({ date: earlierDate, onDateChange }: FoodScreenProps)
       )}
       {meals.length === 0 && isComplete && <EmptyDayCard isToday={date === today} />}
       {!isComplete && !error && <ListSkeleton label="Loading your meals" rowCount={2} />}
+      {targets && date === today && <MealPlanRow eaten={eaten} targets={targets} />}
     </Screen>
   );
 }

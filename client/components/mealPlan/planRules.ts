@@ -19,10 +19,11 @@ export interface PlanDay {
   profile: ProfileResponse;
 }
 
-/** False if the user changed their diet or added an allergy after `plan` was made. */
+/** False if the user changed their diet or allergies after `plan` was made. */
 export function isPlanPermitted(plan: MealPlanResponse, profile: ProfileResponse): boolean {
   return (
     plan.diet_type === profile.diet_type &&
+    plan.allergies.length === profile.allergies.length &&
     profile.allergies.every((allergen) => plan.allergies.includes(allergen))
   );
 }

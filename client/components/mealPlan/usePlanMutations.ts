@@ -33,19 +33,18 @@ export function usePlanMutations(day: PlanDay, plan?: StoredMealPlan) {
   const { meals = [], rejectedNames = [] } = plan ?? {};
 
   function store(response: MealPlanResponse, keptMeals: PlannedMealResponse[], names: string[]) {
+    if (!isPlanPermitted(response, day.profile)) {
+      // The profile changed on another device. The refetched profile starts a new plan.
+      void queryClient.invalidateQueries({ queryKey: queryKeys.profile });
+      return;
+    }
     const allMeals = sortBySlot([...keptMeals, ...response.meals]);
     storeMealPlan(queryClient, {
       ...response,
-      // The kept meals were filtered by the earlier plan's restrictions, so those still describe it.
-      ...(plan && keptMeals.length > 0 && { diet_type: plan.diet_type, allergies: plan.allergies }),
       meals: allMeals,
       gapKcal: computeGapKcal(allMeals, day),
       rejectedNames: names.slice(-MAX_REJECTED_NAME_COUNT),
     });
-    // The server's profile differs from the cached one after a change on another device.
-    if (!isPlanPermitted(response, day.profile)) {
-      void queryClient.invalidateQueries({ queryKey: queryKeys.profile });
-    }
   }
 
   const create = useMutation({
