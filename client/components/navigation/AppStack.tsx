@@ -25,6 +25,7 @@ export function AppStack({ area }: AppStackProps) {
         <Stack.Screen name="session" options={{ animation: 'slide_from_bottom' }} />
         <Stack.Screen name="cardio" options={{ animation: 'slide_from_bottom' }} />
         <Stack.Screen name="plan" />
+        <Stack.Screen name="exercises" />
         <Stack.Screen name="history/index" />
         <Stack.Screen name="history/[id]" />
         <Stack.Screen name="life-mode" />
