@@ -11,8 +11,8 @@ from loadstar.profiles.models import Sex
 BMI_SHARE = 1
 WAIST_SHARE = 2
 PHOTO_SHARE = 1
-# Subtracted from a photo's estimate, which reads high.
-PHOTO_BIAS_PERCENT = 3
+# Subtracted from a photo's estimate, which reads high. It is a judgement, not a measurement.
+PHOTO_BIAS_PERCENT = 8
 
 
 class BodyFatBand(StrEnum):
