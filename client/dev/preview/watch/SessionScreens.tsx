@@ -1,0 +1,161 @@
+import { useState } from 'react';
+
+import { BUTTON_LABELS } from '@/lockScreen/buttons';
+import { formatTimer } from '@/utils/formatTimer';
+import type { WatchRest, WatchSet } from '@/watch/protocol';
+
+import { Bar, Icon, Message, Metrics, Page, Ring, type ScreenProps } from './parts';
+import { getActiveRest, stepDial, type Workout } from './watchState';
+
+type SessionProps = ScreenProps & { workout: Workout & { startedAtMs: number } };
+type Field = 'weight' | 'count';
+
+function SetLogger({ set, ...props }: SessionProps & { set: WatchSet }) {
+  const { watch, workout } = props;
+  const [draft, setDraft] = useState(set);
+  const [selectedField, setSelectedField] = useState<Field>(set.weight ? 'weight' : 'count');
+  const [isConfirming, setIsConfirming] = useState(false);
+  const isUnusual = (draft.weight?.value ?? 0) > (set.confirmAboveWeight ?? Infinity);
+
+  function stepSelectedDial(direction: 1 | -1) {
+    const dial = draft[selectedField];
+    if (dial) setDraft({ ...draft, [selectedField]: stepDial(dial, direction) });
+    setIsConfirming(false);
+  }
+
+  function logSet() {
+    if (isUnusual && !isConfirming) setIsConfirming(true);
+    else watch.logSet(draft);
+  }
+
+  return (
+    <div className="watch-fill" onWheel={({ deltaY }) => stepSelectedDial(deltaY < 0 ? 1 : -1)}>
+      <Bar progress={workout.loggedSetCount / (workout.loggedSetCount + workout.sets.length)} />
+      <div>
+        <h4>{set.exerciseName}</h4>
+        {isConfirming ? (
+          <p className="watch-warning">Far above your best</p>
+        ) : (
+          <Metrics {...props} startedAtMs={workout.startedAtMs} />
+        )}
+      </div>
+      <div className="watch-row watch-dials">
+        {(['weight', 'count'] as const).map((field) => {
+          const dial = draft[field];
+          if (!dial) return null;
+          return (
+            <button
+              key={field}
+              aria-pressed={field === selectedField}
+              onClick={() => setSelectedField(field)}
+            >
+              <strong>{dial.value}</strong> <small>{dial.label}</small>
+            </button>
+          );
+        })}
+      </div>
+      <div className="watch-row">
+        <button className="watch-round" aria-label="Decrease" onClick={() => stepSelectedDial(-1)}>
+          <Icon name="remove" size={22} />
+        </button>
+        <button className={isConfirming ? 'watch-confirm' : 'watch-primary'} onClick={logSet}>
+          {isConfirming ? 'Confirm' : 'Log set'}
+        </button>
+        <button className="watch-round" aria-label="Increase" onClick={() => stepSelectedDial(1)}>
+          <Icon name="add" size={22} />
+        </button>
+      </div>
+    </div>
+  );
+}
+
+function RestTimer({ rest, set, ...props }: SessionProps & { rest: WatchRest; set: WatchSet }) {
+  const { watch, nowMs, workout } = props;
+  const remainingMs = rest.deadlineMs - nowMs;
+  return (
+    <div className="watch-fill watch-centered">
+      <Ring progress={Math.min(1, remainingMs / rest.durationMs)} size={112}>
+        <strong role="timer">{formatTimer(Math.ceil(remainingMs / 1000))}</strong>
+      </Ring>
+      <div>
+        <p className="watch-next">Next · {set.exerciseName}</p>
+        <Metrics {...props} startedAtMs={workout.startedAtMs} />
+      </div>
+      <div className="watch-row">
+        <button onClick={() => watch.extendRest(rest)}>{BUTTON_LABELS.extendRest}</button>
+        <button onClick={() => watch.skipRest(rest)}>{BUTTON_LABELS.skipRest}</button>
+      </div>
+    </div>
+  );
+}
+
+function getEndLabel(workout: Workout): string {
+  return workout.loggedSetCount > 0 ? 'Finish session' : 'Discard session';
+}
+
+function SessionOptions({
+  watch,
+  nowMs,
+  workout,
+  onClose,
+}: SessionProps & { onClose: () => void }) {
+  const [set] = workout.sets;
+  function skipSet(skippedSet: WatchSet) {
+    watch.skipSet(skippedSet);
+    onClose();
+  }
+  return (
+    <Page nowMs={nowMs} action={{ label: 'Back', icon: 'chevron-back', onClick: onClose }}>
+      <div>
+        <h4>{workout.name}</h4>
+        <p>
+          {workout.loggedSetCount} logged · {workout.sets.length} to go
+        </p>
+      </div>
+      {set && <button onClick={() => skipSet(set)}>Skip this set</button>}
+      <button className="watch-primary" onClick={() => watch.endSession()}>
+        {getEndLabel(workout)}
+      </button>
+      {watch.getHeartRate() === undefined && (
+        <p>To see your heart rate, allow it for Loadstar in the watch’s Settings.</p>
+      )}
+    </Page>
+  );
+}
+
+export function SessionScreen(props: SessionProps) {
+  const { watch, nowMs, workout } = props;
+  const [hasOptionsOpen, setHasOptionsOpen] = useState(false);
+  const [set] = workout.sets;
+  const rest = getActiveRest(workout, nowMs);
+
+  if (hasOptionsOpen) return <SessionOptions {...props} onClose={() => setHasOptionsOpen(false)} />;
+  if (!set) {
+    return (
+      <Page nowMs={nowMs}>
+        <Message icon="checkmark-circle" title="No sets to go" text={workout.name} />
+        <button className="watch-primary" onClick={() => watch.endSession()}>
+          {getEndLabel(workout)}
+        </button>
+      </Page>
+    );
+  }
+  const openOptions = () => setHasOptionsOpen(true);
+  return (
+    <Page
+      nowMs={nowMs}
+      title={rest ? 'Rest' : set.position}
+      action={{ label: 'Options', icon: 'ellipsis-horizontal', onClick: openOptions }}
+    >
+      {rest ? (
+        <RestTimer {...props} rest={rest} set={set} />
+      ) : (
+        <SetLogger
+          key={`${set.key} ${set.weight?.value} ${set.count.value}`}
+          {...props}
+          set={set}
+        />
+      )}
+    </Page>
+  );
+}
