@@ -2,12 +2,13 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { useCatalogue } from '@/api/exercises';
 import type { LinkKind, LinkResponse } from '@/api/generated';
-import { TechniqueSheet } from '@/components/exercises/TechniqueSheet';
+import { ExerciseSheet } from '@/components/exercises/ExerciseSheet';
 import { Chip, type IconName } from '@/components/ui';
 
 const LINK_ICONS: Record<LinkKind, IconName> = {
-  exercise: 'body-outline',
+  exercise: 'play-circle-outline',
   food: 'restaurant-outline',
   history: 'time-outline',
   meal_plan: 'sparkles-outline',
@@ -31,6 +32,7 @@ const LINK_ROUTES: Record<Exclude<LinkKind, 'exercise'>, string> = {
 
 function MessageLink({ link: { kind, label, exercise_id } }: { link: LinkResponse }) {
   const router = useRouter();
+  const exercise = useCatalogue().get(exercise_id ?? '');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function openLink() {
@@ -41,9 +43,9 @@ function MessageLink({ link: { kind, label, exercise_id } }: { link: LinkRespons
   return (
     <>
       <Chip label={label} icon={LINK_ICONS[kind]} onPress={openLink} />
-      {exercise_id && (
-        <TechniqueSheet
-          exerciseId={exercise_id}
+      {exercise && (
+        <ExerciseSheet
+          exercise={exercise}
           visible={isSheetVisible}
           onClose={() => setIsSheetVisible(false)}
         />

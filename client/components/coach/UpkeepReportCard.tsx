@@ -3,9 +3,11 @@ import { View } from 'react-native';
 
 import { useCatalogue } from '@/api/exercises';
 import type { UpkeepChange, UpkeepReport } from '@/api/generated';
+import { ExerciseButton } from '@/components/exercises/ExerciseButton';
 import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
+import { IconTile } from '@/components/exercises/IconTile';
 import { formatBlockPosition } from '@/components/plan/sessionText';
-import { Badge, Banner, Button, Card, Icon, Text } from '@/components/ui';
+import { Badge, Banner, Button, Card, Text } from '@/components/ui';
 import { formatDate } from '@/utils/dates';
 import { formatCount } from '@/utils/formatCount';
 
@@ -47,16 +49,16 @@ export function UpkeepReportCard({ report }: { report: UpkeepReport }) {
 
 function UpkeepChangeRow({ change }: { change: UpkeepChange }) {
   const exercise = useCatalogue().get(change.exercise_id ?? '');
-  const muscle = change.muscle ?? exercise?.primary_muscle;
 
   return (
-    <View accessible className="flex-row gap-3 border-t border-inset pt-3">
-      {muscle ? (
-        <ExerciseThumbnail muscle={muscle} />
+    <ExerciseButton
+      exercise={exercise}
+      className="flex-row items-start gap-3 border-t border-inset pt-3"
+    >
+      {exercise ? (
+        <ExerciseThumbnail exercise={exercise} />
       ) : (
-        <View className="h-11 w-11 items-center justify-center rounded-control bg-inset">
-          <Icon name="timer-outline" color="muted" />
-        </View>
+        <IconTile name={change.muscle ? 'body-outline' : 'timer-outline'} />
       )}
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-2">
@@ -74,7 +76,7 @@ function UpkeepChangeRow({ change }: { change: UpkeepChange }) {
           {change.reason}
         </Text>
       </View>
-    </View>
+    </ExerciseButton>
   );
 }
 

@@ -1,35 +1,29 @@
-import { Image, View } from 'react-native';
+import { Image } from 'expo-image';
+import { View } from 'react-native';
 
-import { useTheme } from '@/context/ThemeContext';
+import type { ExerciseResponse } from '@/api/generated';
 
-import { MUSCLE_MASKS } from './muscleMasks';
+import { getDemoAssets } from './getDemoAssets';
+import { IconTile } from './IconTile';
 
 interface ExerciseThumbnailProps {
-  muscle: keyof typeof MUSCLE_MASKS;
+  /** Undefined for the user's own exercise, which gets a neutral picture. */
+  exercise: ExerciseResponse | undefined;
   size?: number;
-  /** Draws the muscle in grey instead of the accent colour. */
-  isMuted?: boolean;
+  isDimmed?: boolean;
 }
 
-/** Two tinted bitmaps rather than an SVG of some 80 paths, so that it is cheap in a list. */
-export function ExerciseThumbnail({ muscle, size = 44, isMuted = false }: ExerciseThumbnailProps) {
-  const { colors } = useTheme();
-  const masks = MUSCLE_MASKS[muscle];
-  const layerStyle = { position: 'absolute', width: size, height: size } as const;
+export function ExerciseThumbnail({ exercise, size = 44, isDimmed }: ExerciseThumbnailProps) {
+  const assets = getDemoAssets(exercise);
+  if (!assets) return <IconTile name="barbell" size={size} />;
 
   return (
     <View
       aria-hidden
-      className="overflow-hidden rounded-control bg-inset"
-      style={{ width: size, height: size }}
+      className="overflow-hidden rounded-control bg-overlay"
+      style={{ opacity: isDimmed ? 0.45 : 1 }}
     >
-      <Image source={masks.body} tintColor={colors.track} fadeDuration={0} style={layerStyle} />
-      <Image
-        source={masks.muscle}
-        tintColor={isMuted ? colors.muted : colors.accent}
-        fadeDuration={0}
-        style={layerStyle}
-      />
+      <Image source={assets.poster} alt="" style={{ width: size, height: size }} />
     </View>
   );
 }

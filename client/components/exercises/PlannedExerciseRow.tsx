@@ -5,6 +5,7 @@ import type { ExerciseResponse, PlannedExercise, WeightUnit } from '@/api/genera
 import { Icon, Text } from '@/components/ui';
 import { formatPrescription, formatWarmupCount } from '@/utils/prescription';
 
+import { ExerciseButton } from './ExerciseButton';
 import { ExerciseThumbnail } from './ExerciseThumbnail';
 import { describePause } from './pausedExercises';
 import { TrendBadge } from './TrendBadge';
@@ -13,10 +14,9 @@ interface PlannedExerciseRowProps {
   plannedExercise: PlannedExercise;
   exercise: ExerciseResponse;
   unit: WeightUnit;
-  /** Replaces the prescription. */
-  subtitle?: string;
   /** Replaces the trend badge. Pass null for nothing. */
   trailing?: ReactNode;
+  /** Replaces the default, which opens the exercise sheet without the targets. */
   onPress?: () => void;
 }
 
@@ -26,25 +26,24 @@ export function PlannedExerciseRow({
   plannedExercise,
   exercise,
   unit,
-  subtitle,
   trailing = <TrendBadge reason={plannedExercise.reason} />,
   onPress,
 }: PlannedExerciseRowProps) {
   const prescription = formatPrescription(plannedExercise, exercise, unit, {
     includeWarmups: false,
   });
-  const warmupText = subtitle === undefined ? formatWarmupCount(plannedExercise) : null;
+  const warmupText = formatWarmupCount(plannedExercise);
   const content = plannedExercise.is_paused ? (
     <PausedContent plannedExercise={plannedExercise} exercise={exercise} />
   ) : (
     <>
-      <ExerciseThumbnail muscle={exercise.primary_muscle} />
+      <ExerciseThumbnail exercise={exercise} />
       <View className="flex-1">
         <Text variant="bodyStrong">{exercise.name}</Text>
         {/* Separate texts, so that a line wraps before the warm-ups and not at their hyphen. */}
         <View className="flex-row flex-wrap">
           <Text variant="caption" color="muted">
-            {subtitle ?? prescription}
+            {prescription}
             {warmupText && ' · '}
           </Text>
           {warmupText && (
@@ -58,7 +57,13 @@ export function PlannedExerciseRow({
     </>
   );
 
-  if (!onPress) return <View className={ROW_CLASS_NAME}>{content}</View>;
+  if (!onPress) {
+    return (
+      <ExerciseButton exercise={exercise} className={ROW_CLASS_NAME}>
+        {content}
+      </ExerciseButton>
+    );
+  }
   return (
     <Pressable role="button" onPress={onPress} className={`${ROW_CLASS_NAME} active:opacity-60`}>
       {content}
@@ -72,7 +77,7 @@ function PausedContent({
 }: Pick<PlannedExerciseRowProps, 'plannedExercise' | 'exercise'>) {
   return (
     <>
-      <ExerciseThumbnail muscle={exercise.primary_muscle} isMuted />
+      <ExerciseThumbnail exercise={exercise} isDimmed />
       <View className="flex-1">
         <Text variant="bodyStrong" color="muted">
           {exercise.name}

@@ -11,9 +11,9 @@ import { SwapSheet } from '@/components/proposals/SwapSheet';
 import { Button } from '@/components/ui';
 import { hasWeight } from '@/utils/prescription';
 
-import { ExerciseSheet } from './ExerciseSheet';
 import { isEveryExercisePaused, listPausedRegions } from './pausedExercises';
 import { PlannedExerciseRow } from './PlannedExerciseRow';
+import { PlannedExerciseSheet } from './PlannedExerciseSheet';
 
 type SheetName = 'details' | 'swap' | 'load_step' | 'replacements';
 
@@ -83,7 +83,7 @@ export function SessionExerciseList({ session, renderTrailing }: SessionExercise
         <View className="pt-2">{replacementsButton}</View>
       )}
       {exercise && selectedPlannedExercise && (
-        <ExerciseSheet
+        <PlannedExerciseSheet
           visible={openSheet === 'details'}
           onClose={closeSheet}
           plannedExercise={selectedPlannedExercise}

@@ -17,7 +17,7 @@ export function ThumbnailRow({ exercises, size }: { exercises: ExerciseResponse[
   return (
     <View aria-hidden className="flex-row flex-wrap gap-1.5">
       {visibleExercises.map((exercise) => (
-        <ExerciseThumbnail key={exercise.id} muscle={exercise.primary_muscle} size={size} />
+        <ExerciseThumbnail key={exercise.id} exercise={exercise} size={size} />
       ))}
       {hiddenCount > 0 && (
         <View

@@ -3,8 +3,8 @@ import { Pressable, View } from 'react-native';
 import { useCatalogue } from '@/api/exercises';
 import type { LoggedSetResponse } from '@/api/generated';
 import { useWeightUnit } from '@/api/profile';
+import { ExerciseButton } from '@/components/exercises/ExerciseButton';
 import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
-import { OwnExerciseThumbnail } from '@/components/exercises/OwnExerciseThumbnail';
 import { formatRir, getSetName } from '@/components/sets/setLabels';
 import { Card, Icon, Text } from '@/components/ui';
 import { getExerciseName } from '@/utils/exerciseName';
@@ -31,12 +31,8 @@ export function LoggedExerciseCard({ group, onSelectSet }: LoggedExerciseCardPro
 
   return (
     <Card padded={false} className="px-4 pb-1 pt-4">
-      <View className="flex-row items-center gap-3 pb-3">
-        {exercise ? (
-          <ExerciseThumbnail muscle={exercise.primary_muscle} />
-        ) : (
-          <OwnExerciseThumbnail />
-        )}
+      <ExerciseButton exercise={exercise} className="flex-row items-center gap-3 pb-3">
+        <ExerciseThumbnail exercise={exercise} />
         <View className="flex-1">
           <Text role="heading" variant="heading">
             {exerciseName}
@@ -46,7 +42,7 @@ export function LoggedExerciseCard({ group, onSelectSet }: LoggedExerciseCardPro
             {totalKg > 0 && ` · ${formatTotalWeight(totalKg, unit)}`}
           </Text>
         </View>
-      </View>
+      </ExerciseButton>
       {group.sets.map((set) => (
         <LoggedSetRow
           key={set.id}

@@ -4,11 +4,10 @@ import { View } from 'react-native';
 import { useCatalogue } from '@/api/exercises';
 import type { ExerciseResponse, ImportedName } from '@/api/generated';
 import { zEquipment } from '@/api/generated/zod.gen';
+import { ExerciseOptionCard } from '@/components/exercises/ExerciseOptionCard';
+import { searchExercises } from '@/components/exercises/exerciseSearch';
 import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
-import { OwnExerciseThumbnail } from '@/components/exercises/OwnExerciseThumbnail';
-import { searchExercises } from '@/components/onboarding/exerciseSearch';
 import { OptionCard, Sheet, Text, TextField } from '@/components/ui';
-import { MUSCLE_LABELS } from '@/constants/labels';
 
 interface ExercisePickerSheetProps {
   /** The sheet is open while this is not null. */
@@ -69,14 +68,12 @@ function ExerciseOptions({ item, selectedId, onSelect }: ExerciseOptionsProps) {
         onChangeText={setQuery}
       />
       <View role="radiogroup" aria-label="Exercise" className="gap-2">
-        {options.map(({ id, name, primary_muscle }) => (
-          <OptionCard
-            key={id}
-            title={name}
-            description={MUSCLE_LABELS[primary_muscle]}
-            leading={<ExerciseThumbnail muscle={primary_muscle} size={40} />}
-            selected={id === selectedId}
-            onPress={() => onSelect(id)}
+        {options.map((exercise) => (
+          <ExerciseOptionCard
+            key={exercise.id}
+            exercise={exercise}
+            selected={exercise.id === selectedId}
+            onPress={() => onSelect(exercise.id)}
           />
         ))}
         {isSearching && options.length === 0 && (
@@ -85,7 +82,7 @@ function ExerciseOptions({ item, selectedId, onSelect }: ExerciseOptionsProps) {
         <OptionCard
           title="Keep as my own"
           description="In your history, not your plan"
-          leading={<OwnExerciseThumbnail size={40} />}
+          leading={<ExerciseThumbnail exercise={undefined} />}
           selected={selectedId === undefined}
           onPress={() => onSelect(null)}
         />

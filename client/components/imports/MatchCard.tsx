@@ -2,7 +2,6 @@ import { Pressable, View } from 'react-native';
 
 import type { ExerciseResponse, ImportedName } from '@/api/generated';
 import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
-import { OwnExerciseThumbnail } from '@/components/exercises/OwnExerciseThumbnail';
 import { Card, Chip, Icon, Text } from '@/components/ui';
 import { formatCount } from '@/utils/formatCount';
 
@@ -29,11 +28,7 @@ export function MatchCard({ item, exercise, suggestions, onSelect, onOpenPicker 
         onPress={onOpenPicker}
         className="flex-row items-center gap-3 py-3 active:opacity-60"
       >
-        {exercise ? (
-          <ExerciseThumbnail muscle={exercise.primary_muscle} />
-        ) : (
-          <OwnExerciseThumbnail />
-        )}
+        <ExerciseThumbnail exercise={exercise} />
         <View className="flex-1">
           <Text variant="bodyStrong">{item.name}</Text>
           <Text variant="caption" color="muted">

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useCatalogue } from '@/api/exercises';
 import type { BestSet, ImportResultResponse, WeightUnit } from '@/api/generated';
+import { ExerciseButton } from '@/components/exercises/ExerciseButton';
 import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
 import { SummaryEmblem } from '@/components/session/SummaryEmblem';
 import { Button, ListGroup, Screen, Text } from '@/components/ui';
@@ -82,8 +83,8 @@ function BestSetRow({ bestSet, unit }: { bestSet: BestSet; unit: WeightUnit }) {
   if (!exercise) return null;
 
   return (
-    <View accessible className="flex-row items-center gap-3 px-4 py-3">
-      <ExerciseThumbnail muscle={exercise.primary_muscle} />
+    <ExerciseButton exercise={exercise} className="flex-row items-center gap-3 px-4 py-3">
+      <ExerciseThumbnail exercise={exercise} />
       <View className="flex-1">
         <Text variant="bodyStrong">{exercise.name}</Text>
         <Text variant="caption" color="muted">
@@ -93,6 +94,6 @@ function BestSetRow({ bestSet, unit }: { bestSet: BestSet; unit: WeightUnit }) {
       <Text variant="heading" color="accent">
         {formatWeight(bestSet.kg, unit)} × {bestSet.reps}
       </Text>
-    </View>
+    </ExerciseButton>
   );
 }

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorMessage } from '@/api/errors';
 import { useCatalogue } from '@/api/exercises';
 import { useExerciseProgressQuery, useExerciseSessionsQuery } from '@/api/progress';
+import { ThumbnailButton } from '@/components/exercises/ThumbnailButton';
 import { OlderSessionsStatus } from '@/components/history/OlderSessionsStatus';
 import {
   Card,
@@ -23,7 +24,7 @@ import { ExerciseSessionCard } from './ExerciseSessionCard';
 import { ExerciseSummary } from './ExerciseSummary';
 
 export function ExerciseHistoryScreen({ exerciseId }: { exerciseId: string }) {
-  const name = getExerciseName(useCatalogue(), exerciseId);
+  const catalogue = useCatalogue();
   const insets = useSafeAreaInsets();
   const progressQuery = useExerciseProgressQuery(exerciseId);
   const sessionsQuery = useExerciseSessionsQuery(exerciseId);
@@ -48,9 +49,10 @@ export function ExerciseHistoryScreen({ exerciseId }: { exerciseId: string }) {
       scroll={false}
       header={
         <ScreenHeader
-          title={name}
+          title={getExerciseName(catalogue, exerciseId)}
           subtitle={records && formatCount(records.session_count, 'session')}
           navigation={{ type: 'back', onPress: goBack }}
+          actions={<ThumbnailButton exercise={catalogue.get(exerciseId)} />}
         />
       }
     >

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import type { ExerciseProgressResponse, ExerciseRecords, TrendMetric } from '@/api/generated';
+import type { ExerciseProgressResponse, ExerciseRecords } from '@/api/generated';
 import { useWeightUnit } from '@/api/profile';
 import { Card, Icon, SegmentedControl, Text, type IconName } from '@/components/ui';
 import { useToday } from '@/hooks/useToday';
@@ -12,20 +12,13 @@ import { TrendChart } from './TrendChart';
 import {
   createMetricScale,
   formatDay,
+  METRIC_LABELS,
   RANGES,
   RECENT_RANGE,
   selectRange,
   type TrendRange,
 } from './trends';
 import { useSetFormat } from './useSetFormat';
-
-const METRIC_LABELS: Record<TrendMetric, string> = {
-  e1rm: 'Estimated max',
-  weight: 'Heaviest set',
-  assistance: 'Least assistance',
-  reps: 'Most reps',
-  seconds: 'Longest hold',
-};
 
 /** One exercise's chart and records. */
 export function ExerciseSummary({ progress }: { progress: ExerciseProgressResponse }) {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import { useProgressQuery } from '@/api/progress';
+import { LibraryLink } from '@/components/library/LibraryLink';
 import { PhaseCard } from '@/components/phases/PhaseCard';
 import { PhotosCard } from '@/components/photos/PhotosCard';
 import { SyncBanner } from '@/components/sync/SyncBanner';
@@ -61,11 +62,12 @@ export function ProgressScreen() {
       {!progress && !error && <ProgressSkeleton />}
       <ListGroup>
         <ListRow
-          icon="time"
+          icon="time-outline"
           title="Workout history"
           subtitle="Every session, walk and run"
           onPress={() => router.push('/history')}
         />
+        <LibraryLink />
       </ListGroup>
     </Screen>
   );

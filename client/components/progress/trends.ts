@@ -5,6 +5,14 @@ import { addDaysToDate, DAYS_PER_WEEK, formatDate, getWeekStart } from '@/utils/
 import { formatCount } from '@/utils/formatCount';
 import { convertFromKg } from '@/utils/weight';
 
+export const METRIC_LABELS: Record<TrendMetric, string> = {
+  e1rm: 'Estimated max',
+  weight: 'Heaviest set',
+  assistance: 'Least assistance',
+  reps: 'Most reps',
+  seconds: 'Longest hold',
+};
+
 export const RANGES = [
   { value: '3m', label: '3M', weekCount: 13 },
   { value: '6m', label: '6M', weekCount: 26 },

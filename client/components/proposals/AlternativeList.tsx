@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useCatalogue } from '@/api/exercises';
 import type { Alternative, ExerciseResponse } from '@/api/generated';
 import { useWeightUnit } from '@/api/profile';
-import { PlannedExerciseRow } from '@/components/exercises/PlannedExerciseRow';
+import { ExerciseActionRow } from '@/components/exercises/ExerciseActionRow';
 import { Badge, EmptyState, Icon, Skeleton } from '@/components/ui';
 import { formatPrescription } from '@/utils/prescription';
 
@@ -29,17 +29,16 @@ export function AlternativeList({ alternatives, onSelect }: AlternativeListProps
     );
   }
   return (
-    <View className="gap-1">
+    <View className="gap-3 py-1">
       {alternatives.map(({ exercise: planned, note }, index) => {
         const exercise = catalogue.get(planned.exercise_id);
         if (!exercise) return null;
         const target = formatPrescription(planned, exercise, unit, { includeWarmups: false });
         return (
-          <PlannedExerciseRow
+          <ExerciseActionRow
             key={exercise.id}
-            plannedExercise={planned}
             exercise={exercise}
-            unit={unit}
+            title={exercise.name}
             subtitle={`${target} · ${note}`}
             trailing={
               index === 0 ? (
@@ -58,9 +57,9 @@ export function AlternativeList({ alternatives, onSelect }: AlternativeListProps
 
 export function AlternativeListSkeleton() {
   return (
-    <View accessible aria-busy aria-label="Finding alternatives" className="gap-1">
+    <View accessible aria-busy aria-label="Finding alternatives" className="gap-3 py-1">
       {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
-        <View key={index} className="flex-row items-center gap-3 py-[5px]">
+        <View key={index} className="flex-row items-center gap-3">
           <Skeleton className="h-11 w-11" />
           <View className="flex-1 gap-2">
             <Skeleton className="h-4 w-1/2" />

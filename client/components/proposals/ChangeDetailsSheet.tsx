@@ -6,6 +6,7 @@ import { ChangeRow } from './ChangeRow';
 import {
   compareSets,
   describeChange,
+  getChangedExercise,
   type ComparisonRow,
   type DisplayContext,
 } from './describeChange';
@@ -29,6 +30,7 @@ export function ChangeDetailsSheet({ proposal, context, ...props }: ChangeDetail
         <View key={index} className="gap-2 pb-2">
           <ChangeRow
             {...describeChange(change, context)}
+            exercise={getChangedExercise(change, context)}
             detail={[...new Set(change.session_names)].join(', ')}
           />
           <ComparisonTable rows={compareSets(change, context)} />

@@ -1,6 +1,11 @@
 import { View } from 'react-native';
 
-import { Icon, Text } from '@/components/ui';
+import type { ExerciseResponse } from '@/api/generated';
+import { ExerciseButton } from '@/components/exercises/ExerciseButton';
+import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
+import { IconTile } from '@/components/exercises/IconTile';
+import { ThumbnailBadge } from '@/components/exercises/ThumbnailBadge';
+import { Text } from '@/components/ui';
 
 const ICONS = {
   replaced: { name: 'swap-horizontal', color: 'accent' },
@@ -18,18 +23,27 @@ interface ChangeRowProps {
   type: keyof typeof ICONS;
   title: string;
   detail: string;
+  /** Adds its thumbnail, and makes the row open its sheet. */
+  exercise?: ExerciseResponse;
 }
 
-export function ChangeRow({ type, title, detail }: ChangeRowProps) {
+export function ChangeRow({ type, title, detail, exercise }: ChangeRowProps) {
   return (
-    <View accessible className="flex-row items-center gap-3">
-      <Icon {...ICONS[type]} size={22} />
+    <ExerciseButton exercise={exercise} className="flex-row items-center gap-3">
+      {exercise ? (
+        <View>
+          <ExerciseThumbnail exercise={exercise} isDimmed={type === 'removed'} />
+          <ThumbnailBadge {...ICONS[type]} />
+        </View>
+      ) : (
+        <IconTile {...ICONS[type]} />
+      )}
       <View className="flex-1">
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="caption" color="muted">
           {detail}
         </Text>
       </View>
-    </View>
+    </ExerciseButton>
   );
 }

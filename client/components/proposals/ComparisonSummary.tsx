@@ -7,7 +7,7 @@ import { Banner, Text } from '@/components/ui';
 import { ChangeDetailsSheet } from './ChangeDetailsSheet';
 import { ChangeRow } from './ChangeRow';
 import { ComparisonTile } from './ComparisonTile';
-import { describeChange, type DisplayContext } from './describeChange';
+import { describeChange, getChangedExercise, type DisplayContext } from './describeChange';
 import { describeScheduleChanges } from './describeSchedule';
 import { isWeekScaled, WeekComparison, type ComparedChange } from './WeekComparison';
 
@@ -32,7 +32,11 @@ export function ComparisonSummary({ proposal, context }: ComparisonProps) {
         <ChangeRow key={index} {...row} />
       ))}
       {changes.slice(0, MAX_CHANGE_ROW_COUNT).map((change, index) => (
-        <ChangeRow key={index} {...describeChange(change, context)} />
+        <ChangeRow
+          key={index}
+          {...describeChange(change, context)}
+          exercise={getChangedExercise(change, context)}
+        />
       ))}
       {changes.length === 0 && !isDateChangeOnly && <NoChangesRow comparison={comparison} />}
       <DetailsLink proposal={proposal} context={context} />

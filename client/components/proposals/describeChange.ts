@@ -105,6 +105,15 @@ export function describeChange(change: ExerciseChange, context: DisplayContext):
   throw new Error(`A "${change.kind}" change must have "before" or "after".`);
 }
 
+/** The exercise that the change leaves in the plan, or else the one that it removes. */
+export function getChangedExercise(
+  change: ExerciseChange,
+  { catalogue }: DisplayContext,
+): ExerciseResponse | undefined {
+  const planned = change.after ?? change.before;
+  return planned ? catalogue.get(planned.exercise_id) : undefined;
+}
+
 function pairSets(label: string, before: string[] = [], after: string[] = []): ComparisonRow[] {
   return Array.from({ length: Math.max(before.length, after.length) }, (_, index) => ({
     label: `${label} ${index + 1}`,

@@ -60,7 +60,7 @@ export function CompactExerciseCard({ exercise, unit }: CompactExerciseCardProps
         onPress={() => store.dispatch({ type: 'openExercise', exerciseId: exercise.id })}
         className="flex-1 flex-row items-center gap-3 px-4 py-3.5 active:opacity-60"
       >
-        <ExerciseThumbnail muscle={details.primary_muscle} />
+        <ExerciseThumbnail exercise={details} />
         <View className="flex-1">
           <Text variant="bodyStrong" color={isSkipped ? 'muted' : 'text'}>
             {details.name}

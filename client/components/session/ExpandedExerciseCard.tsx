@@ -119,7 +119,7 @@ function ExerciseHeading({ exercise, canSwap }: { exercise: SessionExercise; can
         onPress={() => openSheet({ type: 'exercise', exerciseId: exercise.id })}
         className="flex-1 flex-row items-center gap-3 active:opacity-60"
       >
-        <ExerciseThumbnail muscle={details.primary_muscle} />
+        <ExerciseThumbnail exercise={details} />
         <View className="flex-1">
           <Text variant="heading">{details.name}</Text>
           <Text variant="caption" color={isRetargeted ? 'accent' : 'muted'} aria-live="polite">

@@ -22,7 +22,7 @@ export function PausedExerciseCard({ planned, details }: PausedExerciseCardProps
         onPress={() => openSheet({ type: 'exercise', exerciseId: details.id })}
         className="flex-1 flex-row items-center gap-3 px-4 py-3.5 active:opacity-60"
       >
-        <ExerciseThumbnail muscle={details.primary_muscle} isMuted />
+        <ExerciseThumbnail exercise={details} isDimmed />
         <View className="flex-1">
           <Text variant="bodyStrong" color="muted">
             {details.name}

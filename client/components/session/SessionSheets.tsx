@@ -2,7 +2,7 @@ import { createContext, use, useCallback, useState, type ReactNode } from 'react
 
 import type { BodyRegion, LoggedSetResponse } from '@/api/generated';
 import { useWeightUnit } from '@/api/profile';
-import { ExerciseSheet } from '@/components/exercises/ExerciseSheet';
+import { PlannedExerciseSheet } from '@/components/exercises/PlannedExerciseSheet';
 import { ReplacementsSheet } from '@/components/proposals/ReplacementsSheet';
 import { SwapSheet } from '@/components/proposals/SwapSheet';
 import { SetEditorSheet } from '@/components/sets/SetEditorSheet';
@@ -78,7 +78,7 @@ function SessionExerciseSheet({ exerciseId, ...sheetProps }: SessionExerciseShee
   if (!exercise?.planned) return null;
 
   return (
-    <ExerciseSheet
+    <PlannedExerciseSheet
       plannedExercise={exercise.planned}
       exercise={exercise.details}
       results={exercise.results}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { WeightUnit } from '@/api/generated';
 import { useWeightUnit } from '@/api/profile';
+import { ExerciseButton } from '@/components/exercises/ExerciseButton';
 import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
 import { StatTile } from '@/components/exercises/StatTile';
 import { SyncBanner } from '@/components/sync/SyncBanner';
@@ -96,14 +97,14 @@ function Totals({ summary, unit }: { summary: SessionSummary; unit: WeightUnit }
 function ExerciseResult({ exercise, unit }: { exercise: ExerciseSummary; unit: WeightUnit }) {
   const { details, workingSets } = exercise;
   return (
-    <View accessible className="flex-row items-center gap-3">
-      <ExerciseThumbnail muscle={details.primary_muscle} />
+    <ExerciseButton exercise={details} className="flex-row items-center gap-3">
+      <ExerciseThumbnail exercise={details} />
       <View className="flex-1">
         <Text variant="bodyStrong">{details.name}</Text>
         <Text variant="caption" color="muted">
           {workingSets.map((set) => formatCompactSet(set, details, unit)).join(' · ')}
         </Text>
       </View>
-    </View>
+    </ExerciseButton>
   );
 }

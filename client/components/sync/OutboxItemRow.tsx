@@ -33,7 +33,7 @@ export function OutboxItemRow({ item }: { item: OutboxItem }) {
   return (
     <View accessible className="flex-row items-center gap-3">
       {exercise ? (
-        <ExerciseThumbnail muscle={exercise.primary_muscle} />
+        <ExerciseThumbnail exercise={exercise} />
       ) : (
         <View className="h-11 w-11 items-center justify-center rounded-control bg-accent-tint">
           <Icon name={getItemIcon(item)} color="accent" />

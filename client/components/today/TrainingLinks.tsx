@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { LibraryLink } from '@/components/library/LibraryLink';
 import { ListGroup, ListRow } from '@/components/ui';
 
 export function TrainingLinks() {
@@ -17,6 +18,7 @@ export function TrainingLinks() {
         subtitle="Every session, walk and run"
         onPress={() => router.push('/history')}
       />
+      <LibraryLink />
     </ListGroup>
   );
 }

@@ -4,12 +4,12 @@ import { ScrollView, View } from 'react-native';
 
 import { useCatalogue } from '@/api/exercises';
 import type { ExerciseResponse } from '@/api/generated';
-import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
-import { Banner, Chip, OptionCard, Text, TextField } from '@/components/ui';
-import { MUSCLE_LABELS } from '@/constants/labels';
+import { ExerciseOptionCard } from '@/components/exercises/ExerciseOptionCard';
+import { searchExercises } from '@/components/exercises/exerciseSearch';
+import { Banner, Chip, Text, TextField } from '@/components/ui';
 import { toggleItem } from '@/utils/toggleItem';
 
-import { listSuggestions, searchExercises } from '../exerciseSearch';
+import { listSuggestions } from '../exerciseSuggestions';
 import { FieldGroup } from '@/components/profile/FieldGroup';
 import { MAX_DISLIKE_COUNT } from '@/components/profile/limits';
 import type { StepProps } from './types';
@@ -56,16 +56,14 @@ export function AvoidStep({ control, scrollToFields }: StepProps) {
       )}
       <FieldGroup label={isSearching ? 'Results' : 'Often left out'}>
         <View className="gap-2">
-          {options.map(({ id, name, primary_muscle }) => (
-            <OptionCard
-              key={id}
+          {options.map((exercise) => (
+            <ExerciseOptionCard
+              key={exercise.id}
               role="checkbox"
-              title={name}
-              description={MUSCLE_LABELS[primary_muscle]}
-              leading={<ExerciseThumbnail muscle={primary_muscle} size={40} />}
-              selected={selectedIds.includes(id)}
-              disabled={isAtLimit && !selectedIds.includes(id)}
-              onPress={() => toggleExercise(id)}
+              exercise={exercise}
+              selected={selectedIds.includes(exercise.id)}
+              disabled={isAtLimit && !selectedIds.includes(exercise.id)}
+              onPress={() => toggleExercise(exercise.id)}
             />
           ))}
           {isSearching && options.length === 0 && (

@@ -31,7 +31,7 @@ def answer_technique(context: CoachContext, request: Request) -> Reply:
         text = f"{article.answer}\n\n{text}"
     elif contains_pattern(request.text, MUSCLE_PATTERN):
         text = f"{_describe_muscles(exercise)} {text}"
-    link = Link(LinkKind.EXERCISE, "See the exercise", exercise.id)
+    link = Link(LinkKind.EXERCISE, "Watch the demonstration", exercise.id)
     return Reply(text, links=(link,), exercise_id=exercise.id)
 
 

@@ -1,36 +1,9 @@
 import type { Equipment, ExerciseResponse } from '@/api/generated';
 
-const MAX_RESULT_COUNT = 12;
-const MAX_SUGGESTION_COUNT = 6;
+const DEFAULT_MAX_RESULT_COUNT = 12;
 
-/** Movements that are often avoided, with some for every kind of equipment. */
-const SUGGESTED_EXERCISE_IDS = [
-  'deadlift',
-  'back_squat',
-  'bulgarian_split_squat',
-  'overhead_press',
-  'pull_up',
-  'dumbbell_lunge',
-  'dumbbell_shoulder_press',
-  'kettlebell_swing',
-  'reverse_lunge',
-  'push_up',
-  'plank',
-  'split_squat',
-  'pike_push_up',
-];
-
-function isAvailable(exercise: ExerciseResponse, equipment: readonly Equipment[]): boolean {
+export function isAvailable(exercise: ExerciseResponse, equipment: readonly Equipment[]): boolean {
   return exercise.required_equipment.every((item) => equipment.includes(item));
-}
-
-export function listSuggestions(
-  exercises: readonly ExerciseResponse[],
-  equipment: readonly Equipment[],
-): ExerciseResponse[] {
-  return SUGGESTED_EXERCISE_IDS.flatMap((id) => exercises.find((item) => item.id === id) ?? [])
-    .filter((exercise) => isAvailable(exercise, equipment))
-    .slice(0, MAX_SUGGESTION_COUNT);
 }
 
 function splitWords(text: string): string[] {
@@ -52,6 +25,7 @@ export function searchExercises(
   exercises: readonly ExerciseResponse[],
   query: string,
   equipment: readonly Equipment[],
+  maxResultCount = DEFAULT_MAX_RESULT_COUNT,
 ): ExerciseResponse[] {
   const terms = splitWords(query).map(removePluralEnding);
   if (terms.length === 0) return [];
@@ -64,5 +38,5 @@ export function searchExercises(
         Number(containsTerms(second.name, terms)) - Number(containsTerms(first.name, terms)) ||
         first.name.length - second.name.length,
     )
-    .slice(0, MAX_RESULT_COUNT);
+    .slice(0, maxResultCount);
 }

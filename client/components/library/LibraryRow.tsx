@@ -1,0 +1,29 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import type { ExerciseResponse } from '@/api/generated';
+import { ExerciseButton } from '@/components/exercises/ExerciseButton';
+import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
+import { formatEquipment } from '@/components/exercises/formatEquipment';
+import { Card, Icon, Text } from '@/components/ui';
+import { MUSCLE_LABELS } from '@/constants/labels';
+
+export const LibraryRow = memo(function LibraryRow({ exercise }: { exercise: ExerciseResponse }) {
+  return (
+    <Card padded={false}>
+      <ExerciseButton exercise={exercise} className="flex-row items-center gap-3 p-2 pr-3">
+        <ExerciseThumbnail exercise={exercise} size={64} />
+        <View className="flex-1 gap-0.5">
+          <Text variant="bodyStrong">{exercise.name}</Text>
+          <Text variant="caption" color="muted">
+            <Text variant="captionStrong" color="accent">
+              {MUSCLE_LABELS[exercise.primary_muscle]}
+            </Text>
+            {` · ${formatEquipment(exercise)}`}
+          </Text>
+        </View>
+        <Icon name="chevron-forward" size={18} color="muted" />
+      </ExerciseButton>
+    </Card>
+  );
+});
