@@ -77,7 +77,7 @@ function ComparedPhoto({ photo }: { photo: GalleryPhoto }) {
 
 function Difference({ before, after }: Record<Side, GalleryPhoto>) {
   const unit = useWeightUnit();
-  const parts = [formatInterval(before, after)];
+  const parts = [formatInterval(before.date, after.date)];
   if (before.weightKg !== null && after.weightKg !== null) {
     const changeKg = after.weightKg - before.weightKg;
     const sign = changeKg < 0 ? '−' : '+';

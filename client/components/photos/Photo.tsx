@@ -70,6 +70,7 @@ function UploadedImage({ storageKey, contentFit }: PhotoImageProps) {
       {path && (
         <Image
           alt=""
+          testID="uploaded-image"
           source={{ uri: apiBaseUrl + path, cacheKey: storageKey }}
           cachePolicy="memory-disk"
           contentFit={contentFit}

@@ -56,8 +56,8 @@ export function getPhotoLabel({ date }: GalleryPhoto): string {
 }
 
 /** "Same day", "9 days" or, from two weeks, "12 weeks". */
-export function formatInterval(before: GalleryPhoto, after: GalleryPhoto): string {
-  const dayCount = Math.abs(countDaysBetween(before.date, after.date));
+export function formatInterval(firstDate: string, secondDate: string): string {
+  const dayCount = Math.abs(countDaysBetween(firstDate, secondDate));
   if (dayCount === 0) return 'Same day';
   if (dayCount < 2 * DAYS_PER_WEEK) return formatCount(dayCount, 'day');
   return formatCount(Math.round(dayCount / DAYS_PER_WEEK), 'week');

@@ -1,15 +1,12 @@
 import type { ProfileResponse } from '@/api/generated';
 import { ListGroup } from '@/components/ui';
 import { useToast } from '@/context/ToastContext';
-import { useToday } from '@/hooks/useToday';
-import { formatDate } from '@/utils/dates';
+import { useIsAdult } from '@/hooks/useIsAdult';
 
 import { ChoiceRow } from './ChoiceRow';
 import { SettingProposalSheet } from './SettingProposalSheet';
 import { useSettingProposal } from './useSettingProposal';
 
-/** In calendar years, since the profile holds only the birth year. */
-const MIN_GLP1_AGE = 18;
 const OPTIONS = [
   { value: 'on', label: 'On' },
   { value: 'off', label: 'Off' },
@@ -21,8 +18,8 @@ const EXPLANATION =
 export function Glp1Group({ profile }: { profile: ProfileResponse }) {
   const showToast = useToast();
   const { proposeChange, sheetProps } = useSettingProposal();
-  const age = Number(formatDate(useToday(), 'yyyy')) - profile.birth_year;
-  if (age < MIN_GLP1_AGE) return null;
+  const isAdult = useIsAdult();
+  if (!isAdult) return null;
 
   return (
     <>
