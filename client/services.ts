@@ -3,6 +3,7 @@ import { connectDeviceEvents } from '@/api/queryClient';
 import { AuthStore } from '@/auth/AuthStore';
 import { runLockScreenTask } from '@/lockScreen/runLockScreenTask';
 import { runBackgroundSync } from '@/sync/backgroundSync';
+import { runWatchTask } from '@/watch/runWatchTask';
 
 /**
  * The adapters, and the long-lived objects built on them. None of them needs a React tree.
@@ -18,5 +19,6 @@ export function createServices(adapters: Adapters): Services {
   void auth.restore();
   adapters.backgroundTask.register(() => runBackgroundSync(auth));
   adapters.lockScreen.register(() => runLockScreenTask(auth));
+  adapters.watch.register(() => runWatchTask(auth, adapters.watch));
   return { ...adapters, auth };
 }

@@ -18,6 +18,7 @@ import { createNativeSpeech } from './speech';
 import { nativeSpeechRecognition } from './speechRecognition';
 import { nativeStorage } from './storage';
 import type { Adapters } from './types';
+import { createNativeWatch } from './watch';
 
 export function createNativeAdapters(apiBaseUrl: string): Adapters {
   return {
@@ -40,5 +41,6 @@ export function createNativeAdapters(apiBaseUrl: string): Adapters {
     speech: createNativeSpeech(),
     speechRecognition: nativeSpeechRecognition,
     storage: nativeStorage,
+    watch: createNativeWatch(),
   };
 }

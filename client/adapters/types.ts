@@ -17,6 +17,7 @@ import type { SocketTransport } from './socket';
 import type { Speech } from './speech';
 import type { SpeechRecognition } from './speechRecognition';
 import type { KeyValueStorage } from './storage';
+import type { Watch } from './watch';
 
 /** Everything the app needs from the device. Each entry point supplies its own implementations. */
 export interface Adapters {
@@ -40,4 +41,5 @@ export interface Adapters {
   speech: Speech;
   speechRecognition: SpeechRecognition;
   storage: KeyValueStorage;
+  watch: Watch;
 }

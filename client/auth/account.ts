@@ -23,6 +23,7 @@ import { OutboxQueue } from '@/sync/OutboxQueue';
 import { OutboxSender } from '@/sync/OutboxSender';
 import { OutboxStorage } from '@/sync/OutboxStorage';
 import { updateCache } from '@/sync/updateCache';
+import { WatchController } from '@/watch/WatchController';
 
 /**
  * Everything that belongs to one signed-in user. Each sign-in opens a new Account that shares
@@ -39,6 +40,7 @@ export interface Account {
   voiceSetting: VoiceSetting;
   cuePlayer: CuePlayer;
   lockScreenController: LockScreenController;
+  watchController: WatchController;
   cardioStore: CardioStore;
   messageOutbox: MessageOutbox;
   messageDraft: MessageDraft;
@@ -86,6 +88,15 @@ export async function openAccount(
     sessionStore,
     storage,
   });
+  const watchController = new WatchController({
+    ...adapters,
+    accountId: user.id,
+    outbox,
+    queryClient,
+    restPreferences,
+    sessionStore,
+    storage,
+  });
   const cardioStore = new CardioStore({ clock, outbox, storage });
   const messageOutbox = new MessageOutbox({
     apiClient,
@@ -114,6 +125,7 @@ export async function openAccount(
   cuePlayer.open();
   // Stored presses are applied before any screen can close the session as abandoned.
   await lockScreenController.open();
+  await watchController.open();
   await cardioStore.open();
   await messageOutbox.open();
   await messageDraft.open();
@@ -131,6 +143,7 @@ export async function openAccount(
     voiceSetting,
     cuePlayer,
     lockScreenController,
+    watchController,
     cardioStore,
     messageOutbox,
     messageDraft,
@@ -143,6 +156,7 @@ export async function openAccount(
       cuePlayer.close();
       voiceSetting.close();
       await lockScreenController.close();
+      await watchController.close();
       await messageOutbox.close();
       await photoOutbox.close();
       await notifier.close();

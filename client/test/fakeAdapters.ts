@@ -14,6 +14,7 @@ import { FakeNotifications } from './FakeNotifications';
 import { FakePhotos } from './FakePhotos';
 import { FakeSocketServer } from './FakeSocketServer';
 import { FakeSpeechRecognition } from './FakeSpeechRecognition';
+import { FakeWatch } from './FakeWatch';
 
 export function createFakeStorage(initialItems: Record<string, string> = {}): KeyValueStorage {
   const items = new Map(Object.entries(initialItems));
@@ -81,6 +82,7 @@ export function createFakeAdapters(overrides: Partial<Adapters> = {}): Adapters 
     speech: { speak: jest.fn(async () => {}) },
     speechRecognition: new FakeSpeechRecognition(),
     storage: createFakeStorage(),
+    watch: new FakeWatch(),
     ...overrides,
   };
 }

@@ -16,6 +16,7 @@ import { fakeLockScreen, fakeSpeech } from './fakeLockScreen';
 import { fakeNotifications } from './fakeNotifications';
 import { fakePhotos } from './fakePhotos';
 import { fakeSpeechRecognition } from './fakeSpeechRecognition';
+import { fakeWatch } from './watch/link';
 
 /** Stores each item in localStorage under `prefix`, so that it survives a reload. */
 function createBrowserStorage(prefix: string): KeyValueStorage {
@@ -95,5 +96,6 @@ export function createBrowserAdapters(): Adapters {
     speech: fakeSpeech,
     speechRecognition: fakeSpeechRecognition,
     storage: createBrowserStorage('storage:'),
+    watch: fakeWatch,
   };
 }

@@ -2,6 +2,7 @@
 export type DeviceCommand =
   | { type: 'runBackgroundTask' }
   | { type: 'runLockScreenTask' }
+  | { type: 'runWatchTask' }
   | { type: 'tapNotification'; route: string };
 
 const CHANNEL_NAME = 'device-commands';

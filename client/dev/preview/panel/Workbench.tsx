@@ -9,6 +9,7 @@ import { SESSION_ROUTE } from '@/adapters/lockScreen';
 import { createDevApi } from '../../devApi';
 import { updateDeviceSettings } from '../deviceSettings';
 import { CameraSection } from './CameraSection';
+import { WatchSection } from '../watch/WatchSection';
 import { ClockSection } from './ClockSection';
 import { CodeSection } from './CodeSection';
 import { getColorVariables } from './getColorVariables';
@@ -98,6 +99,7 @@ export function Workbench() {
             onSelect={(email) => restartApp(`?${new URLSearchParams({ login: email })}`)}
           />
           <CodeSection devApi={devApi} />
+          <WatchSection />
           <ClockSection devApi={devApi} onChange={restartApp} />
           <PermissionsSection onChange={restartApp} />
           <CameraSection />
