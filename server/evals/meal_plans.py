@@ -4,9 +4,9 @@ import random
 import statistics
 import time
 from collections import Counter, defaultdict
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
-from loadstar.nutrition.meals.entries import Nutrients
+from loadstar.nutrition.meals.entries import MealEntry, Nutrients, sum_entry_nutrients
 from loadstar.nutrition.plans.planner import MealPlan, plan_meals
 from loadstar.nutrition.plans.preferences import Preferences
 from loadstar.nutrition.plans.slots import list_open_slots, select_slots
@@ -17,6 +17,9 @@ from loadstar.profiles.models import Allergen, DietType
 SEEDS = range(100_000, 104_000)
 # The fraction of the day's calories that is eaten by each hour of planning.
 EATEN_FRACTIONS = {0: 0.0, 12: 0.25, 17: 0.6}
+RESTRICTED_VEGAN = Preferences(
+    DietType.VEGAN, frozenset({Allergen.SOY, Allergen.GLUTEN, Allergen.TREE_NUTS, Allergen.PEANUTS})
+)
 
 
 @dataclass(frozen=True)
@@ -30,6 +33,20 @@ class Case:
     def create_plan(self) -> MealPlan:
         slots = select_slots(list_open_slots(self.hour), self.targets.kcal - self.eaten.kcal)
         return plan_meals(slots, self.targets, self.eaten, self.preferences, seed=self.seed)
+
+    def swap_meal(self, plan: MealPlan) -> MealPlan:
+        """Return the replacement for one meal of `plan`."""
+        meal = plan.meals[self.seed % len(plan.meals)]
+        kept = [entry for other in plan.meals if other is not meal for entry in other.entries]
+        eaten = MealEntry(name="Eaten", fixed_nutrients=self.eaten)
+        return plan_meals(
+            [meal.slot],
+            self.targets,
+            sum_entry_nutrients([eaten, *kept]),
+            self.preferences,
+            seed=self.seed,
+            excluded_names=[other.recipe.name for other in plan.meals],
+        )
 
 
 def create_case(seed: int) -> Case:
@@ -55,8 +72,13 @@ def main() -> None:
         span = "rest of day" if case.hour else "whole day"
         allergies = "allergies" if case.preferences.allergies else "no allergies"
         outcomes[span, case.preferences.diet, allergies][plan.shortfall or "on_target"] += 1
+        if plan.shortfall is None:
+            outcomes["swap",][case.swap_meal(plan).shortfall or "on_target"] += 1
+        if case.hour == 0:
+            restricted_plan = replace(case, preferences=RESTRICTED_VEGAN).create_plan()
+            outcomes["whole day", "restricted vegan"][restricted_plan.shortfall or "on_target"] += 1
     for group, counts in sorted(outcomes.items()):
-        shares = (f"{name} {count / counts.total():.0%}" for name, count in counts.most_common())
+        shares = (f"{name} {count / counts.total():.1%}" for name, count in counts.most_common())
         print(f"{', '.join(group)} (n={counts.total()}): {', '.join(shares)}")
     percentiles = statistics.quantiles(durations_ms, n=100)
     print(f"CPU time: median {percentiles[49]:.1f} ms, p95 {percentiles[94]:.1f} ms")

@@ -14,7 +14,7 @@ interface PlanTotalsCardProps {
 }
 
 export function PlanTotalsCard({ total, targets, eatenKcal, isOnTarget }: PlanTotalsCardProps) {
-  const plannedKcal = total.kcal - eatenKcal;
+  const plannedKcal = Math.round(total.kcal) - Math.round(eatenKcal);
   const parts = [
     eatenKcal >= 1 && `${formatKcal(eatenKcal)} eaten`,
     plannedKcal >= 1 && `${formatKcal(plannedKcal)} planned`,

@@ -6,7 +6,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 
 from loadstar.foods.terms import list_terms
-from loadstar.nutrition.plans.ingredients import Ingredient, Role, load_ingredients
+from loadstar.nutrition.plans.ingredients import Ingredient, load_ingredients
 from loadstar.nutrition.plans.recipes import Course, Recipe, load_recipes
 from loadstar.profiles.models import Allergen, DietType
 
@@ -14,7 +14,7 @@ from loadstar.profiles.models import Allergen, DietType
 FAMILIAR_MAIN_WEIGHT = 3
 FAMILIAR_FRACTION_WEIGHT = 3
 # Someone who eats meat or fish rarely has tempeh or seitan at home, unless their log says so.
-PLANT_MAIN_WEIGHT = 0.25
+PLANT_PROTEIN_WEIGHT = 0.15
 
 _DISLIKE_PATTERN = re.compile(
     r"\b(?:hate|dislike|detest|loathe|despise|avoid|gross|disgusting|sick of"
@@ -94,6 +94,6 @@ def _get_weight(recipe: Recipe, preferences: Preferences) -> float:
     if recipe.main_ingredient in preferences.familiar:
         return weight + FAMILIAR_MAIN_WEIGHT
     eats_animals = preferences.diet in (DietType.OMNIVORE, DietType.PESCATARIAN)
-    main = recipe.main_ingredient
-    is_plant_protein = main.role == Role.PROTEIN and main.food.diet == DietType.VEGAN
-    return weight * PLANT_MAIN_WEIGHT if eats_animals and is_plant_protein else weight
+    source_diets = {source.food.diet for source in recipe.protein_sources}
+    is_plant_protein = source_diets == {DietType.VEGAN}
+    return weight * PLANT_PROTEIN_WEIGHT if eats_animals and is_plant_protein else weight

@@ -10,9 +10,9 @@ from loadstar.nutrition.plans.recipes import Recipe
 
 MAX_PASS_COUNT = 6
 # The error that costs 1, as a fraction of the daily target: kcal, protein, carbs, fat.
-TOTAL_ERROR_SCALES = np.array([0.015, 0.04, 0.25, 0.2])
+TOTAL_ERROR_SCALES = np.array([0.015, 0.025, 0.25, 0.2])
 # The same for one meal's distance from its share of the budget.
-SHARE_ERROR_SCALES = np.array([0.05, 0.12, 0.5, 0.5])
+SHARE_ERROR_SCALES = np.array([0.05, 0.08, 0.5, 0.5])
 RANK_COST = 0.3
 REPEATED_PROTEIN_COST = 3
 REPEATED_RECIPE_COST = 1000
@@ -78,4 +78,7 @@ def _choose_serving(
 
 def _compute_costs(errors: Vector, scales: Vector) -> Vector:
     # A target can be 0 g, and no error below one unit matters.
-    return np.asarray(np.square(errors / np.maximum(scales, 1)).sum(axis=1))
+    squares = np.square(errors / np.maximum(scales, 1))
+    # The pseudo-Huber loss grows linearly, so an unreachable macro target cannot inflate the kcal.
+    macro_costs = 2 * (np.sqrt(1 + squares[:, 1:]) - 1)
+    return np.asarray(squares[:, 0] + macro_costs.sum(axis=1))

@@ -112,3 +112,13 @@ def test_snack_ideas_replace_a_dinner_that_does_not_fit():
     )
 
     assert [idea.recipe.course for idea in ideas] == [Course.SNACK] * 3
+
+
+def test_unreachable_protein_does_not_inflate_the_calories():
+    eaten = Nutrients(kcal=1100, protein_g=10, carbs_g=260, fat_g=2)
+    preferences = Preferences(DietType.VEGAN, frozenset(Allergen))
+
+    plan = replace(WHOLE_DAY, hour=12, eaten=eaten, preferences=preferences).create_plan()
+
+    total_kcal = eaten.kcal + sum_entry_nutrients(list_entries(plan)).kcal
+    assert total_kcal == pytest.approx(TARGETS.kcal, rel=0.05)

@@ -1,3 +1,5 @@
+import uuid
+
 import pytest
 
 from loadstar.memory.models import MemoryKind
@@ -78,3 +80,10 @@ def test_swap_without_an_alternative_is_refused(phone, db, user, clock):
 )
 def test_invalid_request_is_refused(phone, fields):
     assert request_plan(phone, **fields).status_code == 422
+
+
+@pytest.mark.parametrize("text", ["I hate mushrooms", "I dont eat pork"])
+def test_coach_confirms_that_a_food_dislike_affects_meal_plans(phone, text):
+    body = {"id": str(uuid.uuid4()), "body": text}
+
+    assert "meal plans" in phone.client.post("/coach/messages", json=body).text
