@@ -51,7 +51,9 @@ class SmtpMailer:
                 timeout=settings.timeout_seconds,
             )
         except (aiosmtplib.SMTPException, OSError) as error:
-            logger.error("SMTP delivery via %s:%d failed: %r", settings.host, settings.port, error)
+            logger.error(
+                "SMTP delivery via %s:%d failed", settings.host, settings.port, exc_info=error
+            )
             raise MailDeliveryError from error
 
     def _create_message(self, email: str, code: str) -> EmailMessage:

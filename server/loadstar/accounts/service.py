@@ -63,8 +63,10 @@ def lock_user(db: Session, user_id: uuid.UUID) -> None:
     """Block other callers with the same `user_id` until the transaction ends.
 
     The lock is FOR NO KEY UPDATE, so inserts of rows that reference the user are not blocked.
+    Raises AccountDeletedError if the user was deleted after the caller loaded it.
     """
-    db.execute(select(User.id).filter_by(id=user_id).with_for_update(key_share=True))
+    if not db.scalar(select(User.id).filter_by(id=user_id).with_for_update(key_share=True)):
+        raise tokens.AccountDeletedError
 
 
 def _prune_expired_rows(db: Session, now: datetime) -> None:

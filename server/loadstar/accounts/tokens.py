@@ -8,7 +8,7 @@ import uuid
 from datetime import datetime, timedelta
 
 import jwt
-from sqlalchemy import delete, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
 from loadstar.accounts.models import AuthToken, User
@@ -22,6 +22,12 @@ IDLE_TIMEOUT = timedelta(days=180)
 RENEWAL_INTERVAL = timedelta(days=1)
 
 
+class AccountDeletedError(UnauthorizedError):
+    """Tells a phone to erase the account's data, which it keeps after any other 401."""
+
+    code = "account_deleted"
+
+
 def issue_token(db: Session, settings: Settings, user: User, now: datetime) -> str:
     auth_token = AuthToken(user_id=user.id, created_at=now, expires_at=now + IDLE_TIMEOUT)
     db.add(auth_token)
@@ -32,8 +38,10 @@ def issue_token(db: Session, settings: Settings, user: User, now: datetime) -> s
 
 def authenticate_token(db: Session, settings: Settings, token: str, now: datetime) -> User:
     """Return the owner of `token`, unless it is invalid, revoked or expired."""
-    auth_token = db.get(AuthToken, _decode_token_id(settings, token))
+    user_id, token_id = _decode_token(settings, token)
+    auth_token = db.get(AuthToken, token_id)
     if auth_token is None or now >= auth_token.expires_at:
+        _check_user_exists(db, user_id)
         raise UnauthorizedError
 
     new_expiry = now + IDLE_TIMEOUT
@@ -44,19 +52,25 @@ def authenticate_token(db: Session, settings: Settings, token: str, now: datetim
 
 
 def revoke_token(db: Session, settings: Settings, token: str) -> None:
-    token_id = _decode_token_id(settings, token)
-    user_id = db.scalar(delete(AuthToken).filter_by(id=token_id).returning(AuthToken.user_id))
-    if user_id:
+    user_id, token_id = _decode_token(settings, token)
+    _check_user_exists(db, user_id)
+    if db.scalar(delete(AuthToken).filter_by(id=token_id).returning(AuthToken.id)):
         publish_event(db, user_id, EventTopic.REVOCATION)
 
 
-def _decode_token_id(settings: Settings, token: str) -> uuid.UUID:
+def _check_user_exists(db: Session, user_id: uuid.UUID) -> None:
+    if db.scalar(select(User.id).filter_by(id=user_id)) is None:
+        raise AccountDeletedError
+
+
+def _decode_token(settings: Settings, token: str) -> tuple[uuid.UUID, uuid.UUID]:
+    """Return the ids of the user and of the `AuthToken`."""
     key = _load_key(settings)
     try:
         claims = jwt.decode(token, key, [ALGORITHM], options={"require": ["sub", "jti"]})
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError from error
-    return uuid.UUID(claims["jti"])
+    return uuid.UUID(claims["sub"]), uuid.UUID(claims["jti"])
 
 
 def _load_key(settings: Settings) -> jwt.Key:

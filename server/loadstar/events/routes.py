@@ -11,7 +11,7 @@ from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
-from loadstar.accounts.tokens import authenticate_token
+from loadstar.accounts.tokens import AccountDeletedError, authenticate_token
 from loadstar.core.clock import get_now
 from loadstar.core.database import get_database
 from loadstar.core.errors import UnauthorizedError
@@ -32,6 +32,7 @@ class CloseCode(IntEnum):
     INVALID_FRAME = 4400
     UNAUTHORIZED = 4401
     TOKEN_TIMEOUT = 4408
+    ACCOUNT_DELETED = 4410
 
 
 class TokenFrame(RequestSchema):
@@ -51,6 +52,8 @@ async def stream_events(websocket: WebSocket) -> None:
                     await _receive_frame(websocket)
     except* WebSocketDisconnect:
         pass
+    except* AccountDeletedError:
+        await _close_socket(websocket, CloseCode.ACCOUNT_DELETED)
     except* UnauthorizedError:
         await _close_socket(websocket, CloseCode.UNAUTHORIZED)
     except* OperationalError:

@@ -1,0 +1,1 @@
+"""Exports and deletes everything that a user has stored."""
