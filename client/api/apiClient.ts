@@ -7,9 +7,12 @@ import { createClient, type Client } from './generated/client';
 
 export type ApiClient = Client;
 
+/** Called when the server refuses the token. */
+export type UnauthorizedHandler = (reason: { isAccountDeleted: boolean }) => void;
+
 interface Credentials {
   token: string;
-  onUnauthorized: () => void;
+  onUnauthorized: UnauthorizedHandler;
 }
 
 const TIMEOUT_MS = 15_000;
@@ -26,8 +29,11 @@ export function createApiClient(
 
   axios.interceptors.response.use(undefined, (error: unknown) => {
     if (!isAxiosError(error)) throw error;
-    if (error.response?.status === 401) credentials?.onUnauthorized();
-    throw createApiError(error);
+    const apiError = createApiError(error);
+    if (apiError.status === 401) {
+      credentials?.onUnauthorized({ isAccountDeleted: apiError.code === 'account_deleted' });
+    }
+    throw apiError;
   });
 
   return createClient({ axios, baseURL: apiBaseUrl, auth: credentials?.token, throwOnError: true });

@@ -1,7 +1,14 @@
-import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import {
+  focusManager,
+  MutationCache,
+  onlineManager,
+  QueryCache,
+  QueryClient,
+} from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import type { Connectivity } from '@/adapters/connectivity';
+import { reportError } from '@/crashReports/reportError';
 
 import { ApiError } from './errors';
 
@@ -22,9 +29,22 @@ function shouldRetry(failureCount: number, error: Error): boolean {
   );
 }
 
+/** Screens show a failed request, and the server logs it. Any other error is a fault in the app. */
+function reportFault(description: string, error: Error, meta?: Record<string, unknown>): void {
+  if (!(error instanceof ApiError || meta?.isFailureExpected)) reportError(description, error);
+}
+
 export function createQueryClient(): QueryClient {
-  // The default network mode pauses while offline, which would leave a screen loading forever.
   return new QueryClient({
+    queryCache: new QueryCache({
+      onError: (error, { queryKey, meta }) =>
+        reportFault(`The ${queryKey[0]} query failed`, error, meta),
+    }),
+    mutationCache: new MutationCache({
+      onError: (error, _variables, _result, { meta }) =>
+        reportFault('A mutation failed', error, meta),
+    }),
+    // The default network mode pauses while offline, which would leave a screen loading forever.
     defaultOptions: {
       queries: {
         networkMode: 'always',

@@ -12,6 +12,10 @@ const deviceSchema = z.object({ id: z.uuid(), lastSequence: z.int().nonnegative(
 
 type Device = z.infer<typeof deviceSchema>;
 
+export function getDeviceKey(userId: string): string {
+  return `device.${userId}`;
+}
+
 /** The stored form of one account's outbox. `OutboxQueue` orders the calls. */
 export class OutboxStorage extends QueueStorage<OutboxItem> {
   private readonly storedDevice: StoredValue<Device>;
@@ -21,7 +25,7 @@ export class OutboxStorage extends QueueStorage<OutboxItem> {
     super(accountStorage, 'outbox', outboxItemSchema);
     // Backups omit the secure store, so a restored phone cannot reuse a sequence under this id.
     this.storedDevice = createStoredValue(secureStore, {
-      key: `device.${userId}`,
+      key: getDeviceKey(userId),
       version: QUEUE_VERSION,
       schema: deviceSchema,
     });

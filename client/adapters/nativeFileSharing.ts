@@ -1,0 +1,49 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { DownloadError, type FileSharing } from './fileSharing';
+
+function getDirectory(): Directory {
+  return new Directory(Paths.cache, 'download');
+}
+
+async function deleteDownload(): Promise<void> {
+  const directory = getDirectory();
+  if (directory.exists) directory.delete();
+}
+
+/** expo-file-system reports the status only in the message. */
+function parseStatus(error: unknown): number | null {
+  const match = /HTTP (\d{3})/.exec(String(error));
+  return match ? Number(match[1]) : null;
+}
+
+export const nativeFileSharing: FileSharing = {
+  async downloadFile({ url, headers, fileName, signal, onProgress }) {
+    await deleteDownload();
+    getDirectory().create();
+    const file = new File(getDirectory(), fileName);
+    // A task waits 60 seconds for the response on Android, where `downloadFileAsync` waits 10.
+    const task = File.createDownloadTask(url, file, {
+      headers,
+      signal,
+      // A background session would wait for a connection instead of failing.
+      sessionType: 'foreground',
+      onProgress: ({ bytesWritten, totalBytes }) => {
+        if (totalBytes > 0) onProgress(bytesWritten / totalBytes);
+      },
+    });
+    try {
+      await task.downloadAsync();
+      return file.uri;
+    } catch (error) {
+      throw new DownloadError(parseStatus(error));
+    } finally {
+      task.release();
+    }
+  },
+
+  shareFile: (uri) => shareAsync(uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' }),
+
+  deleteDownload,
+};
