@@ -5,7 +5,7 @@ import io
 from concurrent.futures import ThreadPoolExecutor
 from typing import BinaryIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from loadstar.core.errors import InvalidInputError, PayloadTooLargeError
 
@@ -38,7 +38,7 @@ def load_image(file: BinaryIO) -> Image.Image:
     except Image.UnidentifiedImageError as error:
         message = "That file isn’t a JPEG or PNG photo. Choose another."
         raise InvalidInputError(message, code="not_an_image") from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except (IndexError, OSError, SyntaxError, ValueError) as error:
         message = "That photo is damaged or incomplete. Choose another."
         raise InvalidInputError(message, code="damaged_image") from error
 
@@ -64,7 +64,8 @@ def _decode_image(source: Image.Image) -> Image.Image:
     source.thumbnail((2 * side, 2 * side), Image.Resampling.NEAREST, reducing_gap=None)
     image = source.convert("RGB")
     image.thumbnail((side, side), Image.Resampling.LANCZOS)
-    ImageOps.exif_transpose(image, in_place=True)
-    # `save` would copy a comment from here.
+    # The metadata goes first, because `exif_transpose` fails to rewrite a malformed tag.
     image.info.clear()
+    image.getexif()[ExifTags.Base.Orientation] = source.getexif().get(ExifTags.Base.Orientation)
+    ImageOps.exif_transpose(image, in_place=True)
     return image

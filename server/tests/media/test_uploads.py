@@ -38,6 +38,17 @@ def test_rotated_photo_is_stored_upright(new_phone):
     assert image.getpixel((0, 30)) > image.getpixel((79, 30))
 
 
+def test_rotated_photo_with_a_mistyped_tag_is_stored(new_phone):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = ROTATE_CLOCKWISE
+    exif[ExifTags.Base.Make] = "text"
+    # Renumbering the tag makes the text the value of XResolution, which must be a number.
+    make_entry, resolution_entry = b"\x01\x0f\x00\x02", b"\x01\x1a\x00\x02"
+    content = create_image_bytes((60, 80), exif=exif).replace(make_entry, resolution_entry)
+
+    assert store_and_open(new_phone, content).size == (80, 60)
+
+
 def test_metadata_is_stripped(new_phone):
     exif = Image.Exif()
     exif.get_ifd(ExifTags.IFD.GPSInfo)[ExifTags.GPS.GPSAreaInformation] = b"private"
