@@ -10,6 +10,14 @@ const VARIANTS = {
   store: { name: 'Loadstar', applicationId: 'app.loadstar', scheme: 'loadstar' },
 };
 
+// react-native.config.js links Firebase under the same condition.
+const CRASHLYTICS_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
+  '@react-native-firebase/app',
+  '@react-native-firebase/crashlytics',
+  // Firebase comes from Swift Package Manager, which needs dynamic frameworks.
+  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+];
+
 export default function createConfig(): ExpoConfig {
   const variant = process.env.APP_VARIANT ?? 'development';
   const apiUrl = process.env.API_URL;
@@ -18,6 +26,11 @@ export default function createConfig(): ExpoConfig {
   }
   if (variant === 'store' && !(apiUrl?.startsWith('https://') && URL.canParse(apiUrl))) {
     throw new Error(`A store build needs an https URL in API_URL, not "${apiUrl ?? ''}".`);
+  }
+  const { GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST, PRIVACY_URL, TERMS_URL } = process.env;
+  const hasCrashlytics = Boolean(GOOGLE_SERVICES_PLIST);
+  if (hasCrashlytics !== Boolean(GOOGLE_SERVICES_JSON)) {
+    throw new Error('Set both GOOGLE_SERVICES_JSON and GOOGLE_SERVICES_PLIST, or neither.');
   }
   const { name, applicationId, scheme } = VARIANTS[variant];
   const { light, dark } = THEME_COLORS;
@@ -33,6 +46,7 @@ export default function createConfig(): ExpoConfig {
     icon: './assets/icon.png',
     ios: {
       bundleIdentifier: applicationId,
+      googleServicesFile: GOOGLE_SERVICES_PLIST,
       config: { usesNonExemptEncryption: false },
       // Lets the cue that follows a press on the lock screen play.
       infoPlist: { UIBackgroundModes: ['audio'] },
@@ -41,6 +55,7 @@ export default function createConfig(): ExpoConfig {
     },
     android: {
       package: applicationId,
+      googleServicesFile: GOOGLE_SERVICES_JSON,
       adaptiveIcon: {
         foregroundImage: './assets/adaptive-icon.png',
         monochromeImage: './assets/adaptive-icon.png',
@@ -53,6 +68,7 @@ export default function createConfig(): ExpoConfig {
       ['expo-dev-client', { addGeneratedScheme: variant === 'development' }],
       ['expo-secure-store', { faceIDPermission: false }],
       'expo-background-task',
+      ...(hasCrashlytics ? CRASHLYTICS_PLUGINS : []),
       [
         'expo-camera',
         { cameraPermission: 'Loadstar uses the camera to scan barcodes and to take your photos.' },
@@ -80,6 +96,12 @@ export default function createConfig(): ExpoConfig {
         },
       ],
     ],
-    extra: { apiUrl, eas: { projectId: process.env.EAS_PROJECT_ID } },
+    extra: {
+      apiUrl,
+      hasCrashlytics,
+      privacyUrl: PRIVACY_URL,
+      termsUrl: TERMS_URL,
+      eas: { projectId: process.env.EAS_PROJECT_ID },
+    },
   };
 }

@@ -1,6 +1,7 @@
 import type { Adapters } from '@/adapters/types';
 import { connectDeviceEvents } from '@/api/queryClient';
 import { AuthStore } from '@/auth/AuthStore';
+import { setCrashReporter } from '@/crashReports/reportError';
 import { runLockScreenTask } from '@/lockScreen/runLockScreenTask';
 import { runBackgroundSync } from '@/sync/backgroundSync';
 import { runWatchTask } from '@/watch/runWatchTask';
@@ -14,6 +15,7 @@ export interface Services extends Adapters {
 }
 
 export function createServices(adapters: Adapters): Services {
+  setCrashReporter(adapters.crashReporter);
   connectDeviceEvents(adapters.connectivity);
   const auth = new AuthStore(adapters);
   void auth.restore();

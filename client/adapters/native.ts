@@ -3,10 +3,13 @@ import { getAdapter } from 'axios';
 import { nativeBackgroundTask } from './backgroundTask';
 import { systemClock } from './clock';
 import { nativeConnectivity } from './connectivity';
+import { createNativeCrashReporter } from './crashReporter';
 import { nativeDocumentPicker } from './documentPicker';
 import { nativeHaptics } from './haptics';
 import { nativeKeepAwake } from './keepAwake';
 import { nativeCamera } from './nativeCamera';
+import { createNativeEntitlements } from './nativeEntitlements';
+import { nativeFileSharing } from './nativeFileSharing';
 import { createNativeLockScreen } from './nativeLockScreen';
 import { NativeLoopView } from './NativeLoopView';
 import { NativeDatePicker } from './NativeDatePicker';
@@ -27,8 +30,11 @@ export function createNativeAdapters(apiBaseUrl: string): Adapters {
     camera: nativeCamera,
     clock: systemClock,
     connectivity: nativeConnectivity,
+    crashReporter: createNativeCrashReporter(),
     DatePicker: NativeDatePicker,
     documentPicker: nativeDocumentPicker,
+    entitlements: createNativeEntitlements(),
+    fileSharing: nativeFileSharing,
     haptics: nativeHaptics,
     httpTransport: getAdapter('xhr'),
     keepAwake: nativeKeepAwake,

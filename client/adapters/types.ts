@@ -4,8 +4,11 @@ import type { BackgroundTask } from './backgroundTask';
 import type { Camera } from './camera';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
+import type { CrashReporter } from './crashReporter';
 import type { DatePicker } from './datePicker';
 import type { DocumentPicker } from './documentPicker';
+import type { Entitlements } from './entitlements';
+import type { FileSharing } from './fileSharing';
 import type { Haptics } from './haptics';
 import type { KeepAwake } from './keepAwake';
 import type { LockScreen } from './lockScreen';
@@ -26,8 +29,11 @@ export interface Adapters {
   camera: Camera;
   clock: Clock;
   connectivity: Connectivity;
+  crashReporter: CrashReporter;
   DatePicker: DatePicker;
   documentPicker: DocumentPicker;
+  entitlements: Entitlements;
+  fileSharing: FileSharing;
   haptics: Haptics;
   /** Sends every API request; passed to axios as its `adapter` option. */
   httpTransport: AxiosAdapter;

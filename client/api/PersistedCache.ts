@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 
+import { entitlementStatusSchema } from '@/adapters/entitlements';
 import type { KeyValueStorage } from '@/adapters/storage';
 import { createStoredValue, ValueTooLargeError } from '@/storage/storedValue';
 import { TaskQueue } from '@/utils/TaskQueue';
@@ -55,6 +56,7 @@ const PERSISTED_QUERIES: PersistedQuery[] = [
   { queryKey: queryKeys.nutritionTargets, schema: zNutritionTargetsResponse },
   { queryKey: queryKeys.phases, schema: zPhasesResponse },
   { queryKey: queryKeys.memory, schema: zMemoryResponse },
+  { queryKey: queryKeys.entitlement, schema: entitlementStatusSchema },
   { queryKey: queryKeys.mealPlans, schema: zStoredMealPlans },
 ];
 

@@ -1,6 +1,7 @@
 /** Each account has its own QueryClient, so no key contains a user id. */
 export const queryKeys = {
   coachMessages: ['coachMessages'],
+  entitlement: ['entitlement'],
   exercises: ['exercises'],
   /** The prefix of food searches, barcode lookups and parsed text. */
   foods: ['foods'],
@@ -25,6 +26,7 @@ export const queryKeys = {
   /** Also the prefix of the longer ranges, records and exercise histories. */
   progress: ['progress'],
   progressPhotos: ['progressPhotos'],
+  storeProducts: ['storeProducts'],
   streak: ['streak'],
   user: ['user'],
 } as const;

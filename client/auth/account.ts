@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { KeyValueStorage } from '@/adapters/storage';
 import type { Adapters } from '@/adapters/types';
-import { createApiClient, type ApiClient } from '@/api/apiClient';
+import { createApiClient, type ApiClient, type UnauthorizedHandler } from '@/api/apiClient';
 import type { TokenResponse, UserResponse } from '@/api/generated';
 import { PersistedCache } from '@/api/PersistedCache';
 import { createQueryClient } from '@/api/queryClient';
@@ -31,6 +31,8 @@ import { WatchController } from '@/watch/WatchController';
  */
 export interface Account {
   user: Pick<UserResponse, 'id' | 'email'>;
+  /** For a download that bypasses `apiClient`. */
+  token: string;
   apiClient: ApiClient;
   queryClient: QueryClient;
   cache: PersistedCache;
@@ -56,7 +58,7 @@ export interface Account {
 export async function openAccount(
   adapters: Adapters,
   { token, user }: TokenResponse,
-  onUnauthorized: () => void,
+  onUnauthorized: UnauthorizedHandler,
 ): Promise<Account> {
   const storage = createScopedStorage(adapters.storage, `account.${user.id}`);
   const apiClient = createApiClient(adapters, { token, onUnauthorized });
@@ -134,6 +136,7 @@ export async function openAccount(
 
   return {
     user,
+    token,
     apiClient,
     queryClient,
     cache,
@@ -163,6 +166,7 @@ export async function openAccount(
       await sessionStore.close();
       await outbox.close();
       await cache.close();
+      await adapters.fileSharing.deleteDownload();
     },
   };
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { Socket } from '@/adapters/socket';
 import type { Adapters } from '@/adapters/types';
+import type { UnauthorizedHandler } from '@/api/apiClient';
 import { PHASE_QUERY_KEYS, queryKeys } from '@/api/queryKeys';
 import { getBackoffDelayMs } from '@/utils/backoff';
 import { parseJson } from '@/utils/parseJson';
@@ -50,12 +51,13 @@ const TOPIC_QUERY_KEYS: Record<z.infer<typeof topicSchema>, QueryKey[]> = {
 // The server sends a ping after 30 idle seconds.
 export const SILENCE_TIMEOUT_MS = 75_000;
 const UNAUTHORIZED_CLOSE_CODE = 4401;
+const ACCOUNT_DELETED_CLOSE_CODE = 4410;
 
 interface Dependencies extends Pick<Adapters, 'apiBaseUrl' | 'socketTransport'> {
   outbox: Outbox;
   queryClient: QueryClient;
   token: string;
-  onUnauthorized: () => void;
+  onUnauthorized: UnauthorizedHandler;
 }
 
 /** Keeps a socket to `/events` open while started, and refetches the queries that it names. */
@@ -104,9 +106,10 @@ export class LiveUpdates {
   }
 
   private handleClose(code: number | undefined): void {
-    if (code !== UNAUTHORIZED_CLOSE_CODE) return this.scheduleReconnect();
+    const isAccountDeleted = code === ACCOUNT_DELETED_CLOSE_CODE;
+    if (code !== UNAUTHORIZED_CLOSE_CODE && !isAccountDeleted) return this.scheduleReconnect();
     this.stop();
-    this.dependencies.onUnauthorized();
+    this.dependencies.onUnauthorized({ isAccountDeleted });
   }
 
   private scheduleReconnect(): void {

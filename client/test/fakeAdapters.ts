@@ -4,6 +4,7 @@ import type { Clock } from '@/adapters/clock';
 import type { Connectivity } from '@/adapters/connectivity';
 import type { KeyValueStorage } from '@/adapters/storage';
 import type { Adapters } from '@/adapters/types';
+import { createFakeEntitlements } from '@/dev/fakeEntitlements';
 
 import { FakeCamera } from './FakeCamera';
 import { FakeDatePicker } from './FakeDatePicker';
@@ -67,8 +68,15 @@ export function createFakeAdapters(overrides: Partial<Adapters> = {}): Adapters 
     camera: new FakeCamera(),
     clock: new FakeClock(),
     connectivity: new FakeConnectivity(),
+    crashReporter: { recordError: jest.fn() },
     DatePicker: FakeDatePicker,
     documentPicker: new FakeDocumentPicker(),
+    entitlements: createFakeEntitlements(),
+    fileSharing: {
+      downloadFile: jest.fn(async () => 'file:///export.zip'),
+      shareFile: jest.fn(async () => {}),
+      deleteDownload: jest.fn(async () => {}),
+    },
     haptics: { play: jest.fn() },
     httpTransport: (config) =>
       Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config)),

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import type { StoreSettings } from '../../client/dev/fakeEntitlements';
 import type { DeviceCommand } from '../../client/dev/preview/deviceCommands';
 import type { Server } from './Server';
 import type { User } from './User';
@@ -7,7 +8,7 @@ import type { User } from './User';
 const BLANK_PATH = '/blank';
 
 /** The schema is in client/dev/preview/deviceSettings.ts. */
-interface DeviceSettings {
+interface DeviceSettings extends StoreSettings {
   apiBaseUrl: string;
   isOffline: boolean;
   clockOffsetMs: number;

@@ -7,6 +7,7 @@ from dataclasses import dataclass
 from fastapi import FastAPI
 from fastapi.concurrency import run_in_threadpool
 
+from loadstar.account_data.routes import router as account_data_router
 from loadstar.accounts.mailer import Mailer
 from loadstar.accounts.routes import router as accounts_router
 from loadstar.coach.memory_routes import router as memory_router
@@ -79,6 +80,7 @@ def create_api() -> FastAPI:
 
     app.include_router(health_router)
     app.include_router(accounts_router)
+    app.include_router(account_data_router)
     app.include_router(exercises_router)
     app.include_router(foods_router)
     app.include_router(profiles_router)

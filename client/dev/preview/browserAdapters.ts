@@ -12,10 +12,12 @@ import { getDeviceSettings, getDeviceTime, subscribeToDeviceSettings } from './d
 import { fakeCamera } from './fakeCamera';
 import { FakeDatePicker } from './FakeDatePicker';
 import { fakeDocumentPicker } from './fakeDocumentPicker';
+import { fakeFileSharing } from './fakeFileSharing';
 import { fakeLockScreen, fakeSpeech } from './fakeLockScreen';
 import { fakeNotifications } from './fakeNotifications';
 import { fakePhotos } from './fakePhotos';
 import { fakeSpeechRecognition } from './fakeSpeechRecognition';
+import { previewEntitlements } from './fakeStore';
 import { fakeWatch } from './watch/link';
 
 /** Stores each item in localStorage under `prefix`, so that it survives a reload. */
@@ -82,8 +84,11 @@ export function createBrowserAdapters(): Adapters {
     camera: fakeCamera,
     clock: { now: getDeviceTime },
     connectivity: fakeConnectivity,
+    crashReporter: { recordError: () => {} },
     DatePicker: FakeDatePicker,
     documentPicker: fakeDocumentPicker,
+    entitlements: previewEntitlements,
+    fileSharing: fakeFileSharing,
     haptics: { play: () => {} },
     httpTransport: sendUnlessOffline,
     keepAwake: { activate: () => {}, deactivate: () => {} },

@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { alertSchema } from '@/lockScreen/alert';
 import { contentSchema } from '@/lockScreen/content';
 
+import { storeSettingsSchema } from '../fakeEntitlements';
+
 /** The localStorage key of the simulated device. End-to-end tests write it before the page loads. */
 const STORAGE_KEY = 'device-settings';
 
@@ -22,6 +24,7 @@ const deviceSettingsSchema = z.object({
   apiBaseUrl: z.string().default(process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:8000'),
   isOffline: z.boolean().default(false),
   clockOffsetMs: z.number().default(0),
+  ...storeSettingsSchema.shape,
   notificationPermission: permissionSchema,
   microphonePermission: permissionSchema,
   cameraPermission: permissionSchema,

@@ -18,6 +18,7 @@ import { LockScreenView } from './LockScreenView';
 import { LoginsSection } from './LoginsSection';
 import { NotificationsSection } from './NotificationsSection';
 import { PermissionsSection } from './PermissionsSection';
+import { StoreSection } from './StoreSection';
 import { useDeviceSettings } from './useDeviceSettings';
 
 const SCREEN_SIZES = ['360 × 640', '390 × 844', '430 × 932'];
@@ -103,6 +104,7 @@ export function Workbench() {
           <ClockSection devApi={devApi} onChange={restartApp} />
           <PermissionsSection onChange={restartApp} />
           <CameraSection />
+          <StoreSection />
           <NotificationsSection />
         </aside>
       </main>
