@@ -10,14 +10,15 @@ from loadstar.profiles.models import Allergen, DietType
 # Written apart from the food table, so that a tag removed there fails here.
 KEYS_BY_ALLERGEN = {
     Allergen.MILK: "yogurt yogurt_sauce cottage paneer whey milk cheddar feta mozzarella"
-    " cream_cheese",
+    " cream_cheese bread",
     Allergen.EGGS: "egg egg_white",
     Allergen.FISH: "salmon smoked_salmon cod tuna sardines",
     Allergen.SHELLFISH: "prawns",
     Allergen.TREE_NUTS: "almonds walnuts cashews",
     Allergen.PEANUTS: "peanut_butter",
     Allergen.GLUTEN: "seitan pasta couscous oats bread rye bagel pita wrap soy_sauce",
-    Allergen.SOY: "soy_protein tofu tempeh soy_mince edamame soy_yogurt soy_milk soy_sauce whey",
+    Allergen.SOY: "soy_protein tofu tempeh soy_mince edamame soy_yogurt soy_milk soy_sauce whey"
+    " tuna",
     Allergen.SESAME: "hummus tahini sesame_oil",
 }
 PATTERNS_BY_ALLERGEN = {
