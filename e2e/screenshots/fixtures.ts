@@ -31,7 +31,10 @@ async function waitForStableLayout(page: Page): Promise<void> {
       await new Promise(requestAnimationFrame);
       const controls = [...document.querySelectorAll('[role]')];
       const layout = JSON.stringify(controls.map((control) => control.getBoundingClientRect()));
-      const isLoaded = [...document.images].every((image) => image.complete);
+      // A lazy image on a hidden screen never loads.
+      const isLoaded = [...document.images].every(
+        (image) => image.complete || !image.checkVisibility(),
+      );
       stableFrameCount = isLoaded && layout === previousLayout ? stableFrameCount + 1 : 0;
       previousLayout = layout;
     }
