@@ -11,7 +11,7 @@ import { listHistory } from './generated';
 import { usePlanQuery } from './plan';
 import { queryKeys } from './queryKeys';
 
-export function getHistoryQueryOptions({ apiClient }: Account) {
+export function getHistoryQueryOptions({ apiClient }: Pick<Account, 'apiClient'>) {
   return infiniteQueryOptions({
     queryKey: queryKeys.history,
     queryFn: async ({ pageParam }) =>
