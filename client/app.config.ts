@@ -14,8 +14,16 @@ const VARIANTS = {
 const CRASHLYTICS_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
   '@react-native-firebase/app',
   '@react-native-firebase/crashlytics',
-  // Firebase comes from Swift Package Manager, which needs dynamic frameworks.
-  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+];
+
+// adapters/healthConnect.ts requests these. The library's plugin declares none.
+const HEALTH_CONNECT_PERMISSIONS = [
+  'android.permission.health.READ_WEIGHT',
+  'android.permission.health.READ_SLEEP',
+  'android.permission.health.READ_RESTING_HEART_RATE',
+  'android.permission.health.READ_HEALTH_DATA_IN_BACKGROUND',
+  'android.permission.health.WRITE_WEIGHT',
+  'android.permission.health.WRITE_EXERCISE',
 ];
 
 export default function createConfig(): ExpoConfig {
@@ -55,6 +63,7 @@ export default function createConfig(): ExpoConfig {
     },
     android: {
       package: applicationId,
+      permissions: HEALTH_CONNECT_PERMISSIONS,
       googleServicesFile: GOOGLE_SERVICES_JSON,
       adaptiveIcon: {
         foregroundImage: './assets/adaptive-icon.png',
@@ -68,6 +77,25 @@ export default function createConfig(): ExpoConfig {
       ['expo-dev-client', { addGeneratedScheme: variant === 'development' }],
       ['expo-secure-store', { faceIDPermission: false }],
       'expo-background-task',
+      [
+        'expo-build-properties',
+        {
+          // Health Connect's client needs Android 8.
+          android: { minSdkVersion: 26 },
+          // Firebase comes from Swift Package Manager, which needs dynamic frameworks.
+          ios: hasCrashlytics ? { useFrameworks: 'dynamic' } : {},
+        },
+      ],
+      [
+        '@kingstinct/react-native-healthkit',
+        {
+          background: false,
+          NSHealthShareUsageDescription:
+            'Loadstar reads your weight for weigh-ins, your sleep and resting heart rate for your recovery score, and your workouts so that it saves none twice.',
+          NSHealthUpdateUsageDescription: 'Loadstar saves your workouts and weigh-ins to Health.',
+        },
+      ],
+      'react-native-health-connect',
       ...(hasCrashlytics ? CRASHLYTICS_PLUGINS : []),
       [
         'expo-camera',

@@ -10,6 +10,7 @@ import { nativeKeepAwake } from './keepAwake';
 import { nativeCamera } from './nativeCamera';
 import { createNativeEntitlements } from './nativeEntitlements';
 import { nativeFileSharing } from './nativeFileSharing';
+import { createNativeHealth } from './nativeHealth';
 import { createNativeLockScreen } from './nativeLockScreen';
 import { NativeLoopView } from './NativeLoopView';
 import { NativeDatePicker } from './NativeDatePicker';
@@ -36,6 +37,7 @@ export function createNativeAdapters(apiBaseUrl: string): Adapters {
     entitlements: createNativeEntitlements(),
     fileSharing: nativeFileSharing,
     haptics: nativeHaptics,
+    health: createNativeHealth(),
     httpTransport: getAdapter('xhr'),
     keepAwake: nativeKeepAwake,
     lockScreen: createNativeLockScreen(nativeStorage, systemClock),

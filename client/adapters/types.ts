@@ -10,6 +10,7 @@ import type { DocumentPicker } from './documentPicker';
 import type { Entitlements } from './entitlements';
 import type { FileSharing } from './fileSharing';
 import type { Haptics } from './haptics';
+import type { Health } from './health';
 import type { KeepAwake } from './keepAwake';
 import type { LockScreen } from './lockScreen';
 import type { LoopView } from './loopView';
@@ -35,6 +36,7 @@ export interface Adapters {
   entitlements: Entitlements;
   fileSharing: FileSharing;
   haptics: Haptics;
+  health: Health;
   /** Sends every API request; passed to axios as its `adapter` option. */
   httpTransport: AxiosAdapter;
   keepAwake: KeepAwake;

@@ -5,6 +5,7 @@ export const queryKeys = {
   exercises: ['exercises'],
   /** The prefix of food searches, barcode lookups and parsed text. */
   foods: ['foods'],
+  healthAvailability: ['healthAvailability'],
   history: ['history'],
   imports: ['imports'],
   /** The prefix of each meal photo's estimate. */

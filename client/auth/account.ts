@@ -11,6 +11,7 @@ import { MessageDraft } from '@/coach/MessageDraft';
 import { MessageOutbox } from '@/coach/MessageOutbox';
 import { CuePlayer } from '@/cues/CuePlayer';
 import { VoiceSetting } from '@/cues/VoiceSetting';
+import { HealthSync } from '@/health/HealthSync';
 import { LockScreenController } from '@/lockScreen/LockScreenController';
 import { PhotoOutbox } from '@/media/PhotoOutbox';
 import { Notifier } from '@/notifications/Notifier';
@@ -47,6 +48,7 @@ export interface Account {
   messageOutbox: MessageOutbox;
   messageDraft: MessageDraft;
   photoOutbox: PhotoOutbox;
+  healthSync: HealthSync;
   liveUpdates: LiveUpdates;
   notifier: Notifier;
   /** Holds only this user's keys. */
@@ -116,6 +118,7 @@ export async function openAccount(
     queryClient,
     storage,
   });
+  const healthSync = new HealthSync({ ...adapters, apiClient, outbox, queryClient, storage });
   const liveUpdates = new LiveUpdates({ ...adapters, outbox, queryClient, token, onUnauthorized });
   const notifier = new Notifier({ ...adapters, outbox, queryClient, storage });
 
@@ -132,6 +135,7 @@ export async function openAccount(
   await messageOutbox.open();
   await messageDraft.open();
   await photoOutbox.open();
+  await healthSync.open();
   notifier.open();
 
   return {
@@ -151,6 +155,7 @@ export async function openAccount(
     messageOutbox,
     messageDraft,
     photoOutbox,
+    healthSync,
     liveUpdates,
     notifier,
     storage,
@@ -162,6 +167,7 @@ export async function openAccount(
       await watchController.close();
       await messageOutbox.close();
       await photoOutbox.close();
+      await healthSync.close();
       await notifier.close();
       await sessionStore.close();
       await outbox.close();

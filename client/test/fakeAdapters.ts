@@ -9,6 +9,7 @@ import { createFakeEntitlements } from '@/dev/fakeEntitlements';
 import { FakeCamera } from './FakeCamera';
 import { FakeDatePicker } from './FakeDatePicker';
 import { FakeDocumentPicker } from './FakeDocumentPicker';
+import { FakeHealth } from './FakeHealth';
 import { FakeLockScreen } from './FakeLockScreen';
 import { FakeLoopView } from './FakeLoopView';
 import { FakeNotifications } from './FakeNotifications';
@@ -78,6 +79,7 @@ export function createFakeAdapters(overrides: Partial<Adapters> = {}): Adapters 
       deleteDownload: jest.fn(async () => {}),
     },
     haptics: { play: jest.fn() },
+    health: new FakeHealth(),
     httpTransport: (config) =>
       Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config)),
     keepAwake: { activate: jest.fn(), deactivate: jest.fn() },

@@ -13,6 +13,7 @@ import { fakeCamera } from './fakeCamera';
 import { FakeDatePicker } from './FakeDatePicker';
 import { fakeDocumentPicker } from './fakeDocumentPicker';
 import { fakeFileSharing } from './fakeFileSharing';
+import { fakeHealth } from './fakeHealth';
 import { fakeLockScreen, fakeSpeech } from './fakeLockScreen';
 import { fakeNotifications } from './fakeNotifications';
 import { fakePhotos } from './fakePhotos';
@@ -90,6 +91,7 @@ export function createBrowserAdapters(): Adapters {
     entitlements: previewEntitlements,
     fileSharing: fakeFileSharing,
     haptics: { play: () => {} },
+    health: fakeHealth,
     httpTransport: sendUnlessOffline,
     keepAwake: { activate: () => {}, deactivate: () => {} },
     lockScreen: fakeLockScreen,

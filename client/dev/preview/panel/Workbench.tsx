@@ -13,6 +13,7 @@ import { WatchSection } from '../watch/WatchSection';
 import { ClockSection } from './ClockSection';
 import { CodeSection } from './CodeSection';
 import { getColorVariables } from './getColorVariables';
+import { HealthSection } from './HealthSection';
 import { LockScreenSection } from './LockScreenSection';
 import { LockScreenView } from './LockScreenView';
 import { LoginsSection } from './LoginsSection';
@@ -104,6 +105,7 @@ export function Workbench() {
           <ClockSection devApi={devApi} onChange={restartApp} />
           <PermissionsSection onChange={restartApp} />
           <CameraSection />
+          <HealthSection onChange={restartApp} />
           <StoreSection />
           <NotificationsSection />
         </aside>
