@@ -1,13 +1,13 @@
 import { millisecondsInHour, millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 
 import type { HeartRateSample, TimeRange } from '@/adapters/health';
+import { zHealthDayData } from '@/api/generated/zod.gen';
+import { getRange } from '@/components/profile/limits';
 import { getLocalDate } from '@/utils/dates';
 
 /** A longer time awake starts a separate sleep. */
 const MAX_AWAKE_MS = 2 * millisecondsInHour;
-// The range that the server accepts.
-const MIN_BPM = 25;
-const MAX_BPM = 200;
+const BPM_RANGE = getRange(zHealthDayData.shape.resting_heart_rate_bpm.unwrap());
 
 interface Sleep {
   asleepMs: number;
@@ -45,7 +45,7 @@ export function sumSleepByDate(ranges: readonly TimeRange[]): Map<string, number
 export function selectHeartRateByDate(samples: readonly HeartRateSample[]): Map<string, number> {
   return new Map(
     samples
-      .filter(({ bpm }) => bpm >= MIN_BPM && bpm <= MAX_BPM)
+      .filter(({ bpm }) => bpm >= BPM_RANGE.min && bpm <= BPM_RANGE.max)
       .sort((first, second) => first.timeMs - second.timeMs)
       .map(({ timeMs, bpm }) => [getLocalDate(new Date(timeMs)), Math.round(bpm)]),
   );

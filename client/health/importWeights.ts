@@ -1,12 +1,10 @@
 import type { WeightSample } from '@/adapters/health';
 import { createWeighIn, getMergedWeighIns, getWeighInsQueryOptions } from '@/api/weighIns';
+import { BODYWEIGHT_KG_RANGE } from '@/components/profile/limits';
 import { getLocalDate } from '@/utils/dates';
 
 import { getHistoryStart, type SyncRun } from './syncRun';
 
-// The range that the server accepts.
-const MIN_KG = 30;
-const MAX_KG = 300;
 const MAX_SAMPLE_ID_COUNT = 2000;
 
 function getWeighInValues({ timeMs, kg }: WeightSample) {
@@ -54,7 +52,7 @@ export async function importWeights(run: SyncRun): Promise<void> {
   const today = getLocalDate(run.clock.now());
   const validSamples = samples
     .filter(({ id }) => !deletedIds.includes(id))
-    .filter(({ kg }) => kg >= MIN_KG && kg <= MAX_KG)
+    .filter(({ kg }) => kg >= BODYWEIGHT_KG_RANGE.min && kg <= BODYWEIGHT_KG_RANGE.max)
     .filter(({ timeMs }) => timeMs >= sinceMs && getLocalDate(new Date(timeMs)) <= today);
   for (const sample of validSamples) await importSample(run, sample);
 

@@ -34,6 +34,9 @@ export async function runBackgroundSync(auth: AuthStore): Promise<void> {
   await notifier.updateStreakReminder();
   // Clears the lock screen if its session has been abandoned.
   await account.lockScreenController.refresh();
+  await account.healthSync.sync();
+  // Sends the weigh-ins that the health sync has queued.
+  await outbox.flush();
   await cache.save();
   // Last, because an upload can use all of the time that the system grants.
   await account.photoOutbox.flush();

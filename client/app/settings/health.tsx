@@ -1,0 +1,5 @@
+import { HealthScreen } from '@/components/health/HealthScreen';
+
+export default function HealthRoute() {
+  return <HealthScreen />;
+}

@@ -1,0 +1,91 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
+
+import type { HealthAvailability } from '@/adapters/health';
+import { getErrorMessage } from '@/api/errors';
+import { ChoiceRow } from '@/components/settings/ChoiceRow';
+import { ErrorState, ListGroup, Screen, ScreenHeader, Skeleton } from '@/components/ui';
+import { RADIUS } from '@/constants/layout';
+import { useAccount } from '@/context/AccountContext';
+import { useServices } from '@/context/ServicesContext';
+import { useToast } from '@/context/ToastContext';
+import { useToday } from '@/hooks/useToday';
+
+import { HealthDataGroups } from './HealthDataGroups';
+import { describeHealthStatus } from './healthStatus';
+import { HealthStatusCard } from './HealthStatusCard';
+import { useHealthAvailabilityQuery, useHealthSyncState } from './useHealthSync';
+
+const OPTIONS = [
+  { value: 'on', label: 'On' },
+  { value: 'off', label: 'Off' },
+] as const;
+
+function HealthControls({ availability }: { availability: HealthAvailability }) {
+  const { health } = useServices();
+  const { healthSync } = useAccount();
+  const showToast = useToast();
+  const state = useHealthSyncState();
+  const status = describeHealthStatus({ health, availability, state, today: useToday() });
+  const isOn = state.stored.status === 'on';
+
+  const showError = (error: unknown) =>
+    showToast({ type: 'error', message: getErrorMessage(error) });
+  const toggle = useMutation({
+    mutationFn: (value: 'on' | 'off') =>
+      value === 'on' ? healthSync.enable() : healthSync.disable(),
+    onSuccess: () => {
+      // The system shows its prompt only once, so a repeated denial would otherwise be silent.
+      if (healthSync.getState().stored.status !== 'denied') return;
+      showToast({ type: 'error', message: `Allow access in ${health.name} first.` });
+    },
+    onError: showError,
+  });
+
+  function runAction() {
+    (status.action?.type === 'sync' ? healthSync.sync() : health.openSettings()).catch(showError);
+  }
+
+  return (
+    <>
+      <HealthStatusCard status={status} isSyncing={state.isSyncing} onAction={runAction} />
+      {(availability === 'available' || isOn) && (
+        <ListGroup>
+          <ChoiceRow
+            title="Sync"
+            icon="heart-outline"
+            options={OPTIONS}
+            value={isOn ? 'on' : 'off'}
+            onChange={(value) => !toggle.isPending && toggle.mutate(value)}
+          />
+        </ListGroup>
+      )}
+    </>
+  );
+}
+
+export function HealthScreen() {
+  const router = useRouter();
+  const { data: availability, error, refetch } = useHealthAvailabilityQuery();
+
+  function renderControls() {
+    if (availability) return <HealthControls availability={availability} />;
+    if (error)
+      return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />;
+    return <Skeleton className="h-48" radius={RADIUS.card} />;
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title="Health sync"
+          navigation={{ type: 'back', onPress: () => router.dismissTo('/settings') }}
+        />
+      }
+    >
+      {renderControls()}
+      {availability !== 'unavailable' && <HealthDataGroups />}
+    </Screen>
+  );
+}
