@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { CARDIO_ICONS } from '@/components/cardio/cardioText';
 import { CARDIO_LABELS } from '@/constants/labels';
 import type { WatchToday } from '@/watch/protocol';
 
@@ -54,7 +55,8 @@ export function TodayScreen({ today, ...props }: ScreenProps & { today: WatchTod
   const workout = getWorkout(watch.getState());
   const nextWorkout = workout?.isFinished ? null : workout;
   // After midnight the watch knows only which session is next.
-  const kind = isCurrent ? today.kind : 'training';
+  const kindAfterMidnight = workout ? 'training' : 'empty';
+  const kind = isCurrent ? today.kind : kindAfterMidnight;
 
   if (screen === 'food') return <FoodScreen {...props} food={food} onClose={close} />;
   if (screen === 'meal') return <MealScreen {...props} onClose={close} />;
@@ -90,7 +92,7 @@ export function TodayScreen({ today, ...props }: ScreenProps & { today: WatchTod
       <div className="watch-row">
         {(['walk', 'run'] as const).map((type) => (
           <button key={type} className="watch-item" onClick={() => watch.startCardio(type)}>
-            <Icon name={type === 'walk' ? 'walk' : 'footsteps'} color="accent" size={22} />
+            <Icon name={CARDIO_ICONS[type]} color="accent" size={22} />
             {CARDIO_LABELS[type]}
           </button>
         ))}
