@@ -2,7 +2,7 @@ import { create as createAxios, isAxiosError } from 'axios';
 
 import type { Adapters } from '@/adapters/types';
 
-import { createApiError } from './errors';
+import { createApiError, isAccountDeletedError } from './errors';
 import { createClient, type Client } from './generated/client';
 
 export type ApiClient = Client;
@@ -31,7 +31,7 @@ export function createApiClient(
     if (!isAxiosError(error)) throw error;
     const apiError = createApiError(error);
     if (apiError.status === 401) {
-      credentials?.onUnauthorized({ isAccountDeleted: apiError.code === 'account_deleted' });
+      credentials?.onUnauthorized({ isAccountDeleted: isAccountDeletedError(apiError) });
     }
     throw apiError;
   });

@@ -56,6 +56,10 @@ export function isRefusal(error: unknown): error is ApiError {
   return error instanceof ApiError && !error.isTransient && error.status !== 401;
 }
 
+export function isAccountDeletedError(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'account_deleted';
+}
+
 /** Returns the text to show for any error thrown by a query, a mutation or a storage write. */
 export function getErrorMessage(error: unknown): string {
   if (error instanceof ApiError) return error.message;

@@ -32,12 +32,11 @@ export function useEntitlementUpdates(): void {
   useEffect(() => entitlements.subscribe(() => void refetch()), [entitlements, refetch]);
 }
 
-export function useProductsQuery({ enabled }: { enabled: boolean }) {
+export function useProductsQuery() {
   const { entitlements } = useServices();
   return useQuery({
     queryKey: queryKeys.storeProducts,
     queryFn: () => entitlements.listProducts(),
-    enabled,
     meta: STORE_META,
   });
 }

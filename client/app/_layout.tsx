@@ -10,6 +10,8 @@ import { DISPLAY_FONT } from '@/constants/typography';
 import { AccountProvider } from '@/context/AccountContext';
 import { UiProviders } from '@/context/UiProviders';
 
+export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
+
 void SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout() {

@@ -2,20 +2,35 @@ import { z } from 'zod';
 
 import type { Adapters } from '@/adapters/types';
 import { createApiClient, type ApiClient } from '@/api/apiClient';
-import { createToken, requestCode, revokeToken, type TokenResponse } from '@/api/generated';
+import { isAccountDeletedError } from '@/api/errors';
+import {
+  createToken,
+  deleteAccount,
+  getUser,
+  requestCode,
+  revokeToken,
+  type TokenResponse,
+} from '@/api/generated';
 import { zUserResponse } from '@/api/generated/zod.gen';
+import { reportError } from '@/crashReports/reportError';
 import { createStoredValue, type StoredValue } from '@/storage/storedValue';
 import { getDeviceTimeZone } from '@/utils/getDeviceTimeZone';
 import { Store } from '@/utils/Store';
 import { TaskQueue } from '@/utils/TaskQueue';
 
 import { openAccount, type Account } from './account';
+import { eraseDeviceData } from './deviceData';
+
+interface SignOutReason {
+  /** Set when the server ended the sign-in, and null when the user did. */
+  expiredEmail: string | null;
+  isAccountDeleted?: boolean;
+}
 
 export type AuthState =
   | { status: 'restoring' }
   | { status: 'restoreFailed' }
-  /** `expiredEmail` is set when the server ended the sign-in, and null when the user did. */
-  | { status: 'signedOut'; expiredEmail: string | null }
+  | ({ status: 'signedOut' } & SignOutReason)
   | { status: 'signedIn'; account: Account };
 
 // `token` is null once the server has refused it.
@@ -24,6 +39,8 @@ const credentialsSchema = z.object({ token: z.string().nullable(), user: zUserRe
 export class AuthStore extends Store<AuthState> {
   private readonly tasks = new TaskQueue();
   private readonly credentials: StoredValue<z.infer<typeof credentialsSchema>>;
+  /** Stored while a deleted account's data is erased, so that a restart finishes the job. */
+  private readonly deletedUserId: StoredValue<string>;
   private readonly anonymousClient: ApiClient;
   private activeToken: string | null = null;
 
@@ -34,6 +51,11 @@ export class AuthStore extends Store<AuthState> {
       key: 'credentials',
       version: 1,
       schema: credentialsSchema,
+    });
+    this.deletedUserId = createStoredValue(adapters.secureStore, {
+      key: 'deleted-user',
+      version: 1,
+      schema: z.string(),
     });
   }
 
@@ -47,11 +69,12 @@ export class AuthStore extends Store<AuthState> {
     return this.tasks.run(async () => {
       if (this.getAccount()) return;
       try {
+        await this.finishErasure();
         const stored = await this.credentials.read();
         if (stored?.token) await this.activateAccount({ token: stored.token, user: stored.user });
         else this.setState({ status: 'signedOut', expiredEmail: stored?.user.email ?? null });
       } catch (error) {
-        console.warn('Restoring the sign-in failed', error);
+        reportError('Restoring the sign-in failed', error);
         this.setState({ status: 'restoreFailed' });
       }
     });
@@ -71,7 +94,7 @@ export class AuthStore extends Store<AuthState> {
   signIn(response: TokenResponse): Promise<void> {
     return this.tasks.run(async () => {
       await this.credentials.write(response);
-      await this.deactivateAccount(null);
+      await this.deactivateAccount({ expiredEmail: null });
       await this.activateAccount(response);
     });
   }
@@ -82,38 +105,72 @@ export class AuthStore extends Store<AuthState> {
       const account = this.getAccount();
       if (!account) return;
       await this.credentials.remove();
-      await this.deactivateAccount(null);
+      await this.deactivateAccount({ expiredEmail: null });
       revokeToken({ client: account.apiClient }).catch((error) =>
-        console.warn('Revoking the token failed', error),
+        reportError('Revoking the token failed', error),
       );
       await account.cache.removeStoredQueries();
     });
+  }
+
+  /** Deletes the account on the server, then erases its data from the device. */
+  async deleteAccount({ apiClient, user }: Account): Promise<void> {
+    try {
+      await deleteAccount({ client: apiClient });
+    } catch (error) {
+      // Only the response may have been lost.
+      const isDeleted = await getUser({ client: apiClient }).then(
+        () => false,
+        isAccountDeletedError,
+      );
+      if (!isDeleted) throw error;
+    }
+    await this.eraseAccount(user.id);
+  }
+
+  private eraseAccount(userId: string): Promise<void> {
+    return this.tasks.run(async () => {
+      await this.deletedUserId.write(userId);
+      if (this.getAccount()?.user.id === userId) {
+        await this.deactivateAccount({ expiredEmail: null, isAccountDeleted: true });
+      }
+      await this.finishErasure();
+    });
+  }
+
+  private async finishErasure(): Promise<void> {
+    const userId = await this.deletedUserId.read();
+    if (userId === null) return;
+    if ((await this.credentials.read())?.user.id === userId) await this.credentials.remove();
+    await eraseDeviceData(this.adapters, userId);
+    await this.deletedUserId.remove();
   }
 
   private expireSignIn({ token, user }: TokenResponse): Promise<void> {
     return this.tasks.run(async () => {
       // A late 401 for an earlier token must not end the current sign-in.
       if (token !== this.activeToken) return;
-      await this.deactivateAccount(user.email);
+      await this.deactivateAccount({ expiredEmail: user.email });
       await this.credentials.write({ token: null, user });
     });
   }
 
   private async activateAccount(response: TokenResponse): Promise<void> {
-    const account = await openAccount(this.adapters, response, () => {
-      this.expireSignIn(response).catch((error) =>
-        console.warn('Storing the expired sign-in failed', error),
-      );
+    const account = await openAccount(this.adapters, response, ({ isAccountDeleted }) => {
+      const task = isAccountDeleted
+        ? this.eraseAccount(response.user.id)
+        : this.expireSignIn(response);
+      task.catch((error) => reportError('Ending the refused sign-in failed', error));
     });
     this.activeToken = response.token;
     this.setState({ status: 'signedIn', account });
   }
 
-  private async deactivateAccount(expiredEmail: string | null): Promise<void> {
+  private async deactivateAccount(reason: SignOutReason): Promise<void> {
     const account = this.getAccount();
     if (!account) return;
     this.activeToken = null;
-    this.setState({ status: 'signedOut', expiredEmail });
+    this.setState({ status: 'signedOut', ...reason });
     await account.close();
   }
 }

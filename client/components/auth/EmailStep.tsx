@@ -13,10 +13,17 @@ interface EmailStepProps {
   initialEmail: string;
   /** Whether the server ended the previous sign-in. */
   hasExpired: boolean;
+  /** Whether the previous sign-in ended because its account was deleted. */
+  isAccountDeleted: boolean;
   onCodeSent: (email: string) => void;
 }
 
-export function EmailStep({ initialEmail, hasExpired, onCodeSent }: EmailStepProps) {
+export function EmailStep({
+  initialEmail,
+  hasExpired,
+  isAccountDeleted,
+  onCodeSent,
+}: EmailStepProps) {
   const isOnline = useIsOnline();
   const requestCode = useRequestCodeMutation();
   const { control, handleSubmit, setError } = useForm({
@@ -42,6 +49,14 @@ export function EmailStep({ initialEmail, hasExpired, onCodeSent }: EmailStepPro
         <Banner
           title="Please sign in again"
           message="Any sets that haven’t synced are kept on this phone, and sync once you’re back in."
+        />
+      )}
+      {isAccountDeleted && (
+        <Banner
+          tone="accent"
+          icon="checkmark-circle"
+          title="Your account is deleted"
+          message="Your data is gone from Loadstar and from this phone."
         />
       )}
       {!isOnline && (

@@ -16,6 +16,7 @@ export function SignInScreen() {
     <EmailStep
       initialEmail={email}
       hasExpired={expiredEmail !== null}
+      isAccountDeleted={authState.status === 'signedOut' && Boolean(authState.isAccountDeleted)}
       onCodeSent={(sentEmail) => {
         setEmail(sentEmail);
         setIsCodeSent(true);

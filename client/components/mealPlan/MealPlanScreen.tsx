@@ -2,7 +2,9 @@ import { useState } from 'react';
 
 import { useStoredMealPlan } from '@/api/mealPlans';
 import { useProfileQuery } from '@/api/profile';
+import { useIsLocked } from '@/api/subscription';
 import { useDayNutrition } from '@/components/food/useDayNutrition';
+import { SubscriptionLock } from '@/components/subscription/SubscriptionLock';
 import { Screen, ScreenHeader, SegmentedControl } from '@/components/ui';
 import { useToday } from '@/hooks/useToday';
 import { addDaysToDate, formatLongDate } from '@/utils/dates';
@@ -20,17 +22,25 @@ const DAY_OPTIONS = [
 export function MealPlanScreen() {
   const [dayOffset, setDayOffset] = useState(0);
   const date = addDaysToDate(useToday(), dayOffset);
+  const isLocked = useIsLocked();
+  const header = (
+    <ScreenHeader
+      title="Meal plan"
+      subtitle={formatLongDate(date)}
+      navigation={{ type: 'back', onPress: goBack }}
+    />
+  );
+
+  if (isLocked) {
+    return (
+      <Screen header={header}>
+        <SubscriptionLock feature="mealPlans" />
+      </Screen>
+    );
+  }
 
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          title="Meal plan"
-          subtitle={formatLongDate(date)}
-          navigation={{ type: 'back', onPress: goBack }}
-        />
-      }
-    >
+    <Screen header={header}>
       <SegmentedControl
         label="Day"
         options={DAY_OPTIONS}

@@ -4,15 +4,18 @@ import { View } from 'react-native';
 
 import type { ProfileResponse } from '@/api/generated';
 import { usePlanQuery } from '@/api/plan';
+import { AccountCard } from '@/components/account/AccountCard';
+import { AccountGroup } from '@/components/account/AccountGroup';
+import { DataGroup } from '@/components/account/DataGroup';
 import { formatLifeModeTitle, getUnfinishedLifeMode } from '@/components/lifeMode/lifeModes';
 import { describeDiet } from '@/components/profile/DietFields';
 import { describeEquipment } from '@/components/profile/equipmentPresets';
-import { ListGroup, ListRow, Logo, Screen, ScreenHeader, Text } from '@/components/ui';
+import { LegalLinks } from '@/components/subscription/LegalLinks';
+import { ListGroup, ListRow, Logo, Screen, ScreenHeader } from '@/components/ui';
 import { useTheme } from '@/context/ThemeContext';
 import { useToday } from '@/hooks/useToday';
 import { formatWeekdays } from '@/utils/formatWeekdays';
 
-import { AccountGroup } from './AccountGroup';
 import { ChoiceRow } from './ChoiceRow';
 import { Glp1Group } from './Glp1Group';
 import { NotificationsGroup } from './NotificationsGroup';
@@ -39,6 +42,7 @@ export function SettingsScreen({ profile }: { profile: ProfileResponse }) {
         />
       }
     >
+      <AccountCard />
       <ListGroup title="Training">
         <ListRow
           icon="calendar-outline"
@@ -91,20 +95,26 @@ export function SettingsScreen({ profile }: { profile: ProfileResponse }) {
           onChange={setPreference}
         />
       </ListGroup>
-      <ListGroup title="Your data">
+      <DataGroup />
+      <ListGroup
+        title="About"
+        footnote="If the app crashes, it may send a technical report. A report never holds your personal data."
+      >
         <ListRow
-          icon="download-outline"
-          title="Import workouts"
-          subtitle="From Strong or Hevy"
-          onPress={() => router.push('/import')}
+          icon="information-circle-outline"
+          title="Version"
+          value={Constants.expoConfig?.version}
+        />
+        <ListRow
+          icon="document-text-outline"
+          title="Licences and credits"
+          onPress={() => router.push('/settings/licences')}
         />
       </ListGroup>
       <AccountGroup />
-      <View className="items-center gap-1 pt-3">
+      <LegalLinks />
+      <View className="items-center py-3">
         <Logo size={32} />
-        <Text variant="caption" color="muted">
-          Loadstar {Constants.expoConfig?.version}
-        </Text>
       </View>
     </Screen>
   );

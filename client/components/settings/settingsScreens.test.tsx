@@ -140,6 +140,6 @@ describe('SettingsScreen', () => {
 
     await pressControl('button', /Sign out/);
 
-    expect(screen.getByText(/1 change hasn’t synced yet/)).toBeOnTheScreen();
+    expect(screen.getByText(/1 training change hasn’t synced yet/)).toBeOnTheScreen();
   });
 });

@@ -7,6 +7,7 @@ import { getPlanQueryOptions } from '@/api/plan';
 import { getProgressQueryOptions } from '@/api/progress';
 import { queryKeys } from '@/api/queryKeys';
 import { getStreakQueryOptions } from '@/api/streak';
+import { useEntitlementUpdates } from '@/api/subscription';
 import { useUpdateUserMutation, useUserQuery } from '@/api/user';
 import { getWeighInsQueryOptions } from '@/api/weighIns';
 import { useAccount } from '@/context/AccountContext';
@@ -70,5 +71,6 @@ export function BackgroundRefresh() {
   useNewDayRefetch();
   useTimeZoneUpdate();
   useLiveUpdates();
+  useEntitlementUpdates();
   return null;
 }

@@ -21,6 +21,7 @@ import { goBack } from '@/utils/goBack';
 import { DiscardItemDialog } from './DiscardItemDialog';
 import { OutboxItemRow } from './OutboxItemRow';
 import { ProblemCard } from './ProblemCard';
+import { RequestQueues, useRequestQueues } from './RequestQueues';
 
 interface SetEdit {
   set: LoggedSetResponse;
@@ -39,6 +40,7 @@ export function SyncScreen() {
   const isOnline = useIsOnline();
   const { outbox } = useAccount();
   const { items, isSending, hasSendFailed } = useOutboxState();
+  const requestQueues = useRequestQueues();
   const [setEdit, setSetEdit] = useState<SetEdit | null>(null);
   const [editedWeighIn, setEditedWeighIn] = useState<WeighInResponse>();
   const [itemToDiscard, setItemToDiscard] = useState<OutboxItem | null>(null);
@@ -113,13 +115,18 @@ export function SyncScreen() {
             )}
           </View>
         )}
+        ListFooterComponent={
+          requestQueues.length > 0 ? <RequestQueues queues={requestQueues} /> : null
+        }
         ListEmptyComponent={
-          <EmptyState
-            icon="cloud-done-outline"
-            title="Everything is synced"
-            message="Everything you’ve logged is saved to your account."
-            action={{ label: 'Done', onPress: goBack }}
-          />
+          requestQueues.length > 0 ? null : (
+            <EmptyState
+              icon="cloud-done-outline"
+              title="Everything is synced"
+              message="Everything you’ve logged is saved to your account."
+              action={{ label: 'Done', onPress: goBack }}
+            />
+          )
         }
       />
       <SetEditorSheet

@@ -1,11 +1,14 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import { registerDevMenuItems } from 'expo-dev-client';
 
 import { createNativeAdapters } from '@/adapters/native';
 import { createAppRoot } from '@/createAppRoot';
 import { createServices } from '@/services';
 
-import { registerTestLogins } from './registerTestLogins';
+import { createFakeEntitlements, createMemorySettings } from '../fakeEntitlements';
+import { listLoginMenuItems } from './loginMenuItems';
+import { createStoreMenuItems } from './storeMenuItems';
 
 const API_PORT = 8000;
 
@@ -16,9 +19,16 @@ function getDevApiBaseUrl(): string {
   return `http://${hostUri.replace(/:\d+$/, '')}:${API_PORT}`;
 }
 
-const services = createServices(createNativeAdapters(getDevApiBaseUrl()));
+const storeSettings = createMemorySettings();
+const services = createServices({
+  ...createNativeAdapters(getDevApiBaseUrl()),
+  entitlements: createFakeEntitlements(storeSettings),
+});
 
-registerTestLogins(services).catch((error) =>
-  console.warn(`Listing test logins at ${services.apiBaseUrl} failed. Reload to retry.`, error),
-);
+// The development menu opens when the phone is shaken.
+listLoginMenuItems(services)
+  .then((items) => registerDevMenuItems([...items, ...createStoreMenuItems(storeSettings)]))
+  .catch((error) =>
+    console.warn(`Listing test logins at ${services.apiBaseUrl} failed. Reload to retry.`, error),
+  );
 registerRootComponent(createAppRoot(services));

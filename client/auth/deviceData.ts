@@ -1,0 +1,22 @@
+import type { Adapters } from '@/adapters/types';
+import { PhotoQueue } from '@/media/PhotoQueue';
+import { createScopedStorage } from '@/storage/scopedStorage';
+import { getDeviceKey } from '@/sync/OutboxStorage';
+
+/** Removes everything that the device stores for `userId`, whose account must not be open. */
+export async function eraseDeviceData(adapters: Adapters, userId: string): Promise<void> {
+  const { fileSharing, lockScreen, photos, secureStore } = adapters;
+  const storage = createScopedStorage(adapters.storage, `account.${userId}`);
+
+  const photoQueue = new PhotoQueue(storage);
+  await photoQueue.open();
+  for (const { id } of photoQueue.getState()) await photos.deletePhoto(id);
+
+  for (const key of await storage.getAllKeys()) await storage.removeItem(key);
+  await secureStore.removeItem(getDeviceKey(userId));
+  await fileSharing.deleteDownload();
+
+  for (const { id, payload } of await lockScreen.listActions()) {
+    if (payload.includes(userId)) await lockScreen.removeAction(id);
+  }
+}
