@@ -54,6 +54,8 @@ export default function createConfig(): ExpoConfig {
     icon: './assets/icon.png',
     ios: {
       bundleIdentifier: applicationId,
+      // Signs the watch app.
+      appleTeamId: process.env.APPLE_TEAM_ID,
       googleServicesFile: GOOGLE_SERVICES_PLIST,
       config: { usesNonExemptEncryption: false },
       // Lets the cue that follows a press on the lock screen play.
@@ -102,6 +104,8 @@ export default function createConfig(): ExpoConfig {
         { cameraPermission: 'Loadstar uses the camera to scan barcodes and to take your photos.' },
       ],
       ['expo-image-picker', { photosPermission: 'Loadstar uses the photos that you choose.' }],
+      '@bacons/apple-targets',
+      ['./plugins/withWearApp.ts', { colors: dark }],
       'expo-live-activity',
       ['./plugins/withLiveActivityScheme.ts', { scheme }],
       // Android draws only the icon's alpha channel.
