@@ -24,10 +24,13 @@ export function useQueuedPhoto(id: string): QueuedPhoto | undefined {
 /** An unreachable server counts as offline. */
 export function useUploadStatus(photo: QueuedPhoto | undefined): UploadStatus | null {
   const { photoOutbox } = useAccount();
-  const { hasSendFailed } = useSyncExternalStore(photoOutbox.subscribe, photoOutbox.getState);
+  const { hasSendFailed, isSending } = useSyncExternalStore(
+    photoOutbox.subscribe,
+    photoOutbox.getState,
+  );
   const isOnline = useIsOnline();
 
   if (!photo) return null;
   if (photo.refusal) return 'refused';
-  return isOnline && !hasSendFailed ? 'uploading' : 'offline';
+  return isOnline && (isSending || !hasSendFailed) ? 'uploading' : 'offline';
 }

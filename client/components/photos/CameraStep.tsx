@@ -27,6 +27,8 @@ interface CameraStepProps {
 }
 
 const NEXT_TIMER_SECONDS = { 10: 3, 3: 0, 0: 10 } as const;
+// A wider viewfinder would crop the head and the feet from the camera's picture.
+const PICTURE_ASPECT_RATIO = 3 / 4;
 
 export function CameraStep({ options, onOptionsChange, onQueued }: CameraStepProps) {
   const { facing, timerSeconds } = options;
@@ -36,6 +38,7 @@ export function CameraStep({ options, onOptionsChange, onQueued }: CameraStepPro
   const isDenied = usePermission('camera').state === 'denied';
   const cameraRef = useRef<CameraHandle>(null);
   const [isReady, setIsReady] = useState(false);
+  const [frameHeight, setFrameHeight] = useState(0);
 
   const capture = useMutation({
     mutationFn: async (getPicture: () => Promise<Picture | null> | undefined) => {
@@ -64,7 +67,7 @@ export function CameraStep({ options, onOptionsChange, onQueued }: CameraStepPro
         onPress={isCountingDown ? timer.cancel : () => timer.start(timerSeconds)}
       />
       <IconButton
-        icon="camera-reverse-outline"
+        icon="sync-outline"
         label={facing === 'front' ? 'Use the back camera' : 'Use the front camera'}
         disabled={isBusy}
         onPress={() =>
@@ -103,17 +106,23 @@ export function CameraStep({ options, onOptionsChange, onQueued }: CameraStepPro
       {capture.isError && (
         <Banner tone="danger" message="We couldn’t save that photo. Try again, or pick another." />
       )}
-      <Viewfinder
-        ref={cameraRef}
-        facing={facing}
-        fallback={{ label: 'Choose a photo', onPress: pickFromLibrary }}
-        onReady={() => setIsReady(true)}
+      <View
+        className="w-full grow self-center"
+        style={frameHeight && !isDenied ? { maxWidth: frameHeight * PICTURE_ASPECT_RATIO } : null}
+        onLayout={(event) => setFrameHeight(event.nativeEvent.layout.height)}
       >
-        <PoseGuide remainingSeconds={timer.remainingSeconds} />
-      </Viewfinder>
+        <Viewfinder
+          ref={cameraRef}
+          facing={facing}
+          fallback={{ label: 'Choose a photo', onPress: pickFromLibrary }}
+          onReady={() => setIsReady(true)}
+        >
+          <PoseGuide remainingSeconds={timer.remainingSeconds} />
+        </Viewfinder>
+      </View>
       {!isDenied && (
         <Text variant="caption" color="muted" className="text-center">
-          Prop the phone at waist height and step back. Face it, head to feet in frame, arms out.
+          Face the camera, arms out, head to feet in frame.
         </Text>
       )}
     </Screen>

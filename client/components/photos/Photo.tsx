@@ -1,4 +1,4 @@
-import { Image, type ImageContentFit } from 'expo-image';
+import { Image, type ImageContentFit, type ImageProps } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,14 +12,18 @@ interface PhotoProps {
   storageKey: string;
   /** For screen readers. */
   label: string;
+  /** With "contain", a blurred copy fills the rest of the frame. */
   contentFit?: ImageContentFit;
   /** Sets the size and the corners. */
   className?: string;
 }
 
-type PhotoImageProps = Pick<PhotoProps, 'storageKey' | 'contentFit'>;
+interface PhotoImageProps extends Pick<ImageProps, 'contentFit' | 'blurRadius'> {
+  storageKey: string;
+}
 
 const FADE_DURATION_MS = 150;
+const BACKDROP_BLUR_RADIUS = 40;
 
 /** One of the user's photos: the phone's copy while it is queued, and the server's afterwards. */
 export function Photo({ storageKey, label, contentFit = 'cover', className }: PhotoProps) {
@@ -28,30 +32,34 @@ export function Photo({ storageKey, label, contentFit = 'cover', className }: Ph
 
   return (
     <View
+      key={storageKey}
       accessible
       role="img"
       aria-label={label}
       className={joinClassNames('items-center justify-center overflow-hidden bg-inset', className)}
     >
-      <PhotoImage key={storageKey} storageKey={storageKey} contentFit={contentFit} />
+      {contentFit === 'contain' && (
+        <PhotoImage storageKey={storageKey} blurRadius={BACKDROP_BLUR_RADIUS} />
+      )}
+      <PhotoImage storageKey={storageKey} contentFit={contentFit} />
     </View>
   );
 }
 
-function QueuedImage({ storageKey, contentFit }: PhotoImageProps) {
+function QueuedImage({ storageKey, ...imageProps }: PhotoImageProps) {
   const { photos } = useServices();
   return (
     <Image
       alt=""
       source={{ uri: photos.getPhotoUri(storageKey) }}
       cachePolicy="none"
-      contentFit={contentFit}
+      {...imageProps}
       style={StyleSheet.absoluteFill}
     />
   );
 }
 
-function UploadedImage({ storageKey, contentFit }: PhotoImageProps) {
+function UploadedImage({ storageKey, ...imageProps }: PhotoImageProps) {
   const { apiBaseUrl } = useServices();
   const query = useMediaPathQuery(storageKey);
   const [hasFailed, setHasFailed] = useState(false);
@@ -66,14 +74,18 @@ function UploadedImage({ storageKey, contentFit }: PhotoImageProps) {
 
   return (
     <>
-      {hasFailed && <Icon name="cloud-offline-outline" size={24} color="muted" />}
+      {hasFailed && (
+        <View className="absolute">
+          <Icon name="cloud-offline-outline" size={24} color="muted" />
+        </View>
+      )}
       {path && (
         <Image
           alt=""
           testID="uploaded-image"
           source={{ uri: apiBaseUrl + path, cacheKey: storageKey }}
           cachePolicy="memory-disk"
-          contentFit={contentFit}
+          {...imageProps}
           transition={FADE_DURATION_MS}
           style={StyleSheet.absoluteFill}
           onLoad={() => setHasFailed(false)}
