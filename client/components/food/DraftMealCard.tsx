@@ -1,52 +1,15 @@
-import { View } from 'react-native';
-
 import type { MealResponse } from '@/api/generated';
-import { Badge, Button, Card, IconButton, Text } from '@/components/ui';
-import { useToday } from '@/hooks/useToday';
-import { formatRelativeDate } from '@/utils/dates';
-import { findEntryError } from '@/utils/nutrients';
 
+import { DraftCardFrame } from './DraftCardFrame';
 import { MealSummary } from './MealSummary';
-import { openMealEditor } from './openMealEditor';
-import { useMealActions } from './useMealActions';
+import { PhotoDraftCard } from './photo/PhotoDraftCard';
+import { isPhotoDraft } from './photo/usePhotoEstimate';
 
 export function DraftMealCard({ meal }: { meal: MealResponse }) {
-  const { saveMeal, deleteMeal, showError } = useMealActions();
-  const today = useToday();
-  const canConfirm = meal.entries.length > 0 && !meal.entries.some(findEntryError);
-
+  if (isPhotoDraft(meal)) return <PhotoDraftCard meal={meal} />;
   return (
-    <Card highlighted className="gap-3">
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Text role="heading" variant="heading">
-          Draft · {formatRelativeDate(meal.date, today)}
-        </Text>
-        <Badge tone="warning" label="Not counted yet" />
-      </View>
+    <DraftCardFrame meal={meal}>
       <MealSummary meal={meal} />
-      <View className="flex-row items-center gap-2">
-        <IconButton
-          icon="trash-outline"
-          label="Discard draft"
-          shape="square"
-          onPress={() => void deleteMeal(meal).catch(showError)}
-        />
-        <Button
-          label={canConfirm ? 'Edit' : 'Review'}
-          variant={canConfirm ? 'secondary' : 'primary'}
-          size="medium"
-          className="flex-1"
-          onPress={() => openMealEditor(meal.id)}
-        />
-        {canConfirm && (
-          <Button
-            label="Confirm"
-            size="medium"
-            className="flex-1"
-            onPress={() => void saveMeal(meal).catch(showError)}
-          />
-        )}
-      </View>
-    </Card>
+    </DraftCardFrame>
   );
 }

@@ -2,6 +2,7 @@ import { parseISO } from 'date-fns';
 import { View } from 'react-native';
 
 import type { MealResponse } from '@/api/generated';
+import { Photo } from '@/components/photos/Photo';
 import { Icon, Text, type IconName } from '@/components/ui';
 import type { OutboxItem } from '@/sync/outboxItem';
 import { useOutboxItems } from '@/sync/useOutboxState';
@@ -40,9 +41,17 @@ export function MealSummary({ meal }: { meal: MealResponse }) {
 
   return (
     <View className="flex-row items-center gap-3">
-      <View className="h-11 w-11 items-center justify-center rounded-control bg-inset">
-        <Icon name={METHOD_ICONS[meal.method]} color="muted" />
-      </View>
+      {meal.photo_storage_key ? (
+        <Photo
+          storageKey={meal.photo_storage_key}
+          label="Photo"
+          className="h-11 w-11 rounded-control"
+        />
+      ) : (
+        <View className="h-11 w-11 items-center justify-center rounded-control bg-inset">
+          <Icon name={METHOD_ICONS[meal.method]} color="muted" />
+        </View>
+      )}
       <View className="flex-1">
         <Text variant="bodyStrong" numberOfLines={2}>
           {getMealTitle(meal)}

@@ -9,7 +9,7 @@ import { describeLoggedMeal } from './mealText';
 
 /** Each action confirms with a toast, and rejects only if the phone's storage fails. */
 export function useMealActions() {
-  const { outbox } = useAccount();
+  const { outbox, photoOutbox } = useAccount();
   const { clock, haptics } = useServices();
   const showToast = useToast();
 
@@ -19,6 +19,14 @@ export function useMealActions() {
 
   function showUndoToast(message: string, undo: () => Promise<unknown>) {
     showToast({ message, action: { label: 'Undo', onPress: () => void undo().catch(showError) } });
+  }
+
+  /** A refused photo is never uploaded, so it leaves the queue when its draft is settled. */
+  async function dropRefusedPhoto(meal: MealResponse): Promise<MealResponse> {
+    const photo = photoOutbox.queue.findItem(meal.photo_storage_key ?? '');
+    if (!photo?.refusal) return meal;
+    await photoOutbox.discardPhoto(photo.id);
+    return { ...meal, photo_storage_key: null };
   }
 
   return {
@@ -33,15 +41,16 @@ export function useMealActions() {
 
     /** Saves the changes to `meal`, which confirms it if it is a draft. */
     async saveMeal(meal: MealResponse) {
-      await outbox.saveMeal({ ...meal, status: 'saved' });
+      await outbox.saveMeal({ ...(await dropRefusedPhoto(meal)), status: 'saved' });
       haptics.play('success');
       showToast({ message: describeLoggedMeal(meal) });
     },
 
     async deleteMeal(meal: MealResponse) {
-      await outbox.deleteMeal(meal);
+      const deletedMeal = await dropRefusedPhoto(meal);
+      await outbox.deleteMeal(deletedMeal);
       haptics.play('impact');
-      showUndoToast('Meal deleted', () => outbox.saveMeal(meal));
+      showUndoToast('Meal deleted', () => outbox.saveMeal(deletedMeal));
     },
   };
 }

@@ -2,26 +2,35 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { MealEntry } from '@/api/generated';
-import { Button, Screen, Text } from '@/components/ui';
+import { Button, Screen } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 
 import type { MealItem } from '../editor/mealInput';
 import { Viewfinder } from '../entry/Viewfinder';
+import { ViewfinderFrame } from '../entry/ViewfinderFrame';
 import { BarcodeLookup } from './BarcodeLookup';
 import { DigitsForm } from './DigitsForm';
 
 interface BarcodeEntryProps {
   header: ReactNode;
   date: string;
+  /** A barcode that has already been scanned, or an empty string. */
+  initialDigits: string;
   onSave: (entry: MealEntry) => Promise<void>;
   /** Receives the scanned item if the user wants to add more foods to it. */
   onContinueAsText: (item?: MealItem) => void;
 }
 
-export function BarcodeEntry({ header, date, onSave, onContinueAsText }: BarcodeEntryProps) {
+export function BarcodeEntry({
+  header,
+  date,
+  initialDigits,
+  onSave,
+  onContinueAsText,
+}: BarcodeEntryProps) {
   const { haptics } = useServices();
-  const [step, setStep] = useState<'scan' | 'type' | 'lookup'>('scan');
-  const [digits, setDigits] = useState('');
+  const [step, setStep] = useState<'scan' | 'type' | 'lookup'>(initialDigits ? 'lookup' : 'scan');
+  const [digits, setDigits] = useState(initialDigits);
 
   function scanAgain() {
     setDigits('');
@@ -76,33 +85,10 @@ export function BarcodeEntry({ header, date, onSave, onContinueAsText }: Barcode
         onBarcode={handleBarcode}
         fallback={{ label: 'Type your meal', onPress: () => onContinueAsText() }}
       >
-        <ScanFrame />
+        <ViewfinderFrame hint="Line up the barcode" className="h-36 w-64 justify-center px-5">
+          <View className="h-0.5 rounded-full bg-overlay-accent" />
+        </ViewfinderFrame>
       </Viewfinder>
     </Screen>
-  );
-}
-
-const CORNER_CLASS_NAMES = [
-  'left-0 top-0 rounded-tl-card border-l-4 border-t-4',
-  'right-0 top-0 rounded-tr-card border-r-4 border-t-4',
-  'bottom-0 left-0 rounded-bl-card border-b-4 border-l-4',
-  'bottom-0 right-0 rounded-br-card border-b-4 border-r-4',
-];
-
-function ScanFrame() {
-  return (
-    <View className="grow items-center justify-center gap-5 px-4 py-8">
-      <View className="h-36 w-64 justify-center px-5">
-        {CORNER_CLASS_NAMES.map((className) => (
-          <View key={className} className={`absolute h-9 w-9 border-overlay-text ${className}`} />
-        ))}
-        <View className="h-0.5 rounded-full bg-overlay-accent" />
-      </View>
-      <View className="rounded-full bg-overlay px-4 py-2">
-        <Text variant="captionStrong" color="overlayText" className="text-center">
-          Line up the barcode
-        </Text>
-      </View>
-    </View>
   );
 }

@@ -1,23 +1,15 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import type { MealResponse } from '@/api/generated';
 import { useMeal, useRecentMealsQuery } from '@/api/meals';
-import { UnsavedChangesDialog } from '@/components/settings/UnsavedChangesDialog';
-import {
-  Banner,
-  EmptyState,
-  IconButton,
-  ListSkeleton,
-  Screen,
-  ScreenHeader,
-} from '@/components/ui';
-import { useOutboxItems } from '@/sync/useOutboxState';
-import { formatLongDate } from '@/utils/dates';
+import { EmptyState, ListSkeleton, Screen, ScreenHeader } from '@/components/ui';
 import { goBack } from '@/utils/goBack';
 
-import { useMealActions } from '../useMealActions';
-import { MealEditor } from './MealEditor';
-import { createMealInput, type MealContent, type MealInput } from './mealInput';
+import { MealPhoto } from '../photo/MealPhoto';
+import { PhotoMealForm } from '../photo/PhotoMealForm';
+import { isPhotoDraft } from '../photo/usePhotoEstimate';
+import { EditMealForm } from './EditMealForm';
+import { createMealInput } from './mealInput';
 import { MealTextField } from './MealTextField';
 
 const CLOSE_BUTTON = { type: 'close', onPress: goBack } as const;
@@ -29,7 +21,8 @@ export function EditMealScreen({ mealId }: { mealId: string | undefined }) {
   const [openedMeal, setOpenedMeal] = useState(meal);
   if (meal && !openedMeal) setOpenedMeal(meal);
 
-  if (openedMeal) return <EditMealForm meal={openedMeal} />;
+  if (openedMeal && isPhotoDraft(openedMeal)) return <PhotoMealForm meal={openedMeal} />;
+  if (openedMeal) return <TextMealForm meal={openedMeal} />;
   return (
     <Screen header={<ScreenHeader title="Edit meal" navigation={CLOSE_BUTTON} />}>
       {isFetching ? (
@@ -46,54 +39,19 @@ export function EditMealScreen({ mealId }: { mealId: string | undefined }) {
   );
 }
 
-function EditMealForm({ meal }: { meal: MealResponse }) {
-  const { saveMeal, deleteMeal, showError } = useMealActions();
-  const [changedInput, setChangedInput] = useState<MealInput | null>(null);
+function TextMealForm({ meal }: { meal: MealResponse }) {
   const [initialInput] = useState(() => createMealInput(meal));
-  const [isClosing, setIsClosing] = useState(false);
-  const problem = useOutboxItems().find(({ id }) => id === meal.id)?.problem;
-  const input = changedInput ?? initialInput;
-  const isDraft = meal.status === 'draft';
-
-  // Navigates after the render that lifts the unsaved-changes guard.
-  useEffect(() => {
-    if (isClosing) goBack();
-  }, [isClosing]);
-
-  async function handleSave(content: MealContent) {
-    await saveMeal({ ...meal, ...content, text: content.text ?? meal.text });
-    setIsClosing(true);
-  }
-
-  function handleDelete() {
-    deleteMeal(meal).then(() => setIsClosing(true), showError);
-  }
 
   return (
-    <MealEditor
-      header={
-        <ScreenHeader
-          title={isDraft ? 'Confirm meal' : 'Edit meal'}
-          subtitle={formatLongDate(meal.date)}
-          navigation={CLOSE_BUTTON}
-          actions={
-            <IconButton
-              icon="trash-outline"
-              label="Delete meal"
-              color="danger"
-              onPress={handleDelete}
-            />
-          }
-        />
-      }
-      input={input}
-      onChange={setChangedInput}
-      saveLabel={isDraft ? 'Confirm' : 'Save'}
-      onSave={handleSave}
-    >
-      {problem && <Banner tone="warning" title="Needs attention" message={problem.message} />}
-      <MealTextField input={input} onChange={setChangedInput} />
-      <UnsavedChangesDialog hasUnsavedChanges={changedInput !== null && !isClosing} />
-    </MealEditor>
+    <EditMealForm
+      meal={meal}
+      initialInput={initialInput}
+      renderFields={({ input, onChange }) => (
+        <>
+          {meal.photo_storage_key && <MealPhoto storageKey={meal.photo_storage_key} />}
+          <MealTextField input={input} onChange={onChange} />
+        </>
+      )}
+    />
   );
 }

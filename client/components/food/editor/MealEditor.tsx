@@ -25,6 +25,8 @@ interface MealEditorProps {
   children: ReactNode;
   input: MealInput;
   onChange: (input: MealInput) => void;
+  /** A further button, beside the one for search. */
+  action?: ReactNode;
   saveLabel?: string;
   /** Receives only valid content. A rejection is shown beside the button. */
   onSave: (content: MealContent) => Promise<void>;
@@ -43,6 +45,7 @@ export function MealEditor({
   children,
   input,
   onChange,
+  action,
   saveLabel = 'Save',
   onSave,
 }: MealEditorProps) {
@@ -136,13 +139,16 @@ export function MealEditor({
       {!parse.isCurrent && !parse.isUnavailable && parse.items.length === 0 && (
         <ListSkeleton label="Working out the macros" rowCount={1} />
       )}
-      <Button
-        label="Search for a food"
-        icon="search"
-        variant="ghost"
-        size="medium"
-        onPress={() => setSheet({ isVisible: true })}
-      />
+      <View className="flex-row flex-wrap justify-center">
+        {action}
+        <Button
+          label="Search for a food"
+          icon="search"
+          variant="ghost"
+          size="medium"
+          onPress={() => setSheet({ isVisible: true })}
+        />
+      </View>
       <ItemSheet
         visible={sheet.isVisible}
         item={sheet.item}

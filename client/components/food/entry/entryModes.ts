@@ -1,7 +1,8 @@
 import { usePermission } from '@/hooks/usePermission';
 
-/** Each mode is also the method of the meals that it logs. The camera button opens the first. */
+/** Each mode is also the method of the meals that it logs. */
 export const ENTRY_MODES = [
+  { mode: 'photo', label: 'Photo', needsCamera: true },
   { mode: 'barcode', label: 'Barcode', needsCamera: true },
   { mode: 'voice', label: 'Voice', needsCamera: false },
   { mode: 'text', label: 'Text', needsCamera: false },

@@ -1,0 +1,85 @@
+import { useEffect, useState, type ReactNode } from 'react';
+
+import type { MealResponse } from '@/api/generated';
+import { UnsavedChangesDialog } from '@/components/settings/UnsavedChangesDialog';
+import { Banner, IconButton, ScreenHeader } from '@/components/ui';
+import { useOutboxItems } from '@/sync/useOutboxState';
+import { formatLongDate } from '@/utils/dates';
+import { goBack } from '@/utils/goBack';
+
+import { useMealActions } from '../useMealActions';
+import { MealEditor } from './MealEditor';
+import type { MealContent, MealInput } from './mealInput';
+
+interface FormControls {
+  input: MealInput;
+  onChange: (input: MealInput) => void;
+  /** Calls `navigate` without asking about unsaved changes. */
+  close: (navigate: () => void) => void;
+}
+
+interface EditMealFormProps {
+  meal: MealResponse;
+  /** Shown until the user's first change. */
+  initialInput: MealInput;
+  renderFields: (controls: FormControls) => ReactNode;
+  renderAction?: (input: MealInput) => ReactNode;
+}
+
+export function EditMealForm({
+  meal,
+  initialInput,
+  renderFields,
+  renderAction,
+}: EditMealFormProps) {
+  const { saveMeal, deleteMeal, showError } = useMealActions();
+  const [changedInput, setChangedInput] = useState<MealInput | null>(null);
+  const [closing, setClosing] = useState<{ navigate: () => void } | null>(null);
+  const close = (navigate: () => void) => setClosing({ navigate });
+  const problem = useOutboxItems().find(({ id }) => id === meal.id)?.problem;
+  const input = changedInput ?? initialInput;
+  const isDraft = meal.status === 'draft';
+
+  // Navigates after the render that lifts the unsaved-changes guard.
+  useEffect(() => {
+    closing?.navigate();
+  }, [closing]);
+
+  async function handleSave(content: MealContent) {
+    await saveMeal({ ...meal, ...content, text: content.text ?? meal.text });
+    close(goBack);
+  }
+
+  function handleDelete() {
+    deleteMeal(meal).then(() => close(goBack), showError);
+  }
+
+  return (
+    <MealEditor
+      header={
+        <ScreenHeader
+          title={isDraft ? 'Confirm meal' : 'Edit meal'}
+          subtitle={formatLongDate(meal.date)}
+          navigation={{ type: 'close', onPress: goBack }}
+          actions={
+            <IconButton
+              icon="trash-outline"
+              label="Delete meal"
+              color="danger"
+              onPress={handleDelete}
+            />
+          }
+        />
+      }
+      input={input}
+      onChange={setChangedInput}
+      saveLabel={isDraft ? 'Confirm' : 'Save'}
+      action={renderAction?.(input)}
+      onSave={handleSave}
+    >
+      {problem && <Banner tone="warning" title="Needs attention" message={problem.message} />}
+      {renderFields({ input, onChange: setChangedInput, close })}
+      <UnsavedChangesDialog hasUnsavedChanges={changedInput !== null && !closing} />
+    </MealEditor>
+  );
+}
