@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 
+import { HealthRow } from '@/components/health/HealthRow';
 import { useRequestQueues } from '@/components/sync/RequestQueues';
 import { ListGroup, ListRow } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -20,6 +21,7 @@ export function DataGroup() {
 
   return (
     <ListGroup title="Your data">
+      <HealthRow />
       <ListRow
         icon="sync-outline"
         title="Sync"

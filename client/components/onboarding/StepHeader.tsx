@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { SignOutDialog } from '@/components/settings/SignOutDialog';
+import { SignOutDialog } from '@/components/account/SignOutDialog';
 import { Button, IconButton, Logo, ProgressBar, Text } from '@/components/ui';
 
 interface StepHeaderProps {
