@@ -139,6 +139,8 @@ def test_responses_do_not_depend_on_account_existence(client, mailer, create_use
         wrong_code = create_wrong_code(mailer.latest_codes[email])
         responses += [submit_code(client, wrong_code, email) for _ in range(5)]
         responses.append(request_code(client, email))
+        for response in responses:
+            del response.headers["X-Request-Id"]
         return [(response.status_code, response.headers, response.text) for response in responses]
 
     assert collect_responses("known@example.com") == collect_responses("unknown@example.com")

@@ -1,0 +1,140 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { createUser } from '@/test/factories';
+import { FakeLockScreen } from '@/test/FakeLockScreen';
+import { FakePhotos, PICTURE } from '@/test/FakePhotos';
+import { FakeSocketServer } from '@/test/FakeSocketServer';
+import { setUpOutbox } from '@/test/outboxSetup';
+import { requireAccount, startServices } from '@/test/signedInServices';
+
+const DELETED = { code: 'account_deleted' };
+const NOTHING_STORED = { keys: [], credentials: null, device: null, photoCount: 0 };
+
+/** An account with a cache, an unsent set and an unsent photo. */
+async function setUp() {
+  const photos = new FakePhotos();
+  const lockScreen = new FakeLockScreen();
+  const sockets = new FakeSocketServer();
+  const context = await setUpOutbox({
+    adapters: { photos, lockScreen, socketTransport: sockets.transport },
+  });
+  const { account, services, set } = context;
+  await account.outbox.saveSet(set);
+  await account.photoOutbox.addPhoto(PICTURE, { purpose: 'progress', date: '2027-01-13' });
+
+  async function readDevice() {
+    return {
+      keys: await services.storage.getAllKeys(),
+      credentials: await services.secureStore.getItem('credentials'),
+      device: await services.secureStore.getItem(`device.${account.user.id}`),
+      photoCount: photos.files.size,
+    };
+  }
+  const waitForErasure = () =>
+    waitFor(async () => expect(await readDevice()).toEqual(NOTHING_STORED));
+  return { ...context, auth: services.auth, lockScreen, sockets, readDevice, waitForErasure };
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('deletion erases the token, the cache and everything unsent', async () => {
+  const { account, auth, server, readDevice } = await setUp();
+  server.on('DELETE /me', () => null);
+
+  await auth.deleteAccount(account);
+
+  expect(await readDevice()).toEqual(NOTHING_STORED);
+  expect(auth.getState()).toMatchObject({ status: 'signedOut', isAccountDeleted: true });
+});
+
+test('deletion removes notifications, lock-screen presses and the export', async () => {
+  const { account, auth, server, services, lockScreen } = await setUp();
+  const cancelAll = jest.spyOn(services.notifications, 'cancelAll');
+  lockScreen.actions = [{ id: 'press', timeMs: 0, payload: `{"accountId":"${account.user.id}"}` }];
+  server.on('DELETE /me', () => null);
+
+  await auth.deleteAccount(account);
+
+  expect(cancelAll).toHaveBeenCalled();
+  expect(lockScreen.actions).toEqual([]);
+  expect(services.fileSharing.deleteDownload).toHaveBeenCalled();
+});
+
+test('deletion keeps the unsent items of another account', async () => {
+  const { account, auth, server, services, set } = await setUp();
+  server.on('DELETE /me', () => null);
+  await auth.signIn({ token: 'other-token', user: createUser() });
+
+  await auth.deleteAccount(requireAccount(services));
+  await auth.signIn({ token: 'second-token', user: createUser(account.user) });
+
+  expect(requireAccount(services).outbox.getState().items).toMatchObject([{ id: set.id }]);
+});
+
+test('a deletion whose response is lost erases the device', async () => {
+  const { account, auth, server, readDevice } = await setUp();
+  server.refuse('GET /me', 401, DELETED);
+
+  await auth.deleteAccount(account);
+
+  expect(await readDevice()).toEqual(NOTHING_STORED);
+});
+
+test('a deletion that does not reach the server erases nothing', async () => {
+  const { account, auth, readDevice } = await setUp();
+  const expected = await readDevice();
+
+  await expect(auth.deleteAccount(account)).rejects.toMatchObject({ isNetworkError: true });
+
+  expect(await readDevice()).toEqual(expected);
+});
+
+test('an expired token is not taken for a deletion', async () => {
+  const { account, auth, server, readDevice } = await setUp();
+  server.refuse('DELETE /me', 401);
+  server.refuse('GET /me', 401);
+
+  await expect(auth.deleteAccount(account)).rejects.toMatchObject({ status: 401 });
+
+  expect((await readDevice()).photoCount).toBe(1);
+});
+
+test('any later request that reports the deletion erases the device', async () => {
+  const { outbox, server, waitForErasure } = await setUp();
+  server.refuse('POST /sync', 401, DELETED);
+
+  await outbox.flush();
+
+  await waitForErasure();
+});
+
+test('a socket that reports the deletion erases the device', async () => {
+  const { account, sockets, waitForErasure } = await setUp();
+  account.liveUpdates.start();
+
+  sockets.getLastConnection().onClose(4410);
+
+  await waitForErasure();
+});
+
+test('a sign-out that reports the deletion erases the unsent items', async () => {
+  const { auth, server, waitForErasure } = await setUp();
+  server.refuse('DELETE /auth/token', 401, DELETED);
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+
+  await auth.signOut();
+
+  await waitForErasure();
+});
+
+test('an interrupted erasure finishes at the next launch', async () => {
+  const { account, auth, server, services, readDevice } = await setUp();
+  const { photos, secureStore, storage } = services;
+  server.on('DELETE /me', () => null);
+  jest.spyOn(photos, 'deletePhoto').mockRejectedValueOnce(new Error('Interrupted'));
+  await expect(auth.deleteAccount(account)).rejects.toThrow('Interrupted');
+
+  await startServices({ photos, secureStore, storage });
+
+  expect(await readDevice()).toEqual(NOTHING_STORED);
+});
