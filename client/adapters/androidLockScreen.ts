@@ -2,6 +2,7 @@ import { createURL } from 'expo-linking';
 import { AppRegistry } from 'react-native';
 
 import { THEME_COLORS } from '@/constants/colors';
+import { reportError } from '@/crashReports/reportError';
 import { BUTTON_LABELS, type LockScreenButton } from '@/lockScreen/buttons';
 import { ANDROID_TASK_NAME, getAndroidModule } from '@/modules/lock-screen';
 
@@ -54,7 +55,7 @@ export function createAndroidLockScreen(): LockScreen {
       AppRegistry.registerHeadlessTask(
         ANDROID_TASK_NAME,
         () => () =>
-          task().catch((error) => console.warn(`The task "${ANDROID_TASK_NAME}" failed`, error)),
+          task().catch((error) => reportError(`The task ${ANDROID_TASK_NAME} failed`, error)),
       );
     },
   };

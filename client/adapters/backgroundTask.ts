@@ -1,6 +1,8 @@
 import * as ExpoBackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
 
+import { reportError } from '@/crashReports/reportError';
+
 export interface BackgroundTask {
   /**
    * Has the system run `task` periodically while the app is in the background or closed. Call it
@@ -20,12 +22,12 @@ export const nativeBackgroundTask: BackgroundTask = {
         await task();
         return ExpoBackgroundTask.BackgroundTaskResult.Success;
       } catch (error) {
-        console.warn(`The task "${TASK_NAME}" failed`, error);
+        reportError(`The task ${TASK_NAME} failed`, error);
         return ExpoBackgroundTask.BackgroundTaskResult.Failed;
       }
     });
     ExpoBackgroundTask.registerTaskAsync(TASK_NAME, {
       minimumInterval: MINIMUM_INTERVAL_MINUTES,
-    }).catch((error) => console.warn(`Registering the task "${TASK_NAME}" failed`, error));
+    }).catch((error) => reportError(`Registering the task ${TASK_NAME} failed`, error));
   },
 };

@@ -1,5 +1,7 @@
 import * as ExpoHaptics from 'expo-haptics';
 
+import { reportError } from '@/crashReports/reportError';
+
 export type HapticEffect = 'selection' | 'impact' | 'success' | 'warning';
 
 export interface Haptics {
@@ -15,6 +17,6 @@ const EFFECTS: Record<HapticEffect, () => Promise<void>> = {
 
 export const nativeHaptics: Haptics = {
   play(effect) {
-    EFFECTS[effect]().catch((error) => console.warn(`Haptic effect "${effect}" failed`, error));
+    EFFECTS[effect]().catch((error) => reportError(`The ${effect} haptic effect failed`, error));
   },
 };

@@ -1,6 +1,7 @@
 import * as ExpoNotifications from 'expo-notifications';
 import { AppState } from 'react-native';
 
+import { reportError } from '@/crashReports/reportError';
 import { alertSchema, type SetAlert } from '@/lockScreen/alert';
 import { BUTTON_LABELS } from '@/lockScreen/buttons';
 import { getIosModule, IOS_ALERT_ID } from '@/modules/lock-screen';
@@ -81,7 +82,7 @@ export function createIosLockScreen(storage: KeyValueStorage, clock: Clock): Loc
   // The lock screen omits a notification that arrived while the app was open, so post it again.
   AppState.addEventListener('change', (state) => {
     if (state !== 'background') return;
-    alertTasks.run(postPrompt).catch((error) => console.warn('Posting the prompt failed', error));
+    alertTasks.run(postPrompt).catch((error) => reportError('Posting the prompt failed', error));
   });
 
   return {
@@ -93,7 +94,7 @@ export function createIosLockScreen(storage: KeyValueStorage, clock: Clock): Loc
 
     register(task) {
       nativeModule.addListener('onAction', () => {
-        task().catch((error) => console.warn('Handling a lock-screen action failed', error));
+        task().catch((error) => reportError('Handling a lock-screen action failed', error));
       });
     },
   };

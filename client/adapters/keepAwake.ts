@@ -1,5 +1,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
+import { reportError } from '@/crashReports/reportError';
+
 /** Prevents the screen from sleeping while active. */
 export interface KeepAwake {
   activate(): void;
@@ -8,9 +10,9 @@ export interface KeepAwake {
 
 export const nativeKeepAwake: KeepAwake = {
   activate() {
-    activateKeepAwakeAsync().catch((error) => console.warn('Keep-awake activation failed', error));
+    activateKeepAwakeAsync().catch((error) => reportError('Keep-awake activation failed', error));
   },
   deactivate() {
-    deactivateKeepAwake().catch((error) => console.warn('Keep-awake deactivation failed', error));
+    deactivateKeepAwake().catch((error) => reportError('Keep-awake deactivation failed', error));
   },
 };

@@ -2,6 +2,8 @@ import { Camera as ExpoCamera, CameraView, type BarcodeType } from 'expo-camera'
 import { useImperativeHandle, useRef } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 
+import { reportError } from '@/crashReports/reportError';
+
 import type { Camera, CameraPreviewProps } from './camera';
 
 const BARCODE_TYPES: BarcodeType[] = ['ean13', 'ean8', 'upc_a', 'upc_e'];
@@ -35,7 +37,7 @@ function NativeCameraPreview({
       onBarcodeScanned={onBarcode && (({ data }) => onBarcode(data))}
       onCameraReady={onReady}
       onMountError={({ message }) => {
-        console.warn(`Starting the camera failed: ${message}`);
+        reportError('Starting the camera failed', new Error(message));
         onError();
       }}
     />

@@ -1,6 +1,7 @@
 import * as ExpoSpeech from 'expo-speech';
 import { Platform } from 'react-native';
 
+import { reportError } from '@/crashReports/reportError';
 import { getAndroidModule } from '@/modules/lock-screen';
 
 /** 1 is the engine's normal value for both. */
@@ -49,7 +50,7 @@ export function createNativeSpeech(): Speech {
       // An engine that has shut down never starts or calls back, so ducking waits for the start.
       function duckAudio() {
         if (isFinished) return;
-        audioFocus?.duckAudio().catch((error) => console.warn('Ducking audio failed', error));
+        audioFocus?.duckAudio().catch((error) => reportError('Ducking audio failed', error));
       }
 
       try {

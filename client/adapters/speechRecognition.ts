@@ -5,6 +5,8 @@ import {
 } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 
+import { reportError } from '@/crashReports/reportError';
+
 import type { PermissionSource, PermissionState } from './permission';
 
 export type RecognitionFailure = 'noSpeech' | 'network' | 'unavailable';
@@ -47,7 +49,7 @@ function deactivateAudioSession(): void {
       notifyOthersOnDeactivation: true,
     });
   } catch (error) {
-    console.warn('Deactivating the audio session failed', error);
+    reportError('Deactivating the audio session failed', error);
   }
 }
 

@@ -2,6 +2,7 @@ import { keepPreviousData, queryOptions, useQuery } from '@tanstack/react-query'
 
 import type { Account } from '@/auth/account';
 import { useAccount } from '@/context/AccountContext';
+import { reportError } from '@/crashReports/reportError';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
 import { isRefusal } from './errors';
@@ -24,7 +25,7 @@ function getParseQueryOptions({ apiClient }: Account, text: string) {
         return (await parseMeal({ client: apiClient, body: { text }, timeout: TIMEOUT_MS })).data
           .items;
       } catch (error) {
-        if (isRefusal(error)) console.warn(`parseMeal was refused with ${error.status}`, error);
+        if (isRefusal(error)) reportError('parseMeal was refused', error);
         return null;
       }
     },

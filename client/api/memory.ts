@@ -2,6 +2,7 @@ import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 
 import type { Account } from '@/auth/account';
 import { useAccount } from '@/context/AccountContext';
+import { reportError } from '@/crashReports/reportError';
 
 import {
   checkInjury,
@@ -36,7 +37,7 @@ async function applyChange(account: Account, { item }: MemoryChangeResponse, ite
   });
   // The write has succeeded, so a failed refetch must not fail the mutation.
   await refetchAfterPlanChange(account).catch((error) =>
-    console.warn('Refetching the plan after a memory change failed', error),
+    reportError('Refetching the plan after a memory change failed', error),
   );
 }
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { KeyValueStorage } from '@/adapters/storage';
+import { reportError } from '@/crashReports/reportError';
 import { createStoredValue, type StoredValue } from '@/storage/storedValue';
 import { Store } from '@/utils/Store';
 import { TaskQueue } from '@/utils/TaskQueue';
@@ -31,7 +32,7 @@ export class MessageDraft extends Store<string> {
     this.setState(text);
     this.tasks
       .run(() => this.storedText.write(text))
-      .catch((error) => console.warn('Storing the message draft failed', error));
+      .catch((error) => reportError('Storing the message draft failed', error));
   }
 
   appendText(text: string): void {

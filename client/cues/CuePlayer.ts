@@ -2,6 +2,7 @@ import type { Adapters } from '@/adapters/types';
 import type { ProfileResponse } from '@/api/generated';
 import { queryKeys } from '@/api/queryKeys';
 import type { Account } from '@/auth/account';
+import { reportError } from '@/crashReports/reportError';
 import { getLoggedSets } from '@/session/sessionSets';
 import type { ActiveSession } from '@/session/types';
 
@@ -105,6 +106,6 @@ export class CuePlayer {
     if (!profile || !(voiceSetting.getState() ?? profile.has_voice_cues)) return;
     this.lastSpeech = speech
       .speak(buildText(profile), PHRASES[profile.coach_persona].voice)
-      .catch((error) => console.warn('Speaking a cue failed', error));
+      .catch((error) => reportError('Speaking a cue failed', error));
   }
 }

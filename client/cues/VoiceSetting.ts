@@ -5,6 +5,7 @@ import { ApiError } from '@/api/errors';
 import { updateProfile } from '@/api/generated';
 import { queryKeys } from '@/api/queryKeys';
 import type { Account } from '@/auth/account';
+import { reportError } from '@/crashReports/reportError';
 import { createStoredValue, type StoredValue } from '@/storage/storedValue';
 import { Store } from '@/utils/Store';
 import { TaskQueue } from '@/utils/TaskQueue';
@@ -63,7 +64,7 @@ export class VoiceSetting extends Store<boolean | null> {
       });
     } catch (error) {
       const isOffline = error instanceof ApiError && error.isNetworkError;
-      if (!isOffline) console.warn('Sending has_voice_cues failed', error);
+      if (!isOffline) reportError('Sending has_voice_cues failed', error);
     }
   }
 

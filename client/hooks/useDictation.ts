@@ -4,6 +4,7 @@ import type { Recognition, RecognitionFailure } from '@/adapters/speechRecogniti
 import { joinText } from '@/coach/MessageDraft';
 import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
+import { reportError } from '@/crashReports/reportError';
 
 import { usePermission } from './usePermission';
 
@@ -55,7 +56,7 @@ export function useDictation({ isEnabled, text, onTextChange }: DictationOptions
       if ((await permission.request()) === 'granted') startRecognition();
       else showToast({ type: 'error', message: DENIED_MESSAGE });
     } catch (error) {
-      console.warn('Starting dictation failed', error);
+      reportError('Starting dictation failed', error);
       showToast({ type: 'error', message: FAILURE_MESSAGES.unavailable });
     }
     isStartingRef.current = false;

@@ -4,6 +4,7 @@ import type { Adapters } from '@/adapters/types';
 import type { ProfileResponse } from '@/api/generated';
 import { queryKeys } from '@/api/queryKeys';
 import type { Account } from '@/auth/account';
+import { reportError } from '@/crashReports/reportError';
 import { getRemainingSeconds } from '@/session/rest';
 import { createStoredValue, type StoredValue } from '@/storage/storedValue';
 import { TaskQueue } from '@/utils/TaskQueue';
@@ -137,6 +138,6 @@ export class LockScreenController {
   }
 
   private runTask(description: string, task: () => Promise<void>): Promise<void> {
-    return this.tasks.run(task).catch((error) => console.warn(`${description} failed`, error));
+    return this.tasks.run(task).catch((error) => reportError(`${description} failed`, error));
   }
 }

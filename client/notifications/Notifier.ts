@@ -8,6 +8,7 @@ import { queryKeys } from '@/api/queryKeys';
 import { getMergedWeighIns } from '@/api/weighIns';
 import type { Account } from '@/auth/account';
 import { listUnreadMessages } from '@/coach/thread';
+import { reportError } from '@/crashReports/reportError';
 import { createStoredValue, type StoredValue } from '@/storage/storedValue';
 import { TaskQueue } from '@/utils/TaskQueue';
 
@@ -43,7 +44,7 @@ export class Notifier {
     const { outbox, queryClient } = this.dependencies;
     const updateReminder = () => {
       this.updateStreakReminder().catch((error) =>
-        console.warn('Updating the streak reminder failed', error),
+        reportError('Updating the streak reminder failed', error),
       );
     };
     this.unsubscribers = [
@@ -60,7 +61,7 @@ export class Notifier {
     this.unsubscribers.forEach((unsubscribe) => unsubscribe());
     return this.tasks
       .run(() => this.dependencies.notifications.cancelAll())
-      .catch((error) => console.warn('Cancelling the notifications failed', error));
+      .catch((error) => reportError('Cancelling the notifications failed', error));
   }
 
   /** Raises a notification for each unread proactive message of `page` that has had none. */

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import type { KeyValueStorage } from '@/adapters/storage';
+import { reportError } from '@/crashReports/reportError';
 import { createScopedStorage } from '@/storage/scopedStorage';
 import { createStoredValue, type StoredValue } from '@/storage/storedValue';
 import { createId } from '@/utils/createId';
@@ -52,7 +53,7 @@ export class QueueStorage<Item extends QueueItem> {
       await this.corruptStorage.setItem(`${key}.${createId()}`, text ?? '');
       await this.itemStorage.removeItem(key);
     } catch (error) {
-      console.warn(`Setting the corrupt queue item "${key}" aside failed`, error);
+      reportError(`Setting the corrupt queue item "${key}" aside failed`, error);
     }
     return null;
   }

@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import { ApiError } from '@/api/errors';
+import { reportError } from '@/crashReports/reportError';
 import { getBackoffDelayMs } from '@/utils/backoff';
 import { Store } from '@/utils/Store';
 
@@ -74,7 +75,7 @@ export abstract class RetryingSender extends Store<SenderState> {
       this.failureCount = 0;
     } catch (error) {
       if (this.isClosed) return;
-      if (!(error instanceof ApiError)) console.warn('Sending queued items failed', error);
+      if (!(error instanceof ApiError)) reportError('Sending queued items failed', error);
       this.failureCount += 1;
       const delayMs = getRetryDelayMs(this.failureCount, error);
       this.retryTimer = setTimeout(() => void this.flush(), delayMs);

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useCoachMessagesQuery } from '@/api/coach';
 import { Button, IconButton, Text } from '@/components/ui';
 import { useAccount } from '@/context/AccountContext';
+import { reportError } from '@/crashReports/reportError';
 import { usePermission } from '@/hooks/usePermission';
 
 const STORAGE_KEY = 'notification-offer-dismissed';
@@ -31,7 +32,7 @@ export function NotificationOffer() {
 
   function acceptOffer() {
     dismiss();
-    permission.request().catch((error) => console.warn('Requesting notifications failed', error));
+    permission.request().catch((error) => reportError('Requesting notifications failed', error));
   }
 
   return (

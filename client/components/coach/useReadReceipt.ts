@@ -4,6 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useMarkReadMutation } from '@/api/coach';
 import type { MessagePageResponse } from '@/api/generated';
 import { useAccount } from '@/context/AccountContext';
+import { reportError } from '@/crashReports/reportError';
 
 /** While the thread `isVisible`, marks the messages of `firstPage` read and announces the newest. */
 export function useReadReceipt(firstPage: MessagePageResponse | undefined, isVisible: boolean) {
@@ -22,6 +23,6 @@ export function useReadReceipt(firstPage: MessagePageResponse | undefined, isVis
     }
     notifier
       .dismissMessageNotifications()
-      .catch((error) => console.warn('Dismissing the notifications failed', error));
+      .catch((error) => reportError('Dismissing the notifications failed', error));
   }, [isVisible, markRead, notifier, unreadMessage]);
 }

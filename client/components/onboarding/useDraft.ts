@@ -3,6 +3,7 @@ import { useCallback, useMemo } from 'react';
 import * as z from 'zod';
 
 import { useAccount } from '@/context/AccountContext';
+import { reportError } from '@/crashReports/reportError';
 import { createStoredValue } from '@/storage/storedValue';
 
 import { answersSchema } from './answers';
@@ -30,7 +31,7 @@ export function useDraft() {
   const saveDraft = useCallback(
     (draft: Draft | null) => {
       const write = draft ? storedDraft.write(draft) : storedDraft.remove();
-      write.catch((error) => console.warn('Saving the onboarding draft failed', error));
+      write.catch((error) => reportError('Saving the onboarding draft failed', error));
     },
     [storedDraft],
   );

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { KeyValueStorage } from '@/adapters/storage';
 import { useAccount } from '@/context/AccountContext';
+import { reportError } from '@/crashReports/reportError';
 import { usePermission } from '@/hooks/usePermission';
 import { useSessionValue } from '@/session/hooks';
 import { createStoredValue } from '@/storage/storedValue';
@@ -28,7 +29,7 @@ export function RestPermissionRequest() {
   useEffect(() => {
     if (!isResting || state !== 'undetermined') return;
     requestOnce(storage, request).catch((error) =>
-      console.warn('Requesting the notification permission failed', error),
+      reportError('Requesting the notification permission failed', error),
     );
   }, [isResting, request, state, storage]);
 

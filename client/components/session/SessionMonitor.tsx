@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, AppState } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
+import { reportError } from '@/crashReports/reportError';
 import { useSessionStore, useSessionValue } from '@/session/hooks';
 
 const REST_POLL_INTERVAL_MS = 200;
@@ -35,7 +36,7 @@ export function SessionMonitor() {
     function closeAbandonedSession() {
       store
         .closeAbandonedSession()
-        .catch((error) => console.warn('Closing the abandoned session failed', error));
+        .catch((error) => reportError('Closing the abandoned session failed', error));
     }
     closeAbandonedSession();
     const intervalId = setInterval(closeAbandonedSession, ABANDONMENT_POLL_INTERVAL_MS);

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 
 import { useAccount } from '@/context/AccountContext';
+import { reportError } from '@/crashReports/reportError';
 import { createStoredValue } from '@/storage/storedValue';
 
 import { EMPTY_INPUT, mealInputSchema, type MealInput } from '../editor/mealInput';
@@ -27,7 +28,7 @@ export function useStoredMealInput() {
 
   function setInput(input: MealInput) {
     setChangedInput(input);
-    storedInput.write(input).catch((error) => console.warn('Storing the meal input failed', error));
+    storedInput.write(input).catch((error) => reportError('Storing the meal input failed', error));
   }
 
   return { input: isPending ? null : (changedInput ?? initialInput ?? EMPTY_INPUT), setInput };
