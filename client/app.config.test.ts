@@ -29,3 +29,18 @@ test('an unknown APP_VARIANT is refused', () => {
 
   expect(createConfig).toThrow('APP_VARIANT');
 });
+
+test.each([
+  [undefined, false],
+  ['./service-file', true],
+])('with service files at %s, Crashlytics is configured: %s', (filePath, expected) => {
+  setEnvironment({ GOOGLE_SERVICES_JSON: filePath, GOOGLE_SERVICES_PLIST: filePath });
+
+  expect(createConfig().plugins?.includes('@react-native-firebase/crashlytics')).toBe(expected);
+});
+
+test('one service file without the other is refused', () => {
+  setEnvironment({ GOOGLE_SERVICES_JSON: './service-file', GOOGLE_SERVICES_PLIST: undefined });
+
+  expect(createConfig).toThrow('GOOGLE_SERVICES_PLIST');
+});
