@@ -7,6 +7,7 @@ function getPlaybackSeconds(page: Page): Promise<number> {
 }
 
 test('a demonstration plays after an offline launch', async ({ app, device, page, user }) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
   await device.launchAppAs(user, '/exercises');
   await app.getField('Search exercises').waitFor();
   await device.setOffline(true);

@@ -33,11 +33,10 @@ test('exercise-sheet', async ({ app, capture, device, server }) => {
 });
 
 test('exercise-sheet-new', async ({ app, capture, device, page, user }) => {
-  await page.emulateMedia({ reducedMotion: 'reduce' });
   await device.launchAppAs(user, '/exercises');
   await app.getField('Search exercises').fill('push-up');
   await app.getButton(/^Push-up/).click();
-  await capture('exercise-sheet-reduced-motion', app.getText(/^Log a set/));
+  await capture('exercise-sheet-new', app.getText(/^Log a set/));
   await app.getButton('Close').click();
 
   await device.stallRequests('/progress/**');
@@ -46,4 +45,23 @@ test('exercise-sheet-new', async ({ app, capture, device, page, user }) => {
   await capture('exercise-sheet-loading', page.getByLabel('Loading your history'), {
     scroll: true,
   });
+});
+
+test('exercise-sheet-playing', async ({ app, capture, device, page, user }) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await device.launchAppAs(user);
+  await app.getButton(/^Back squat/).click();
+  await capture('exercise-sheet-playing', app.getButton('Pause demonstration'));
+});
+
+test('exercise-sheet-over-swap', async ({ app, capture, device, user }) => {
+  await device.launchAppAs(user);
+  await app.getButton(/^Bench press/).click();
+  await app.getButton('Swap').click();
+  await capture('exercise-picker', app.swap.getButton(/^Watch /).first());
+
+  await app.swap.getText('Best').click();
+  await capture('exercise-proposal', app.swap.approveButton);
+  await app.swap.getButton(/^Bench press →/).click();
+  await capture('exercise-sheet-over-swap', app.getText(/^Log a set/));
 });

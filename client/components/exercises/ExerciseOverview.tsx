@@ -5,8 +5,8 @@ import { Text, type TextProps } from '@/components/ui';
 import { MUSCLE_LABELS } from '@/constants/labels';
 
 import { DemoPlayer } from './DemoPlayer';
-import { formatEquipment } from './formatEquipment';
 import { getDemoAssets } from './getDemoAssets';
+import { listEquipmentLabels } from './listEquipmentLabels';
 
 /** Above this scale, a muscle's name no longer fits beside the loop. */
 const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.15;
@@ -25,11 +25,9 @@ export function ExerciseOverview({ exercise }: { exercise: ExerciseResponse }) {
         </View>
       )}
       <View className="shrink gap-3">
-        <Attribute label="Works" value={MUSCLE_LABELS[exercise.primary_muscle]} color="accent" />
-        {secondaryMuscles.length > 0 && (
-          <Attribute label="Also works" value={secondaryMuscles.join(', ')} />
-        )}
-        <Attribute label="Equipment" value={formatEquipment(exercise)} />
+        <Attribute label="Works" values={[MUSCLE_LABELS[exercise.primary_muscle]]} color="accent" />
+        {secondaryMuscles.length > 0 && <Attribute label="Also works" values={secondaryMuscles} />}
+        <Attribute label="Equipment" values={listEquipmentLabels(exercise)} />
       </View>
     </View>
   );
@@ -37,18 +35,18 @@ export function ExerciseOverview({ exercise }: { exercise: ExerciseResponse }) {
 
 interface AttributeProps {
   label: string;
-  value: string;
+  values: string[];
   color?: TextProps['color'];
 }
 
-function Attribute({ label, value, color }: AttributeProps) {
+function Attribute({ label, values, color }: AttributeProps) {
   return (
     <View accessible>
       <Text variant="label" color="muted">
         {label}
       </Text>
       <Text variant="bodyStrong" color={color}>
-        {value}
+        {values.join('\n')}
       </Text>
     </View>
   );

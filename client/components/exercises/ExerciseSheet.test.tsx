@@ -7,7 +7,7 @@ import { createSignedInServices } from '@/test/signedInServices';
 import { ExerciseOptionCard } from './ExerciseOptionCard';
 import { ExerciseSheet } from './ExerciseSheet';
 
-const EXERCISE = createExercise();
+const EXERCISE = createExercise({ demo_asset_key: 'back_squat' });
 
 /** The server is unreachable, so the sheet has only the cache. */
 async function renderSheet(

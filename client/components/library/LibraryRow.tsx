@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { ExerciseResponse } from '@/api/generated';
 import { ExerciseButton } from '@/components/exercises/ExerciseButton';
 import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
-import { formatEquipment } from '@/components/exercises/formatEquipment';
+import { listEquipmentLabels } from '@/components/exercises/listEquipmentLabels';
 import { Card, Icon, Text } from '@/components/ui';
 import { MUSCLE_LABELS } from '@/constants/labels';
 
@@ -13,13 +13,13 @@ export const LibraryRow = memo(function LibraryRow({ exercise }: { exercise: Exe
     <Card padded={false}>
       <ExerciseButton exercise={exercise} className="flex-row items-center gap-3 p-2 pr-3">
         <ExerciseThumbnail exercise={exercise} size={64} />
-        <View className="flex-1 gap-0.5">
+        <View className="flex-1">
           <Text variant="bodyStrong">{exercise.name}</Text>
+          <Text variant="captionStrong" color="accent">
+            {MUSCLE_LABELS[exercise.primary_muscle]}
+          </Text>
           <Text variant="caption" color="muted">
-            <Text variant="captionStrong" color="accent">
-              {MUSCLE_LABELS[exercise.primary_muscle]}
-            </Text>
-            {` · ${formatEquipment(exercise)}`}
+            {listEquipmentLabels(exercise).join(', ')}
           </Text>
         </View>
         <Icon name="chevron-forward" size={18} color="muted" />

@@ -29,27 +29,6 @@ export function LibraryScreen() {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
-  function renderEmptyState() {
-    const queryOnlyFilter = { ...EMPTY_FILTER, query: filter.query };
-    const hiddenCount = filterExercises(exercises, queryOnlyFilter, equipment).length;
-
-    return hiddenCount > 0 ? (
-      <EmptyState
-        icon="options-outline"
-        title="None with these filters"
-        message={`Without them you’d see ${formatCount(hiddenCount, 'exercise')}.`}
-        action={{ label: 'Clear filters', onPress: () => changeFilter(queryOnlyFilter) }}
-      />
-    ) : (
-      <EmptyState
-        icon="search"
-        title="No match"
-        message="Check the spelling, or try a single word, like “squat”."
-        action={{ label: 'Clear search', onPress: () => changeFilter({ ...filter, query: '' }) }}
-      />
-    );
-  }
-
   return (
     <Screen
       scroll={false}
@@ -69,7 +48,9 @@ export function LibraryScreen() {
         data={matches}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <LibraryRow exercise={item} />}
-        ListEmptyComponent={matches.length === 0 ? renderEmptyState() : null}
+        ListEmptyComponent={
+          <NoMatches exercises={exercises} filter={filter} onChange={changeFilter} />
+        }
         windowSize={7}
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
@@ -82,5 +63,32 @@ export function LibraryScreen() {
         }}
       />
     </Screen>
+  );
+}
+
+interface NoMatchesProps {
+  exercises: ExerciseResponse[];
+  filter: LibraryFilter;
+  onChange: (filter: LibraryFilter) => void;
+}
+
+function NoMatches({ exercises, filter, onChange }: NoMatchesProps) {
+  const queryOnlyFilter = { ...EMPTY_FILTER, query: filter.query };
+  const hiddenCount = filterExercises(exercises, queryOnlyFilter, []).length;
+
+  return hiddenCount > 0 ? (
+    <EmptyState
+      icon="options-outline"
+      title="None with these filters"
+      message={`Without them you’d see ${formatCount(hiddenCount, 'exercise')}.`}
+      action={{ label: 'Clear filters', onPress: () => onChange(queryOnlyFilter) }}
+    />
+  ) : (
+    <EmptyState
+      icon="search"
+      title="No match"
+      message="Check the spelling, or try a single word, like “squat”."
+      action={{ label: 'Clear search', onPress: () => onChange({ ...filter, query: '' }) }}
+    />
   );
 }
