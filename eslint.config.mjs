@@ -62,6 +62,8 @@ export default defineConfig(
           ],
         },
       ],
+      // `reportError` logs an error and sends it to Crashlytics.
+      'no-console': 'error',
       'no-restricted-globals': ['error', '__DEV__'],
       'no-restricted-syntax': ['error', HEX_COLOR, DARK_VARIANT, SYSTEM_TIME],
     },
@@ -70,4 +72,5 @@ export default defineConfig(
     files: ['client/constants/colors.ts', 'client/adapters/clock.ts', 'client/app.config.ts'],
     rules: { 'no-restricted-syntax': 'off' },
   },
+  { files: ['client/crashReports/reportError.ts'], rules: { 'no-console': 'off' } },
 );

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { entitlementStatusSchema } from '@/adapters/entitlements';
 import type { KeyValueStorage } from '@/adapters/storage';
+import { reportError } from '@/crashReports/reportError';
 import { createStoredValue, ValueTooLargeError } from '@/storage/storedValue';
 import { TaskQueue } from '@/utils/TaskQueue';
 
@@ -79,7 +80,7 @@ export class PersistedCache {
     await Promise.all(PERSISTED_QUERIES.map((query) => this.restoreQuery(query)));
     this.unsubscribe = this.queryClient.getQueryCache().subscribe((event) => {
       if (event.type === 'updated' && event.action.type === 'success') {
-        this.save().catch((error) => console.warn('Saving the query cache failed', error));
+        this.save().catch((error) => reportError('Saving the query cache failed', error));
       }
     });
   }
@@ -109,7 +110,7 @@ export class PersistedCache {
       this.savedData.set(query, data);
       this.queryClient.setQueryData(query.queryKey, data, { updatedAt: 0 });
     } catch (error) {
-      console.warn(`Reading the cached "${query.queryKey[0]}" query failed`, error);
+      reportError(`Reading the cached ${query.queryKey[0]} query failed`, error);
     }
   }
 
