@@ -155,8 +155,11 @@ describe('readSleep', () => {
     ['a deep stage', [SleepStageType.DEEP], [asleepRange]],
     ['only stages awake', [SleepStageType.AWAKE, SleepStageType.OUT_OF_BED, 7], []],
   ])('reads a session with %s', async (_name, stages, expected) => {
-    const session = { ...range, stages: stages.map((stage) => ({ ...range, stage })) };
-    mocks.readRecords.mockResolvedValue({ records: [session] });
+    const session: library.RecordResult<'SleepSession'> = {
+      ...range,
+      stages: stages.map((stage) => ({ ...range, stage })),
+    };
+    jest.mocked(library.readRecords<'SleepSession'>).mockResolvedValue({ records: [session] });
 
     expect(await healthConnect.readSleep(0)).toEqual(expected);
   });

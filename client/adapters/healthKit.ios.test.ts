@@ -28,7 +28,10 @@ const RUN: WorkoutRecord = { type: 'workout', id: 'run', activity: 'run', title:
 function createBaseSample(bundleIdentifier: string): library.BaseSample {
   return {
     uuid: 'sample',
-    sourceRevision: { source: { name: 'Source', bundleIdentifier } },
+    sourceRevision: {
+      source: { name: 'Source', bundleIdentifier },
+      operatingSystemVersion: '26.0.0',
+    },
     metadata: {},
     sampleType: {
       identifier: BODY_MASS,

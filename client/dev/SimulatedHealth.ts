@@ -45,8 +45,8 @@ const PERMISSIONS: Record<HealthStoreData['access'], HealthPermission[]> = {
 
 /** The health store of the preview and of Jest, which differ in where they keep its data. */
 export abstract class SimulatedHealth implements Health {
-  name = 'Apple Health';
-  settingsHint = 'In Health, tap your picture, then Apps, then Loadstar.';
+  name = 'Health Connect';
+  settingsHint = 'In Health Connect, tap App permissions, then Loadstar.';
 
   abstract getData(): HealthStoreData;
   abstract updateData(changes: Partial<HealthStoreData>): void;

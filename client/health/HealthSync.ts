@@ -4,6 +4,7 @@ import type { HealthPermission } from '@/adapters/health';
 import { ApiError } from '@/api/errors';
 import { getHistoryQueryOptions } from '@/api/history';
 import { getWeighInsQueryOptions } from '@/api/weighIns';
+import { reportError } from '@/crashReports/reportError';
 import { createStoredValue, type StoredValue } from '@/storage/storedValue';
 import { Store } from '@/utils/Store';
 import { TaskQueue } from '@/utils/TaskQueue';
@@ -121,7 +122,7 @@ export class HealthSync extends Store<HealthSyncState> {
         this.updateState({ isSyncing: false, failure: null });
       } catch (error) {
         const isOffline = error instanceof ApiError && error.isNetworkError;
-        if (!isOffline && this.isActive) console.warn('Health sync failed', error);
+        if (!isOffline && this.isActive) reportError('Health sync failed', error);
         this.updateState({ isSyncing: false, failure: isOffline ? 'offline' : 'error' });
       }
     });

@@ -18,8 +18,6 @@ interface DataRowProps {
   summary: { subtitle?: string; value?: string };
 }
 
-const NO_READING = { subtitle: 'Nothing found yet' };
-
 function DataRow({ permission, icon, title, purpose, summary }: DataRowProps) {
   const { stored, permissions } = useHealthSyncState();
   const isAllowed = permissions?.includes(permission) ?? true;
@@ -38,12 +36,14 @@ function DataRow({ permission, icon, title, purpose, summary }: DataRowProps) {
 /** Lists what is read and written and, while sync is on, the latest of each. */
 export function HealthDataGroups() {
   const { health } = useServices();
-  const { status, uploadedDays, exports } = useHealthSyncState().stored;
+  const { stored, failure } = useHealthSyncState();
+  const { status, uploadedDays, exports } = stored;
   const unit = useWeightUnit();
   const today = useToday();
   const weighIn = useWeighInsQuery().data?.find(({ source }) => source === 'health');
   const sleepDay = uploadedDays.findLast((day) => day.sleep_minutes !== null);
   const heartRateDay = uploadedDays.findLast((day) => day.resting_heart_rate_bpm !== null);
+  const noReading = { subtitle: failure ? 'Not synced yet' : 'Nothing found yet' };
 
   function summarizeReading(date: string, value: string) {
     return { subtitle: formatRelativeDate(date, today), value };
@@ -70,7 +70,7 @@ export function HealthDataGroups() {
           title="Weight"
           purpose="Becomes a weigh-in"
           summary={
-            weighIn ? summarizeReading(weighIn.date, formatWeight(weighIn.kg, unit)) : NO_READING
+            weighIn ? summarizeReading(weighIn.date, formatWeight(weighIn.kg, unit)) : noReading
           }
         />
         <DataRow
@@ -81,7 +81,7 @@ export function HealthDataGroups() {
           summary={
             sleepDay?.sleep_minutes
               ? summarizeReading(sleepDay.date, formatMinutes(sleepDay.sleep_minutes))
-              : NO_READING
+              : noReading
           }
         />
         <DataRow
@@ -92,7 +92,7 @@ export function HealthDataGroups() {
           summary={
             heartRateDay
               ? summarizeReading(heartRateDay.date, `${heartRateDay.resting_heart_rate_bpm} bpm`)
-              : NO_READING
+              : noReading
           }
         />
       </ListGroup>

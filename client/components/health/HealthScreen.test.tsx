@@ -36,7 +36,7 @@ it('stays off after a denial, and offers the store’s settings', async () => {
   const { health } = await renderScreen({ access: 'denied' });
 
   await turnOnSync();
-  await userEvent.press(await screen.findByRole('button', { name: 'Open Apple Health' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Open Health Connect' }));
 
   expect(screen.getByRole('radio', { name: 'Off' })).toBeChecked();
   expect(health.openSettings).toHaveBeenCalled();

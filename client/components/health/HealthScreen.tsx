@@ -42,8 +42,14 @@ function HealthControls({ availability }: { availability: HealthAvailability }) 
     onError: showError,
   });
 
+  function changeToggle(value: 'on' | 'off') {
+    if (!toggle.isPending) toggle.mutate(value);
+  }
+
   function runAction() {
-    (status.action?.type === 'sync' ? healthSync.sync() : health.openSettings()).catch(showError);
+    if (status.action?.type === 'enable') changeToggle('on');
+    else if (status.action?.type === 'sync') void healthSync.sync();
+    else health.openSettings().catch(showError);
   }
 
   return (
@@ -56,7 +62,7 @@ function HealthControls({ availability }: { availability: HealthAvailability }) 
             icon="heart-outline"
             options={OPTIONS}
             value={isOn ? 'on' : 'off'}
-            onChange={(value) => !toggle.isPending && toggle.mutate(value)}
+            onChange={changeToggle}
           />
         </ListGroup>
       )}

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { Button, Card, Icon, Logo, Text, type IconName } from '@/components/ui';
-import { TONES, type Tone } from '@/components/ui/tones';
+import { Button, Card, Icon, Logo, Text } from '@/components/ui';
+import { TONES } from '@/components/ui/tones';
 import { joinClassNames } from '@/utils/joinClassNames';
 
 import type { HealthStatus } from './healthStatus';
@@ -12,15 +12,15 @@ interface HealthStatusCardProps {
   onAction: () => void;
 }
 
-const CONNECTION_ICONS: Partial<Record<Tone, IconName>> = {
-  accent: 'checkmark',
-  warning: 'alert',
-  danger: 'alert',
-};
+const ACTION_ICONS = {
+  enable: 'heart-outline',
+  sync: 'sync',
+  openSettings: 'open-outline',
+} as const;
 
 const TILE_CLASS_NAME = 'h-16 w-16 items-center justify-center rounded-2xl bg-inset';
 
-function ConnectionPicture({ tone }: { tone: Tone }) {
+function ConnectionPicture({ tone, icon }: Pick<HealthStatus, 'tone' | 'icon'>) {
   const { background, foreground } = TONES[tone];
   const line = (
     <View
@@ -40,7 +40,7 @@ function ConnectionPicture({ tone }: { tone: Tone }) {
       <View
         className={joinClassNames('h-9 w-9 items-center justify-center rounded-full', background)}
       >
-        <Icon name={CONNECTION_ICONS[tone] ?? 'swap-horizontal'} color={foreground} />
+        <Icon name={icon} color={foreground} />
       </View>
       {line}
       <View className={TILE_CLASS_NAME}>
@@ -51,11 +51,11 @@ function ConnectionPicture({ tone }: { tone: Tone }) {
 }
 
 export function HealthStatusCard({ status, isSyncing, onAction }: HealthStatusCardProps) {
-  const { tone, title, message, action } = status;
+  const { tone, icon, title, message, action } = status;
 
   return (
     <Card className="gap-4">
-      <ConnectionPicture tone={tone} />
+      <ConnectionPicture tone={tone} icon={icon} />
       <View role="status" className="gap-1">
         <Text variant="heading" className="text-center">
           {title}
@@ -68,7 +68,7 @@ export function HealthStatusCard({ status, isSyncing, onAction }: HealthStatusCa
         <Button
           label={action.label}
           variant={action.type === 'sync' ? 'secondary' : 'primary'}
-          icon={action.type === 'sync' ? 'sync' : 'open-outline'}
+          icon={ACTION_ICONS[action.type]}
           loading={action.type === 'sync' && isSyncing}
           onPress={onAction}
         />
