@@ -1,5 +1,6 @@
 import { AppRegistry } from 'react-native';
 
+import { reportError } from '@/crashReports/reportError';
 import { ANDROID_TASK_NAME, getWatchModule } from '@/modules/watch';
 import type { WatchSnapshot } from '@/watch/protocol';
 
@@ -32,7 +33,7 @@ export function createNativeWatch(): Watch {
     removeMessage: (id) => nativeModule.removeMessage(id),
 
     register(task) {
-      const runTask = () => task().catch((error) => console.warn('The watch task failed', error));
+      const runTask = () => task().catch((error) => reportError('The watch task failed', error));
       nativeModule.addListener('onMessage', runTask);
       // Only Android starts it, when JavaScript may not be running.
       AppRegistry.registerHeadlessTask(ANDROID_TASK_NAME, () => runTask);

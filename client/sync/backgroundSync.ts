@@ -34,6 +34,7 @@ export async function runBackgroundSync(auth: AuthStore): Promise<void> {
   await notifier.updateStreakReminder();
   // Clears the lock screen if its session has been abandoned.
   await account.lockScreenController.refresh();
+  await account.watchController.refresh();
   await account.healthSync.sync();
   // Sends the weigh-ins that the health sync has queued.
   await outbox.flush();

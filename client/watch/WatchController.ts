@@ -4,12 +4,13 @@ import type { Adapters } from '@/adapters/types';
 import type { WatchMessage } from '@/adapters/watch';
 import { queryKeys } from '@/api/queryKeys';
 import type { Account } from '@/auth/account';
+import { reportError } from '@/crashReports/reportError';
 import { TaskQueue } from '@/utils/TaskQueue';
 
 import { applyEvent } from './applyEvent';
 import { buildToday } from './buildToday';
 import { parseMessage, type ParseResult } from './parseMessage';
-import { PROTOCOL_VERSION, SIGNED_OUT_SNAPSHOT, type WatchSnapshot } from './protocol';
+import { PROTOCOL_VERSION, type WatchSnapshot } from './protocol';
 import { Receipts } from './Receipts';
 
 type Dependencies = Pick<Adapters, 'clock' | 'watch'> &
@@ -56,11 +57,11 @@ export class WatchController {
     await this.receiveMessages();
   }
 
-  /** Takes the account's data off the watch. Never rejects. */
+  /** Resolves once the event being stored, if any, is stored. */
   close(): Promise<void> {
     this.isClosed = true;
     this.unsubscribers.forEach((unsubscribe) => unsubscribe());
-    return this.runTask('Clearing the watch', () => this.sendSnapshot(SIGNED_OUT_SNAPSHOT));
+    return this.tasks.run(() => Promise.resolve());
   }
 
   /** Stores the waiting events, oldest first, and then acknowledges them. Never rejects. */
@@ -78,7 +79,7 @@ export class WatchController {
       for (const { message, result } of entries) {
         if (this.isClosed) return;
         await this.receiveMessage(message, result).catch((error) =>
-          console.warn(`Storing watch event ${message.id} failed`, error),
+          reportError('Storing a watch event failed', error),
         );
       }
     });
@@ -113,7 +114,7 @@ export class WatchController {
       await sessionStore.waitForStorage();
       await this.receipts.save({ id, status: 'stored' });
     } else {
-      console.warn(`Watch event ${id} is malformed: ${result.reason}`);
+      reportError('Parsing a watch event failed', result.error);
       await storage.setItem(`corrupt-watch-event.${id}`, json);
       await this.receipts.save({ id, status: 'rejected' });
     }
@@ -128,6 +129,6 @@ export class WatchController {
   }
 
   private runTask(description: string, task: () => Promise<void>): Promise<void> {
-    return this.tasks.run(task).catch((error) => console.warn(`${description} failed`, error));
+    return this.tasks.run(task).catch((error) => reportError(`${description} failed`, error));
   }
 }

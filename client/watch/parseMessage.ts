@@ -23,7 +23,7 @@ export type ParseResult =
   | { status: 'valid'; event: ParsedEvent }
   /** For another account, or for a later version of this app. */
   | { status: 'deferred' }
-  | { status: 'malformed'; reason: string };
+  | { status: 'malformed'; error: z.ZodError };
 
 /** Throws a `ZodError` if the reference is unreadable or a value is outside the server's range. */
 function parseSet(event: EventOfType<'logSet'>): LoggedSetResponse {
@@ -66,6 +66,6 @@ export function parseMessage(message: WatchMessage, accountId: string): ParseRes
     };
   } catch (error) {
     if (!(error instanceof z.ZodError)) throw error;
-    return { status: 'malformed', reason: z.prettifyError(error) };
+    return { status: 'malformed', error };
   }
 }

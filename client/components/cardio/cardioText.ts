@@ -4,8 +4,10 @@ import { formatMinutes } from '@/utils/dates';
 
 export const CARDIO_ICONS: Record<CardioType, IconName> = { walk: 'walk', run: 'footsteps' };
 
-/** "30 min · 144 kcal", or "30 min" before the server has calculated the energy. */
-export function formatCardioTotals({ minutes, kcal }: CardioSessionResponse): string {
-  const duration = formatMinutes(minutes);
-  return kcal > 0 ? `${duration} · ${Math.round(kcal)} kcal` : duration;
+/** "30 min · 144 kcal · 128 bpm". The energy needs a sync, and the heart rate a watch. */
+export function formatCardioTotals(session: CardioSessionResponse): string {
+  const parts = [formatMinutes(session.minutes)];
+  if (session.kcal > 0) parts.push(`${Math.round(session.kcal)} kcal`);
+  if (session.average_heart_rate_bpm) parts.push(`${session.average_heart_rate_bpm} bpm`);
+  return parts.join(' · ');
 }

@@ -7,6 +7,7 @@ import {
   getSetName,
   getWeightUnitLabel,
 } from '@/components/sets/setLabels';
+import { describeWatchOrigin, WatchMark } from '@/components/sets/WatchMark';
 import { IconButton, Text, type TextProps } from '@/components/ui';
 import type { SessionSet } from '@/session/types';
 import { joinClassNames } from '@/utils/joinClassNames';
@@ -77,6 +78,7 @@ function describeSet(set: SessionSet, exercise: ExerciseResponse, unit: WeightUn
     set.status === 'logged' && 'logged',
     result && formatSet(result, exercise, unit),
     set.input.rir !== null && `${formatRir(set.input.rir)} to spare`,
+    describeWatchOrigin(set.loggedSet),
     set.previousSet && `last time ${formatSet(set.previousSet, exercise, unit)}`,
   ]
     .filter(Boolean)
@@ -141,7 +143,13 @@ export function SetRow({ set, exercise, unit, onPress, onToggle }: SetRowProps) 
           <Cell column="previous">Skipped</Cell>
         ) : (
           <>
-            <Cell column="previous">{isWarmup ? '' : previousText}</Cell>
+            {set.loggedSet?.source === 'watch' ? (
+              <View className={COLUMNS.previous}>
+                <WatchMark set={set.loggedSet} maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} />
+              </View>
+            ) : (
+              <Cell column="previous">{isWarmup ? '' : previousText}</Cell>
+            )}
             <ValueCells set={set} exercise={exercise} unit={unit} />
           </>
         )}
