@@ -4,7 +4,7 @@ import { AuthStore } from '@/auth/AuthStore';
 import { setCrashReporter } from '@/crashReports/reportError';
 import { runLockScreenTask } from '@/lockScreen/runLockScreenTask';
 import { runBackgroundSync } from '@/sync/backgroundSync';
-import { runWatchTask } from '@/watch/runWatchTask';
+import { connectWatch } from '@/watch/connectWatch';
 
 /**
  * The adapters, and the long-lived objects built on them. None of them needs a React tree.
@@ -21,6 +21,6 @@ export function createServices(adapters: Adapters): Services {
   void auth.restore();
   adapters.backgroundTask.register(() => runBackgroundSync(auth));
   adapters.lockScreen.register(() => runLockScreenTask(auth));
-  adapters.watch.register(() => runWatchTask(auth, adapters.watch));
+  connectWatch(auth, adapters.watch);
   return { ...adapters, auth };
 }
