@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useWeightUnit } from '@/api/profile';
 import { Card, SegmentedControl, Text } from '@/components/ui';
@@ -21,6 +21,8 @@ const SIDE_OPTIONS = [
   { value: 'before', label: 'Before' },
   { value: 'after', label: 'After' },
 ] as const;
+// Of the window. A taller photo would crop the arms.
+const PHOTO_HEIGHT_FRACTION = 0.37;
 
 export function Comparison({ photos, defaults }: ComparisonProps) {
   const [chosenIds, setChosenIds] = useState<Partial<Record<Side, string>>>({});
@@ -30,8 +32,8 @@ export function Comparison({ photos, defaults }: ComparisonProps) {
 
   return (
     <>
-      <Card padded={false} className="grow overflow-hidden">
-        <View className="grow flex-row gap-0.5">
+      <Card padded={false} className="overflow-hidden">
+        <View className="flex-row gap-0.5">
           <ComparedPhoto photo={getPhoto('before')} />
           <ComparedPhoto photo={getPhoto('after')} />
         </View>
@@ -59,10 +61,13 @@ export function Comparison({ photos, defaults }: ComparisonProps) {
 
 function ComparedPhoto({ photo }: { photo: GalleryPhoto }) {
   const unit = useWeightUnit();
+  const { height } = useWindowDimensions();
 
   return (
     <View className="flex-1">
-      <Photo storageKey={photo.id} label={getPhotoLabel(photo)} className="min-h-56 grow" />
+      <View style={{ height: height * PHOTO_HEIGHT_FRACTION }}>
+        <Photo storageKey={photo.id} label={getPhotoLabel(photo)} className="flex-1" />
+      </View>
       <View className="items-center px-2 py-2.5">
         <Text variant="caption" color="muted">
           {formatPhotoDate(photo.date)}

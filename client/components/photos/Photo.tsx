@@ -39,7 +39,9 @@ export function Photo({ storageKey, label, contentFit = 'cover', className }: Ph
       className={joinClassNames('items-center justify-center overflow-hidden bg-inset', className)}
     >
       {contentFit === 'contain' && (
-        <PhotoImage storageKey={storageKey} blurRadius={BACKDROP_BLUR_RADIUS} />
+        <View className="absolute inset-0 items-center justify-center opacity-40">
+          <PhotoImage storageKey={storageKey} blurRadius={BACKDROP_BLUR_RADIUS} />
+        </View>
       )}
       <PhotoImage storageKey={storageKey} contentFit={contentFit} />
     </View>
