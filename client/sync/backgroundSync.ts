@@ -17,6 +17,7 @@ export async function runBackgroundSync(auth: AuthStore): Promise<void> {
   const isOnboarded = Boolean(queryClient.getQueryData(getProfileQueryOptions(account).queryKey));
   if (!isOnboarded) return;
 
+  await account.watchController.receiveMessages();
   await outbox.flush();
   await messageOutbox.flush();
 

@@ -1,7 +1,9 @@
-// Confirms that the generated projects contain what the lock screen needs.
+// Confirms that the generated projects contain what the lock screen and the watch apps need.
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
+
+import { WATCH_TEXTS } from './watchExpectations';
 
 const ANDROID_SOURCES = 'modules/lock-screen/android/src/main';
 const KOTLIN_SOURCES = `${ANDROID_SOURCES}/java/app/loadstar/lockscreen`;
@@ -16,7 +18,7 @@ const ANDROID_PERMISSIONS = [
 ];
 
 /** The text that each file must contain, ignoring whitespace, by path from the project directory. */
-const EXPECTED_TEXTS: Record<string, string[]> = {
+const LOCK_SCREEN_TEXTS: Record<string, string[]> = {
   'ios/Loadstar.xcodeproj/project.pbxproj': [
     'com.apple.product-type.app-extension',
     'LiveActivity.appex in Embed Foundation Extensions',
@@ -58,8 +60,19 @@ const EXPECTED_TEXTS: Record<string, string[]> = {
 };
 
 const AUTOLINKED_CLASSES = {
-  apple: ['ExpoLiveActivityModule', 'LockScreenModule', 'LockScreenAppDelegateSubscriber'],
-  android: ['app.loadstar.lockscreen.LockScreenModule'],
+  apple: [
+    'ExpoLiveActivityModule',
+    'LockScreenModule',
+    'LockScreenAppDelegateSubscriber',
+    'WatchModule',
+    'WatchAppDelegateSubscriber',
+    'BillingModule',
+  ],
+  android: [
+    'app.loadstar.lockscreen.LockScreenModule',
+    'app.loadstar.watch.WatchModule',
+    'app.loadstar.billing.BillingModule',
+  ],
 };
 
 function requireTexts(sourceName: string, text: string, expectedTexts: string[]): void {
@@ -72,7 +85,8 @@ function requireTexts(sourceName: string, text: string, expectedTexts: string[])
 }
 
 export function checkProjects(projectDirectory: string): void {
-  for (const [filePath, expectedTexts] of Object.entries(EXPECTED_TEXTS)) {
+  const expectations = [LOCK_SCREEN_TEXTS, WATCH_TEXTS].flatMap((texts) => Object.entries(texts));
+  for (const [filePath, expectedTexts] of expectations) {
     requireTexts(
       filePath,
       fs.readFileSync(path.join(projectDirectory, filePath), 'utf8'),
@@ -94,5 +108,7 @@ export function checkProjects(projectDirectory: string): void {
     });
     requireTexts(`Autolinking for ${platform}`, modules, classNames);
   }
-  console.log('The widget extension, manifest entries, permissions and autolinking are in place');
+  console.log(
+    'The widget extension, both watch apps, manifest entries, permissions and autolinking are in place',
+  );
 }
