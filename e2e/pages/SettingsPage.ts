@@ -23,4 +23,10 @@ export class SettingsPage extends Region {
     await this.getRow('Sign out').click();
     await this.getDialog('Sign out?').getButton('Sign out').click();
   }
+
+  /** Starts on the deletion screen. */
+  async confirmDeletion(): Promise<void> {
+    await this.getButton('Delete my account').click();
+    await this.getDialog('Delete your account?').getButton('Delete everything').click();
+  }
 }

@@ -13,7 +13,7 @@ test('settings', async ({ app, capture }) => {
   await app.getButton('Decline').click();
   await app.settings.proposal.root.waitFor({ state: 'hidden' });
 
-  await capture('settings-account', app.settings.getRow('Sign out'), { scroll: true });
+  await capture('settings-account', app.settings.getRow('Delete account'), { scroll: true });
   await app.settings.getRow('Sign out').click();
   await capture('settings-sign-out', app.getDialog('Sign out?').root);
 });

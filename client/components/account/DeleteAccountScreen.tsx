@@ -73,7 +73,7 @@ export function DeleteAccountScreen() {
         tone="danger"
         icon="trash-outline"
         title="This can’t be undone"
-        message="It all goes at once, from Loadstar and from this phone."
+        message="It all goes, from Loadstar and this phone."
       />
       <Card className="gap-2.5">
         {DELETED_ITEMS.map((item) => (
@@ -88,7 +88,7 @@ export function DeleteAccountScreen() {
           <ListRow
             icon="card-outline"
             title="Cancel Loadstar Plus"
-            subtitle="Deleting your account doesn’t stop it renewing"
+            subtitle="Otherwise it keeps renewing"
             onPress={() => router.push('/settings/subscription')}
           />
         )}

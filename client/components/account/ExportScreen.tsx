@@ -89,7 +89,7 @@ export function ExportScreen() {
         <ListRow
           icon="documents-outline"
           title="Everything else"
-          subtitle="Weigh-ins, plans, coach chat and settings"
+          subtitle="Weigh-ins, plans, chat and settings"
         />
       </ListGroup>
     </Screen>

@@ -15,7 +15,7 @@ export const CREDITS: LicenceNotice[] = [
   {
     name: 'Body map',
     licence: 'react-native-body-highlighter · MIT',
-    text: `The muscle outlines come from react-native-body-highlighter.\n\n${licences.bodyMapText}`,
+    text: `The muscle outlines come from react-native-body-highlighter.\n\n${licences.bodyMapText.slice(licences.bodyMapText.indexOf('MIT License'))}`,
   },
   {
     name: 'Baloo 2 typeface',

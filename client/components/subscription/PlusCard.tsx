@@ -1,23 +1,27 @@
 import { View } from 'react-native';
 
 import type { EntitlementStatus } from '@/adapters/entitlements';
-import { Badge, Card, ListRow, Logo, Text } from '@/components/ui';
+import { Card, ListRow, Logo, Text } from '@/components/ui';
+
+const HEADINGS: Record<EntitlementStatus, { title: string; message: string }> = {
+  active: { title: 'You have Plus', message: 'Thanks for backing Loadstar.' },
+  ending: { title: 'Plus is ending', message: 'It all works until then.' },
+  inactive: { title: 'Food, made faster', message: 'Training and your coach stay free.' },
+};
 
 /** What the subscription includes, with its last known `status`. */
 export function PlusCard({ status }: { status: EntitlementStatus | undefined }) {
+  const { title, message } = HEADINGS[status ?? 'inactive'];
+
   return (
     <Card padded={false} className="pb-1.5">
       <View className="mb-1.5 flex-row items-center gap-3 rounded-t-card bg-accent-tint p-4">
         <Logo size={48} />
-        <View className="flex-1 items-start">
+        <View className="flex-1">
           <Text role="heading" variant="title">
-            Food, made faster
+            {title}
           </Text>
-          {status === 'active' && <Badge tone="accent" icon="checkmark-circle" label="Active" />}
-          {status === 'ending' && <Badge tone="warning" icon="time-outline" label="Won’t renew" />}
-          {(!status || status === 'inactive') && (
-            <Text variant="caption">Training and your coach stay free.</Text>
-          )}
+          <Text variant="caption">{message}</Text>
         </View>
       </View>
       <ListRow

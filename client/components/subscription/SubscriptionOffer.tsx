@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useEntitlementQuery, useProductsQuery, useStoreMutation } from '@/api/subscription';
-import { Banner, Button, OptionCard, Skeleton, Text } from '@/components/ui';
+import { Banner, Button, Skeleton, Text } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 
+import { PlanTile } from './PlanTile';
 import { SubscriptionFrame } from './SubscriptionFrame';
 import {
   computeSavingPercent,
@@ -14,8 +15,6 @@ import {
   NOTICES,
   type Notice,
 } from './subscriptionText';
-
-const PERIOD_TITLES = { year: 'Yearly', month: 'Monthly' };
 
 /** Shown until the store reports a subscription, which is how a purchase or a restore succeeds. */
 export function SubscriptionOffer() {
@@ -56,9 +55,9 @@ export function SubscriptionOffer() {
     const isRetrying = statusQuery.isFetching || productsQuery.isFetching;
     return (
       <SubscriptionFrame
+        notice={notice}
         footer={<Button label="Try again" loading={isRetrying} onPress={retryQueries} />}
       >
-        {notice && <Banner {...notice} />}
         <Banner
           tone="neutral"
           icon="cloud-offline-outline"
@@ -72,9 +71,9 @@ export function SubscriptionOffer() {
   if (statusQuery.isPending || !selectedProduct) {
     return (
       <SubscriptionFrame>
-        <View role="progressbar" aria-label="Loading plans" className="gap-2">
-          <Skeleton className="h-16" />
-          <Skeleton className="h-16" />
+        <View role="progressbar" aria-label="Loading plans" className="flex-row gap-2">
+          <Skeleton className="h-24 flex-1" />
+          <Skeleton className="h-24 flex-1" />
         </View>
       </SubscriptionFrame>
     );
@@ -82,9 +81,9 @@ export function SubscriptionOffer() {
 
   return (
     <SubscriptionFrame
+      notice={notice}
       footer={
         <>
-          {notice && <Banner {...notice} />}
           <Button
             label={`Subscribe for ${formatPrice(selectedProduct)}`}
             loading={purchase.isPending}
@@ -102,25 +101,20 @@ export function SubscriptionOffer() {
         </>
       }
     >
-      <View role="radiogroup" aria-label="Plan" className="gap-2">
-        {products.map((product) => {
-          const savingPercent = computeSavingPercent(product, products);
-          return (
-            <OptionCard
-              key={product.id}
-              title={
-                PERIOD_TITLES[product.period] + (savingPercent ? ` · save ${savingPercent}%` : '')
-              }
-              description={formatPrice(product)}
-              selected={product === selectedProduct}
-              disabled={isBusy}
-              onPress={() => setSelectedId(product.id)}
-            />
-          );
-        })}
+      <View role="radiogroup" aria-label="Plan" className="flex-row gap-2">
+        {products.map((product) => (
+          <PlanTile
+            key={product.id}
+            product={product}
+            savingPercent={computeSavingPercent(product, products)}
+            selected={product === selectedProduct}
+            disabled={isBusy}
+            onPress={() => setSelectedId(product.id)}
+          />
+        ))}
       </View>
       <Text variant="caption" color="muted" className="px-4 text-center">
-        Renews every {selectedProduct.period} until you cancel it in the store.
+        Renews every {selectedProduct.period} until you cancel.
       </Text>
     </SubscriptionFrame>
   );

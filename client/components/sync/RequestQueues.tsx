@@ -48,7 +48,7 @@ export function RequestQueues({ queues }: { queues: RequestQueueSummary[] }) {
             key={noun}
             icon={icon}
             title={formatCount(requests.length, noun)}
-            subtitle={refusal ?? 'Saved on this phone, and waiting to be sent'}
+            subtitle={refusal ?? 'Waiting to be sent'}
             trailing={refusal ? <Badge tone="warning" label="Not sent" /> : undefined}
             onPress={() => router.dismissTo(href)}
           />

@@ -1,0 +1,60 @@
+import fs from 'node:fs/promises';
+
+import type { Page } from '@playwright/test';
+
+import { expect, test } from '../support/fixtures';
+
+function listStoredKeys(page: Page): Promise<string[]> {
+  return page.evaluate(() =>
+    Object.keys(localStorage).filter((key) => /^(secure|storage):/.test(key)),
+  );
+}
+
+test('the export reaches the share sheet as one archive', async ({ app, device, page, user }) => {
+  await device.launchAppAs(user);
+  await app.settings.open();
+  await app.settings.getRow('Export your data').click();
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    app.getButton('Export').click(),
+  ]);
+
+  expect(download.suggestedFilename()).toBe('loadstar-2026-03-02.zip');
+  expect(await fs.readFile(await download.path(), 'latin1')).toContain('data/profiles.csv');
+});
+
+test('deletion clears the phone even if its response is lost', async ({
+  app,
+  device,
+  page,
+  server,
+  user,
+}) => {
+  await device.launchAppAs(user);
+  await app.settings.open();
+  await app.settings.getRow('Delete account').click();
+  await page.route(`${server.url}/me`, async (route) => {
+    if (route.request().method() !== 'DELETE') return route.continue();
+    await route.fetch();
+    await route.abort('connectionreset');
+  });
+
+  await app.settings.confirmDeletion();
+
+  await expect(app.getText('Your account is deleted')).toBeVisible();
+  await expect.poll(() => listStoredKeys(page)).toEqual([]);
+  await expect(user.getProfile()).rejects.toThrow();
+});
+
+test('a purchase unlocks meal plans', async ({ app, device, user }) => {
+  await device.updateSettings({ entitlementStatus: 'inactive' });
+  await device.launchAppAs(user, '/meal-plan');
+  await app.getButton('See Loadstar Plus').click();
+
+  await app.getButton('Subscribe for $39.99 a year').click();
+  await expect(app.getButton('Manage subscription')).toBeVisible();
+  await app.getButton('Back').click();
+
+  await expect(app.getRadio('Tomorrow')).toBeVisible();
+});
