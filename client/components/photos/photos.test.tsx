@@ -99,6 +99,7 @@ it.each([true, false])('marks a check as a sample if is_sample is %s', async (is
 
 it('says so when the phone cannot store the photo', async () => {
   const { photos } = await renderSignedIn(<CaptureScreen />);
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   jest.spyOn(photos, 'savePhoto').mockRejectedValue(new Error('ENOSPC'));
 
   await pressButton('Choose from library');
@@ -116,10 +117,11 @@ it('compares the photo that is picked for a side', async () => {
   const dates = ['2027-01-13', '2027-01-10', '2026-12-01'];
   const uploaded = dates.map((date) => createProgressPhoto({ date }));
   await renderSignedIn(<CompareScreen />, { uploaded });
+  await screen.findAllByTestId('uploaded-image');
 
   await fireEvent.press(screen.getByRole('radio', { name: 'Photo from 10 Jan 2027' }));
 
-  expect(screen.getByText('3 days')).toBeOnTheScreen();
+  expect(await screen.findByText('3 days')).toBeOnTheScreen();
 });
 
 it('signs a failed URL again, and keeps the cache key', async () => {
