@@ -5,7 +5,7 @@ import {
   StoreTimeoutError,
   type Entitlements,
   type Product,
-} from '@/adapters/entitlements';
+} from '../adapters/entitlements';
 
 export const storeSettingsSchema = z.object({
   entitlementStatus: entitlementStatusSchema.default('active'),
