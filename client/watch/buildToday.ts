@@ -56,7 +56,7 @@ function describeDay(state: TodayState, date: string): Pick<WatchToday, 'kind' |
     case 'training':
       return { kind: 'training', detail: null };
     case 'rest':
-      return { kind: 'rest', detail: `Next: ${formatRelativeDate(state.nextSession.date, date)}` };
+      return { kind: 'rest', detail: `Next · ${formatRelativeDate(state.nextSession.date, date)}` };
     case 'done': {
       const sets = getWorkingSets(state.finishedSessions.flatMap((each) => each.logged_sets));
       return { kind: 'done', detail: `${formatCount(sets.length, 'set')} logged` };

@@ -65,7 +65,7 @@ const remainderSchema = z.object({
 
 const todaySchema = z.object({
   kind: z.enum(['training', 'rest', 'done', 'empty']),
-  /** "Next session: Tomorrow" or "15 sets · 4,200 kg". Null on a training day. */
+  /** "Next · Tomorrow" or "15 sets logged". Null on a training day. */
   detail: z.string().nullable(),
   /** The next midnight, after which `kind`, `detail` and `food` are out of date. */
   expiresAtMs: z.int(),

@@ -69,6 +69,11 @@ function SetLogger({ set, ...props }: SessionProps & { set: WatchSet }) {
   );
 }
 
+/** "102.5 × 5" or "30 seconds" */
+function formatValues({ weight, count }: WatchSet): string {
+  return weight ? `${weight.value} × ${count.value}` : `${count.value} ${count.label}`;
+}
+
 function RestTimer({ rest, set, ...props }: SessionProps & { rest: WatchRest; set: WatchSet }) {
   const { watch, nowMs, workout } = props;
   const remainingMs = rest.deadlineMs - nowMs;
@@ -76,6 +81,7 @@ function RestTimer({ rest, set, ...props }: SessionProps & { rest: WatchRest; se
     <div className="watch-fill watch-centered">
       <Ring progress={Math.min(1, remainingMs / rest.durationMs)} size={112}>
         <strong role="timer">{formatTimer(Math.ceil(remainingMs / 1000))}</strong>
+        <small>{formatValues(set)}</small>
       </Ring>
       <div>
         <p className="watch-next">Next · {set.exerciseName}</p>

@@ -165,27 +165,41 @@
   background: var(--accent-tint);
 }
 
-.panel .watch :is(.watch-dials, .watch-ring) strong {
+.panel .watch .watch-dials strong {
   font-size: 34px;
-  font-variant-numeric: tabular-nums;
   line-height: 1;
+}
+
+.panel .watch .watch-ring strong {
+  font-size: 30px;
+}
+
+.panel .watch [role='timer'] {
+  font-variant-numeric: tabular-nums;
 }
 
 .panel .watch .watch-elapsed {
   font-size: 56px;
-  font-variant-numeric: tabular-nums;
 }
 
 .watch-card,
 .panel .watch blockquote {
   padding: 10px;
   border-radius: 20px;
-  background: var(--surface);
+  background: var(--inset);
 }
 
 .panel .watch blockquote {
+  display: grid;
   flex: 1;
+  place-content: center;
   padding: 14px;
+  font-size: 18px;
+  text-align: center;
+}
+
+.panel .watch .watch-card button:not(.watch-primary) {
+  background: var(--track);
 }
 
 .watch-day {
