@@ -28,6 +28,7 @@ const createPushdown = (arm: Arm, equipment: Equipment[], rightArm?: Arm): Movem
   keys: [{ arm: { bend: 5 } }],
   equipment,
   view: [104, 8],
+  poster: 'start',
 });
 
 const createOverheadExtension = (equipment: Equipment[], handX: number): Movement => ({

@@ -66,7 +66,7 @@ const bandAroundFeet = band(({ left, right }) => [
   getGrip(right),
 ]);
 
-const INVERTED_ROW_GRIP: Point = [0.3, 0.95, -1.15];
+const INVERTED_ROW_GRIP: Point = [0.3, 0.95, -0.99];
 const rackedBar: Equipment = () => {
   const [, y, z] = INVERTED_ROW_GRIP;
   return [
@@ -219,12 +219,12 @@ export const HORIZONTAL_PULL: Movements = {
     start: {
       anchor: 'ankles',
       position: [0, 0.075, 0],
-      pitch: -77.5,
+      pitch: -74.5,
       arm: { hand: INVERTED_ROW_GRIP, elbow: [0.6, -0.5, -1], thumb: OVERHAND },
       leg: { footPitch: 12 },
     },
-    keys: [{ pitch: -58 }],
+    keys: [{ pitch: -57 }],
     equipment: [rackedBar],
-    view: [68, 10],
+    view: [50, 12],
   },
 };

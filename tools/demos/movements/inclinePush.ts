@@ -46,6 +46,7 @@ export const INCLINE_PUSH: Movements = {
       [seat, backrest, handLevers([0.45, 1.75, -0.4], -0.78)],
     ),
     view: [36, 12],
+    poster: 'start',
   },
   cable_incline_press: {
     ...createPress(STAGGERED, UPWARD_PATH, [dualCables([0.62, 0.16, -0.7], -0.14)]),

@@ -2,8 +2,8 @@ import { anchoredAnkleBand } from '../equipment/bands';
 import { createBarbell, createDumbbell, PLATE_RADIUS } from '../equipment/freeWeights';
 import { handrail } from '../equipment/cables';
 import { seatHandles } from '../equipment/machines';
-import { crossbar, type Equipment, pad, post } from '../equipment/shapes';
-import { backrest, chestPad, createBench, seat, thighRoller } from '../equipment/supports';
+import { crossbar, type Equipment, pad, post, rod } from '../equipment/shapes';
+import { backrest, chestPad, createBench, seat } from '../equipment/supports';
 import { getDirection, getPoint } from '../pose/frames';
 import type { Arm, Pose } from '../pose/types';
 import { ANKLE_CABLE, HOLDING_RAIL } from './hipIsolation';
@@ -31,6 +31,11 @@ const dumbbellBetweenFeet: Equipment = ({ body }) =>
     getPoint(body.left.foot, [0, -0.03, 0.05]).setX(0),
     getDirection(body.left.foot, [0, 1, 0]),
   );
+/** Mounted on the stack, because the ankle roller sweeps the space under it. */
+const thighClamp: Equipment = ({ start }) => {
+  const center = getPoint(start.left.thigh, [0, 0.33, 0.12]).setX(0);
+  return [crossbar(center, 0.5, 0.05, 'padding'), rod(center, center.clone().setX(-0.55), 0.02)];
+};
 const thighPad: Equipment = () => [
   pad([0, 0.55, 0.15], [0, 0.8, 0.15], 0.36),
   ...post([0, 0.7, 0.21]),
@@ -45,8 +50,9 @@ export const KNEE_FLEXION: Movements = {
   seated_leg_curl: {
     start: { ...ON_LEG_MACHINE, leg: { flex: 82, spread: 2, bend: 10 } },
     keys: [{ leg: { bend: 105 } }],
-    equipment: [seat, backrest, seatHandles, thighRoller, ankleRoller(-1)],
+    equipment: [seat, backrest, seatHandles, thighClamp, ankleRoller(-1)],
     view: [76, 6],
+    poster: 'start',
   },
   lying_leg_curl: {
     start: {

@@ -53,7 +53,7 @@ export const LATERAL_RAISE: Movements = {
   },
   kettlebell_upright_row: createUprightRow(
     [0.042, -0.585, 0.19],
-    [0.042, -0.13, 0.23],
+    [0.042, -0.19, 0.22],
     hangingKettlebell,
   ),
   upright_row: createUprightRow([0.25, -0.615, 0.13], [0.25, -0.14, 0.18], lightBarbell),

@@ -54,7 +54,6 @@ export const SHOULDER_PAD_GRIP: Arm = {
   hand: [0.2, 0.02, 0.26],
   space: 'chest',
   elbow: [0.3, -1, 0],
-  thumb: THUMB_UP,
 };
 export const BAND_AT_SHOULDER: Arm = {
   hand: [0.3, 0.03, 0.15],

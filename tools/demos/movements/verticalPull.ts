@@ -10,7 +10,7 @@ import {
   seat,
   thighRoller,
 } from '../equipment/supports';
-import type { Arm, Leg, Point } from '../pose/types';
+import type { Arm, Leg, Point, Pose } from '../pose/types';
 import { hangFromBar, KNEELING, OVERHAND, SEATED, UNDERHAND } from './stances';
 import type { Movement, Movements } from './types';
 
@@ -71,6 +71,55 @@ const singleArmPulldown = createPulldown(
   [cable(leftHandle, [0.15, 2.05, 0.2], [0, 0, 0.55])],
 );
 
+const FOOT_ON_CHAIR: Leg = { ankle: [0.1, CHAIR_HEIGHT + 0.08, 0.3] };
+
+const footAssistedPullUp: Movement = {
+  ...createPullUp('overhand', LOW_BAR_HEIGHT, FOOT_ON_CHAIR),
+  equipment: [pullUpBar(LOW_BAR_HEIGHT), chair(0.42, -1)],
+  view: [128, 8],
+};
+
+const {
+  start: hang,
+  keys: [halfway, top],
+} = footAssistedPullUp;
+const placeFeet = (y: number, z: number, footPitch: number) => {
+  const leg: Leg = { ankle: [0.1, y, z], footPitch };
+  return { leg, rightLeg: leg };
+};
+const CHIN_OVER_BAR: Pose = {
+  ...hang,
+  ...top,
+  arm: { ...hang.arm, ...top?.arm },
+  ...placeFeet(0.66, -0.4, 95),
+};
+
+/** A slow descent with the feet off the chair, after which the figure stands and steps up. */
+const negativePullUp: Movement = {
+  ...footAssistedPullUp,
+  start: CHIN_OVER_BAR,
+  keys: [
+    { position: [0, LOW_BAR_HEIGHT - 0.16, -0.165], ...placeFeet(0.62, -0.42, 100) },
+    { position: [0, LOW_BAR_HEIGHT - 0.26, -0.155], ...placeFeet(0.56, -0.42, 100) },
+    { ...halfway, ...placeFeet(0.48, -0.42, 100) },
+    { position: [0, LOW_BAR_HEIGHT - 0.46, -0.11], pitch: -4, ...placeFeet(0.4, -0.4, 100) },
+    { position: [0, LOW_BAR_HEIGHT - 0.56, -0.06], pitch: -2, ...placeFeet(0.32, -0.38, 90) },
+    { position: hang.position, pitch: 0, curl: 0, arm: hang.arm, ...placeFeet(0.26, -0.34, 65) },
+    { position: [0, 1.42, -0.17], ...placeFeet(0.08, -0.15, 0) },
+    { leg: { ankle: [0.1, 0.58, 0.04] } },
+    {
+      position: [0, 1.5, -0.17],
+      leg: FOOT_ON_CHAIR,
+      rightLeg: { ankle: [0.1, 0.2, -0.12], footPitch: 25 },
+    },
+    { ...top, rightLeg: { ankle: [0.1, 0.56, -0.15], footPitch: 45 } },
+    placeFeet(0.64, -0.28, 75),
+    CHIN_OVER_BAR,
+  ],
+  tempo: { startPause: 0, forward: 4, endPause: 0, backward: 0 },
+  poster: 'start',
+};
+
 export const VERTICAL_PULL: Movements = {
   lat_pulldown: createPulldown([0.37, 0.625, 0.12], [0.37, 0.03, 0.16], { thumb: OVERHAND }, [
     cable(wideBar, [0, 2.05, 0.1], [0, 0, 0.65]),
@@ -102,14 +151,6 @@ export const VERTICAL_PULL: Movements = {
     equipment: [anchoredBand([0, 2, 0.65])],
     view: [132, 10],
   },
-  foot_assisted_pull_up: {
-    ...createPullUp('overhand', LOW_BAR_HEIGHT, { ankle: [0.1, CHAIR_HEIGHT + 0.08, 0.3] }),
-    equipment: [pullUpBar(LOW_BAR_HEIGHT), chair(0.42, -1)],
-    view: [128, 8],
-  },
-  negative_pull_up: {
-    ...createPullUp('overhand', PULL_UP_BAR_HEIGHT, { flex: 6, bend: 75, footPitch: 30 }),
-    tempo: { startPause: 0.25, forward: 0.5, endPause: 0.4, backward: 2.5 },
-    view: [140, 6],
-  },
+  foot_assisted_pull_up: footAssistedPullUp,
+  negative_pull_up: negativePullUp,
 };

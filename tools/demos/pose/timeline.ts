@@ -69,6 +69,8 @@ export function getFrameProgresses(tempo: Tempo): number[] {
     const count = Math.round(seconds * FRAMES_PER_SECOND);
     return Array.from({ length: count }, (_, index) => getProgress(index, count));
   };
+  if (tempo.backward === 0) return createFrames(tempo.forward, (index, count) => index / count);
+
   const ease = (fraction: number) => (1 - Math.cos(Math.PI * fraction)) / 2;
   return [
     ...createFrames(tempo.startPause, () => 0),

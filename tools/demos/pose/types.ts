@@ -76,7 +76,10 @@ export interface Pose {
   rightLeg?: Leg;
 }
 
-/** Durations in seconds. The pauses are at the first and last key poses. */
+/**
+ * Durations in seconds. The pauses are at the first and last key poses. `backward` is 0 for a
+ * movement whose last key pose equals its first, which then plays without pauses or easing.
+ */
 export interface Tempo {
   startPause: number;
   forward: number;
