@@ -2,8 +2,10 @@
 
 import datetime as dt
 import logging
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator
+from contextlib import contextmanager
 
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
 from loadstar.accounts.models import User
@@ -21,12 +23,8 @@ logger = logging.getLogger(__name__)
 
 def send_start_prompts(db: Session, user: User, now: dt.datetime) -> None:
     """Call it only for a batch that starts or finishes a session."""
-    db.flush()
-    try:
-        with db.begin_nested():
-            send_welcome_back(db, user, now)
-    except Exception:
-        logger.exception("Start prompts failed for user_id=%s", user.id)
+    with _isolate_errors(db, user):
+        send_welcome_back(db, user, now)
 
 
 def send_session_prompts(
@@ -42,13 +40,22 @@ def send_session_prompts(
     ]
     if not finished:
         return
+    with _isolate_errors(db, user):
+        context = create_context(db, user, now)
+        for _, session_id in sorted(finished):
+            send_record_prompt(context, session_id)
+        send_stall_prompt(db, user, context.today, now)
+
+
+@contextmanager
+def _isolate_errors(db: Session, user: User) -> Iterator[None]:
+    """The phone would resend a failed batch forever, so a prompt must not cost the user a log."""
     db.flush()
     try:
         with db.begin_nested():
-            context = create_context(db, user, now)
-            for _, session_id in sorted(finished):
-                send_record_prompt(context, session_id)
-            send_stall_prompt(db, user, context.today, now)
+            yield
+    except OperationalError:
+        # A database failure is transient, and may have ended the whole transaction.
+        raise
     except Exception:
-        # The phone would resend a failed batch forever, so a prompt must not cost the user a log.
         logger.exception("Session prompts failed for user_id=%s", user.id)
