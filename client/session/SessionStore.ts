@@ -126,7 +126,6 @@ export class SessionStore extends Store<SessionSnapshot> {
       if (this.getRunningSession()) return;
       const session = getMergedPlan(this.dependencies)?.sessions.find(({ id }) => id === sessionId);
       if (session?.status !== 'planned') throw new Error(`Session ${sessionId} is not planned.`);
-      await this.deleteDiscardedSets(sessionId);
       await this.dependencies.outbox.saveSession(session, {
         status: 'in_progress',
         date: getLocalDate(startedAt),
@@ -208,14 +207,6 @@ export class SessionStore extends Store<SessionSnapshot> {
       const finishedAt = this.getState().session?.lastLoggedSet?.logged_at ?? null;
       await this.endSession({ status: finishedAt ? 'done' : 'planned', finished_at: finishedAt });
     });
-  }
-
-  /** A start replaces a queued discard, so the sets that it would delete need tombstones. */
-  private async deleteDiscardedSets(sessionId: string): Promise<void> {
-    const { outbox, queryClient } = this.dependencies;
-    const serverPlan = queryClient.getQueryData<PlanResponse>(queryKeys.plan);
-    const serverSession = serverPlan?.sessions.find(({ id }) => id === sessionId);
-    for (const set of serverSession?.logged_sets ?? []) await outbox.deleteSet(set);
   }
 
   private isSessionAbandoned(now = this.dependencies.clock.now()): boolean {

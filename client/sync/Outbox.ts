@@ -10,7 +10,12 @@ import type {
 } from '@/api/generated';
 import { Store } from '@/utils/Store';
 
-import { getEditRevision, type OutboxItem, type OutboxWrite } from './outboxItem';
+import {
+  getDiscardedSetIds,
+  getEditRevision,
+  type OutboxItem,
+  type OutboxWrite,
+} from './outboxItem';
 import type { OutboxQueue } from './OutboxQueue';
 import type { OutboxSender } from './OutboxSender';
 import type { SenderState } from './RetryingSender';
@@ -138,8 +143,19 @@ export class Outbox extends Store<OutboxState> {
     session: Pick<SessionResponse, 'id' | 'revision' | 'logged_sets'>,
     data: SessionLogData,
   ): Promise<void> {
-    if (data.status === 'planned') await this.cancelSetWrites(session.logged_sets);
-    await this.write({ entity: 'session', id: session.id, base_revision: session.revision, data });
+    const discardedSets = data.status === 'planned' ? session.logged_sets : [];
+    // A restart replaces a queued discard, so each write inherits the sets that it would delete.
+    const discardedSetIds = [
+      ...getDiscardedSetIds(this.queue.findItem(session.id)),
+      ...discardedSets.map(({ id }) => id),
+    ];
+    await this.write({
+      entity: 'session',
+      id: session.id,
+      base_revision: session.revision,
+      data: discardedSetIds.length > 0 ? { ...data, discarded_set_ids: discardedSetIds } : data,
+    });
+    await this.cancelSetWrites(discardedSets);
   }
 
   /** Sends an item that needs attention again. After a conflict it overwrites the server's value. */

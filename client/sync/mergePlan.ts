@@ -9,23 +9,25 @@ import { calculateE1rm } from '@/utils/e1rm';
 
 import { mergeCardioSessions } from './mergeCardio';
 import { mergeSets } from './mergeSets';
-import { getSessionId, type OutboxItem } from './outboxItem';
+import { getDiscardedSetIds, getSessionId, type OutboxItem } from './outboxItem';
 
 const LOAD_TYPES_WITHOUT_RECORDS: LoadType[] = ['assisted', 'bodyweight', 'band', 'hold'];
 
 function mergeSession(session: SessionResponse, items: readonly OutboxItem[]): SessionResponse {
-  const sets = mergeSets(session, items);
   const item = items.find(({ id }) => id === session.id);
+  // The server refuses to discard a finished session.
+  const isDone = session.status === 'done';
+  const sets = mergeSets(session, items, isDone ? [] : getDiscardedSetIds(item));
   if (item?.entity !== 'session') {
     return sets === session.logged_sets ? session : { ...session, logged_sets: sets };
   }
 
   const revision = item.base_revision;
   if (item.data.status !== 'planned') {
-    return { ...session, ...item.data, revision, logged_sets: sets };
+    const { status, date, started_at, finished_at } = item.data;
+    return { ...session, status, date, started_at, finished_at, revision, logged_sets: sets };
   }
-  // The server refuses to discard a finished session.
-  if (session.status === 'done') return { ...session, logged_sets: sets };
+  if (isDone) return { ...session, logged_sets: sets };
   return {
     ...session,
     revision,

@@ -15,17 +15,20 @@ function compareSets(first: LoggedSetResponse, second: LoggedSetResponse): numbe
 export function mergeSets(
   session: { id: string; logged_sets: LoggedSetResponse[] },
   items: readonly OutboxItem[],
+  discardedIds: readonly string[] = [],
 ): LoggedSetResponse[] {
   const setItems = items
     .filter((item) => item.entity === 'logged_set')
     .filter((item) => item.data.session_id === session.id);
-  if (setItems.length === 0) return session.logged_sets;
+  if (setItems.length === 0 && discardedIds.length === 0) return session.logged_sets;
 
   const changedIds = new Set(setItems.map(({ id }) => id));
   const sets = [
     ...session.logged_sets.filter(({ id }) => !changedIds.has(id)),
     ...setItems.filter(({ data }) => !data.is_deleted).map(getItemSet),
-  ].sort(compareSets);
+  ]
+    .filter(({ id }) => !discardedIds.includes(id))
+    .sort(compareSets);
   // Like the server, keep only the later of two logs of one planned set.
   const uniqueSets = new Map(sets.map((set) => [set.planned_set_id ?? set.id, set]));
   return [...uniqueSets.values()].sort(compareSets);

@@ -68,6 +68,11 @@ export function getEditRevision(item: OutboxItem): number {
   return item.problem?.revision ?? item.base_revision;
 }
 
+/** The sets that the server deletes if it applies `item`. */
+export function getDiscardedSetIds(item: OutboxItem | undefined): string[] {
+  return (item?.entity === 'session' && item.data.discarded_set_ids) || [];
+}
+
 export function getSessionId(item: OutboxItem): string {
   return item.entity === 'logged_set' ? item.data.session_id : item.id;
 }

@@ -75,13 +75,17 @@ class TrainingWriter(EntityWriter[LoggedSetItem | SessionItem]):
     def __init__(self, batch: Batch) -> None:
         super().__init__(batch)
         set_items = [item for item in batch.items if isinstance(item, LoggedSetItem)]
-        self._session_ids = {item.id for item in batch.items if isinstance(item, SessionItem)}
+        session_items = [item for item in batch.items if isinstance(item, SessionItem)]
+        self._session_ids = {item.id for item in session_items}
         self._log = LogWriter(
             self.db,
             self.user,
             self.now,
             session_ids=self._session_ids | {item.data.session_id for item in set_items},
             set_ids={item.id for item in set_items},
+            discarded_set_ids={
+                set_id for item in session_items for set_id in item.data.discarded_set_ids
+            },
         )
 
     def find_row(self, item: LoggedSetItem | SessionItem) -> SyncedMixin | None:

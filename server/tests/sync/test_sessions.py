@@ -56,6 +56,60 @@ def test_restart_after_a_discard_keeps_only_the_new_sets(phone, first_session):
     assert [item["kg"] for item in phone.get_logged_sets(first_session)] == [60]
 
 
+def test_restart_deletes_the_sets_of_the_discard_that_it_replaced(phone, first_session):
+    start, logged_set = phone.create_start(first_session), phone.create_set(first_session)
+    phone.sync(start, logged_set)
+
+    phone.sync(phone.create_edit(start, discarded_set_ids=[logged_set["id"]]))
+
+    assert phone.get_logged_sets(first_session) == []
+
+
+def test_restart_deletes_no_set_of_a_session_that_another_device_finished(
+    phone, create_phone, user, first_session
+):
+    start, logged_set = phone.create_start(first_session), phone.create_set(first_session)
+    phone.sync(start, logged_set)
+    other_phone = create_phone(user)
+    other_phone.sync(other_phone.create_finish(start) | {"base_revision": 1})
+
+    results = phone.send(phone.create_edit(start, 1, discarded_set_ids=[logged_set["id"]]))
+
+    assert list_statuses(results) == ["conflict"]
+    assert [item["id"] for item in phone.get_logged_sets(first_session)] == [logged_set["id"]]
+
+
+def test_finish_that_overwrites_another_deletes_no_set(phone, first_session):
+    start, logged_set, finish = phone.create_workout(first_session, {})
+    phone.sync(start, logged_set, finish)
+
+    phone.sync(phone.create_edit(finish, discarded_set_ids=[logged_set["id"]]))
+
+    assert len(phone.get_logged_sets(first_session)) == 1
+
+
+def test_restart_deletes_no_set_of_another_session(phone, first_session):
+    [logged_set] = phone.perform_squats({})
+    start = phone.create_start(phone.get_next_session(), discarded_set_ids=[logged_set["id"]])
+
+    phone.sync(start, logged_set)
+
+    assert len(phone.get_logged_sets(first_session)) == 1
+
+
+def test_new_log_replaces_a_discarded_one_with_a_later_time(phone, first_session, clock):
+    start, discarded_set = phone.create_start(first_session), phone.create_set(first_session, kg=80)
+    phone.sync(start, discarded_set)
+    clock.advance(hours=-1)
+
+    phone.sync(
+        phone.create_set(first_session, kg=60),
+        phone.create_edit(start, discarded_set_ids=[discarded_set["id"]]),
+    )
+
+    assert [item["kg"] for item in phone.get_logged_sets(first_session)] == [60]
+
+
 def test_deleting_a_set_of_a_discarded_session_is_not_a_conflict(phone, first_session):
     start, logged_set = phone.create_start(first_session), phone.create_set(first_session)
     phone.sync(start, logged_set, phone.create_edit(start, status="planned"))

@@ -17,6 +17,7 @@ from loadstar.training.logs.models import SetSource
 from loadstar.training.plans.models import SessionStatus
 
 MAX_SETS_PER_EXERCISE = 50
+MAX_DISCARDED_SETS = 2000
 MAX_REPS = 100
 MAX_HOLD_SECONDS = 3600
 MAX_RIR = 10
@@ -73,6 +74,12 @@ class SessionLogData(RequestSchema):
     date: dt.date = Field(description="The local date on which the session started.")
     started_at: AwareDatetime
     finished_at: AwareDatetime | None
+    discarded_set_ids: list[uuid.UUID] = Field(
+        default_factory=list,
+        max_length=MAX_DISCARDED_SETS,
+        description="The sets of an unsent discard that this write replaced. They are deleted "
+        "only if this write is applied.",
+    )
 
     @model_validator(mode="after")
     def validate_finish_time(self) -> Self:

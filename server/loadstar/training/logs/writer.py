@@ -38,10 +38,12 @@ class LogWriter:
         *,
         session_ids: Collection[uuid.UUID],
         set_ids: Collection[uuid.UUID],
+        discarded_set_ids: Collection[uuid.UUID],
     ) -> None:
         self._db = db
         self._user = user
         self._now = now
+        self._discarded_set_ids = discarded_set_ids
         sessions = db.scalars(
             select(PlannedSession)
             .where(PlannedSession.user_id == user.id, PlannedSession.id.in_(session_ids))
@@ -81,6 +83,7 @@ class LogWriter:
             self._discard_session(session)
             return session
 
+        self._delete_discarded_sets(session, data.discarded_set_ids)
         started_at = correct_time(self._user, data.started_at, session.started_at, self._now)
         date = correct_date(self._user, data.date, started_at)
         if date != session.date:
@@ -163,12 +166,27 @@ class LogWriter:
         session.started_at = None
         session.template_day = None
 
+    def _delete_discarded_sets(
+        self, session: PlannedSession, set_ids: Collection[uuid.UUID]
+    ) -> None:
+        """Like the discard itself, this deletes nothing from a finished session."""
+        if session.status == SessionStatus.DONE:
+            return
+        for logged_set in self._list_live_sets(session):
+            if logged_set.id in set_ids:
+                self._delete_set(logged_set)
+
     def _merge_duplicate(self, session: PlannedSession, logged_set: LoggedSet) -> None:
         """Of two logs of one planned set, keep the later, with the watch's heart rate."""
         if logged_set.planned_set_id is None:
             return
         for other in self._list_live_sets(session):
-            if other is not logged_set and other.planned_set_id == logged_set.planned_set_id:
+            if other is logged_set or other.planned_set_id != logged_set.planned_set_id:
+                continue
+            if other.id in self._discarded_set_ids:
+                # It never wins, although a clock that was set back can make it the later one.
+                self._delete_set(other)
+            else:
                 earlier, later = sorted((other, logged_set), key=lambda item: item.logged_at)
                 if earlier.source == SetSource.WATCH:
                     later.source = SetSource.WATCH
