@@ -120,7 +120,8 @@ it('extends the phone’s rest', async () => {
 });
 
 it('ignores a change to a rest that a later set has replaced', async () => {
-  const { account, deliver } = await startPairedPhone();
+  const { account, clock, deliver } = await startPairedPhone();
+  clock.advanceBy(logHold.timeMs - startSession.timeMs);
   await deliver(logSet, logHold);
 
   await deliver(events.skipRest);

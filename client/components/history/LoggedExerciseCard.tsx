@@ -6,6 +6,7 @@ import { useWeightUnit } from '@/api/profile';
 import { ExerciseButton } from '@/components/exercises/ExerciseButton';
 import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
 import { formatRir, getSetName } from '@/components/sets/setLabels';
+import { describeWatchOrigin, WatchMark } from '@/components/sets/WatchMark';
 import { Card, Icon, Text } from '@/components/ui';
 import { getExerciseName } from '@/utils/exerciseName';
 import { formatCount } from '@/utils/formatCount';
@@ -71,7 +72,9 @@ function LoggedSetRow({ set, exerciseName, result, onPress }: LoggedSetRowProps)
   return (
     <Pressable
       role="button"
-      aria-label={[exerciseName, getSetName(set), result, rirText].filter(Boolean).join(', ')}
+      aria-label={[exerciseName, getSetName(set), result, rirText, describeWatchOrigin(set)]
+        .filter(Boolean)
+        .join(', ')}
       accessibilityHint="Corrects or deletes the set"
       onPress={onPress}
       className="min-h-11 flex-row items-center gap-3 border-t border-inset py-1.5 active:opacity-60"
@@ -87,6 +90,7 @@ function LoggedSetRow({ set, exerciseName, result, onPress }: LoggedSetRowProps)
         >
           {result}
         </Text>
+        {set.source === 'watch' && <WatchMark set={set} />}
         {note && (
           <Text variant="caption" color="muted">
             {note}
