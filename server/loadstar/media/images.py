@@ -14,6 +14,8 @@ MAX_MEGAPIXELS = 40
 # Pillow allocates per row, so a very narrow image takes more memory than its pixels do.
 MAX_UPLOAD_SIDE_PIXELS = 65_535
 MAX_STORED_SIDE_PIXELS = 1600
+# Scaling a much narrower image would round its shorter side to 0 pixels.
+MAX_ASPECT_RATIO = 500
 JPEG_QUALITY = 85
 
 TOO_MANY_PIXELS_MESSAGE = f"That photo is over the {MAX_MEGAPIXELS} megapixel limit."
@@ -55,6 +57,8 @@ def _validate_size(source: Image.Image) -> None:
     if max(source.size) > MAX_UPLOAD_SIDE_PIXELS:
         message = f"That photo is over the limit of {MAX_UPLOAD_SIDE_PIXELS:,} pixels a side."
         raise PayloadTooLargeError(message)
+    if max(source.size) > MAX_ASPECT_RATIO * min(source.size):
+        raise InvalidInputError("That photo is too narrow. Choose another.", code="narrow_image")
 
 
 def _decode_image(source: Image.Image) -> Image.Image:

@@ -134,3 +134,10 @@ def test_delete_user_files_leaves_other_users_files(
 
     assert list_stored_keys() == []
     assert download_photo(other_client, other_key)
+
+
+@pytest.mark.parametrize("size", [(5000, 1), (1, 5000)])
+def test_image_too_narrow_to_scale_is_refused(user_client, size):
+    response = request_upload(user_client, create_image_bytes(size))
+
+    assert (response.status_code, response.json()["code"]) == (422, "narrow_image")
