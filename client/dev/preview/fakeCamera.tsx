@@ -9,7 +9,7 @@ import { getSceneUri, renderPicture } from './scenes';
 
 const SCAN_INTERVAL_MS = 500;
 
-/** Draws what the simulated camera sees while it scans: a blurred surface, brighter under the torch. */
+/** Draws what the simulated camera sees when it only scans: a blurred surface, brighter under the torch. */
 function drawSurface(isTorchOn: boolean): string {
   const canvas = Object.assign(document.createElement('canvas'), { width: 600, height: 800 });
   const context = canvas.getContext('2d');
@@ -39,7 +39,7 @@ function FakeCameraPreview({ ref, isTorchOn = false, onReady, onBarcode }: Camer
   return (
     <Image
       aria-hidden
-      source={{ uri: onBarcode ? drawSurface(isTorchOn) : sceneUri }}
+      source={{ uri: ref ? sceneUri : drawSurface(isTorchOn) }}
       style={StyleSheet.absoluteFill}
       onLoad={onReady}
     />

@@ -56,7 +56,8 @@ class Square:
         return np.asarray(resized, dtype=np.float32) / np.float32(255)
 
     def convert_to_image(self, points: Points, output_size: int) -> Points:
-        return points * self.size / output_size + np.array([self.left, self.top])
+        origin = np.array([self.left, self.top], dtype=np.float64)
+        return origin + points * (self.size / output_size)
 
 
 class PoseFinder:
