@@ -27,11 +27,11 @@ export function useProgressPhotosQuery() {
 /** Adds an uploaded photo to the user's progress photos. A repeat adds nothing. */
 export async function registerProgressPhoto(
   { apiClient, cache, queryClient }: Pick<Account, 'apiClient' | 'cache' | 'queryClient'>,
-  { id, date }: QueuedPhoto,
+  { id, date, taken_at }: QueuedPhoto,
 ): Promise<void> {
   const { data: photo } = await createProgressPhoto({
     client: apiClient,
-    body: { storage_key: id, date },
+    body: { storage_key: id, date, taken_at },
     timeout: CREATE_TIMEOUT_MS,
   });
   await replaceCachedPhoto(queryClient, id, photo);

@@ -22,4 +22,24 @@ def validate_log_date(date: dt.date, now: dt.datetime) -> None:
 
 def correct_log_time(time: dt.datetime, now: dt.datetime) -> dt.datetime:
     """Replace a `time` from a wrong clock with `now`."""
-    return time if EARLIEST_TIME <= time <= now + TIME_ZONE_TOLERANCE else now
+    return time if _is_plausible(time, now) else now
+
+
+def correct_log_date(
+    date: dt.date, time: dt.datetime, fallback_date: dt.date, now: dt.datetime
+) -> dt.date:
+    """Return `date`, or `fallback_date` if `date` and `time` both come from a wrong clock.
+
+    Raises InvalidInputError if only `date` is out of range.
+    """
+    try:
+        validate_log_date(date, now)
+    except InvalidInputError:
+        if _is_plausible(time, now):
+            raise
+        return fallback_date
+    return date
+
+
+def _is_plausible(time: dt.datetime, now: dt.datetime) -> bool:
+    return EARLIEST_TIME <= time <= now + TIME_ZONE_TOLERANCE

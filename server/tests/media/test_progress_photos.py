@@ -76,6 +76,16 @@ def test_future_date_is_refused(phone):
     assert response.status_code == 422
 
 
+def test_photo_from_a_wrong_clock_is_dated_today(phone):
+    body = {"date": "1970-01-01", "taken_at": "1970-01-01T00:05:00Z"}
+
+    response = phone.client.post(
+        "/progress-photos", json={"storage_key": upload_photo(phone.client), **body}
+    )
+
+    assert response.json()["date"] == "2027-01-11"
+
+
 def test_storage_key_of_another_account_is_refused(phone, create_phone):
     other_key = upload_photo(create_phone().client)
 

@@ -3,7 +3,7 @@
 import datetime as dt
 import uuid
 
-from pydantic import Field
+from pydantic import AwareDatetime, Field
 
 from loadstar.core.schemas import RequestSchema, ResponseSchema
 from loadstar.phases.rules.body_fat import BodyFatBand
@@ -12,6 +12,9 @@ from loadstar.phases.rules.body_fat import BodyFatBand
 class CreateProgressPhotoRequest(RequestSchema):
     storage_key: uuid.UUID
     date: dt.date
+    taken_at: AwareDatetime | None = Field(
+        default=None, description="If it shows that the clock was wrong, the photo is dated today."
+    )
 
 
 class PhotoCheck(ResponseSchema):

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 from loadstar.accounts.models import User
 from loadstar.accounts.service import get_local_date, lock_user
 from loadstar.core.errors import ForbiddenError
-from loadstar.core.log_dates import validate_log_date
+from loadstar.core.log_dates import correct_log_date
 from loadstar.events.publishing import EventTopic, publish_event
 from loadstar.media.progress_photos import queries
 from loadstar.media.progress_photos.models import ProgressPhoto
@@ -40,7 +40,7 @@ def validate_new_photo(
     """Return the path of the file to assess."""
     if not _load_body(db, user_id, now).is_adult:
         raise ForbiddenError("Progress photos are for ages 18 and over.", code="under_18")
-    validate_log_date(request.date, now)
+    _resolve_date(db, user_id, request, now)
     return get_photo_path(db, media_directory, user_id, request.storage_key)
 
 
@@ -56,7 +56,8 @@ def create_photo(
     media_file = get_own_file(db, user_id, request.storage_key)
     photo = db.get(ProgressPhoto, media_file.id)
     if photo is None:
-        photo = ProgressPhoto(id=media_file.id, user_id=user_id, date=request.date, created_at=now)
+        date = _resolve_date(db, user_id, request, now)
+        photo = ProgressPhoto(id=media_file.id, user_id=user_id, date=date, created_at=now)
         if assessment:
             photo.pose_problem = assessment.problem
             photo.waist_to_height_ratio = assessment.waist_to_height_ratio
@@ -76,6 +77,14 @@ def delete_photo(
         # The photo's row cascades.
         delete_file(db, media_directory, get_own_file(db, user_id, photo.id))
         publish_event(db, user_id, EventTopic.PHOTOS)
+
+
+def _resolve_date(
+    db: Session, user_id: uuid.UUID, request: CreateProgressPhotoRequest, now: dt.datetime
+) -> dt.date:
+    """Raises InvalidInputError for a date that is out of range although the clock was right."""
+    today = get_local_date(db.get_one(User, user_id), now)
+    return correct_log_date(request.date, request.taken_at or now, today, now)
 
 
 def _load_body(db: Session, user_id: uuid.UUID, now: dt.datetime) -> Body:

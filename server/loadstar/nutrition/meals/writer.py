@@ -6,8 +6,10 @@ from collections.abc import Sequence
 
 from sqlalchemy.orm import Session
 
+from loadstar.accounts.models import User
+from loadstar.accounts.service import get_local_date
 from loadstar.core.errors import InvalidInputError
-from loadstar.core.log_dates import correct_log_time, validate_log_date
+from loadstar.core.log_dates import correct_log_date, correct_log_time
 from loadstar.core.ownership import find_own_row
 from loadstar.events.publishing import EventTopic, publish_event
 from loadstar.media.service import release_file, validate_storage_key
@@ -29,8 +31,11 @@ def write_meal(
         id=meal_id, user_id=user_id, revision=0, device_sequences={}
     )
     entries: list[MealEntry] = []
+    date = data.date
     if not data.is_deleted:
-        validate_log_date(data.date, now)
+        # The editor cannot change a meal's date, so a refusal would cost the user the meal.
+        fallback_date = meal.date or get_local_date(db.get_one(User, user_id), now)
+        date = correct_log_date(data.date, data.logged_at, fallback_date, now)
         if data.photo_storage_key:
             validate_storage_key(db, user_id, data.photo_storage_key)
         entries = _build_entries(db, user_id, data)
@@ -38,7 +43,7 @@ def write_meal(
         if data.status == MealStatus.SAVED:
             _validate_entries(entries)
 
-    meal.date = data.date
+    meal.date = date
     meal.logged_at = correct_log_time(data.logged_at, now)
     meal.method = data.method
     meal.status = data.status

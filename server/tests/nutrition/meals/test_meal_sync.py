@@ -73,6 +73,23 @@ def test_time_from_a_wrong_clock_is_replaced(phone):
     assert list_meals(phone)[0]["logged_at"] == "2027-01-11T09:00:00Z"
 
 
+@pytest.mark.parametrize("date", ["1970-01-01", "2037-01-11"])
+def test_meal_from_a_wrong_clock_is_dated_today(phone, date):
+    phone.sync(create_meal(phone, date=date, logged_at=f"{date}T08:00:00Z"))
+
+    assert len(list_meals(phone, "2027-01-11")) == 1
+
+
+def test_edit_from_a_wrong_clock_keeps_the_corrected_date(phone, clock):
+    item = create_meal(phone, date="1970-01-01", logged_at="1970-01-01T08:00:00Z")
+    phone.sync(item)
+    clock.advance(days=2)
+
+    phone.sync(phone.create_edit(item, entries=[create_quick_add(100)]))
+
+    assert len(list_meals(phone, "2027-01-11")) == 1
+
+
 def test_entry_of_5000_kcal_is_accepted(phone):
     assert list_statuses(phone.send(create_meal(phone, entries=[create_quick_add(5000)]))) == [
         "applied"
