@@ -1,5 +1,5 @@
 import type { Adapters } from '@/adapters/types';
-import { PhotoQueue } from '@/media/PhotoQueue';
+import { PhotoFiles } from '@/media/PhotoFiles';
 import { createScopedStorage } from '@/storage/scopedStorage';
 import { getDeviceKey } from '@/sync/OutboxStorage';
 
@@ -8,10 +8,7 @@ export async function eraseDeviceData(adapters: Adapters, userId: string): Promi
   const { fileSharing, lockScreen, photos, secureStore } = adapters;
   const storage = createScopedStorage(adapters.storage, `account.${userId}`);
 
-  const photoQueue = new PhotoQueue(storage);
-  await photoQueue.open();
-  for (const { id } of photoQueue.getState()) await photos.deletePhoto(id);
-
+  await new PhotoFiles(storage, photos).deleteFilesExcept([]);
   for (const key of await storage.getAllKeys()) await storage.removeItem(key);
   await secureStore.removeItem(getDeviceKey(userId));
   await fileSharing.deleteDownload();

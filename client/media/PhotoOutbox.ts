@@ -6,9 +6,11 @@ import { isRefusal } from '@/api/errors';
 import { uploadPhoto } from '@/api/media';
 import { registerProgressPhoto } from '@/api/progressPhotos';
 import type { Account } from '@/auth/account';
+import { reportError } from '@/crashReports/reportError';
 import { RetryingSender } from '@/sync/RetryingSender';
 import { createId } from '@/utils/createId';
 
+import { PhotoFiles } from './PhotoFiles';
 import { PhotoQueue, type QueuedPhoto } from './PhotoQueue';
 
 type Dependencies = Pick<Adapters, 'clock' | 'photos'> &
@@ -19,15 +21,21 @@ const MISSING_FILE_MESSAGE = 'This photo is no longer on your phone. Take it aga
 /** Stores photos on the phone, and uploads them one at a time; see docs/media.md. */
 export class PhotoOutbox extends RetryingSender {
   readonly queue: PhotoQueue;
+  private readonly files: PhotoFiles;
   private activeRegistration: Promise<void> | null = null;
 
   constructor(private readonly dependencies: Dependencies) {
     super();
     this.queue = new PhotoQueue(dependencies.storage);
+    this.files = new PhotoFiles(dependencies.storage, dependencies.photos);
   }
 
   async open(): Promise<void> {
     await this.queue.open();
+    // A kill can leave a file that was not yet queued, or that was already sent.
+    await this.files
+      .deleteFilesExcept(this.queue.getState().map(({ id }) => id))
+      .catch((error) => reportError('Deleting unqueued photo files failed', error));
     this.start();
   }
 
@@ -40,13 +48,13 @@ export class PhotoOutbox extends RetryingSender {
 
   /** Resolves once the resized photo is in storage, without waiting for the network. */
   async addPhoto(picture: Picture, details: Pick<QueuedPhoto, 'purpose' | 'date'>) {
-    const { clock, photos } = this.dependencies;
+    const { clock } = this.dependencies;
     const photo = { ...details, id: createId(), taken_at: clock.now().toISOString() };
-    await photos.savePhoto(photo.id, picture);
+    await this.files.saveFile(photo.id, picture);
     try {
       await this.queue.enqueue(photo);
     } catch (error) {
-      await photos.deletePhoto(photo.id);
+      await this.files.deleteFile(photo.id);
       throw error;
     }
     if (onlineManager.isOnline()) void this.flush();
@@ -89,6 +97,6 @@ export class PhotoOutbox extends RetryingSender {
 
   private async removePhoto(id: string): Promise<void> {
     await this.queue.remove(id);
-    await this.dependencies.photos.deletePhoto(id);
+    await this.files.deleteFile(id);
   }
 }
