@@ -11,6 +11,9 @@ export const restSchema = z.object({
 
 export type Rest = z.infer<typeof restSchema>;
 
+// Another device's clock can be a little ahead of this one.
+const CLOCK_TOLERANCE_MS = 60_000;
+
 export function createRest(
   loggedSet: LoggedSetResponse,
   exercise: PlannedExercise,
@@ -24,6 +27,11 @@ export function createRest(
 
 export function getRemainingSeconds(rest: Rest, now: Date): number {
   return Math.max(0, Math.ceil((rest.deadlineMs - now.getTime()) / 1000));
+}
+
+/** Whether `rest` starts in the future, as it does once the clock has been set back. */
+export function isRestInFuture(rest: Rest, now: Date): boolean {
+  return rest.deadlineMs - rest.durationMs > now.getTime() + CLOCK_TOLERANCE_MS;
 }
 
 /** From 1 at the start of the rest to 0 at its deadline. */

@@ -4,7 +4,7 @@ import type { LoggedSetResponse, PlanResponse, SessionResponse } from '@/api/gen
 import { zExerciseResults, zPlannedExercise } from '@/api/generated/zod.gen';
 import { setInputSchema } from '@/utils/setInput';
 
-import { createRest, getRemainingSeconds, restSchema } from './rest';
+import { createRest, getRemainingSeconds, isRestInFuture, restSchema } from './rest';
 import type { RestSecondsByExercise } from './RestPreferences';
 
 export const SESSION_STATE_VERSION = 1;
@@ -103,7 +103,7 @@ export function followLoggedSets(
   };
 }
 
-/** Removes a rest whose deadline has passed or whose set was deleted. */
+/** Removes a rest whose deadline has passed, whose set was deleted or whose clock was set back. */
 export function removeEndedRest(
   state: SessionState,
   loggedSets: readonly LoggedSetResponse[],
@@ -112,7 +112,8 @@ export function removeEndedRest(
   const { rest } = state;
   if (!rest) return state;
   const isSetLogged = loggedSets.some((set) => set.id === rest.loggedSetId);
-  return isSetLogged && getRemainingSeconds(rest, now) > 0 ? state : { ...state, rest: null };
+  const isRunning = getRemainingSeconds(rest, now) > 0 && !isRestInFuture(rest, now);
+  return isSetLogged && isRunning ? state : { ...state, rest: null };
 }
 
 /** Whether six hours have passed since the start, the last set and the last action. */
