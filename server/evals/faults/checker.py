@@ -4,9 +4,10 @@ import uuid
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass, field
+from typing import Any
 
 from pydantic import ValidationError
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 
 from loadstar.core.columns import SyncedMixin
@@ -58,8 +59,8 @@ def _load_written_rows(db: Session, user_id: uuid.UUID) -> dict[uuid.UUID, Synce
     rows: dict[uuid.UUID, SyncedMixin] = {}
     for model in (LoggedSet, PlannedSession, CardioSession, Meal, WeighIn):
         # A planned session that no device has written has revision 0.
-        query = select(model.id, model).where(model.user_id == user_id, model.revision > 0)
-        rows.update(db.execute(query).all())
+        query: Select[Any] = select(model).where(model.user_id == user_id, model.revision > 0)
+        rows |= {row.id: row for row in db.scalars(query)}
     return rows
 
 

@@ -33,7 +33,6 @@ def write_meal(
     entries: list[MealEntry] = []
     date = data.date
     if not data.is_deleted:
-        # The editor cannot change a meal's date, so a refusal would cost the user the meal.
         fallback_date = meal.date or get_local_date(db.get_one(User, user_id), now)
         date = correct_log_date(data.date, data.logged_at, fallback_date, now)
         if data.photo_storage_key:
