@@ -31,10 +31,11 @@ async function waitForStableLayout(page: Page): Promise<void> {
       await new Promise(requestAnimationFrame);
       const controls = [...document.querySelectorAll('[role]')];
       const layout = JSON.stringify(controls.map((control) => control.getBoundingClientRect()));
-      // A lazy image on a hidden screen never loads.
-      const isLoaded = [...document.images].every(
-        (image) => image.complete || !image.checkVisibility(),
-      );
+      // A lazy image never loads on a hidden screen, or far outside the viewport.
+      const isLoaded = [...document.images].every((image) => {
+        const { top, bottom } = image.getBoundingClientRect();
+        return image.complete || !image.checkVisibility() || bottom <= 0 || top >= innerHeight;
+      });
       stableFrameCount = isLoaded && layout === previousLayout ? stableFrameCount + 1 : 0;
       previousLayout = layout;
     }

@@ -60,7 +60,7 @@ async function pressButton(name: string | RegExp) {
 }
 
 async function selectReplacement() {
-  await pressButton(/Goblet squat/);
+  await pressButton(/^Goblet squat/);
   await screen.findByText('Your call');
 }
 
@@ -163,7 +163,7 @@ test('a proposal that arrives after dismissal is declined', async () => {
   let respond = () => {};
   server.on('POST /proposals', () => new Promise((resolve) => (respond = () => resolve(PROPOSAL))));
   await openSheet();
-  await pressButton(/Goblet squat/);
+  await pressButton(/^Goblet squat/);
   await waitFor(() => expect(server.getRequests('POST /proposals')).toHaveLength(1));
 
   await dismissSheet();

@@ -81,7 +81,7 @@ describe('on a training day', () => {
 
     await fireEvent.press(screen.getByText('Back squat'));
 
-    expect(screen.getByText('Up 2.5 kg: you had 2 reps to spare')).toBeOnTheScreen();
+    expect(await screen.findByText('Up 2.5 kg: you had 2 reps to spare')).toBeOnTheScreen();
   });
 
   it.each([
@@ -92,6 +92,7 @@ describe('on a training day', () => {
 
     await fireEvent.press(screen.getByText('Back squat'));
 
+    await screen.findByText('Your history didn’t load');
     expect(screen.queryAllByRole('button', { name: 'Weight step' })).toHaveLength(expectedCount);
   });
 });
