@@ -6,6 +6,7 @@ import type { ApiClient } from '@/api/apiClient';
 import type { ExerciseResponse, PlanResponse, SessionLogData } from '@/api/generated';
 import { getMergedPlan, getPlanQueryOptions } from '@/api/plan';
 import { queryKeys } from '@/api/queryKeys';
+import { reportError } from '@/crashReports/reportError';
 import { createStoredValue, type StoredValue } from '@/storage/storedValue';
 import type { Outbox } from '@/sync/Outbox';
 import { createId } from '@/utils/createId';
@@ -267,6 +268,6 @@ export class SessionStore extends Store<SessionSnapshot> {
     this.sessionState = state;
     this.storageTasks
       .run(() => this.storedState.write(this.sessionState))
-      .catch((error) => console.warn('Storing the session state failed', error));
+      .catch((error) => reportError('Storing the session state failed', error));
   }
 }
