@@ -31,6 +31,8 @@ def configure_logging() -> None:
     handler.setFormatter(JsonFormatter())
     logging.basicConfig(level=logging.INFO, handlers=[handler], force=True)
 
+    # At INFO it logs two lines for every tick.
+    logging.getLogger("apscheduler").setLevel(logging.WARNING)
     # Uvicorn's access and INFO lines hold client addresses and query strings.
     logging.getLogger("uvicorn.access").disabled = True
     logging.getLogger("uvicorn.error").setLevel(logging.WARNING)

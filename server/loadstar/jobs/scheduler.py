@@ -1,7 +1,6 @@
 """Looks for due jobs and unused photos, in background threads of each server process."""
 
 import datetime as dt
-import logging
 from pathlib import Path
 from threading import Event
 
@@ -45,8 +44,6 @@ class JobScheduler:
         )
 
     def start(self) -> None:
-        # At INFO it logs two lines for every tick.
-        logging.getLogger("apscheduler").setLevel(logging.WARNING)
         self._scheduler.start()
 
     def stop(self) -> None:
