@@ -1,11 +1,13 @@
 import path from 'node:path';
 
+import snapshots from '../../client/watch/examples/snapshots.json';
 import { ROOT_DIRECTORY } from '../../scripts/serverPython';
 import { PANEL_VIEWPORT } from '../pages/DevicePanel';
 import { WatchPanel } from '../pages/WatchPanel';
 import { addSeconds, FIRST_MONDAY } from '../support/scenario';
 import { test } from './fixtures';
 
+const { planned, running } = snapshots;
 const START = addSeconds(FIRST_MONDAY, 41 * 60);
 
 test.use({ viewport: PANEL_VIEWPORT, captureViewports: [PANEL_VIEWPORT] });
@@ -95,8 +97,28 @@ test('watch-signed-out', async ({ device, page }) => {
   await captureWatch(panel, 'signed-out', 'Signed out');
 });
 
-test('watch-no-phone', async ({ device, page }) => {
-  await page.evaluate(() => localStorage.setItem('watch-state', '{"isInRange": false}'));
-  await device.launchApp();
-  await captureWatch(new WatchPanel(page), 'no-phone', 'No phone yet');
-});
+const STORED_STATES = [
+  { name: 'no-phone', text: 'No phone yet', state: {} },
+  { name: 'update', text: 'Update Loadstar', state: { needsUpdate: true } },
+  { name: 'no-plan', text: 'No plan yet', state: { snapshot: { ...planned, today: null } } },
+  { name: 'rejected', text: /not saved/, state: { snapshot: planned, rejectedCount: 1 } },
+  {
+    name: 'no-sets',
+    text: 'No sets to go',
+    state: {
+      snapshot: {
+        ...running,
+        today: { ...running.today, session: { ...running.today.session, sets: [] } },
+      },
+    },
+  },
+];
+
+for (const { name, text, state } of STORED_STATES) {
+  test(`watch-${name}`, async ({ device, page }) => {
+    const json = JSON.stringify({ ...state, isInRange: false });
+    await page.evaluate((value) => localStorage.setItem('watch-state', value), json);
+    await device.launchApp();
+    await captureWatch(new WatchPanel(page), name, text);
+  });
+}
