@@ -36,6 +36,15 @@ export type AuthState =
 // `token` is null once the server has refused it.
 const credentialsSchema = z.object({ token: z.string().nullable(), user: zUserResponse });
 
+function hasUnsyncedItems({ outbox, messageOutbox, photoOutbox }: Account): boolean {
+  const queues = [
+    outbox.getState().items,
+    messageOutbox.queue.getState(),
+    photoOutbox.queue.getState(),
+  ];
+  return queues.some((items) => items.length > 0);
+}
+
 export class AuthStore extends Store<AuthState> {
   private readonly tasks = new TaskQueue();
   private readonly credentials: StoredValue<z.infer<typeof credentialsSchema>>;
@@ -43,6 +52,7 @@ export class AuthStore extends Store<AuthState> {
   private readonly deletedUserId: StoredValue<string>;
   private readonly anonymousClient: ApiClient;
   private activeToken: string | null = null;
+  private requestedDeletionUserId: string | null = null;
 
   constructor(private readonly adapters: Adapters) {
     super({ status: 'restoring' });
@@ -115,6 +125,7 @@ export class AuthStore extends Store<AuthState> {
 
   /** Deletes the account on the server, then erases its data from the device. */
   async deleteAccount({ apiClient, user }: Account): Promise<void> {
+    this.requestedDeletionUserId = user.id;
     try {
       await deleteAccount({ client: apiClient });
     } catch (error) {
@@ -125,17 +136,27 @@ export class AuthStore extends Store<AuthState> {
       );
       if (!isDeleted) throw error;
     }
-    await this.eraseAccount(user.id);
+    await this.tasks.run(() => this.eraseAccount(user.id));
   }
 
-  private eraseAccount(userId: string): Promise<void> {
-    return this.tasks.run(async () => {
-      await this.deletedUserId.write(userId);
-      if (this.getAccount()?.user.id === userId) {
-        await this.deactivateAccount({ expiredEmail: null, isAccountDeleted: true });
-      }
-      await this.finishErasure();
-    });
+  /**
+   * A server on an empty or restored database also reports an account as deleted, so unsynced
+   * items are erased only if this device requested the deletion.
+   */
+  private async handleAccountDeleted(account: Account, response: TokenResponse): Promise<void> {
+    if (account.user.id === this.requestedDeletionUserId || !hasUnsyncedItems(account)) {
+      return this.eraseAccount(account.user.id);
+    }
+    await this.expireSignIn(response);
+    await account.cache.removeStoredQueries();
+  }
+
+  private async eraseAccount(userId: string): Promise<void> {
+    await this.deletedUserId.write(userId);
+    if (this.getAccount()?.user.id === userId) {
+      await this.deactivateAccount({ expiredEmail: null, isAccountDeleted: true });
+    }
+    await this.finishErasure();
   }
 
   private async finishErasure(): Promise<void> {
@@ -146,21 +167,22 @@ export class AuthStore extends Store<AuthState> {
     await this.deletedUserId.remove();
   }
 
-  private expireSignIn({ token, user }: TokenResponse): Promise<void> {
-    return this.tasks.run(async () => {
-      // A late 401 for an earlier token must not end the current sign-in.
-      if (token !== this.activeToken) return;
-      await this.deactivateAccount({ expiredEmail: user.email });
-      await this.credentials.write({ token: null, user });
-    });
+  private async expireSignIn({ token, user }: TokenResponse): Promise<void> {
+    // A late 401 for an earlier token must not end the current sign-in.
+    if (token !== this.activeToken) return;
+    await this.deactivateAccount({ expiredEmail: user.email });
+    await this.credentials.write({ token: null, user });
   }
 
   private async activateAccount(response: TokenResponse): Promise<void> {
     const account = await openAccount(this.adapters, response, ({ isAccountDeleted }) => {
-      const task = isAccountDeleted
-        ? this.eraseAccount(response.user.id)
-        : this.expireSignIn(response);
-      task.catch((error) => reportError('Ending the refused sign-in failed', error));
+      this.tasks
+        .run(() =>
+          isAccountDeleted
+            ? this.handleAccountDeleted(account, response)
+            : this.expireSignIn(response),
+        )
+        .catch((error) => reportError('Ending the refused sign-in failed', error));
     });
     this.activeToken = response.token;
     this.setState({ status: 'signedIn', account });

@@ -10,17 +10,14 @@ import { requireAccount, startServices } from '@/test/signedInServices';
 const DELETED = { code: 'account_deleted' };
 const NOTHING_STORED = { keys: [], credentials: null, device: null, photoCount: 0 };
 
-/** An account with a cache, an unsent set and an unsent photo. */
-async function setUp() {
+async function setUpSynced() {
   const photos = new FakePhotos();
   const lockScreen = new FakeLockScreen();
   const sockets = new FakeSocketServer();
   const context = await setUpOutbox({
     adapters: { photos, lockScreen, socketTransport: sockets.transport },
   });
-  const { account, services, set } = context;
-  await account.outbox.saveSet(set);
-  await account.photoOutbox.addPhoto(PICTURE, { purpose: 'progress', date: '2027-01-13' });
+  const { account, services } = context;
 
   async function readDevice() {
     return {
@@ -33,6 +30,14 @@ async function setUp() {
   const waitForErasure = () =>
     waitFor(async () => expect(await readDevice()).toEqual(NOTHING_STORED));
   return { ...context, auth: services.auth, lockScreen, sockets, readDevice, waitForErasure };
+}
+
+/** An account with a cache, an unsent set and an unsent photo. */
+async function setUp() {
+  const context = await setUpSynced();
+  await context.account.outbox.saveSet(context.set);
+  await context.account.photoOutbox.addPhoto(PICTURE, { purpose: 'progress', date: '2027-01-13' });
+  return context;
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -99,8 +104,9 @@ test('an expired token is not taken for a deletion', async () => {
   expect((await readDevice()).photoCount).toBe(1);
 });
 
-test('any later request that reports the deletion erases the device', async () => {
-  const { outbox, server, waitForErasure } = await setUp();
+test('a later request confirms a deletion that failed offline, and erases the device', async () => {
+  const { account, auth, outbox, server, waitForErasure } = await setUp();
+  await expect(auth.deleteAccount(account)).rejects.toMatchObject({ isNetworkError: true });
   server.refuse('POST /sync', 401, DELETED);
 
   await outbox.flush();
@@ -108,23 +114,38 @@ test('any later request that reports the deletion erases the device', async () =
   await waitForErasure();
 });
 
-test('a socket that reports the deletion erases the device', async () => {
-  const { account, sockets, waitForErasure } = await setUp();
-  account.liveUpdates.start();
+describe('a deletion that this device did not request', () => {
+  test('erases a synced device when its socket reports it', async () => {
+    const { account, sockets, waitForErasure } = await setUpSynced();
+    account.liveUpdates.start();
 
-  sockets.getLastConnection().onClose(4410);
+    sockets.getLastConnection().onClose(4410);
 
-  await waitForErasure();
-});
+    await waitForErasure();
+  });
 
-test('a sign-out that reports the deletion erases the unsent items', async () => {
-  const { auth, server, waitForErasure } = await setUp();
-  server.refuse('DELETE /auth/token', 401, DELETED);
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  test('erases a synced device when its sign-out reports it', async () => {
+    const { auth, server, waitForErasure } = await setUpSynced();
+    server.refuse('DELETE /auth/token', 401, DELETED);
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
 
-  await auth.signOut();
+    await auth.signOut();
 
-  await waitForErasure();
+    await waitForErasure();
+  });
+
+  test('keeps the unsent items for the next sign-in', async () => {
+    const { account, auth, outbox, server, services, set, readDevice } = await setUp();
+    server.refuse('POST /sync', 401, DELETED);
+    await outbox.flush();
+    await waitFor(() => expect(auth.getState().status).toBe('signedOut'));
+    server.refuse('POST /sync', 503);
+
+    await auth.signIn({ token: 'second-token', user: createUser(account.user) });
+
+    expect(requireAccount(services).outbox.getState().items).toMatchObject([{ id: set.id }]);
+    expect((await readDevice()).photoCount).toBe(1);
+  });
 });
 
 test('an interrupted erasure finishes at the next launch', async () => {

@@ -23,7 +23,7 @@ RENEWAL_INTERVAL = timedelta(days=1)
 
 
 class AccountDeletedError(UnauthorizedError):
-    """Tells a phone to erase the account's data, which it keeps after any other 401."""
+    """The token's user does not exist. docs/account.md describes what a phone then erases."""
 
     code = "account_deleted"
 
