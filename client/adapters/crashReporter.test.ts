@@ -1,5 +1,7 @@
 import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
 
+import { setCrashReporter } from '@/crashReports/reportError';
+
 import { createNativeCrashReporter } from './crashReporter';
 
 const mockExtra = { hasCrashlytics: true };
@@ -15,12 +17,14 @@ jest.mock('@react-native-firebase/crashlytics', () => ({
 
 const firebaseHandler = jest.fn();
 const setGlobalHandler = jest.fn();
+const enablePromiseRejectionTracker = jest.fn();
 
 beforeEach(() => {
   jest.clearAllMocks();
   mockExtra.hasCrashlytics = true;
   Object.assign(globalThis, {
     ErrorUtils: { getGlobalHandler: () => firebaseHandler, setGlobalHandler },
+    HermesInternal: { enablePromiseRejectionTracker },
   });
 });
 
@@ -46,4 +50,19 @@ test('an uncaught error is scrubbed before Firebase handles it', () => {
   setGlobalHandler.mock.calls[0][0](new Error('No user sam@example.com'), true);
 
   expect(firebaseHandler).toHaveBeenCalledWith(new Error('Uncaught error: Error'), true);
+});
+
+test('an unhandled rejection is scrubbed and recorded', () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  setCrashReporter(createNativeCrashReporter());
+
+  enablePromiseRejectionTracker.mock.calls[0][0].onUnhandled(
+    1,
+    new Error('No user sam@example.com'),
+  );
+
+  expect(recordError).toHaveBeenCalledWith(
+    'crashlytics',
+    new Error('Unhandled promise rejection: Error'),
+  );
 });

@@ -1,10 +1,27 @@
 import Constants from 'expo-constants';
 
+import { reportError } from '@/crashReports/reportError';
 import { scrubError } from '@/crashReports/scrubError';
 
 export interface CrashReporter {
   /** Records a non-fatal error, which must already be scrubbed. A failure to send it is silent. */
   recordError(error: Error): void;
+}
+
+interface HermesRuntime {
+  enablePromiseRejectionTracker?(options: {
+    allRejections: boolean;
+    onUnhandled(id: number, reason: unknown): void;
+  }): void;
+}
+
+/** Firebase tracks only the `promise` polyfill, which React Native does not use on Hermes. */
+function trackUnhandledRejections(): void {
+  const hermes: HermesRuntime | null = HermesInternal;
+  hermes?.enablePromiseRejectionTracker?.({
+    allRejections: true,
+    onUnhandled: (_id, reason) => reportError('Unhandled promise rejection', reason),
+  });
 }
 
 /** Does nothing in a build without Firebase's service files. */
@@ -21,6 +38,7 @@ export function createNativeCrashReporter(): CrashReporter {
   ErrorUtils.setGlobalHandler((error, isFatal) =>
     handleUncaughtError(scrubError('Uncaught error', error), isFatal),
   );
+  trackUnhandledRejections();
 
   return { recordError: (error) => firebase.recordError(crashlytics, error) };
 }
