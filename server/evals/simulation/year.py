@@ -229,8 +229,9 @@ class _Simulation:
     def _trace_session(self, session: ResolvedSession) -> None:
         parts = []
         for exercise_id, rirs in self._performer.true_rirs.items():
-            last = self.state.get_history(exercise_id).recent[0].sets[-1]
-            parts.append(f"{exercise_id} {len(rirs)}x{last.target_reps}@{last.kg:.3g} r{rirs[-1]}")
+            sets = self.state.get_history(exercise_id).recent[0].sets
+            targets = dict.fromkeys(f"{item.target_reps}@{item.kg:.4g}" for item in sets)
+            parts.append(f"{exercise_id} {len(rirs)}x{'>'.join(targets)} r{rirs[-1]}")
         heading = " ".join((session.name, *session.adjustments))
         self._trace(f"{heading} {session.estimated_minutes} min: {', '.join(parts)}")
 

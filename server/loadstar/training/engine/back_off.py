@@ -6,7 +6,7 @@ from dataclasses import replace
 from loadstar.exercises.types import Exercise
 from loadstar.training.engine.history import Performance, PerformedSet
 from loadstar.training.engine.loads import LoadScale, is_heavier
-from loadstar.training.engine.reduction import calculate_lighter_kg
+from loadstar.training.engine.reduction import reduce_target
 from loadstar.training.engine.targets import Target, TargetRule
 
 
@@ -17,10 +17,12 @@ def calculate_back_off_target(
     missed_set = next((item for item in reversed(performed_sets) if item.is_miss), None)
     if missed_set is None or not exercise.has_external_load:
         return None
-    kg = calculate_lighter_kg(missed_set.kg, scale)
-    if is_heavier(missed_set.kg, target.kg) or not is_heavier(target.kg, kg):
+    missed_target = Target(missed_set.kg, target.reps, TargetRule.BACK_OFF, missed_set)
+    back_off = reduce_target(exercise, missed_target, scale)
+    if is_heavier(missed_set.kg, target.kg) or not is_heavier(target.kg, back_off.kg):
         return None
-    return Target(kg, target.reps, TargetRule.BACK_OFF, missed_set)
+    # At the lightest weight `reduce_target` removes reps, which a back-off set keeps.
+    return replace(back_off, reps=max(back_off.reps, target.reps))
 
 
 def remove_back_off_sets(performance: Performance) -> Performance:
@@ -29,12 +31,11 @@ def remove_back_off_sets(performance: Performance) -> Performance:
     A set lifted heavier than its back-off target counts, against the target that was missed.
     """
     sets: list[PerformedSet] = []
-    missed_target_kg = 0.0
+    miss: PerformedSet | None = None
     for item in performance.sets:
-        if not is_heavier(missed_target_kg, item.target_kg):
+        if miss is None or not is_heavier(miss.target_kg, item.target_kg):
             sets.append(item)
+            miss = item if item.is_miss else miss
         elif is_heavier(item.kg, item.target_kg):
-            sets.append(replace(item, target_kg=missed_target_kg))
-        if item.is_miss:
-            missed_target_kg = max(missed_target_kg, item.target_kg)
+            sets.append(replace(item, target_kg=miss.target_kg, target_reps=miss.target_reps))
     return replace(performance, sets=tuple(sets))

@@ -28,8 +28,8 @@ from loadstar.training.engine.targets import Target, TargetRule
 REPEAT_AFTER_DAYS = 14
 REDUCE_AFTER_DAYS = 28
 STALL_MISS_COUNT = 2
-# An accessory that sits out one block is back well within this.
-MAX_ROTATION_BREAK_DAYS = 56
+# An accessory takes turns with up to three others, so it can sit out three blocks.
+MAX_ROTATION_BREAK_DAYS = 98
 
 
 def calculate_next_target(
@@ -124,7 +124,7 @@ def _needs_calibration(exercise: Exercise, recent: tuple[Performance, ...]) -> b
 def _is_still_reduced(exercise: Exercise, last_set: PerformedSet, history: ExerciseHistory) -> bool:
     """Whether an accessory was climbing back to an earlier weight when the break began.
 
-    Rotation gives accessories a break every other block, and the reductions must not compound.
+    Rotation gives accessories a break of a block or more, and the reductions must not compound.
     """
     return (
         not exercise.is_compound

@@ -21,14 +21,10 @@ def reduce_target(exercise: Exercise, target: Target, scale: LoadScale) -> Targe
         more_assistance_kg = scale.round_to_nearest(kg * (1 + REDUCTION_FRACTION))
         return replace(target, kg=max(more_assistance_kg, scale.get_next_heavier(kg)))
     if exercise.has_external_load and is_heavier(kg, scale.min_kg):
-        return _reduce_weight(exercise, target, calculate_lighter_kg(kg, scale))
+        lighter_kg = scale.round_to_nearest(kg * (1 - REDUCTION_FRACTION))
+        return _reduce_weight(exercise, target, min(lighter_kg, scale.get_next_lighter(kg)))
     reps = math.floor(target.reps * (1 - REDUCTION_FRACTION))
     return replace(target, kg=scale.min_kg, reps=max(1, reps))
-
-
-def calculate_lighter_kg(kg: float, scale: LoadScale) -> float:
-    """10% below `kg`, by at least one step, and never below the lightest loadable weight."""
-    return min(scale.round_to_nearest(kg * (1 - REDUCTION_FRACTION)), scale.get_next_lighter(kg))
 
 
 def _reduce_weight(exercise: Exercise, target: Target, lighter_kg: float) -> Target:

@@ -77,3 +77,21 @@ def test_set_above_its_back_off_target_decides_the_next_target(reps, expected_kg
     target = calculate_target("back_squat", create_history(FIRST_SESSION, [MISS, last_set]))
 
     assert target.kg == expected_kg
+
+
+def test_coarse_dumbbell_step_is_returned_as_reps():
+    miss = create_working_set(8, reps=4, target_reps=5)
+
+    target = calculate_back_off([miss], "dumbbell_row", target_kg=8)
+
+    assert (target.kg, target.reps) == (6, 12)
+
+
+def test_set_above_its_back_off_target_is_judged_by_the_missed_reps():
+    miss = create_working_set(8, reps=9, target_reps=10)
+    last_set = create_working_set(8, reps=10, rir=1, target_kg=6, target_reps=18)
+    history = create_history([create_working_set(8, 9)] * 3, [miss, last_set])
+
+    target = calculate_target("dumbbell_row", history)
+
+    assert (target.kg, target.reps) == (8, 11)

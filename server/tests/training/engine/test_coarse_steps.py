@@ -1,5 +1,7 @@
 from dataclasses import replace
 
+import pytest
+
 from loadstar.exercises.types import Experience, MovementPattern
 from loadstar.training.engine.selection import list_candidates
 from tests.training.factories import (
@@ -37,8 +39,9 @@ def test_weight_stack_with_coarse_steps_is_not_generated():
     assert "cable_incline_press" not in [exercise.id for exercise in candidates]
 
 
-def test_second_break_does_not_compound_for_an_accessory():
+@pytest.mark.parametrize("days_ago", [35, 63, 91])
+def test_second_break_does_not_compound_for_an_accessory(days_ago):
     sets = (create_working_set(kg, 10, rir=2) for kg in (100, 90, 91))
-    history = create_calibrated_history(*sets, days_ago=35)
+    history = create_calibrated_history(*sets, days_ago=days_ago)
 
     assert calculate_target("calf_press", history, starting_reps=10).kg == 90
