@@ -33,7 +33,6 @@ export function createExerciseChange(overrides: Partial<ExerciseChange> = {}): E
 function createPlanSummary(setCount: number, minutes: number): PlanSummary {
   return {
     sessions: [{ name: 'Full body A', working_set_count: setCount, estimated_minutes: minutes }],
-    session_names: ['Full body A'],
     working_set_count: setCount,
     minutes_per_session: minutes,
     weekdays: [0, 2, 4],

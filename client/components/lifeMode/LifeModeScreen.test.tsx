@@ -57,7 +57,7 @@ it('defaults illness to full rest', async () => {
 
 it('shows a rest in place of each session under full rest', async () => {
   const { before } = createComparison();
-  const after = { ...before, sessions: [], session_names: [], working_set_count: 0 };
+  const after = { ...before, sessions: [], working_set_count: 0 };
   const comparison = createComparison({ after, changes: [] });
   await renderScreen(null, createProposal({ scope: 'template', comparison }));
   await pressControl('radio', 'Unwell');

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import type { Comparison, ProposalResponse, SessionSummary } from '@/api/generated';
+import type { Comparison, PlanSummary, ProposalResponse, SessionSummary } from '@/api/generated';
 import { Text } from '@/components/ui';
 import { joinClassNames } from '@/utils/joinClassNames';
 
@@ -9,13 +9,17 @@ import { formatSessionSummary } from './describeSchedule';
 /** The part of a proposal that its before and after are drawn from. */
 export type ComparedChange = Pick<ProposalResponse, 'title' | 'scope' | 'comparison'>;
 
+function joinSessionNames({ sessions }: PlanSummary): string {
+  return sessions.map(({ name }) => name).join();
+}
+
 /** True if the week keeps its sessions and more than one changes size, or if it loses them all. */
 export function isWeekScaled({ scope, comparison: { before, after } }: ComparedChange): boolean {
   if (scope !== 'template') return false;
   if (before.sessions.length === 0 || after.sessions.length === 0) {
     return before.sessions.length !== after.sessions.length;
   }
-  if (before.session_names.join() !== after.session_names.join()) return false;
+  if (joinSessionNames(before) !== joinSessionNames(after)) return false;
   const resizedSessions = before.sessions.filter(
     (session, index) => session.working_set_count !== after.sessions[index]?.working_set_count,
   );

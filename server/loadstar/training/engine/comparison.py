@@ -41,7 +41,6 @@ class PlanSummary:
     """One session for a session-scoped diff, otherwise one week."""
 
     sessions: tuple[SessionSummary, ...]
-    session_names: tuple[str, ...]
     working_set_count: int
     minutes_per_session: int
     weekdays: tuple[int, ...]
@@ -154,7 +153,6 @@ def _summarize(state: PlanState, sessions: list[ResolvedSession]) -> PlanSummary
     total_minutes = sum(summary.estimated_minutes for summary in summaries)
     return PlanSummary(
         sessions=summaries,
-        session_names=tuple(summary.name for summary in summaries),
         working_set_count=sum(summary.working_set_count for summary in summaries),
         minutes_per_session=round(total_minutes / max(1, len(summaries))),
         weekdays=state.profile.weekdays,
