@@ -3,6 +3,10 @@
 Starlette's own limit answers in plain text, and API clients expect an `ErrorResponse`.
 """
 
+from collections.abc import Iterator
+from tempfile import SpooledTemporaryFile
+from typing import IO
+
 from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -10,6 +14,8 @@ from loadstar.core.error_handlers import create_error_response
 from loadstar.core.errors import PayloadTooLargeError
 
 BYTES_PER_MEGABYTE = 1024 * 1024
+CHUNK_SIZE_BYTES = 256 * 1024
+DISCONNECT_MESSAGE: Message = {"type": "http.disconnect"}
 DEFAULT_LIMIT_MEGABYTES = 1
 # The routes that take a file, keyed by (method, path).
 ROUTE_LIMIT_MEGABYTES = {
@@ -20,7 +26,10 @@ ROUTE_LIMIT_MEGABYTES = {
 
 
 class BodyLimitMiddleware:
-    """Buffers the body before routing, and answers 413 as soon as it exceeds the route's limit."""
+    """Buffers the body before routing, and answers 413 as soon as it exceeds the route's limit.
+
+    A body over the default limit is buffered on disk, so concurrent uploads take little memory.
+    """
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
@@ -32,30 +41,42 @@ class BodyLimitMiddleware:
 
         route = (scope["method"], scope["path"].removeprefix(scope.get("root_path", "")))
         limit_megabytes = ROUTE_LIMIT_MEGABYTES.get(route, DEFAULT_LIMIT_MEGABYTES)
-        try:
-            _check_size(int(Headers(scope=scope).get("content-length", 0)), limit_megabytes)
-            pending_messages = [await _receive_body(receive, limit_megabytes)]
-        except PayloadTooLargeError as error:
-            await create_error_response(error)(scope, receive, send)
-            return
+        with SpooledTemporaryFile(DEFAULT_LIMIT_MEGABYTES * BYTES_PER_MEGABYTE) as body:
+            try:
+                _check_size(int(Headers(scope=scope).get("content-length", 0)), limit_megabytes)
+                is_complete = await _receive_body(receive, body, limit_megabytes)
+            except PayloadTooLargeError as error:
+                await create_error_response(error)(scope, receive, send)
+                return
+            messages = _generate_messages(body) if is_complete else iter([DISCONNECT_MESSAGE])
 
-        async def receive_buffered() -> Message:
-            return pending_messages.pop() if pending_messages else await receive()
+            async def receive_buffered() -> Message:
+                return next(messages, None) or await receive()
 
-        await self.app(scope, receive_buffered, send)
+            await self.app(scope, receive_buffered, send)
 
 
-async def _receive_body(receive: Receive, limit_megabytes: int) -> Message:
-    """Return the whole body as one message, or the disconnect message that interrupted it."""
-    body = bytearray()
+async def _receive_body(receive: Receive, body: IO[bytes], limit_megabytes: int) -> bool:
+    """Write the request's body to `body`. Returns False if the client disconnects first."""
     while True:
         message = await receive()
         if message["type"] != "http.request":
-            return message
-        body += message.get("body", b"")
-        _check_size(len(body), limit_megabytes)
+            return False
+        chunk = message.get("body", b"")
+        _check_size(body.tell() + len(chunk), limit_megabytes)
+        body.write(chunk)
         if not message.get("more_body", False):
-            return {"type": "http.request", "body": bytes(body)}
+            return True
+
+
+def _generate_messages(body: IO[bytes]) -> Iterator[Message]:
+    byte_count = body.tell()
+    body.seek(0)
+    has_more = True
+    while has_more:
+        chunk = body.read(CHUNK_SIZE_BYTES)
+        has_more = body.tell() < byte_count
+        yield {"type": "http.request", "body": chunk, "more_body": has_more}
 
 
 def _check_size(byte_count: int, limit_megabytes: int) -> None:

@@ -2,6 +2,7 @@
 
 import datetime as dt
 import math
+from collections.abc import Collection, Iterator
 
 from loadstar.exercises.own import MAX_OWN_NAME_LENGTH
 from loadstar.imports.columns import UNITS_BY_NAME, Column
@@ -27,6 +28,8 @@ from loadstar.training.logs.times import CLOCK_TOLERANCE
 MIN_YEAR = 1990
 MAX_RPE = 10
 MAX_NAME_COUNT = 1000
+MAX_WORKOUT_COUNT = 20_000
+TOO_MANY_WORKOUTS_MESSAGE = f"This file is over the limit of {MAX_WORKOUT_COUNT:,} workouts."
 DEFAULT_WORKOUT_NAME = "Workout"
 # A longer workout was left running, so its length is unknown.
 MAX_WORKOUT_DURATION = dt.timedelta(days=1)
@@ -41,7 +44,7 @@ def parse_file(content: bytes, unit: WeightUnit, today: dt.date) -> ParsedFile:
     """`unit` applies to the weights for which the file has none. Raises FileError with no sets."""
     table = read_table(content)
     parser = _RowParser(table, unit, today)
-    for row in table.rows:
+    for row in table.read_rows():
         try:
             parser.add_row(row)
         except RowError as error:
@@ -53,9 +56,23 @@ def parse_file(content: bytes, unit: WeightUnit, today: dt.date) -> ParsedFile:
         raise FileError(f"We couldn’t read any set in this file. Line {first.line}: {first.reason}")
     if not file.sets:
         raise FileError("This file has no completed sets to import.")
-    if len({item.exercise_name for item in file.sets}) > MAX_NAME_COUNT:
-        raise FileError(f"This file is over the limit of {MAX_NAME_COUNT:,} different exercises.")
     return file
+
+
+def _scan_table(table: Table) -> tuple[Collection[str], NumberParser]:
+    """Return the distinct texts of the times, and a parser that suits the file's weights."""
+    time_texts: dict[str, None] = {}
+
+    def read_weights() -> Iterator[str]:
+        for row in table.read_rows():
+            time_texts[table.get_cell(row, Column.START_TIME)] = None
+            time_texts[table.get_cell(row, Column.END_TIME)] = None
+            # A workout has a start and an end, and the empty text stands for a missing one.
+            if len(time_texts) > 2 * MAX_WORKOUT_COUNT + 1:
+                raise FileError(TOO_MANY_WORKOUTS_MESSAGE)
+            yield table.get_cell(row, Column.WEIGHT)
+
+    return time_texts, NumberParser(read_weights())
 
 
 class _RowParser:
@@ -65,14 +82,11 @@ class _RowParser:
         self._get_cell = table.get_cell
         self._assumed_unit = unit
         self._max_date = today + CLOCK_TOLERANCE
-        time_texts = (
-            table.get_cell(row, column)
-            for row in table.rows
-            for column in (Column.START_TIME, Column.END_TIME)
-        )
-        self._times = parse_times(dict.fromkeys(time_texts), today)
-        self._numbers = NumberParser(table.get_cell(row, Column.WEIGHT) for row in table.rows)
+        time_texts, self._numbers = _scan_table(table)
+        self._times = parse_times(time_texts, today)
         self._workouts: dict[tuple[str, str], Workout] = {}
+        # Each maps to itself, so that the sets share one string.
+        self._exercise_names: dict[str, str] = {}
 
     def add_row(self, row: Row) -> None:
         self._check_cell_count(row)
@@ -107,7 +121,7 @@ class _RowParser:
         )
 
     def _check_cell_count(self, row: Row) -> None:
-        if len(row.cells) > self._table.column_count:
+        if len(row.cells) > len(self._table.header_cells):
             raise RowError(
                 "The row has more cells than the header. "
                 "A decimal comma or a note may be missing its quotation marks."
@@ -159,9 +173,15 @@ class _RowParser:
         return round(bpm) if bpm and bpm >= MIN_HEART_RATE_BPM else None
 
     def _parse_exercise_name(self, row: Row) -> str:
-        if name := self._parse_name(row, Column.EXERCISE_NAME):
-            return name
-        raise RowError("The exercise has no name.")
+        name = self._parse_name(row, Column.EXERCISE_NAME)
+        if not name:
+            raise RowError("The exercise has no name.")
+        name = self._exercise_names.setdefault(name, name)
+        if len(self._exercise_names) > MAX_NAME_COUNT:
+            raise FileError(
+                f"This file is over the limit of {MAX_NAME_COUNT:,} different exercises."
+            )
+        return name
 
     def _parse_name(self, row: Row, column: Column) -> str:
         text = self._get_cell(row, column)
@@ -173,6 +193,8 @@ class _RowParser:
         key = (self._get_cell(row, Column.START_TIME), self._get_cell(row, Column.WORKOUT_NAME))
         if key not in self._workouts:
             self._workouts[key] = self._parse_workout(row)
+            if len(self._workouts) > MAX_WORKOUT_COUNT:
+                raise FileError(TOO_MANY_WORKOUTS_MESSAGE)
         return self._workouts[key]
 
     def _parse_workout(self, row: Row) -> Workout:

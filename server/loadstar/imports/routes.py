@@ -1,13 +1,19 @@
 """Endpoints for imports. The server keeps no file, so the preview and the import each upload it."""
 
+import asyncio
 import uuid
-from typing import Annotated
+from collections.abc import Callable
+from concurrent.futures import ThreadPoolExecutor
+from typing import Annotated, TypeVar
 
 from fastapi import APIRouter, File, status
+from sqlalchemy.orm import Session
 
 from loadstar.accounts.dependencies import CurrentUser
+from loadstar.accounts.models import User
+from loadstar.accounts.tokens import AccountDeletedError
 from loadstar.core.clock import Now
-from loadstar.core.database import DatabaseSession
+from loadstar.core.database import AppDatabase, Database, DatabaseSession
 from loadstar.imports import service
 from loadstar.imports.schemas import (
     CreateImportRequest,
@@ -16,31 +22,66 @@ from loadstar.imports.schemas import (
     ImportResultResponse,
     PreviewImportRequest,
 )
+from loadstar.media.dependencies import CurrentUserId
 
 router = APIRouter(tags=["imports"])
 
+ResultT = TypeVar("ResultT")
+
+# One thread, so that a process holds one parsed file at a time.
+_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="importer")
+
+
+async def _run_import(
+    database: Database, user_id: uuid.UUID, task: Callable[[Session, User], ResultT]
+) -> ResultT:
+    """A request that waits for the thread holds no database connection."""
+
+    def run_in_transaction() -> ResultT:
+        with database.session_factory.begin() as db:
+            user = db.get(User, user_id)
+            if user is None:
+                raise AccountDeletedError
+            return task(db, user)
+
+    return await asyncio.wrap_future(_executor.submit(run_in_transaction))
+
 
 @router.post("/imports/preview")
-def preview_import(
-    body: Annotated[PreviewImportRequest, File()], user: CurrentUser, db: DatabaseSession, now: Now
+async def preview_import(
+    body: Annotated[PreviewImportRequest, File()],
+    user_id: CurrentUserId,
+    database: AppDatabase,
+    now: Now,
 ) -> ImportPreviewResponse:
     """Describe what an import would add. Stores nothing. A wrong file gets `unreadable_file`."""
-    return service.preview_import(db, user, body.file.file.read(), body.unit, now)
+    return await _run_import(
+        database,
+        user_id,
+        lambda db, user: service.preview_import(db, user, body.file.file.read(), body.unit, now),
+    )
 
 
 @router.post("/imports", status_code=status.HTTP_201_CREATED)
-def create_import(
-    body: Annotated[CreateImportRequest, File()], user: CurrentUser, db: DatabaseSession, now: Now
+async def create_import(
+    body: Annotated[CreateImportRequest, File()],
+    user_id: CurrentUserId,
+    database: AppDatabase,
+    now: Now,
 ) -> ImportResultResponse:
     """Store the file's new sets, all or none. A file with none gets 409 `no_new_sets`."""
-    return service.create_import(
-        db,
-        user,
-        body.file.file.read(),
-        body.unit,
-        now,
-        file_name=body.file.filename or "",
-        choices=body.parse_choices(),
+    return await _run_import(
+        database,
+        user_id,
+        lambda db, user: service.create_import(
+            db,
+            user,
+            body.file.file.read(),
+            body.unit,
+            now,
+            file_name=body.file.filename or "",
+            choices=body.parse_choices(),
+        ),
     )
 
 

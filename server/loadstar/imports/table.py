@@ -4,6 +4,7 @@ import csv
 import io
 from collections.abc import Iterator
 from dataclasses import dataclass
+from typing import Self
 
 from loadstar.imports.columns import COLUMN_NAMES, REQUIRED_COLUMNS, Column, Header, parse_header
 from loadstar.imports.errors import FileError
@@ -13,6 +14,8 @@ DELIMITERS = ",;\t|"
 MAX_HEADER_LINE = 20
 MAX_HEADER_LENGTH = 2000
 MAX_ROW_COUNT = 300_000
+# Above the csv module's limit on a field, which reports an unclosed quote first.
+MAX_ROW_LENGTH = 200_000
 
 
 @dataclass(frozen=True, slots=True)
@@ -25,9 +28,20 @@ class Row:
 @dataclass(frozen=True)
 class Table:
     header: Header
-    column_count: int
-    # Without empty rows and repeats of the header.
-    rows: list[Row]
+    content: bytes
+    header_line: int
+    header_cells: list[str]
+    delimiter: str
+
+    def read_rows(self) -> Iterator[Row]:
+        """Without empty rows and repeats of the header.
+
+        Each call reads `content` again, because a list of its rows takes 15 times its size.
+        """
+        lines = _LineReader(self.content)
+        for _ in range(self.header_line):
+            next(lines)
+        return _read_rows(lines, self.delimiter, self.header_line, self.header_cells)
 
     def get_cell(self, row: Row, column: Column) -> str:
         """Empty if the file lacks `column`, or if a spreadsheet dropped the row's empty end."""
@@ -35,25 +49,47 @@ class Table:
         return row.cells[index].strip() if index is not None and index < len(row.cells) else ""
 
 
+class _LineReader:
+    """Decodes one line at a time, and bounds the length of the row that the lines belong to."""
+
+    def __init__(self, content: bytes) -> None:
+        self._file = io.TextIOWrapper(io.BytesIO(content), "utf-8-sig")
+        self.row_length = 0
+
+    def __iter__(self) -> Self:
+        return self
+
+    def __next__(self) -> str:
+        line = self._file.readline(MAX_ROW_LENGTH + 1)
+        if not line:
+            raise StopIteration
+        self.row_length += len(line)
+        if self.row_length > MAX_ROW_LENGTH:
+            raise FileError(f"This file has a row over the limit of {MAX_ROW_LENGTH:,} characters.")
+        return line
+
+
 def read_table(content: bytes) -> Table:
+    _validate_text(content)
+    header_line, delimiter, header_cells = _find_header(_LineReader(content))
+    header = parse_header(header_cells)
+    if header.repeated_columns:
+        name = COLUMN_NAMES[header.repeated_columns[0]][0]
+        raise FileError(f"This file has more than one “{name}” column. Remove all but one.")
+    return Table(header, content, header_line, header_cells, delimiter)
+
+
+def _validate_text(content: bytes) -> None:
+    file = io.TextIOWrapper(io.BytesIO(content), "utf-8-sig")
     try:
-        text = content.decode("utf-8-sig")
+        is_blank = [chunk.isspace() for chunk in iter(lambda: file.read(MAX_ROW_LENGTH), "")]
     except UnicodeDecodeError:
         raise FileError(
             "This file isn’t a CSV in UTF-8. Choose the original export, "
             "or save it from your spreadsheet as “CSV UTF-8”."
         ) from None
-    if not text.strip():
+    if all(is_blank):
         raise FileError("This file is empty. Export your workouts again and choose the new file.")
-
-    lines = io.StringIO(text, newline=None)
-    header_line, delimiter, header_cells = _find_header(lines)
-    header = parse_header(header_cells)
-    if header.repeated_columns:
-        name = COLUMN_NAMES[header.repeated_columns[0]][0]
-        raise FileError(f"This file has more than one “{name}” column. Remove all but one.")
-    rows = list(_read_rows(lines, delimiter, header_line, header_cells))
-    return Table(header, len(header_cells), rows)
 
 
 def _find_header(lines: Iterator[str]) -> tuple[int, str, list[str]]:
@@ -78,7 +114,7 @@ def _find_header(lines: Iterator[str]) -> tuple[int, str, list[str]]:
 
 
 def _read_rows(
-    lines: Iterator[str], delimiter: str, header_line: int, header_cells: list[str]
+    lines: _LineReader, delimiter: str, header_line: int, header_cells: list[str]
 ) -> Iterator[Row]:
     reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True)
     line = header_line + 1
@@ -92,6 +128,7 @@ def _read_rows(
             if cells != header_cells and "".join(cells).strip():
                 yield Row(line, cells)
             line = next_line
+            lines.row_length = 0
     except csv.Error:
         # The reader's only error here is a field over its size limit.
         raise _create_quote_error(line) from None

@@ -32,7 +32,7 @@ class ParsedSet:
     heart_rate_bpm: int | None
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class RejectedRow:
     line: int
     reason: str
