@@ -47,6 +47,15 @@ test('deletion clears the phone even if its response is lost', async ({
   await expect(user.getProfile()).rejects.toThrow();
 });
 
+test('an account can be deleted before onboarding ends', async ({ app, device, page, server }) => {
+  await device.launchAppAs(await server.signIn());
+
+  await app.settings.confirmDeletion();
+
+  await expect(app.getText('Your account is deleted')).toBeVisible();
+  await expect.poll(() => listStoredKeys(page)).toEqual([]);
+});
+
 test('a purchase unlocks meal plans', async ({ app, device, user }) => {
   await device.updateSettings({ entitlementStatus: 'inactive' });
   await device.launchAppAs(user, '/meal-plan');

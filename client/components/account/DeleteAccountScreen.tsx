@@ -1,15 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { ApiError, getErrorMessage } from '@/api/errors';
 import { useEntitlementQuery } from '@/api/subscription';
 import {
   Banner,
   Button,
   Card,
-  ConfirmDialog,
   Icon,
   ListGroup,
   ListRow,
@@ -17,11 +14,10 @@ import {
   ScreenHeader,
   Text,
 } from '@/components/ui';
-import { useAccount } from '@/context/AccountContext';
-import { useServices } from '@/context/ServicesContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { goBack } from '@/utils/goBack';
 
+import { DeleteAccountDialog } from './DeleteAccountDialog';
 import { ScreenIntro } from './ScreenIntro';
 
 const DELETED_ITEMS = [
@@ -31,20 +27,11 @@ const DELETED_ITEMS = [
   'Your coach’s chat and memory',
 ];
 
-function describeDeletionError(error: Error): string {
-  return error instanceof ApiError && error.isNetworkError
-    ? 'We couldn’t confirm the deletion. Check your connection and try again.'
-    : getErrorMessage(error);
-}
-
 export function DeleteAccountScreen() {
   const router = useRouter();
-  const { auth } = useServices();
-  const account = useAccount();
   const isOnline = useIsOnline();
   const isRenewing = useEntitlementQuery().data === 'active';
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useMutation({ mutationFn: () => auth.deleteAccount(account) });
 
   return (
     <Screen
@@ -99,24 +86,7 @@ export function DeleteAccountScreen() {
           onPress={() => router.push('/settings/export')}
         />
       </ListGroup>
-      <ConfirmDialog
-        visible={isConfirming}
-        title="Delete your account?"
-        message={[
-          `Everything stored for ${account.user.email} will be deleted for good.`,
-          ...(isRenewing ? ['Loadstar Plus keeps renewing until you cancel it in the store.'] : []),
-        ].join('\n\n')}
-        confirmLabel="Delete everything"
-        cancelLabel="Keep my account"
-        destructive
-        loading={deletion.isPending}
-        error={deletion.error ? describeDeletionError(deletion.error) : undefined}
-        onConfirm={() => deletion.mutate()}
-        onCancel={() => {
-          deletion.reset();
-          setIsConfirming(false);
-        }}
-      />
+      <DeleteAccountDialog visible={isConfirming} onCancel={() => setIsConfirming(false)} />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 
 import { getErrorMessage } from '@/api/errors';
 import { useCompleteOnboardingMutation } from '@/api/onboarding';
+import { DeleteAccountButton } from '@/components/account/DeleteAccountButton';
 import { Banner, Button, Screen, type ScreenScrollRef } from '@/components/ui';
 import { useBackHandler } from '@/hooks/useBackHandler';
 
@@ -73,6 +74,7 @@ function OnboardingSteps({ initialDraft, saveDraft }: OnboardingStepsProps) {
             scrollToFields={() => scrollRef.current?.scrollTo({ y: headingHeightRef.current })}
           />
         </StepContent>
+        {stepIndex === 0 && <DeleteAccountButton />}
       </Screen>
     );
   }
