@@ -12,7 +12,7 @@ from dataclasses import dataclass
 from pathlib import Path
 
 from loadstar.nutrition.targets.rules import KCAL_PER_KG, calculate_formula_tdee
-from loadstar.nutrition.targets.tdee import estimate_tdee, step_tdee
+from loadstar.nutrition.targets.tdee import estimate_tdee, smooth_tdee, step_tdee
 from loadstar.phases.rules.goals import PhaseGoal, calculate_target_kcal, find_limit, plan_energy
 from loadstar.profiles.body import Body
 from loadstar.profiles.models import Sex
@@ -69,7 +69,7 @@ def simulate_lifter(rng: random.Random) -> Errors:
             estimate_kcal = (
                 estimate_tdee(formula_kcal, kcal_by_date, kg_by_date, date) or applied_kcal
             )
-            applied_kcal = step_tdee(applied_kcal, estimate_kcal)
+            applied_kcal = step_tdee(applied_kcal, smooth_tdee(applied_kcal, estimate_kcal))
     return Errors(*(abs(kcal - true_kcal) for kcal in (estimate_kcal, formula_kcal, applied_kcal)))
 
 

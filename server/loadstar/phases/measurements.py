@@ -7,7 +7,8 @@ from sqlalchemy.orm import Session
 
 from loadstar.nutrition.meals.queries import list_daily_intake
 from loadstar.nutrition.targets import tdee
-from loadstar.nutrition.targets.service import calculate_carried_tdee, calculate_formula_kcal
+from loadstar.nutrition.targets.service import calculate_formula_kcal
+from loadstar.phases.queries import find_illness_end_date
 from loadstar.phases.rules.pace import calculate_week_average
 from loadstar.profiles.models import Profile
 from loadstar.weigh_ins.queries import list_daily_weights
@@ -25,13 +26,17 @@ def load_average_kg(db: Session, profile: Profile, today: dt.date) -> float:
     return calculate_week_average(weights, today) or profile.bodyweight_kg
 
 
-def load_tdee(db: Session, profile: Profile, today: dt.date) -> int:
-    """The adaptive estimate or, with too little data for one, the TDEE in use."""
-    intakes = list_daily_intake(db, profile.user_id, today - tdee.WINDOW, today)
-    estimate = tdee.estimate_tdee(
+def load_tdee_estimate(db: Session, profile: Profile, today: dt.date) -> int | None:
+    """Returns None with too little data.
+
+    Reads only the days after an illness, whose lost weight would count as expenditure.
+    """
+    start_date = max(today - tdee.WINDOW, find_illness_end_date(db, profile.user_id, today))
+    intakes = list_daily_intake(db, profile.user_id, start_date, today)
+    weights = list_daily_weights(db, profile.user_id, start_date, today)
+    return tdee.estimate_tdee(
         calculate_formula_kcal(profile, today),
         {day.date: day.nutrients.kcal for day in intakes if not day.has_unmatched_entry},
-        load_weights(db, profile.user_id, today),
+        {weight.date: weight.kg for weight in weights},
         today,
     )
-    return estimate or calculate_carried_tdee(db, profile, today)

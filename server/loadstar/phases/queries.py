@@ -37,12 +37,17 @@ def list_phases(db: Session, user_id: uuid.UUID) -> list[Phase]:
 
 def was_ill(db: Session, user_id: uuid.UUID, first_date: dt.date, last_date: dt.date) -> bool:
     """Whether illness mode covers any day from `first_date` to `last_date`, inclusive."""
-    return any(
-        item.mode == LifeModeKind.ILLNESS
-        and item.start_date <= last_date
-        and item.end_date > first_date
+    return find_illness_end_date(db, user_id, last_date) > first_date
+
+
+def find_illness_end_date(db: Session, user_id: uuid.UUID, last_date: dt.date) -> dt.date:
+    """The first day after the latest illness that began by `last_date`, or else `date.min`."""
+    end_dates = (
+        item.end_date
         for item in select_overrides(require_program(db, user_id).overrides, LifeMode)
+        if item.mode == LifeModeKind.ILLNESS and item.start_date <= last_date
     )
+    return max(end_dates, default=dt.date.min)
 
 
 def load_strength_trend(db: Session, user_id: uuid.UUID, today: dt.date) -> StrengthTrend:

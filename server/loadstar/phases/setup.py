@@ -8,10 +8,10 @@ from sqlalchemy.orm import Session
 
 from loadstar.media.progress_photos.queries import find_estimate_photo
 from loadstar.nutrition.targets.rules import DailyTargets
-from loadstar.nutrition.targets.service import build_targets
+from loadstar.nutrition.targets.service import build_targets, calculate_carried_tdee
 from loadstar.phases import texts
 from loadstar.phases.emphasis import preview_emphasis
-from loadstar.phases.measurements import load_tdee, load_weights
+from loadstar.phases.measurements import load_tdee_estimate, load_weights
 from loadstar.phases.queries import list_phases, load_strength_trend
 from loadstar.phases.rules import direction
 from loadstar.phases.rules.body_fat import (
@@ -67,7 +67,8 @@ class Assessment:
 
 
 def assess_user(db: Session, profile: Profile, request: SetupRequest, today: dt.date) -> Assessment:
-    body, tdee_kcal = build_body(profile, today), load_tdee(db, profile, today)
+    body = build_body(profile, today)
+    tdee_kcal = load_tdee_estimate(db, profile, today) or calculate_carried_tdee(db, profile, today)
     weights = load_weights(db, profile.user_id, today)
     rate = calculate_rate(weights, today)
     photo = find_estimate_photo(db, profile.user_id, today)

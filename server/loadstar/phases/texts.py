@@ -70,7 +70,7 @@ _GLP1_REVIEW_ADVICE = PhaseAdvice(
 )
 _END_CAUSES = {
     EndReason.TWELVE_WEEKS: "You’ve been cutting for 12 weeks, which is long enough in one go.",
-    EndReason.BEHIND_AND_WEAKER: "Your weight has stalled for two weeks and your lifts are down, "
+    EndReason.BEHIND_AND_WEAKER: "You’ve been behind pace for two weeks and your lifts are down, "
     "so your body could use a break.",
     EndReason.GAINING_TOO_FAST: "You’ve gained at twice the target for three weeks, and more of "
     "that will be fat than muscle.",

@@ -8,9 +8,13 @@ from sqlalchemy.orm import Session
 from loadstar.accounts.models import User
 from loadstar.accounts.service import get_local_date
 from loadstar.events.publishing import EventTopic, publish_event
-from loadstar.nutrition.targets.service import get_calorie_target, save_calorie_target
-from loadstar.nutrition.targets.tdee import step_tdee
-from loadstar.phases.measurements import load_tdee, load_weights
+from loadstar.nutrition.targets.service import (
+    calculate_carried_tdee,
+    get_calorie_target,
+    save_calorie_target,
+)
+from loadstar.nutrition.targets.tdee import smooth_tdee, step_tdee
+from loadstar.phases.measurements import load_tdee_estimate, load_weights
 from loadstar.phases.models import Phase, PhaseReport
 from loadstar.phases.queries import get_active_phase, load_strength_trend, was_ill
 from loadstar.phases.rules import pace
@@ -50,6 +54,7 @@ def check_week(db: Session, user: User, sunday: dt.date, now: dt.datetime) -> We
     weights = load_weights(db, user.id, sunday)
     is_paused = was_ill(db, user.id, sunday - COMPARED_PERIOD, sunday)
     is_too_fast = profile.is_glp1_mode and pace.is_losing_too_fast(weights, sunday)
+    has_fast_loss = profile.is_glp1_mode and pace.has_recent_fast_loss(weights, sunday)
     report = _measure_week(db, phase, weights, sunday, is_paused=is_paused) if phase else None
     # The target never moves in a way that speeds up a phase that is already ahead.
     ahead_goal = phase.goal if phase and report and report.pace == pace.Pace.AHEAD else None
@@ -58,7 +63,7 @@ def check_week(db: Session, user: User, sunday: dt.date, now: dt.datetime) -> We
         profile,
         phase,
         get_local_date(user, now),
-        can_fall=not (is_paused or is_too_fast or ahead_goal == PhaseGoal.CUT),
+        can_fall=not (is_paused or has_fast_loss or ahead_goal == PhaseGoal.CUT),
         can_rise=ahead_goal != PhaseGoal.BULK,
     )
     if phase and report and target:
@@ -106,7 +111,9 @@ def _adapt_target(
     current = get_calorie_target(db, profile.user_id, today)
     if current is None:
         return None
-    tdee_kcal = step_tdee(current.tdee_kcal, load_tdee(db, profile, today))
+    carried_kcal = calculate_carried_tdee(db, profile, today)
+    estimated_kcal = load_tdee_estimate(db, profile, today) or carried_kcal
+    tdee_kcal = step_tdee(current.tdee_kcal, smooth_tdee(carried_kcal, estimated_kcal))
     is_allowed = can_fall if tdee_kcal < current.tdee_kcal else can_rise
     if tdee_kcal == current.tdee_kcal or not is_allowed:
         return TargetChange(current.kcal, 0)

@@ -143,3 +143,35 @@ def test_fast_loss_in_glp1_mode_prompts_food_and_the_prescriber(glp1_lifter, has
         glp1_lifter.finish_week(weight_kg)
 
     assert sum("prescriber" in text for text in glp1_lifter.list_coach_texts()) == 1
+
+
+def test_weight_lost_while_ill_does_not_raise_the_target(lifter):
+    lifter.start("maintain")
+    for _ in range(2):
+        lifter.finish_week(80, intake_kcal=2530)
+    illness = create_life_mode("illness", start_date="2027-01-25", end_date="2027-02-01")
+    lifter.phone.change_plan(illness)
+
+    lifter.finish_week(78.5, intake_kcal=700)
+    lifter.finish_week(78.5, intake_kcal=2530)
+
+    assert lifter.get_targets()["kcal"] == 2530
+
+
+def test_target_moves_half_way_to_a_nearby_estimate(lifter):
+    lifter.start("maintain")
+    lifter.finish_week(80, intake_kcal=2680)
+
+    lifter.finish_week(80, intake_kcal=2680)
+
+    assert lifter.list_reports()[0]["kcal_change"] == 60
+
+
+def test_target_does_not_fall_the_week_after_fast_loss_in_glp1_mode(glp1_lifter):
+    glp1_lifter.start("cut")
+    for weight_kg in (80, 79, 78):
+        glp1_lifter.finish_week(weight_kg, intake_kcal=1300)
+
+    glp1_lifter.finish_week(77.6, intake_kcal=1300)
+
+    assert glp1_lifter.list_reports()[0]["kcal_change"] == 0

@@ -6,7 +6,7 @@ from collections.abc import Mapping
 
 from loadstar.nutrition.targets.rules import KCAL_PER_KG, round_kcal
 
-WINDOW = dt.timedelta(days=28)
+WINDOW = dt.timedelta(days=42)
 MIN_DAY_COUNT = 14
 MIN_WEIGH_IN_COUNT = 4
 MIN_FULL_DAY_COUNT = 10
@@ -29,7 +29,7 @@ def estimate_tdee(
     kg_by_date: Mapping[dt.date, float],
     today: dt.date,
 ) -> int | None:
-    """Combine the energy balance of the last 28 days with the formula, by inverse variance.
+    """Combine the energy balance of the last WINDOW with the formula, by inverse variance.
 
     Returns None with too little data.
     """
@@ -63,6 +63,11 @@ def remove_partial_days(intakes_kcal: list[float], formula_kcal: int) -> list[fl
         return []
     min_kcal = MIN_FRACTION_OF_MEDIAN * statistics.median(plausible)
     return [kcal for kcal in plausible if kcal >= min_kcal]
+
+
+def smooth_tdee(current_kcal: int, estimated_kcal: int) -> int:
+    """Half way to the estimate, whose noise would otherwise move the target up and down."""
+    return round_kcal((current_kcal + estimated_kcal) / 2)
 
 
 def step_tdee(current_kcal: int, estimated_kcal: int) -> int:

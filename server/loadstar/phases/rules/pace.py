@@ -85,5 +85,14 @@ def judge_pace(
 
 def is_losing_too_fast(kg_by_date: Mapping[dt.date, float], last_date: dt.date) -> bool:
     """Whether each of the last two weeks exceeded the loss that GLP-1 mode allows."""
+    return all(_check_fast_loss_weeks(kg_by_date, last_date))
+
+
+def has_recent_fast_loss(kg_by_date: Mapping[dt.date, float], last_date: dt.date) -> bool:
+    """Whether either of the last two weeks exceeded the loss that GLP-1 mode allows."""
+    return any(_check_fast_loss_weeks(kg_by_date, last_date))
+
+
+def _check_fast_loss_weeks(kg_by_date: Mapping[dt.date, float], last_date: dt.date) -> list[bool]:
     rates = (calculate_rate(kg_by_date, date) for date in (last_date, last_date - ONE_WEEK))
-    return all(rate is not None and rate.percent < -GLP1_MAX_LOSS_PERCENT for rate in rates)
+    return [rate is not None and rate.percent < -GLP1_MAX_LOSS_PERCENT for rate in rates]
