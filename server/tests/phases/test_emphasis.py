@@ -97,6 +97,12 @@ def test_cut_in_glp1_mode_keeps_every_compound_set():
     assert list_compounds(change_emphasis(state, KEEP_STRENGTH)) == list_compounds(state)
 
 
+def test_cut_in_glp1_mode_takes_a_set_from_a_session_of_only_compounds():
+    state = create_state(create_profile(is_glp1_mode=True, session_minutes=20))
+
+    assert count_sets(change_emphasis(state, KEEP_STRENGTH)) < count_sets(state)
+
+
 @pytest.mark.parametrize("emphasis", EmphasisKind)
 def test_set_count_that_the_user_chose_is_kept(emphasis):
     state = create_state(create_profile(session_minutes=120))

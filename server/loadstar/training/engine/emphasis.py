@@ -35,16 +35,14 @@ def _remove_sets(
 ) -> list[Prescription]:
     """Take a set from the most-trained muscles, sparing the session's first exercise."""
     weekly_counts = _count_weekly_sets(state)
-    reducible = [
-        item
-        for item in reversed(prescriptions[1:])
-        if item.set_count > 1 and not (state.profile.is_glp1_mode and item.exercise.is_compound)
-    ]
-    # A compound goes below its minimum only in a session that has nothing else to give.
+    reducible = [item for item in reversed(prescriptions[1:]) if item.set_count > 1]
+    # A compound goes below its minimum, or loses any set in GLP-1 mode, only in a session that has
+    # no other candidate.
     candidates = [
         item
         for item in reducible
-        if not item.exercise.is_compound or item.set_count > MIN_COMPOUND_SET_COUNT
+        if not item.exercise.is_compound
+        or (item.set_count > MIN_COMPOUND_SET_COUNT and not state.profile.is_glp1_mode)
     ] or reducible[:1]
     candidates.sort(key=lambda item: -weekly_counts[item.exercise.primary_muscle])
     for exercise_id in _select_exercise_ids(state, session, candidates):
