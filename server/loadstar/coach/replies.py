@@ -7,6 +7,7 @@ from typing import Any
 
 from loadstar.coach.interpretation.types import Command, ExerciseMention, Intent, Slots
 from loadstar.exercises.types import Exercise
+from loadstar.phases.rules.goals import PhaseGoal
 from loadstar.training.proposals.models import ChangeProposal
 from loadstar.weigh_ins.schemas import WeighInDraft
 
@@ -61,6 +62,8 @@ class Link:
     kind: LinkKind
     label: str
     exercise_id: str | None = None
+    # The goal that Phase Setup preselects.
+    goal: PhaseGoal | None = None
 
 
 FOOD_LINK = Link(LinkKind.FOOD, "Open Food")

@@ -10,6 +10,7 @@ from loadstar.coach.models import MessageKind, MessageRole
 from loadstar.coach.replies import LinkKind
 from loadstar.core.schemas import RequestSchema, ResponseSchema
 from loadstar.nutrition.meals.schemas import MealResponse
+from loadstar.phases.rules.goals import PhaseGoal
 from loadstar.training.engine.upkeep.report import UpkeepReport
 from loadstar.training.proposals.schemas import ProposalResponse
 from loadstar.weigh_ins.schemas import WeighInResponse
@@ -42,6 +43,7 @@ class LinkResponse(ResponseSchema):
     kind: LinkKind
     label: str
     exercise_id: str | None
+    goal: PhaseGoal | None = None
 
 
 class LogCardStatus(StrEnum):

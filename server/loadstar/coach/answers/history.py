@@ -1,5 +1,6 @@
-"""Answers `ask_history` from the logged sets."""
+"""Answers `ask_history` from the logged sets and weigh-ins."""
 
+from loadstar.coach.answers.bodyweight import describe_bodyweight
 from loadstar.coach.answers.exercises import resolve_performed_exercise
 from loadstar.coach.answers.formatting import (
     format_bullets,
@@ -8,6 +9,7 @@ from loadstar.coach.answers.formatting import (
     format_sets,
     format_short_date,
 )
+from loadstar.coach.answers.own_exercises import answer_own_exercise
 from loadstar.coach.answers.queries import (
     LoggedSession,
     find_heaviest_set,
@@ -31,6 +33,7 @@ from loadstar.training.engine.history import PerformedSet
 RECORD_PATTERN = (
     r"prs?|pbs?|records?|best|heaviest|max|maxes|e?1 ?rm|most(?! recent)|top|strongest|highest"
 )
+WEIGH_IN_PATTERN = r"weigh|weighed|my (?:body ?)?weight|much (?:\w+ )?(?:did|have) i los[et]"
 VOLUME_PATTERN = r"volume|(?:many|total|weekly) (?:\w+ )?sets"
 ATTENDANCE_PATTERN = r"how (?:many|often)|consisten\w+|attendance|streak|miss\w*|skip\w*|shown up"
 MAX_LISTED_SESSION_COUNT = 5
@@ -39,11 +42,16 @@ HISTORY_LINKS = (Link(LinkKind.HISTORY, "Open History"),)
 
 
 def answer_history(context: CoachContext, request: Request) -> Reply:
+    if reply := answer_own_exercise(context, request):
+        return reply
     slots, period = request.slots, request.slots.date_range
     if slots.exercise:
         exercise = resolve_performed_exercise(context, slots.exercise, period)
         text = _describe_exercise(context, request, exercise)
         return Reply(text, links=HISTORY_LINKS, exercise_id=exercise.id)
+
+    if not slots.muscles and contains_pattern(request.text, WEIGH_IN_PATTERN):
+        return Reply(describe_bodyweight(context, period))
 
     if slots.muscles or contains_pattern(request.text, VOLUME_PATTERN):
         text = describe_volume(context, slots.muscles, period)

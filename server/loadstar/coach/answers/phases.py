@@ -1,32 +1,51 @@
-"""Describes the bodyweight trend and the running phase."""
+"""Describes the running phase and its targets."""
 
-from loadstar.coach.answers.formatting import format_estimate
+from loadstar.coach.answers.bodyweight import describe_bodyweight, format_weight_change
+from loadstar.coach.answers.formatting import format_bullets, format_estimate
 from loadstar.coach.context import CoachContext
+from loadstar.coach.interpretation.types import DateRange
 from loadstar.coach.replies import Link, LinkKind, Reply
 from loadstar.coach.wording.formatting import format_date
 from loadstar.nutrition.targets.service import get_calorie_target, get_daily_targets
 from loadstar.nutrition.targets.tdee import MAX_WEEKLY_STEP_KCAL
 from loadstar.phases import texts
-from loadstar.phases.measurements import load_average_kg, load_weights
+from loadstar.phases.measurements import load_average_kg
 from loadstar.phases.models import Phase
 from loadstar.phases.queries import get_active_phase
-from loadstar.phases.rules.pace import calculate_rate, calculate_week_average
+from loadstar.phases.rules.pace import ONE_WEEK
 from loadstar.phases.schemas import PhaseAdvice, PhaseSummary
 from loadstar.phases.summaries import summarize_phase
 
 PHASE_LINK = Link(LinkKind.PHASE, "See your phase")
 PHASE_SETUP_LINK = Link(LinkKind.PHASE_SETUP, "Set up a phase")
+TIMELINE_PATTERN = (
+    r"when (?:does|do|will|should|is|can)|how (?:long|much longer)|weeks left|comes? (?:after|next)"
+)
 
 
-def answer_weight_progress(context: CoachContext) -> Reply:
+def answer_weight_progress(context: CoachContext, period: DateRange | None = None) -> Reply:
     phase = get_active_phase(context.db, context.user.id)
     if phase is None:
-        return Reply(_describe_weight_trend(context), links=(PHASE_SETUP_LINK,))
+        return Reply(describe_bodyweight(context, period), links=(PHASE_SETUP_LINK,))
     summary = summarize_phase(context.db, context.profile, phase, context.today)
-    sentences = [describe_pace(context, summary), _describe_total_change(context, phase)]
+    change = describe_bodyweight(context, period) if period else _describe_change(context, phase)
+    sentences = [describe_pace(context, summary), change]
     if summary.advice:
         sentences.append(describe_advice(summary.advice))
     return Reply(" ".join(sentences), links=(PHASE_LINK,))
+
+
+def answer_timeline(context: CoachContext, phase: Phase) -> Reply:
+    week_number = (context.today - phase.start_date) // ONE_WEEK + 1
+    heading = f"You’re in week {week_number} of your {texts.GOAL_NOUNS[phase.goal]}."
+    lines = (
+        f"When to end: {texts.END_RULE_TEXTS[phase.goal]}",
+        f"What comes next: {texts.NEXT_STEP_TEXTS[phase.goal]}",
+    )
+    text = format_bullets(heading, lines)
+    if advice := summarize_phase(context.db, context.profile, phase, context.today).advice:
+        text += f"\n\n{describe_advice(advice)}"
+    return Reply(text, links=(PHASE_LINK,))
 
 
 def describe_pace(context: CoachContext, summary: PhaseSummary) -> str:
@@ -71,21 +90,12 @@ def explain_calorie_target(context: CoachContext) -> str:
     )
 
 
-def _describe_total_change(context: CoachContext, phase: Phase) -> str:
-    start = format_estimate(context, phase.start_kg)
-    current = format_estimate(context, load_average_kg(context.db, context.profile, context.today))
+def _describe_change(context: CoachContext, phase: Phase) -> str:
+    current_kg = load_average_kg(context.db, context.profile, context.today)
+    start, current = (format_estimate(context, kg) for kg in (phase.start_kg, current_kg))
     start_day = format_date(phase.start_date, context.today)
-    return f"You started at {start} on {start_day}, and you’re at {current} now."
-
-
-def _describe_weight_trend(context: CoachContext) -> str:
-    weights = load_weights(context.db, context.user.id, context.today)
-    average_kg = calculate_week_average(weights, context.today)
-    if average_kg is None:
-        return "I have no weigh-in from the last seven days. Tell me your weight to start a trend."
-    rate = calculate_rate(weights, context.today)
-    trend = texts.describe_weight_trend(rate.percent if rate else None)
-    return f"Your seven-day average is {format_estimate(context, average_kg)}. {trend}"
+    change = format_weight_change(context, current_kg - phase.start_kg)
+    return f"You started at {start} on {start_day}, and you’re at {current} now: {change}."
 
 
 def _format_rate(percent: float) -> str:

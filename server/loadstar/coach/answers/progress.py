@@ -1,4 +1,4 @@
-"""Answers `ask_progress` with the strength trend, the bodyweight trend or both."""
+"""Answers `ask_progress` with the strength trend, the bodyweight trend or the recovery score."""
 
 from dataclasses import dataclass, replace
 
@@ -10,7 +10,8 @@ from loadstar.coach.answers.formatting import (
     format_set,
     format_short_date,
 )
-from loadstar.coach.answers.phases import answer_weight_progress
+from loadstar.coach.answers.own_exercises import answer_own_exercise
+from loadstar.coach.answers.phases import TIMELINE_PATTERN, answer_timeline, answer_weight_progress
 from loadstar.coach.answers.queries import DatedSet, list_daily_top_sets
 from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
@@ -20,6 +21,8 @@ from loadstar.coach.wording.formatting import format_date, format_day
 from loadstar.exercises.names import format_name
 from loadstar.exercises.types import Exercise, LoadType
 from loadstar.phases.queries import get_active_phase
+from loadstar.progress.recovery import RecoveryLevel
+from loadstar.progress.service import get_progress
 from loadstar.training.engine.dates import ONE_DAY
 
 DEFAULT_PERIOD_DAYS = 84
@@ -29,9 +32,15 @@ MAX_LISTED_LIFT_COUNT = 5
 MIN_CHANGE_FRACTION = 0.02
 BODYWEIGHT_PATTERN = (
     r"cut|cutting|bulk|bulking|shred|diet|fat|scale|pace|weigh|weight|bodyweight|leaner|loss"
-    r"|lost|losing|dropped|gaining|phase|maintenance|maintaining"
+    r"|lose|lost|losing|dropped|gaining|phase|maintenance|maintaining"
 )
 STRENGTH_PATTERN = r"strong\w*|strength|lift\w*|weak\w*"
+RECOVERY_PATTERN = r"recover\w*"
+RECOVERY_TEXTS = {
+    RecoveryLevel.RECOVERED: "you’re fresh",
+    RecoveryLevel.RECOVERING: "you’re still recovering",
+    RecoveryLevel.FATIGUED: "you’re likely to feel tired",
+}
 
 
 @dataclass(frozen=True)
@@ -54,21 +63,35 @@ class _Trend:
 
 
 def answer_progress(context: CoachContext, request: Request) -> Reply:
+    if reply := answer_own_exercise(context, request):
+        return reply
     if request.slots.exercise:
         exercise = resolve_performed_exercise(
             context, request.slots.exercise, request.slots.date_range
         )
         return _describe_exercise(context, exercise, request.slots.date_range)
+    if contains_pattern(request.text, RECOVERY_PATTERN):
+        return Reply(_describe_recovery(context))
+    phase = get_active_phase(context.db, context.user.id)
     is_about_weight = contains_pattern(request.text, BODYWEIGHT_PATTERN)
     is_about_strength = request.slots.muscles or contains_pattern(request.text, STRENGTH_PATTERN)
     if is_about_weight and not is_about_strength:
-        return answer_weight_progress(context)
+        if phase and contains_pattern(request.text, TIMELINE_PATTERN):
+            return answer_timeline(context, phase)
+        return answer_weight_progress(context, request.slots.date_range)
     lifts_text = _describe_main_lifts(context, request)
-    has_phase = get_active_phase(context.db, context.user.id) is not None
-    if is_about_weight or (has_phase and not is_about_strength):
-        reply = answer_weight_progress(context)
+    if is_about_weight or (phase and not is_about_strength):
+        reply = answer_weight_progress(context, request.slots.date_range)
         return replace(reply, text=f"{reply.text}\n\n{lifts_text}")
     return Reply(lifts_text)
+
+
+def _describe_recovery(context: CoachContext) -> str:
+    recovery = get_progress(context.db, context.user.id, context.today).recovery
+    if recovery is None:
+        return "I need a recent session to estimate your recovery."
+    level = RECOVERY_TEXTS[recovery.level]
+    return f"Your recovery score today is {recovery.score} out of 100, so {level}."
 
 
 def _describe_exercise(

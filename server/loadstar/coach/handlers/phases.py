@@ -6,6 +6,8 @@ from loadstar.coach.answers.medication import find_drug_referral
 from loadstar.coach.answers.phases import (
     PHASE_LINK,
     PHASE_SETUP_LINK,
+    TIMELINE_PATTERN,
+    answer_timeline,
     answer_weight_progress,
     describe_advice,
     describe_end,
@@ -24,9 +26,10 @@ from loadstar.phases.setup import assess_user
 from loadstar.phases.summaries import summarize_phase
 
 END_PATTERN = (
-    r"end|ends|ending|stop|stopping|quit|finish|finished|done|cancel|enough|no more|break|off"
-    r"|(?:sick|tired|out) of"
+    r"end|ends|ending|stop|stopping|quit|finish|finished|done|cancel|no more|break"
+    r"|(?:sick|tired|out|enough) of|(?:had |thats |^)enough|(?:me|come|get|go) off"
 )
+CONTINUE_PATTERN = r"(?:dont|not) (?:want to |wanna |ready to )?(?:end|stop|quit|finish|done)\w*"
 
 
 def change_phase(context: CoachContext, request: Request) -> Reply:
@@ -38,9 +41,15 @@ def change_phase(context: CoachContext, request: Request) -> Reply:
 
     is_undecided = contains_pattern(request.text, "or")
     goal = PhaseGoal(request.slots.goal) if request.slots.goal and not is_undecided else None
-    is_ending = contains_pattern(request.text, END_PATTERN)
-    if phase and is_ending and goal in (None, phase.goal):
-        return _offer_to_end(context, request, phase)
+    is_continuing = contains_pattern(request.text, CONTINUE_PATTERN)
+    is_ending = contains_pattern(request.text, END_PATTERN) and not is_continuing
+    if phase and goal in (None, phase.goal):
+        if contains_pattern(request.text, TIMELINE_PATTERN):
+            return answer_timeline(context, phase)
+        if is_ending:
+            return _offer_to_end(context, request, phase)
+        if is_continuing:
+            return answer_weight_progress(context)
     if phase and goal == phase.goal:
         reply = answer_weight_progress(context)
         return replace(reply, text=f"You’re already on a {texts.GOAL_NOUNS[goal]}. {reply.text}")
@@ -76,7 +85,7 @@ def _offer_goal(context: CoachContext, goal: PhaseGoal | None) -> Reply:
     text = f"{suggestion} {offer}" if goal == recommendation.goal else f"{offer} {suggestion}"
     return Reply(
         f"{text} Nothing changes until you accept it.",
-        links=(PHASE_SETUP_LINK,),
+        links=(replace(PHASE_SETUP_LINK, goal=goal),),
         explanation=reason,
     )
 

@@ -1,10 +1,14 @@
 """Turns a stated bodyweight into a card. Nothing is stored until the user answers it."""
 
+import datetime as dt
 import uuid
 
+from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
+from loadstar.coach.handlers.phases import change_phase
 from loadstar.coach.interpretation.slots import read_past_day
-from loadstar.coach.replies import Question, Reply, Request
+from loadstar.coach.interpretation.types import Goal, Intent, Slots
+from loadstar.coach.replies import Question, Reply, Request, create_request
 from loadstar.coach.wording.formatting import format_day
 from loadstar.profiles.models import Profile
 from loadstar.training.engine.units import WeightUnit, convert_to_kg
@@ -12,6 +16,11 @@ from loadstar.weigh_ins.schemas import MAX_WEIGH_IN_KG, MIN_WEIGH_IN_KG, WeighIn
 
 # A weight within this fraction of the profile's bodyweight is plausible.
 MAX_PLAUSIBLE_CHANGE = 0.15
+# Precedes a weight that the user wants to reach.
+GOAL_PATTERN = (
+    r"(?:(?:want|like|need|trying|hoping|aiming) to (?:get|be|reach|hit|weigh)"
+    r"|(?:goal|target)(?: weight)? is)(?: down| up| back)?(?: to| under)?"
+)
 
 
 def log_weight(context: CoachContext, request: Request) -> Reply:
@@ -28,6 +37,12 @@ def log_weight(context: CoachContext, request: Request) -> Reply:
         limits = "67 to 661 lb" if is_lb else f"{MIN_WEIGH_IN_KG} to {MAX_WEIGH_IN_KG} kg"
         return Reply(context.render("nutrition.weight_range", limits=limits), question=question)
 
+    if contains_pattern(request.text, rf"{GOAL_PATTERN} {slots.weight:g}\w*"):
+        goal = Goal.CUT if kg < context.profile.bodyweight_kg else Goal.BULK
+        return change_phase(context, create_request(Intent.CHANGE_PHASE, Slots(goal=goal)))
+    if _is_past_day_missing(request, context.today):
+        return Reply("Which day was that? Tell me the weight again with its date.")
+
     draft = WeighInDraft(uuid.uuid4(), read_past_day(request.text, context.today), kg)
     text = context.render(
         "nutrition.weigh_in_draft",
@@ -38,6 +53,17 @@ def log_weight(context: CoachContext, request: Request) -> Reply:
         last_weight = context.format_weight(context.profile.bodyweight_kg)
         text += " " + context.render("nutrition.unusual_weight", weight=last_weight)
     return Reply(text, weigh_in_draft=draft)
+
+
+def _is_past_day_missing(request: Request, today: dt.date) -> bool:
+    """Whether the weight belongs to a past period, such as "last month", and not to one day."""
+    period = request.slots.date_range
+    return (
+        period is not None
+        and period.start_date < period.end_date < today
+        and contains_pattern(request.text, "weighed|was")
+        and not contains_pattern(request.text, "now|today|since|from|than")
+    )
 
 
 def _infer_unit(weight: float, profile: Profile) -> WeightUnit:
