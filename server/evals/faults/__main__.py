@@ -4,6 +4,7 @@ import argparse
 import datetime as dt
 import json
 import secrets
+import signal
 import sys
 import time
 from collections.abc import Sequence
@@ -123,6 +124,8 @@ def main() -> None:
     parser.add_argument("--output", type=Path, help="the JSON file to write the report to")
     arguments = parser.parse_args()
 
+    # SIGTERM raises KeyboardInterrupt, so that the child processes are stopped too.
+    signal.signal(signal.SIGTERM, signal.default_int_handler)
     report = run_faults(arguments.seed, arguments.user_count)
     report_text = json.dumps(report, indent=2)
     print(report_text)

@@ -14,6 +14,6 @@ def http():
 
 @pytest.fixture
 def workload(db, settings):
-    """About a day of writes. Server processes run on the system clock, so this does too."""
+    """A few days of writes. Server processes run on the system clock, so this does too."""
     now = dt.datetime.now(dt.UTC)
-    return create_workload(db, settings, now, seed="test", write_count=40)
+    return create_workload(db, settings, now, seed="test", write_count=120)

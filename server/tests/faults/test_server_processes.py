@@ -45,4 +45,5 @@ def test_faulty_network_loses_and_duplicates_nothing(http, db, server, workload)
 
     result = check_records(db, workload.user_id, writer.acknowledged_rounds)
 
+    assert writer.counts.keys() >= {"reordered_rounds", "resent_batches"}
     assert (result.lost_ids, result.duplicated_ids) == ([], [])
