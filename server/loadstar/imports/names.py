@@ -1,6 +1,7 @@
 """Finds the catalogue exercise that a name certainly means, and those that it may mean."""
 
 from collections import defaultdict
+from collections.abc import Callable
 from functools import cache
 
 from rapidfuzz import fuzz
@@ -13,13 +14,14 @@ MAX_SUGGESTION_COUNT = 3
 MIN_SUGGESTION_SCORE = 70
 SAME_IMPLEMENT_BONUS = 10
 
-# The coach reads these aliases as their usual variant, but in a log they can be any of several.
+# The coach reads these aliases as the nearest exercise, but in a log they can be another lift.
 AMBIGUOUS_NAMES = (
     "Bicep curl",
     "Chest press",
     "Curl",
     "French press",
     "Hamstring curl",
+    "Iso-Lateral High Row (Machine)",
     "Leg curl",
     "Shoulder press",
     "Shrug",
@@ -32,12 +34,22 @@ SYNONYMS = {
     "dumbell": "dumbbell",
     "banded": "band",
     "one": "single",
+    "1": "single",
+    "sitting": "seated",
+    "hex": "trap",
+    "smith": "smith machine",
+    "rdl": "romanian deadlift",
+    "ohp": "overhead press",
+    "abductor": "abduction",
+    "adductor": "adduction",
+    "pressdown": "push down",
     "flye": "fly",
     "flie": "fly",
     "presse": "press",
     "crunche": "crunch",
     "calve": "calf",
     "chinup": "chin up",
+    "facepull": "face pull",
     "pullup": "pull up",
     "pushup": "push up",
     "situp": "sit up",
@@ -45,6 +57,7 @@ SYNONYMS = {
     "pushdown": "push down",
     "skullcrusher": "skull crusher",
 }
+FILLER_WORDS = frozenset({"the", "with"})
 IMPLEMENT_WORDS = frozenset(LoadType) - {LoadType.HOLD}
 
 
@@ -82,6 +95,9 @@ def _create_key(name: str) -> str:
         word if word.endswith("ss") else word.removesuffix("s") for word in split_words(name)
     )
     words = " ".join(SYNONYMS.get(word, word) for word in singulars).split()
+    # A curl with no other body part is a biceps curl.
+    omitted_words = FILLER_WORDS | {"bicep"} if "curl" in words else FILLER_WORDS
+    words = [word for word in words if word not in omitted_words]
     # The order matters in "low to high".
     return " ".join(words if "to" in words else sorted(set(words)))
 
@@ -96,17 +112,24 @@ def _list_movements() -> list[tuple[Exercise, set[str]]]:
     return [(item, set(map(_remove_implements, _list_keys(item)))) for item in exercises]
 
 
-@cache
-def _build_index() -> dict[str, str]:
+def _list_qualified_keys(exercise: Exercise) -> set[str]:
+    """Each name with its implement, as in "Goblet Squat (Dumbbell)" and "Push Up (Weighted)"."""
+    if exercise.load_type in (LoadType.BODYWEIGHT, LoadType.HOLD):
+        return {_create_key(f"{exercise.name} {word}") for word in ("bodyweight", "weighted")}
+    names = {exercise.name, *exercise.aliases}.difference(AMBIGUOUS_NAMES)
+    return {_create_key(f"{name} {exercise.load_type}") for name in names}
+
+
+def _index_unique_keys(list_keys: Callable[[Exercise], set[str]]) -> dict[str, str]:
     ids_by_key = defaultdict(set)
     for exercise in load_catalogue().values():
-        for key in _list_keys(exercise):
+        for key in list_keys(exercise):
             ids_by_key[key].add(exercise.id)
-    # "Goblet squat" is also "Goblet Squat (Dumbbell)", and "Push-up" also "Push Up (Weighted)".
-    for exercise in load_catalogue().values():
-        is_bodyweight = exercise.load_type in (LoadType.BODYWEIGHT, LoadType.HOLD)
-        for qualifier in ("bodyweight", "weighted") if is_bodyweight else (exercise.load_type,):
-            ids_by_key.setdefault(_create_key(f"{exercise.name} {qualifier}"), {exercise.id})
-    for name in AMBIGUOUS_NAMES:
-        del ids_by_key[_create_key(name)]
     return {key: ids.pop() for key, ids in ids_by_key.items() if len(ids) == 1}
+
+
+@cache
+def _build_index() -> dict[str, str]:
+    index = _index_unique_keys(_list_qualified_keys) | _index_unique_keys(_list_keys)
+    ambiguous_keys = set(map(_create_key, AMBIGUOUS_NAMES))
+    return {key: id_ for key, id_ in index.items() if key not in ambiguous_keys}

@@ -22,6 +22,11 @@ def list_matched_ids(*rows):
         ("Pullups", "pull_up"),
         ("Push Up (Weighted)", "push_up"),
         ("Goblet Squat (Dumbbell)", "goblet_squat"),
+        ("Military Press (Barbell)", "overhead_press"),
+        ("1-Arm Lat Pull-down (Cable)", "single_arm_pulldown"),
+        ("Incline Bicep Curl (Dumbbell)", "incline_curl"),
+        ("Smith Incline Bench Press", "smith_incline_press"),
+        ("Single Leg RDL with Dumbbells", "single_leg_romanian_deadlift"),
     ],
 )
 def test_certain_name_matches(name, expected_id):
@@ -35,6 +40,9 @@ def test_certain_name_matches(name, expected_id):
         "Upright Row (Dumbbell)",
         "Paused Bench Press",
         "Shoulder Press",
+        "Leg Curl (Machine)",
+        "Iso-Lateral High Row (Machine)",
+        "Bench Press (1)",
         "Meine Übung",
         "???",
     ],
