@@ -135,6 +135,26 @@ def test_coach_answers_from_imported_sets(phone, question, expected_text):
     assert expected_text in ask_coach(phone, question)
 
 
+@pytest.mark.parametrize(
+    ("question", "expected_text"),
+    [
+        ("What's my spider curl PR?", "12 kg × 8"),
+        ("How are my spider curls going?", "12 kg × 8"),
+        ("What's my best snatch?", "70 kg × 2"),
+        ("What's my curl PR?", "20 kg × 10"),
+    ],
+)
+def test_coach_tells_an_own_exercise_from_a_catalogue_one(phone, question, expected_text):
+    rows = (
+        create_row("Bicep Curl (Dumbbell)", 20, 10),
+        create_row("Spider Curl (Dumbbell)", 12, 8),
+        create_row("Snatch (Barbell)", 70, 2),
+    )
+    import_file(phone, create_file(*rows))
+
+    assert expected_text in ask_coach(phone, question)
+
+
 @pytest.mark.parametrize("name", ["Squat (Barbell)", "Sled"])
 def test_imported_set_can_be_corrected(phone, name):
     import_file(phone, create_file(create_row(name, weight=295)))

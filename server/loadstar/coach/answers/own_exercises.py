@@ -46,20 +46,26 @@ def answer_own_exercise(context: CoachContext, request: Request) -> Reply | None
 
 
 def _find_exercise_id(context: CoachContext, request: Request) -> str | None:
-    """The longest name in the text, which may leave out a part in parentheses."""
+    """The own exercise with the longest name in the text."""
     own_ids = context.db.scalars(
         select(LoggedSet.exercise_id)
         .where(is_working_set(context.user.id), LoggedSet.exercise_id.startswith(OWN_ID_PREFIX))
         .distinct()
     )
     text = f" {' '.join(_list_singulars(request.text))} "
-    matches = []
-    for exercise_id in own_ids:
-        name = get_exercise_name(exercise_id)
-        for words in map(_list_singulars, (name, re.sub(PARENTHESES_PATTERN, "", name))):
-            if len(words) > _count_recognised_words(request) and f" {' '.join(words)} " in text:
-                matches.append((len(words), exercise_id))
+    matches = [
+        (len(words), exercise_id)
+        for exercise_id in own_ids
+        for words in _list_name_forms(exercise_id)
+        if len(words) > _count_recognised_words(request) and f" {' '.join(words)} " in text
+    ]
     return max(matches)[1] if matches else None
+
+
+def _list_name_forms(exercise_id: str) -> list[list[str]]:
+    """The words of the name, with and without its parts in parentheses."""
+    name = get_exercise_name(exercise_id)
+    return [_list_singulars(name), _list_singulars(re.sub(PARENTHESES_PATTERN, "", name))]
 
 
 def _count_recognised_words(request: Request) -> int:
