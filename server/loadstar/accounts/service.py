@@ -12,6 +12,7 @@ from loadstar.accounts import codes, rate_limits, tokens
 from loadstar.accounts.models import AuthToken, RateLimitWindow, SignInChallenge, User
 from loadstar.accounts.schemas import TokenRequest, TokenResponse, UserResponse
 from loadstar.core.settings import Settings
+from loadstar.imports.duplicates import record_local_start_times
 from loadstar.jobs.queue import reschedule_runs
 
 PRUNE_BATCH_SIZE = 100
@@ -51,6 +52,7 @@ def get_or_create_user(db: Session, email: str, time_zone: str, now: datetime) -
 def set_time_zone(db: Session, user: User, time_zone: str) -> None:
     if time_zone != user.time_zone:
         lock_user(db, user.id)
+        record_local_start_times(db, user)
         user.time_zone = time_zone
         reschedule_runs(db, user)
 

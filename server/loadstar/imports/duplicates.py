@@ -4,21 +4,30 @@ import datetime as dt
 from collections import Counter
 from collections.abc import Iterable
 
-from sqlalchemy import ColumnElement, case, func, or_, select
+from sqlalchemy import ColumnElement, case, func, or_, select, update
 from sqlalchemy.orm import Session
 
 from loadstar.accounts.models import User
 from loadstar.imports.types import MatchedSet
 from loadstar.training.logs.models import LoggedSet
-from loadstar.training.plans.models import PlannedSession
+from loadstar.training.plans.models import PlannedSession, SessionStatus
 
 DuplicateKey = tuple[str, dt.datetime, float]
 
 
 def select_start_time(user: User) -> ColumnElement[dt.datetime]:
-    """A session's start on the user's clock. An imported one is the same in every time zone."""
+    """A session's start on the user's clock at that time."""
     local_time = func.timezone(user.time_zone, PlannedSession.started_at)
     return func.coalesce(PlannedSession.imported_start_time, local_time)
+
+
+def record_local_start_times(db: Session, user: User) -> None:
+    """Call before `user.time_zone` changes, so that finished sessions keep their duplicate keys."""
+    db.execute(
+        update(PlannedSession)
+        .filter_by(user_id=user.id, status=SessionStatus.DONE, imported_start_time=None)
+        .values(imported_start_time=select_start_time(user))
+    )
 
 
 def count_stored_sets(db: Session, user: User) -> Counter[DuplicateKey]:

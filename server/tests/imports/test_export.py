@@ -44,6 +44,15 @@ def test_export_adds_nothing_to_its_own_account(exported_file, phone):
     )
 
 
+def test_export_adds_nothing_after_a_change_of_time_zone(phone, db, user):
+    phone.perform_squats({"kg": 100})
+    content = export_workouts_csv(db, user)
+
+    phone.client.patch("/me", json={"time_zone": "Asia/Tokyo"}).raise_for_status()
+
+    assert preview_file(phone, content)["set_count"] == 0
+
+
 @pytest.mark.parametrize("name", ["=SUM(A1)", "+1", "-1", "@home", "5/3/1", "May 5", "TRUE"])
 def test_name_stays_text_in_a_spreadsheet(phone, db, user, name):
     import_file(phone, create_file(create_row(name, workout=name)))

@@ -80,7 +80,7 @@ class PlannedSession(SyncedMixin, Base):
     import_id: Mapped[uuid.UUID | None] = mapped_column(
         ForeignKey("workout_imports.id", ondelete="CASCADE"), index=True
     )
-    # The start time as the imported file states it, with no time zone.
+    # The wall-clock start, from an imported file or from before a change of time zone.
     imported_start_time: Mapped[dt.datetime | None] = mapped_column(DateTime())
 
 
