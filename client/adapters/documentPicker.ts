@@ -2,6 +2,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import type { FormFile } from '@/api/formData';
 
+import { deleteCacheDirectory } from './cacheDirectory';
+
 export interface PickedDocument {
   name: string;
   /** Null if the file's provider does not report it. */
@@ -12,6 +14,8 @@ export interface PickedDocument {
 export interface DocumentPicker {
   /** Resolves to null if the user cancels. */
   pickDocument(): Promise<PickedDocument | null>;
+  /** Deletes the app's copies of the files that were picked. */
+  deleteCopies(): Promise<void>;
 }
 
 export const nativeDocumentPicker: DocumentPicker = {
@@ -26,4 +30,6 @@ export const nativeDocumentPicker: DocumentPicker = {
       formPart: { uri: asset.uri, name: asset.name, type: asset.mimeType ?? 'text/csv' },
     };
   },
+
+  deleteCopies: () => deleteCacheDirectory('DocumentPicker'),
 };

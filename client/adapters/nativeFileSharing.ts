@@ -1,16 +1,10 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { deleteCacheDirectory } from './cacheDirectory';
 import { DownloadError, type FileSharing } from './fileSharing';
 
-function getDirectory(): Directory {
-  return new Directory(Paths.cache, 'download');
-}
-
-async function deleteDownload(): Promise<void> {
-  const directory = getDirectory();
-  if (directory.exists) directory.delete();
-}
+const DIRECTORY_NAME = 'download';
 
 /** expo-file-system reports the status only in the message. */
 function parseStatus(error: unknown): number | null {
@@ -20,9 +14,10 @@ function parseStatus(error: unknown): number | null {
 
 export const nativeFileSharing: FileSharing = {
   async downloadFile({ url, headers, fileName, signal, onProgress }) {
-    await deleteDownload();
-    getDirectory().create();
-    const file = new File(getDirectory(), fileName);
+    await deleteCacheDirectory(DIRECTORY_NAME);
+    const directory = new Directory(Paths.cache, DIRECTORY_NAME);
+    directory.create();
+    const file = new File(directory, fileName);
     // A task waits 60 seconds for the response on Android, where `downloadFileAsync` waits 10.
     const task = File.createDownloadTask(url, file, {
       headers,
@@ -45,5 +40,5 @@ export const nativeFileSharing: FileSharing = {
 
   shareFile: (uri) => shareAsync(uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' }),
 
-  deleteDownload,
+  deleteDownload: () => deleteCacheDirectory(DIRECTORY_NAME),
 };

@@ -33,7 +33,10 @@ test('cancelling the picker stays on the first step', async () => {
 });
 
 test('a picker failure says what to do', async () => {
-  await chooseFile({ pickDocument: () => Promise.reject(new Error('Provider unavailable')) });
+  const picker = new FakeDocumentPicker();
+  jest.spyOn(picker, 'pickDocument').mockRejectedValue(new Error('Provider unavailable'));
+
+  await chooseFile(picker);
 
   expect(await screen.findByText(/couldn’t open that file/)).toBeOnTheScreen();
 });

@@ -13,4 +13,5 @@ export const fakeDocumentPicker: DocumentPicker = {
       });
       input.click();
     }),
+  deleteCopies: async () => {},
 };
