@@ -173,6 +173,7 @@ export async function openAccount(
       await outbox.close();
       await cache.close();
       await adapters.fileSharing.deleteDownload();
+      await adapters.documentPicker.deleteCopies();
     },
   };
 }
