@@ -82,7 +82,9 @@ def read_table(content: bytes) -> Table:
 def _validate_text(content: bytes) -> None:
     file = io.TextIOWrapper(io.BytesIO(content), "utf-8-sig")
     try:
-        is_blank = [chunk.isspace() for chunk in iter(lambda: file.read(MAX_ROW_LENGTH), "")]
+        is_blank = [
+            chunk.isspace() for chunk in iter(lambda: file.read(io.DEFAULT_BUFFER_SIZE), "")
+        ]
     except UnicodeDecodeError:
         raise FileError(
             "This file isn’t a CSV in UTF-8. Choose the original export, "

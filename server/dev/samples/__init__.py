@@ -1,0 +1,1 @@
+"""A valid request for every HTTP route, shared by the guard tests and the benchmark."""
