@@ -21,6 +21,8 @@ from loadstar.training.plans.models import PlannedSession, SessionStatus
 
 # Files stamp every set with the workout's start. This interval keeps the sets in order.
 SET_INTERVAL = dt.timedelta(milliseconds=1)
+# SQLAlchemy holds several copies of a statement's parameters.
+SESSION_BATCH_SIZE = 1000
 COPY_SETS_STATEMENT = """
     COPY logged_sets (
         id, user_id, session_id, exercise_id, kind, "order", kg, reps, duration_seconds, rir,
@@ -75,7 +77,8 @@ def _insert_sessions(
         }
         for number, (workout, session_id) in enumerate(session_ids.items(), start=1)
     ]
-    db.execute(insert(PlannedSession), rows)
+    for index in range(0, len(rows), SESSION_BATCH_SIZE):
+        db.execute(insert(PlannedSession), rows[index : index + SESSION_BATCH_SIZE])
 
 
 def _generate_set_rows(

@@ -10,7 +10,7 @@ from contextlib import contextmanager
 from pathlib import Path
 from typing import BinaryIO
 
-from PIL import ExifTags, Image, ImageOps
+from PIL import ExifTags, Image, ImageOps, UnidentifiedImageError
 
 from loadstar.core.errors import InvalidInputError, PayloadTooLargeError
 
@@ -60,7 +60,7 @@ def _open_image(file: BinaryIO) -> Iterator[Image.Image]:
             yield source
     except Image.DecompressionBombError as error:
         raise PayloadTooLargeError(TOO_MANY_PIXELS_MESSAGE) from error
-    except Image.UnidentifiedImageError as error:
+    except UnidentifiedImageError as error:
         message = "That file isn’t a JPEG or PNG photo. Choose another."
         raise InvalidInputError(message, code="not_an_image") from error
     except (IndexError, OSError, SyntaxError, ValueError) as error:
