@@ -1,6 +1,8 @@
 """The best sets of each exercise, and one exercise's weekly bests."""
 
 import uuid
+from collections import defaultdict
+from functools import cache
 from typing import Any
 
 from sqlalchemy import ColumnElement, and_, case, func, select
@@ -24,7 +26,7 @@ from loadstar.progress.schemas import (
     TrendMetric,
 )
 from loadstar.progress.series import build_weekly_series
-from loadstar.training.engine.history import estimate_one_rep_max
+from loadstar.training.engine.history import MAX_RECORD_REPS, estimate_one_rep_max
 from loadstar.training.logs.models import LoggedSet
 from loadstar.training.plans.models import PlannedSession
 
@@ -41,31 +43,30 @@ def list_records(
     db: Session, user_id: uuid.UUID, exercise_id: str | None = None
 ) -> list[ExerciseRecords]:
     """The most recently performed exercise first. Without `exercise_id`, covers all of them."""
-    exercises = load_catalogue().values()
-    assisted_ids = [item.id for item in exercises if item.load_type == LoadType.ASSISTED]
-    ids_without_e1rm = [item.id for item in exercises if not item.has_external_load]
-
     is_completed = _is_completed_set(user_id, exercise_id)
-    load = case((LoggedSet.exercise_id.in_(assisted_ids), -LoggedSet.kg), else_=LoggedSet.kg)
-    hardest_sets = _find_top_sets(db, is_completed, load.desc(), REPS_OR_SECONDS.desc())
-    has_e1rm = HAS_RECORD_REPS & (LoggedSet.kg > 0) & LoggedSet.exercise_id.not_in(ids_without_e1rm)
-    e1rm_sets = _find_top_sets(db, is_completed & has_e1rm, E1RM_KG.desc())
-
-    last_date = func.max(PlannedSession.date)
-    rows = db.execute(
-        select(LoggedSet.exercise_id, last_date, func.count(LoggedSet.session_id.distinct()))
+    top_sets = _list_top_sets(db, is_completed)
+    # Grouping twice avoids COUNT(DISTINCT), which sorts the whole log.
+    sessions = (
+        select(LoggedSet.exercise_id, PlannedSession.date)
         .join(PlannedSession)
-        .where(is_completed, LoggedSet.exercise_id.in_(hardest_sets))
-        .group_by(LoggedSet.exercise_id)
-        .order_by(last_date.desc(), LoggedSet.exercise_id)
+        .where(is_completed)
+        .group_by(LoggedSet.exercise_id, PlannedSession.id)
+        .subquery()
+    )
+    last_date = func.max(sessions.c.date)
+    rows = db.execute(
+        select(sessions.c.exercise_id, last_date, func.count())
+        .where(sessions.c.exercise_id.in_(top_sets))
+        .group_by(sessions.c.exercise_id)
+        .order_by(last_date.desc(), sessions.c.exercise_id)
     )
     return [
         ExerciseRecords(
             exercise_id=id_,
             last_date=date,
             session_count=session_count,
-            hardest_set=hardest_sets[id_],
-            e1rm_set=(e1rm_set := e1rm_sets.get(id_)),
+            hardest_set=_select_hardest_set(id_, top_sets[id_]),
+            e1rm_set=(e1rm_set := _select_e1rm_set(id_, top_sets[id_])),
             e1rm_kg=estimate_one_rep_max(e1rm_set.kg, e1rm_set.reps) if e1rm_set else None,
         )
         for id_, date, session_count in rows
@@ -112,23 +113,49 @@ def _is_completed_set(user_id: uuid.UUID, exercise_id: str | None) -> ColumnElem
     )
 
 
-def _find_top_sets(
-    db: Session,
-    is_counted: ColumnElement[bool],
-    *ordering: ColumnElement[float] | ColumnElement[int] | ColumnElement[int | None],
-) -> dict[str, RecordSet]:
-    """The first set in `ordering` by exercise id. A tie goes to the earliest set."""
+def _list_top_sets(db: Session, is_counted: ColumnElement[bool]) -> dict[str, list[RecordSet]]:
+    """The hardest set at each rep count or duration, oldest first, by exercise id.
+
+    They include the hardest set and the best e1RM. Equal sets are grouped before the sort.
+    """
+    result = (LoggedSet.exercise_id, LoggedSet.reps, LoggedSet.duration_seconds)
+    load = case(
+        (LoggedSet.exercise_id.in_(_list_assisted_ids()), -LoggedSet.kg), else_=LoggedSet.kg
+    )
     rows = db.execute(
-        select(
-            LoggedSet.exercise_id,
-            PlannedSession.date,
-            LoggedSet.kg,
-            LoggedSet.reps,
-            LoggedSet.duration_seconds,
-        )
+        select(*result, LoggedSet.kg, func.min(PlannedSession.date).label("date"))
         .join_from(LoggedSet, PlannedSession)
         .where(is_counted)
-        .ext(distinct_on(LoggedSet.exercise_id))
-        .order_by(LoggedSet.exercise_id, *ordering, LoggedSet.logged_at)
+        .group_by(*result, LoggedSet.kg)
+        .ext(distinct_on(*result))
+        .order_by(*result, load.desc())
     )
-    return {row.exercise_id: RecordSet.model_validate(row) for row in rows}
+    top_sets = defaultdict(list)
+    for row in sorted(rows, key=lambda row: row.date):
+        top_sets[row.exercise_id].append(RecordSet.model_validate(row))
+    return top_sets
+
+
+@cache
+def _list_assisted_ids() -> list[str]:
+    return [item.id for item in load_catalogue().values() if item.load_type == LoadType.ASSISTED]
+
+
+def _select_hardest_set(exercise_id: str, sets: list[RecordSet]) -> RecordSet:
+    """The heaviest or least assisted, then the longest."""
+    sign = -1 if exercise_id in _list_assisted_ids() else 1
+    return max(sets, key=lambda item: (sign * item.kg, item.duration_seconds or item.reps))
+
+
+def _select_e1rm_set(exercise_id: str, sets: list[RecordSet]) -> RecordSet | None:
+    """A tie goes to the first of `sets`."""
+    exercise = load_catalogue().get(exercise_id)
+    if exercise and not exercise.has_external_load:
+        return None
+    candidates = (item for item in sets if item.kg > 0 and 1 <= item.reps <= MAX_RECORD_REPS)
+    # Rounding keeps a floating-point error from breaking a tie.
+    return max(
+        candidates,
+        key=lambda item: round(estimate_one_rep_max(item.kg, item.reps), 6),
+        default=None,
+    )
