@@ -2,6 +2,7 @@
 
 import datetime as dt
 
+from loadstar.coach.answers.cardio import CARDIO_PATTERN, answer_cardio
 from loadstar.coach.answers.exercises import find_next_occurrence
 from loadstar.coach.answers.formatting import (
     format_bullets,
@@ -41,6 +42,8 @@ MAX_DONE_SESSION_COUNT = 7
 
 def answer_plan(context: CoachContext, request: Request) -> Reply:
     slots, today = request.slots, context.today
+    if contains_pattern(request.text, CARDIO_PATTERN):
+        return answer_cardio(context, request)
     if slots.exercise:
         return _describe_exercise(context, request, context.resolve_exercise(slots.exercise))
     period = DateRange(slots.session_date, slots.session_date) if slots.session_date else None

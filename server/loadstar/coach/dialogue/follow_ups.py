@@ -74,6 +74,7 @@ _FRAGMENT_WORDS = frozenset(
     rep reps seconds secs session set sets time
     this today tomorrow tonight week weekend weeks x year yesterday
     two three four five six seven eight nine ten twelve fifteen twenty thirty forty half couple few
+    equipment gym
     abs arms legs knees mon tue tues wed thu thur thurs fri sat sun
     """.split()  # noqa: SIM905 (a list literal would take a line per word)
     + [name.lower() for name in (*calendar.day_name, *calendar.month_name, *calendar.month_abbr)]

@@ -19,6 +19,7 @@ from loadstar.coach.dialogue.follow_ups import (
     read_adjustment,
 )
 from loadstar.coach.dialogue.guesses import offer_guesses
+from loadstar.coach.dialogue.intent_rules import apply_intent_rules
 from loadstar.coach.dialogue.references import create_requests
 from loadstar.coach.dialogue.short_answers import answer_dialogue_act, repeat_options
 from loadstar.coach.dialogue.starters import STARTERS
@@ -53,7 +54,7 @@ def take_turn(context: CoachContext, dialogue: DialogueState, text: str) -> Turn
     if follow_up := _find_follow_up(context, dialogue, text, interpretation):
         is_revision = _has_same_subject(dialogue.last_request, follow_up)
         return _run_follow_up(context, dialogue, follow_up, is_revision=is_revision)
-    if requests:
+    if requests := apply_intent_rules(context, text, requests):
         return _keep_subject_through_small_talk(dialogue, run_requests(context, requests))
     return _answer_unclear_message(context, dialogue, text, interpretation)
 

@@ -13,6 +13,7 @@ from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.drafts import draft_plan_change
 from loadstar.coach.handlers.equipment import change_equipment
+from loadstar.coach.handlers.glp1 import GLP1_MODE_PATTERN, change_glp1_mode
 from loadstar.coach.handlers.limits import MIN_DAY_COUNT
 from loadstar.coach.handlers.notes import (
     describe_note_effect,
@@ -66,6 +67,8 @@ def load_movement_constraints() -> tuple[MovementConstraint, ...]:
 
 def state_constraint(context: CoachContext, request: Request) -> Reply:
     text = request.text
+    if contains_pattern(text, GLP1_MODE_PATTERN):
+        return change_glp1_mode(context, request)
     slots = extract_all_slots(text, context.today)
     if slots.weekdays and not contains_pattern(text, _PART_OF_DAY_PATTERN):
         return _block_weekdays(context, text, set(slots.weekdays))

@@ -7,6 +7,12 @@ from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.drafts import draft_plan_change, join_sentences
 from loadstar.coach.handlers.equipment import ask_for_equipment, read_equipment
+from loadstar.coach.handlers.life_mode_dates import (
+    DURATION_OPTIONS,
+    ask_for_end_date,
+    describe_date_problem,
+    read_end_date,
+)
 from loadstar.coach.handlers.lookup import describe_session
 from loadstar.coach.interpretation.types import EquipmentChange, Intent
 from loadstar.coach.replies import (
@@ -17,12 +23,11 @@ from loadstar.coach.replies import (
     create_request,
     update_slots,
 )
-from loadstar.coach.wording.formatting import format_date, format_day, format_equipment
+from loadstar.coach.wording.formatting import format_day, format_equipment
 from loadstar.exercises.types import Equipment
 from loadstar.training.engine.adjustments import LifeModeKind
-from loadstar.training.engine.diffs.periods import MAX_LIFE_MODE_DAYS
 from loadstar.training.engine.operations import EndLifeMode, StartLifeMode
-from loadstar.training.engine.overrides import LifeMode, get_unfinished_life_mode
+from loadstar.training.engine.overrides import LifeMode, get_life_mode_on, get_unfinished_life_mode
 
 _MODE_LABELS = {
     LifeModeKind.TRAVEL: "I’m travelling",
@@ -34,9 +39,9 @@ _PLAN_NAMES = {
     LifeModeKind.ILLNESS: "recovery plan",
     LifeModeKind.BUSY: "busy plan",
 }
-_DURATION_OPTIONS = {"3 days": 3, "A week": 7, "2 weeks": 14}
-_RECENT_DATE_OFFSETS = range(300, 365)
-_EXTENSION_PATTERN = r"another|more (?:days?|weeks?)|extra|extend\w*(?: \w+){0,3} (?:by|for)"
+_EXTENSION_PATTERN = (
+    r"another|more (?:days?|weeks?)|extra|(?:days?|weeks?) longer|extend\w*(?: \w+){0,3} (?:by|for)"
+)
 
 
 def start_life_mode(context: CoachContext, request: Request) -> Reply:
@@ -47,19 +52,24 @@ def start_life_mode(context: CoachContext, request: Request) -> Reply:
     if mode is None:
         return _ask_for_mode(context, request)
     request = update_slots(request, mode=mode)
+    if current and _is_after_running_period(context, request, current):
+        return _defer_next_period(context, current)
     if current and current.mode == mode:
         return _change_life_mode(context, request, current)
     if mode == LifeModeKind.ILLNESS and request.is_full_rest is None:
         return _offer_full_rest(context, request)
 
     start_date = max(request.slots.start_date or context.today, context.today)
-    end_date = request.slots.end_date
-    if end_date is None or _describe_date_problem(context, start_date, end_date):
-        return _ask_for_end_date(context, request, start_date)
-    equipment = _read_available_equipment(context, request)
+    end_date = read_end_date(context, request)
+    if end_date is None or describe_date_problem(context, start_date, end_date):
+        return ask_for_end_date(context, request, start_date)
+    equipment = _read_available_equipment(context, request, None)
     if mode == LifeModeKind.TRAVEL and equipment is None:
         return ask_for_equipment(request, context.render("life_modes.ask_equipment"))
     is_full_rest = mode == LifeModeKind.ILLNESS and bool(request.is_full_rest)
+    if equipment is None and not is_full_rest:
+        # A user who falls ill on a trip still has only the equipment that is there.
+        equipment = _list_equipment(get_life_mode_on(context.state.overrides, start_date))
     operation = StartLifeMode(
         "start_life_mode", mode, start_date, end_date, equipment, is_full_rest
     )
@@ -86,20 +96,19 @@ def end_life_mode(context: CoachContext, request: Request) -> Reply:
 def _change_life_mode(context: CoachContext, request: Request, current: LifeMode) -> Reply:
     """Whatever `request` leaves unsaid stays as it is in `current`."""
     slots, today = request.slots, context.today
-    own_equipment = current.restriction.equipment if current.restriction else None
     unchanged = StartLifeMode(
         "start_life_mode",
         current.mode,
         max(current.start_date, today),
         current.end_date,
-        None if own_equipment is None else sorted(own_equipment),
+        _list_equipment(current),
         current.is_full_rest,
     )
     end_date = slots.end_date or current.end_date
     if slots.end_date and contains_pattern(request.text, _EXTENSION_PATTERN):
         # The interpreter measures "3 more days" from today.
         end_date = current.end_date + (slots.end_date - today)
-    equipment = _read_available_equipment(context, request)
+    equipment = _read_available_equipment(context, request, unchanged.equipment)
     operation = replace(
         unchanged,
         start_date=max(slots.start_date or current.start_date, today),
@@ -107,19 +116,42 @@ def _change_life_mode(context: CoachContext, request: Request, current: LifeMode
         equipment=unchanged.equipment if equipment is None else equipment,
         is_full_rest=current.is_full_rest if request.is_full_rest is None else request.is_full_rest,
     )
-    if _describe_date_problem(context, operation.start_date, end_date):
-        return _ask_for_end_date(context, update_slots(request, end_date=end_date), today)
+    if describe_date_problem(context, operation.start_date, end_date):
+        return ask_for_end_date(context, update_slots(request, end_date=end_date), today)
     if operation == unchanged:
         return _report_running(context, request, current)
     return _propose_life_mode(context, operation)
 
 
-def _read_available_equipment(context: CoachContext, request: Request) -> list[Equipment] | None:
-    """Away from home, the equipment that a message names is all there is."""
+def _is_after_running_period(context: CoachContext, request: Request, current: LifeMode) -> bool:
+    """A plan holds one life mode, so approving such a request would end `current` today."""
+    start_date = request.slots.start_date
+    return start_date is not None and current.start_date <= context.today < start_date
+
+
+def _defer_next_period(context: CoachContext, current: LifeMode) -> Reply:
+    return Reply(
+        f"I can hold one temporary plan at a time, and your {_PLAN_NAMES[current.mode]} ends "
+        f"{format_day(current.end_date, context.today)}. Tell me again then, and I’ll set it up."
+    )
+
+
+def _list_equipment(life_mode: LifeMode | None) -> list[Equipment] | None:
+    """None if `life_mode` does not limit the equipment."""
+    equipment = life_mode.restriction.equipment if life_mode and life_mode.restriction else None
+    return None if equipment is None else sorted(equipment)
+
+
+def _read_available_equipment(
+    context: CoachContext, request: Request, known_equipment: list[Equipment] | None
+) -> list[Equipment] | None:
+    """Away from home, a list is all there is, unless it adds to `known_equipment`."""
     slots = request.slots
-    if set(slots.equipment) - set(slots.missing_equipment):
+    is_addition = known_equipment is not None and slots.equipment_change == EquipmentChange.GAINED
+    if set(slots.equipment) - set(slots.missing_equipment) and not is_addition:
         slots = replace(slots, equipment_change=EquipmentChange.ONLY)
-    equipment = read_equipment(slots, context.state.profile.equipment)
+    available = context.state.profile.equipment if known_equipment is None else known_equipment
+    equipment = read_equipment(slots, frozenset(available))
     return None if equipment is None else sorted(equipment)
 
 
@@ -145,14 +177,24 @@ def _propose_life_mode(context: CoachContext, operation: StartLifeMode) -> Reply
         )
     is_ill = operation.mode == LifeModeKind.ILLNESS
     advice = "If it gets worse or lingers, please see a doctor." if is_ill else ""
+    replacement = _describe_replacement(context, operation)
     return Reply(
-        join_sentences(text, *comparison.notices, advice),
+        join_sentences(text, replacement, *comparison.notices, advice),
         proposal=proposal,
         explanation=(
             "Strength holds for weeks on far less than it took to build. Nothing in this stretch "
             "counts as a stall, and your usual exercises come back afterwards."
         ),
     )
+
+
+def _describe_replacement(context: CoachContext, operation: StartLifeMode) -> str:
+    """An empty string unless `operation` takes the place of another life mode."""
+    current = get_unfinished_life_mode(context.state.overrides, context.today)
+    if current is None or current.mode == operation.mode:
+        return ""
+    end = format_day(current.end_date, context.today)
+    return f"It replaces your {_PLAN_NAMES[current.mode]}, which was to end {end}."
 
 
 def _ask_for_mode(context: CoachContext, request: Request) -> Reply:
@@ -178,38 +220,6 @@ def _offer_full_rest(context: CoachContext, request: Request) -> Reply:
     )
 
 
-def _describe_date_problem(context: CoachContext, start_date: dt.date, end_date: dt.date) -> str:
-    """An empty string if the dates are usable."""
-    today = context.today
-    if end_date < today:
-        return f"{format_date(end_date, today)} has already passed."
-    # The interpreter reads a date with no year as the next one, which is nearly a year away.
-    if (end_date - today).days in _RECENT_DATE_OFFSETS:
-        return f"{end_date.day} {end_date:%B} has already passed."
-    if end_date <= start_date:
-        first_day = format_day(start_date, today).removeprefix("on ")
-        return f"Your first normal day has to be after {first_day}."
-    if (end_date - today).days > MAX_LIFE_MODE_DAYS:
-        return f"I can plan up to {MAX_LIFE_MODE_DAYS} days ahead, and we can extend it later."
-    return ""
-
-
-def _ask_for_end_date(context: CoachContext, request: Request, start_date: dt.date) -> Reply:
-    end_date = request.slots.end_date
-    problem = _describe_date_problem(context, start_date, end_date) if end_date else ""
-    request = replace(request, intent=Intent.START_LIFE_MODE, text="")
-    chips = tuple(
-        QuickReply(label, update_slots(request, end_date=start_date + dt.timedelta(days=day_count)))
-        for label, day_count in _DURATION_OPTIONS.items()
-    )
-    is_ill = request.slots.mode == LifeModeKind.ILLNESS
-    return Reply(
-        join_sentences(problem, context.render("life_modes.ask_end")),
-        chips,
-        question=Question(request, "end_date", chips[0 if is_ill else 1]),
-    )
-
-
 def _report_running(context: CoachContext, request: Request, current: LifeMode) -> Reply:
     request = replace(request, intent=Intent.START_LIFE_MODE, text="")
     chips = [
@@ -217,7 +227,7 @@ def _report_running(context: CoachContext, request: Request, current: LifeMode) 
             f"Add {label.lower()}",
             update_slots(request, end_date=current.end_date + dt.timedelta(days=day_count)),
         )
-        for label, day_count in _DURATION_OPTIONS.items()
+        for label, day_count in DURATION_OPTIONS.items()
     ]
     if current.mode == LifeModeKind.ILLNESS:
         label = "Train lightly" if current.is_full_rest else "Full rest"

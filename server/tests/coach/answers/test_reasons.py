@@ -160,3 +160,21 @@ def test_repeated_outcome_names_the_latest_session(phone, clock, ask_why):
         clock.advance(days=2)
 
     assert ask_why("why is my squat the same?").endswith("on Friday 15 January.")
+
+
+@pytest.mark.parametrize("exercise_id", ["back_squat", None])
+def test_back_off_set_is_explained_during_its_session(phone, log_squats, ask_why, exercise_id):
+    log_squats(100, 5, 5, 5)
+    session = phone.get_next_session()
+    phone.sync(phone.create_start(session), phone.create_set(session, reps=3))
+
+    assert "the rest are 92.5 kg × 5" in ask_why("why did the weight drop?", exercise_id)
+
+
+def test_break_averted_by_an_early_start_is_not_cited(phone, log_squats, ask_why):
+    log_squats(100, 5, 5, 5)
+    move = {"kind": "move_session", "date": "2027-01-26"}
+    phone.change_plan(move, scope="session", session=phone.get_next_session())
+    phone.perform_squats({"kg": 102.5, "target_kg": 102.5, "rir": 2})
+
+    assert "from 102.5 kg × 5 to 105 kg × 5" in ask_why("why did my squat go up?")

@@ -31,3 +31,7 @@ def test_question_about_a_muscle_gets_only_its_change(ask):
 
     assert reply.text.count("•") == 1
     assert "3 sets last week" in reply.text
+
+
+def test_question_about_the_plan_gets_the_upkeep(ask):
+    assert "weekly review" in ask(Intent.ASK_REASON, "why did you change my plan?").text

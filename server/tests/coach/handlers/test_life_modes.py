@@ -91,3 +91,43 @@ def test_set_change_waits_until_usual_plan_is_back(busy_chat):
 
     assert reply["proposal"] is None
     assert "scaled down" in reply["body"]
+
+
+def test_this_week_on_a_sunday_is_the_coming_week(chat, clock):
+    clock.advance(days=6)
+
+    chat.approve(chat.send("super busy this week"))
+
+    assert get_life_mode(chat)["end_date"] == "2027-01-25"
+
+
+def test_later_period_does_not_end_the_running_one(busy_chat):
+    dates = {"start_date": dt.date(2027, 2, 1), "end_date": dt.date(2027, 2, 8)}
+
+    reply = busy_chat.request(Intent.START_LIFE_MODE, mode=LifeModeKind.BUSY, **dates)
+
+    assert reply["proposal"] is None
+    assert "ends on Monday 18 January" in reply["body"]
+
+
+def test_card_says_which_period_it_replaces(busy_chat):
+    busy_chat.request(Intent.START_LIFE_MODE, mode=LifeModeKind.ILLNESS, end_date=NEXT_MONDAY)
+
+    assert "replaces your busy plan" in busy_chat.send("yes")["body"]
+
+
+def test_equipment_after_a_travel_card_amends_the_trip(chat):
+    chat.send("in Lisbon till Saturday, only dumbbells")
+
+    chat.approve(chat.send("no equipment"))
+
+    assert get_life_mode(chat)["equipment"] == []
+
+
+def test_illness_on_a_trip_keeps_its_equipment(chat):
+    chat.approve(chat.send("in Lisbon till Saturday, only dumbbells"))
+    chat.request(Intent.START_LIFE_MODE, mode=LifeModeKind.ILLNESS, end_date=NEXT_MONDAY)
+
+    chat.approve(chat.send("Keep training lightly"))
+
+    assert get_life_mode(chat)["equipment"] == ["dumbbells"]

@@ -33,7 +33,7 @@ from loadstar.coach.answers.reasons.questions import (
     UNCHANGED_PATTERN,
     read_trend,
 )
-from loadstar.coach.answers.reasons.targets import explain_change
+from loadstar.coach.answers.reasons.targets import explain_back_off, explain_change
 from loadstar.coach.answers.reasons.upkeep import explain_exercise_upkeep, explain_latest_upkeep
 from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
@@ -96,6 +96,8 @@ def _explain_placement(context: CoachContext, request: Request, exercise: Exerci
         )
     if contains_pattern(request.text, SET_COUNT_PATTERN):
         return explain_set_count(context, exercise, session, planned)
+    if planned.reason.rule == TargetRule.BACK_OFF and trend != Trend.UP:
+        return explain_back_off(context, exercise, planned)
     if planned.reason.rule == TargetRule.USER_REQUEST:
         return explain_exercise_approval(context, exercise, is_modification=True)
     is_lightened = not LIGHTENING_ADJUSTMENTS.isdisjoint(session.adjustments)
@@ -239,6 +241,9 @@ def _explain_next_session(context: CoachContext, request: Request) -> str | None
             return "Nothing in your plan is paused right now."
         ids = dict.fromkeys(item.exercise_id for item in paused if item.paused_region == region)
         return explain_pause(format_list(format_name(load_catalogue()[id_]) for id_ in ids), region)
+    for planned in reversed(session.exercises):
+        if planned.reason.rule == TargetRule.BACK_OFF:
+            return explain_back_off(context, load_catalogue()[planned.exercise_id], planned)
     if session.adjustments or contains_pattern(request.text, SET_COUNT_PATTERN):
         return explain_adjustments(context, session)
     return None

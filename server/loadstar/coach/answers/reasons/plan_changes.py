@@ -44,7 +44,7 @@ ADJUSTMENTS: dict[Adjustment, tuple[type, str]] = {
     Adjustment.TRAVEL: (ops.StartLifeMode, "scaled down for travel"),
     Adjustment.ILLNESS: (ops.StartLifeMode, "scaled down while you recover"),
     Adjustment.BUSY: (ops.StartLifeMode, "scaled down for a busy spell"),
-    Adjustment.RETURN_FROM_ILLNESS: (ops.StartLifeMode, "lighter, as your first after illness"),
+    Adjustment.RETURN_FROM_ILLNESS: (ops.StartLifeMode, "a lighter first session after illness"),
     Adjustment.DELOAD: (ops.StartDeload, "part of a lighter week"),
     Adjustment.LOW_ENERGY: (ops.LightenSession, "lighter for a low-energy day"),
     Adjustment.SHORTENED: (ops.ShortenSession, "shortened"),

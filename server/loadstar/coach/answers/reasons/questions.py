@@ -20,9 +20,11 @@ PAUSE_PATTERN = r"paus\w+|gr[ae]yed|blocked|on hold|locked"
 ORDER_PATTERN = r"first(?! (?:set|time))|order|before|last exercise"
 TODAY_PATTERN = r"todays?|tonights?|this (?:session|workout)"
 NUTRITION_PATTERN = r"\w*calories?|k?cals?|protein|carbs?|macros?|food|eat\w*|deficit|surplus"
+UPKEEP_PATTERN = r"upkeep|(?:weekly|sunday\w*) (?:update|review|report|changes?)"
 # A question about the plan as a whole, rather than about a target.
 PLAN_PATTERN = (
-    rf"{SELECTION_PATTERN}|{SET_COUNT_PATTERN}|mov\w+|rest day|days?|schedule"
+    rf"{SELECTION_PATTERN}|{SET_COUNT_PATTERN}|{UPKEEP_PATTERN}|mov\w+|rest day|days?|schedule"
+    r"|chang\w+ (?:my|the) (?:plan|workouts?|sessions?|program\w*|exercises)"
     r"|(?:plan|workout|session|program\w*|exercises) (?:\w+ )?(?:chang\w+|different)"
 )
 

@@ -15,6 +15,7 @@ from loadstar.training.engine.next_target import (
     REPEAT_AFTER_DAYS,
     STALL_MISS_COUNT,
 )
+from loadstar.training.engine.plan import PlannedExercise
 from loadstar.training.engine.reasons import OPEN_ENDED_RIR, Trend
 from loadstar.training.engine.targets import TargetRule
 
@@ -47,6 +48,17 @@ def explain_change(context: CoachContext, exercise: Exercise, change: TargetChan
         CAUSES.get(change.rule) or _describe_progression(exercise, change),
     )
     return " ".join(sentence for sentence in sentences if sentence)
+
+
+def explain_back_off(context: CoachContext, exercise: Exercise, planned: PlannedExercise) -> str:
+    """A back-off target lasts for one session, so no decision records it."""
+    last_set = planned.sets[-1]
+    target = format_set(context, exercise, last_set.target_kg, last_set.target_reps)
+    return (
+        f"A set of {format_name(exercise)} came in under its target, so the rest are {target}, "
+        "for you to finish with good reps. That’s just for today, and these lighter sets don’t "
+        "lower your next target."
+    )
 
 
 def _describe_outcome(context: CoachContext, exercise: Exercise, change: TargetChange) -> str:
