@@ -57,6 +57,7 @@ const ALL_SETS = [{ order: 0 }, { order: 1 }, { order: 2 }];
 it.each<[string, Scenario, number]>([
   ['the target before any set', {}, 100],
   ['the weight last entered', { loggedSets: [{ kg: 95 }] }, 95],
+  ['the target after a miss above it', { loggedSets: [{ kg: 110, reps: 2 }] }, 100],
   [
     'the target after a warm-up',
     { exercises: [createExerciseWithWarmups()], loggedSets: [{ kind: 'warmup', kg: 45 }] },

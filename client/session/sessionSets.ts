@@ -62,7 +62,10 @@ function listSlots({ state, exerciseId, planned, loggedSets }: ExerciseContext):
   return [...getWarmupSets(sortedSlots), ...getWorkingSets(sortedSlots)];
 }
 
-/** The weight last entered carries forward, unless the server has changed the target since. */
+/**
+ * The weight last entered carries forward, unless the server has changed the target since, or that
+ * weight was above the target and missed.
+ */
 function getPrefilledKg(slot: SetSlot, context: ExerciseContext): number {
   const workingSets = getWorkingSets(context.loggedSets);
   const lastSet = workingSets.at(-1);
@@ -71,7 +74,10 @@ function getPrefilledKg(slot: SetSlot, context: ExerciseContext): number {
   const hasTargetChanged = Math.abs(lastSet.target_kg - slot.target.target_kg) > KG_TOLERANCE;
   // A calibration can arrive at the same weight as the estimate that it replaces.
   const followsCalibration = workingSets.length === 1 && isRecalibrated(context);
-  return hasTargetChanged || followsCalibration ? slot.target.target_kg : lastSet.kg;
+  const isMissAboveTarget = lastSet.reps < lastSet.target_reps && lastSet.kg > lastSet.target_kg;
+  return hasTargetChanged || followsCalibration || isMissAboveTarget
+    ? slot.target.target_kg
+    : lastSet.kg;
 }
 
 function getInput(slot: SetSlot, context: ExerciseContext): SessionSet['input'] {
