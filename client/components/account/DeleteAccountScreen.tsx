@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import { useEntitlementQuery } from '@/api/subscription';
 import {
-  Banner,
   Button,
   Card,
   Icon,
   ListGroup,
   ListRow,
+  OfflineBanner,
   Screen,
   ScreenHeader,
   Text,
@@ -40,13 +40,7 @@ export function DeleteAccountScreen() {
       }
       footer={
         <>
-          {!isOnline && (
-            <Banner
-              tone="neutral"
-              icon="cloud-offline-outline"
-              message="You’re offline. Connect to delete your account."
-            />
-          )}
+          {!isOnline && <OfflineBanner message="You’re offline. Connect to delete your account." />}
           <Button
             label="Delete my account"
             variant="danger"

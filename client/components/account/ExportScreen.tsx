@@ -5,6 +5,7 @@ import {
   Button,
   ListGroup,
   ListRow,
+  OfflineBanner,
   ProgressBar,
   Screen,
   ScreenHeader,
@@ -40,11 +41,7 @@ export function ExportScreen() {
   const idleFooter = (
     <>
       {needsConnection ? (
-        <Banner
-          tone="neutral"
-          icon="cloud-offline-outline"
-          message="You’re offline. Connect to export your data."
-        />
+        <OfflineBanner message="You’re offline. Connect to export your data." />
       ) : errorMessage ? (
         <Banner tone="danger" title="The export didn’t finish" message={errorMessage} />
       ) : (

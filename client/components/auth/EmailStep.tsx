@@ -4,7 +4,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { getErrorMessage, getFieldError } from '@/api/errors';
 import { useRequestCodeMutation } from '@/api/signIn';
 import { emailFormSchema } from '@/auth/signInForms';
-import { Banner, Button, Screen, TextField } from '@/components/ui';
+import { Banner, Button, OfflineBanner, Screen, TextField } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { SignInHero } from './SignInHero';
@@ -59,13 +59,7 @@ export function EmailStep({
           message="Your data is gone from Loadstar and from this phone."
         />
       )}
-      {!isOnline && (
-        <Banner
-          tone="neutral"
-          icon="cloud-offline-outline"
-          message="You’re offline. Connect to get your code."
-        />
-      )}
+      {!isOnline && <OfflineBanner message="You’re offline. Connect to get your code." />}
       <Controller
         control={control}
         name="email"

@@ -39,13 +39,16 @@ export function Bubble({ author, text, isUnsent = false }: BubbleProps) {
 
   return (
     <View
+      accessible
+      role="group"
+      aria-label={`You: ${text}`}
       className={joinClassNames(
         'max-w-[82%] self-end rounded-card px-3.5 py-2.5',
         isUnsent ? 'bg-accent-tint' : 'bg-accent',
       )}
       style={{ borderBottomRightRadius: TAIL_RADIUS }}
     >
-      <Text selectable aria-label={`You: ${text}`} color={isUnsent ? 'text' : 'onAccent'}>
+      <Text selectable color={isUnsent ? 'text' : 'onAccent'}>
         {text}
       </Text>
     </View>

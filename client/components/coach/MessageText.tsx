@@ -9,7 +9,7 @@ export function MessageText({ text }: { text: string }) {
   const lines = text.split('\n').filter(Boolean);
 
   return (
-    <View accessible aria-label={`Coach: ${text}`} className="gap-1.5">
+    <View accessible role="group" aria-label={`Coach: ${text}`} className="gap-1.5">
       {lines.map((line, index) =>
         line.startsWith(BULLET_PREFIX) ? (
           <View key={index} className="flex-row gap-2">

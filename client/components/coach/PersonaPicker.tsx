@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { getErrorMessage } from '@/api/errors';
 import type { CoachPersona } from '@/api/generated';
 import { useProfileQuery, useUpdateProfileMutation } from '@/api/profile';
-import { Banner, Button, OptionCard, Sheet } from '@/components/ui';
+import { Banner, Button, OfflineBanner, OptionCard, Sheet } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { PERSONAS } from './personas';
@@ -43,9 +43,7 @@ export function PersonaPicker() {
         title="Personality"
         subtitle="The same advice, in a different voice."
       >
-        {!isOnline && (
-          <Banner icon="cloud-offline-outline" message="Reconnect to change the personality." />
-        )}
+        {!isOnline && <OfflineBanner message="Reconnect to change the personality." />}
         {update.isError && <Banner tone="danger" message={getErrorMessage(update.error)} />}
         <View role="radiogroup" aria-label="Personality" className="gap-2 pb-3">
           {PERSONAS.map(({ value, label: title, icon, sample }) => (

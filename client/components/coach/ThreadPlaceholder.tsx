@@ -10,6 +10,7 @@ import {
   ListRow,
   Logo,
   Skeleton,
+  SkeletonGroup,
   Text,
 } from '@/components/ui';
 import { RADIUS } from '@/constants/layout';
@@ -49,11 +50,11 @@ export function ThreadPlaceholder({ query, onSend }: ThreadPlaceholderProps) {
     );
   }
   return (
-    <View accessible role="progressbar" aria-label="Loading messages" className="gap-2 px-4 pt-3">
+    <SkeletonGroup label="Loading messages" className="gap-2 px-4 pt-3">
       {SKELETON_BUBBLES.map((className) => (
         <Skeleton key={className} className={className} radius={RADIUS.card} />
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

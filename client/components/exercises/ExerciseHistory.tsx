@@ -13,7 +13,7 @@ import { openExerciseHistory } from '@/components/progress/openExerciseHistory';
 import { TrendChart } from '@/components/progress/TrendChart';
 import { createMetricScale, formatDay, METRIC_LABELS } from '@/components/progress/trends';
 import { useSetFormat } from '@/components/progress/useSetFormat';
-import { Banner, Skeleton, Text } from '@/components/ui';
+import { RetryBanner, Skeleton, SkeletonGroup, Text } from '@/components/ui';
 import { useToday } from '@/hooks/useToday';
 import type { SetValues } from '@/utils/prescription';
 import { formatEstimatedWeight, formatWeight } from '@/utils/weight';
@@ -71,17 +71,16 @@ export function ExerciseHistory({ exerciseId }: { exerciseId: string }) {
         <EmptyChart icon="trophy-outline" message="Log a set, and your best appears here." />
       )}
       {!lastSession && !sessions && !error && (
-        <View accessible aria-busy aria-label="Loading your history" className="gap-3">
+        <SkeletonGroup label="Loading your history" className="gap-3">
           <Skeleton className="h-14" />
           <Skeleton className="h-11" />
-        </View>
+        </SkeletonGroup>
       )}
       {error && !(progress && sessions) && (
-        <Banner
-          icon="cloud-offline-outline"
+        <RetryBanner
           title={lastSession ? 'Earlier sessions didn’t load' : 'Your history didn’t load'}
           message={getErrorMessage(error)}
-          action={{ label: 'Retry', onPress: refetchQueries }}
+          onRetry={refetchQueries}
         />
       )}
     </View>

@@ -23,7 +23,7 @@ export function DaySummaryCard({ eaten, targets }: DaySummaryCardProps) {
     <Card className="gap-3">
       <View className="flex-row items-center gap-4">
         <ProgressRing progress={kcal.progress} color="accent" size={RING_SIZE} strokeWidth={10}>
-          <View accessible aria-label={formatRemainder(kcal)} className="items-center">
+          <View accessible role="group" aria-label={formatRemainder(kcal)} className="items-center">
             <Text
               variant="display"
               maxFontSizeMultiplier={MAX_RING_FONT_SCALE}
@@ -70,7 +70,7 @@ export function DaySummarySkeleton() {
   return (
     <Card
       accessible
-      aria-busy
+      role="progressbar"
       aria-label="Loading your targets"
       className="flex-row items-center gap-4"
     >

@@ -5,7 +5,7 @@ import { useDraftMeals } from '@/api/meals';
 import { MealPlanRow } from '@/components/mealPlan/MealPlanRow';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { StatusHeading } from '@/components/today/StatusHeading';
-import { Banner, Card, ListSkeleton, Screen, ScreenHeader } from '@/components/ui';
+import { Card, ListSkeleton, RetryBanner, Screen, ScreenHeader } from '@/components/ui';
 import { WeighInButton } from '@/components/weighIns/WeighInButton';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useToday } from '@/hooks/useToday';
@@ -54,12 +54,10 @@ export function FoodScreen({ date: earlierDate, onDateChange }: FoodScreenProps)
       {targets && <DaySummaryCard eaten={eaten} targets={targets} />}
       {!targets && !error && <DaySummarySkeleton />}
       {!targets && error && (
-        <Banner
-          tone="warning"
-          icon="cloud-offline-outline"
+        <RetryBanner
           title={isComplete ? 'Your targets didn’t load' : 'This day didn’t load'}
           message={`${getErrorMessage(error)} You can still log a meal.`}
-          action={{ label: 'Retry', onPress: () => void refetch() }}
+          onRetry={() => void refetch()}
         />
       )}
       <EntryModeButtons date={date} />

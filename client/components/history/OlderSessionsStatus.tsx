@@ -2,7 +2,7 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
-import { Banner, ListSkeleton } from '@/components/ui';
+import { ListSkeleton, RetryBanner } from '@/components/ui';
 
 interface OlderSessionsStatusProps {
   query: UseInfiniteQueryResult<unknown>;
@@ -17,11 +17,10 @@ export function OlderSessionsStatus({ query, className }: OlderSessionsStatusPro
   if (!query.isFetchNextPageError) return null;
   return (
     <View className={className}>
-      <Banner
-        icon="cloud-offline-outline"
+      <RetryBanner
         title="Older sessions didn’t load"
         message={getErrorMessage(query.error)}
-        action={{ label: 'Retry', onPress: () => void query.fetchNextPage() }}
+        onRetry={() => void query.fetchNextPage()}
       />
     </View>
   );

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { getErrorMessage } from '@/api/errors';
 import type { ImportResponse } from '@/api/generated';
 import { useImportsQuery } from '@/api/imports';
-import { Banner, Button, ListGroup, ListRow, ListSkeleton } from '@/components/ui';
+import { Button, ListGroup, ListRow, ListSkeleton, RetryBanner } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { formatDateRange, formatImportSize, SOURCE_LABELS } from './importText';
@@ -18,11 +18,10 @@ export function PastImports() {
     if (!isOnline) return null;
     if (!error) return <ListSkeleton label="Loading past imports" rowCount={1} />;
     return (
-      <Banner
-        tone="warning"
+      <RetryBanner
         title="Past imports didn’t load"
         message={getErrorMessage(error)}
-        action={{ label: 'Retry', onPress: () => void refetch() }}
+        onRetry={() => void refetch()}
       />
     );
   }

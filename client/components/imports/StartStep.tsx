@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Banner, Button, Card, Icon, Logo, SegmentedControl, Text } from '@/components/ui';
+import { Button, Card, Icon, Logo, OfflineBanner, SegmentedControl, Text } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { goBack } from '@/utils/goBack';
 
@@ -34,9 +34,7 @@ export function StartStep({ error, onPickFile }: StartStepProps) {
       onBack={goBack}
       footer={
         <>
-          {!isOnline && (
-            <Banner icon="cloud-offline" message="You’re offline. Connect to import a file." />
-          )}
+          {!isOnline && <OfflineBanner message="You’re offline. Connect to import a file." />}
           <Button
             label="Choose a file"
             icon="document-text-outline"

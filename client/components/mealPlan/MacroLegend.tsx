@@ -9,6 +9,7 @@ export function MacroLegend({ nutrients }: { nutrients: Nutrients }) {
   return (
     <View
       accessible
+      role="group"
       aria-label={describeNutrients(nutrients)}
       className="flex-row flex-wrap items-center gap-x-3"
     >

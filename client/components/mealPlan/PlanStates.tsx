@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import type { StoredMealPlan } from '@/api/storedMealPlan';
-import { Card, EmptyState, ErrorState, Skeleton } from '@/components/ui';
+import { Card, EmptyState, ErrorState, Skeleton, SkeletonGroup } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import type { PlanDay } from './planRules';
@@ -14,7 +14,7 @@ const SKELETON_MEAL_COUNT = 3;
 
 export function PlanSkeleton() {
   return (
-    <View accessible aria-busy aria-label="Planning your meals" className="gap-3">
+    <SkeletonGroup label="Planning your meals" className="gap-3">
       <Card className="gap-4">
         <Skeleton className="h-8 w-44" />
         <Skeleton className="h-10" />
@@ -32,7 +32,7 @@ export function PlanSkeleton() {
           <Skeleton className="h-11" />
         </Card>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

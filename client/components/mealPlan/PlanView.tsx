@@ -4,7 +4,7 @@ import type { PlannedMealResponse } from '@/api/generated';
 import type { StoredMealPlan } from '@/api/storedMealPlan';
 import { useMealActions } from '@/components/food/useMealActions';
 import { describeDiet } from '@/components/profile/DietFields';
-import { Banner, Button, ListGroup, ListRow } from '@/components/ui';
+import { Banner, Button, ListGroup, ListRow, OfflineBanner } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { PlannedMealCard } from './PlannedMealCard';
@@ -48,11 +48,7 @@ export function PlanView({ plan, day, isToday }: PlanViewProps) {
         isOnTarget={!plan.shortfall && !isOutdated}
       />
       {!isOnline && (
-        <Banner
-          tone="info"
-          icon="cloud-offline-outline"
-          message="You’re offline. Recipes and logging work, and swaps need a connection."
-        />
+        <OfflineBanner message="You’re offline. Recipes and logging work, and swaps need a connection." />
       )}
       {isOutdated && nextMeal && (
         <Banner

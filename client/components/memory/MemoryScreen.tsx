@@ -3,10 +3,10 @@ import { useRouter } from 'expo-router';
 import { getErrorMessage } from '@/api/errors';
 import { useMemoryQuery } from '@/api/memory';
 import {
-  Banner,
   EmptyState,
   ErrorState,
   ListSkeleton,
+  OfflineBanner,
   Screen,
   ScreenHeader,
 } from '@/components/ui';
@@ -57,10 +57,7 @@ export function MemoryScreen() {
       }
     >
       {!isOnline && memory && memory.items.length > 0 && (
-        <Banner
-          icon="cloud-offline-outline"
-          message="You’re offline. This is the copy on your phone, and changing it needs a connection."
-        />
+        <OfflineBanner message="You’re offline. This is the copy on your phone, and changing it needs a connection." />
       )}
       <InjuryChecks />
       {renderItems()}

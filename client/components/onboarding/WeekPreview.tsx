@@ -4,7 +4,7 @@ import { getErrorMessage } from '@/api/errors';
 import type { OnboardingRequest, SessionContent } from '@/api/generated';
 import { useWeekPreviewQuery } from '@/api/onboarding';
 import { StatTile } from '@/components/exercises/StatTile';
-import { Banner, Card, ErrorState, Skeleton } from '@/components/ui';
+import { Banner, Card, ErrorState, Skeleton, SkeletonGroup } from '@/components/ui';
 import { countPlannedWorkingSets } from '@/utils/totals';
 
 import { SessionPreviewCard } from './SessionPreviewCard';
@@ -57,7 +57,7 @@ function WeekTotals({ sessions }: { sessions: SessionContent[] }) {
 
 function WeekPreviewSkeleton() {
   return (
-    <View accessible aria-busy aria-label="Building your week" className="gap-3">
+    <SkeletonGroup label="Building your week" className="gap-3">
       <View className="flex-row gap-2">
         <Skeleton className="h-14 flex-1" />
         <Skeleton className="h-14 flex-1" />
@@ -71,6 +71,6 @@ function WeekPreviewSkeleton() {
         <Skeleton className="h-11" />
       </Card>
       <Skeleton className="h-[76px]" />
-    </View>
+    </SkeletonGroup>
   );
 }

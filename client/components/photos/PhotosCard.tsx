@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { getErrorMessage } from '@/api/errors';
 import { CardHeader } from '@/components/progress/CardHeader';
 import { CardLink } from '@/components/progress/CardLink';
-import { Banner, Button, Card, Text } from '@/components/ui';
+import { Button, Card, RetryBanner, Text } from '@/components/ui';
 import { useIsAdult } from '@/hooks/useIsAdult';
 
 import { openCapture, openComparison } from './photoRoutes';
@@ -77,12 +77,7 @@ function LatestPhotos({ photos, query }: Gallery) {
   }
   if (query.error) {
     return (
-      <Banner
-        tone="warning"
-        icon="cloud-offline-outline"
-        message={getErrorMessage(query.error)}
-        action={{ label: 'Retry', onPress: () => void query.refetch() }}
-      />
+      <RetryBanner message={getErrorMessage(query.error)} onRetry={() => void query.refetch()} />
     );
   }
   return <TileSkeleton rowCount={1} />;

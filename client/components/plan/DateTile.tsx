@@ -24,6 +24,7 @@ export function DateTile({ date, variant = 'default' }: DateTileProps) {
   return (
     <View
       accessible
+      role="group"
       aria-label={formatLongDate(date)}
       className={joinClassNames(
         'min-w-12 items-center rounded-control px-1.5 pb-0.5 pt-1.5',

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { getErrorMessage } from '@/api/errors';
 import type { MuscleVolume } from '@/api/generated';
 import { useMuscleSessionsQuery } from '@/api/progress';
-import { Badge, Banner, ProgressBar, Sheet, Skeleton, Text } from '@/components/ui';
+import { Badge, ProgressBar, RetryBanner, Sheet, Skeleton, Text } from '@/components/ui';
 import { MUSCLE_LABELS } from '@/constants/labels';
 import { useToday } from '@/hooks/useToday';
 import { formatDate } from '@/utils/dates';
@@ -103,11 +103,10 @@ function MuscleExercises({
         </View>
       ))}
       {!query.data && query.error && (
-        <Banner
-          icon="cloud-offline-outline"
+        <RetryBanner
           title="Weights and reps didn’t load"
           message={getErrorMessage(query.error)}
-          action={{ label: 'Retry', onPress: () => void query.refetch() }}
+          onRetry={() => void query.refetch()}
         />
       )}
     </>

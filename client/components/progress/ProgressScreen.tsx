@@ -16,6 +16,7 @@ import {
   Screen,
   ScreenHeader,
   Skeleton,
+  SkeletonGroup,
   type ScreenScrollRef,
 } from '@/components/ui';
 import { WeighInButton } from '@/components/weighIns/WeighInButton';
@@ -75,7 +76,7 @@ export function ProgressScreen() {
 
 function ProgressSkeleton() {
   return (
-    <View accessible aria-busy aria-label="Loading your progress" className="gap-3">
+    <SkeletonGroup label="Loading your progress" className="gap-3">
       <Card className="gap-4">
         <Skeleton className="h-5 w-2/5" />
         <View className="flex-row justify-around">
@@ -89,6 +90,6 @@ function ProgressSkeleton() {
         <Skeleton className="h-8 w-2/5" />
         <Skeleton className="h-32" />
       </Card>
-    </View>
+    </SkeletonGroup>
   );
 }

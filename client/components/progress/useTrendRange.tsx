@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { getErrorMessage } from '@/api/errors';
 import type { ProgressResponse } from '@/api/generated';
 import { useAllTrendsQuery } from '@/api/progress';
-import { Banner, SegmentedControl, Skeleton } from '@/components/ui';
+import { RetryBanner, SegmentedControl, Skeleton } from '@/components/ui';
 
 import { RANGES, RECENT_RANGE, type TrendRange } from './trends';
 
@@ -29,11 +29,10 @@ export function useTrendRange(progress: ProgressResponse, label: string) {
       />
       {isMissing && query.isFetching && <Skeleton className="h-1" />}
       {isMissing && !query.isFetching && query.error && (
-        <Banner
-          icon="cloud-offline-outline"
+        <RetryBanner
           title="Showing the last 3 months"
           message={getErrorMessage(query.error)}
-          action={{ label: 'Retry', onPress: () => void query.refetch() }}
+          onRetry={() => void query.refetch()}
         />
       )}
     </View>

@@ -4,7 +4,7 @@ import { useCatalogue } from '@/api/exercises';
 import type { Alternative, ExerciseResponse } from '@/api/generated';
 import { useWeightUnit } from '@/api/profile';
 import { ExerciseActionRow } from '@/components/exercises/ExerciseActionRow';
-import { Badge, EmptyState, Icon, Skeleton } from '@/components/ui';
+import { Badge, EmptyState, Icon, Skeleton, SkeletonGroup } from '@/components/ui';
 import { formatPrescription } from '@/utils/prescription';
 
 interface AlternativeListProps {
@@ -57,7 +57,7 @@ export function AlternativeList({ alternatives, onSelect }: AlternativeListProps
 
 export function AlternativeListSkeleton() {
   return (
-    <View accessible aria-busy aria-label="Finding alternatives" className="gap-3 py-1">
+    <SkeletonGroup label="Finding alternatives" className="gap-3 py-1">
       {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
         <View key={index} className="flex-row items-center gap-3">
           <Skeleton className="h-11 w-11" />
@@ -67,6 +67,6 @@ export function AlternativeListSkeleton() {
           </View>
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }

@@ -56,6 +56,7 @@ function ComparisonTable({ rows }: { rows: ComparisonRow[] }) {
         <View
           key={label}
           accessible
+          role="group"
           aria-label={`${label}: ${before ?? 'none'} before, ${after ?? 'none'} after`}
           className="flex-row gap-2"
         >

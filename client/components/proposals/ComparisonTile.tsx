@@ -14,6 +14,7 @@ export function ComparisonTile({ label, before, after }: ComparisonTileProps) {
   return (
     <View
       accessible
+      role="group"
       aria-label={isChanged ? `${label}: from ${before} to ${after}` : `${label}: still ${after}`}
       className="flex-1 rounded-control bg-inset px-3 py-2"
     >

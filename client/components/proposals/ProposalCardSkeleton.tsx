@@ -6,7 +6,7 @@ export function ProposalCardSkeleton() {
   return (
     <Card
       accessible
-      aria-busy
+      role="progressbar"
       aria-label="Working out the changes"
       className="gap-3 border-[1.5px] border-track"
     >

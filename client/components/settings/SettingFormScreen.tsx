@@ -4,7 +4,7 @@ import type { FieldErrors, FieldValues, UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 
 import type { ProposalResponse } from '@/api/generated';
-import { Banner, Button, Screen, ScreenHeader, type ScreenScrollRef } from '@/components/ui';
+import { Button, OfflineBanner, Screen, ScreenHeader, type ScreenScrollRef } from '@/components/ui';
 import { useToast } from '@/context/ToastContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
@@ -69,11 +69,7 @@ export function SettingFormScreen<Values extends FieldValues, Output extends Set
       footer={
         <>
           {!isOnline && (
-            <Banner
-              tone="warning"
-              icon="cloud-offline-outline"
-              message="You’re offline. Saving rebuilds your plan, which needs a connection. Your edits stay on this screen."
-            />
+            <OfflineBanner message="You’re offline. Saving rebuilds your plan, which needs a connection. Your edits stay on this screen." />
           )}
           <Button
             label={submitLabel}

@@ -1,5 +1,5 @@
 import { useStoreMutation } from '@/api/subscription';
-import { Banner, Button, ListGroup, ListRow } from '@/components/ui';
+import { Banner, Button, ListGroup, ListRow, OfflineBanner } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 
 import { SubscriptionFrame } from './SubscriptionFrame';
@@ -24,11 +24,7 @@ export function ActiveSubscription({ isRenewing, isStoreUnreachable }: ActiveSub
             />
           ) : (
             isStoreUnreachable && (
-              <Banner
-                tone="neutral"
-                icon="cloud-offline-outline"
-                message="We can’t reach the store right now. Everything keeps working."
-              />
+              <OfflineBanner message="We can’t reach the store right now. Everything keeps working." />
             )
           )}
           <Button

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useEntitlementQuery, useProductsQuery, useStoreMutation } from '@/api/subscription';
-import { Banner, Button, Skeleton, Text } from '@/components/ui';
+import { Button, OfflineBanner, Skeleton, SkeletonGroup, Text } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 
 import { PlanTile } from './PlanTile';
@@ -58,9 +58,7 @@ export function SubscriptionOffer() {
         notice={notice}
         footer={<Button label="Try again" loading={isRetrying} onPress={retryQueries} />}
       >
-        <Banner
-          tone="neutral"
-          icon="cloud-offline-outline"
+        <OfflineBanner
           title="We can’t reach the store"
           message="Check your connection, and that this phone is signed in to its app store."
         />
@@ -71,10 +69,10 @@ export function SubscriptionOffer() {
   if (statusQuery.isPending || !selectedProduct) {
     return (
       <SubscriptionFrame>
-        <View role="progressbar" aria-label="Loading plans" className="flex-row gap-2">
+        <SkeletonGroup label="Loading plans" className="flex-row gap-2">
           <Skeleton className="h-24 flex-1" />
           <Skeleton className="h-24 flex-1" />
-        </View>
+        </SkeletonGroup>
       </SubscriptionFrame>
     );
   }

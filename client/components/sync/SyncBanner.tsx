@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 
-import { Banner } from '@/components/ui';
+import { Banner, OfflineBanner } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOutboxState } from '@/sync/useOutboxState';
 import { formatCount } from '@/utils/formatCount';
@@ -37,11 +37,5 @@ export function SyncBanner() {
   }
 
   if (isOnline) return null;
-  return (
-    <Banner
-      tone="neutral"
-      icon="cloud-offline-outline"
-      message="Offline · whatever you log syncs later"
-    />
-  );
+  return <OfflineBanner message="Offline · whatever you log syncs later" />;
 }

@@ -19,7 +19,12 @@ interface RingStatProps {
 
 export function RingStat({ label, children, caption, ...ringProps }: RingStatProps) {
   return (
-    <View accessible aria-label={label} className="min-w-[45%] grow flex-row items-center gap-2.5">
+    <View
+      accessible
+      role="group"
+      aria-label={label}
+      className="min-w-[45%] grow flex-row items-center gap-2.5"
+    >
       <ProgressRing {...ringProps} />
       <View>
         <Text variant="title">{children}</Text>

@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 
-import { Card, RowSkeleton, Skeleton } from '@/components/ui';
+import { Card, RowSkeleton, Skeleton, SkeletonGroup } from '@/components/ui';
 import { DAYS_PER_WEEK } from '@/utils/dates';
 
 const EXERCISE_ROW_COUNT = 4;
 
 export function TodaySkeleton() {
   return (
-    <View accessible aria-busy aria-label="Loading today’s session" className="gap-3">
+    <SkeletonGroup label="Loading today’s session" className="gap-3">
       <View className="flex-row justify-between pt-5">
         {Array.from({ length: DAYS_PER_WEEK }, (_, index) => (
           <Skeleton key={index} className="h-[38px] w-[38px]" radius={19} />
@@ -21,6 +21,6 @@ export function TodaySkeleton() {
         ))}
         <Skeleton className="h-[52px]" />
       </Card>
-    </View>
+    </SkeletonGroup>
   );
 }

@@ -18,6 +18,7 @@ export function Badge({ label, tone = 'neutral', icon, className, ...props }: Ba
   return (
     <View
       accessible
+      role="group"
       className={joinClassNames(
         'min-h-7 flex-row items-center gap-1 rounded-full px-3 py-1',
         background,

@@ -4,6 +4,7 @@ import { joinClassNames } from '@/utils/joinClassNames';
 
 import { Card } from './Card';
 import { Skeleton } from './Skeleton';
+import { SkeletonGroup } from './SkeletonGroup';
 
 interface ListSkeletonProps {
   /** What a screen reader announces. */
@@ -15,13 +16,13 @@ interface ListSkeletonProps {
 /** The loading state of a list of cards that each have a tile and two lines of text. */
 export function ListSkeleton({ label, rowCount, className }: ListSkeletonProps) {
   return (
-    <View accessible aria-busy aria-label={label} className={joinClassNames('gap-3', className)}>
+    <SkeletonGroup label={label} className={joinClassNames('gap-3', className)}>
       {Array.from({ length: rowCount }, (_, index) => (
         <Card key={index} padded={false} className="p-3">
           <RowSkeleton />
         </Card>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

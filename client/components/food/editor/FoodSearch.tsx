@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { getErrorMessage } from '@/api/errors';
 import { MAX_SEARCH_LENGTH, useFoodSearchQuery } from '@/api/foods';
 import type { FoodResponse } from '@/api/generated';
-import { Banner, Button, RowSkeleton, Text, TextField } from '@/components/ui';
+import { Button, RetryBanner, RowSkeleton, SkeletonGroup, Text, TextField } from '@/components/ui';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
 import { FoodRow } from './FoodRow';
@@ -55,18 +55,13 @@ export function FoodSearch({
       />
       {query === initialQuery && suggestions}
       {!data && !error && (
-        <View accessible aria-busy aria-label="Searching" className="gap-3">
+        <SkeletonGroup label="Searching" className="gap-3">
           <RowSkeleton />
           <RowSkeleton />
-        </View>
+        </SkeletonGroup>
       )}
       {!data && error && (
-        <Banner
-          tone="warning"
-          icon="cloud-offline-outline"
-          message={getErrorMessage(error)}
-          action={{ label: 'Retry', onPress: () => void refetch() }}
-        />
+        <RetryBanner message={getErrorMessage(error)} onRetry={() => void refetch()} />
       )}
       {data && sections.length === 0 && (
         <Text color="muted" className="px-4 pt-4 text-center">

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import { useParsedItems } from '@/api/mealParsing';
-import { Banner, Button, ListGroup, ListSkeleton, Screen } from '@/components/ui';
+import { Banner, Button, ListGroup, ListSkeleton, OfflineBanner, Screen } from '@/components/ui';
 import { findEntryError } from '@/utils/nutrients';
 
 import { ItemRow } from './ItemRow';
@@ -129,9 +129,7 @@ export function MealEditor({
         />
       )}
       {parse.isUnavailable && (
-        <Banner
-          tone="neutral"
-          icon="cloud-offline-outline"
+        <OfflineBanner
           title="No connection"
           message="Save it now, and the macros follow when you’re back online."
         />

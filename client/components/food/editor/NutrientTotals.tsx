@@ -14,7 +14,12 @@ export function NutrientTotals({ nutrients }: { nutrients: Nutrients }) {
   const { colors } = useTheme();
 
   return (
-    <View accessible aria-label={`Total: ${describeNutrients(nutrients)}`} className="flex-row">
+    <View
+      accessible
+      role="group"
+      aria-label={`Total: ${describeNutrients(nutrients)}`}
+      className="flex-row"
+    >
       <View className="flex-1 items-center">
         <Text variant="title" color="accent" {...TEXT_PROPS}>
           {formatKcal(nutrients.kcal)}

@@ -29,7 +29,12 @@ export function SaveFooter({ entries, error, ...buttonProps }: SaveFooterProps) 
       {total && !isKeyboardVisible && <NutrientTotals nutrients={total} />}
       <View className="flex-row items-center gap-3">
         {total && isKeyboardVisible && (
-          <View accessible aria-label={`Total: ${describeNutrients(total)}`} className="flex-1">
+          <View
+            accessible
+            role="group"
+            aria-label={`Total: ${describeNutrients(total)}`}
+            className="flex-1"
+          >
             <Text variant="title" color="accent">
               {formatKcal(total.kcal)} kcal
             </Text>
