@@ -18,15 +18,15 @@ DuplicateKey = tuple[str, dt.datetime, float]
 def select_start_time(user: User) -> ColumnElement[dt.datetime]:
     """A session's start on the user's clock at that time."""
     local_time = func.timezone(user.time_zone, PlannedSession.started_at)
-    return func.coalesce(PlannedSession.imported_start_time, local_time)
+    return func.coalesce(PlannedSession.local_start_time, local_time)
 
 
 def record_local_start_times(db: Session, user: User) -> None:
     """Call before `user.time_zone` changes, so that finished sessions keep their duplicate keys."""
     db.execute(
         update(PlannedSession)
-        .filter_by(user_id=user.id, status=SessionStatus.DONE, imported_start_time=None)
-        .values(imported_start_time=select_start_time(user))
+        .filter_by(user_id=user.id, status=SessionStatus.DONE, local_start_time=None)
+        .values(local_start_time=select_start_time(user))
     )
 
 

@@ -71,7 +71,7 @@ def _insert_sessions(
             "estimated_minutes": 0,
             "trimmed_set_count": 0,
             "exercises": (),
-            "imported_start_time": workout.start_time,
+            "local_start_time": workout.start_time,
             "started_at": _get_started_at(user, workout),
             "finished_at": _get_started_at(user, workout) + workout.duration,
         }

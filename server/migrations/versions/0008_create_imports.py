@@ -43,12 +43,12 @@ def upgrade() -> None:
             index=True,
         ),
     )
-    op.add_column("planned_sessions", sa.Column("imported_start_time", sa.DateTime()))
+    op.add_column("planned_sessions", sa.Column("local_start_time", sa.DateTime()))
 
 
 def downgrade() -> None:
     op.execute("DELETE FROM workout_imports")
-    op.drop_column("planned_sessions", "imported_start_time")
+    op.drop_column("planned_sessions", "local_start_time")
     op.drop_column("planned_sessions", "import_id")
     op.drop_table("exercise_matches")
     op.drop_table("workout_imports")

@@ -81,7 +81,7 @@ class PlannedSession(SyncedMixin, Base):
         ForeignKey("workout_imports.id", ondelete="CASCADE"), index=True
     )
     # The wall-clock start, from an imported file or from before a change of time zone.
-    imported_start_time: Mapped[dt.datetime | None] = mapped_column(DateTime())
+    local_start_time: Mapped[dt.datetime | None] = mapped_column(DateTime())
 
 
 class ExerciseState(Base):
