@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { ImportPreviewResponse } from '@/api/generated';
-import { Button, ConfirmDialog, EmptyState, ListGroup, ListRow } from '@/components/ui';
+import { Button, ConfirmDialog, EmptyState, ListGroup, ListRow, Text } from '@/components/ui';
 import { formatCount } from '@/utils/formatCount';
 
 import { SOURCE_LABELS } from './importText';
@@ -82,6 +82,12 @@ export function PreviewStep({ draft, error, onOpenStep, onImport, onBack }: Prev
         </ListGroup>
       )}
       <LeftOutGroup preview={preview} onOpenRejectedRows={() => onOpenStep('rejectedRows')} />
+      {preview.set_count > 0 && (
+        <Text variant="caption" color="muted" className="px-4 text-center">
+          We read dumbbell weights as per hand. If you logged both hands together, lower those
+          weights in your first session.
+        </Text>
+      )}
       <ConfirmDialog
         visible={isConfirmingExit}
         destructive
