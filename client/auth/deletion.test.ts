@@ -65,6 +65,15 @@ test('deletion removes notifications, lock-screen presses and the export', async
   expect(services.fileSharing.deleteDownload).toHaveBeenCalled();
 });
 
+test('deletion removes the copy of an imported file', async () => {
+  const { account, auth, server, services } = await setUp();
+  server.on('DELETE /me', () => null);
+
+  await auth.deleteAccount(account);
+
+  expect(services.documentPicker.deleteCopies).toHaveBeenCalled();
+});
+
 test('deletion keeps the unsent items of another account', async () => {
   const { account, auth, server, services, set } = await setUp();
   server.on('DELETE /me', () => null);
