@@ -4,7 +4,7 @@ import csv
 import io
 
 from sqlalchemy import extract, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Bundle, Session
 
 from loadstar.accounts.models import User
 from loadstar.exercises.own import get_exercise_name, is_own_exercise_id
@@ -38,7 +38,17 @@ def export_workouts_csv(db: Session, user: User) -> bytes:
             select_start_time(user),
             PlannedSession.name,
             extract("epoch", PlannedSession.finished_at - PlannedSession.started_at),
-            LoggedSet,
+            Bundle(
+                "item",
+                LoggedSet.exercise_id,
+                LoggedSet.kind,
+                LoggedSet.kg,
+                LoggedSet.reps,
+                LoggedSet.duration_seconds,
+                LoggedSet.rir,
+                LoggedSet.is_failed_attempt,
+                LoggedSet.heart_rate_bpm,
+            ),
         )
         .select_from(LoggedSet)
         .join(PlannedSession)
@@ -48,7 +58,8 @@ def export_workouts_csv(db: Session, user: User) -> bytes:
         )
         .execution_options(yield_per=1000)
     )
-    output = io.StringIO()
+    # Encoded as it is written: one emoji would quadruple the size of a single string.
+    output = io.TextIOWrapper(io.BytesIO(), "utf-8-sig", newline="")
     writer = csv.writer(output)
     writer.writerow(HEADER)
     for start_time, name, seconds, item in rows:
@@ -68,4 +79,4 @@ def export_workouts_csv(db: Session, user: User) -> bytes:
                 item.heart_rate_bpm,
             )
         )
-    return output.getvalue().encode("utf-8-sig")
+    return output.detach().getvalue()
