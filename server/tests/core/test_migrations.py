@@ -50,7 +50,8 @@ def test_upgrade_from_0002_schedules_the_phase_check_before_the_pending_upkeep(d
             text(
                 "INSERT INTO job_runs "
                 "(user_id, job_name, period, local_time, due_at, failure_count, finished_at) "
-                "VALUES (:id, 'weekly_upkeep', '2027-01-10', '20:00', '2027-01-10', 0, '2027-01-10'), "
+                "VALUES "
+                "(:id, 'weekly_upkeep', '2027-01-10', '20:00', '2027-01-10', 0, '2027-01-10'), "
                 "(:id, 'weekly_upkeep', '2027-01-17', '20:00', :due_at, 0, NULL)"
             ),
             values,
