@@ -26,7 +26,7 @@ test('progress', async ({ app, capture, device, server }) => {
 
   await capture('progress-bests', app.getButton(/^Workout history/), { scroll: true });
   await app.getButton('All exercises').click();
-  await capture('progress-records', app.getField('Find an exercise'));
+  await capture('progress-records', app.getField('Search exercises'));
 
   await app.getButton(/^Back squat/).click();
   await capture('progress-exercise', app.getText('Heaviest set'));

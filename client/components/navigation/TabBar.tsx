@@ -51,55 +51,53 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   }
 
   return (
-    <View
-      role="tablist"
-      className="flex-row border-t border-track bg-surface"
-      style={{ paddingBottom: insets.bottom }}
-    >
-      {TABS.map(({ routeName, label, icon, selectedIcon }, index) => {
-        const isSelected = routeName === selectedRouteName;
-        const color = isSelected ? 'accent' : 'muted';
-        const hasBadge = routeName === 'coach' && !isSelected && unreadCount > 0;
-        return (
-          <Fragment key={routeName}>
-            {index === CAMERA_BUTTON_INDEX && <CameraButton />}
-            <Pressable
-              role="tab"
-              aria-label={hasBadge ? `${label}, ${unreadCount} unread` : label}
-              aria-selected={isSelected}
-              onPress={() => selectTab(routeName)}
-              className="flex-1 items-center gap-0.5 pb-1 pt-2 active:opacity-60"
-            >
-              <View>
-                <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />
-                {hasBadge && <UnreadBadge count={unreadCount} />}
-              </View>
-              <Text
-                variant="labelStrong"
-                color={color}
-                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+    <View className="border-t border-track bg-surface" style={{ paddingBottom: insets.bottom }}>
+      <View role="tablist" className="flex-row">
+        {TABS.map(({ routeName, label, icon, selectedIcon }, index) => {
+          const isSelected = routeName === selectedRouteName;
+          const color = isSelected ? 'accent' : 'muted';
+          const hasBadge = routeName === 'coach' && !isSelected && unreadCount > 0;
+          return (
+            <Fragment key={routeName}>
+              {index === CAMERA_BUTTON_INDEX && <View className="flex-1" />}
+              <Pressable
+                role="tab"
+                aria-label={hasBadge ? `${label}, ${unreadCount} unread` : label}
+                aria-selected={isSelected}
+                onPress={() => selectTab(routeName)}
+                className="flex-1 items-center gap-0.5 pb-1 pt-2 active:opacity-60"
               >
-                {label}
-              </Text>
-            </Pressable>
-          </Fragment>
-        );
-      })}
+                <View>
+                  <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />
+                  {hasBadge && <UnreadBadge count={unreadCount} />}
+                </View>
+                <Text
+                  variant="labelStrong"
+                  color={color}
+                  maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                >
+                  {label}
+                </Text>
+              </Pressable>
+            </Fragment>
+          );
+        })}
+      </View>
+      <CameraButton />
     </View>
   );
 }
 
+/** Drawn over the empty middle column, because a tab list may hold only tabs. */
 function CameraButton() {
   return (
-    <View className="flex-1 items-center">
-      <Pressable
-        role="button"
-        aria-label="Log a meal"
-        onPress={() => router.navigate('/meal')}
-        className="-mt-1.5 h-14 w-14 items-center justify-center rounded-full bg-accent active:opacity-80"
-      >
-        <Icon name="camera" size={26} color="onAccent" />
-      </Pressable>
-    </View>
+    <Pressable
+      role="button"
+      aria-label="Log a meal"
+      onPress={() => router.navigate('/meal')}
+      className="absolute -top-1.5 h-14 w-14 items-center justify-center self-center rounded-full bg-accent active:opacity-80"
+    >
+      <Icon name="camera" size={26} color="onAccent" />
+    </Pressable>
   );
 }

@@ -62,7 +62,8 @@ export function RecordsScreen() {
         ListHeaderComponent={
           exerciseCount > 0 ? (
             <TextField
-              label="Find an exercise"
+              label="Search exercises"
+              placeholder="Squat, row, curl…"
               icon="search"
               autoCorrect={false}
               returnKeyType="search"
@@ -73,6 +74,7 @@ export function RecordsScreen() {
           ) : null
         }
         ListEmptyComponent={<EmptyRecords query={query} />}
+        automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         refreshControl={refreshControl}

@@ -40,6 +40,7 @@ export function ConfirmDialog({
 
   return (
     <Modal
+      aria-label={title}
       visible={visible}
       transparent
       statusBarTranslucent

@@ -3,6 +3,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
@@ -27,14 +28,15 @@ interface SheetProps {
   children: ReactNode;
 }
 
+const DRAG_THRESHOLD = 10;
+
 /** A modal bottom sheet, as tall as its content. Content that exceeds the screen scrolls. */
 export function Sheet({ visible, onClose, onOpen, title, subtitle, children }: SheetProps) {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
 
-  useBackHandler(visible, onClose);
+  useBackHandler(visible, onClose, { isOverlay: true });
 
   useEffect(() => {
     if (visible === isPresentedRef.current) return;
@@ -58,12 +60,17 @@ export function Sheet({ visible, onClose, onOpen, title, subtitle, children }: S
       onChange={(index) => index === 0 && onOpen?.()}
       onDismiss={handleDismiss}
       stackBehavior="push"
+      // By default a drag in any direction activates, and cancels a drag along a chart.
+      activeOffsetY={[-DRAG_THRESHOLD, DRAG_THRESHOLD]}
       topInset={insets.top + GUTTER}
       // The default merges all the content into one element for VoiceOver.
       accessible={false}
+      // The library labels the content, background and handle as sliders, which they are not.
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      backgroundComponent={Background}
+      handleComponent={Handle}
       backdropComponent={Backdrop}
-      backgroundStyle={{ backgroundColor: colors.surface, borderRadius: RADIUS.sheet }}
-      handleIndicatorStyle={{ backgroundColor: colors.track, width: 40 }}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
@@ -101,11 +108,26 @@ function BottomSpacer() {
   return <View style={{ height: Math.max(insets.bottom, keyboardHeight) + 4 }} />;
 }
 
+function Background({ style, pointerEvents }: BottomSheetBackgroundProps) {
+  const { colors } = useTheme();
+  const surfaceStyle = { backgroundColor: colors.surface, borderRadius: RADIUS.sheet };
+  return <View testID="sheet-background" style={[style, surfaceStyle, { pointerEvents }]} />;
+}
+
+function Handle() {
+  return (
+    <View className="items-center py-2.5">
+      <View className="h-1 w-10 rounded-full bg-track" />
+    </View>
+  );
+}
+
 function Backdrop({ style, ...props }: BottomSheetBackdropProps) {
   const { colors } = useTheme();
   return (
     <BottomSheetBackdrop
       {...props}
+      accessibilityLabel="Dismiss"
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={1}

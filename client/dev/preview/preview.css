@@ -29,6 +29,11 @@ textarea {
 }
 
 /* A browser, unlike a phone, scrolls a sheet's clipping container to reveal a focused field. */
-div:has(> div > [aria-label='Bottom Sheet']) {
+div:has(> div > [data-testid='sheet-background']) {
   overflow: clip !important;
+}
+
+/* Tailwind's base styles override the colour that react-native-web sets from placeholderTextColor. */
+#root ::placeholder {
+  color: var(--placeholderTextColor);
 }
