@@ -82,12 +82,10 @@ def create_draft(
 
 
 def _build_entries(db: Session, user_id: uuid.UUID, data: MealData) -> list[MealEntry]:
-    """A pending parse adds only the items of `data.text` that have no entry yet."""
+    """While a parse is pending, `data.text` holds only foods that `data.entries` lacks."""
     entries = [MealEntry.model_validate(entry) for entry in data.entries]
     if data.is_parse_pending and data.text:
-        source_texts = {entry.source_text for entry in entries}
-        parsed_entries = parse_entries(db, user_id, data.text)
-        entries += [entry for entry in parsed_entries if entry.source_text not in source_texts]
+        entries += parse_entries(db, user_id, data.text)
     return entries
 
 

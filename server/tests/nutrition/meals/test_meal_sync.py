@@ -143,9 +143,17 @@ def test_late_parse_keeps_the_date(phone, clock):
 def test_late_parse_keeps_an_edited_entry(phone):
     edited_entry = create_entry(name="Plantain", source_text="a banana")
 
-    phone.sync(create_text_meal(phone, "a banana, an apple", entries=[edited_entry]))
+    phone.sync(create_text_meal(phone, "an apple", entries=[edited_entry]))
 
     assert list_entry_names(phone) == ["Plantain", "Apple"]
+
+
+def test_late_parse_adds_a_food_that_the_meal_already_has(phone):
+    first_entry = create_entry(name="Banana", source_text="a banana")
+
+    phone.sync(create_text_meal(phone, "a banana", entries=[first_entry]))
+
+    assert list_entry_names(phone) == ["Banana", "Banana"]
 
 
 def test_retry_of_a_pending_meal_keeps_a_later_edit(phone, create_phone, user):
