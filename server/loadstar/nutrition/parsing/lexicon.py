@@ -1,7 +1,7 @@
 """Loads the parser's vocabulary, and stems words."""
 
 import tomllib
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from enum import StrEnum
 from functools import cache
@@ -28,11 +28,21 @@ class Link(StrEnum):
 
 
 @dataclass(frozen=True)
+class Sense:
+    """`word` means the food `name` in a meal that has one of `neighbors`."""
+
+    word: str
+    name: tuple[str, ...]
+    neighbors: frozenset[str]
+
+
+@dataclass(frozen=True)
 class Lexicon:
     """The tables of lexicon.toml, with stemmed words."""
 
     spellings: Mapping[tuple[str, ...], tuple[str, ...]]
     links: Mapping[str, Link]
+    senses: Sequence[Sense]
     filler: frozenset[str]
     modifiers: frozenset[str]
     varieties: frozenset[str]
@@ -100,11 +110,19 @@ def load_lexicon() -> Lexicon:
         for name, words in tables.pop("links").items()
         for (word,) in _split_phrases(words)
     }
+    senses = [
+        Sense(word, _split_phrases(name)[0], _split_words(neighbors))
+        for word, neighbors_by_name in tables.pop("senses").items()
+        for name, neighbors in neighbors_by_name.items()
+    ]
     word_sets: dict[str, Any] = {
-        name: frozenset(word for (word,) in _split_phrases(words))
-        for name, words in tables.pop("words").items()
+        name: _split_words(words) for name, words in tables.pop("words").items()
     }
-    return Lexicon(spellings, {**links, ",": Link.LISTED}, **word_sets, **tables)
+    return Lexicon(spellings, {**links, ",": Link.LISTED}, senses, **word_sets, **tables)
+
+
+def _split_words(text: str) -> frozenset[str]:
+    return frozenset(word for (word,) in _split_phrases(text))
 
 
 def _split_phrases(text: str) -> list[tuple[str, ...]]:

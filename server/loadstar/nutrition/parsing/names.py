@@ -29,14 +29,17 @@ class NamedFood:
     food: Food
     # The food's own name is first.
     names: tuple[Name, ...]
-    # Every word of `names` and of the brand.
+    # Every word of `names`.
     words: frozenset[str]
 
 
 def read_food_names(food: Food) -> NamedFood:
     description = _UNSPECIFIED_PATTERN.sub("", food.usda_description)
     names = [_read_name(text) for text in (food.name, *food.aliases, description)]
-    words = {word for name in (*names, _read_name(food.brand or "")) for word in name.words}
+    if food.brand:
+        # A product also goes by its brand and its kind: "Quest bar".
+        names.append(_read_name(f"{food.brand} {names[0].head}"))
+    words = {word for name in names for word in name.words}
     distinct_names = dict.fromkeys(name for name in names if name.words)
     return NamedFood(food, tuple(distinct_names), frozenset(words))
 

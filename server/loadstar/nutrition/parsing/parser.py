@@ -16,6 +16,7 @@ from loadstar.nutrition.parsing.names import read_food_names
 from loadstar.nutrition.parsing.numbers import join_numbers
 from loadstar.nutrition.parsing.phrases import split_phrases
 from loadstar.nutrition.parsing.portions import borrow_volumes, weigh_food
+from loadstar.nutrition.parsing.senses import resolve_senses
 from loadstar.nutrition.parsing.tokens import tokenize_text
 from loadstar.nutrition.parsing.vocabulary import Vocabulary
 
@@ -64,7 +65,7 @@ def parse_text(text: str, sources: FoodSources | None = None) -> list[Item]:
 
     tokens = join_numbers(tokenize_text(text, vocabulary.correct_word))
     tokens = vocabulary.mark_nouns([t for t in tokens if t.word not in load_lexicon().filler])
-    phrases = resolve_compounds(split_phrases(tokens), matcher)
+    phrases = resolve_senses(resolve_compounds(split_phrases(tokens), matcher))
     mentions = find_mentions(phrases, matcher) or [create_unknown_mention(tokens, 0, len(text))]
 
     items, search_count = [], 0
@@ -112,7 +113,7 @@ def _create_item(
     generic_food = next((food for food in foods if food.kind == FoodKind.FOOD), None)
     candidates = [
         Candidate(_create_entry(source_text, mention, food, generic_food), food)
-        for food in foods[: ALTERNATIVE_COUNT + 1]
+        for food in _remove_repeated_names(foods)[: ALTERNATIVE_COUNT + 1]
     ]
     if corrected_food:
         # The flag keeps the correction among the user's latest meals.
@@ -122,6 +123,14 @@ def _create_item(
         return Item(candidates[0].entry, candidates[0].food, candidates[1:])
     entry = MealEntry(name=source_text, source_text=source_text)
     return Item(entry, None, candidates[:ALTERNATIVE_COUNT])
+
+
+def _remove_repeated_names(foods: Sequence[Food]) -> list[Food]:
+    """One product can have several barcodes."""
+    foods_by_name: dict[str, Food] = {}
+    for food in foods:
+        foods_by_name.setdefault(_format_entry_name(food), food)
+    return list(foods_by_name.values())
 
 
 def _is_certain(mention: Mention, match: Match) -> bool:
@@ -134,12 +143,19 @@ def _is_certain(mention: Mention, match: Match) -> bool:
     return match.name.head not in match.missing_words or typed_word_count > 1 or is_brand
 
 
+def _format_entry_name(food: Food) -> str:
+    """A product's name, such as "Cherry", can mean little without its brand."""
+    if not food.brand or food.brand.casefold() in food.name.casefold():
+        return food.name
+    return f"{food.brand} {food.name}"
+
+
 def _create_entry(
     source_text: str, mention: Mention, food: Food, generic_food: Food | None
 ) -> MealEntry:
     weight = weigh_food(borrow_volumes(food, generic_food), mention.amount, mention.phrase.tokens)
     return MealEntry(
-        name=food.name,
+        name=_format_entry_name(food),
         food_id=food.id,
         barcode=food.barcode,
         grams=round(min(weight.grams, MAX_AMOUNT), 1),

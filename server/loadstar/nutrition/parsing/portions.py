@@ -22,6 +22,9 @@ ITEM_WORDS = (
     *("medium", "regular", "whole", "fruit", "item", "nut", "berry", "link", "patty", "piece"),
     *("slice", "fillet", "bar", "stick", "biscuit", "cookie", "cracker", "drummette", "teaspoon"),
 )
+# For a plural with no amount, such as "eggs", if the usual portion is one small item.
+PLURAL_ITEM_COUNT = 2
+MAX_SMALL_ITEM_GRAMS = 100
 STANDARD_SIZES = frozenset({"medium", "regular"})
 PART_WORDS = frozenset({"piece", "slice", "half", "wedge"})
 PACKAGE_WORDS = frozenset({"serving", "package", "packet", "bag", "pouch", "box", "order"})
@@ -58,6 +61,8 @@ def weigh_food(food: Food, amount: Amount, tokens: Sequence[Token]) -> Weight:
         containers.insert(0, amount.container)
 
     is_item = is_counted and amount.is_stated and not amount.container
+    if is_item and (weight := _weigh_named_item(food, count, tokens)):
+        return weight
 
     portion = (
         _find_container_portion(food, containers, hints)
@@ -65,6 +70,8 @@ def weigh_food(food: Food, amount: Amount, tokens: Sequence[Token]) -> Weight:
         or (_find_item_portion(food, hints) if is_item else None)
         or food.usual_portion
     )
+    if not is_counted and not amount.is_stated and _is_small_item(portion, tokens[-1].word):
+        count = PLURAL_ITEM_COUNT
     has_size = not _read_label(portion.label).isdisjoint(sizes)
     factor = 1 if has_size or not sizes else lexicon.size_factors.get(sizes[0], 1)
     return Weight(count * factor, portion)
@@ -100,6 +107,27 @@ def _weigh_volume(food: Food, milliliters: float) -> float:
     return milliliters
 
 
+def _weigh_named_item(food: Food, count: float, tokens: Sequence[Token]) -> Weight | None:
+    """Handle the counts that refer to a portion other than one standard item."""
+    if not tokens:
+        return None
+    first, last = tokens[0], tokens[-1]
+    portions = {_read_label(portion.label): portion for portion in food.portions}
+    if count < 1:
+        # "Half a chicken" is half of the bird, not of a piece.
+        portion = portions.get(frozenset({"half", last.word}))
+        return Weight(count * 2, portion) if portion else None
+    if count > 1 and first is not last and first.is_noun and not last.is_plural:
+        # "A 3 egg omelette" counts eggs.
+        portion = portions.get(frozenset({first.word}))
+        return Weight(count, portion) if portion else None
+    if first.word == "whole" or first.word in load_lexicon().sizes:
+        return None
+    # "A pie" serves one.
+    portion = portions.get(frozenset({"individual", last.word}))
+    return Weight(count, portion) if portion else None
+
+
 def _find_container_portion(
     food: Food, containers: Sequence[str], hints: Sequence[str]
 ) -> Portion | None:
@@ -115,7 +143,8 @@ def _find_container_portion(
     similar = next((group for group in SIMILAR_CONTAINERS if container in group), ())
     if portion := _find_portion(food, similar, hints):
         return portion
-    if container in lexicon.container_milliliters:
+    # The bowl of a "burrito bowl" is its usual portion.
+    if container in lexicon.container_milliliters and container not in _read_label(food.name):
         return Portion(container, _weigh_volume(food, lexicon.container_milliliters[container]))
     return None
 
@@ -152,7 +181,7 @@ def _find_item_portion(food: Food, hints: Sequence[str]) -> Portion | None:
     # The label can repeat a typed noun: the "submarine" of "turkey submarine sandwich".
     for noun in nouns[:1] + [noun for noun in nouns[1:] if noun in lexicon.sandwiches]:
         portion = _find_portion(food, [noun], hints)
-        if portion and _is_standard_item(_read_label(portion.label) - {noun}):
+        if portion and _is_standard_item(portion, noun):
             return portion
 
     usual_label = _read_label(food.usual_portion.label)
@@ -166,10 +195,15 @@ def _find_item_portion(food: Food, hints: Sequence[str]) -> Portion | None:
     return None
 
 
-def _is_standard_item(other_words: frozenset[str]) -> bool:
-    """True for the other words of "medium pizza", and false for those of "grape tomato"."""
+def _is_standard_item(portion: Portion, noun: str) -> bool:
+    """True for "medium pizza" and "naan (10 in dia)", and false for "grape tomato"."""
+    other_words = _read_label(portion.label.partition("(")[0]) - {noun}
     is_part = not other_words.isdisjoint(PART_WORDS | PACKAGE_WORDS)
     return not other_words or (not other_words.isdisjoint(STANDARD_SIZES) and not is_part)
+
+
+def _is_small_item(portion: Portion, noun: str) -> bool:
+    return _read_label(portion.label) == {noun} and portion.grams <= MAX_SMALL_ITEM_GRAMS
 
 
 def _is_drink(food: Food) -> bool:

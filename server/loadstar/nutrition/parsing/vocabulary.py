@@ -43,6 +43,12 @@ class Vocabulary:
             is_dish = word in lexicon.dishes and word in lexicon.containers
             flags[index] |= is_dish and index > 0 and flags[index - 1]
             flags[index] |= _is_short_name(words, index)
+            # So can one that ends its phrase: "2 rashers".
+            is_last = index + 1 == len(words) or words[index + 1] in lexicon.links
+            is_counted = index > 0 and tokens[index - 1].number is not None
+            flags[index] |= (
+                is_last and is_counted and word in lexicon.containers and self.is_name((word,))
+            )
         # Ordinary words can form a name: "milky way", "energy drink".
         for start in range(len(words)):
             for end in range(start + 2, min(start + MAX_ORDINARY_NAME_LENGTH, len(words)) + 1):
@@ -88,6 +94,8 @@ def _correct_word(word: str) -> str:
         )
         # Two letters too many make another word: "paprikash" is not "paprika".
         if len(spelling) - len(choice) < 2
+        # So does one letter more than a very short word: "huel" is not "hue".
+        and (len(choice) >= MIN_LENGTH_FOR_ONE_EDIT or len(choice) == len(spelling))
     ]
     return min(matches)[2] if matches else word
 

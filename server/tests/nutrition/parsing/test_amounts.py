@@ -103,6 +103,27 @@ def test_half_a_pizza_is_more_than_two_slices():
     assert parse_entry("half a pizza").grams > parse_entry("2 slices of pizza").grams
 
 
+@pytest.mark.parametrize(
+    ("text", "expected_amount"),
+    [
+        ("an apple pie", (1, "individual pie")),
+        ("a whole apple pie", (1, "regular pie (8-9 in dia)")),
+        ("a naan", (1, "Naan (10 in dia)")),
+        ("half a roast chicken", (1, "half chicken")),
+        ("a 3 egg omelette", (3, "egg")),
+        ("a burrito bowl", (1, "item")),
+    ],
+)
+def test_count_refers_to_the_portion_that_the_words_name(text, expected_amount):
+    entry = parse_entry(text)
+
+    assert (entry.quantity, entry.portion_label) == expected_amount
+
+
+def test_plural_without_an_amount_is_two_items():
+    assert parse_entry("eggs").quantity == 2
+
+
 def test_percentage_is_not_a_count():
     entry = parse_entry("2% milk")
 

@@ -70,6 +70,46 @@ def test_omits_negated_food(text, expected_names):
     assert parse_foods(text) == get_foods(*expected_names)
 
 
+@pytest.mark.parametrize(
+    ("text", "expected_names"),
+    [
+        ("cod and chips", ["cod", "chunky chips"]),
+        ("fish with a large chips", ["fried fish", "chunky chips"]),
+        ("chips with guacamole", ["tortilla chips", "guacamole"]),
+        ("a chicken sandwich and chips", ["chicken sandwich", "potato chips"]),
+        ("steak and banana chips", ["steak", "banana chips"]),
+        ("a tin of beans", ["baked beans"]),
+        ("cereal with skimmed", ["cereal", "skim milk"]),
+    ],
+)
+def test_other_foods_resolve_an_ambiguous_word(text, expected_names):
+    assert parse_foods(text) == get_foods(*expected_names)
+
+
+def test_counted_container_can_be_the_food():
+    assert parse_foods("2 rashers and an egg") == get_foods("bacon", "egg")
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_brand"), [("a quest bar", "Quest"), ("fairlife shake", "Fairlife")]
+)
+def test_brand_selects_a_product(text, expected_brand):
+    assert [food.brand for food in parse_foods(text)] == [expected_brand]
+
+
+def test_entry_of_a_product_names_its_brand():
+    (item,) = parse_text("a quest bar")
+
+    assert item.entry.name == f"Quest {item.food.name}"
+
+
+def test_product_with_several_barcodes_is_offered_once():
+    (item,) = parse_text("premier protein shake")
+
+    names = [candidate.entry.name for candidate in (item, *item.alternatives)]
+    assert len(names) == len(set(names))
+
+
 def test_ignores_chatter():
     text = "Um, so after the gym I treated myself to a lovely banana to keep me going!"
 
@@ -109,6 +149,8 @@ def test_alternatives_have_the_typed_amount():
         ("2 eggs and 200g of goo", "200g of goo"),
         ("2 eggs and chicken zorblax", "chicken zorblax"),
         ("2 eggs and a bar", "a bar"),
+        ("2 eggs and huel", "huel"),
+        ("tea and a full english", "a full english"),
     ],
 )
 def test_flags_unknown_food(text, expected_name):
