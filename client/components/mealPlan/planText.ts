@@ -41,7 +41,7 @@ export function describeShortfall(shortfall: Shortfall, total: Nutrients, target
     protein_under: {
       title: `${protein} g short on protein`,
       message:
-        'The meals that suit you can’t fit more into these calories. A protein powder you can have would help.',
+        'The meals that suit you can’t fit more into these calories. An extra scoop of protein powder would help.',
     },
     protein_over: {
       title: `${protein} g over on protein`,
