@@ -3,13 +3,15 @@ import { useEffect, useState, type ReactNode } from 'react';
 import type { MealResponse } from '@/api/generated';
 import { UnsavedChangesDialog } from '@/components/settings/UnsavedChangesDialog';
 import { Banner, IconButton, ScreenHeader } from '@/components/ui';
+import { useToday } from '@/hooks/useToday';
 import { useOutboxItems } from '@/sync/useOutboxState';
 import { formatLongDate } from '@/utils/dates';
 import { goBack } from '@/utils/goBack';
 
+import { DaySheet } from '../DaySheet';
 import { useMealActions } from '../useMealActions';
 import { MealEditor } from './MealEditor';
-import type { MealContent, MealInput } from './mealInput';
+import { applyContent, type MealContent, type MealInput } from './mealInput';
 
 interface FormControls {
   input: MealInput;
@@ -34,10 +36,14 @@ export function EditMealForm({
 }: EditMealFormProps) {
   const { saveMeal, deleteMeal, showError } = useMealActions();
   const [changedInput, setChangedInput] = useState<MealInput | null>(null);
+  const today = useToday();
+  const [date, setDate] = useState(meal.date);
+  const [isDaySheetVisible, setIsDaySheetVisible] = useState(false);
   const [closing, setClosing] = useState<{ navigate: () => void } | null>(null);
   const close = (navigate: () => void) => setClosing({ navigate });
   const problem = useOutboxItems().find(({ id }) => id === meal.id)?.problem;
   const input = changedInput ?? initialInput;
+  const hasChanges = changedInput !== null || date !== meal.date;
   const isDraft = meal.status === 'draft';
 
   // Navigates after the render that lifts the unsaved-changes guard.
@@ -46,8 +52,13 @@ export function EditMealForm({
   }, [closing]);
 
   async function handleSave(content: MealContent) {
-    await saveMeal({ ...meal, ...content, text: content.text ?? meal.text });
+    await saveMeal({ ...applyContent(meal, content), date });
     close(goBack);
+  }
+
+  function selectDate(newDate: string) {
+    setDate(newDate);
+    setIsDaySheetVisible(false);
   }
 
   function handleDelete() {
@@ -59,15 +70,22 @@ export function EditMealForm({
       header={
         <ScreenHeader
           title={isDraft ? 'Confirm meal' : 'Edit meal'}
-          subtitle={formatLongDate(meal.date)}
+          subtitle={formatLongDate(date)}
           navigation={{ type: 'close', onPress: goBack }}
           actions={
-            <IconButton
-              icon="trash-outline"
-              label="Delete meal"
-              color="danger"
-              onPress={handleDelete}
-            />
+            <>
+              <IconButton
+                icon="calendar-outline"
+                label="Change day"
+                onPress={() => setIsDaySheetVisible(true)}
+              />
+              <IconButton
+                icon="trash-outline"
+                label="Delete meal"
+                color="danger"
+                onPress={handleDelete}
+              />
+            </>
           }
         />
       }
@@ -79,7 +97,14 @@ export function EditMealForm({
     >
       {problem && <Banner tone="warning" title="Needs attention" message={problem.message} />}
       {renderFields({ input, onChange: setChangedInput, close })}
-      <UnsavedChangesDialog hasUnsavedChanges={changedInput !== null && !closing} />
+      <DaySheet
+        visible={isDaySheetVisible}
+        date={date}
+        today={today}
+        onSelect={selectDate}
+        onClose={() => setIsDaySheetVisible(false)}
+      />
+      <UnsavedChangesDialog hasUnsavedChanges={hasChanges && !closing} />
     </MealEditor>
   );
 }

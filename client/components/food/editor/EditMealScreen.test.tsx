@@ -1,0 +1,71 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import type { MealResponse } from '@/api/generated';
+import { cacheNutrition, createFood, createFoodMeal, OAT_BAR } from '@/test/foodFactories';
+import { renderWithProviders } from '@/test/renderWithProviders';
+import { createSignedInServices } from '@/test/signedInServices';
+
+import { EditMealScreen } from './EditMealScreen';
+import { createFoodItem } from './mealInput';
+
+jest.mock('expo-router', () => ({ router: { back: jest.fn(), canGoBack: () => true } }));
+jest.mock('@/components/settings/UnsavedChangesDialog', () => ({
+  UnsavedChangesDialog: () => null,
+}));
+
+const PLANNED_MEAL = createFoodMeal(OAT_BAR, { method: 'plan', text: 'Flapjack' });
+
+async function renderEditor(meal: MealResponse) {
+  const context = await createSignedInServices();
+  cacheNutrition(context.account, [meal]);
+  await renderWithProviders(<EditMealScreen mealId={meal.id} />, context.services);
+  return context;
+}
+
+async function saveMeal() {
+  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await screen.findByText(/^Logged|^Saved/);
+}
+
+test('a meal moves to the chosen day', async () => {
+  const { account } = await renderEditor(createFoodMeal(OAT_BAR));
+  await fireEvent.press(screen.getByRole('button', { name: 'Change day' }));
+  await fireEvent.press(await screen.findByRole('radio', { name: 'Yesterday' }));
+
+  await saveMeal();
+
+  expect(account.outbox.getState().items).toMatchObject([{ data: { date: '2027-01-12' } }]);
+});
+
+test('an edit is based on the revision that was opened', async () => {
+  const meal = createFoodMeal(OAT_BAR);
+  const { account } = await renderEditor(meal);
+  await act(async () => cacheNutrition(account, [{ ...meal, revision: 2 }]));
+
+  await saveMeal();
+
+  expect(account.outbox.getState().items).toMatchObject([{ base_revision: 1 }]);
+});
+
+test('a planned meal keeps the name of its recipe when a food is added', async () => {
+  const { account, server } = await renderEditor(PLANNED_MEAL);
+  server.on('POST /meals/parse', () => ({ items: [createFoodItem(createFood())] }));
+  await fireEvent.changeText(screen.getByLabelText('Anything else?'), 'an egg');
+
+  await saveMeal();
+
+  expect(account.outbox.getState().items).toMatchObject([
+    { data: { text: 'Flapjack', entries: [{ name: 'Oat bar' }, { name: 'Egg' }] } },
+  ]);
+});
+
+test('words added to a planned meal offline are kept for the late parse', async () => {
+  const { account } = await renderEditor(PLANNED_MEAL);
+  await fireEvent.changeText(screen.getByLabelText('Anything else?'), 'an egg');
+
+  await saveMeal();
+
+  expect(account.outbox.getState().items).toMatchObject([
+    { data: { method: 'text', text: 'an egg', is_parse_pending: true } },
+  ]);
+});
