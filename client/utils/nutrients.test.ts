@@ -1,6 +1,6 @@
 import { createMealEntry, createTestMeal } from '@/test/mealFactories';
 
-import { computeEntryNutrients, findEntryError, sumMealNutrients } from './nutrients';
+import { computeEntryNutrients, findEntryError, getMealTitle, sumMealNutrients } from './nutrients';
 
 test('two 30 g servings at 500 kcal per 100 g are 300 kcal', () => {
   const entry = createMealEntry({
@@ -31,4 +31,14 @@ test.each([
   [5001, 'Greek yogurt is over the 5,000 kcal limit for one item. Check the amount.'],
 ])('the error of a %d kcal entry is %p', (kcal, expectedError) => {
   expect(findEntryError(createMealEntry({ grams: kcal }))).toBe(expectedError);
+});
+
+test.each([
+  [['Banana'], 'Banana'],
+  [['Oats', 'Whey protein', 'Banana'], 'Oats, whey protein and banana'],
+  [['Cola', 'Big Mac'], 'Cola and Big Mac'],
+])('the title of %j is "%s"', (names, expectedTitle) => {
+  const entries = names.map((name) => createMealEntry({ name }));
+
+  expect(getMealTitle({ entries, text: null })).toBe(expectedTitle);
 });

@@ -56,6 +56,17 @@ export function formatEntryAmount({ grams, quantity, portion_label }: MealEntry)
   return `${Number(quantity.toFixed(2))} × ${portion_label} · ${weight}`;
 }
 
+/** A name with a later capital, such as "Big Mac", is a proper name and keeps its case. */
+function formatListedName(name: string): string {
+  return /[A-Z]/.test(name.slice(1)) ? name : name.toLowerCase();
+}
+
+/** Returns "Oats, whey protein and banana". */
+function formatEntryNames(entries: readonly MealEntry[]): string {
+  const names = entries.map(({ name }, index) => (index === 0 ? name : formatListedName(name)));
+  return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
+}
+
 /** Returns the recipe of a planned meal, the names of the foods, or the words yet to be parsed. */
 export function getMealTitle({
   entries,
@@ -63,5 +74,5 @@ export function getMealTitle({
   method,
 }: Pick<MealResponse, 'entries' | 'text'> & Partial<Pick<MealResponse, 'method'>>): string {
   if (method === 'plan' && text) return text;
-  return entries.map(({ name }) => name).join(', ') || text || 'Meal';
+  return formatEntryNames(entries) || text || 'Meal';
 }
