@@ -27,7 +27,7 @@ test('meal-plan-shortfall', async ({ app, capture, device, server }) => {
     diet_type: 'vegan',
     allergies: ['soy', 'gluten', 'tree_nuts', 'peanuts'],
   });
-  await user.logMeal('1 litre of orange juice and 5 bananas', FIRST_MONDAY);
+  await user.logMeal('2 litres of orange juice and 5 bananas', FIRST_MONDAY);
   await device.launchAppAs(user, '/meal-plan');
   await capture('meal-plan-shortfall', app.getText(/short on protein$/));
 
@@ -35,6 +35,17 @@ test('meal-plan-shortfall', async ({ app, capture, device, server }) => {
   await app.getText('Your day has changed').waitFor();
   await capture('meal-plan-outdated', app.getText('Your day has changed'));
   await capture('meal-plan-end', app.getText(/check each label/), { scroll: true });
+});
+
+test('meal-plan-no-recipes', async ({ app, capture, device, server }) => {
+  const user = await server.createOnboardedUser({
+    diet_type: 'vegan',
+    allergies: ['soy', 'gluten', 'tree_nuts', 'peanuts'],
+  });
+  await user.sendMessage('I hate legumes, seeds, rice, potatoes, quinoa, bananas and apples');
+  await user.sendMessage('I hate popcorn and mango');
+  await device.launchAppAs(user, '/meal-plan');
+  await capture('meal-plan-no-recipes', app.getText('No recipe suits you yet'));
 });
 
 test('meal-plan-covered', async ({ app, capture, device, user }) => {

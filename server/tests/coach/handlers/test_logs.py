@@ -53,6 +53,12 @@ def test_message_without_a_known_food_stores_nothing(chat, text):
     assert (reply["meal_card"], list_meals(chat.phone)) == (None, [])
 
 
+def test_list_of_disliked_foods_is_not_a_meal(chat):
+    reply = chat.send("I hate legumes, seeds, rice, potatoes, quinoa, bananas and apples")
+
+    assert (reply["meal_card"], list_meals(chat.phone)) == (None, [])
+
+
 def test_typed_yes_points_to_the_card(chat):
     chat.send("just ate a banana")
 
