@@ -2,6 +2,8 @@
 
 import csv
 import io
+from collections.abc import Iterable, Sequence
+from typing import Any
 
 from sqlalchemy import extract, select
 from sqlalchemy.orm import Bundle, Session
@@ -33,7 +35,7 @@ HEADER = (
 
 def export_workouts_csv(db: Session, user: User) -> bytes:
     """One row a set, oldest first. The byte-order mark makes spreadsheets read it as UTF-8."""
-    rows = db.execute(
+    rows: Iterable[Sequence[Any]] = db.execute(
         select(
             select_start_time(user),
             PlannedSession.name,
