@@ -21,6 +21,6 @@ export function createServices(adapters: Adapters): Services {
   void auth.restore();
   adapters.backgroundTask.register(() => runBackgroundSync(auth));
   adapters.lockScreen.register(() => runLockScreenTask(auth));
-  connectWatch(auth, adapters.watch);
+  connectWatch(auth, adapters);
   return { ...adapters, auth };
 }

@@ -2,6 +2,7 @@ import type { Adapters } from '@/adapters/types';
 import { PhotoFiles } from '@/media/PhotoFiles';
 import { createScopedStorage } from '@/storage/scopedStorage';
 import { getDeviceKey } from '@/sync/OutboxStorage';
+import { eraseWatchEvents } from '@/watch/deletedAccount';
 
 /** Removes everything that the device stores for `userId`, whose account must not be open. */
 export async function eraseDeviceData(adapters: Adapters, userId: string): Promise<void> {
@@ -12,6 +13,7 @@ export async function eraseDeviceData(adapters: Adapters, userId: string): Promi
   for (const key of await storage.getAllKeys()) await storage.removeItem(key);
   await secureStore.removeItem(getDeviceKey(userId));
   await fileSharing.deleteDownload();
+  await eraseWatchEvents(adapters, userId);
 
   for (const { id, payload } of await lockScreen.listActions()) {
     if (payload.includes(userId)) await lockScreen.removeAction(id);

@@ -163,3 +163,12 @@ describe('a switch of account', () => {
     expect(getSession()?.logged_sets).toMatchObject([{ id: logSet.id }]);
   });
 });
+
+it('sends an unchanged snapshot again to a watch that asks for it', async () => {
+  const { watch, deliver } = await startPairedPhone();
+  watch.snapshot = null;
+
+  await deliver();
+
+  expect(watch.snapshot).toEqual(snapshots.planned);
+});

@@ -9,11 +9,12 @@ import { TaskQueue } from '@/utils/TaskQueue';
 
 import { applyEvent } from './applyEvent';
 import { buildToday } from './buildToday';
+import { removeDeletedEvents } from './deletedAccount';
 import { parseMessage, type ParseResult } from './parseMessage';
 import { PROTOCOL_VERSION, type WatchSnapshot } from './protocol';
 import { Receipts } from './Receipts';
 
-type Dependencies = Pick<Adapters, 'clock' | 'watch'> &
+type Dependencies = Pick<Adapters, 'clock' | 'secureStore' | 'watch'> &
   Pick<Account, 'outbox' | 'queryClient' | 'restPreferences' | 'sessionStore' | 'storage'> & {
     accountId: string;
   };
@@ -27,6 +28,7 @@ export class WatchController {
   private readonly tasks = new TaskQueue();
   private readonly receipts: Receipts;
   private sentJson: string | undefined;
+  private deletedAccountId: string | undefined;
   /** A refresh that has not started. It covers every change until it does. */
   private queuedRefresh: Promise<void> | undefined;
   private isWaitingForPlan = false;
@@ -68,6 +70,7 @@ export class WatchController {
   async receiveMessages(): Promise<void> {
     const { accountId, queryClient, watch } = this.dependencies;
     await this.runTask('Listing the watch events', async () => {
+      this.deletedAccountId = await removeDeletedEvents(this.dependencies, accountId);
       // Without these, a set could not be matched with one that the phone has logged.
       const requiredKeys = [queryKeys.plan, queryKeys.exercises];
       this.isWaitingForPlan = requiredKeys.some((key) => !queryClient.getQueryData(key));
@@ -83,6 +86,8 @@ export class WatchController {
         );
       }
     });
+    // A watch that was paired after the last snapshot has never received it.
+    this.sentJson = undefined;
     await this.refresh();
   }
 
@@ -96,6 +101,7 @@ export class WatchController {
         accountId: this.dependencies.accountId,
         today: buildToday(this.dependencies, this.dependencies.clock.now()),
         ...this.receipts.listAcknowledgements(),
+        deletedAccountId: this.deletedAccountId,
       });
     });
     return this.queuedRefresh;

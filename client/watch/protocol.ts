@@ -92,6 +92,8 @@ export const snapshotSchema = z.object({
   storedEventIds: z.array(z.string()),
   /** Malformed events. The watch deletes them, and tells the user. */
   rejectedEventIds: z.array(z.string()),
+  /** The watch deletes this account's events, which nothing will acknowledge. */
+  deletedAccountId: z.string().optional(),
 });
 
 /** What the phone needs to store a set, even after the plan has changed. */

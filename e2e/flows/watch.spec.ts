@@ -119,3 +119,9 @@ test('a spoken meal becomes a parsed draft on the phone', async ({ page, user })
     .poll(() => user.listMeals())
     .toMatchObject([{ status: 'draft', method: 'watch_voice', entries: [{ quantity: 2 }, {}] }]);
 });
+
+test('a meal can be spoken during a session', async ({ page, user }) => {
+  await new WatchPanel(page).press('Start session', 'Options', 'Say a meal', 'Send to phone');
+
+  await expect.poll(() => user.listMeals()).toMatchObject([{ method: 'watch_voice' }]);
+});

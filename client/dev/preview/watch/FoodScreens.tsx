@@ -3,11 +3,38 @@ import { useState } from 'react';
 import type { WatchToday } from '@/watch/protocol';
 
 import { getDeviceSettings } from '../deviceSettings';
-import { Bar, Message, Page, Ring, type ScreenProps } from './parts';
+import { Bar, Icon, Message, Page, Ring, type ScreenProps } from './parts';
 
 type ClosableProps = ScreenProps & { onClose: () => void };
 
-export function FoodScreen({ food, nowMs, onClose }: ClosableProps & Pick<WatchToday, 'food'>) {
+export type FoodScreenName = 'food' | 'meal';
+
+/** Null after midnight. */
+function getFood({ watch, nowMs }: ScreenProps): WatchToday['food'] {
+  const today = watch.getState().snapshot?.today;
+  return today && nowMs < today.expiresAtMs ? today.food : null;
+}
+
+export function FoodButtons({
+  onOpen,
+  ...props
+}: ScreenProps & { onOpen: (screen: FoodScreenName) => void }) {
+  const food = getFood(props);
+  return (
+    <>
+      <button className="watch-item" onClick={() => onOpen('food')}>
+        <Ring progress={food?.kcal.progress ?? 0} size={26} />
+        {food ? `${food.kcal.amount} ${food.kcal.label}` : 'Food'}
+      </button>
+      <button className="watch-item" onClick={() => onOpen('meal')}>
+        <Icon name="mic" color="accent" size={26} /> Say a meal
+      </button>
+    </>
+  );
+}
+
+export function FoodScreen({ watch, nowMs, onClose }: ClosableProps) {
+  const food = getFood({ watch, nowMs });
   return (
     <Page
       nowMs={nowMs}

@@ -4,6 +4,7 @@ import { BUTTON_LABELS } from '@/lockScreen/buttons';
 import { formatTimer } from '@/utils/formatTimer';
 import type { WatchRest, WatchSet } from '@/watch/protocol';
 
+import { FoodButtons, FoodScreen, MealScreen, type FoodScreenName } from './FoodScreens';
 import { Bar, Icon, Message, Metrics, Page, Ring, type ScreenProps } from './parts';
 import { getActiveRest, stepDial, type Workout } from './watchState';
 
@@ -105,11 +106,16 @@ function SessionOptions({
   workout,
   onClose,
 }: SessionProps & { onClose: () => void }) {
+  const [screen, setScreen] = useState<FoodScreenName | null>(null);
   const [set] = workout.sets;
   function skipSet(skippedSet: WatchSet) {
     watch.skipSet(skippedSet);
     onClose();
   }
+
+  const foodProps = { watch, nowMs, onClose: () => setScreen(null) };
+  if (screen === 'food') return <FoodScreen {...foodProps} />;
+  if (screen === 'meal') return <MealScreen {...foodProps} />;
   return (
     <Page nowMs={nowMs} action={{ label: 'Back', icon: 'chevron-back', onClick: onClose }}>
       <div>
@@ -125,6 +131,7 @@ function SessionOptions({
       {watch.getHeartRate() === undefined && (
         <p>To see your heart rate, allow it for Loadstar in the watch’s Settings.</p>
       )}
+      <FoodButtons watch={watch} nowMs={nowMs} onOpen={setScreen} />
     </Page>
   );
 }

@@ -4,8 +4,8 @@ import { CARDIO_ICONS } from '@/components/cardio/cardioText';
 import { CARDIO_LABELS } from '@/constants/labels';
 import type { WatchToday } from '@/watch/protocol';
 
-import { FoodScreen, MealScreen } from './FoodScreens';
-import { Icon, Page, Ring, type ScreenProps } from './parts';
+import { FoodButtons, FoodScreen, MealScreen, type FoodScreenName } from './FoodScreens';
+import { Icon, Page, type ScreenProps } from './parts';
 import { getWorkout, listAccountEvents } from './watchState';
 
 const DAY_HEADINGS = {
@@ -48,17 +48,16 @@ function SyncStatus({ watch }: Pick<ScreenProps, 'watch'>) {
 
 export function TodayScreen({ today, ...props }: ScreenProps & { today: WatchToday }) {
   const { watch, nowMs } = props;
-  const [screen, setScreen] = useState<'food' | 'meal' | null>(null);
+  const [screen, setScreen] = useState<FoodScreenName | null>(null);
   const close = () => setScreen(null);
   const isCurrent = nowMs < today.expiresAtMs;
-  const food = isCurrent ? today.food : null;
   const workout = getWorkout(watch.getState());
   const nextWorkout = workout?.isFinished ? null : workout;
   // After midnight the watch knows only which session is next.
   const kindAfterMidnight = workout ? 'training' : 'empty';
   const kind = isCurrent ? today.kind : kindAfterMidnight;
 
-  if (screen === 'food') return <FoodScreen {...props} food={food} onClose={close} />;
+  if (screen === 'food') return <FoodScreen {...props} onClose={close} />;
   if (screen === 'meal') return <MealScreen {...props} onClose={close} />;
 
   const sessionCard = nextWorkout && (
@@ -82,13 +81,7 @@ export function TodayScreen({ today, ...props }: ScreenProps & { today: WatchTod
       {workout?.isFinished && <DayCard kind="done" detail="Saved on watch" />}
       {!workout?.isFinished &&
         (kind === 'training' ? sessionCard : <DayCard kind={kind} detail={today.detail} />)}
-      <button className="watch-item" onClick={() => setScreen('food')}>
-        <Ring progress={food?.kcal.progress ?? 0} size={26} />
-        {food ? `${food.kcal.amount} ${food.kcal.label}` : 'Food'}
-      </button>
-      <button className="watch-item" onClick={() => setScreen('meal')}>
-        <Icon name="mic" color="accent" size={26} /> Say a meal
-      </button>
+      <FoodButtons {...props} onOpen={setScreen} />
       <div className="watch-row">
         {(['walk', 'run'] as const).map((type) => (
           <button key={type} className="watch-item" onClick={() => watch.startCardio(type)}>

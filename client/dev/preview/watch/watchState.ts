@@ -36,7 +36,9 @@ export type Workout = WatchSession & { isFinished: boolean };
 export function receiveSnapshot(state: WatchState, json: string): WatchState {
   const snapshot = snapshotSchema.safeParse(parseJson(json)).data;
   if (!snapshot) return { ...state, needsUpdate: true };
-  const unstoredEvents = state.events.filter(({ id }) => !snapshot.storedEventIds.includes(id));
+  const unstoredEvents = state.events
+    .filter(({ accountId }) => accountId !== snapshot.deletedAccountId)
+    .filter(({ id }) => !snapshot.storedEventIds.includes(id));
   const events = unstoredEvents.filter(({ id }) => !snapshot.rejectedEventIds.includes(id));
   const rejectedCount = state.rejectedCount + unstoredEvents.length - events.length;
   return { ...state, snapshot, needsUpdate: false, events, rejectedCount };
