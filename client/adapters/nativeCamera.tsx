@@ -5,6 +5,7 @@ import { Linking, StyleSheet } from 'react-native';
 import { reportError } from '@/crashReports/reportError';
 
 import type { Camera, CameraPreviewProps } from './camera';
+import { createPermissionSource } from './permission';
 
 const BARCODE_TYPES: BarcodeType[] = ['ean13', 'ean8', 'upc_a', 'upc_e'];
 const JPEG_QUALITY = 0.8;
@@ -45,8 +46,10 @@ function NativeCameraPreview({
 }
 
 export const nativeCamera: Camera = {
-  getPermission: async () => (await ExpoCamera.getCameraPermissionsAsync()).status,
-  requestPermission: async () => (await ExpoCamera.requestCameraPermissionsAsync()).status,
+  ...createPermissionSource(
+    () => ExpoCamera.getCameraPermissionsAsync(),
+    () => ExpoCamera.requestCameraPermissionsAsync(),
+  ),
   Preview: NativeCameraPreview,
   openSettings: () => Linking.openSettings(),
 };

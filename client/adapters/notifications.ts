@@ -1,10 +1,9 @@
-import type { PermissionResponse } from 'expo';
 import * as ExpoNotifications from 'expo-notifications';
 import { Linking } from 'react-native';
 
 import { IOS_ALERT_ID } from '@/modules/lock-screen';
 
-import type { PermissionSource, PermissionState } from './permission';
+import { toPermissionState, type PermissionSource } from './permission';
 
 /** Android lists these in the app's settings, where the user can silence each. */
 const CHANNELS = {
@@ -42,12 +41,6 @@ async function createChannels(): Promise<void> {
       ExpoNotifications.setNotificationChannelAsync(id, channel),
     ),
   );
-}
-
-// Android reports the status "denied" before the first request too, so `status` is not used.
-function toPermissionState({ granted, canAskAgain }: PermissionResponse): PermissionState {
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
 }
 
 function subscribeToTaps(listener: (route: string) => void): () => void {

@@ -13,6 +13,9 @@ jest.mock('expo-speech-recognition', () => ({
     start: jest.fn(),
     abort: jest.fn(),
     setAudioSessionActiveIOS: jest.fn(),
+    setCategoryIOS: jest.fn(),
+    getPermissionsAsync: async () => ({ status: 'granted', granted: true, canAskAgain: true }),
+    isRecognitionAvailable: () => false,
   },
 }));
 
@@ -44,4 +47,18 @@ it('does not report the end of a cancelled recognition', () => {
   emitEnd();
 
   expect(handlers.onEnd).not.toHaveBeenCalled();
+});
+
+it('leaves an audio category that mixes with other audio', () => {
+  nativeSpeechRecognition.start(handlers);
+
+  emitEnd();
+
+  expect(ExpoSpeechRecognitionModule.setCategoryIOS).toHaveBeenCalledWith(
+    expect.objectContaining({ category: 'playback', categoryOptions: ['mixWithOthers'] }),
+  );
+});
+
+it("stays granted while the recogniser of the device's locale is unavailable", async () => {
+  expect(await nativeSpeechRecognition.getPermission()).toBe('granted');
 });

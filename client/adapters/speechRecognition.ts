@@ -1,4 +1,3 @@
-import type { PermissionResponse } from 'expo';
 import {
   ExpoSpeechRecognitionModule,
   type ExpoSpeechRecognitionErrorCode,
@@ -7,7 +6,7 @@ import { Platform } from 'react-native';
 
 import { reportError } from '@/crashReports/reportError';
 
-import type { PermissionSource, PermissionState } from './permission';
+import { createPermissionSource, type PermissionSource } from './permission';
 
 export type RecognitionFailure = 'noSpeech' | 'network' | 'unavailable';
 
@@ -37,28 +36,39 @@ const FAILURES: Partial<Record<ExpoSpeechRecognitionErrorCode, RecognitionFailur
   network: 'network',
 };
 
-function toPermissionState({ status }: PermissionResponse): PermissionState {
-  return ExpoSpeechRecognitionModule.isRecognitionAvailable() ? status : 'denied';
+const permission = createPermissionSource(
+  () => ExpoSpeechRecognitionModule.getPermissionsAsync(),
+  () => ExpoSpeechRecognitionModule.requestPermissionsAsync(),
+);
+
+// iOS always has a recogniser. It reports whether the one for the device's locale works right now.
+function hasRecognizer(): boolean {
+  return Platform.OS === 'ios' || ExpoSpeechRecognitionModule.isRecognitionAvailable();
 }
 
-/** The module leaves its iOS audio session active, which keeps the user's music interrupted. */
-function deactivateAudioSession(): void {
+/**
+ * The module leaves its iOS audio session active, which keeps the user's music interrupted. It also
+ * leaves recording options, which expo-video would carry into a category that does not allow them.
+ */
+function releaseAudioSession(): void {
   if (Platform.OS !== 'ios') return;
   try {
     ExpoSpeechRecognitionModule.setAudioSessionActiveIOS(false, {
       notifyOthersOnDeactivation: true,
     });
+    ExpoSpeechRecognitionModule.setCategoryIOS({
+      category: 'playback',
+      categoryOptions: ['mixWithOthers'],
+      mode: 'default',
+    });
   } catch (error) {
-    reportError('Deactivating the audio session failed', error);
+    reportError('Releasing the audio session failed', error);
   }
 }
 
 export const nativeSpeechRecognition: SpeechRecognition = {
-  getPermission: async () =>
-    toPermissionState(await ExpoSpeechRecognitionModule.getPermissionsAsync()),
-
-  requestPermission: async () =>
-    toPermissionState(await ExpoSpeechRecognitionModule.requestPermissionsAsync()),
+  getPermission: async () => (hasRecognizer() ? permission.getPermission() : 'denied'),
+  requestPermission: async () => (hasRecognizer() ? permission.requestPermission() : 'denied'),
 
   start({ onTranscript, onEnd }) {
     let failure: RecognitionFailure | null = null;
@@ -73,7 +83,7 @@ export const nativeSpeechRecognition: SpeechRecognition = {
       // The module emits "end" after an error or an abort too.
       ExpoSpeechRecognitionModule.addListener('end', () => {
         subscriptions.forEach((subscription) => subscription.remove());
-        deactivateAudioSession();
+        releaseAudioSession();
         if (!isActive) return;
         isActive = false;
         onEnd(failure);
