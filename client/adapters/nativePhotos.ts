@@ -16,6 +16,10 @@ function getFile(id: string): File {
   return new File(getDirectory(), `${id}.jpg`);
 }
 
+function deleteFile(file: File): void {
+  if (file.exists) file.delete();
+}
+
 /** Returns the URI of a new JPEG in the cache directory. Encoding drops the metadata. */
 async function resizeImage(uri: string): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
@@ -40,6 +44,8 @@ export const nativePhotos: Photos = {
     const resizedFile = new File(await resizeImage(picture.uri));
     getDirectory().create({ idempotent: true });
     await resizedFile.move(getFile(id));
+    // The full-size copy in the cache would outlive the photo's deletion, and the account's.
+    deleteFile(new File(picture.uri));
   },
 
   getPhotoUri: (id) => getFile(id).uri,
@@ -50,8 +56,7 @@ export const nativePhotos: Photos = {
   },
 
   async deletePhoto(id) {
-    const file = getFile(id);
-    if (file.exists) file.delete();
+    deleteFile(getFile(id));
   },
 
   async clearImageCache() {

@@ -8,7 +8,7 @@ export const MAX_PHOTO_SIDE_PIXELS = 1600;
 export interface Photos {
   /** Opens the system's picker, which needs no permission. Resolves to null if the user cancels. */
   pickFromLibrary(): Promise<Picture | null>;
-  /** Stores a JPEG that fits MAX_PHOTO_SIDE_PIXELS, where the system does not evict it. */
+  /** Replaces `picture` with a JPEG that fits MAX_PHOTO_SIDE_PIXELS, and that is never evicted. */
   savePhoto(id: string, picture: Picture): Promise<void>;
   getPhotoUri(id: string): string;
   /** Resolves to null if the file is missing. */
