@@ -26,6 +26,13 @@ const HEALTH_CONNECT_PERMISSIONS = [
   'android.permission.health.WRITE_EXERCISE',
 ];
 
+// Expo's template and file libraries declare these. The system's pickers need none of them.
+const UNUSED_PERMISSIONS = [
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+];
+
 export default function createConfig(): ExpoConfig {
   const variant = process.env.APP_VARIANT ?? 'development';
   const apiUrl = process.env.API_URL;
@@ -66,6 +73,7 @@ export default function createConfig(): ExpoConfig {
     android: {
       package: applicationId,
       permissions: HEALTH_CONNECT_PERMISSIONS,
+      blockedPermissions: UNUSED_PERMISSIONS,
       googleServicesFile: GOOGLE_SERVICES_JSON,
       adaptiveIcon: {
         foregroundImage: './assets/adaptive-icon.png',

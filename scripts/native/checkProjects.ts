@@ -59,6 +59,20 @@ const LOCK_SCREEN_TEXTS: Record<string, string[]> = {
   ],
 };
 
+/** Several plugins write each of these entries, so their order in app.config.ts can matter. */
+const PERMISSION_TEXTS: Record<string, string[]> = {
+  'ios/Loadstar/Info.plist': ['Camera', 'Microphone', 'PhotoLibrary', 'SpeechRecognition'].map(
+    (name) => `<key>NS${name}UsageDescription</key><string>Loadstar`,
+  ),
+  'android/app/src/main/AndroidManifest.xml': [
+    '"android.permission.CAMERA"/>',
+    '"android.permission.RECORD_AUDIO"/>',
+    ...['READ_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW', 'WRITE_EXTERNAL_STORAGE'].map(
+      (name) => `"android.permission.${name}" tools:node="remove"`,
+    ),
+  ],
+};
+
 const AUTOLINKED_CLASSES = {
   apple: [
     'ExpoLiveActivityModule',
@@ -85,7 +99,9 @@ function requireTexts(sourceName: string, text: string, expectedTexts: string[])
 }
 
 export function checkProjects(projectDirectory: string): void {
-  const expectations = [LOCK_SCREEN_TEXTS, WATCH_TEXTS].flatMap((texts) => Object.entries(texts));
+  const expectations = [LOCK_SCREEN_TEXTS, PERMISSION_TEXTS, WATCH_TEXTS].flatMap((texts) =>
+    Object.entries(texts),
+  );
   for (const [filePath, expectedTexts] of expectations) {
     requireTexts(
       filePath,
