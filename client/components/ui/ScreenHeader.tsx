@@ -10,6 +10,9 @@ const NAVIGATION_BUTTONS = {
   minimize: { icon: 'chevron-down', label: 'Minimise' },
 } as const;
 
+// At a larger scale, "Progress" breaks mid-word beside its button on a 360-point screen.
+const MAX_LARGE_TITLE_FONT_SCALE = 1.1;
+
 interface ScreenHeaderProps {
   title: string;
   /** Shown above a large title and below a compact one. */
@@ -33,7 +36,12 @@ export function ScreenHeader({ title, subtitle, navigation, actions }: ScreenHea
       )}
       <View className="flex-1">
         {!navigation && subtitleText}
-        <Text role="heading" variant={navigation ? 'heading' : 'display'} numberOfLines={2}>
+        <Text
+          role="heading"
+          variant={navigation ? 'heading' : 'display'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={navigation ? undefined : MAX_LARGE_TITLE_FONT_SCALE}
+        >
           {title}
         </Text>
         {navigation && subtitleText}

@@ -26,25 +26,36 @@ export interface TextProps extends NativeTextProps {
  * Baloo 2 is set tighter than its natural line height. Android trims the excess equally above and
  * below the glyphs, but iOS trims it all from above, which leaves them too high by half of it.
  */
-function getCenteringStyle(fontSize: number, lineHeight: number): TextStyle | undefined {
+function getCenteringStyle(
+  { fontSize, lineHeight }: { fontSize: number; lineHeight: number },
+  maxFontScale: number,
+): TextStyle | undefined {
   if (Platform.OS !== 'ios') return undefined;
-  const fontScale = Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE.display);
+  const fontScale = Math.min(PixelRatio.getFontScale(), maxFontScale);
   const offset = ((fontSize * DISPLAY_FONT_LINE_HEIGHT - lineHeight) / 2) * fontScale;
   return { transform: [{ translateY: offset }] };
 }
 
-export function Text({ variant = 'body', color = 'text', tabular, style, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  tabular,
+  maxFontSizeMultiplier,
+  style,
+  ...props
+}: TextProps) {
   const { colors } = useTheme();
   const variantStyle = TEXT_VARIANTS[variant];
   const isDisplayFont = 'fontFamily' in variantStyle;
+  const maxFontScale = maxFontSizeMultiplier ?? MAX_FONT_SCALE[isDisplayFont ? 'display' : 'body'];
 
   return (
     <NativeText
-      maxFontSizeMultiplier={isDisplayFont ? MAX_FONT_SCALE.display : MAX_FONT_SCALE.body}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         variantStyle,
         { color: colors[color] },
-        isDisplayFont && getCenteringStyle(variantStyle.fontSize, variantStyle.lineHeight),
+        isDisplayFont && getCenteringStyle(variantStyle, maxFontScale),
         tabular && { fontVariant: ['tabular-nums'] },
         style,
       ]}
