@@ -40,6 +40,17 @@ test('acceptance check 10: a slow cut shows "behind pace" on the phase card', as
   await expect(app.getButton(/^Cut/)).toContainText(/behind pace.*−0\.1%.*−0\.75%/);
 });
 
+test('the coach’s link selects the goal that was asked for', async ({ app, device, user }) => {
+  await logWeights(user, 82, 3, FIRST_MONDAY);
+  await device.launchAppAs(user, '/coach');
+  await app.coach.sendMessage('I want to bulk');
+
+  await app.getButton('Set up a phase').click();
+  await app.phase.recommendationButton.click();
+
+  await expect(app.getButton('Accept and bulk')).toBeVisible();
+});
+
 test('an ended phase is listed under past phases', async ({ app, device, server, user }) => {
   await runPhase({ device, server, user }, 'bulk', [82, 82.4]);
   await device.launchAppAs(user, '/phase');

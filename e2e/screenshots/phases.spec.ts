@@ -38,6 +38,7 @@ test('phase-setup-under-18', async ({ app, capture, device, server }) => {
 test('phase-running', async ({ app, capture, device, server, user }) => {
   await runPhase({ device, server, user }, 'cut', [82, 81.7, 81.2, 81.1, 80.3, 79.9, 79.4]);
   await device.launchAppAs(user, '/progress');
+  await capture('phase-badge', app.getText('Cut · on pace'), { scroll: true });
   await capture('phase-card', app.getButton(/^Cut/), { scroll: true });
 
   await app.getButton(/^Cut/).click();

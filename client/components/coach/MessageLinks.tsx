@@ -30,13 +30,14 @@ const LINK_ROUTES: Record<Exclude<LinkKind, 'exercise'>, string> = {
   settings: '/settings',
 };
 
-function MessageLink({ link: { kind, label, exercise_id } }: { link: LinkResponse }) {
+function MessageLink({ link: { kind, label, exercise_id, goal } }: { link: LinkResponse }) {
   const router = useRouter();
   const exercise = useCatalogue().get(exercise_id ?? '');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function openLink() {
     if (kind === 'exercise') setIsSheetVisible(true);
+    else if (goal) router.navigate({ pathname: LINK_ROUTES[kind], params: { goal } });
     else router.navigate(LINK_ROUTES[kind]);
   }
 

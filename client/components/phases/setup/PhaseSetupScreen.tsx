@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
+import type { PhaseGoal } from '@/api/generated';
 import { usePhaseSetupQuery } from '@/api/phases';
 import { SetupPhotoCard } from '@/components/photos/SetupPhotoCard';
 import { Banner, Button, Card, ErrorState, Screen, ScreenHeader, Skeleton } from '@/components/ui';
@@ -13,7 +14,8 @@ import { RecommendationStep } from './RecommendationStep';
 import { useSetupForm } from './useSetupForm';
 import { WeighInsCard } from './WeighInsCard';
 
-export function PhaseSetupScreen() {
+/** `requestedGoal` is selected in place of the recommended goal. */
+export function PhaseSetupScreen({ requestedGoal }: { requestedGoal?: PhaseGoal }) {
   const isOnline = useIsOnline();
   const setupForm = useSetupForm();
   const { data, error, isPlaceholderData, refetch } = usePhaseSetupQuery(setupForm.request);
@@ -27,6 +29,7 @@ export function PhaseSetupScreen() {
     return (
       <RecommendationStep
         recommendation={recommendation}
+        initialGoal={requestedGoal ?? recommendation.goal}
         request={setupForm.request}
         onBack={() => setIsChoosingGoal(false)}
       />

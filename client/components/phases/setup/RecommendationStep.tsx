@@ -32,18 +32,20 @@ const REASON_ICONS: Record<ReasonTopic, IconName> = {
 
 interface RecommendationStepProps {
   recommendation: SetupRecommendation;
+  initialGoal: PhaseGoal;
   request: SetupRequest;
   onBack: () => void;
 }
 
-export function RecommendationStep({ recommendation, request, onBack }: RecommendationStepProps) {
+export function RecommendationStep(props: RecommendationStepProps) {
+  const { recommendation, initialGoal, request, onBack } = props;
   const router = useRouter();
   const hasRunningPhase = Boolean(useNutritionTargetsQuery().data?.phase);
   const { mutate: startPhase, error, isPending, isSuccess } = useStartPhaseMutation();
   // The id is kept for a retry of the same goal, so that a lost response starts one phase.
   const [choice, setChoice] = useState<{ id: string; goal: PhaseGoal }>(() => ({
     id: createId(),
-    goal: recommendation.goal,
+    goal: initialGoal,
   }));
   const option = recommendation.options.find(({ goal }) => goal === choice.goal);
   useBackHandler(true, onBack);
