@@ -96,10 +96,10 @@ def test_offer_links_to_the_requested_goal(lifter, chat):
 
 
 @pytest.mark.parametrize("text", ["am I eating enough to bulk", "I don't want to end my bulk"])
-def test_remark_about_the_phase_is_not_a_request_to_end_it(lifter, chat, text):
+def test_remark_about_the_running_phase_gets_its_progress(lifter, chat, text):
     lifter.start("bulk")
 
-    assert chat.request(Intent.CHANGE_PHASE, text=text)["quick_replies"] == []
+    assert "You started at 80 kg" in chat.request(Intent.CHANGE_PHASE, text=text)["body"]
 
 
 @pytest.mark.parametrize("text", ["I've had enough", "take me off this diet"])

@@ -29,7 +29,9 @@ END_PATTERN = (
     r"end|ends|ending|stop|stopping|quit|finish|finished|done|cancel|no more|break"
     r"|(?:sick|tired|out|enough) of|(?:had |thats |^)enough|(?:me|come|get|go) off"
 )
-CONTINUE_PATTERN = r"(?:dont|not) (?:want to |wanna |ready to )?(?:end|stop|quit|finish|done)\w*"
+CONTINUE_PATTERN = (
+    r"(?:dont|not) (?:want to |wanna |ready to )?(?:end|stop|quit|finish|done)\w*|eat\w* enough"
+)
 
 
 def change_phase(context: CoachContext, request: Request) -> Reply:
