@@ -1,6 +1,5 @@
 """The weekly best e1RM of the main lifts."""
 
-import datetime as dt
 import uuid
 from collections import defaultdict
 from collections.abc import Iterable
@@ -11,7 +10,7 @@ from sqlalchemy.orm import Session
 
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.profiles.service import NotOnboardedError
-from loadstar.progress.exercise_days import ExerciseDay, list_exercise_days
+from loadstar.progress.exercise_days import ExerciseDay
 from loadstar.progress.series import WeeklyPoint, build_weekly_series
 from loadstar.training.engine.template import Template
 from loadstar.training.plans.models import Program
@@ -26,14 +25,6 @@ class LiftTrend:
     exercise_id: str
     # The best e1RM of each week in kg, without lightened sessions. Never empty.
     points: list[WeeklyPoint]
-
-
-def load_strength_trends(
-    db: Session, user_id: uuid.UUID, start_date: dt.date, end_date: dt.date
-) -> list[LiftTrend]:
-    """The main lifts that have an e1RM from `start_date` to `end_date`, inclusive."""
-    days = list_exercise_days(db, user_id, start_date, end_date)
-    return build_strength_trends(days, load_template(db, user_id))
 
 
 def load_template(db: Session, user_id: uuid.UUID) -> Template:

@@ -27,7 +27,7 @@ def find_estimate_photo(db: Session, user_id: uuid.UUID, today: dt.date) -> Prog
     )
 
 
-def _select_newest_first(user_id: uuid.UUID) -> Select[tuple[ProgressPhoto]]:
+def _select_newest_first(user_id: uuid.UUID) -> Select[ProgressPhoto]:
     return (
         select(ProgressPhoto)
         .filter_by(user_id=user_id)
