@@ -1,8 +1,10 @@
 """Finds the sets of a file that the user already has."""
 
 import datetime as dt
-from collections import Counter
-from collections.abc import Iterable
+from collections import Counter, defaultdict
+from collections.abc import Iterator, Sequence
+from itertools import compress, groupby
+from operator import itemgetter
 
 from sqlalchemy import ColumnElement, case, func, or_, select, update
 from sqlalchemy.orm import Session
@@ -12,7 +14,9 @@ from loadstar.imports.types import MatchedSet
 from loadstar.training.logs.models import LoggedSet
 from loadstar.training.plans.models import PlannedSession, SessionStatus
 
-DuplicateKey = tuple[str, dt.datetime, float]
+DuplicateKey = tuple[str, float]
+
+BATCH_SIZE = 2000
 
 
 def select_start_time(user: User) -> ColumnElement[dt.datetime]:
@@ -30,42 +34,55 @@ def record_local_start_times(db: Session, user: User) -> None:
     )
 
 
-def count_stored_sets(db: Session, user: User) -> Counter[DuplicateKey]:
-    """An imported set counts as its file had it, so a correction or a deletion is not undone."""
+def split_duplicates(
+    db: Session, user: User, sets: Sequence[MatchedSet]
+) -> tuple[list[MatchedSet], list[MatchedSet]]:
+    """Return (new sets, duplicates). Equal rows are separate sets, so each stored set skips one."""
+    indexes_by_minute = defaultdict(list)
+    for index, item in enumerate(sets):
+        minute = item.parsed.workout.start_time.replace(second=0, microsecond=0)
+        indexes_by_minute[minute].append(index)
+
+    is_duplicate = [False] * len(sets)
+    for minute, remaining_counts in _count_stored_sets(db, user):
+        for index in indexes_by_minute.get(minute, ()):
+            key = _create_key(sets[index].exercise_id, sets[index].parsed.kg)
+            if remaining_counts[key] > 0:
+                remaining_counts[key] -= 1
+                is_duplicate[index] = True
+    new_sets = [item for index, item in enumerate(sets) if not is_duplicate[index]]
+    return new_sets, list(compress(sets, is_duplicate))
+
+
+def _count_stored_sets(
+    db: Session, user: User
+) -> Iterator[tuple[dt.datetime, Counter[DuplicateKey]]]:
+    """Yield the counts of one start minute at a time, so that the log is never all in memory.
+
+    An imported set counts as its file had it, so a correction or a deletion is not undone.
+    """
     is_imported = PlannedSession.import_id.is_not(None)
     rows = db.execute(
         select(
+            # A spreadsheet may drop the seconds.
+            func.date_trunc("minute", select_start_time(user)).label("start_minute"),
             LoggedSet.exercise_id,
-            select_start_time(user),
             case((is_imported, LoggedSet.target_kg), else_=LoggedSet.kg).label("original_kg"),
             func.count(),
         )
-        .join(PlannedSession)
+        .join_from(LoggedSet, PlannedSession)
         .where(LoggedSet.user_id == user.id, or_(is_imported, ~LoggedSet.is_deleted))
         .group_by(LoggedSet.exercise_id, PlannedSession.id, "original_kg")
+        .order_by("start_minute")
+        .execution_options(yield_per=BATCH_SIZE)
     )
-    counts: Counter[DuplicateKey] = Counter()
-    for exercise_id, start_time, kg, count in rows:
-        counts[_create_key(exercise_id, start_time, kg)] += count
-    return counts
+    for minute, group in groupby(rows, key=itemgetter(0)):
+        counts: Counter[DuplicateKey] = Counter()
+        for _, exercise_id, kg, count in group:
+            counts[_create_key(exercise_id, kg)] += count
+        yield minute, counts
 
 
-def split_duplicates(
-    sets: Iterable[MatchedSet], stored_counts: Counter[DuplicateKey]
-) -> tuple[list[MatchedSet], list[MatchedSet]]:
-    """Return (new sets, duplicates). Equal rows are separate sets, so each stored set skips one."""
-    remaining_counts = stored_counts.copy()
-    new_sets, duplicates = [], []
-    for item in sets:
-        key = _create_key(item.exercise_id, item.parsed.workout.start_time, item.parsed.kg)
-        if remaining_counts[key] > 0:
-            remaining_counts[key] -= 1
-            duplicates.append(item)
-        else:
-            new_sets.append(item)
-    return new_sets, duplicates
-
-
-def _create_key(exercise_id: str, start_time: dt.datetime, kg: float) -> DuplicateKey:
-    """Ignores what a spreadsheet changes: letter case, seconds and conversion residue."""
-    return exercise_id.casefold(), start_time.replace(second=0, microsecond=0), round(kg, 2)
+def _create_key(exercise_id: str, kg: float) -> DuplicateKey:
+    """Ignores what a spreadsheet changes: letter case and conversion residue."""
+    return exercise_id.casefold(), round(kg, 2)

@@ -13,7 +13,7 @@ from loadstar.accounts.service import get_local_date, lock_user
 from loadstar.core.errors import ConflictError
 from loadstar.events.publishing import EventTopic, publish_event
 from loadstar.exercises.own import create_own_exercise_id, is_own_exercise_id
-from loadstar.imports.duplicates import count_stored_sets, split_duplicates
+from loadstar.imports.duplicates import split_duplicates
 from loadstar.imports.matching import create_name_key, match_names, match_sets
 from loadstar.imports.models import ExerciseMatch
 from loadstar.imports.parsing import parse_file
@@ -42,9 +42,7 @@ def preview_import(
 ) -> ImportPreviewResponse:
     file = parse_file(content, unit, get_local_date(user, now))
     ids_by_name_key = match_names(file.sets, _load_matches(db, user.id))
-    new_sets, duplicates = split_duplicates(
-        match_sets(file.sets, ids_by_name_key), count_stored_sets(db, user)
-    )
+    new_sets, duplicates = split_duplicates(db, user, match_sets(file.sets, ids_by_name_key))
     return build_preview(file, unit, ids_by_name_key, new_sets, duplicates)
 
 
@@ -60,13 +58,12 @@ def create_import(
 ) -> ImportResultResponse:
     file = parse_file(content, unit, get_local_date(user, now))
     lock_user(db, user.id)
-    stored_counts = count_stored_sets(db, user)
     ids_by_name_key = match_names(file.sets, _load_matches(db, user.id))
-    new_sets, duplicates = split_duplicates(match_sets(file.sets, ids_by_name_key), stored_counts)
+    new_sets, duplicates = split_duplicates(db, user, match_sets(file.sets, ids_by_name_key))
     if chosen_ids := _select_chosen_ids(choices, new_sets, duplicates):
         ids_by_name_key |= chosen_ids
         matched_sets = match_sets(file.sets, ids_by_name_key)
-        new_sets, duplicates = split_duplicates(matched_sets, stored_counts)
+        new_sets, duplicates = split_duplicates(db, user, matched_sets)
     if not new_sets:
         raise ConflictError(
             "Every set in this file is already in your history.", code="no_new_sets"
