@@ -16,7 +16,7 @@ const CRASHLYTICS_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
   '@react-native-firebase/crashlytics',
 ];
 
-// adapters/healthConnect.ts requests these. The library's plugin declares none.
+// adapters/healthConnect.ts requests these.
 const HEALTH_CONNECT_PERMISSIONS = [
   'android.permission.health.READ_WEIGHT',
   'android.permission.health.READ_SLEEP',
@@ -42,9 +42,8 @@ export default function createConfig(): ExpoConfig {
   if (variant === 'store' && !(apiUrl?.startsWith('https://') && URL.canParse(apiUrl))) {
     throw new Error(`A store build needs an https URL in API_URL, not "${apiUrl ?? ''}".`);
   }
-  const { GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST, PRIVACY_URL, TERMS_URL } = process.env;
-  const hasCrashlytics = Boolean(GOOGLE_SERVICES_PLIST);
-  if (hasCrashlytics !== Boolean(GOOGLE_SERVICES_JSON)) {
+  const hasCrashlytics = Boolean(process.env.GOOGLE_SERVICES_PLIST);
+  if (hasCrashlytics !== Boolean(process.env.GOOGLE_SERVICES_JSON)) {
     throw new Error('Set both GOOGLE_SERVICES_JSON and GOOGLE_SERVICES_PLIST, or neither.');
   }
   const { name, applicationId, scheme } = VARIANTS[variant];
@@ -63,7 +62,7 @@ export default function createConfig(): ExpoConfig {
       bundleIdentifier: applicationId,
       // Signs the watch app.
       appleTeamId: process.env.APPLE_TEAM_ID,
-      googleServicesFile: GOOGLE_SERVICES_PLIST,
+      googleServicesFile: process.env.GOOGLE_SERVICES_PLIST,
       config: { usesNonExemptEncryption: false },
       // Lets the cue that follows a press on the lock screen play.
       infoPlist: { UIBackgroundModes: ['audio'] },
@@ -74,7 +73,7 @@ export default function createConfig(): ExpoConfig {
       package: applicationId,
       permissions: HEALTH_CONNECT_PERMISSIONS,
       blockedPermissions: UNUSED_PERMISSIONS,
-      googleServicesFile: GOOGLE_SERVICES_JSON,
+      googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
       adaptiveIcon: {
         foregroundImage: './assets/adaptive-icon.png',
         monochromeImage: './assets/adaptive-icon.png',
@@ -105,7 +104,7 @@ export default function createConfig(): ExpoConfig {
           NSHealthUpdateUsageDescription: 'Loadstar saves your workouts and weigh-ins to Health.',
         },
       ],
-      'react-native-health-connect',
+      ['./plugins/withPrivacyPolicy.ts', { url: process.env.PRIVACY_URL }],
       ...(hasCrashlytics ? CRASHLYTICS_PLUGINS : []),
       [
         'expo-camera',
@@ -139,8 +138,8 @@ export default function createConfig(): ExpoConfig {
     extra: {
       apiUrl,
       hasCrashlytics,
-      privacyUrl: PRIVACY_URL,
-      termsUrl: TERMS_URL,
+      privacyUrl: process.env.PRIVACY_URL,
+      termsUrl: process.env.TERMS_URL,
       eas: { projectId: process.env.EAS_PROJECT_ID },
     },
   };

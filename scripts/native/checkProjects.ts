@@ -86,6 +86,7 @@ const AUTOLINKED_CLASSES = {
     'app.loadstar.lockscreen.LockScreenModule',
     'app.loadstar.watch.WatchModule',
     'app.loadstar.billing.BillingModule',
+    'modules/privacy-policy/android',
   ],
 };
 
