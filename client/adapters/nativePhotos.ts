@@ -41,11 +41,14 @@ export const nativePhotos: Photos = {
   },
 
   async savePhoto(id, picture) {
-    const resizedFile = new File(await resizeImage(picture.uri));
-    getDirectory().create({ idempotent: true });
-    await resizedFile.move(getFile(id));
-    // The full-size copy in the cache would outlive the photo's deletion, and the account's.
-    deleteFile(new File(picture.uri));
+    try {
+      const resizedFile = new File(await resizeImage(picture.uri));
+      getDirectory().create({ idempotent: true });
+      await resizedFile.move(getFile(id));
+    } finally {
+      // The full-size copy in the cache would outlive the photo's deletion, and the account's.
+      deleteFile(new File(picture.uri));
+    }
   },
 
   getPhotoUri: (id) => getFile(id).uri,
