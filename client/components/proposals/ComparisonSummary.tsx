@@ -94,7 +94,9 @@ export function DetailsLink({ proposal, context }: ComparisonProps) {
         className="-my-3 min-h-11 justify-center active:opacity-60"
       >
         <Text variant="bodyStrong" color="accent">
-          {changeCount > 1 ? `See all ${changeCount} changes` : 'See it set by set'}
+          {changeCount > MAX_CHANGE_ROW_COUNT
+            ? `See all ${changeCount} changes`
+            : 'See it set by set'}
         </Text>
       </Pressable>
       <ChangeDetailsSheet

@@ -48,6 +48,7 @@ export function WeekComparison({ comparison: { before, after } }: { comparison: 
         <View
           key={index}
           accessible
+          role="group"
           aria-label={`${name}: ${formatCell(before.sessions[index])} before, ${formatCell(after.sessions[index])} after`}
         >
           <Text variant="captionStrong">{name}</Text>

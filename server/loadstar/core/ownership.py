@@ -22,5 +22,5 @@ def find_own_row(
     """Raises NotFoundError if `row_id` belongs to another account, so that it is not inserted."""
     row = db.get(model, row_id)
     if row and row.user_id != user_id:
-        raise NotFoundError("This can't be saved to your account.")
+        raise NotFoundError("This can’t be saved to your account.")
     return row

@@ -12,7 +12,7 @@ from loadstar.exercises.types import Equipment, LoadType, MovementPattern, Muscl
 
 def validate_exercise_id(exercise_id: str) -> str:
     if exercise_id not in load_catalogue():
-        raise ValueError("That exercise isn't in the catalogue.")
+        raise ValueError("That exercise isn’t in the catalogue.")
     return exercise_id
 
 

@@ -41,7 +41,7 @@ def require_item(db: Session, user_id: uuid.UUID, item_id: uuid.UUID) -> MemoryI
     """Return the item, also if it is removed."""
     item = db.scalar(select(MemoryItem).filter_by(id=item_id, user_id=user_id))
     if item is None:
-        raise NotFoundError("We couldn't find that in your coach's memory.")
+        raise NotFoundError("We couldn’t find that in your coach’s memory.")
     return item
 
 

@@ -60,7 +60,7 @@ def _is_older_than(db: Session, user_id: uuid.UUID, session_id: uuid.UUID) -> Co
         select(*position).where(PlannedSession.id == session_id, is_started_session(user_id))
     ).first()
     if row is None:
-        raise NotFoundError("We couldn't find that part of your history.")
+        raise NotFoundError("We couldn’t find that part of your history.")
     return tuple_(*position) < (row.started_at, row.sequence)
 
 

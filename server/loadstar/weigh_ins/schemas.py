@@ -27,7 +27,7 @@ class WeighInData(RequestSchema):
         if not self.is_deleted and not MIN_WEIGH_IN_KG <= self.kg <= MAX_WEIGH_IN_KG:
             raise ValueError("Enter a weight from 30 to 300 kg (67 to 661 lb).")
         if self.source == WeighInSource.HEALTH and self.health_sample_id is None:
-            raise ValueError("This weight couldn't be read from your health app.")
+            raise ValueError("This weight couldn’t be read from your health app.")
         return self
 
 

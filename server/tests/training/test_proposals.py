@@ -214,10 +214,10 @@ def test_card_totals_follow_a_change_of_set_count(phone, first_session):
     ("operation", "expected_message"),
     [
         (create_swap("back_squat", "bench_press"), "is already in this session"),
-        (create_swap("back_squat", "band_squat"), "needs equipment that isn't on your list"),
+        (create_swap("back_squat", "band_squat"), "needs equipment that isn’t on your list"),
         (create_swap("back_squat", "front_squat"), "one of the movements you ruled out"),
-        (create_swap("band_row", "barbell_curl"), "isn't in this session"),
-        (create_swap("back_squat", "unknown"), "isn't in the catalogue"),
+        (create_swap("band_row", "barbell_curl"), "isn’t in this session"),
+        (create_swap("back_squat", "unknown"), "isn’t in the catalogue"),
         (create_schedule_change(), "Settings apply to your whole plan"),
     ],
 )

@@ -104,4 +104,4 @@ def _build_cursor_conditions(
             PlannedSession.started_at < cardio.started_at,
             tuple_(CardioSession.started_at, CardioSession.id) < (cardio.started_at, cardio.id),
         )
-    raise NotFoundError("We couldn't find that part of your history.")
+    raise NotFoundError("We couldn’t find that part of your history.")

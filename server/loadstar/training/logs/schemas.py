@@ -55,10 +55,10 @@ class LoggedSetData(RequestSchema):
         else:
             is_hold = self.target_duration_seconds is not None
         if is_hold != bool(self.target_duration_seconds) or is_hold == bool(self.target_reps):
-            raise ValueError("This set's target doesn't match its exercise.")
+            raise ValueError("This set’s target doesn’t match its exercise.")
         if self.is_failed_attempt:
             if self.reps or self.duration_seconds:
-                raise ValueError("A set you couldn't lift has no reps.")
+                raise ValueError("A set you couldn’t lift has no reps.")
         elif is_hold:
             if self.reps or not self.duration_seconds:
                 raise ValueError("Enter how many seconds you held it for.")
@@ -84,7 +84,7 @@ class SessionLogData(RequestSchema):
     @model_validator(mode="after")
     def validate_finish_time(self) -> Self:
         if (self.status == SessionStatus.DONE) != (self.finished_at is not None):
-            raise ValueError("This session's finish time doesn't match its status.")
+            raise ValueError("This session’s finish time doesn’t match its status.")
         return self
 
 

@@ -62,7 +62,7 @@ class LogWriter:
 
     def get_session(self, session_id: uuid.UUID) -> PlannedSession:
         if session_id not in self._sessions:
-            raise NotFoundError("This session isn't part of your plan.")
+            raise NotFoundError("This session isn’t part of your plan.")
         return self._sessions[session_id]
 
     def list_sessions(self) -> list[PlannedSession]:
@@ -71,7 +71,7 @@ class LogWriter:
     def get_set(self, set_id: uuid.UUID) -> LoggedSet | None:
         logged_set = self._sets.get(set_id)
         if logged_set and logged_set.user_id != self._user.id:
-            raise NotFoundError("This set can't be saved to your account.")
+            raise NotFoundError("This set can’t be saved to your account.")
         return logged_set
 
     def write_session(self, session_id: uuid.UUID, data: SessionLogData) -> PlannedSession:
@@ -101,7 +101,7 @@ class LogWriter:
         logged_set = self.get_set(set_id)
         is_correction = logged_set is not None and logged_set.exercise_id == data.exercise_id
         if is_own_exercise_id(data.exercise_id) and not (is_correction and session.import_id):
-            raise NotFoundError("That exercise isn't in the catalogue.")
+            raise NotFoundError("That exercise isn’t in the catalogue.")
         if logged_set is None:
             logged_set = LoggedSet(
                 id=set_id, user_id=self._user.id, revision=0, device_sequences={}

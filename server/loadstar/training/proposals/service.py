@@ -86,7 +86,7 @@ def rebuild_proposal(
     """The new proposal takes over the old one's message."""
     old = _lock_proposal(db, user, proposal_id)
     if old.status not in (ProposalStatus.PENDING, ProposalStatus.STALE):
-        raise ConflictError("You've already answered this one.")
+        raise ConflictError("You’ve already answered this one.")
     state = load_plan(db, user, now).state
     diff = Diff(scope or old.scope, _find_session_id(state, old.diff), old.diff.operations)
     proposal = create_proposal(db, user, diff, now, state=state, message_id=old.message_id)
@@ -172,7 +172,7 @@ def _lock_proposal(db: Session, user: User, proposal_id: uuid.UUID) -> ChangePro
     lock_user(db, user.id)
     proposal = db.scalar(select(ChangeProposal).filter_by(id=proposal_id, user_id=user.id))
     if proposal is None:
-        raise NotFoundError("We couldn't find that change.")
+        raise NotFoundError("We couldn’t find that change.")
     return proposal
 
 

@@ -19,7 +19,7 @@ def build_undone_state(db: Session, state: PlanState, proposal: ChangeProposal) 
     if proposal.applied_change is None or proposal.resolved_at is None:
         raise PlanError("This can no longer be undone.")
     if _has_logged_set(db, proposal, proposal.resolved_at):
-        raise PlanError("You've already trained with this change, so it can't be undone.")
+        raise PlanError("You’ve already trained with this change, so it can’t be undone.")
     return undo_change(state, proposal.applied_change)
 
 

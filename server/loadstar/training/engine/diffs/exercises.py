@@ -161,7 +161,7 @@ def _validate_exercise_operation(
         _validate_addition(day, exercise, profile)
         return
     if day.get_slot(exercise.id) is None:
-        raise PlanError(f"{exercise.name} isn't in this session.")
+        raise PlanError(f"{exercise.name} isn’t in this session.")
     if isinstance(operation, ReplaceExercise):
         _validate_addition(day, require_exercise(operation.replacement_id), profile)
     if isinstance(operation, RemoveExercise) and len(day.slots) == 1:
@@ -174,6 +174,6 @@ def _validate_addition(day: TemplateDay, exercise: Exercise, profile: TrainingPr
     if exercise.id in profile.disliked_exercise_ids:
         raise PlanError(f"{exercise.name} is one of the movements you ruled out.")
     if not is_eligible(exercise, profile):
-        raise PlanError(f"{exercise.name} needs equipment that isn't on your list.")
+        raise PlanError(f"{exercise.name} needs equipment that isn’t on your list.")
     if is_paused(exercise, profile):
         raise PlanError(f"{exercise.name} loads an area that you said hurts.")

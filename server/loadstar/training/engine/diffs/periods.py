@@ -49,7 +49,7 @@ def apply_period_operation(state: PlanState, operation: PeriodOperation) -> Plan
             return end_life_mode(state).add_overrides(life_mode)
         case EndLifeMode():
             if get_unfinished_life_mode(state.overrides, state.today) is None:
-                raise PlanError("You're already on your usual plan.")
+                raise PlanError("You’re already on your usual plan.")
             return end_life_mode(state)
 
 
@@ -107,7 +107,7 @@ def _build_life_mode(state: PlanState, operation: StartLifeMode) -> LifeMode:
         message = f"Pick a return date within {MAX_LIFE_MODE_DAYS} days. You can extend it later."
         raise PlanError(message, field_errors={"end_date": message})
     if operation.is_full_rest and operation.mode != LifeModeKind.ILLNESS:
-        raise PlanError("Full rest is for when you're ill.")
+        raise PlanError("Full rest is for when you’re ill.")
 
     restriction: Restriction | None = None
     if operation.equipment is not None:

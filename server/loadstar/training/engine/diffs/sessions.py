@@ -42,7 +42,7 @@ def apply_session_operation(
             return state.add_overrides(SessionLimit(session.id, restriction=restriction))
         case SkipSession():
             if sum(not other.is_started for other in schedule_sessions(state)) == 1:
-                raise PlanError("That's your only planned session. Move it to another day instead.")
+                raise PlanError("That’s your only planned session. Move it to another day instead.")
             return state.add_overrides(DateChange(session.sequence, session.date, None))
         case MoveSession():
             return state.add_overrides(_build_move(state, session, operation.date))
@@ -55,9 +55,9 @@ def _build_move(state: PlanState, session: ScheduledSession, date: dt.date) -> D
     if date == session.date:
         raise PlanError(f"{session.day.name} is already on that day.")
     if any(started.date == date for started in state.started_sessions):
-        raise PlanError("You've already trained that day.")
+        raise PlanError("You’ve already trained that day.")
     if life_mode and life_mode.is_full_rest:
-        raise PlanError("You're resting that day. End your rest early to train sooner.")
+        raise PlanError("You’re resting that day. End your rest early to train sooner.")
     validate_weekdays([date.weekday()], state.profile)
 
     is_taken = any(other.date == date for other in schedule_sessions(state))
