@@ -1,7 +1,7 @@
 import type { CoachPersona } from '@/api/generated';
 import { createPlannedExercise, createPlannedSet, createProfile } from '@/test/factories';
 import { startLockedSession } from '@/test/lockScreenFixtures';
-import { PLANK, restartApp, SQUAT, SQUAT_RESULTS } from '@/test/sessionFixtures';
+import { PLANK, receiveSession, restartApp, SQUAT, SQUAT_RESULTS } from '@/test/sessionFixtures';
 
 const NO_RECORD_RESULTS = { [SQUAT.id]: { ...SQUAT_RESULTS, best_e1rm_kg: 130 } };
 
@@ -35,6 +35,17 @@ it('announces the next set after a log', async () => {
   await logInApp();
 
   expect(listCues()).toEqual(['Next: Back squat, set 2 of 3. 100 kilos for 5 reps.']);
+});
+
+it('announces the next set again when the server changes its target', async () => {
+  const { account, store, session, logInApp, listCues } = await startSession();
+  await logInApp();
+  const sets = [100, 90, 90].map((target_kg, order) => createPlannedSet({ order, target_kg }));
+
+  receiveSession(account, { ...session, exercises: [createPlannedExercise({ sets })] });
+  store.adoptPlan();
+
+  expect(listCues().slice(1)).toEqual(['New target: Back squat, set 2 of 3. 90 kilos for 5 reps.']);
 });
 
 it('announces a hold in seconds', async () => {

@@ -4,9 +4,9 @@ import { queryKeys } from '@/api/queryKeys';
 import type { Account } from '@/auth/account';
 import { reportError } from '@/crashReports/reportError';
 import { getLoggedSets } from '@/session/sessionSets';
-import type { ActiveSession } from '@/session/types';
+import type { ActiveSession, SessionSet } from '@/session/types';
 
-import { buildLoggedSetCue } from './loggedSetCue';
+import { buildLoggedSetCue, buildNewTargetCue } from './loggedSetCue';
 import { getPhrase, PHRASES } from './phrases';
 
 const POLL_INTERVAL_MS = 250;
@@ -28,6 +28,15 @@ type Dependencies = Pick<Adapters, 'clock' | 'speech'> &
 
 function listLoggedSetIds(session: ActiveSession | null): string[] {
   return session?.exercises.flatMap(({ sets }) => getLoggedSets(sets).map(({ id }) => id)) ?? [];
+}
+
+/** The server's answer to a miss or a first set arrives after the next set has been announced. */
+function hasNewTarget(previousSet: SessionSet | null | undefined, currentSet: SessionSet): boolean {
+  if (previousSet?.key !== currentSet.key) return false;
+  return (
+    previousSet.target.target_kg !== currentSet.target.target_kg ||
+    previousSet.target.target_reps !== currentSet.target.target_reps
+  );
 }
 
 /** Speaks the coach's cues for one account's session. It needs no React tree. */
@@ -66,6 +75,11 @@ export class CuePlayer {
     const { session } = sessionStore.getState();
     this.session = session;
     if (session?.rest !== previousSession?.rest) this.scheduleRestCues();
+
+    const currentSet = session?.currentSet;
+    if (session?.rest && currentSet && hasNewTarget(previousSession?.currentSet, currentSet)) {
+      this.speak((profile) => buildNewTargetCue(session, currentSet, profile.weight_unit));
+    }
 
     const lastSet = session?.lastLoggedSet;
     if (!session || !lastSet || listLoggedSetIds(previousSession).includes(lastSet.id)) return;

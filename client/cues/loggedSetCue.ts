@@ -55,3 +55,12 @@ export function buildLoggedSetCue(
   if (!isLastSetRecord(session)) return nextText;
   return `${getPhrase(persona, 'record', loggedSetCount)} ${nextText}`;
 }
+
+/** Corrects the announcement of the current set, after the server has changed its target. */
+export function buildNewTargetCue(
+  session: ActiveSession,
+  set: SessionSet,
+  unit: WeightUnit,
+): string {
+  return `New target: ${describeSet(session, set, unit)}`;
+}
