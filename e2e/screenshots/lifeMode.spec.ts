@@ -2,7 +2,10 @@ import { FIRST_SUNDAY_EVENING, FULL_REST } from '../support/scenario';
 import { test } from './fixtures';
 
 test('life-mode-travel', async ({ app, capture, device, server }) => {
-  await device.launchAppAs(await server.createUserWithHistory(), '/life-mode');
+  const user = await server.createUserWithHistory();
+  // An overdue upkeep would make the proposal stale.
+  await server.runDueJobs();
+  await device.launchAppAs(user, '/life-mode');
   await app.lifeMode.reviewButton.click();
   await capture('life-mode-missing-date', app.getText(/^Pick the day/));
 
@@ -36,6 +39,26 @@ test('life-mode-illness', async ({ app, capture, device, user }) => {
 
   await device.launchApp('/plan');
   await capture('life-mode-rest-plan', app.getText('Usual plan returns'));
+});
+
+test('life-mode-loading', async ({ capture, device, page, user }) => {
+  await device.stallRequests('/plan');
+  await device.launchAppAs(user, '/life-mode');
+  await capture('life-mode-loading', page.getByLabel('Loading your plan'));
+});
+
+test('life-mode-error', async ({ app, capture, device, user }) => {
+  await device.refuseRequests('/plan');
+  await device.launchAppAs(user, '/life-mode');
+  await capture('life-mode-error', app.getButton('Retry'));
+});
+
+test('life-mode-proposal-error', async ({ app, capture, device, user }) => {
+  await device.refuseRequests('/proposals');
+  await device.launchAppAs(user, '/life-mode?mode=busy');
+  await app.getRadio('1 week').click();
+  await app.lifeMode.reviewButton.click();
+  await capture('life-mode-proposal-error', app.getButton('Retry'));
 });
 
 test('upkeep-report', async ({ app, capture, device, server }) => {

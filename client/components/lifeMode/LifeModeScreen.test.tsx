@@ -9,7 +9,10 @@ import { createSignedInServices } from '@/test/signedInServices';
 import { LifeModeScreen } from './LifeModeScreen';
 
 jest.mock('expo-router', () => ({ useRouter: () => ({}), useNavigation: jest.fn() }));
-jest.mock('expo-router/react-navigation', () => ({ usePreventRemove: jest.fn() }));
+jest.mock('expo-router/react-navigation', () => ({
+  ...jest.requireActual<object>('expo-router/react-navigation'),
+  usePreventRemove: jest.fn(),
+}));
 
 async function renderScreen(lifeMode: LifeModeResponse | null = null, proposal = createProposal()) {
   const plan = createPlan({ life_mode: lifeMode });

@@ -69,7 +69,9 @@ function LifeModeForm({ plan, initialMode }: LifeModeScreenProps & { plan: PlanR
     equipment: current?.mode === 'travel' ? (current.equipment ?? usualEquipment) : null,
     is_full_rest: current?.mode === 'illness' ? current.is_full_rest : true,
   };
-  const form = useForm({ resolver: zodResolver(createLifeModeSchema(today)), defaultValues });
+  const isRunning = isLifeModeDate(current, today);
+  const schema = createLifeModeSchema(today, current && isRunning ? current.equipment : null);
+  const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const { control } = form;
   const mode = useController({ control, name: 'mode' }).field;
   const startDate = useController({
@@ -84,7 +86,6 @@ function LifeModeForm({ plan, initialMode }: LifeModeScreenProps & { plan: PlanR
   const scrollRef = useRef<ScreenScrollRef>(null);
   const fieldOffsetsRef = useRef({ end_date: 0, equipment: 0 });
 
-  const isRunning = isLifeModeDate(current, today);
   const firstDate = startDate.value > today ? startDate.value : today;
   const maxDate = addDaysToDate(today, MAX_LIFE_MODE_DAY_COUNT);
   const returnChoices =

@@ -39,7 +39,11 @@ function getEndDateError(values: LifeModeValues, today: string): string | null {
   return null;
 }
 
-export function createLifeModeSchema(today: string): z.ZodType<StartLifeMode, LifeModeValues> {
+/** `currentEquipment` is that of a running trip, which still applies if the user falls ill there. */
+export function createLifeModeSchema(
+  today: string,
+  currentEquipment: Equipment[] | null,
+): z.ZodType<StartLifeMode, LifeModeValues> {
   return z
     .custom<LifeModeValues>()
     .superRefine((values, context) => {
@@ -57,7 +61,7 @@ export function createLifeModeSchema(today: string): z.ZodType<StartLifeMode, Li
       zStartLifeMode.parse({
         ...values,
         kind: 'start_life_mode',
-        equipment: values.mode === 'travel' ? values.equipment : null,
+        equipment: values.mode === 'travel' ? values.equipment : currentEquipment,
         is_full_rest: values.mode === 'illness' && values.is_full_rest,
       }),
     );
