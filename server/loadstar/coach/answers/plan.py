@@ -50,7 +50,11 @@ def answer_plan(context: CoachContext, request: Request) -> Reply:
     period = period or slots.date_range
     if period and period.end_date < today:
         return answer_history(context, create_request(Intent.ASK_HISTORY, Slots(date_range=period)))
+    return _describe_plan(context, request, period)
 
+
+def _describe_plan(context: CoachContext, request: Request, period: DateRange | None) -> Reply:
+    slots, today = request.slots, context.today
     if period and period.start_date > today + HORIZON_DAYS * ONE_DAY:
         text = f"I only plan {HORIZON_DAYS // 7} weeks ahead. {_describe_schedule(context)}"
     elif period and period.start_date == period.end_date:

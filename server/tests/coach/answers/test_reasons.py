@@ -3,6 +3,7 @@ import pytest
 from loadstar.coach.interpretation.types import Intent
 from loadstar.exercises.types import BodyRegion
 from loadstar.memory.models import MemoryItem, MemoryKind
+from tests.imports.helpers import create_file, create_row, import_file
 from tests.training.helpers import create_swap
 
 
@@ -178,3 +179,9 @@ def test_break_averted_by_an_early_start_is_not_cited(phone, log_squats, ask_why
     phone.perform_squats({"kg": 102.5, "target_kg": 102.5, "rir": 2})
 
     assert "from 102.5 kg × 5 to 105 kg × 5" in ask_why("why did my squat go up?")
+
+
+def test_target_from_an_import_names_the_import(phone, ask_why):
+    import_file(phone, create_file(create_row()))
+
+    assert ask_why("why did my squat go up?").endswith("from that imported workout.")

@@ -1,5 +1,7 @@
 """Explains one change of a target, with the sets behind it."""
 
+from sqlalchemy import select
+
 from loadstar.coach.answers.formatting import format_set, format_sets
 from loadstar.coach.answers.queries import list_sessions, load_session_sets
 from loadstar.coach.answers.reasons.decisions import BETWEEN_SESSION_RULES, TargetChange
@@ -18,6 +20,7 @@ from loadstar.training.engine.next_target import (
 from loadstar.training.engine.plan import PlannedExercise
 from loadstar.training.engine.reasons import OPEN_ENDED_RIR, Trend
 from loadstar.training.engine.targets import TargetRule
+from loadstar.training.plans.models import PlannedSession
 
 CAUSES = {
     TargetRule.FIRST_ESTIMATE: "It’s a cautious estimate from your size and experience, "
@@ -45,7 +48,7 @@ def explain_change(context: CoachContext, exercise: Exercise, change: TargetChan
     sentences = (
         _describe_outcome(context, exercise, change),
         _describe_source_sets(context, exercise, change),
-        CAUSES.get(change.rule) or _describe_progression(exercise, change),
+        CAUSES.get(change.rule) or _describe_progression(context, exercise, change),
     )
     return " ".join(sentence for sentence in sentences if sentence)
 
@@ -99,7 +102,10 @@ def _describe_source_sets(
     return f"{verb} {format_list(performances)}."
 
 
-def _describe_progression(exercise: Exercise, change: TargetChange) -> str:
+def _describe_progression(context: CoachContext, exercise: Exercise, change: TargetChange) -> str:
+    query = select(PlannedSession.import_id).filter_by(id=change.inputs.session_id)
+    if context.db.scalar(query):
+        return "I build on your best set from that imported workout."
     if change.get_trend(exercise) != Trend.UP:
         return "I build on what you actually lifted, which was less than the earlier target."
     rir = change.inputs.set and change.inputs.set.rir
