@@ -93,3 +93,21 @@ def test_id_of_another_account_is_refused_and_changes_nothing(
 
     assert accepted_keys == IGNORED_IDS.get(name, set())
     assert owner_rows <= dump_rows(db)
+
+
+def test_discard_leaves_the_sets_of_another_account(phone, first_session, create_phone):
+    logged_set = phone.create_set(first_session)
+    phone.sync(phone.create_start(first_session), logged_set)
+    other_phone = create_phone()
+    other_phone.onboard()
+    start = other_phone.create_start(other_phone.get_next_session())
+
+    discard = other_phone.create_edit(start, status="planned", discarded_set_ids=[logged_set["id"]])
+    other_phone.sync(start, discard)
+
+    assert [item["id"] for item in phone.get_logged_sets(first_session)] == [logged_set["id"]]
+
+
+@pytest.mark.parametrize("name", ["get_food", "look_up_barcode"])
+def test_label_of_another_account_is_not_found(name, prepare_owner_inputs, account):
+    assert account.send(name, prepare_owner_inputs(name)).status_code == 404
