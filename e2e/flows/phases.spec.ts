@@ -37,7 +37,7 @@ test('acceptance check 10: a slow cut shows "behind pace" on the phase card', as
 
   await device.launchAppAs(user, '/progress');
 
-  await expect(app.getButton(/^Cut/)).toContainText(/behind pace.*−0\.1%.*−0\.75%/);
+  await expect(app.getButton(/^Cut/)).toContainText(/Behind pace.*−0\.1%.*−0\.75%/);
 });
 
 test('the coach’s link selects the goal that was asked for', async ({ app, device, user }) => {

@@ -18,7 +18,7 @@ export function PhaseBadge() {
   const status = phase.advice?.should_end
     ? ({ label: 'time to review', tone: 'warning' } as const)
     : PACES[phase.pace];
-  const label = `${GOALS[phase.goal].label} · ${status.label}`;
+  const label = `${GOALS[phase.goal].label} · ${status.label.toLowerCase()}`;
 
   return (
     <Pressable

@@ -5,7 +5,7 @@ import { getErrorMessage } from '@/api/errors';
 import type { PhaseSummary } from '@/api/generated';
 import { useNutritionTargetsQuery } from '@/api/nutritionTargets';
 import { StatTile } from '@/components/exercises/StatTile';
-import { Banner, Button, Card, Icon, Skeleton, Text } from '@/components/ui';
+import { Banner, Button, Card, Icon, RetryBanner, Skeleton, Text } from '@/components/ui';
 
 import { GoalIcon } from './GoalIcon';
 import { PhaseHeading } from './PhaseHeading';
@@ -17,18 +17,17 @@ export function PhaseCard() {
   if (data) return data.phase ? <RunningPhaseCard phase={data.phase} /> : <NoPhaseCard />;
   if (!error) return <PhaseCardSkeleton />;
   return (
-    <Banner
-      tone="warning"
+    <RetryBanner
       title="Your phase didn’t load"
       message={getErrorMessage(error)}
-      action={{ label: 'Retry', onPress: () => void refetch() }}
+      onRetry={() => void refetch()}
     />
   );
 }
 
 export function PhaseCardSkeleton() {
   return (
-    <Card role="progressbar" aria-label="Loading your phase" className="gap-3">
+    <Card accessible role="progressbar" aria-label="Loading your phase" className="gap-3">
       <View className="flex-row items-center gap-3">
         <Skeleton className="h-12 w-12" />
         <View className="gap-2">

@@ -3,10 +3,10 @@ import { useRouter } from 'expo-router';
 import { getErrorMessage } from '@/api/errors';
 import { usePhasesQuery } from '@/api/phases';
 import {
-  Banner,
   EmptyState,
   ErrorState,
   ListSkeleton,
+  OfflineBanner,
   Screen,
   ScreenHeader,
 } from '@/components/ui';
@@ -52,10 +52,7 @@ export function PhaseScreen() {
       header={<ScreenHeader title="Your phase" navigation={{ type: 'back', onPress: goBack }} />}
     >
       {!isOnline && phases && (
-        <Banner
-          icon="cloud-offline-outline"
-          message="You’re offline. This is the copy on your phone, and changing it needs a connection."
-        />
+        <OfflineBanner message="You’re offline. This is the copy on your phone, and changing it needs a connection." />
       )}
       {renderPhase()}
       <PastPhases phases={phases?.past ?? []} />

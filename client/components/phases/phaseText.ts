@@ -10,13 +10,13 @@ export const GOALS: Record<PhaseGoal, { label: string; icon: IconName }> = {
 };
 
 export const PACES: Record<Pace, { label: string; tone: Tone }> = {
-  ahead: { label: 'ahead of pace', tone: 'info' },
-  on_pace: { label: 'on pace', tone: 'accent' },
-  behind: { label: 'behind pace', tone: 'warning' },
-  drifting: { label: 'drifting', tone: 'warning' },
-  too_early: { label: 'just started', tone: 'neutral' },
-  no_weigh_ins: { label: 'needs weigh-ins', tone: 'neutral' },
-  paused: { label: 'pace paused', tone: 'neutral' },
+  ahead: { label: 'Ahead of pace', tone: 'info' },
+  on_pace: { label: 'On pace', tone: 'accent' },
+  behind: { label: 'Behind pace', tone: 'warning' },
+  drifting: { label: 'Drifting', tone: 'warning' },
+  too_early: { label: 'Just started', tone: 'neutral' },
+  no_weigh_ins: { label: 'Needs weigh-ins', tone: 'neutral' },
+  paused: { label: 'Pace paused', tone: 'neutral' },
 };
 
 function formatSigned(value: number): string {

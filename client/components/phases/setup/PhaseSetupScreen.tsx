@@ -5,7 +5,17 @@ import { getErrorMessage } from '@/api/errors';
 import type { PhaseGoal } from '@/api/generated';
 import { usePhaseSetupQuery } from '@/api/phases';
 import { SetupPhotoCard } from '@/components/photos/SetupPhotoCard';
-import { Banner, Button, Card, ErrorState, Screen, ScreenHeader, Skeleton } from '@/components/ui';
+import {
+  Button,
+  Card,
+  ErrorState,
+  OfflineBanner,
+  RetryBanner,
+  Screen,
+  ScreenHeader,
+  Skeleton,
+  SkeletonGroup,
+} from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { goBack } from '@/utils/goBack';
 
@@ -71,17 +81,11 @@ export function PhaseSetupScreen({ requestedGoal }: { requestedGoal?: PhaseGoal 
       footer={
         setup && (
           <>
-            {(error || !isOnline) && (
-              <Banner
-                tone="warning"
-                icon="cloud-offline-outline"
-                message={
-                  isOnline
-                    ? getErrorMessage(error)
-                    : 'You’re offline. Weigh-ins are saved, and count here once you’re back.'
-                }
-                action={isOnline ? { label: 'Retry', onPress: () => void refetch() } : undefined}
-              />
+            {!isOnline && (
+              <OfflineBanner message="You’re offline. Weigh-ins are saved, and count here once you’re back." />
+            )}
+            {isOnline && error && (
+              <RetryBanner message={getErrorMessage(error)} onRetry={() => void refetch()} />
             )}
             <Button
               label="See my recommendation"
@@ -100,7 +104,7 @@ export function PhaseSetupScreen({ requestedGoal }: { requestedGoal?: PhaseGoal 
 
 function SetupSkeleton() {
   return (
-    <View role="progressbar" aria-label="Loading phase setup" className="gap-3">
+    <SkeletonGroup label="Loading phase setup" className="gap-3">
       {[0, 1].map((index) => (
         <Card key={index} className="gap-3">
           <Skeleton className="h-6 w-28" />
@@ -113,6 +117,6 @@ function SetupSkeleton() {
           <Skeleton className="h-11 w-full" />
         </Card>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
