@@ -15,7 +15,10 @@ import { SettingsScreen } from './SettingsScreen';
 
 const mockRouter = { dismissTo: jest.fn(), push: jest.fn() };
 jest.mock('expo-router', () => ({ useRouter: () => mockRouter, useNavigation: jest.fn() }));
-jest.mock('expo-router/react-navigation', () => ({ usePreventRemove: jest.fn() }));
+jest.mock('expo-router/react-navigation', () => ({
+  ...jest.requireActual<object>('expo-router/react-navigation'),
+  usePreventRemove: jest.fn(),
+}));
 
 const PROPOSAL = createProposal({ scope: 'template' });
 
