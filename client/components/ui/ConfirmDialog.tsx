@@ -40,7 +40,7 @@ export function ConfirmDialog({
 
   return (
     <Modal
-      aria-label={title}
+      aria-label="Confirmation"
       visible={visible}
       transparent
       statusBarTranslucent
