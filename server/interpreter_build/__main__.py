@@ -30,7 +30,7 @@ from loadstar.coach.interpretation.classifier import (
 from loadstar.coach.interpretation.emergency import is_probable_emergency
 from loadstar.coach.interpretation.tokens import split_words
 from loadstar.coach.interpretation.types import Intent
-from loadstar.coach.interpretation.vectors import FloatArray
+from loadstar.language.vectors import FloatArray
 
 FOLD_COUNT = 4
 NETWORK_COUNT = 3

@@ -13,7 +13,7 @@ from loadstar.coach.interpretation.classifier import (
     stack_windows,
 )
 from loadstar.coach.interpretation.features import TOKEN_SIZE
-from loadstar.coach.interpretation.vectors import FloatArray
+from loadstar.language.vectors import FloatArray
 
 FILTER_COUNT = 384
 EPOCH_COUNT = 22

@@ -18,7 +18,7 @@ from loadstar.coach.interpretation.splitting import (
 )
 from loadstar.coach.interpretation.tokens import split_words
 from loadstar.coach.interpretation.types import Intent
-from loadstar.coach.interpretation.vectors import FloatArray
+from loadstar.language.vectors import FloatArray
 
 HIDDEN_SIZE = 96
 JOINED_MESSAGE_RATIO = 1.0

@@ -16,7 +16,7 @@ from spacy.vocab import Vocab
 from interpreter_build.corpus import load_messages
 from loadstar.coach.interpretation.spelling import MIN_LENGTH_FOR_TWO_EDITS, collect_lexicon_words
 from loadstar.coach.interpretation.tokens import PUNCTUATION
-from loadstar.coach.interpretation.vectors import QUANTIZATION_SCALE, VECTORS_PATH, FloatArray
+from loadstar.language.vectors import QUANTIZATION_SCALE, VECTORS_PATH, FloatArray
 
 COMMON_WORD_COUNT = 30_000
 RELATED_WORD_COUNT = 12_000

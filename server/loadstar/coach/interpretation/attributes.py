@@ -7,8 +7,8 @@ import numpy as np
 from loadstar.coach.interpretation.lexicon import PhraseMatch, find_phrases, load_lexicon
 from loadstar.coach.interpretation.tokens import get_clause_range, is_negated
 from loadstar.coach.interpretation.types import Direction, Goal, Scope, Sentiment
-from loadstar.coach.interpretation.vectors import load_word_vectors
 from loadstar.exercises.types import BodyRegion, Muscle
+from loadstar.language.vectors import load_word_vectors
 from loadstar.training.engine.adjustments import LifeModeKind
 
 # The most frequent words are similar to too many others.

@@ -10,7 +10,7 @@ from numpy.typing import NDArray
 from loadstar.coach.interpretation import features
 from loadstar.coach.interpretation.lexicon import DATA_DIRECTORY
 from loadstar.coach.interpretation.types import Intent
-from loadstar.coach.interpretation.vectors import FloatArray
+from loadstar.language.vectors import FloatArray
 
 CLASSIFIER_PATH = DATA_DIRECTORY / "classifier.npz"
 INTENTS = tuple(Intent)

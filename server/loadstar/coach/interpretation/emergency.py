@@ -6,7 +6,7 @@ from loadstar.coach.interpretation.classifier import INTENTS
 from loadstar.coach.interpretation.lexicon import find_phrases
 from loadstar.coach.interpretation.tokens import get_clause_range, is_negated
 from loadstar.coach.interpretation.types import Intent
-from loadstar.coach.interpretation.vectors import FloatArray
+from loadstar.language.vectors import FloatArray
 
 EMERGENCY_THRESHOLD = 0.12
 MAX_SYMPTOM_DISTANCE = 6

@@ -13,7 +13,7 @@ from loadstar.coach.interpretation.dates import MONTH_NAMES, WEEKDAY_NAMES
 from loadstar.coach.interpretation.exercise_mentions import find_exercise_spans
 from loadstar.coach.interpretation.lexicon import find_phrases
 from loadstar.coach.interpretation.tokens import PUNCTUATION, is_negated, is_number
-from loadstar.coach.interpretation.vectors import VECTOR_SIZE, FloatArray, load_word_vectors
+from loadstar.language.vectors import VECTOR_SIZE, FloatArray, load_word_vectors
 
 NGRAM_BUCKET_COUNT = 2**15
 CHARACTER_NGRAM_SIZES = (3, 4, 5)

@@ -7,8 +7,8 @@ from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
 from loadstar.coach.interpretation.lexicon import load_lexicon
-from loadstar.coach.interpretation.vectors import load_word_vectors
 from loadstar.exercises.catalogue import load_catalogue
+from loadstar.language.vectors import load_word_vectors
 
 MIN_CORRECTED_LENGTH = 3
 MIN_LENGTH_FOR_TWO_EDITS = 7

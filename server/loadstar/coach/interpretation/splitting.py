@@ -8,7 +8,7 @@ import numpy as np
 from loadstar.coach.interpretation.classifier import Weights, classify_request, encode_request
 from loadstar.coach.interpretation.lexicon import get_word_set
 from loadstar.coach.interpretation.tokens import PUNCTUATION
-from loadstar.coach.interpretation.vectors import VECTOR_SIZE, FloatArray
+from loadstar.language.vectors import VECTOR_SIZE, FloatArray
 
 MAX_REQUEST_COUNT = 4
 MAX_BOUNDARY_COUNT = 8

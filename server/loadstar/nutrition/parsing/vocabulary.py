@@ -9,7 +9,7 @@ import numpy as np
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
-from loadstar.coach.interpretation.vectors import FloatArray, load_word_vectors
+from loadstar.language.vectors import FloatArray, load_word_vectors
 from loadstar.nutrition.parsing.index import load_bundled_index
 from loadstar.nutrition.parsing.lexicon import Link, load_lexicon, stem_word
 from loadstar.nutrition.parsing.tokens import Token

@@ -16,7 +16,7 @@ from loadstar.coach.answers.knowledge.terms import (
     split_words,
     stem_word,
 )
-from loadstar.coach.interpretation.vectors import load_word_vectors
+from loadstar.language.vectors import load_word_vectors
 
 MIN_ANSWER_SCORE = 0.55
 MIN_CLOSE_MATCH_SCORE = 0.65

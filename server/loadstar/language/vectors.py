@@ -3,13 +3,12 @@
 from collections.abc import Mapping
 from dataclasses import dataclass
 from functools import cache
+from pathlib import Path
 
 import numpy as np
 from numpy.typing import NDArray
 
-from loadstar.coach.interpretation.lexicon import DATA_DIRECTORY
-
-VECTORS_PATH = DATA_DIRECTORY / "vectors.npz"
+VECTORS_PATH = Path(__file__).with_name("vectors.npz")
 VECTOR_SIZE = 300
 # A stored int8 is a component of a unit vector multiplied by this.
 QUANTIZATION_SCALE = 100
