@@ -33,7 +33,10 @@ div:has(> div > [data-testid='sheet-background']) {
   overflow: clip !important;
 }
 
-/* Tailwind's base styles override the colour that react-native-web sets from placeholderTextColor. */
-#root ::placeholder {
+/*
+ * Tailwind's base styles set an empty field's own colour to grey, which the accessibility scan then
+ * measures instead of the placeholder's.
+ */
+#root :placeholder-shown {
   color: var(--placeholderTextColor);
 }
