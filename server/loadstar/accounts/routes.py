@@ -3,7 +3,7 @@
 from fastapi import APIRouter, status
 from fastapi.concurrency import run_in_threadpool
 
-from loadstar.accounts import service, tokens
+from loadstar.accounts import sign_in, time_zones, tokens
 from loadstar.accounts.dependencies import AppMailer, BearerToken, ClientHost, CurrentUser
 from loadstar.accounts.schemas import (
     CodeRequest,
@@ -32,7 +32,7 @@ async def request_code(
     # The transaction ends before sending, so a slow SMTP server holds no database connection.
     async with database.open_transaction() as db:
         code = await run_in_threadpool(
-            service.start_sign_in, db, settings, body.email, client_host, now
+            sign_in.start_sign_in, db, settings, body.email, client_host, now
         )
     await mailer.send_sign_in_code(body.email, code)
 
@@ -42,7 +42,7 @@ def create_token(
     body: TokenRequest, db: DatabaseSession, settings: AppSettings, now: Now
 ) -> TokenResponse:
     """Exchange a code for a bearer token. The first sign-in creates the account."""
-    return service.complete_sign_in(db, settings, body, now)
+    return sign_in.complete_sign_in(db, settings, body, now)
 
 
 @router.delete("/auth/token", status_code=status.HTTP_204_NO_CONTENT)
@@ -60,5 +60,5 @@ def get_user(user: CurrentUser) -> UserResponse:
 @router.patch("/me")
 def update_user(body: UserUpdateRequest, user: CurrentUser, db: DatabaseSession) -> UserResponse:
     """Change the time zone that defines the user's calendar days."""
-    service.set_time_zone(db, user, body.time_zone)
+    time_zones.set_time_zone(db, user, body.time_zone)
     return UserResponse.model_validate(user)
