@@ -35,7 +35,8 @@ def main() -> None:
         )
         with Database(settings).session_factory.begin() as db:
             seed_foods(db)
-        app = create_dev_app(settings)
+        # Jobs run only when a test asks, so that none changes a plan in the middle of one.
+        app = create_dev_app(settings, should_run_jobs=False)
         # A keep-alive timeout during a test would race with the reuse of its connection.
         server = uvicorn.Server(
             uvicorn.Config(app, log_level="warning", timeout_keep_alive=3600)
