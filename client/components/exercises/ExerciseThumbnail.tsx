@@ -23,7 +23,7 @@ export function ExerciseThumbnail({ exercise, size = 44, isDimmed }: ExerciseThu
       className="overflow-hidden rounded-control bg-overlay"
       style={{ opacity: isDimmed ? 0.45 : 1 }}
     >
-      <Image source={assets.poster} alt="" style={{ width: size, height: size }} />
+      <Image source={assets.poster} accessibilityLabel="" style={{ width: size, height: size }} />
     </View>
   );
 }

@@ -52,7 +52,7 @@ function QueuedImage({ storageKey, ...imageProps }: PhotoImageProps) {
   const { photos } = useServices();
   return (
     <Image
-      alt=""
+      accessibilityLabel=""
       source={{ uri: photos.getPhotoUri(storageKey) }}
       cachePolicy="none"
       {...imageProps}
@@ -83,7 +83,7 @@ function UploadedImage({ storageKey, ...imageProps }: PhotoImageProps) {
       )}
       {path && (
         <Image
-          alt=""
+          accessibilityLabel=""
           testID="uploaded-image"
           source={{ uri: apiBaseUrl + path, cacheKey: storageKey }}
           cachePolicy="memory-disk"
