@@ -4,7 +4,7 @@ import { getErrorMessage } from '@/api/errors';
 import type { OnboardingRequest, SessionContent } from '@/api/generated';
 import { useWeekPreviewQuery } from '@/api/onboarding';
 import { StatTile } from '@/components/exercises/StatTile';
-import { Banner, Card, ErrorState, Skeleton, SkeletonGroup } from '@/components/ui';
+import { Banner, Card, RetryBanner, Skeleton, SkeletonGroup } from '@/components/ui';
 import { countPlannedWorkingSets } from '@/utils/totals';
 
 import { SessionPreviewCard } from './SessionPreviewCard';
@@ -15,7 +15,7 @@ export function WeekPreview({ request }: { request: OnboardingRequest }) {
   if (!preview) {
     if (!error) return <WeekPreviewSkeleton />;
     return (
-      <ErrorState
+      <RetryBanner
         title="Your week didn’t load"
         message={getErrorMessage(error)}
         onRetry={() => refetch()}
