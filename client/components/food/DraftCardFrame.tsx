@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { MealResponse } from '@/api/generated';
+import type { MealEntry, MealResponse } from '@/api/generated';
 import { Badge, Button, Card, IconButton, Text } from '@/components/ui';
 import { useToday } from '@/hooks/useToday';
 import { formatRelativeDate } from '@/utils/dates';
@@ -11,15 +11,16 @@ import { openMealEditor } from './openMealEditor';
 import { useMealActions } from './useMealActions';
 
 interface DraftCardFrameProps {
-  /** Confirm saves it as it is. */
   meal: MealResponse;
+  /** The entries that Confirm saves. Defaults to `meal.entries`. */
+  entries?: MealEntry[];
   children: ReactNode;
 }
 
-export function DraftCardFrame({ meal, children }: DraftCardFrameProps) {
+export function DraftCardFrame({ meal, entries = meal.entries, children }: DraftCardFrameProps) {
   const { saveMeal, deleteMeal, showError } = useMealActions();
   const today = useToday();
-  const canConfirm = meal.entries.length > 0 && !meal.entries.some(findEntryError);
+  const canConfirm = entries.length > 0 && !entries.some(findEntryError);
 
   return (
     <Card highlighted className="gap-3">
@@ -49,7 +50,7 @@ export function DraftCardFrame({ meal, children }: DraftCardFrameProps) {
             label="Confirm"
             size="medium"
             className="flex-1"
-            onPress={() => void saveMeal(meal).catch(showError)}
+            onPress={() => void saveMeal({ ...meal, entries }).catch(showError)}
           />
         )}
       </View>

@@ -21,7 +21,7 @@ export function PhotoDraftCard({ meal }: { meal: PhotoMeal }) {
     : candidates.map(({ name }) => name).join(', ');
 
   return (
-    <DraftCardFrame meal={{ ...meal, entries }}>
+    <DraftCardFrame meal={meal} entries={entries}>
       <View className="flex-row items-center gap-3">
         <Photo
           storageKey={meal.photo_storage_key}

@@ -6,11 +6,17 @@ import { useAccount } from '@/context/AccountContext';
 import { goBack } from '@/utils/goBack';
 
 import { EditMealForm } from '../editor/EditMealForm';
+import type { MealInput } from '../editor/mealInput';
 import { MealTextField } from '../editor/MealTextField';
 import { useMealActions } from '../useMealActions';
 import { EstimatePanel } from './EstimatePanel';
 import { MealPhoto } from './MealPhoto';
 import { usePhotoEstimate, type PhotoMeal } from './usePhotoEstimate';
+
+/** Retake deletes the draft, so it is not offered when that would discard the user's input. */
+function hasTextOrSides({ text, items }: MealInput): boolean {
+  return text.trim() !== '' || items.length > 1;
+}
 
 /** Confirms a photo's draft: from its candidates, or as text when there are none. */
 export function PhotoMealForm({ meal }: { meal: PhotoMeal }) {
@@ -48,14 +54,16 @@ export function PhotoMealForm({ meal }: { meal: PhotoMeal }) {
       renderFields={({ input, onChange, close }) => (
         <>
           <MealPhoto storageKey={meal.photo_storage_key}>
-            <Button
-              label="Retake"
-              icon="camera-outline"
-              variant="secondary"
-              size="small"
-              className="absolute bottom-2 right-2"
-              onPress={() => void discardDraft().then(() => close(openCamera), showError)}
-            />
+            {!hasTextOrSides(input) && (
+              <Button
+                label="Retake"
+                icon="camera-outline"
+                variant="secondary"
+                size="small"
+                className="absolute bottom-2 right-2"
+                onPress={() => void discardDraft().then(() => close(openCamera), showError)}
+              />
+            )}
           </MealPhoto>
           <EstimatePanel estimate={estimate} input={input} onChange={onChange} />
           {(needsText || isTyping) && (

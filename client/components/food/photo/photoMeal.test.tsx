@@ -11,6 +11,7 @@ import { cacheNutrition, createFood, createFoodMeal, OAT_BAR } from '@/test/food
 import { renderWithProviders } from '@/test/renderWithProviders';
 import { createSignedInServices } from '@/test/signedInServices';
 
+import { DraftMealCard } from '../DraftMealCard';
 import { EditMealScreen } from '../editor/EditMealScreen';
 import { MealEntryScreen } from '../entry/MealEntryScreen';
 
@@ -158,6 +159,14 @@ describe('confirming', () => {
     );
   });
 
+  it('does not offer Retake, which deletes the draft, once a meal is typed', async () => {
+    await renderDraft(null);
+
+    await fireEvent.changeText(await screen.findByLabelText('What did you eat?'), 'rice');
+
+    expect(screen.queryByRole('button', { name: 'Retake' })).toBeNull();
+  });
+
   it.each([
     [false, 'Estimate'],
     [true, 'Sample'],
@@ -173,6 +182,22 @@ describe('confirming', () => {
     expect(await screen.findByLabelText('What did you eat?')).toHaveProp('autoFocus', true);
     expect(screen.getByRole('heading', { name: 'No photo estimates' })).toBeOnTheScreen();
     expect(screen.getByRole('img', { name: 'Your meal' })).toBeOnTheScreen();
+  });
+});
+
+describe('the draft card', () => {
+  it('restores a discarded draft without the unconfirmed estimate', async () => {
+    const { account, server, services } = await createSignedInServices();
+    const draft = createDraft(STORAGE_KEY);
+    cacheNutrition(account, [draft]);
+    server.on(ESTIMATE_ROUTE, () => ESTIMATE);
+    await renderWithProviders(<DraftMealCard meal={draft} />, services);
+    await screen.findByText('Pizza');
+
+    await pressButton('Discard draft');
+    await pressButton('Undo');
+
+    await waitFor(() => expect(getMergedMeals(account)).toMatchObject([{ entries: [] }]));
   });
 });
 
