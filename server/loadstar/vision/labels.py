@@ -23,11 +23,20 @@ PREPARED_FOOD_LABELS = (
 # Labels that mean another food in a photo than they do in text. None drops the label.
 FOOD_NAME_OVERRIDES = {
     "Common fig": "Fig",
+    "Fusi": "Pasta with sauce",
+    "Garganelli": "Pasta with sauce",
+    "Malloreddus": "Pasta with sauce",
     "Pasta": "Pasta with sauce",
     "Patty": "Beef patty",
     "Pretzel": "Soft pretzel",
     "Spaghetti": "Pasta with tomato sauce",
     "Submarine sandwich": "Cold cut sub",
+    "Udon": "Noodle soup",
+    # Plates of two foods, which text lists separately. The user adds the second as a side.
+    "Chicken and waffles": "Fried chicken",
+    "Moules-frites": "Mussels",
+    "Pie à la Mode": "Apple pie",
+    "Shrimp and grits": "Cheese grits",
     # Two sandwiches whose labels were cut at their first comma.
     '"Bacon': "Bacon and egg sandwich",
     '"Peanut butter': "Peanut butter sandwich",

@@ -104,6 +104,10 @@ def test_every_listed_label_has_a_food():
         ("Crème brûlée", "Creme brulee"),
         ("Buffalo wing", "Buffalo wings"),
         ("Spaghetti", "Pasta with tomato sauce"),
+        ("Udon", "Noodle soup"),
+        ("Wonton noodles", "Noodle soup"),
+        ("Cong you bing", "Paratha"),
+        ("Moules-frites", "Mussels"),
     ],
 )
 def test_label_maps_to_its_food(label, expected_name):
