@@ -39,7 +39,8 @@ const createOverheadExtension = (equipment: Equipment[], handX: number): Movemen
   },
   keys: [{ arm: { hand: [handX, 0.55, -0.25] } }, { arm: { hand: [handX, 0.655, -0.02] } }],
   equipment,
-  view: [54, 8],
+  view: [140, 10],
+  poster: 'start',
 });
 
 const createSkullCrusher = (arm: Arm, equipment: Equipment[], bend: number): Movement => ({

@@ -61,7 +61,8 @@ export const REAR_DELT: Movements = {
     start: { ...PRONE, arm: { flex: 172, spread: 38, pronation: 0 } },
     keys: [{ curl: -6, arm: { flex: 194 } }],
     tempo: SHORT_TEMPO,
-    view: [56, 34],
+    view: [12, 34],
+    poster: 'start',
   },
   prone_snow_angel: {
     start: { ...PRONE, curl: -6, arm: { flex: -4, spread: 16, pronation: -90, isOpen: true } },
