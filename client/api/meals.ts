@@ -37,6 +37,7 @@ export function createMeal(values: NewMeal, now: Date): MealResponse {
     logged_at: now.toISOString(),
     status: 'saved',
     text: null,
+    recipe_name: null,
     is_parse_pending: false,
     photo_storage_key: null,
     ...values,

@@ -71,8 +71,7 @@ function formatEntryNames(entries: readonly MealEntry[]): string {
 export function getMealTitle({
   entries,
   text,
-  method,
-}: Pick<MealResponse, 'entries' | 'text'> & Partial<Pick<MealResponse, 'method'>>): string {
-  if (method === 'plan' && text) return text;
-  return formatEntryNames(entries) || text || 'Meal';
+  recipe_name,
+}: Pick<MealResponse, 'entries' | 'text'> & Partial<Pick<MealResponse, 'recipe_name'>>): string {
+  return recipe_name || formatEntryNames(entries) || text || 'Meal';
 }

@@ -13,7 +13,7 @@ test('a planned meal is logged with one tap, and appears on Food by its name', a
   await app.getButton('Back').click();
 
   await expect(app.food.meals).toContainText([name]);
-  await expect.poll(() => user.listMeals()).toMatchObject([{ method: 'plan', text: name }]);
+  await expect.poll(() => user.listMeals()).toMatchObject([{ method: 'plan', recipe_name: name }]);
 });
 
 test('a swapped plan stays on target, and survives an offline restart', async ({

@@ -32,7 +32,7 @@ export function PlannedMealCard(props: PlannedMealCardProps) {
 
   function handleLog() {
     setIsLogging(true);
-    void logMeal({ method: 'plan', text: meal.name, entries: meal.entries })
+    void logMeal({ method: 'plan', recipe_name: meal.name, entries: meal.entries })
       .catch(showError)
       .finally(() => setIsLogging(false));
   }

@@ -29,7 +29,7 @@ export function isPlanPermitted(plan: MealPlanResponse, profile: ProfileResponse
 }
 
 export function isMealLogged(meal: PlannedMealResponse, day: PlanDay): boolean {
-  return day.loggedMeals.some(({ method, text }) => method === 'plan' && text === meal.name);
+  return day.loggedMeals.some(({ recipe_name }) => recipe_name === meal.name);
 }
 
 /** Returns the total of the logged meals and of those `plannedMeals` that are still to eat. */

@@ -13,7 +13,7 @@ jest.mock('@/components/settings/UnsavedChangesDialog', () => ({
   UnsavedChangesDialog: () => null,
 }));
 
-const PLANNED_MEAL = createFoodMeal(OAT_BAR, { method: 'plan', text: 'Flapjack' });
+const PLANNED_MEAL = createFoodMeal(OAT_BAR, { method: 'plan', recipe_name: 'Flapjack' });
 
 async function renderEditor(meal: MealResponse) {
   const context = await createSignedInServices();
@@ -55,17 +55,17 @@ test('a planned meal keeps the name of its recipe when a food is added', async (
   await saveMeal();
 
   expect(account.outbox.getState().items).toMatchObject([
-    { data: { text: 'Flapjack', entries: [{ name: 'Oat bar' }, { name: 'Egg' }] } },
+    { data: { recipe_name: 'Flapjack', entries: [{ name: 'Oat bar' }, { name: 'Egg' }] } },
   ]);
 });
 
-test('words added to a planned meal offline are kept for the late parse', async () => {
+test('a planned meal keeps the name of its recipe when words are added offline', async () => {
   const { account } = await renderEditor(PLANNED_MEAL);
   await fireEvent.changeText(screen.getByLabelText('Anything else?'), 'an egg');
 
   await saveMeal();
 
   expect(account.outbox.getState().items).toMatchObject([
-    { data: { method: 'text', text: 'an egg', is_parse_pending: true } },
+    { data: { method: 'plan', recipe_name: 'Flapjack', text: 'an egg', is_parse_pending: true } },
   ]);
 });

@@ -104,12 +104,8 @@ export function createMealContent(input: MealInput, parsedItems: MealItem[] | nu
   };
 }
 
-/** The text of a planned meal is its recipe's name, by which the plan knows that it is logged. */
 export function applyContent(meal: MealResponse, content: MealContent): MealResponse {
-  if (meal.method !== 'plan') return { ...meal, ...content, text: content.text ?? meal.text };
-  return content.is_parse_pending
-    ? { ...meal, ...content, method: 'text' }
-    : { ...meal, ...content, text: meal.text };
+  return { ...meal, ...content, text: content.text ?? meal.text };
 }
 
 /** Returns the message with which the server would reject `content`, or null. */

@@ -48,6 +48,8 @@ class Meal(SyncedMixin, Base):
     method: Mapped[MealMethod] = mapped_column(create_enum_type(MealMethod))
     status: Mapped[MealStatus] = mapped_column(create_enum_type(MealStatus))
     text: Mapped[str | None]
+    # Only for a meal that was logged from a meal plan.
+    recipe_name: Mapped[str | None]
     photo_storage_key: Mapped[str | None]
     entries: Mapped[list[MealEntry]] = mapped_column(TypedJson(TypeAdapter(list[MealEntry])))
 

@@ -65,6 +65,7 @@ class MealData(RequestSchema):
     method: MealMethod
     status: MealStatus
     text: Text | None = Field(default=None, description="What the user typed or said.")
+    recipe_name: Name | None = Field(default=None, description="Set for a meal from a meal plan.")
     is_parse_pending: bool = Field(
         default=False, description="The server parses `text` and appends the result to `entries`."
     )
@@ -81,6 +82,7 @@ class MealResponse(ResponseSchema):
     method: MealMethod
     status: MealStatus
     text: str | None
+    recipe_name: str | None
     is_parse_pending: bool = Field(
         default=False, description="True only on the phone, until the meal has synced."
     )

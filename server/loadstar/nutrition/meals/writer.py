@@ -47,6 +47,7 @@ def write_meal(
     meal.method = data.method
     meal.status = data.status
     meal.text = None if data.is_deleted else data.text
+    meal.recipe_name = None if data.is_deleted else data.recipe_name
     _set_photo(db, meal, None if data.is_deleted else data.photo_storage_key, now)
     meal.is_deleted = data.is_deleted
     _set_entries(meal, entries)

@@ -98,7 +98,7 @@ def list_remaining_slots(
         if meal.method != MealMethod.PLAN
     ]
     # A planned meal fills the slot of its course, whenever it is logged.
-    names = {meal.text for meal in meals if meal.method == MealMethod.PLAN}
+    names = {meal.recipe_name for meal in meals}
     filled_slots = {get_slot(recipe.course) for recipe in load_recipes() if recipe.name in names}
     open_slots = list_open_slots(now.astimezone(time_zone).hour, eaten)
     return [slot for slot in open_slots if slot not in filled_slots]

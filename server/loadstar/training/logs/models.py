@@ -24,6 +24,13 @@ class ImportSource(StrEnum):
     LOADSTAR = "loadstar"
 
 
+class DumbbellWeight(StrEnum):
+    """What a file's weight means for a lift with a dumbbell or kettlebell in each hand."""
+
+    PER_HAND = "per_hand"
+    COMBINED = "combined"
+
+
 class WorkoutImport(Base):
     """One imported file. Deleting the row deletes its sessions and their sets."""
 
@@ -33,6 +40,8 @@ class WorkoutImport(Base):
     user_id: Mapped[UserId] = mapped_column(index=True)
     file_name: Mapped[str]
     source: Mapped[ImportSource] = mapped_column(create_enum_type(ImportSource))
+    # Null if the user was not asked. The sets are stored per hand in every case.
+    dumbbell_weight: Mapped[DumbbellWeight | None] = mapped_column(create_enum_type(DumbbellWeight))
     workout_count: Mapped[int]
     set_count: Mapped[int]
     first_date: Mapped[date]

@@ -40,7 +40,8 @@ def test_plan_is_empty_once_the_target_is_eaten(phone):
 
 def test_logged_planned_meal_fills_its_slot(phone):
     dinner = next(meal for meal in list_meals(phone) if meal["slot"] == "dinner")
-    phone.sync(create_meal(phone, method="plan", text=dinner["name"], entries=dinner["entries"]))
+    fields = {"method": "plan", "recipe_name": dinner["name"], "entries": dinner["entries"]}
+    phone.sync(create_meal(phone, **fields, text="an egg", is_parse_pending=True))
 
     assert "dinner" not in [meal["slot"] for meal in list_meals(phone)]
 
