@@ -11,6 +11,7 @@ import {
   listImports,
   previewImport,
   undoImport,
+  type DumbbellWeight,
   type ImportResponse,
   type WeightUnit,
 } from './generated';
@@ -24,6 +25,11 @@ export interface Upload {
   unit: WeightUnit;
   /** Receives the fraction of the file that has been sent. */
   onProgress: (fraction: number) => void;
+}
+
+interface ImportUpload extends Upload {
+  choices: Choices;
+  dumbbellWeight: DumbbellWeight | null;
 }
 
 const UPLOAD_TIMEOUT_MS = 5 * 60_000;
@@ -64,9 +70,13 @@ export function usePreviewImportMutation() {
 export function useCreateImportMutation() {
   const account = useAccount();
   return useMutation({
-    mutationFn: async ({ choices, ...upload }: Upload & { choices: Choices }) => {
+    mutationFn: async ({ choices, dumbbellWeight, ...upload }: ImportUpload) => {
       const options = createUploadOptions(account, upload);
-      const body = { ...options.body, choices: JSON.stringify(Object.fromEntries(choices)) };
+      const body = {
+        ...options.body,
+        choices: JSON.stringify(Object.fromEntries(choices)),
+        ...(dumbbellWeight && { dumbbell_weight: dumbbellWeight }),
+      };
       return (await createImport({ ...options, body })).data;
     },
     // An import can also succeed while its response is lost.

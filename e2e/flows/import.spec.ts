@@ -16,6 +16,21 @@ test('an import from Settings sets today’s weight', async ({ app, device, user
   await expect(app.today.getExercise('Back squat')).toContainText('102.5 kg');
 });
 
+test('the combined weight of two dumbbells is halved', async ({ app, device, user }) => {
+  await device.launchAppAs(user, '/import');
+  await app.imports.chooseFile(
+    createStrongExport([{ name: 'Bench Press (Dumbbell)', weight: 60, reps: 8 }]),
+  );
+  await app.imports.answerUnit('Kilograms');
+
+  await app.getRadio(/^Both together/).click();
+  await app.getButton('Continue').click();
+  await app.imports.importButton.click();
+
+  await app.imports.summaryHeading.waitFor();
+  await expect(app.getText(/^30 kg/)).toBeVisible();
+});
+
 test('an import during onboarding sets the first week', async ({ app, device, server }) => {
   await device.launchAppAs(await server.signIn());
   await app.onboarding.answerAllSteps();

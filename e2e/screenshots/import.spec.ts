@@ -71,6 +71,16 @@ test('import', async ({ app, capture, device, user }) => {
   await capture('import-own-exercise', app.getButton(/^Sled push/), { scroll: true });
 });
 
+test('import-dumbbells', async ({ app, capture, device, user }) => {
+  await device.launchAppAs(user, '/import');
+  await app.imports.chooseFile(
+    createStrongExport([{ name: 'Bench Press (Dumbbell)', weight: 60, reps: 8 }]),
+  );
+  await app.imports.answerUnit('Kilograms');
+  await app.getRadio(/^Both together/).click();
+  await capture('import-dumbbells', app.getHeading('One dumbbell or both?'));
+});
+
 test('import-progress', async ({ app, capture, device, user }) => {
   await device.launchAppAs(user, '/import');
   await app.imports.chooseFile(createStrongExport([{ name: 'Squat', weight: 100, reps: 5 }]));

@@ -1,5 +1,6 @@
 import type { WeightUnit } from '@/api/generated';
 
+import { DumbbellStep } from './DumbbellStep';
 import { MatchingStep } from './MatchingStep';
 import { PreviewStep } from './PreviewStep';
 import { RejectedRowsStep } from './RejectedRowsStep';
@@ -31,6 +32,16 @@ export function ImportScreen({ displayUnit }: { displayUnit: WeightUnit }) {
           error={error}
           onAnswer={(unit) => flow.answerUnit(draft, unit)}
           onBack={draft.choices.size > 0 ? () => openDraftStep('preview') : openStart}
+        />
+      );
+    case 'dumbbells':
+      return (
+        <DumbbellStep
+          draft={draft}
+          onAnswer={(dumbbellWeight) =>
+            flow.openStep({ step: 'preview', draft: { ...draft, dumbbellWeight } })
+          }
+          onBack={() => openDraftStep('preview')}
         />
       );
     case 'preview':

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 
+import { useCatalogue } from '@/api/exercises';
 import type { ImportPreviewResponse } from '@/api/generated';
-import { Button, ConfirmDialog, EmptyState, ListGroup, ListRow, Text } from '@/components/ui';
+import { Button, ConfirmDialog, EmptyState, ListGroup, ListRow } from '@/components/ui';
 import { formatCount } from '@/utils/formatCount';
 
-import { SOURCE_LABELS } from './importText';
+import { findDumbbellExample } from './findDumbbellExample';
+import { DUMBBELL_WEIGHT_LABELS, SOURCE_LABELS } from './importText';
 import { ImportTotals } from './ImportTotals';
 import { StepScreen } from './StepScreen';
 import type { Draft, DraftStep } from './useImportFlow';
@@ -18,7 +20,8 @@ interface PreviewStepProps {
 }
 
 export function PreviewStep({ draft, error, onOpenStep, onImport, onBack }: PreviewStepProps) {
-  const { preview, choices } = draft;
+  const { preview, choices, dumbbellWeight } = draft;
+  const dumbbellExample = findDumbbellExample(draft, useCatalogue());
   const [isConfirmingExit, setIsConfirmingExit] = useState(false);
   const unknownCount = preview.names.filter(
     (name) => name.exercise_id === null && !choices.has(name.name),
@@ -79,15 +82,17 @@ export function PreviewStep({ draft, error, onOpenStep, onImport, onBack }: Prev
               onPress={() => onOpenStep('unit')}
             />
           )}
+          {dumbbellExample && (
+            <ListRow
+              icon="hand-left-outline"
+              title="Dumbbells"
+              value={dumbbellWeight ? DUMBBELL_WEIGHT_LABELS[dumbbellWeight] : 'Choose'}
+              onPress={() => onOpenStep('dumbbells')}
+            />
+          )}
         </ListGroup>
       )}
       <LeftOutGroup preview={preview} onOpenRejectedRows={() => onOpenStep('rejectedRows')} />
-      {preview.set_count > 0 && (
-        <Text variant="caption" color="muted" className="px-4 text-center">
-          We read dumbbell weights as per hand. If you logged both hands together, lower those
-          weights in your first session.
-        </Text>
-      )}
       <ConfirmDialog
         visible={isConfirmingExit}
         destructive

@@ -1,4 +1,9 @@
-import type { ImportPreviewResponse, ImportResponse, ImportSource } from '@/api/generated';
+import type {
+  DumbbellWeight,
+  ImportPreviewResponse,
+  ImportResponse,
+  ImportSource,
+} from '@/api/generated';
 import { formatDate } from '@/utils/dates';
 import { formatCount } from '@/utils/formatCount';
 
@@ -6,6 +11,11 @@ export const SOURCE_LABELS: Record<ImportSource, string> = {
   strong: 'Strong',
   hevy: 'Hevy',
   loadstar: 'Loadstar',
+};
+
+export const DUMBBELL_WEIGHT_LABELS: Record<DumbbellWeight, string> = {
+  per_hand: 'Per hand',
+  combined: 'Both together',
 };
 
 export function formatFullDate(date: string): string {

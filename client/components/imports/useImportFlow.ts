@@ -2,9 +2,17 @@ import { useState } from 'react';
 
 import type { PickedDocument } from '@/adapters/documentPicker';
 import { getErrorMessage } from '@/api/errors';
-import type { ImportPreviewResponse, ImportResultResponse, WeightUnit } from '@/api/generated';
+import { useCatalogue } from '@/api/exercises';
+import type {
+  DumbbellWeight,
+  ImportPreviewResponse,
+  ImportResultResponse,
+  WeightUnit,
+} from '@/api/generated';
 import { useCreateImportMutation, usePreviewImportMutation, type Choices } from '@/api/imports';
 import { useServices } from '@/context/ServicesContext';
+
+import { findDumbbellExample } from './findDumbbellExample';
 
 const MAX_FILE_MEGABYTES = 25;
 const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
@@ -17,9 +25,11 @@ export interface Draft {
   unit: WeightUnit;
   preview: ImportPreviewResponse;
   choices: Choices;
+  /** Null until the user has answered, now or in an earlier import. */
+  dumbbellWeight: DumbbellWeight | null;
 }
 
-export type DraftStep = 'unit' | 'preview' | 'rejectedRows' | 'matching';
+export type DraftStep = 'unit' | 'dumbbells' | 'preview' | 'rejectedRows' | 'matching';
 
 type FlowState =
   | { step: 'start' }
@@ -29,6 +39,7 @@ type FlowState =
 /** The steps of an import. After a failure the step stays as it was, with `error`. */
 export function useImportFlow(defaultUnit: WeightUnit) {
   const { documentPicker, haptics } = useServices();
+  const catalogue = useCatalogue();
   const previewMutation = usePreviewImportMutation();
   const importMutation = useCreateImportMutation();
   const [state, setState] = useState<FlowState>({ step: 'start' });
@@ -44,17 +55,29 @@ export function useImportFlow(defaultUnit: WeightUnit) {
     setError(getErrorMessage(cause));
   }
 
+  function needsDumbbellAnswer(draft: Draft): boolean {
+    return draft.dumbbellWeight === null && findDumbbellExample(draft, catalogue) !== undefined;
+  }
+
+  function openPreview(draft: Draft) {
+    openStep({ step: needsDumbbellAnswer(draft) ? 'dumbbells' : 'preview', draft });
+  }
+
   /** `previousDraft` is given when the user has answered with another unit. */
   function readFile(document: PickedDocument, unit: WeightUnit, previousDraft?: Draft) {
     setProgress(0);
     previewMutation.mutate(
       { document, unit, onProgress: setProgress },
       {
-        onSuccess: (preview) =>
-          openStep({
-            step: preview.unit_example && !previousDraft ? 'unit' : 'preview',
-            draft: { document, unit, preview, choices: previousDraft?.choices ?? new Map() },
-          }),
+        onSuccess: (preview) => {
+          const answers = previousDraft ?? {
+            choices: new Map(),
+            dumbbellWeight: preview.dumbbell_weight,
+          };
+          const draft = { ...answers, document, unit, preview };
+          if (preview.unit_example && !previousDraft) openStep({ step: 'unit', draft });
+          else openPreview(draft);
+        },
         onError: showError,
       },
     );
@@ -68,14 +91,17 @@ export function useImportFlow(defaultUnit: WeightUnit) {
   }
 
   function answerUnit(draft: Draft, unit: WeightUnit) {
-    if (unit === draft.unit) openStep({ step: 'preview', draft });
+    if (unit === draft.unit) openPreview(draft);
     else readFile(draft.document, unit, draft);
   }
 
-  function importFile({ document, unit, choices }: Draft) {
+  function importFile(draft: Draft) {
+    // A match that the user chose can be the file's first two-dumbbell lift.
+    if (needsDumbbellAnswer(draft)) return openStep({ step: 'dumbbells', draft });
+    const { document, unit, choices, dumbbellWeight } = draft;
     setProgress(0);
     importMutation.mutate(
-      { document, unit, choices, onProgress: setProgress },
+      { document, unit, choices, dumbbellWeight, onProgress: setProgress },
       {
         onSuccess: (result) => {
           haptics.play('success');

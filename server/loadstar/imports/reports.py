@@ -17,6 +17,7 @@ from loadstar.imports.types import MatchedSet, ParsedFile, ParsedSet
 from loadstar.training.engine.history import MAX_RECORD_REPS, estimate_one_rep_max
 from loadstar.training.engine.plan import SetKind
 from loadstar.training.engine.units import WeightUnit, convert_to_kg
+from loadstar.training.logs.models import DumbbellWeight
 
 MAX_LISTED_ROW_COUNT = 1000
 MAX_BEST_SET_COUNT = 3
@@ -28,11 +29,14 @@ def build_preview(
     ids_by_name_key: Mapping[str, str],
     new_sets: Sequence[MatchedSet],
     duplicates: Sequence[MatchedSet],
+    *,
+    dumbbell_weight: DumbbellWeight | None,
 ) -> ImportPreviewResponse:
     dates = [item.parsed.workout.start_time.date() for item in new_sets or duplicates]
     return ImportPreviewResponse(
         source=file.source,
         unit_example=_find_unit_example(file.sets, unit),
+        dumbbell_weight=dumbbell_weight,
         workout_count=len({item.parsed.workout for item in new_sets}),
         set_count=len(new_sets),
         duplicate_count=len(duplicates),
@@ -101,6 +105,7 @@ def _list_names(
                 name=sets[0].exercise_name,
                 set_count=len(sets),
                 is_timed=is_timed,
+                max_kg=max(item.kg for item in sets),
                 exercise_id=ids_by_name_key.get(key),
                 suggested_exercise_ids=suggest_exercise_ids(key, is_timed=is_timed),
                 is_fixed=key in fixed_keys,

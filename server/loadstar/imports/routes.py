@@ -81,6 +81,7 @@ async def create_import(
             now,
             file_name=body.file.filename or "",
             choices=body.parse_choices(),
+            dumbbell_weight=body.dumbbell_weight,
         ),
     )
 

@@ -12,7 +12,7 @@ from loadstar.core.validation import create_invalid_input_error
 from loadstar.exercises.schemas import CatalogueExerciseId
 from loadstar.imports.parsing import MAX_NAME_COUNT
 from loadstar.training.engine.units import WeightUnit
-from loadstar.training.logs.models import ImportSource
+from loadstar.training.logs.models import DumbbellWeight, ImportSource
 
 # Keyed by the name in the file. None keeps the name as an own exercise.
 Choices = dict[str, CatalogueExerciseId | None]
@@ -33,6 +33,9 @@ class CreateImportRequest(PreviewImportRequest):
         description="A JSON object from names in the file to catalogue exercise ids, or to null "
         "for an own exercise. An unmatched name that is left out also becomes an own exercise.",
     )
+    dumbbell_weight: DumbbellWeight | None = Field(
+        default=None, description="Defaults to the remembered answer, or else to per hand."
+    )
 
     def parse_choices(self) -> Choices:
         try:
@@ -51,6 +54,7 @@ class ImportedName(ResponseSchema):
     name: str
     set_count: int = Field(description="New sets only.")
     is_timed: bool
+    max_kg: float = Field(description="Its heaviest new set, as the file has it.")
     exercise_id: str | None = Field(
         description="The certain or remembered match, which may be an own exercise."
     )
@@ -70,6 +74,9 @@ class ImportPreviewResponse(ResponseSchema):
     source: ImportSource
     unit_example: UnitExample | None = Field(
         description="A set whose unit the file does not state. If there is one, ask the user."
+    )
+    dumbbell_weight: DumbbellWeight | None = Field(
+        description="The remembered answer. If null, ask before importing a two-dumbbell lift."
     )
     workout_count: int = Field(description="Workouts with a new set.")
     set_count: int = Field(description="New sets.")

@@ -13,6 +13,7 @@ from loadstar.accounts.service import get_local_date, lock_user
 from loadstar.core.errors import ConflictError
 from loadstar.events.publishing import EventTopic, publish_event
 from loadstar.exercises.own import create_own_exercise_id, is_own_exercise_id
+from loadstar.imports.dumbbells import convert_to_per_hand, find_dumbbell_weight
 from loadstar.imports.duplicates import split_duplicates
 from loadstar.imports.matching import create_name_key, match_names, match_sets
 from loadstar.imports.models import ExerciseMatch
@@ -30,7 +31,7 @@ from loadstar.imports.types import MatchedSet
 from loadstar.profiles.models import Profile
 from loadstar.training.engine.units import WeightUnit
 from loadstar.training.logs.histories import rebuild_history
-from loadstar.training.logs.models import LoggedSet, WorkoutImport
+from loadstar.training.logs.models import DumbbellWeight, LoggedSet, WorkoutImport
 from loadstar.training.plans.models import PlannedSession
 from loadstar.training.plans.service import refresh_plan
 
@@ -42,8 +43,12 @@ def preview_import(
 ) -> ImportPreviewResponse:
     file = parse_file(content, unit, get_local_date(user, now))
     ids_by_name_key = match_names(file.sets, _load_matches(db, user.id))
-    new_sets, duplicates = split_duplicates(db, user, match_sets(file.sets, ids_by_name_key))
-    return build_preview(file, unit, ids_by_name_key, new_sets, duplicates)
+    matched_sets = match_sets(file.sets, ids_by_name_key)
+    new_sets, duplicates = split_duplicates(db, user, matched_sets, file.source)
+    dumbbell_weight = find_dumbbell_weight(db, user.id, file.source)
+    return build_preview(
+        file, unit, ids_by_name_key, new_sets, duplicates, dumbbell_weight=dumbbell_weight
+    )
 
 
 def create_import(
@@ -55,25 +60,31 @@ def create_import(
     *,
     file_name: str,
     choices: Choices,
+    dumbbell_weight: DumbbellWeight | None,
 ) -> ImportResultResponse:
     file = parse_file(content, unit, get_local_date(user, now))
     lock_user(db, user.id)
     ids_by_name_key = match_names(file.sets, _load_matches(db, user.id))
-    new_sets, duplicates = split_duplicates(db, user, match_sets(file.sets, ids_by_name_key))
+    matched_sets = match_sets(file.sets, ids_by_name_key)
+    new_sets, duplicates = split_duplicates(db, user, matched_sets, file.source)
     if chosen_ids := _select_chosen_ids(choices, new_sets, duplicates):
         ids_by_name_key |= chosen_ids
         matched_sets = match_sets(file.sets, ids_by_name_key)
-        new_sets, duplicates = split_duplicates(db, user, matched_sets)
+        new_sets, duplicates = split_duplicates(db, user, matched_sets, file.source)
     if not new_sets:
         raise ConflictError(
             "Every set in this file is already in your history.", code="no_new_sets"
         )
 
+    dumbbell_weight = dumbbell_weight or find_dumbbell_weight(db, user.id, file.source)
+    if dumbbell_weight == DumbbellWeight.COMBINED:
+        new_sets = convert_to_per_hand(new_sets)
     workouts = {item.parsed.workout for item in new_sets}
     workout_import = WorkoutImport(
         user_id=user.id,
         file_name=clean_text(file_name)[:MAX_FILE_NAME_LENGTH],
         source=file.source,
+        dumbbell_weight=dumbbell_weight,
         workout_count=len(workouts),
         set_count=len(new_sets),
         first_date=min(workout.start_time for workout in workouts).date(),
