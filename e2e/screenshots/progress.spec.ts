@@ -89,6 +89,11 @@ test('progress-weigh-ins', async ({ app, capture, device, user }) => {
   await sheet.getButton('Save').click();
   await capture('weigh-in-invalid', sheet.getText(/^Enter a weight/));
 
+  await sheet.getField('Weight').fill('49.4');
+  await sheet.getButton('Save').click();
+  await capture('weigh-in-distant', app.getHeading('Is 49.4 kg right?'));
+
+  await app.getButton('Change weight').click();
   await sheet.getField('Weight').fill('79.4');
   await sheet.getButton('Save').click();
   await capture('weigh-ins-offline', app.getText('Saved on this phone'));

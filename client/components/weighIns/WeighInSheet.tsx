@@ -6,16 +6,18 @@ import type { WeighInResponse } from '@/api/generated';
 import { useProfileQuery, useWeightUnit } from '@/api/profile';
 import { createWeighIn, selectDailyWeighIns, useWeighInsQuery } from '@/api/weighIns';
 import { BODYWEIGHT_KG_RANGE, describeWeightRange } from '@/components/profile/limits';
-import { Banner, Button, FieldError, IconButton, Sheet } from '@/components/ui';
+import { Banner, Button, ConfirmDialog, FieldError, IconButton, Sheet } from '@/components/ui';
 import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
 import { useToday } from '@/hooks/useToday';
 import { useOutboxItems } from '@/sync/useOutboxState';
+import { formatShortDate } from '@/utils/dates';
 import { formatWeight, getDisplayWeight, resolveEditedKg } from '@/utils/weight';
 
 import { BodyweightInput } from './BodyweightInput';
 import { DayChoice } from './DayChoice';
+import { findDistantWeighIn } from './findDistantWeighIn';
 
 interface WeighInSheetProps {
   visible: boolean;
@@ -53,11 +55,13 @@ function WeighInForm({ weighIn, inputRef, onDone }: WeighInFormProps) {
   const unit = useWeightUnit();
   const today = useToday();
   const previousKg = usePreviousKg();
+  const otherWeighIns = (useWeighInsQuery().data ?? []).filter(({ id }) => id !== weighIn?.id);
   const problem = useOutboxItems().find(({ id }) => id === weighIn?.id)?.problem;
 
   const [weight, setWeight] = useState(weighIn ? getDisplayWeight(weighIn.kg, unit) : null);
   const [date, setDate] = useState(weighIn?.date ?? today);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const [distantWeighIn, setDistantWeighIn] = useState<WeighInResponse>();
   const [isWriting, setIsWriting] = useState(false);
   const [writeError, setWriteError] = useState<string>();
 
@@ -89,7 +93,15 @@ function WeighInForm({ weighIn, inputRef, onDone }: WeighInFormProps) {
 
   function submitForm() {
     setIsSubmitted(true);
-    if (isValid) void submitWrite(saveWeighIn);
+    if (!isValid || isWriting) return;
+    const distant = findDistantWeighIn({ kg, date }, otherWeighIns);
+    if (distant) setDistantWeighIn(distant);
+    else void submitWrite(saveWeighIn);
+  }
+
+  function confirmWeight() {
+    setDistantWeighIn(undefined);
+    void submitWrite(saveWeighIn);
   }
 
   async function deleteWeighIn(deleted: WeighInResponse) {
@@ -129,6 +141,17 @@ function WeighInForm({ weighIn, inputRef, onDone }: WeighInFormProps) {
         )}
         <Button label="Save" className="flex-1" loading={isWriting} onPress={submitForm} />
       </View>
+      {distantWeighIn && (
+        <ConfirmDialog
+          visible
+          title={`Is ${formatWeight(kg, unit)} right?`}
+          message={`You weighed ${formatWeight(distantWeighIn.kg, unit)} on ${formatShortDate(distantWeighIn.date)}, and your food targets follow your weight.`}
+          confirmLabel="Yes, that’s right"
+          cancelLabel="Change weight"
+          onConfirm={confirmWeight}
+          onCancel={() => setDistantWeighIn(undefined)}
+        />
+      )}
     </View>
   );
 }

@@ -50,6 +50,36 @@ it.each(['', '29.9', '301', 'abc'])('refuses the weight "%s"', async (text) => {
   expect(listWeighIns()).toEqual([]);
 });
 
+it('asks before saving a weight far from the previous one', async () => {
+  const { listWeighIns } = await renderScreen([createWeighIn({ kg: 85 }, MONDAY)]);
+
+  await enterWeight('58');
+  await pressButton('Save');
+
+  expect(screen.getByText('Is 58 kg right?')).toBeOnTheScreen();
+  expect(listWeighIns()).toHaveLength(1);
+});
+
+it('saves a distant weight once it is confirmed', async () => {
+  const { listWeighIns } = await renderScreen([createWeighIn({ kg: 85 }, MONDAY)]);
+  await enterWeight('58');
+  await pressButton('Save');
+
+  await pressButton('Yes, that’s right');
+
+  await waitFor(() => expect(listWeighIns()).toMatchObject([{ kg: 58 }, { kg: 85 }]));
+});
+
+it('does not compare a correction with the weight that it replaces', async () => {
+  const { listWeighIns } = await renderScreen([createWeighIn({ kg: 58 }, MONDAY)]);
+
+  await pressButton(/Mon 11 Jan/);
+  await fireEvent.changeText(screen.getByLabelText('Weight'), '85');
+  await pressButton('Save');
+
+  await waitFor(() => expect(listWeighIns()).toMatchObject([{ kg: 85 }]));
+});
+
 it('back-dates a weigh-in', async () => {
   const { listWeighIns } = await renderScreen();
 

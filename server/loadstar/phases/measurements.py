@@ -11,13 +11,18 @@ from loadstar.nutrition.targets.service import calculate_formula_kcal
 from loadstar.phases.queries import find_illness_end_date
 from loadstar.phases.rules.pace import calculate_week_average
 from loadstar.profiles.models import Profile
-from loadstar.weigh_ins.queries import list_daily_weights
+from loadstar.weigh_ins.queries import list_latest_weights, load_plausible_weights
 
 
 def load_weights(db: Session, user_id: uuid.UUID, last_date: dt.date) -> dict[dt.date, float]:
     """Bodyweight by date, for the longest period that any rule reads."""
-    weights = list_daily_weights(db, user_id, last_date - tdee.WINDOW, last_date)
-    return {weight.date: weight.kg for weight in weights}
+    return load_plausible_weights(db, user_id, last_date - tdee.WINDOW, last_date)
+
+
+def load_confirmed_kg(db: Session, profile: Profile) -> float:
+    """The higher of the last two days' weights, so that one low reading decides nothing."""
+    weights = list_latest_weights(db, profile.user_id)[:2]
+    return max([profile.bodyweight_kg, *(weight.kg for weight in weights)])
 
 
 def load_average_kg(db: Session, profile: Profile, today: dt.date) -> float:
@@ -33,10 +38,9 @@ def load_tdee_estimate(db: Session, profile: Profile, today: dt.date) -> int | N
     """
     start_date = max(today - tdee.WINDOW, find_illness_end_date(db, profile.user_id, today))
     intakes = list_daily_intake(db, profile.user_id, start_date, today)
-    weights = list_daily_weights(db, profile.user_id, start_date, today)
     return tdee.estimate_tdee(
         calculate_formula_kcal(profile, today),
         {day.date: day.nutrients.kcal for day in intakes if not day.has_unmatched_entry},
-        {weight.date: weight.kg for weight in weights},
+        load_plausible_weights(db, profile.user_id, start_date, today),
         today,
     )

@@ -1,12 +1,13 @@
 """The state of a running phase: its pace, and what to do about it."""
 
 import datetime as dt
+from dataclasses import replace
 
 from sqlalchemy.orm import Session
 
 from loadstar.nutrition.targets.service import get_daily_targets, get_tdee_in_use
 from loadstar.phases import texts
-from loadstar.phases.measurements import load_average_kg
+from loadstar.phases.measurements import load_average_kg, load_confirmed_kg
 from loadstar.phases.models import Phase
 from loadstar.phases.queries import list_phases, was_ill
 from loadstar.phases.rules.endings import MAX_CUT_WEEK_COUNT, EndReason, WeekResult, find_end_reason
@@ -73,7 +74,7 @@ def load_end_reason(
     """Why `phase` should end, or None while it should go on."""
     limit = find_limit(
         phase.goal,
-        build_body(profile, today),
+        replace(build_body(profile, today), weight_kg=load_confirmed_kg(db, profile)),
         get_tdee_in_use(db, profile, today),
         is_glp1_mode=profile.is_glp1_mode,
     )

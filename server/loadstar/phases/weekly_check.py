@@ -17,6 +17,7 @@ from loadstar.nutrition.targets.tdee import smooth_tdee, step_tdee
 from loadstar.phases.measurements import load_tdee_estimate, load_weights
 from loadstar.phases.models import Phase, PhaseReport
 from loadstar.phases.queries import get_active_phase, load_strength_trend, was_ill
+from loadstar.phases.reports import set_report_pace
 from loadstar.phases.rules import pace
 from loadstar.phases.rules.goals import PhaseGoal, calculate_target_kcal
 from loadstar.phases.rules.strength import StrengthTrend
@@ -79,23 +80,10 @@ def _measure_week(
     db: Session, phase: Phase, weights: dict[dt.date, float], sunday: dt.date, *, is_paused: bool
 ) -> PhaseReport:
     """An unsaved report with the pace and the strength trend."""
-    rate = pace.calculate_rate(weights, sunday)
-    verdict = pace.judge_pace(
-        phase.goal,
-        phase.target_rate_percent,
-        rate,
-        phase_age=sunday - phase.start_date,
-        was_ill=is_paused,
-    )
-    judged_rate = rate if verdict in pace.VERDICTS else None
-    return PhaseReport(
-        date=sunday,
-        pace=verdict,
-        average_kg=pace.calculate_week_average(weights, sunday),
-        rate_percent=judged_rate.percent if judged_rate else None,
-        is_early_estimate=judged_rate is not None and judged_rate.is_early_estimate,
-        is_strength_falling=load_strength_trend(db, phase.user_id, sunday) == StrengthTrend.FALLING,
-    )
+    strength_trend = load_strength_trend(db, phase.user_id, sunday)
+    report = PhaseReport(date=sunday, is_strength_falling=strength_trend == StrengthTrend.FALLING)
+    set_report_pace(report, phase, weights, is_paused=is_paused)
+    return report
 
 
 def _adapt_target(

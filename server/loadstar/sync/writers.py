@@ -16,6 +16,7 @@ from loadstar.core.ownership import find_own_row
 from loadstar.events.publishing import EventTopic, publish_event
 from loadstar.nutrition.meals.models import Meal
 from loadstar.nutrition.meals.writer import write_meal
+from loadstar.phases.reports import revise_reports
 from loadstar.sync.schemas import (
     CardioSessionItem,
     LoggedSetItem,
@@ -140,6 +141,7 @@ class WeighInWriter(EntityWriter[WeighInItem]):
 
     def finish(self) -> None:
         update_bodyweight(self.db, self.user)
+        revise_reports(self.db, self.user.id)
         self.publish_change(EventTopic.WEIGH_INS)
 
 

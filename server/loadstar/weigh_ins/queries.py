@@ -9,8 +9,10 @@ from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
 from loadstar.weigh_ins.models import WeighIn, WeighInSource
+from loadstar.weigh_ins.outliers import remove_outliers
 
 MAX_LISTED_COUNT = 500
+RECENT_DAY_COUNT = 15
 
 
 @dataclass(frozen=True)
@@ -42,9 +44,19 @@ def list_daily_weights(
     return [DailyWeight(date, kg) for date, kg in reversed(db.execute(query).all())]
 
 
-def find_latest_weight(db: Session, user_id: uuid.UUID) -> DailyWeight | None:
-    row = db.execute(_select_daily_weights(user_id).limit(1)).first()
-    return DailyWeight(row.date, row.kg) if row else None
+def load_plausible_weights(
+    db: Session, user_id: uuid.UUID, start_date: dt.date, end_date: dt.date
+) -> dict[dt.date, float]:
+    """Return `list_daily_weights` by date, without outliers."""
+    weights = list_daily_weights(db, user_id, start_date, end_date)
+    return remove_outliers({weight.date: weight.kg for weight in weights})
+
+
+def list_latest_weights(db: Session, user_id: uuid.UUID) -> list[DailyWeight]:
+    """Return the last RECENT_DAY_COUNT weighed days, newest first, without outliers."""
+    rows = db.execute(_select_daily_weights(user_id).limit(RECENT_DAY_COUNT))
+    weights = remove_outliers({row.date: row.kg for row in rows})
+    return [DailyWeight(date, kg) for date, kg in weights.items()]
 
 
 def _select_daily_weights(user_id: uuid.UUID) -> Select[dt.date, float]:

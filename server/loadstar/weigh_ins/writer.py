@@ -12,7 +12,7 @@ from loadstar.core.log_dates import correct_log_time, validate_log_date
 from loadstar.core.ownership import find_own_row
 from loadstar.profiles.service import require_profile
 from loadstar.weigh_ins.models import StartingWeight, WeighIn
-from loadstar.weigh_ins.queries import find_latest_weight
+from loadstar.weigh_ins.queries import list_latest_weights
 from loadstar.weigh_ins.schemas import WeighInData
 
 
@@ -47,13 +47,13 @@ def write_weigh_in(
 
 
 def update_bodyweight(db: Session, user: User) -> None:
-    """Copy the latest weight to the profile, unless the answer given at onboarding is newer."""
+    """Copy the latest plausible weight to the profile, unless onboarding's answer is newer."""
     profile = require_profile(db, user.id)
     starting_weight = db.get(StartingWeight, user.id)
     if starting_weight is None:
         starting_weight = StartingWeight(user_id=user.id, kg=profile.bodyweight_kg)
         db.add(starting_weight)
-    latest = find_latest_weight(db, user.id)
+    latest = next(iter(list_latest_weights(db, user.id)), None)
     if latest and latest.date >= get_local_date(user, user.created_at):
         profile.bodyweight_kg = latest.kg
     else:

@@ -175,3 +175,48 @@ def test_target_does_not_fall_the_week_after_fast_loss_in_glp1_mode(glp1_lifter)
     glp1_lifter.finish_week(77.6, intake_kcal=1300)
 
     assert glp1_lifter.list_reports()[0]["kcal_change"] == 0
+
+
+def test_one_weigh_in_below_bmi_18_5_does_not_end_a_cut(lifter, clock):
+    lifter.start("cut", weight_kg=61)
+    clock.advance(days=1)
+    lifter.log_weights(59.5)
+
+    lifter.finish_week()
+
+    assert lifter.get_summary()["advice"] is None
+
+
+def test_outlier_does_not_change_the_report(lifter, clock):
+    lifter.start("cut")
+    lifter.finish_week(80)
+    clock.advance(days=6)
+    lifter.log_weights(79.6, 79.6, 79.6, 49.6)
+
+    lifter.finish_week()
+
+    report = lifter.list_reports()[0]
+    assert (report["rate_percent"], report["kcal_change"]) == (-0.5, 0)
+
+
+def test_late_weigh_ins_revise_the_report(lifter, clock):
+    lifter.start("cut")
+    lifter.finish_week(80)
+    lifter.finish_week()
+    clock.advance(days=1)
+
+    lifter.log_weights(79.6, 79.6, 79.6, None)
+
+    report = lifter.list_reports()[0]
+    assert (report["pace"], report["rate_percent"]) == ("on_pace", -0.5)
+
+
+def test_late_weigh_in_keeps_a_report_paused(lifter):
+    lifter.start("cut")
+    lifter.phone.change_plan(create_life_mode("illness"))
+    for _ in range(2):
+        lifter.finish_week(80)
+
+    lifter.log_weights(79.6)
+
+    assert lifter.list_reports()[0]["pace"] == "paused"
