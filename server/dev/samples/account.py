@@ -13,7 +13,8 @@ from sqlalchemy import delete
 
 from dev.samples.routes import Inputs, JsonObject, build_request
 from loadstar.accounts.models import RateLimitWindow
-from loadstar.accounts.service import get_or_create_user, start_sign_in
+from loadstar.accounts.service import get_or_create_user
+from loadstar.accounts.sign_in import start_sign_in
 from loadstar.accounts.tokens import issue_token
 from loadstar.core.clock import Clock
 from loadstar.core.database import Database
