@@ -3,7 +3,8 @@ import path from 'node:path';
 import type { Locator, Page, ViewportSize } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../scripts/serverPython';
-import { test as base } from '../support/fixtures';
+import { test as base, expect } from '../support/fixtures';
+import { findAccessibilityFaults } from './accessibility';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 const COLOR_SCHEMES = ['light', 'dark'] as const;
@@ -18,7 +19,10 @@ interface CaptureOptions {
   scroll?: boolean;
 }
 
-/** Waits for `element`, then saves `<name>-<scheme>-<width>x<height>.png` for each variant. */
+/**
+ * Waits for `element`, then saves `<name>-<scheme>-<width>x<height>.png` for each variant. An
+ * accessibility fault at the first size fails the test, which still runs to its end.
+ */
 type Capture = (name: string, element: Locator, options?: CaptureOptions) => Promise<void>;
 
 /** Waits for fonts and images, and until no control has moved for `STABLE_FRAME_COUNT` frames. */
@@ -56,6 +60,10 @@ export const test = base.extend<{ capture: Capture; captureViewports: ViewportSi
           if (scroll) await element.scrollIntoViewIfNeeded();
           const fileName = `${name}-${colorScheme}-${width}x${height}.png`;
           await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
+          if (width === captureViewports[0]?.width) {
+            const faults = await findAccessibilityFaults(page);
+            expect.soft(faults, `accessibility faults in ${fileName}`).toEqual([]);
+          }
         }
       }
     }),
