@@ -59,6 +59,7 @@ class Lexicon:
     breads: frozenset[str]
     hot_drinks: frozenset[str]
     articles: frozenset[str]
+    item_links: frozenset[str]
     numbers: Mapping[str, float]
     grams: Mapping[str, float]
     milliliters: Mapping[str, float]

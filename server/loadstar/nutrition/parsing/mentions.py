@@ -36,6 +36,9 @@ def find_mentions(phrases: Sequence[Phrase], matcher: Matcher) -> list[Mention]:
             continue
         if len(mentions) == MAX_MENTION_COUNT - 1 and pending:
             return [*mentions, create_unknown_mention([], head.start, pending[-1].end)]
+        if head.is_unknown_dish:
+            mentions.append(Mention(head, head.amount, Query((), ()), [], head.end))
+            continue
 
         dependents = _list_dependents(head, pending)
         query = _build_query(head, dependents)
@@ -61,7 +64,7 @@ def create_unknown_mention(tokens: Sequence[Token], start: int, end: int) -> Men
 def _names_food(phrase: Phrase) -> bool:
     if phrase.link == Link.NEGATED:
         return False
-    if phrase.nouns:
+    if phrase.nouns or phrase.is_unknown_dish:
         return True
     # An amount of something that has no known name: "200g of goo", "a bar".
     last_word = phrase.words[-1] if phrase.words else None
@@ -82,7 +85,7 @@ def _list_dependents(head: Phrase, phrases: Sequence[Phrase]) -> list[Phrase]:
         is_other_food = link in (Link.SEPARATE, Link.LISTED) or (
             phrase.amount.is_explicit and link != Link.NEGATED and not _is_detail(head, phrase)
         )
-        if is_other_food and _names_food(replace(phrase, link=link)):
+        if phrase.is_unknown_dish or (is_other_food and _names_food(replace(phrase, link=link))):
             break
         dependents.append(replace(phrase, link=link))
         if phrase.link != Link.LISTED:

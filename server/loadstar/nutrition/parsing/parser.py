@@ -18,6 +18,7 @@ from loadstar.nutrition.parsing.phrases import split_phrases
 from loadstar.nutrition.parsing.portions import borrow_volumes, weigh_food
 from loadstar.nutrition.parsing.senses import resolve_senses
 from loadstar.nutrition.parsing.tokens import tokenize_text
+from loadstar.nutrition.parsing.unknown_dishes import mark_unknown_dishes
 from loadstar.nutrition.parsing.vocabulary import Vocabulary
 
 ALTERNATIVE_COUNT = 4
@@ -66,6 +67,8 @@ def parse_text(text: str, sources: FoodSources | None = None) -> list[Item]:
     tokens = join_numbers(tokenize_text(text, vocabulary.correct_word))
     tokens = vocabulary.mark_nouns([t for t in tokens if t.word not in load_lexicon().filler])
     phrases = resolve_senses(resolve_compounds(split_phrases(tokens), matcher))
+    if any(phrase.nouns or phrase.amount.is_explicit for phrase in phrases):
+        phrases = mark_unknown_dishes(phrases, matcher)
     mentions = find_mentions(phrases, matcher) or [create_unknown_mention(tokens, 0, len(text))]
 
     items, search_count = [], 0

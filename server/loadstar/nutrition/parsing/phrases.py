@@ -23,6 +23,8 @@ class Phrase:
     # Character offsets.
     start: int
     end: int
+    # Whether it names a food in words that no known food has. `mark_unknown_dishes` sets it.
+    is_unknown_dish: bool = False
 
     @cached_property
     def nouns(self) -> tuple[str, ...]:

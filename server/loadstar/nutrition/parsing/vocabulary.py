@@ -63,6 +63,11 @@ class Vocabulary:
         return self.is_name((word,)) or word in lexicon.dishes or _is_possible_food(word)
 
 
+def has_noun_form(word: str) -> bool:
+    """False for a very short word, and for one with the suffix of a verb or an adjective."""
+    return word[-1].isalpha() and not (word.isascii() and _NON_NOUN_PATTERN.fullmatch(word))
+
+
 def _is_short_name(words: Sequence[str], index: int) -> bool:
     """Whether one word of a food's name is a whole list item: "swiss" in "ham and swiss"."""
     lexicon = load_lexicon()
@@ -109,7 +114,7 @@ def _is_english(word: str) -> bool:
 
 @lru_cache(maxsize=10_000)
 def _is_possible_food(word: str) -> bool:
-    if not word[-1].isalpha() or (word.isascii() and _NON_NOUN_PATTERN.fullmatch(word)):
+    if not has_noun_form(word):
         return False
     vectors = load_word_vectors()
     # Stemming can remove the last letter of a word that is not a plural: "always".

@@ -151,6 +151,10 @@ def test_alternatives_have_the_typed_amount():
         ("2 eggs and a bar", "a bar"),
         ("2 eggs and huel", "huel"),
         ("tea and a full english", "a full english"),
+        ("coffee and a long john", "a long john"),
+        ("peas, rocks in a basket", "rocks in a basket"),
+        ("2 eggs with soldiers", "soldiers"),
+        ("tea + 2 rock stars", "2 rock stars"),
     ],
 )
 def test_flags_unknown_food(text, expected_name):
@@ -161,6 +165,31 @@ def test_flags_unknown_food(text, expected_name):
         None,
         None,
     )
+
+
+@pytest.mark.parametrize("prefix", ["", "I had ", "For dinner, "])
+def test_flags_unknown_dish_before_a_food(prefix):
+    dish, _ = parse_text(f"{prefix}moon rocks and peas")
+
+    assert (dish.entry.name, dish.food) == ("moon rocks", None)
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "after my run, a banana",
+        "a banana on the train",
+        "lunch with friends, a banana",
+        "a banana to relax and sleep",
+        "hey coach, a banana, thanks",
+    ],
+)
+def test_short_remark_is_not_a_dish(text):
+    assert parse_foods(text) == get_foods("banana")
+
+
+def test_ordinary_word_of_a_known_name_is_not_a_dish():
+    assert parse_foods("smoothie with protein") == get_foods("protein smoothie")
 
 
 @pytest.mark.parametrize("text", ["hello there", "🍕", "寿司"])
