@@ -1,5 +1,5 @@
 import { useRef, useState, type Ref } from 'react';
-import { View, type TextInput } from 'react-native';
+import { Keyboard, View, type TextInput } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import type { WeighInResponse } from '@/api/generated';
@@ -95,8 +95,10 @@ function WeighInForm({ weighIn, inputRef, onDone }: WeighInFormProps) {
     setIsSubmitted(true);
     if (!isValid || isWriting) return;
     const distant = findDistantWeighIn({ kg, date }, otherWeighIns);
-    if (distant) setDistantWeighIn(distant);
-    else void submitWrite(saveWeighIn);
+    if (!distant) return void submitWrite(saveWeighIn);
+    // The keyboard would cover the dialog's buttons on a small phone.
+    Keyboard.dismiss();
+    setDistantWeighIn(distant);
   }
 
   function confirmWeight() {
