@@ -5,6 +5,7 @@ const FAILING_IMPACTS = ['serious', 'critical'];
 
 /** Rules about web pages that do not apply to a phone app, each with the reason. */
 const DISABLED_RULES = {
+  'autocomplete-valid': 'React Native has its own values, such as birthdate-year for bday-year.',
   'scrollable-region-focusable': 'A phone scrolls by touch or screen reader, without key focus.',
 };
 
