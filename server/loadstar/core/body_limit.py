@@ -3,7 +3,9 @@
 Starlette's own limit answers in plain text, and API clients expect an `ErrorResponse`.
 """
 
+import asyncio
 from collections.abc import Iterator
+from contextlib import nullcontext
 from tempfile import SpooledTemporaryFile
 from typing import IO
 
@@ -23,6 +25,9 @@ ROUTE_LIMIT_MEGABYTES = {
     ("POST", "/imports/preview"): 25,
     ("POST", "/media"): 10,
 }
+# Parsed JSON takes up to 30 times its size, and FastAPI parses it before the request can queue.
+LARGE_JSON_BYTES = 64 * 1024
+MAX_CONCURRENT_LARGE_JSON = 2
 
 
 class BodyLimitMiddleware:
@@ -33,6 +38,7 @@ class BodyLimitMiddleware:
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
+        self._large_json_semaphore = asyncio.Semaphore(MAX_CONCURRENT_LARGE_JSON)
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "http":
@@ -48,12 +54,14 @@ class BodyLimitMiddleware:
             except PayloadTooLargeError as error:
                 await create_error_response(error)(scope, receive, send)
                 return
+            is_large_json = route not in ROUTE_LIMIT_MEGABYTES and body.tell() > LARGE_JSON_BYTES
             messages = _generate_messages(body) if is_complete else iter([DISCONNECT_MESSAGE])
 
             async def receive_buffered() -> Message:
                 return next(messages, None) or await receive()
 
-            await self.app(scope, receive_buffered, send)
+            async with self._large_json_semaphore if is_large_json else nullcontext():
+                await self.app(scope, receive_buffered, send)
 
 
 async def _receive_body(receive: Receive, body: IO[bytes], limit_megabytes: int) -> bool:
