@@ -36,8 +36,10 @@ MACRO_NAMES = {"protein_g": "Protein", "carbs_g": "Carbs", "fat_g": "Fat"}
 
 REASON_PATTERN = r"why|how come|tdee|maintenance|deficit|surplus"
 CALORIE_PATTERN = r"calories?|k?cals?|targets?|macros|tdee|maintenance|deficit|surplus"
+MEAL_PLAN_PATTERN = r"meal ?plans?|plan (?:\w+ ){0,3}(?:meals|food)"
 IDEA_PATTERN = (
-    r"ideas?|suggest\w*|recommend\w*|inspire|hungry|starving|peckish|cook|snack|meal ?plans?"
+    r"ideas?|suggest\w*|recommend\w*|inspire|hungry|starving|peckish|cook|snack"
+    rf"|{MEAL_PLAN_PATTERN}"
     r"|what(?:ll| should| can| could| do| to| i should)(?: i)? (?:eat|have|order)(?! left)"
     r"|(?:what|that) fits|(?:breakfast|lunch|dinner) be|give me a meal|good (?:\w+ ){0,3}to eat"
 )

@@ -1,7 +1,8 @@
-"""Sets the intent where the classifier cannot: it has no label for the topic, or no plan state."""
+"""Sets the intent where the classifier cannot: it lacks the topic, its wording or plan state."""
 
 from loadstar.coach.answers.cardio import CARDIO_PATTERN
 from loadstar.coach.answers.medication import DOSE_PATTERN
+from loadstar.coach.answers.nutrition import MEAL_PLAN_PATTERN
 from loadstar.coach.answers.reasons.questions import UPKEEP_PATTERN
 from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
@@ -9,6 +10,7 @@ from loadstar.coach.handlers.glp1 import GLP1_MODE_PATTERN
 from loadstar.coach.interpretation.slots import extract_all_slots, extract_slots
 from loadstar.coach.interpretation.types import Intent
 from loadstar.coach.replies import Request, create_request
+from loadstar.nutrition.plans.preferences import find_disliked_ingredients
 from loadstar.training.engine.adjustments import LifeModeKind
 from loadstar.training.engine.overrides import get_unfinished_life_mode
 
@@ -28,6 +30,9 @@ _RETURN_DATE_PATTERN = (
 _EXTENSION_PATTERN = r"(?:days?|weeks?) longer|extend it"
 _RECOVERY_PATTERN = r"(?<!not )(?:feeling|i feel|im|all) (?:much |a lot )?(?:better|well again)"
 _HOME_EQUIPMENT_PATTERN = r"home|bought|sold|ordered|joined|taken|in use|occupied"
+_PHASE_QUESTION_PATTERN = r"(?:when|how|what) .*(?:my|the|this) (?:cut|bulk|phase)"
+_BODYWEIGHT_QUESTION_PATTERN = r"do i weigh"
+_REFUSAL_PATTERN = r"hate|cant stand|no more|stop (?:giving|suggesting)"
 
 
 def apply_intent_rules(context: CoachContext, text: str, requests: list[Request]) -> list[Request]:
@@ -35,7 +40,11 @@ def apply_intent_rules(context: CoachContext, text: str, requests: list[Request]
     if len(requests) > 1:
         return requests
     classified = requests[0].intent if requests else None
-    intent = _match_topic(context, text, classified) or _match_life_mode(context, text, classified)
+    intent = (
+        _match_topic(context, text, classified)
+        or _match_life_mode(context, text, classified)
+        or _match_nutrition(context, text, classified)
+    )
     if intent is None:
         return requests
     return [create_request(intent, extract_slots(intent, text, context.today), text)]
@@ -71,4 +80,18 @@ def _match_life_mode(context: CoachContext, text: str, classified: Intent | None
         slots = extract_slots(Intent.CHANGE_EQUIPMENT, text, context.today)
         is_at_destination = not slots.scope and not contains_pattern(text, _HOME_EQUIPMENT_PATTERN)
         return Intent.START_LIFE_MODE if slots.equipment_change and is_at_destination else None
+    return None
+
+
+def _match_nutrition(context: CoachContext, text: str, classified: Intent | None) -> Intent | None:
+    if classified in _VAGUE_INTENTS and contains_pattern(text, _BODYWEIGHT_QUESTION_PATTERN):
+        return Intent.ASK_HISTORY
+    if classified is None and contains_pattern(text, _PHASE_QUESTION_PATTERN):
+        return Intent.ASK_PROGRESS
+    if classified is None and contains_pattern(text, MEAL_PLAN_PATTERN):
+        return Intent.ASK_NUTRITION
+    if classified in (None, Intent.REMOVE_EXERCISE) and contains_pattern(text, _REFUSAL_PATTERN):
+        is_about_exercise = extract_all_slots(text, context.today).exercise is not None
+        if not is_about_exercise and find_disliked_ingredients([text]):
+            return Intent.STATE_PREFERENCE
     return None

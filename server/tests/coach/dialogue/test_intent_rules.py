@@ -109,3 +109,23 @@ def test_equipment_on_a_trip_changes_the_trip(chat, text, expected):
     chat.approve(chat.send(text))
 
     assert get_life_mode(chat)["equipment"] == expected
+
+
+@pytest.mark.parametrize(
+    "text", ["remember that I hate tuna", "no more eggs please", "stop giving me salmon"]
+)
+def test_refused_food_is_remembered(chat, text):
+    chat.send(text)
+
+    assert [item["kind"] for item in chat.phone.get("/memory")["items"]] == ["preference"]
+
+
+@pytest.mark.parametrize("text", ["when does my cut end", "how did my cut go", "what do I weigh"])
+def test_question_about_weight_is_answered_from_weigh_ins(chat, text):
+    assert "I have no weigh-in" in chat.send(text)["body"]
+
+
+def test_request_to_plan_meals_links_to_the_meal_plan(chat):
+    reply = chat.send("plan my meals for tomorrow")
+
+    assert "meal_plan" in [link["kind"] for link in reply["links"]]
