@@ -1,6 +1,6 @@
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
-import tseslint from 'typescript-eslint';
+import { configs as typescriptConfigs } from 'typescript-eslint';
 
 const TEST_FILES = ['client/**/*.test.{ts,tsx}', 'client/test/**'];
 
@@ -30,7 +30,7 @@ export default defineConfig(
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
-      ...Object.assign({}, ...tseslint.configs.recommended.map((config) => config.rules)),
+      ...Object.assign({}, ...typescriptConfigs.recommended.map((config) => config.rules)),
       // TypeScript checks these, and the import plugin is slow at it.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

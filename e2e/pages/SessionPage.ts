@@ -1,4 +1,4 @@
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { Region } from './Region';
 
@@ -9,7 +9,7 @@ interface SetInput {
   rir?: '0' | '1' | '2' | '3+';
 }
 
-export class SessionPage extends Region {
+export class SessionPage extends Region<Page | Locator> {
   readonly currentSet = new Region(this.root.getByRole('group', { name: 'Current set' }));
   readonly weightField = this.currentSet.getField('Weight');
   readonly repsField = this.currentSet.getField('Reps');
