@@ -53,6 +53,15 @@ test.describe('after a record', () => {
 
     await expect(app.coach.coachMessages.first()).toBeVisible();
   });
+
+  test('a tapped notification closes an open sheet', async ({ app, device, page }) => {
+    await app.getButton('Weigh in').click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+
+    await device.sendCommand({ type: 'tapNotification', route: '/coach' });
+
+    await expect(page.getByRole('dialog')).toBeHidden();
+  });
 });
 
 test.describe('on a training day with a streak', () => {

@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 
@@ -7,15 +8,17 @@ import { useServices } from '@/context/ServicesContext';
 export function NotificationRouter() {
   const { notifications } = useServices();
   const router = useRouter();
+  const { dismissAll } = useBottomSheetModal();
 
   useEffect(
     () =>
       notifications.subscribeToTaps((route) => {
+        dismissAll();
         // Without this, a tab would open as a second copy of the tabs, above the current screen.
         if (router.canDismiss()) router.dismissTo(route);
         else router.navigate(route);
       }),
-    [notifications, router],
+    [dismissAll, notifications, router],
   );
 
   return null;
