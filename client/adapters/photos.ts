@@ -2,7 +2,7 @@ import type { FormFile } from '@/api/formData';
 
 import type { Picture } from './camera';
 
-export const MAX_PHOTO_SIDE_PIXELS = 1600;
+const MAX_PHOTO_SIDE_PIXELS = 1600;
 
 /** The photo library, and the app's private copies of the photos that await upload. */
 export interface Photos {

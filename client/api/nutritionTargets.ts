@@ -6,7 +6,7 @@ import { useAccount } from '@/context/AccountContext';
 import { getNutritionTargets, type DailyTargets, type NutritionTargetsResponse } from './generated';
 import { queryKeys } from './queryKeys';
 
-export function getNutritionTargetsQueryOptions({ apiClient }: Pick<Account, 'apiClient'>) {
+function getNutritionTargetsQueryOptions({ apiClient }: Pick<Account, 'apiClient'>) {
   return queryOptions({
     queryKey: queryKeys.nutritionTargets,
     queryFn: async () => (await getNutritionTargets({ client: apiClient })).data,

@@ -7,7 +7,7 @@ import { parseJson } from '@/utils/parseJson';
 import { commandSchema, REST_EXTENSION_SECONDS, type LockScreenCommand } from './buttons';
 
 /** The second tap of a double tap can land on the button that was redrawn for the next set. */
-export const MIN_LOG_INTERVAL_MS = 1500;
+const MIN_LOG_INTERVAL_MS = 1500;
 
 interface ActionContext {
   accountId: string;

@@ -2,7 +2,7 @@ import type { MealEntry, MealResponse, Nutrients } from '@/api/generated';
 
 export const MAX_ENTRY_KCAL = 5000;
 
-export function scaleNutrients(nutrients: Nutrients, factor: number): Nutrients {
+function scaleNutrients(nutrients: Nutrients, factor: number): Nutrients {
   return {
     kcal: nutrients.kcal * factor,
     protein_g: nutrients.protein_g * factor,

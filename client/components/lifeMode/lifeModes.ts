@@ -30,7 +30,7 @@ export const LIFE_MODES: Record<LifeModeKind, LifeModeText> = {
   },
 };
 
-export function getLifeModeName(lifeMode: LifeModeResponse): string {
+function getLifeModeName(lifeMode: LifeModeResponse): string {
   return lifeMode.is_full_rest ? 'Full rest' : LIFE_MODES[lifeMode.mode].planName;
 }
 

@@ -24,10 +24,10 @@ function getLengthRange(schema: z.ZodArray): Range {
 const { shape } = zOnboardingRequest;
 
 export const MIN_AGE = 13;
-export const MIN_BIRTH_YEAR = getRange(shape.birth_year).min;
-export const HEIGHT_CM_RANGE = getRange(shape.height_cm);
+const MIN_BIRTH_YEAR = getRange(shape.birth_year).min;
+const HEIGHT_CM_RANGE = getRange(shape.height_cm);
 export const BODYWEIGHT_KG_RANGE = getRange(shape.bodyweight_kg);
-export const WEEKDAY_COUNT_RANGE = getLengthRange(shape.weekdays);
+const WEEKDAY_COUNT_RANGE = getLengthRange(shape.weekdays);
 export const SESSION_MINUTES_RANGE = getRange(shape.session_minutes);
 export const MAX_DUMBBELL_KG_RANGE = getRange(shape.max_dumbbell_kg.unwrap());
 export const BAR_KG_RANGE = getRange(zChangeEquipment.shape.bar_kg);

@@ -6,7 +6,7 @@ import { formatCount } from '@/utils/formatCount';
 
 export type VolumeTarget = Pick<ProgressResponse, 'min_weekly_sets' | 'max_weekly_sets'>;
 
-export const VOLUME_STATUSES = {
+const VOLUME_STATUSES = {
   untrained: { label: 'No sets', color: 'track', tone: 'neutral' },
   under: { label: 'Under target', color: 'warning', tone: 'warning' },
   onTarget: { label: 'On target', color: 'accent', tone: 'accent' },

@@ -43,7 +43,7 @@ function renameFirstMeal({ account }: TestPhone, name: string): Promise<void> {
   return account.outbox.saveMeal({ ...meal, entries: [createMealEntry({ name })] });
 }
 
-export function logWeight({ account, clock }: TestPhone, kg: number): Promise<void> {
+function logWeight({ account, clock }: TestPhone, kg: number): Promise<void> {
   return account.outbox.saveWeighIn(createWeighIn({ kg }, clock.now()));
 }
 

@@ -17,7 +17,8 @@ FAMILIAR_FRACTION_WEIGHT = 3
 PLANT_PROTEIN_WEIGHT = 0.15
 
 _DISLIKE_PATTERN = re.compile(
-    r"\b(?:hate|dislike|detest|loathe|despise|avoid|gross|disgusting|sick of|stop (?:giving|suggesting)"
+    r"\b(?:hate|dislike|detest|loathe|despise|avoid|gross|disgusting|sick of"
+    r"|stop (?:giving|suggesting)"
     r"|no|never|not|cannot|(?:do|does|ca|wo)n['’]?t)\b(?! (?:mind|get enough|live without))"
 )
 _ALLERGY_PATTERN = re.compile(r"\b(?:allerg|intoleran)")
