@@ -108,7 +108,7 @@ def test_unweighted_exercise_returns_10_percent_easier(exercise_id, reps, expect
     assert calculate_target(exercise_id, history).reps == expected
 
 
-@pytest.mark.parametrize(("days_ago", "expected_kg"), [(35, 46), (56, 41)])
+@pytest.mark.parametrize(("days_ago", "expected_kg"), [(35, 46), (97, 46), (98, 41)])
 def test_accessory_below_its_best_is_lowered_again_only_after_a_long_break(days_ago, expected_kg):
     sets = (create_working_set(51, 5, rir=2), create_working_set(46, 5, rir=2))
     history = create_calibrated_history(*sets, days_ago=days_ago)
