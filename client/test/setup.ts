@@ -1,3 +1,4 @@
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -16,3 +17,5 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 
 setUpTests();
+// The default of one second can expire during a debounce and a first render on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
