@@ -103,7 +103,7 @@ test('crash', async ({ app, capture, device, page, user }) => {
   // The account card calls this while it renders.
   await page.evaluate((email) => {
     const { charAt } = String.prototype;
-    // eslint-disable-next-line no-extend-native
+    // eslint-disable-next-line no-extend-native -- forces a rendering error
     String.prototype.charAt = function (index) {
       if (String(this) === email) throw new TypeError('Simulated rendering error');
       return charAt.call(this, index);

@@ -48,7 +48,7 @@ def main() -> None:
     uvicorn.run(
         "dev.app:create_dev_app",
         factory=True,
-        host="0.0.0.0" if arguments.lan else "127.0.0.1",  # noqa: S104
+        host="0.0.0.0" if arguments.lan else "127.0.0.1",  # noqa: S104 (only with --lan)
         port=arguments.port,
         reload=arguments.reload,
         reload_dirs=["dev", "loadstar"] if arguments.reload else None,

@@ -23,7 +23,7 @@ UPSERT_STATEMENT = text(
     INSERT INTO foods SELECT * FROM staged_foods
     ON CONFLICT (id) DO UPDATE SET {", ".join(f"{name} = excluded.{name}" for name in COLUMNS[1:])}
     WHERE (excluded.is_bundled OR NOT foods.is_bundled) AND foods::text <> excluded::text
-    """  # noqa: S608
+    """  # noqa: S608 (the names are constants)
 )
 
 
