@@ -2,6 +2,7 @@ import { getPlan } from '../../client/api/generated';
 import { DevicePanel, PANEL_VIEWPORT } from '../pages/DevicePanel';
 import { SessionPage } from '../pages/SessionPage';
 import { expect, test } from '../support/fixtures';
+import { addSeconds, FIRST_MONDAY } from '../support/scenario';
 import type { User } from '../support/User';
 
 async function getNextSquatKg({ client }: User): Promise<number | undefined> {
@@ -38,6 +39,8 @@ test('a miss lightens the remaining sets, and not the next session', async ({
 
   await panel.getButton('Lock').click();
   await expect(panel.sessionCard.root).toContainText(`${backOffKg} kg`);
+  // The lock screen ignores a press that follows a logged set as closely as a double tap.
+  await device.setTime(addSeconds(FIRST_MONDAY, 180));
   await panel.logSet();
   await panel.getButton('Unlock').click();
   await session.finishEarly();

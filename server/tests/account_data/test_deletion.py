@@ -62,11 +62,11 @@ def test_deletion_removes_only_the_users_photos(settings, user, user_client, cre
 
 def test_account_remains_if_its_photos_cannot_be_removed(user_client, monkeypatch):
     def raise_os_error(*_arguments):
-        raise OSError
+        raise OSError("Read-only file system")
 
     monkeypatch.setattr(deletion, "delete_user_files", raise_os_error)
 
-    with pytest.raises(OSError):  # noqa: PT011
+    with pytest.raises(OSError, match="Read-only"):
         user_client.delete("/me")
 
     assert user_client.get("/me").status_code == 200
