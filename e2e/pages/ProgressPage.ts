@@ -33,7 +33,7 @@ export class ProgressPage extends Region {
   async weighIn(weight: string): Promise<void> {
     const sheet = await this.openWeighInSheet();
     await expect(sheet.getField('Weight')).toBeFocused();
-    await this.root.keyboard.type(weight);
+    await sheet.getField('Weight').fill(weight);
     await sheet.getButton('Save').click();
     await sheet.root.waitFor({ state: 'hidden' });
   }
