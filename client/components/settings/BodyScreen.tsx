@@ -1,13 +1,8 @@
-import { useRouter } from 'expo-router';
-import { useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { View } from 'react-native';
 import * as z from 'zod';
 
-import { getErrorMessage } from '@/api/errors';
 import type { ProfileResponse, Sex } from '@/api/generated';
 import { zProfileUpdateRequest } from '@/api/generated/zod.gen';
-import { useUpdateProfileMutation } from '@/api/profile';
 import { ImperialHeightField } from '@/components/profile/ImperialHeightField';
 import {
   MIN_AGE,
@@ -16,12 +11,11 @@ import {
   getRange,
 } from '@/components/profile/limits';
 import { SexField } from '@/components/profile/SexField';
-import { Banner, Button, NumberField, Screen, ScreenHeader, Text } from '@/components/ui';
+import { NumberField, Text } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
-import { useToast } from '@/context/ToastContext';
 import { createResolver } from '@/utils/createResolver';
 
-import { UnsavedChangesDialog } from './UnsavedChangesDialog';
+import { ProfileFormScreen } from './ProfileFormScreen';
 
 interface BodyValues {
   sex: Sex;
@@ -54,11 +48,8 @@ function createBodyResolver({ height_unit }: ProfileResponse, currentYear: numbe
 }
 
 export function BodyScreen({ profile }: { profile: ProfileResponse }) {
-  const router = useRouter();
-  const showToast = useToast();
   const { clock } = useServices();
-  const { mutate: updateProfile, error, isPending, isSuccess } = useUpdateProfileMutation();
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     resolver: createBodyResolver(profile, clock.now().getFullYear()),
     defaultValues: {
       sex: profile.sex,
@@ -67,75 +58,47 @@ export function BodyScreen({ profile }: { profile: ProfileResponse }) {
       max_protein_g: profile.max_protein_g,
     },
   });
-  const sex = useController({ control, name: 'sex' }).field;
-  const birthYear = useController({ control, name: 'birth_year' }).field;
-  const height = useController({ control, name: 'height_cm' }).field;
-  const protein = useController({ control, name: 'max_protein_g' }).field;
-  const { errors, isDirty } = formState;
-
-  // Navigates after the render that lifts the unsaved-changes guard.
-  useEffect(() => {
-    if (!isSuccess) return;
-    showToast({ type: 'success', message: 'Details saved' });
-    router.dismissTo('/settings');
-  }, [isSuccess, router, showToast]);
+  const sex = useController({ control: form.control, name: 'sex' }).field;
+  const birthYear = useController({ control: form.control, name: 'birth_year' }).field;
+  const height = useController({ control: form.control, name: 'height_cm' }).field;
+  const protein = useController({ control: form.control, name: 'max_protein_g' }).field;
+  const { errors } = form.formState;
 
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          title="Body and protein"
-          navigation={{ type: 'back', onPress: () => router.dismissTo('/settings') }}
-        />
-      }
-      footer={
-        <>
-          {error && <Banner tone="danger" message={getErrorMessage(error)} />}
-          <Button
-            label="Save"
-            disabled={!isDirty}
-            loading={isPending}
-            onPress={handleSubmit((values) => updateProfile(values))}
-          />
-        </>
-      }
-    >
-      <View className="gap-5 pt-1">
-        <Text color="muted">Your food targets come from these and your latest weigh-in.</Text>
-        <SexField value={sex.value} onChange={sex.onChange} />
+    <ProfileFormScreen title="Body and protein" savedMessage="Details saved" form={form}>
+      <Text color="muted">Your food targets come from these and your latest weigh-in.</Text>
+      <SexField value={sex.value} onChange={sex.onChange} />
+      <NumberField
+        label="Birth year"
+        integer
+        maxLength={4}
+        {...birthYear}
+        error={errors.birth_year?.message}
+      />
+      {profile.height_unit === 'cm' ? (
         <NumberField
-          label="Birth year"
-          integer
-          maxLength={4}
-          {...birthYear}
-          error={errors.birth_year?.message}
+          label="Height"
+          unit="cm"
+          maxLength={5}
+          {...height}
+          error={errors.height_cm?.message}
         />
-        {profile.height_unit === 'cm' ? (
-          <NumberField
-            label="Height"
-            unit="cm"
-            maxLength={5}
-            {...height}
-            error={errors.height_cm?.message}
-          />
-        ) : (
-          <ImperialHeightField
-            initialCm={profile.height_cm}
-            onChange={height.onChange}
-            error={errors.height_cm?.message}
-          />
-        )}
-        <NumberField
-          label="Lower protein target (optional)"
-          unit="g a day"
-          hint="Leave it empty to follow your weight. Set it if you’ve been advised to eat less."
-          integer
-          maxLength={3}
-          {...protein}
-          error={errors.max_protein_g?.message}
+      ) : (
+        <ImperialHeightField
+          initialCm={profile.height_cm}
+          onChange={height.onChange}
+          error={errors.height_cm?.message}
         />
-      </View>
-      <UnsavedChangesDialog hasUnsavedChanges={isDirty && !isSuccess} />
-    </Screen>
+      )}
+      <NumberField
+        label="Lower protein target (optional)"
+        unit="g a day"
+        hint="Leave it empty to follow your weight. Set it if you’ve been advised to eat less."
+        integer
+        maxLength={3}
+        {...protein}
+        error={errors.max_protein_g?.message}
+      />
+    </ProfileFormScreen>
   );
 }
