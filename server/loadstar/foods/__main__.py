@@ -7,7 +7,7 @@ from pathlib import Path
 
 from loadstar.core.database import Database
 from loadstar.core.settings import DatabaseSettings
-from loadstar.foods.seeding import seed_foods
+from loadstar.foods.seeding import refresh_search_terms, seed_foods
 from loadstar.foods.usda.download import InvalidDownloadError
 from loadstar.foods.usda.loader import load_download
 
@@ -25,6 +25,7 @@ def main() -> None:
 
     with database.session_factory.begin() as db:
         logger.info("Bundled foods and products: %d rows changed", seed_foods(db))
+        logger.info("Search terms: %d rows changed", refresh_search_terms(db))
     for path in arguments.downloads:
         try:
             with database.session_factory.begin() as db:

@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
-from loadstar.foods.terms import list_terms
+from loadstar.foods.terms import list_name_terms, list_terms
 from loadstar.foods.types import Food
 
 MIN_LENGTH_FOR_ONE_EDIT = 4
@@ -26,11 +26,11 @@ class FoodIndex:
         self._names: list[_Name] = []
         self._name_indexes_by_term: dict[str, set[int]] = defaultdict(set)
         for food in foods:
-            for position, text in enumerate((f"{food.brand or ''} {food.name}", *food.aliases)):
-                terms = frozenset(list_terms(text))
+            names = [list_name_terms(food.brand, food.name), *map(list_terms, food.aliases)]
+            for index, terms in enumerate(names):
                 for term in terms:
                     self._name_indexes_by_term[term].add(len(self._names))
-                self._names.append(_Name(food, terms, is_alias=position > 0))
+                self._names.append(_Name(food, frozenset(terms), is_alias=index > 0))
         self._vocabulary = list(self._name_indexes_by_term)
 
     def search(self, terms: Sequence[str]) -> list[Food]:

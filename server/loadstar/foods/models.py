@@ -39,7 +39,7 @@ class FoodRecord(FoodColumnsMixin, Base):
     is_bundled: Mapped[bool]
     allergens: Mapped[list[Allergen] | None] = mapped_column(ARRAY(create_enum_type(Allergen)))
     diet: Mapped[DietType | None] = mapped_column(create_enum_type(DietType))
-    # The result of `list_terms` for the brand and the name.
+    # The result of `list_name_terms`.
     search_vector: Mapped[str] = mapped_column(TSVECTOR)
 
 

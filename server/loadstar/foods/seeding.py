@@ -4,14 +4,15 @@ from collections.abc import Iterable, Sequence
 
 import psycopg
 from psycopg import sql
-from sqlalchemy import text, update
+from sqlalchemy import func, select, text, update
 from sqlalchemy.orm import Session
 
 from loadstar.foods.catalogue import load_catalogue, load_products
 from loadstar.foods.models import PORTIONS_ADAPTER, FoodRecord
-from loadstar.foods.terms import list_terms
+from loadstar.foods.terms import list_name_terms
 from loadstar.foods.types import Food
 
+BATCH_SIZE = 20_000
 # In the order of `_format_row`, so that the key comes first.
 COLUMNS = (
     *("id", "barcode", "usda_id", "name", "brand", "kcal", "protein_g", "carbs_g", "fat_g"),
@@ -38,6 +39,26 @@ def seed_foods(db: Session) -> int:
         execution_options={"synchronize_session": False},
     )
     return upsert_foods(db, foods.values(), is_bundled=True)
+
+
+def refresh_search_terms(db: Session) -> int:
+    """Rewrite each `search_vector` that `list_terms` no longer gives. Return the row count."""
+    stored_terms = func.tsvector_to_array(FoodRecord.search_vector)
+    rows = db.execute(
+        select(FoodRecord.id, FoodRecord.brand, FoodRecord.name, stored_terms),
+        execution_options={"yield_per": BATCH_SIZE},
+    )
+    changed_count = 0
+    for batch in rows.partitions():
+        changes = [
+            {"id": food_id, "search_vector": " ".join(terms)}
+            for food_id, brand, name, old_terms in batch
+            if set(terms := list_name_terms(brand, name)) != set(old_terms)
+        ]
+        if changes:
+            db.execute(update(FoodRecord), changes)
+        changed_count += len(changes)
+    return changed_count
 
 
 def upsert_foods(db: Session, foods: Iterable[Food], *, is_bundled: bool) -> int:
@@ -74,5 +95,5 @@ def _format_row(food: Food) -> tuple[object, ...]:
         PORTIONS_ADAPTER.dump_json(food.portions).decode(),
         None if food.allergens is None else sorted(map(str, food.allergens)),
         food.diet and food.diet.value,
-        " ".join(list_terms(f"{food.brand or ''} {food.name}")),
+        " ".join(list_name_terms(food.brand, food.name)),
     )

@@ -1,8 +1,9 @@
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from loadstar.foods.catalogue import get_food_by_name, load_products
 from loadstar.foods.models import FoodRecord
-from loadstar.foods.seeding import seed_foods
+from loadstar.foods.search import search_foods
+from loadstar.foods.seeding import refresh_search_terms, seed_foods
 from tests.foods.helpers import create_product
 
 
@@ -34,3 +35,19 @@ def test_food_removed_from_the_data_files_is_kept(db):
     seed_foods(db)
 
     assert db.scalar(select(FoodRecord.is_bundled).filter_by(id=product.id)) is False
+
+
+def test_refresh_makes_a_row_with_outdated_terms_searchable(db, user):
+    product = create_product(db, name="Cherries")
+    db.execute(update(FoodRecord).filter_by(id=product.id).values(search_vector="zorblat cherri"))
+
+    refresh_search_terms(db)
+
+    assert search_foods(db, user.id, "zorblat cherry").products == [product]
+
+
+def test_refresh_leaves_current_terms_unchanged(db):
+    seed_foods(db)
+    create_product(db, name="Crème 抹茶 ½ M&M's")
+
+    assert refresh_search_terms(db) == 0

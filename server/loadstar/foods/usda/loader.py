@@ -7,13 +7,12 @@ from typing import Any
 from sqlalchemy import Row, text
 from sqlalchemy.orm import Session
 
-from loadstar.foods.seeding import upsert_foods
+from loadstar.foods.seeding import BATCH_SIZE, upsert_foods
 from loadstar.foods.types import MAX_KCAL_PER_100_G, MAX_MACROS_PER_100_G, Food, FoodKind
 from loadstar.foods.usda.download import Download, ReportProgress
 from loadstar.foods.usda.staging import stage_download
 from loadstar.foods.usda.values import format_name, parse_portions
 
-BATCH_SIZE = 20_000
 # USDA keeps every revision of a product, each under a higher fdc_id. The latest usable one wins.
 SELECT_FOODS = text(
     """

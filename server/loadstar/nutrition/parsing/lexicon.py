@@ -1,4 +1,4 @@
-"""Loads the parser's vocabulary, and stems words."""
+"""Loads the parser's vocabulary."""
 
 import tomllib
 from collections.abc import Mapping, Sequence
@@ -8,12 +8,9 @@ from functools import cache
 from pathlib import Path
 from typing import Any
 
+from loadstar.language.words import singularize_word
+
 LEXICON_PATH = Path(__file__).parent / "data" / "lexicon.toml"
-MIN_STEMMED_LENGTH = 4
-_IRREGULAR_PLURALS = {"leaves": "leaf", "loaves": "loaf", "halves": "half", "chilies": "chili"}
-# Foods whose singular is an adjective.
-_INVARIANT_PLURALS = frozenset({"crisps", "sweets", "greens"})
-_SINGULARS_IN_IE = ("cookie", "brownie", "smoothie", "veggie", "pie", "calorie", "krispie")
 
 
 class Link(StrEnum):
@@ -38,7 +35,7 @@ class Sense:
 
 @dataclass(frozen=True)
 class Lexicon:
-    """The tables of lexicon.toml, with stemmed words."""
+    """The tables of lexicon.toml, with each word in the singular."""
 
     spellings: Mapping[tuple[str, ...], tuple[str, ...]]
     links: Mapping[str, Link]
@@ -84,47 +81,33 @@ class Lexicon:
         return word in self.modifiers or word in self.sizes or self.is_unit(word)
 
 
-def stem_word(word: str) -> str:
-    """Return the singular of `word`. The result need not be a word, only consistent."""
-    if word in _IRREGULAR_PLURALS:
-        return _IRREGULAR_PLURALS[word]
-    is_plural = word.endswith("s") and not word.endswith(("ss", "us"))
-    if len(word) < MIN_STEMMED_LENGTH or not is_plural or word in _INVARIANT_PLURALS:
-        return word
-    if word.endswith("ies") and not word[:-1].endswith(_SINGULARS_IN_IE):
-        return f"{word[:-3]}y"
-    if word.endswith(("oes", "ches", "shes", "xes", "sses")) and word != "quiches":
-        return word[:-2]
-    return word[:-1]
-
-
 @cache
 def load_lexicon() -> Lexicon:
     tables = tomllib.loads(LEXICON_PATH.read_text(encoding="utf-8"))
     spellings = {
         variant: tuple(canonical_form.split())
         for canonical_form, variants in tables.pop("spellings").items()
-        for variant in _split_phrases(variants)
+        for variant in _parse_phrases(variants)
     }
     links = {
         word: Link(name)
         for name, words in tables.pop("links").items()
-        for (word,) in _split_phrases(words)
+        for (word,) in _parse_phrases(words)
     }
     senses = [
-        Sense(word, _split_phrases(name)[0], _split_words(neighbors))
+        Sense(word, _parse_phrases(name)[0], _parse_word_set(neighbors))
         for word, neighbors_by_name in tables.pop("senses").items()
         for name, neighbors in neighbors_by_name.items()
     ]
     word_sets: dict[str, Any] = {
-        name: _split_words(words) for name, words in tables.pop("words").items()
+        name: _parse_word_set(words) for name, words in tables.pop("words").items()
     }
     return Lexicon(spellings, {**links, ",": Link.LISTED}, senses, **word_sets, **tables)
 
 
-def _split_words(text: str) -> frozenset[str]:
-    return frozenset(word for (word,) in _split_phrases(text))
+def _parse_word_set(text: str) -> frozenset[str]:
+    return frozenset(word for (word,) in _parse_phrases(text))
 
 
-def _split_phrases(text: str) -> list[tuple[str, ...]]:
-    return [tuple(stem_word(word) for word in phrase.split()) for phrase in text.split(",")]
+def _parse_phrases(text: str) -> list[tuple[str, ...]]:
+    return [tuple(singularize_word(word) for word in phrase.split()) for phrase in text.split(",")]

@@ -7,7 +7,7 @@ from dataclasses import dataclass
 
 from loadstar.foods.types import Food
 from loadstar.nutrition.parsing.lexicon import Link, load_lexicon
-from loadstar.nutrition.parsing.tokens import split_words
+from loadstar.nutrition.parsing.tokens import list_canonical_words
 
 NEGATION_PREFIX = "no:"
 # USDA's "NS as to fat" means that the attribute is not specified.
@@ -55,7 +55,7 @@ def _read_name(text: str) -> Name:
     lexicon = load_lexicon()
     sequence = [
         sys.intern(word)
-        for word in split_words(text)
+        for word in list_canonical_words(text)
         if word not in lexicon.filler and word not in lexicon.articles
     ]
     words: list[str] = []

@@ -7,7 +7,7 @@ from functools import lru_cache
 from loadstar.foods.types import Food, FoodKind, Portion
 from loadstar.nutrition.parsing.amounts import Amount, Measure
 from loadstar.nutrition.parsing.lexicon import load_lexicon
-from loadstar.nutrition.parsing.tokens import Token, split_words
+from loadstar.nutrition.parsing.tokens import Token, list_canonical_words
 
 UNIT_LABELS = {"floz": "fl oz", "tablespoon": "tbsp", "teaspoon": "tsp"}
 # Containers that stand in for each other when a food lacks the one typed.
@@ -212,9 +212,9 @@ def _is_drink(food: Food) -> bool:
 
 @lru_cache(maxsize=4096)
 def _read_label_unit(label: str) -> str | None:
-    return next(iter(split_words(label)), None)
+    return next(iter(list_canonical_words(label)), None)
 
 
 @lru_cache(maxsize=4096)
 def _read_label(label: str) -> frozenset[str]:
-    return frozenset(split_words(label))
+    return frozenset(list_canonical_words(label))

@@ -6,7 +6,8 @@ from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from functools import cache
 
-from loadstar.nutrition.parsing.lexicon import load_lexicon, stem_word
+from loadstar.language.words import normalize_text, singularize_word
+from loadstar.nutrition.parsing.lexicon import load_lexicon
 
 _TOKEN_PATTERN = re.compile(
     r"""
@@ -47,7 +48,7 @@ def tokenize_text(text: str, correct_word: Callable[[str], str] = str) -> list[T
     return _replace_spellings(tokens)
 
 
-def split_words(text: str) -> list[str]:
+def list_canonical_words(text: str) -> list[str]:
     return [token.word for token in tokenize_text(text)]
 
 
@@ -58,8 +59,8 @@ def _create_token(match: re.Match[str], correct_word: Callable[[str], str]) -> T
     if match.lastgroup:
         return Token(text, *match.span(), number=_read_digits(text, match.lastgroup))
 
-    word = correct_word(_SYMBOLS.get(text) or _remove_marks(text.lower()))
-    stem = stem_word(word)
+    word = correct_word(_SYMBOLS.get(text) or normalize_text(text))
+    stem = singularize_word(word)
     numbers = load_lexicon().numbers
     number = float(numbers[stem]) if stem in numbers else None
     return Token(stem, *match.span(), number, is_plural=stem != word)
@@ -74,16 +75,6 @@ def _read_digits(text: str, kind: str) -> float:
         return unicodedata.numeric(text)
     numerator, denominator = text.split("/")
     return int(numerator) / int(denominator)
-
-
-def _remove_marks(word: str) -> str:
-    """Remove accents and apostrophes."""
-    characters = unicodedata.normalize("NFD", word)
-    return "".join(
-        character
-        for character in characters
-        if character not in "'’" and not unicodedata.combining(character)
-    )
 
 
 def _replace_spellings(tokens: Sequence[Token]) -> list[Token]:

@@ -10,8 +10,9 @@ from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
 from loadstar.language.vectors import FloatArray, load_word_vectors
+from loadstar.language.words import singularize_word
 from loadstar.nutrition.parsing.index import load_bundled_index
-from loadstar.nutrition.parsing.lexicon import Link, load_lexicon, stem_word
+from loadstar.nutrition.parsing.lexicon import Link, load_lexicon
 from loadstar.nutrition.parsing.tokens import Token
 
 MAX_ORDINARY_NAME_LENGTH = 3
@@ -31,7 +32,7 @@ class Vocabulary:
 
     def correct_word(self, word: str) -> str:
         """Return the nearest food word if `word` is a typo, or else `word`."""
-        return word if stem_word(word) in self.own_words else _correct_word(word)
+        return word if singularize_word(word) in self.own_words else _correct_word(word)
 
     def mark_nouns(self, tokens: Sequence[Token]) -> list[Token]:
         """Set `is_noun` on the words of known foods, and on those that may be unknown foods."""
@@ -83,7 +84,7 @@ def _is_short_name(words: Sequence[str], index: int) -> bool:
 
 @lru_cache(maxsize=10_000)
 def _correct_word(word: str) -> str:
-    stem, known_words = stem_word(word), _count_known_words()
+    stem, known_words = singularize_word(word), _count_known_words()
     is_correctable = MIN_LENGTH_FOR_ONE_EDIT <= len(word) <= MAX_CORRECTED_LENGTH and word.isalpha()
     if not is_correctable or word.endswith("ness") or stem in known_words or _is_english(word):
         return word
@@ -108,7 +109,9 @@ def _correct_word(word: str) -> str:
 def _is_english(word: str) -> bool:
     """Whether `word`, or the verb that it inflects, has a word vector."""
     root = re.sub(r"(?:ed|ing|ly)$", "", word)
-    forms = {word, stem_word(word)} | ({root, root + "e", root[:-1]} if root != word else set())
+    forms = {word, singularize_word(word)} | (
+        {root, root + "e", root[:-1]} if root != word else set()
+    )
     return not load_word_vectors().row_by_word.keys().isdisjoint(forms)
 
 
