@@ -4,11 +4,11 @@ import datetime as dt
 import uuid
 from pathlib import Path
 
-from sqlalchemy import update
+from sqlalchemy import func, select, update
 from sqlalchemy.orm import Session
 
 from loadstar.accounts.service import lock_user
-from loadstar.core.errors import NotFoundError
+from loadstar.core.errors import ConflictError, NotFoundError
 from loadstar.core.ownership import find_own_row
 from loadstar.media.files import get_file_path, write_file
 from loadstar.media.models import MediaFile
@@ -18,6 +18,8 @@ UNUSED_UPLOAD_LIFETIME = dt.timedelta(days=7)
 # How long a released file stays, so that undoing a meal's deletion restores its photo.
 UNDO_PERIOD = dt.timedelta(minutes=1)
 
+# Progress and meal photos together: five a day for more than ten years.
+MAX_PHOTO_COUNT = 20_000
 NOT_FOUND_MESSAGE = "We couldn’t find that photo."
 
 
@@ -33,6 +35,7 @@ def store_photo(
     lock_user(db, user_id)
     if find_own_row(db, MediaFile, storage_key, user_id):
         return
+    _check_quota(db, user_id)
     write_file(get_file_path(media_directory, user_id, storage_key), jpeg)
     db.add(MediaFile(id=storage_key, user_id=user_id, sweep_at=now + UNUSED_UPLOAD_LIFETIME))
 
@@ -80,3 +83,13 @@ def delete_file(db: Session, media_directory: Path, media_file: MediaFile) -> No
     db.delete(media_file)
     db.flush()
     get_file_path(media_directory, media_file.user_id, media_file.id).unlink(missing_ok=True)
+
+
+def _check_quota(db: Session, user_id: uuid.UUID) -> None:
+    photo_count = db.execute(select(func.count()).where(MediaFile.user_id == user_id)).scalar_one()
+    if photo_count >= MAX_PHOTO_COUNT:
+        raise ConflictError(
+            f"You’ve reached the limit of {MAX_PHOTO_COUNT:,} photos. "
+            "To add another, delete a progress photo or a meal with a photo.",
+            code="photo_quota_reached",
+        )

@@ -1,6 +1,7 @@
 """Deletes the photos that nothing refers to. Any number of processes can sweep at once."""
 
 import uuid
+from contextlib import suppress
 from pathlib import Path
 
 from sqlalchemy import exists, select
@@ -8,6 +9,7 @@ from sqlalchemy.orm import Session, sessionmaker
 
 from loadstar.accounts.models import User
 from loadstar.accounts.service import lock_user
+from loadstar.accounts.tombstones import AccountDeletedError
 from loadstar.core.clock import Clock
 from loadstar.media.files import list_user_files
 from loadstar.media.models import MediaFile
@@ -24,7 +26,7 @@ def sweep_unused_files(
     with session_factory() as db:
         user_ids = db.scalars(select(MediaFile.user_id).where(is_due).distinct()).all()
     for user_id in user_ids:
-        with session_factory.begin() as db:
+        with suppress(AccountDeletedError), session_factory.begin() as db:
             lock_user(db, user_id)
             due_files = db.scalars(select(MediaFile).filter_by(user_id=user_id).where(is_due))
             for media_file in due_files.all():
@@ -43,7 +45,7 @@ def sweep_untracked_files(session_factory: sessionmaker[Session], media_director
         user_ids = db.scalars(select(User.id)).all()
     for user_id in user_ids:
         if paths := list_user_files(media_directory, user_id):
-            with session_factory.begin() as db:
+            with suppress(AccountDeletedError), session_factory.begin() as db:
                 _delete_untracked_files(db, user_id, paths)
 
 

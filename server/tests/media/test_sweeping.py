@@ -2,7 +2,8 @@ import uuid
 
 import pytest
 
-from loadstar.media.files import get_file_path, write_file
+from loadstar.media import sweeping
+from loadstar.media.files import get_file_path, list_user_files, write_file
 from loadstar.media.sweeping import sweep_untracked_files, sweep_unused_files
 from tests.media.helpers import add_progress_photo, upload_photo
 from tests.nutrition.meals.helpers import create_meal
@@ -86,3 +87,23 @@ def test_file_without_a_row_is_deleted(phone, database, settings, user, list_sto
     sweep_untracked_files(database.session_factory, settings.media_directory)
 
     assert list_stored_keys() == [storage_key]
+
+
+def test_account_deleted_during_the_sweep_does_not_abort_it(
+    create_user, create_user_client, database, settings, monkeypatch
+):
+    users = [create_user(), create_user()]
+    clients = {user.id: create_user_client(user) for user in users}
+    for client in clients.values():
+        upload_photo(client)
+
+    def list_files_and_delete_account(media_directory, user_id):
+        paths = list_user_files(media_directory, user_id)
+        clients.pop(user_id).delete("/me").raise_for_status()
+        return paths
+
+    monkeypatch.setattr(sweeping, "list_user_files", list_files_and_delete_account)
+
+    sweep_untracked_files(database.session_factory, settings.media_directory)
+
+    assert clients == {}
