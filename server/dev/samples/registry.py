@@ -119,6 +119,7 @@ SAMPLES: dict[str, Callable[[Account], Inputs]] = {
     "revoke_token": lambda account: Inputs(token=account.issue_token(account.email)),
     "update_user": lambda _: Inputs(body={"time_zone": "UTC"}),
     "export_account": _prepare_export,
+    "get_deletion_status": lambda _: Inputs(path={"user_id": create_id()}),
     "search_foods": lambda _: Inputs(query={"query": "chicken"}),
     "get_food": _prepare_own_food,
     "look_up_barcode": _prepare_stored_label,

@@ -2,6 +2,7 @@
 
 import os
 import tempfile
+import uuid
 from collections.abc import Iterator
 from functools import partial
 from typing import IO, Annotated
@@ -11,9 +12,11 @@ from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import StreamingResponse
 
 from loadstar.account_data import deletion, export
+from loadstar.account_data.schemas import DeletionStatusResponse
 from loadstar.accounts.dependencies import BearerToken, CurrentUser
 from loadstar.accounts.rate_limits import count_export_request
 from loadstar.accounts.tokens import authenticate_token
+from loadstar.accounts.tombstones import is_account_deleted
 from loadstar.core.clock import Now
 from loadstar.core.database import AppDatabase, DatabaseSession
 from loadstar.core.settings import AppSettings
@@ -63,3 +66,9 @@ async def export_account(
 def delete_account(user: CurrentUser, db: DatabaseSession, settings: AppSettings) -> None:
     """Delete every row and photo of the user. Their tokens then get 401 `account_deleted`."""
     deletion.delete_account(db, settings.media_directory, user)
+
+
+@router.get("/accounts/{user_id}/deletion")
+def get_deletion_status(user_id: uuid.UUID, db: DatabaseSession) -> DeletionStatusResponse:
+    """For a signed-out phone, so it needs no token. An existing and an unknown id answer alike."""
+    return DeletionStatusResponse(is_deleted=is_account_deleted(db, user_id))

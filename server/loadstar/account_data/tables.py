@@ -7,15 +7,22 @@ from typing import Any
 from sqlalchemy import ARRAY, JSON, Column, ColumnElement, Table, Text, cast, func, select
 from sqlalchemy.orm import Session
 
-from loadstar.accounts.models import AuthToken, RateLimitWindow, SignInChallenge, User
+from loadstar.accounts.models import (
+    AuthToken,
+    DeletedAccount,
+    RateLimitWindow,
+    SignInChallenge,
+    User,
+)
 from loadstar.core.columns import TypedJson
 from loadstar.core.database import Base
 from loadstar.foods.models import FoodRecord
 
 BATCH_SIZE = 500
-# Sign-in secrets and counters, and the foods that all users share.
+# Sign-in secrets, counters and tombstones, and the foods that all users share.
 EXCLUDED_TABLE_NAMES = frozenset(
-    model.__tablename__ for model in (AuthToken, SignInChallenge, RateLimitWindow, FoodRecord)
+    model.__tablename__
+    for model in (AuthToken, SignInChallenge, RateLimitWindow, DeletedAccount, FoodRecord)
 )
 
 

@@ -19,6 +19,15 @@ class User(Base):
     created_at: Mapped[datetime]
 
 
+class DeletedAccount(Base):
+    """A tombstone. It has no date and no address, and is never pruned."""
+
+    __tablename__ = "deleted_accounts"
+
+    # The SHA-256 digest of the user's random id.
+    user_id_hash: Mapped[bytes] = mapped_column(primary_key=True)
+
+
 class AuthToken(Base):
     """The record behind one bearer token. Deleting the row revokes the token."""
 

@@ -8,8 +8,8 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from loadstar.accounts import tokens
 from loadstar.accounts.models import User
+from loadstar.accounts.tombstones import AccountDeletedError
 
 
 def get_or_create_user(db: Session, email: str, time_zone: str, now: datetime) -> User:
@@ -33,4 +33,4 @@ def lock_user(db: Session, user_id: uuid.UUID) -> None:
     Raises AccountDeletedError if the user was deleted after the caller loaded it.
     """
     if not db.scalar(select(User.id).filter_by(id=user_id).with_for_update(key_share=True)):
-        raise tokens.AccountDeletedError
+        raise AccountDeletedError

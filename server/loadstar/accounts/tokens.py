@@ -8,10 +8,11 @@ import uuid
 from datetime import datetime, timedelta
 
 import jwt
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, update
 from sqlalchemy.orm import Session
 
 from loadstar.accounts.models import AuthToken, User
+from loadstar.accounts.tombstones import AccountDeletedError, is_account_deleted
 from loadstar.core.errors import UnauthorizedError
 from loadstar.core.settings import Settings
 from loadstar.events.publishing import EventTopic, publish_event
@@ -20,12 +21,6 @@ ALGORITHM = "HS256"
 IDLE_TIMEOUT = timedelta(days=180)
 # Limits the write that extends a token to one per interval.
 RENEWAL_INTERVAL = timedelta(days=1)
-
-
-class AccountDeletedError(UnauthorizedError):
-    """The token's user does not exist. docs/account.md describes what a phone then erases."""
-
-    code = "account_deleted"
 
 
 def issue_token(db: Session, settings: Settings, user: User, now: datetime) -> str:
@@ -41,7 +36,7 @@ def authenticate_token(db: Session, settings: Settings, token: str, now: datetim
     user_id, token_id = _decode_token(settings, token)
     auth_token = db.get(AuthToken, token_id)
     if auth_token is None or now >= auth_token.expires_at:
-        _check_user_exists(db, user_id)
+        _check_not_deleted(db, user_id)
         raise UnauthorizedError
 
     new_expiry = now + IDLE_TIMEOUT
@@ -53,13 +48,13 @@ def authenticate_token(db: Session, settings: Settings, token: str, now: datetim
 
 def revoke_token(db: Session, settings: Settings, token: str) -> None:
     user_id, token_id = _decode_token(settings, token)
-    _check_user_exists(db, user_id)
+    _check_not_deleted(db, user_id)
     if db.scalar(delete(AuthToken).filter_by(id=token_id).returning(AuthToken.id)):
         publish_event(db, user_id, EventTopic.REVOCATION)
 
 
-def _check_user_exists(db: Session, user_id: uuid.UUID) -> None:
-    if db.scalar(select(User.id).filter_by(id=user_id)) is None:
+def _check_not_deleted(db: Session, user_id: uuid.UUID) -> None:
+    if is_account_deleted(db, user_id):
         raise AccountDeletedError
 
 

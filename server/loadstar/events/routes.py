@@ -11,7 +11,8 @@ from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
-from loadstar.accounts.tokens import AccountDeletedError, authenticate_token
+from loadstar.accounts.tokens import authenticate_token
+from loadstar.accounts.tombstones import AccountDeletedError
 from loadstar.core.clock import get_now
 from loadstar.core.database import get_database
 from loadstar.core.errors import UnauthorizedError

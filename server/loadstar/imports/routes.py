@@ -9,9 +9,9 @@ from typing import Annotated, TypeVar
 from fastapi import APIRouter, File, status
 from sqlalchemy.orm import Session
 
-from loadstar.accounts.dependencies import CurrentUser
+from loadstar.accounts.dependencies import CurrentUser, CurrentUserId
 from loadstar.accounts.models import User
-from loadstar.accounts.tokens import AccountDeletedError
+from loadstar.accounts.tombstones import AccountDeletedError
 from loadstar.core.clock import Now
 from loadstar.core.database import AppDatabase, Database, DatabaseSession
 from loadstar.imports import service
@@ -22,7 +22,6 @@ from loadstar.imports.schemas import (
     ImportResultResponse,
     PreviewImportRequest,
 )
-from loadstar.media.dependencies import CurrentUserId
 
 router = APIRouter(tags=["imports"])
 

@@ -1,0 +1,1 @@
+"""Uploaded photos: conversion, storage, signed URLs and deletion."""

@@ -7,12 +7,11 @@ from fastapi import APIRouter, File, Query, status
 from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import FileResponse
 
-from loadstar.accounts.dependencies import CurrentUser
+from loadstar.accounts.dependencies import CurrentUser, CurrentUserId
 from loadstar.core.clock import Now
 from loadstar.core.database import AppDatabase, DatabaseSession
 from loadstar.core.settings import AppSettings
 from loadstar.media import service, signing
-from loadstar.media.dependencies import CurrentUserId
 from loadstar.media.images import convert_upload
 from loadstar.media.schemas import MediaResponse, MediaUrlResponse, UploadMediaRequest
 

@@ -1,0 +1,1 @@
+"""Applies the writes that phones queue offline."""

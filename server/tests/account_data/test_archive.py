@@ -13,7 +13,13 @@ from loadstar.imports.export import export_workouts_csv
 from tests.account_data.helpers import dump_tables, fill_tables, store_photo_file
 from tests.nutrition.meals.helpers import create_entry, create_meal
 
-SECRET_OR_SHARED_TABLE_NAMES = {"auth_tokens", "sign_in_challenges", "rate_limit_windows", "foods"}
+SECRET_OR_SHARED_TABLE_NAMES = {
+    "auth_tokens",
+    "sign_in_challenges",
+    "rate_limit_windows",
+    "deleted_accounts",
+    "foods",
+}
 MEGABYTE = 1_000_000
 
 

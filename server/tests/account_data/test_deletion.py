@@ -1,24 +1,36 @@
+import hashlib
 import uuid
 
 import pytest
+from sqlalchemy import delete
 from starlette.websockets import WebSocketDisconnect
 
 from dev.seed import seed_user_with_history
 from loadstar.account_data import deletion
-from loadstar.accounts.tokens import AccountDeletedError
+from loadstar.accounts.models import User
+from loadstar.accounts.tombstones import AccountDeletedError
 from loadstar.media.files import list_user_files
 from loadstar.media.service import store_photo
 from tests.account_data.helpers import dump_tables, fill_tables, store_photo_file
 from tests.accounts.helpers import obtain_code, request_code, submit_code
 
-SHARED_TABLE_NAMES = {"foods"}
+SHARED_TABLE_NAMES = {"foods", "deleted_accounts"}
 
 
 def list_rows_containing(db, text):
     return [row for rows in dump_tables(db).values() for row in rows if text in row]
 
 
-def test_deletion_restores_every_table_to_its_state_before_sign_up(
+def format_tombstone(user):
+    """As `dump_tables` formats the row."""
+    return rf'("\\x{hashlib.sha256(user.id.bytes).hexdigest()}")'
+
+
+def get_deletion_status(client, user_id):
+    return client.get(f"/accounts/{user_id}/deletion").raise_for_status().json()
+
+
+def test_deletion_restores_every_table_and_adds_a_tombstone(
     db, client, create_user, create_user_client
 ):
     other_user = create_user()
@@ -40,15 +52,15 @@ def test_deletion_restores_every_table_to_its_state_before_sign_up(
     assert unfilled_names == SHARED_TABLE_NAMES
 
     assert user_client.delete("/me").status_code == 204
-    assert dump_tables(db) == expected_tables
+    assert dump_tables(db) == expected_tables | {"deleted_accounts": {format_tombstone(user)}}
 
 
-def test_account_with_training_history_leaves_no_row(db, clock, create_user_client):
+def test_account_with_training_history_leaves_only_a_tombstone(db, clock, create_user_client):
     user = seed_user_with_history(db, "lifter@example.com", clock.now(), day_count=7)
 
     create_user_client(user).delete("/me").raise_for_status()
 
-    assert not any(dump_tables(db).values())
+    assert set().union(*dump_tables(db).values()) == {format_tombstone(user)}
 
 
 def test_deletion_removes_only_the_users_photos(settings, user, user_client, create_user):
@@ -82,6 +94,27 @@ def test_every_token_reports_the_deletion(user, user_client, create_user_client,
     response = second_client.request(method, path)
 
     assert (response.status_code, response.json()["code"]) == (401, "account_deleted")
+
+
+def test_user_missing_from_the_database_is_not_reported_as_deleted(db, user_client):
+    db.execute(delete(User))
+    db.commit()
+
+    response = user_client.get("/me")
+
+    assert (response.status_code, response.json()["code"]) == (401, "unauthorized")
+
+
+def test_deletion_status_needs_no_token(client, user, user_client):
+    user_client.delete("/me")
+
+    assert get_deletion_status(client, user.id) == {"is_deleted": True}
+
+
+def test_deletion_status_does_not_reveal_whether_an_account_exists(client, user):
+    statuses = [get_deletion_status(client, user_id) for user_id in (user.id, uuid.uuid4())]
+
+    assert statuses == [{"is_deleted": False}] * 2
 
 
 def test_revoked_token_neither_deletes_nor_reports_a_deletion(user_client):

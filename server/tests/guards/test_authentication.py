@@ -12,8 +12,15 @@ from dev.samples.routes import load_routes
 from loadstar.app import create_api
 from loadstar.events.routes import CloseCode
 
-# `read_media` takes a signature in place of a token.
-PUBLIC_ROUTES = {"get_health", "get_readiness", "request_code", "create_token", "read_media"}
+PUBLIC_ROUTES = {
+    "get_health",
+    "get_readiness",
+    "request_code",
+    "create_token",
+    "get_deletion_status",
+    # It takes a signature in place of a token.
+    "read_media",
+}
 PRIVATE_ROUTES = sorted(load_routes().keys() - PUBLIC_ROUTES)
 SOCKET_PATHS = [
     context.original_route.path

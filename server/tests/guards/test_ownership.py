@@ -14,6 +14,7 @@ from tests.guards.schema import (
 
 # Inputs for which another account's id acts as an unknown id does, with a success.
 IGNORED_IDS = {
+    "get_deletion_status": {"user_id"},
     # A repeated deletion succeeds.
     "undo_import": {"import_id"},
     "delete_progress_photo": {"photo_id"},

@@ -1,0 +1,1 @@
+"""Dated photos of the user's body, with their pose checks."""

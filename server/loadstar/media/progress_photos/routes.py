@@ -5,11 +5,10 @@ import uuid
 from fastapi import APIRouter, status
 from fastapi.concurrency import run_in_threadpool
 
-from loadstar.accounts.dependencies import CurrentUser
+from loadstar.accounts.dependencies import CurrentUser, CurrentUserId
 from loadstar.core.clock import Now
 from loadstar.core.database import AppDatabase, DatabaseSession
 from loadstar.core.settings import AppSettings
-from loadstar.media.dependencies import CurrentUserId
 from loadstar.media.progress_photos import service
 from loadstar.media.progress_photos.schemas import CreateProgressPhotoRequest, ProgressPhotoResponse
 from loadstar.vision.body_photos import assess_body_photo
