@@ -25,17 +25,34 @@ def calculate_back_off_target(
     return replace(back_off, reps=max(back_off.reps, target.reps))
 
 
-def remove_back_off_sets(performance: Performance) -> Performance:
-    """The sets that decide the next target. Back-off sets are lighter on purpose.
+def remove_back_off_sets(
+    exercise: Exercise, performance: Performance, scale: LoadScale
+) -> Performance:
+    """The sets that decide the next target.
 
-    A set lifted heavier than its back-off target counts, against the target that was missed.
+    After a miss, a set at or below the back-off weight is lighter on purpose, and a heavier one is
+    judged against the target that was missed. The weight lifted decides this, because a set that
+    was logged offline still carries the missed target.
     """
     sets: list[PerformedSet] = []
-    miss: PerformedSet | None = None
     for item in performance.sets:
-        if miss is None or not is_heavier(miss.target_kg, item.target_kg):
+        miss = next((earlier for earlier in reversed(sets) if earlier.is_miss), None)
+        if miss is None:
             sets.append(item)
-            miss = item if item.is_miss else miss
-        elif is_heavier(item.kg, item.target_kg):
-            sets.append(replace(item, target_kg=miss.target_kg, target_reps=miss.target_reps))
+        elif not _is_back_off_set(exercise, item, miss, scale):
+            sets.append(_restore_missed_target(item, miss))
     return replace(performance, sets=tuple(sets))
+
+
+def _is_back_off_set(
+    exercise: Exercise, performed_set: PerformedSet, miss: PerformedSet, scale: LoadScale
+) -> bool:
+    missed_target = Target(miss.target_kg, miss.target_reps, TargetRule.BACK_OFF)
+    back_off = calculate_back_off_target(exercise, missed_target, [miss], scale)
+    return back_off is not None and not is_heavier(performed_set.kg, back_off.kg)
+
+
+def _restore_missed_target(performed_set: PerformedSet, miss: PerformedSet) -> PerformedSet:
+    if is_heavier(miss.target_kg, performed_set.target_kg):
+        return replace(performed_set, target_kg=miss.target_kg, target_reps=miss.target_reps)
+    return performed_set

@@ -39,11 +39,11 @@ def calculate_next_target(
     profile: TrainingProfile,
     session_date: dt.date,
 ) -> Target:
-    recent = _select_full_effort(exercise, history)
+    scale = get_load_scale(exercise, profile.load_settings)
+    recent = _select_full_effort(exercise, history, scale)
     if not recent:
         return estimate_first_target(exercise, starting_reps, profile)
 
-    scale = get_load_scale(exercise, profile.load_settings)
     last_set = _get_last_set(exercise, recent, scale)
     break_days = _count_break_days(history, session_date)
     needs_calibration = _needs_calibration(exercise, recent)
@@ -75,19 +75,21 @@ def calculate_next_target(
     return Target(kg, last_set.target_reps, rule, last_set)
 
 
-def _select_full_effort(exercise: Exercise, history: ExerciseHistory) -> tuple[Performance, ...]:
+def _select_full_effort(
+    exercise: Exercise, history: ExerciseHistory, scale: LoadScale
+) -> tuple[Performance, ...]:
     """`history.recent` without the sessions and sets that were lighter on purpose."""
     recent = tuple(performance for performance in history.recent if not performance.is_lightened)
     if not exercise.has_external_load:
         return recent
     # The oldest session is either the calibration, which has no back-off, or too old to matter.
-    return (*map(remove_back_off_sets, recent[:-1]), *recent[-1:])
+    return (*(remove_back_off_sets(exercise, item, scale) for item in recent[:-1]), *recent[-1:])
 
 
 def _get_last_set(
     exercise: Exercise, recent: tuple[Performance, ...], scale: LoadScale
 ) -> PerformedSet:
-    """A first session's later sets count against the calibrated weight, also when offline."""
+    """A first session's later sets count against the calibrated target, also when offline."""
     if recent[0].is_imported:
         return _get_top_set(exercise, recent[0])
     first_set, *later_sets = recent[0].sets
@@ -96,7 +98,7 @@ def _get_last_set(
     if len(recent) > 1 or not exercise.has_external_load:
         return later_sets[-1]
     calibrated = calibrate_target(first_set, first_set.target_reps, scale)
-    return replace(later_sets[-1], target_kg=calibrated.kg)
+    return replace(later_sets[-1], target_kg=calibrated.kg, target_reps=calibrated.reps)
 
 
 def _get_top_set(exercise: Exercise, performance: Performance) -> PerformedSet:

@@ -95,3 +95,18 @@ def test_set_above_its_back_off_target_is_judged_by_the_missed_reps():
     target = calculate_target("dumbbell_row", history)
 
     assert (target.kg, target.reps) == (8, 11)
+
+
+@pytest.mark.parametrize(
+    "shown_kg", [pytest.param(90, id="online"), pytest.param(100, id="offline")]
+)
+@pytest.mark.parametrize(
+    ("kg", "reps", "expected_kg"),
+    [(90, 5, 100), (80, 5, 100), (90, 3, 100), (95, 5, 97.5), (100, 5, 102.5)],
+)
+def test_set_after_a_miss_is_judged_by_what_was_lifted(shown_kg, kg, reps, expected_kg):
+    last_set = create_working_set(kg, reps, rir=2, target_kg=shown_kg, target_reps=5)
+
+    target = calculate_target("back_squat", create_history(FIRST_SESSION, [MISS, last_set]))
+
+    assert target.kg == expected_kg
