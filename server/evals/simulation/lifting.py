@@ -13,6 +13,7 @@ from loadstar.training.engine.adjustments import LIFE_MODE_ADJUSTMENTS, LIGHTENI
 from loadstar.training.engine.back_off import calculate_back_off_target
 from loadstar.training.engine.calibration import calibrate_target
 from loadstar.training.engine.history import (
+    OPEN_ENDED_RIR,
     RECENT_SESSION_COUNT,
     ExerciseHistory,
     Performance,
@@ -20,7 +21,6 @@ from loadstar.training.engine.history import (
 )
 from loadstar.training.engine.loads import get_load_scale
 from loadstar.training.engine.plan import PlannedExercise, ResolvedSession, SetKind
-from loadstar.training.engine.reasons import OPEN_ENDED_RIR
 from loadstar.training.engine.state import PlanState, StartedSession
 from loadstar.training.engine.targets import Target
 

@@ -8,6 +8,8 @@ from uuid import UUID
 # Stall detection reads three sessions; a fourth may be in progress.
 RECENT_SESSION_COUNT = 4
 MAX_RECORD_REPS = 12
+# The app's highest choice is "3+".
+OPEN_ENDED_RIR = 3
 
 
 @dataclass(frozen=True)
@@ -24,6 +26,10 @@ class PerformedSet:
     @property
     def is_miss(self) -> bool:
         return self.reps < self.target_reps
+
+    @property
+    def is_easy(self) -> bool:
+        return not self.is_miss and (self.rir or 0) >= OPEN_ENDED_RIR
 
 
 @dataclass(frozen=True)

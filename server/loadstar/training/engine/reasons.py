@@ -4,13 +4,10 @@ from dataclasses import dataclass
 from enum import StrEnum
 
 from loadstar.exercises.types import Exercise, LoadType
-from loadstar.training.engine.history import PerformedSet
+from loadstar.training.engine.history import OPEN_ENDED_RIR, PerformedSet
 from loadstar.training.engine.loads import is_heavier
 from loadstar.training.engine.targets import Target, TargetRule
 from loadstar.training.engine.units import WeightUnit, format_weight, format_weight_number
-
-# The app's highest choice is "3+".
-OPEN_ENDED_RIR = 3
 
 _FIXED_CAUSES = {
     TargetRule.PROGRESSION_LIMIT: "you've outgrown this one, so try a harder swap",
@@ -101,6 +98,8 @@ def _describe_cause(
         case TargetRule.CALIBRATION:
             first_set = f"{format_weight(source_set.kg, unit)} × {source_set.reps}"
             return f"based on your first set, {first_set}"
+        case TargetRule.REP_PROGRESSION if exercise.has_external_load and source_set.is_easy:
+            return f"{_describe_success(exercise, source_set)}. Extra reps move you up sooner"
         case TargetRule.WEIGHT_PROGRESSION | TargetRule.REP_PROGRESSION:
             return _describe_success(exercise, source_set)
         case TargetRule.REPEAT_AFTER_MISS:

@@ -29,6 +29,11 @@ def explain_next_target(exercise_id, history, settings=KG_SETTINGS):
         ("back_squat", (100, 5, None), "Up 2.5 kg: you got 5 reps"),
         ("back_squat", (100, 5, 0), "Same weight: last time took everything you had"),
         ("dumbbell_row", (20, 9, None), "Up 1 rep: you got 9 reps"),
+        (
+            "dumbbell_row",
+            (20, 9, 3),
+            "Up 1 rep: you had 3+ reps to spare. Extra reps move you up sooner",
+        ),
         ("dumbbell_row", (20, 12, None), "Up 2 kg: you got 12 reps"),
         ("assisted_pull_up", (30, 8, None), "2.5 kg less assistance: you got 8 reps"),
         ("plank", (0, 30, None), "Up 5 s: you held it for 30 s"),
