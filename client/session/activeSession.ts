@@ -36,7 +36,7 @@ function buildExercise(context: ExerciseContext, details: ExerciseResponse): Ses
     bestKg: hasExternalLoad(details) && bestKg > 0 ? bestKg : null,
     needsCalibration: Boolean(context.planned?.is_calibration) && workingSets.length === 0,
     isRecalibrated: isRecalibrated(context),
-    isPaused: context.planned?.is_paused ?? false,
+    isPaused: Boolean(context.planned?.paused_region),
   };
 }
 

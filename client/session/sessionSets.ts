@@ -41,7 +41,7 @@ function listSlots({ state, exerciseId, planned, loggedSets }: ExerciseContext):
     slots.set(key, { key, plannedSetId, kind, order, target: getTarget(target), loggedSet: null });
   }
 
-  const plannedSets = planned && !planned.is_paused ? planned.sets : [];
+  const plannedSets = planned && !planned.paused_region ? planned.sets : [];
   plannedSets.forEach((set) => addSlot(set.kind, set.order, set, set.id));
   const lastPlannedSet = plannedSets.at(-1);
   for (const addedSet of state.addedSets) {

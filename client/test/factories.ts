@@ -40,6 +40,7 @@ export function createProfile(overrides: Partial<ProfileResponse> = {}): Profile
     step_kg_by_exercise: {},
     coach_persona: 'warm',
     has_voice_cues: true,
+    is_running_enabled: true,
     max_protein_g: null,
     is_glp1_mode: false,
     ...overrides,
@@ -88,7 +89,6 @@ export function createPlannedExercise(overrides: Partial<PlannedExercise> = {}):
       change_label: '2.5',
     },
     is_calibration: false,
-    is_paused: false,
     paused_region: null,
     rest_seconds: 150,
     warmup_rest_seconds: 45,
@@ -100,7 +100,7 @@ export function createPlannedExercise(overrides: Partial<PlannedExercise> = {}):
 }
 
 export function createPausedExercise(overrides: Partial<PlannedExercise> = {}): PlannedExercise {
-  return createPlannedExercise({ is_paused: true, paused_region: 'knee', ...overrides });
+  return createPlannedExercise({ paused_region: 'knee', ...overrides });
 }
 
 export function createSession(overrides: Partial<SessionResponse> = {}): SessionResponse {
@@ -172,7 +172,7 @@ export function createPlan(overrides: Partial<PlanResponse> = {}): PlanResponse 
     planned_cardio: [],
     cardio_sessions: [],
     notices: [],
-    life_mode: null,
+    life_modes: [],
     ...overrides,
   };
 }

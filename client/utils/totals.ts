@@ -19,7 +19,7 @@ export function getWarmupSets<T extends { kind: SetKind }>(sets: readonly T[]): 
 
 /** Leaves out paused exercises. */
 export function countPlannedWorkingSets(exercises: readonly PlannedExercise[]): number {
-  const activeExercises = exercises.filter((exercise) => !exercise.is_paused);
+  const activeExercises = exercises.filter((exercise) => !exercise.paused_region);
   return getWorkingSets(activeExercises.flatMap((exercise) => exercise.sets)).length;
 }
 

@@ -87,7 +87,7 @@ export function buildToday(sources: Sources, now: Date): WatchToday | null {
   if (!profile || !catalogue || !plan) return null;
 
   const date = getLocalDate(now);
-  const options = { lifeMode: plan.life_mode, weekdays: profile.weekdays };
+  const options = { lifeModes: plan.life_modes, weekdays: profile.weekdays };
   const sessions = scheduleSessions(plan.sessions, date, options);
   const context = { unit: profile.weight_unit, restSeconds: restPreferences.getState() };
   const activeSession = sessionStore.getState().session;

@@ -73,3 +73,19 @@ test('GLP-1 mode is saved by approving its card', async ({ app, device, page, us
 
   await expect.poll(() => user.getProfile()).toMatchObject({ is_glp1_mode: true });
 });
+
+test('a busy week can be planned behind a running trip', async ({ app, device, user }) => {
+  await user.startLifeMode(TRAVEL);
+  await device.launchAppAs(user);
+  await app.getButton('Change').click();
+  await app.getButton('Plan another').click();
+  await app.getRadio('Busy').click();
+  await app.getRadio('1 week').click();
+  await app.lifeMode.approveChanges();
+  await app.today.startButton.waitFor();
+
+  await device.launchApp('/plan');
+
+  await expect(app.getText('Travel plan')).toBeVisible();
+  await expect(app.getText('Busy plan from Fri 6 Mar')).toBeVisible();
+});

@@ -22,6 +22,9 @@ test('life-mode-travel', async ({ app, capture, device, server }) => {
   await app.getButton('Change').click();
   await capture('life-mode-running', app.getButton('End it today'));
 
+  await app.getButton('Plan another').click();
+  await capture('life-mode-another', app.getHeading('Plan another'));
+
   await device.launchApp('/plan');
   await capture('life-mode-plan', app.getButton('Change'));
 });

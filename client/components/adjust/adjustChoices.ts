@@ -30,7 +30,7 @@ export function listEquipmentChoices(
   availableEquipment: readonly Equipment[],
 ): AdjustChoice[] {
   const usedEquipment = session.exercises
-    .filter((exercise) => !exercise.is_paused)
+    .filter((exercise) => !exercise.paused_region)
     .flatMap((exercise) => catalogue.get(exercise.exercise_id)?.required_equipment ?? []);
 
   return [...new Set(usedEquipment)].map((missingItem) => ({

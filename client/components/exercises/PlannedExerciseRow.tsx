@@ -33,7 +33,7 @@ export function PlannedExerciseRow({
     includeWarmups: false,
   });
   const warmupText = formatWarmupCount(plannedExercise);
-  const content = plannedExercise.is_paused ? (
+  const content = plannedExercise.paused_region ? (
     <PausedContent plannedExercise={plannedExercise} exercise={exercise} />
   ) : (
     <>

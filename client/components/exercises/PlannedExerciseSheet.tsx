@@ -47,7 +47,7 @@ export function PlannedExerciseSheet({
         </Text>
         <Text color="muted">{plannedExercise.reason.text}</Text>
       </View>
-      {plannedExercise.is_paused && (
+      {plannedExercise.paused_region && (
         <Banner
           tone="warning"
           icon="pause-circle"

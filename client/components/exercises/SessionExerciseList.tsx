@@ -91,7 +91,7 @@ export function SessionExerciseList({ session, renderTrailing }: SessionExercise
           results={plan?.results_by_exercise[exercise.id]}
           unit={unit}
           actions={
-            selectedPlannedExercise.is_paused ? (
+            selectedPlannedExercise.paused_region ? (
               replacementsButton
             ) : (
               <>

@@ -11,5 +11,5 @@ export function listPausedRegions(exercises: readonly PlannedExercise[]): BodyRe
 }
 
 export function isEveryExercisePaused(exercises: readonly PlannedExercise[]): boolean {
-  return exercises.length > 0 && exercises.every((exercise) => exercise.is_paused);
+  return exercises.length > 0 && exercises.every((exercise) => exercise.paused_region);
 }

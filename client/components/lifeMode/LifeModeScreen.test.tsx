@@ -14,8 +14,8 @@ jest.mock('expo-router/react-navigation', () => ({
   usePreventRemove: jest.fn(),
 }));
 
-async function renderScreen(lifeMode: LifeModeResponse | null = null, proposal = createProposal()) {
-  const plan = createPlan({ life_mode: lifeMode });
+async function renderScreen(lifeModes: LifeModeResponse[] = [], proposal = createProposal()) {
+  const plan = createPlan({ life_modes: lifeModes });
   const { server, services } = await createSignedInServices({ plan });
   server.on('POST /proposals', () => proposal);
   await renderWithProviders(<LifeModeScreen />, services);
@@ -62,7 +62,7 @@ it('shows a rest in place of each session under full rest', async () => {
   const { before } = createComparison();
   const after = { ...before, sessions: [], working_set_count: 0 };
   const comparison = createComparison({ after, changes: [] });
-  await renderScreen(null, createProposal({ scope: 'template', comparison }));
+  await renderScreen([], createProposal({ scope: 'template', comparison }));
   await pressControl('radio', 'Unwell');
   await pressControl('radio', '3 days');
 
@@ -107,7 +107,7 @@ it.each([
 });
 
 it('extends a running life mode from its return date', async () => {
-  const findProposedOperation = await renderScreen(createLifeMode());
+  const findProposedOperation = await renderScreen([createLifeMode()]);
   await pressControl('radio', '+1 week');
 
   await pressControl('button', 'Review changes');
@@ -116,9 +116,41 @@ it('extends a running life mode from its return date', async () => {
 });
 
 it('calls off a planned life mode', async () => {
-  const findProposedOperation = await renderScreen(createLifeMode({ start_date: '2027-01-14' }));
+  const findProposedOperation = await renderScreen([createLifeMode({ start_date: '2027-01-14' })]);
 
   await pressControl('button', 'Call it off');
 
-  expect(await findProposedOperation()).toEqual({ kind: 'end_life_mode' });
+  expect(await findProposedOperation()).toEqual({
+    kind: 'end_life_mode',
+    start_date: '2027-01-14',
+  });
+});
+
+it('plans another life mode from the end of the last one', async () => {
+  const findProposedOperation = await renderScreen([createLifeMode()]);
+  await pressControl('button', 'Plan another');
+  await pressControl('radio', 'Busy');
+  await pressControl('radio', '1 week');
+
+  await pressControl('button', 'See my week');
+
+  expect(await findProposedOperation()).toEqual({
+    kind: 'start_life_mode',
+    mode: 'busy',
+    start_date: '2027-01-15',
+    end_date: '2027-01-22',
+    equipment: null,
+    is_full_rest: false,
+  });
+});
+
+it('replaces the planned life mode that it edits', async () => {
+  const planned = createLifeMode({ start_date: '2027-02-01', end_date: '2027-02-03' });
+  const findProposedOperation = await renderScreen([createLifeMode(), planned]);
+  await pressControl('button', 'Edit');
+  await pressControl('radio', '1 week');
+
+  await pressControl('button', 'Review changes');
+
+  expect(await findProposedOperation()).toMatchObject({ replaced_start_date: '2027-02-01' });
 });

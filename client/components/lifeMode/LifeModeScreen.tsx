@@ -4,7 +4,7 @@ import { useController, useForm, type FieldErrors } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
-import type { LifeModeKind, PlanResponse } from '@/api/generated';
+import type { LifeModeKind, LifeModeResponse, PlanResponse } from '@/api/generated';
 import { usePlanQuery } from '@/api/plan';
 import { useProfileQuery } from '@/api/profile';
 import { EquipmentField } from '@/components/profile/EquipmentField';
@@ -22,7 +22,6 @@ import { useToday } from '@/hooks/useToday';
 import { addDaysToDate } from '@/utils/dates';
 import { goBack } from '@/utils/goBack';
 
-import { CurrentLifeModeCard } from './CurrentLifeModeCard';
 import { DateField } from './DateField';
 import {
   createLifeModeSchema,
@@ -31,7 +30,8 @@ import {
   MAX_LIFE_MODE_DAY_COUNT,
   type LifeModeValues,
 } from './lifeModeForm';
-import { getUnfinishedLifeMode, isLifeModeDate } from './lifeModes';
+import { LifeModeList } from './LifeModeList';
+import { isLifeModeDate, listUnfinishedLifeModes } from './lifeModes';
 import { ModeField } from './ModeField';
 import { RestField } from './RestField';
 
@@ -43,7 +43,7 @@ interface LifeModeScreenProps {
 
 export function LifeModeScreen({ initialMode }: LifeModeScreenProps) {
   const { data: plan, error, refetch } = usePlanQuery();
-  if (plan) return <LifeModeForm plan={plan} initialMode={initialMode} />;
+  if (plan) return <LifeModeEditor plan={plan} initialMode={initialMode} />;
 
   return (
     <Screen header={<ScreenHeader title={TITLE} navigation={{ type: 'back', onPress: goBack }} />}>
@@ -56,21 +56,56 @@ export function LifeModeScreen({ initialMode }: LifeModeScreenProps) {
   );
 }
 
-function LifeModeForm({ plan, initialMode }: LifeModeScreenProps & { plan: PlanResponse }) {
+function LifeModeEditor({ plan, initialMode }: LifeModeScreenProps & { plan: PlanResponse }) {
+  const today = useToday();
+  // Approval changes the plan while this screen is still showing.
+  const [lifeModes] = useState(listUnfinishedLifeModes(plan, today));
+  const [target, setTarget] = useState<FormTarget>({
+    current: lifeModes.find(({ mode }) => !initialMode || mode === initialMode),
+    newMode: initialMode ?? 'travel',
+    newStartDate: today,
+  });
+
+  function editLifeMode(current: LifeModeResponse | undefined) {
+    setTarget({ current, newMode: 'travel', newStartDate: lifeModes.at(-1)?.end_date ?? today });
+  }
+
+  return (
+    <LifeModeForm
+      key={target.current?.start_date ?? 'new'}
+      {...target}
+      lifeModes={lifeModes}
+      onEdit={editLifeMode}
+    />
+  );
+}
+
+/** The form edits `current`. With none, it adds a life mode, starting from the other two values. */
+interface FormTarget {
+  current: LifeModeResponse | undefined;
+  newMode: LifeModeKind;
+  newStartDate: string;
+}
+
+interface LifeModeFormProps extends FormTarget {
+  lifeModes: readonly LifeModeResponse[];
+  onEdit: (lifeMode: LifeModeResponse | undefined) => void;
+}
+
+function LifeModeForm({ current, newMode, newStartDate, lifeModes, onEdit }: LifeModeFormProps) {
   const today = useToday();
   const showUndoToast = useUndoToast();
   const usualEquipment = useProfileQuery().data?.equipment ?? [];
-  // Approval changes the plan while this screen is still showing.
-  const [current] = useState(getUnfinishedLifeMode(plan, today));
   const defaultValues: LifeModeValues = {
-    mode: initialMode ?? current?.mode ?? 'travel',
-    start_date: current?.start_date ?? today,
+    mode: current?.mode ?? newMode,
+    start_date: current?.start_date ?? newStartDate,
     end_date: current?.end_date ?? null,
     equipment: current?.mode === 'travel' ? (current.equipment ?? usualEquipment) : null,
     is_full_rest: current?.mode === 'illness' ? current.is_full_rest : true,
   };
-  const isRunning = isLifeModeDate(current, today);
-  const schema = createLifeModeSchema(today, current && isRunning ? current.equipment : null);
+  const isRunning = current !== undefined && isLifeModeDate(current, today);
+  // The new dates overlap a running life mode, which resumes after them if the mode is another.
+  const schema = createLifeModeSchema(today, lifeModes, isRunning ? undefined : current);
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const { control } = form;
   const mode = useController({ control, name: 'mode' }).field;
@@ -89,7 +124,7 @@ function LifeModeForm({ plan, initialMode }: LifeModeScreenProps & { plan: PlanR
   const firstDate = startDate.value > today ? startDate.value : today;
   const maxDate = addDaysToDate(today, MAX_LIFE_MODE_DAY_COUNT);
   const returnChoices =
-    current && isRunning
+    isRunning && mode.value === current.mode
       ? listReturnChoices(current.end_date, maxDate, '+')
       : listReturnChoices(firstDate, maxDate);
 
@@ -108,15 +143,15 @@ function LifeModeForm({ plan, initialMode }: LifeModeScreenProps & { plan: PlanR
       canSubmitUnchanged={mode.value !== current?.mode}
       onApproved={(proposal) => showUndoToast(proposal.title, proposal)}
       onClose={goBack}
-      renderHeader={(proposeChange) =>
-        current && (
-          <CurrentLifeModeCard
-            lifeMode={current}
-            today={today}
-            onEnd={() => proposeChange({ kind: 'end_life_mode' })}
-          />
-        )
-      }
+      renderHeader={(proposeChange) => (
+        <LifeModeList
+          lifeModes={lifeModes}
+          edited={current}
+          today={today}
+          onEdit={onEdit}
+          onEnd={({ start_date }) => proposeChange({ kind: 'end_life_mode', start_date })}
+        />
+      )}
     >
       <ModeField value={mode.value} onChange={mode.onChange} />
       {mode.value === 'illness' && (

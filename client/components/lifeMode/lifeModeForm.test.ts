@@ -1,7 +1,11 @@
+import { createLifeMode } from '@/test/factories';
+
 import { createLifeModeSchema } from './lifeModeForm';
 
 it('keeps a running trip’s equipment for an illness', () => {
-  const operation = createLifeModeSchema('2027-01-13', ['dumbbells']).parse({
+  const trip = createLifeMode({ equipment: ['dumbbells'] });
+
+  const operation = createLifeModeSchema('2027-01-13', [trip]).parse({
     mode: 'illness',
     start_date: '2027-01-13',
     end_date: '2027-01-16',

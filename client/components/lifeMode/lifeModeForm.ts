@@ -1,8 +1,10 @@
 import * as z from 'zod';
 
-import type { Equipment, LifeModeKind, StartLifeMode } from '@/api/generated';
+import type { Equipment, LifeModeKind, LifeModeResponse, StartLifeMode } from '@/api/generated';
 import { zStartLifeMode } from '@/api/generated/zod.gen';
 import { addDaysToDate, DAYS_PER_WEEK, getWeekStart } from '@/utils/dates';
+
+import { isLifeModeDate } from './lifeModes';
 
 /** The server's limit on how far ahead the return date can be. */
 export const MAX_LIFE_MODE_DAY_COUNT = 90;
@@ -39,11 +41,18 @@ function getEndDateError(values: LifeModeValues, today: string): string | null {
   return null;
 }
 
-/** `currentEquipment` is that of a running trip, which still applies if the user falls ill there. */
+/** `replaced` is the element of `lifeModes` that the form's values take the place of. */
 export function createLifeModeSchema(
   today: string,
-  currentEquipment: Equipment[] | null,
+  lifeModes: readonly LifeModeResponse[],
+  replaced?: LifeModeResponse,
 ): z.ZodType<StartLifeMode, LifeModeValues> {
+  // A trip's equipment still applies if the user falls ill there.
+  function getEquipmentOn(date: string): Equipment[] | null {
+    const overlapped = lifeModes.find((item) => item !== replaced && isLifeModeDate(item, date));
+    return overlapped?.equipment ?? null;
+  }
+
   return z
     .custom<LifeModeValues>()
     .superRefine((values, context) => {
@@ -61,8 +70,9 @@ export function createLifeModeSchema(
       zStartLifeMode.parse({
         ...values,
         kind: 'start_life_mode',
-        equipment: values.mode === 'travel' ? values.equipment : currentEquipment,
+        equipment: values.mode === 'travel' ? values.equipment : getEquipmentOn(values.start_date),
         is_full_rest: values.mode === 'illness' && values.is_full_rest,
+        replaced_start_date: replaced?.start_date,
       }),
     );
 }

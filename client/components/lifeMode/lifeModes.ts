@@ -34,12 +34,20 @@ function getLifeModeName(lifeMode: LifeModeResponse): string {
   return lifeMode.is_full_rest ? 'Full rest' : LIFE_MODES[lifeMode.mode].planName;
 }
 
-/** The life mode that is running or yet to start. A cached plan can hold one that has ended. */
+/** Those that are running or yet to start, by date. A cached plan can hold one that has ended. */
+export function listUnfinishedLifeModes(
+  plan: PlanResponse | undefined,
+  today: string,
+): LifeModeResponse[] {
+  return plan?.life_modes.filter((lifeMode) => today < lifeMode.end_date) ?? [];
+}
+
+/** The life mode that is running, or else the next to start. */
 export function getUnfinishedLifeMode(
   plan: PlanResponse | undefined,
   today: string,
 ): LifeModeResponse | null {
-  return plan?.life_mode && today < plan.life_mode.end_date ? plan.life_mode : null;
+  return listUnfinishedLifeModes(plan, today)[0] ?? null;
 }
 
 /** `end_date` is the first normal day. */
@@ -49,6 +57,14 @@ export function isLifeModeDate(lifeMode: LifeModeResponse | null, date: string):
 
 export function isFullRestDate(lifeMode: LifeModeResponse | null, date: string): boolean {
   return lifeMode?.is_full_rest === true && isLifeModeDate(lifeMode, date);
+}
+
+/** Whether one of `lifeModes` ends on `date`, and no other follows at once. */
+export function isReturnDate(lifeModes: readonly LifeModeResponse[], date: string): boolean {
+  return (
+    lifeModes.some((lifeMode) => lifeMode.end_date === date) &&
+    !lifeModes.some((lifeMode) => isLifeModeDate(lifeMode, date))
+  );
 }
 
 /** "Travel plan", or "Travel plan from Mon 18 Jan" before it starts. */

@@ -17,7 +17,7 @@ const BADGES: Record<Adjustment, { label: string; icon: IconName }> = {
 
 /** How the session differs from the usual plan. Renders nothing if it does not. */
 export function AdjustmentBadges({ session }: { session: SessionResponse }) {
-  const pausedCount = session.exercises.filter((exercise) => exercise.is_paused).length;
+  const pausedCount = session.exercises.filter((exercise) => exercise.paused_region).length;
   if (session.adjustments.length === 0 && pausedCount === 0) return null;
 
   return (

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { getErrorMessage } from '@/api/errors';
 import { usePlanQuery } from '@/api/plan';
 import { LifeModeBanner } from '@/components/lifeMode/LifeModeBanner';
-import { getUnfinishedLifeMode } from '@/components/lifeMode/lifeModes';
+import { listUnfinishedLifeModes } from '@/components/lifeMode/lifeModes';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import {
   Banner,
@@ -54,9 +54,13 @@ export function PlanScreen({ date, week, onWeekChange }: PlanScreenProps) {
     );
   }
 
-  const lifeMode = getUnfinishedLifeMode(plan, today);
-  const weekStarts = listWeekStarts(today, plan.today, plan.life_mode?.end_date);
-  const defaultDate = lifeMode ? today : sessions[0]?.date;
+  const lifeModes = listUnfinishedLifeModes(plan, today);
+  // A life mode that starts after the last session has no sessions to show yet.
+  const scheduledLifeModes = plan.life_modes.filter(({ start_date }) =>
+    plan.sessions.some((session) => session.date >= start_date),
+  );
+  const weekStarts = listWeekStarts(today, plan.today, scheduledLifeModes.at(-1)?.end_date);
+  const defaultDate = lifeModes.length > 0 ? today : sessions[0]?.date;
   const weekStart = selectWeekStart(weekStarts, week ?? date ?? defaultDate) ?? today;
   const days = listWeekDates(weekStart).map((day) => createCalendarDay(plan, sessions, day, today));
 
@@ -82,12 +86,14 @@ export function PlanScreen({ date, week, onWeekChange }: PlanScreenProps) {
       }
     >
       <SyncBanner />
-      {lifeMode && <LifeModeBanner lifeMode={lifeMode} today={today} />}
+      {lifeModes.map((lifeMode) => (
+        <LifeModeBanner key={lifeMode.start_date} lifeMode={lifeMode} today={today} />
+      ))}
       <PlanWeek
         key={`${weekStart}/${date}`}
         days={days}
         today={today}
-        lifeMode={lifeMode}
+        lifeModes={lifeModes}
         initialDate={date}
         onInitialDayLayout={(y) => scrollRef.current?.scrollTo({ y })}
       />

@@ -3,7 +3,7 @@ import { View, type LayoutChangeEvent } from 'react-native';
 
 import type { LifeModeResponse } from '@/api/generated';
 import { DayCardioCard } from '@/components/cardio/DayCardioCard';
-import { isFullRestDate } from '@/components/lifeMode/lifeModes';
+import { isFullRestDate, isReturnDate } from '@/components/lifeMode/lifeModes';
 import { Icon, Text } from '@/components/ui';
 
 import type { CalendarDay } from './calendar';
@@ -13,7 +13,7 @@ import { PlanSessionCard } from './PlanSessionCard';
 interface PlanWeekProps {
   days: CalendarDay[];
   today: string;
-  lifeMode: LifeModeResponse | null;
+  lifeModes: readonly LifeModeResponse[];
   /** The day whose session starts out expanded. */
   initialDate: string | undefined;
   /** Called once, with the position of `initialDate` in the parent view. */
@@ -23,7 +23,7 @@ interface PlanWeekProps {
 export function PlanWeek({
   days,
   today,
-  lifeMode,
+  lifeModes,
   initialDate,
   onInitialDayLayout,
 }: PlanWeekProps) {
@@ -48,12 +48,12 @@ export function PlanWeek({
             className="-my-0.5 gap-2"
             onLayout={date === initialDate ? reportInitialDayLayout : undefined}
           >
-            {date === lifeMode?.end_date && <ReturnDivider />}
+            {isReturnDate(lifeModes, date) && <ReturnDivider />}
             {isRestDay && (
               <RestDayRow
                 date={date}
                 isToday={date === today}
-                isFullRest={isFullRestDate(lifeMode, date)}
+                isFullRest={lifeModes.some((lifeMode) => isFullRestDate(lifeMode, date))}
               />
             )}
             {sessions.map((session) => (

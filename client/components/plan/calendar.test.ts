@@ -67,32 +67,35 @@ describe('scheduleSessions', () => {
 
   describe('with a life mode', () => {
     const lifeMode = createLifeMode({ start_date: TUESDAY, end_date: FRIDAY });
+    const lifeModes = [lifeMode];
     const before = createSession({ name: 'Before', date: MONDAY });
     const scaled = createSession({ name: 'Scaled', date: WEDNESDAY, adjustments: ['travel'] });
     const after = createSession({ name: 'After', date: NEXT_MONDAY });
 
     it('drops a usual session that was missed before the start', () => {
-      expect(getDatesByName([before, scaled, after], TUESDAY, { lifeMode })).toEqual({
+      expect(getDatesByName([before, scaled, after], TUESDAY, { lifeModes })).toEqual({
         Scaled: WEDNESDAY,
         After: NEXT_MONDAY,
       });
     });
 
     it('moves a missed scaled session without moving the usual ones', () => {
-      expect(getDatesByName([scaled, after], THURSDAY, { lifeMode })).toEqual({
+      expect(getDatesByName([scaled, after], THURSDAY, { lifeModes })).toEqual({
         Scaled: THURSDAY,
         After: NEXT_MONDAY,
       });
     });
 
     it('drops the scaled sessions on the return date', () => {
-      expect(getDatesByName([scaled, after], FRIDAY, { lifeMode })).toEqual({ After: NEXT_MONDAY });
+      expect(getDatesByName([scaled, after], FRIDAY, { lifeModes })).toEqual({
+        After: NEXT_MONDAY,
+      });
     });
 
     it('never defers a scaled session to the return date', () => {
       const started = createSession({ name: 'Started', date: THURSDAY, status: 'in_progress' });
 
-      expect(getDatesByName([started, scaled], THURSDAY, { lifeMode })).toEqual({
+      expect(getDatesByName([started, scaled], THURSDAY, { lifeModes })).toEqual({
         Started: THURSDAY,
       });
     });
@@ -100,13 +103,24 @@ describe('scheduleSessions', () => {
     it('keeps a scaled session that is in progress on the return date', () => {
       const started = { ...scaled, status: 'in_progress' as const };
 
-      expect(getDatesByName([started], FRIDAY, { lifeMode })).toEqual({ Scaled: WEDNESDAY });
+      expect(getDatesByName([started], FRIDAY, { lifeModes })).toEqual({ Scaled: WEDNESDAY });
+    });
+
+    it('keeps the sessions of a second trip out of the first', () => {
+      const secondTrip = createLifeMode({ start_date: NEXT_MONDAY, end_date: '2027-01-20' });
+      const later = createSession({ name: 'Later', date: NEXT_MONDAY, adjustments: ['travel'] });
+
+      expect(
+        getDatesByName([scaled, later], FRIDAY, { lifeModes: [lifeMode, secondTrip] }),
+      ).toEqual({
+        Later: NEXT_MONDAY,
+      });
     });
 
     it('schedules nothing during full rest', () => {
       const fullRest = { ...lifeMode, mode: 'illness' as const, is_full_rest: true };
 
-      expect(getDatesByName([before, after], WEDNESDAY, { lifeMode: fullRest })).toEqual({
+      expect(getDatesByName([before, after], WEDNESDAY, { lifeModes: [fullRest] })).toEqual({
         After: NEXT_MONDAY,
       });
     });

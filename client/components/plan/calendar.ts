@@ -29,7 +29,8 @@ function isEmptyFinishedSession(session: SessionResponse): boolean {
 }
 
 interface ScheduleOptions {
-  lifeMode?: LifeModeResponse | null;
+  /** In date order. */
+  lifeModes?: readonly LifeModeResponse[];
   /** The training weekdays, from 0 for Monday. A session on another day was moved there. */
   weekdays?: readonly number[];
 }
@@ -41,15 +42,19 @@ interface Period {
   endDate: string | null;
 }
 
-function listPeriods(planned: SessionResponse[], lifeMode: LifeModeResponse | null): Period[] {
-  if (!lifeMode) return [{ sessions: planned, endDate: null }];
-  const { mode, start_date: startDate, end_date: endDate } = lifeMode;
-  const usual = planned.filter((session) => !session.adjustments.includes(mode));
-  return [
-    { sessions: usual.filter((session) => session.date < startDate), endDate: startDate },
-    { sessions: planned.filter((session) => session.adjustments.includes(mode)), endDate },
-    { sessions: usual.filter((session) => session.date >= startDate), endDate: null },
-  ];
+/** Usual periods have even indexes, and the life modes between them have odd ones. */
+function getPeriodIndex(session: SessionResponse, lifeModes: readonly LifeModeResponse[]): number {
+  const startedCount = lifeModes.filter(({ start_date }) => start_date <= session.date).length;
+  const isScaled = lifeModes.some(({ mode }) => session.adjustments.includes(mode));
+  return isScaled ? Math.max(1, 2 * startedCount - 1) : 2 * startedCount;
+}
+
+function listPeriods(planned: SessionResponse[], lifeModes: readonly LifeModeResponse[]): Period[] {
+  const boundaries = lifeModes.flatMap(({ start_date, end_date }) => [start_date, end_date]);
+  return [...boundaries, null].map((endDate, index) => ({
+    sessions: planned.filter((session) => getPeriodIndex(session, lifeModes) === index),
+    endDate,
+  }));
 }
 
 /** Moves the rotation of the current period forward, around the sessions that the user moved. */
@@ -88,14 +93,14 @@ function schedulePeriod(
 export function scheduleSessions(
   sessions: readonly SessionResponse[],
   today: string,
-  { lifeMode = null, weekdays }: ScheduleOptions = {},
+  { lifeModes = [], weekdays }: ScheduleOptions = {},
 ): SessionResponse[] {
   const started = sessions.filter(
     (session) => session.status !== 'planned' && !isEmptyFinishedSession(session),
   );
   const planned = sessions.filter((session) => session.status === 'planned');
   const hasTrainedToday = started.some((session) => session.date === today);
-  const scheduled = listPeriods(planned, lifeMode)
+  const scheduled = listPeriods(planned, lifeModes)
     .filter(({ endDate }) => endDate === null || today < endDate)
     .flatMap((period, index) =>
       index === 0 ? schedulePeriod(period, today, hasTrainedToday, weekdays) : period.sessions,

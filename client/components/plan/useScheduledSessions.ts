@@ -8,5 +8,5 @@ import { scheduleSessions } from './calendar';
 export function useScheduledSessions(today: string): SessionResponse[] {
   const plan = usePlanQuery().data;
   const weekdays = useProfileQuery().data?.weekdays;
-  return scheduleSessions(plan?.sessions ?? [], today, { lifeMode: plan?.life_mode, weekdays });
+  return scheduleSessions(plan?.sessions ?? [], today, { lifeModes: plan?.life_modes, weekdays });
 }

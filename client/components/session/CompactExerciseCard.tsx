@@ -27,7 +27,7 @@ function describeProgress({ sets, planned, details }: SessionExercise, unit: Wei
   const loggedSets = getLoggedSets(workingSets);
   const pendingCount = getPendingSets(workingSets).length;
 
-  if (!planned || planned.is_paused) {
+  if (!planned || planned.paused_region) {
     const work = loggedSets.length > 0 ? formatCount(loggedSets.length, 'set') : 'warming up';
     return `${planned ? 'Paused' : 'Swapped out'} after ${work}`;
   }

@@ -17,7 +17,7 @@ function ExerciseCard({ exerciseId }: { exerciseId: string }) {
   const isExpanded = useSessionValue((session) => session.expandedExerciseId === exerciseId);
 
   if (!exercise) return null;
-  if (exercise.planned?.is_paused && exercise.sets.length === 0) {
+  if (exercise.planned?.paused_region && exercise.sets.length === 0) {
     return <PausedExerciseCard planned={exercise.planned} details={exercise.details} />;
   }
   if (isExpanded) return <ExpandedExerciseCard exercise={exercise} unit={unit} />;

@@ -100,7 +100,7 @@ export function ExpandedExerciseCard({ exercise, unit }: ExpandedExerciseCardPro
 
 function describeTarget({ planned }: SessionExercise): string {
   if (!planned) return 'Swapped out. These sets still count.';
-  return planned.is_paused
+  return planned.paused_region
     ? `${describePause(planned)}. These sets still count.`
     : planned.reason.text;
 }

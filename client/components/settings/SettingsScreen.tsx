@@ -19,6 +19,7 @@ import { formatWeekdays } from '@/utils/formatWeekdays';
 import { ChoiceRow } from './ChoiceRow';
 import { Glp1Group } from './Glp1Group';
 import { NotificationsGroup } from './NotificationsGroup';
+import { RunsRow } from './RunsRow';
 import { UnitsGroup } from './UnitsGroup';
 
 const THEME_OPTIONS = [
@@ -68,6 +69,7 @@ export function SettingsScreen({ profile }: { profile: ProfileResponse }) {
           subtitle="Injuries, limits and dislikes"
           onPress={() => router.push('/memory')}
         />
+        <RunsRow profile={profile} />
       </ListGroup>
       <ListGroup title="Food">
         <ListRow

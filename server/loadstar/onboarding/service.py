@@ -78,6 +78,7 @@ def _build_profile(user: User, request: OnboardingRequest, now: datetime) -> Pro
         session_minutes=request.session_minutes,
         equipment=sorted(set(request.equipment)),
         is_glp1_mode=False,
+        is_running_enabled=True,
         weight_unit=request.weight_unit,
         bar_kg=get_default_bar_kg(request.weight_unit),
         max_dumbbell_kg=request.max_dumbbell_kg,

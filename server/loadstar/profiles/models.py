@@ -64,10 +64,12 @@ class Profile(Base):
         create_enum_type(CoachPersona), default=CoachPersona.WARM
     )
     has_voice_cues: Mapped[bool] = mapped_column(default=True)
+    # False plans walks in place of runs.
+    is_running_enabled: Mapped[bool] = mapped_column(default=True)
     # The user's own protein target. It applies only while it is below the calculated one.
     max_protein_g: Mapped[int | None]
 
-    # The remaining columns shape the plan, and change only through an approved proposal.
+    # The remaining columns shape the planned sets, and change only through an approved proposal.
     weekdays: Mapped[list[int]] = mapped_column(ARRAY(Integer))
     session_minutes: Mapped[int]
     equipment: Mapped[list[Equipment]] = mapped_column(ARRAY(create_enum_type(Equipment)))

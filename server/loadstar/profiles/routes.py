@@ -11,6 +11,7 @@ from loadstar.phases.service import enforce_limits
 from loadstar.profiles import service
 from loadstar.profiles.models import Profile
 from loadstar.profiles.schemas import ProfileResponse, ProfileUpdateRequest
+from loadstar.training.plans.service import refresh_plan
 
 router = APIRouter(tags=["profile"])
 
@@ -26,10 +27,13 @@ def get_profile(user: CurrentUser, db: DatabaseSession) -> ProfileResponse | Non
 def update_profile(
     body: ProfileUpdateRequest, user: CurrentUser, db: DatabaseSession, now: Now
 ) -> ProfileResponse:
-    """Change settings that do not affect the plan. The others change through a proposal."""
+    """Change settings that affect no planned set. The others change through a proposal."""
     lock_user(db, user.id)
     profile = service.require_profile(db, user.id)
     service.update_profile(profile, body, get_local_date(user, now))
     enforce_limits(db, user, now)
+    if body.is_running_enabled is not None:
+        refresh_plan(db, user, now)
+        publish_event(db, user.id, EventTopic.PLAN)
     publish_event(db, user.id, EventTopic.PROFILE)
     return ProfileResponse.model_validate(profile)

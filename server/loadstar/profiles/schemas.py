@@ -28,6 +28,7 @@ class ProfileUpdateRequest(RequestSchema):
     height_unit: HeightUnit | None = None
     coach_persona: CoachPersona | None = None
     has_voice_cues: bool | None = None
+    is_running_enabled: bool | None = None
 
 
 class ProfileResponse(ResponseSchema):
@@ -41,6 +42,7 @@ class ProfileResponse(ResponseSchema):
     experience: Experience
     coach_persona: CoachPersona
     has_voice_cues: bool
+    is_running_enabled: bool
     max_protein_g: int | None
     weekdays: list[int]
     session_minutes: int

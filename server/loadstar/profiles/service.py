@@ -84,6 +84,7 @@ def build_training_profile(profile: Profile, memory: PlanMemory) -> TrainingProf
         injured_regions=memory.injured_regions,
         blocked_weekdays=memory.blocked_weekdays,
         is_glp1_mode=profile.is_glp1_mode,
+        is_running_enabled=profile.is_running_enabled,
     )
 
 

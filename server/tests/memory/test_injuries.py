@@ -33,14 +33,14 @@ def test_expiry_uses_local_date(create_phone, create_user):
 
 
 def test_report_pauses_lifts_that_load_region(phone, report):
-    assert phone.get_next_exercise("back_squat")["is_paused"]
+    assert phone.get_next_exercise("back_squat")["paused_region"] == "knee"
     assert "back_squat" in report["paused_exercise_ids"]
 
 
 def test_expired_injury_still_pauses_lifts(phone, report, clock):
     clock.advance(days=30)
 
-    assert phone.get_next_exercise("back_squat")["is_paused"]
+    assert phone.get_next_exercise("back_squat")["paused_region"] == "knee"
 
 
 def test_approved_cover_replaces_paused_lifts(phone, report):
@@ -84,7 +84,7 @@ def test_yes_renews_from_day_of_answer(phone, report, clock):
 def test_no_unpauses_lifts(phone, report):
     request_check(phone, report["item"], False)
 
-    assert not phone.get_next_exercise("back_squat")["is_paused"]
+    assert phone.get_next_exercise("back_squat")["paused_region"] is None
 
 
 def test_yes_for_removed_injury_is_refused(phone, report):

@@ -34,6 +34,10 @@ def create_swap(exercise_id="back_squat", replacement_id="leg_press"):
     }
 
 
+def create_set_count_change(exercise_id, set_count):
+    return {"kind": "modify_exercise", "exercise_id": exercise_id, "set_count": set_count}
+
+
 def create_schedule_change(weekdays=(0, 2, 4), session_minutes=60):
     return {"kind": "change_schedule", "weekdays": weekdays, "session_minutes": session_minutes}
 

@@ -5,9 +5,11 @@ import pytest
 from tests.training.helpers import (
     count_working_sets,
     create_life_mode,
+    create_set_count_change,
     create_swap,
     get_exercise,
     list_exercise_ids,
+    list_sets,
     list_weights,
 )
 
@@ -80,7 +82,7 @@ def test_extending_replaces_the_life_mode(phone, clock):
 
     phone.change_plan(create_life_mode(end_date="2027-01-25"))
 
-    assert phone.get("/plan")["life_mode"]["end_date"] == "2027-01-25"
+    assert phone.get("/plan")["life_modes"][0]["end_date"] == "2027-01-25"
     assert phone.get_session(scaled_session)["exercises"] == scaled_session["exercises"]
 
 
@@ -102,6 +104,37 @@ def test_swap_is_checked_against_the_travel_equipment(phone, first_session):
     )
 
     assert response.status_code == 422
+
+
+@pytest.mark.parametrize("period", [create_life_mode(), {"kind": "start_deload"}])
+def test_set_count_for_one_scaled_session_changes_only_that_exercise(phone, period):
+    phone.change_plan(period)
+    session = phone.get_next_session()
+
+    phone.change_plan(create_set_count_change("back_squat", 4), scope="session", session=session)
+
+    squat, *others = phone.get_session(session)["exercises"]
+    assert (len(list_sets(squat)), others) == (4, session["exercises"][1:])
+
+
+def test_removal_from_a_scaled_session_keeps_the_other_sets(phone):
+    phone.change_plan(create_life_mode())
+    session = phone.get_next_session()
+    removal = {"kind": "remove_exercise", "exercise_id": "back_squat"}
+
+    phone.change_plan(removal, scope="session", session=session)
+
+    assert phone.get_session(session)["exercises"] == session["exercises"][1:]
+
+
+def test_card_for_a_session_after_the_life_mode_shows_the_usual_week(phone):
+    usual_set_count = count_working_sets(*phone.list_sessions()[:3])
+    phone.change_plan(create_life_mode())
+    change = create_set_count_change("back_squat", 2)
+
+    comparison = phone.propose(change, session=phone.list_sessions()[3])["comparison"]
+
+    assert comparison["before"]["working_set_count"] == usual_set_count
 
 
 def test_full_rest_clears_its_days(phone):

@@ -6,6 +6,7 @@ from tests.accounts.helpers import run_concurrently
 from tests.training.helpers import (
     create_equipment_change,
     create_schedule_change,
+    create_set_count_change,
     create_swap,
     get_exercise,
     list_exercise_ids,
@@ -16,10 +17,6 @@ REPLACEMENT_ID = "band_squat"
 SWAP = create_swap("back_squat", REPLACEMENT_ID)
 SWAP_BACK = create_swap(REPLACEMENT_ID, "back_squat")
 SCOPES = ["session", "template"]
-
-
-def create_set_count_change(exercise_id, set_count):
-    return {"kind": "modify_exercise", "exercise_id": exercise_id, "set_count": set_count}
 
 
 def test_proposal_changes_nothing_before_approval(phone, first_session):

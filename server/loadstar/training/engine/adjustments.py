@@ -27,6 +27,8 @@ class Adjustment(StrEnum):
 
 # A miss in such a session never counts towards a stall.
 LIFE_MODE_ADJUSTMENTS = frozenset(Adjustment(kind) for kind in LifeModeKind)
+# These follow from the date of a session.
+PERIOD_ADJUSTMENTS = LIFE_MODE_ADJUSTMENTS | {Adjustment.DELOAD}
 # Such a session is 10% lighter, and never moves a target.
 LIGHTENING_ADJUSTMENTS = frozenset(
     {Adjustment.RETURN_FROM_ILLNESS, Adjustment.DELOAD, Adjustment.LOW_ENERGY}

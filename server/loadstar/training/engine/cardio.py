@@ -91,8 +91,8 @@ def calculate_allowance(state: PlanState, age: int) -> CardioAllowance:
     lifts_often = len(profile.weekdays) >= HIGH_LIFTING_DAY_COUNT
     covered_regions = {item.body_region for item in select_overrides(state.overrides, InjuryCover)}
     can_run = (
-        profile.bodyweight_kg / (profile.height_cm / 100) ** 2
-        < (HIGH_BMI if is_new else VERY_HIGH_BMI)
+        profile.is_running_enabled
+        and profile.bmi < (HIGH_BMI if is_new else VERY_HIGH_BMI)
         and age < WALK_ONLY_AGE
         and LEG_REGIONS.isdisjoint(profile.injured_regions | covered_regions)
     )

@@ -1,12 +1,13 @@
 """Snapshots of what a diff can change, and undoing a diff with them."""
 
+import itertools
 from collections.abc import Iterable
 from dataclasses import dataclass, replace
 
 from loadstar.exercises.types import Equipment
 from loadstar.training.engine.errors import PlanError
 from loadstar.training.engine.loads import LoadSettings
-from loadstar.training.engine.overrides import LifeMode, Override, has_passed, select_overrides
+from loadstar.training.engine.overrides import Override, has_passed, list_unfinished_life_modes
 from loadstar.training.engine.state import PlanState
 from loadstar.training.engine.template import Template
 
@@ -63,11 +64,13 @@ def undo_change(state: PlanState, change: AppliedChange) -> PlanState:
     later = _subtract_overrides(remaining, before.overrides)
     expired = _subtract_overrides(before.overrides, remaining)
     overrides = (*_subtract_overrides(before.overrides, expired), *later)
-    life_modes = select_overrides(overrides, LifeMode)
+    life_modes = list_unfinished_life_modes(overrides, state.today)
     if (
         (changed_base and not is_base_intact)
         or _subtract_overrides(added, state.overrides)
-        or sum(state.today < item.end_date for item in life_modes) > 1
+        or any(
+            first.end_date > second.start_date for first, second in itertools.pairwise(life_modes)
+        )
     ):
         raise PlanError("Your plan has changed since, so this can no longer be undone.")
 

@@ -4,9 +4,10 @@ import datetime as dt
 from dataclasses import dataclass
 
 from loadstar.training.engine import operations as ops
+from loadstar.training.engine.adjustments import PERIOD_ADJUSTMENTS, Adjustment
 from loadstar.training.engine.coverage import describe_equipment_gaps
 from loadstar.training.engine.dates import ONE_DAY
-from loadstar.training.engine.diffs.periods import DELOAD_DURATION, end_life_mode
+from loadstar.training.engine.diffs.periods import DELOAD_DURATION
 from loadstar.training.engine.exercise_changes import ExerciseChange, list_exercise_changes
 from loadstar.training.engine.operations import Diff, DiffScope
 from loadstar.training.engine.overrides import (
@@ -14,6 +15,7 @@ from loadstar.training.engine.overrides import (
     get_life_mode_on,
     get_unfinished_life_mode,
     list_period_adjustments,
+    list_unfinished_life_modes,
     select_overrides,
 )
 from loadstar.training.engine.plan import ResolvedSession
@@ -69,7 +71,9 @@ def compare_plans(before: PlanState, after: PlanState, diff: Diff) -> Comparison
     sample_date = _get_sample_date(before, after, diff)
     if any(isinstance(operation, ops.StartLifeMode) for operation in diff.operations):
         # A changed life mode is shown beside the usual week too.
-        before = end_life_mode(before)
+        before = before.remove_overrides(
+            *list_unfinished_life_modes(before.overrides, before.today)
+        )
     sessions_before, profile_before = _resolve_sessions(before, diff, sample_date)
     sessions_after, profile_after = _resolve_sessions(after, diff, sample_date)
 
@@ -99,10 +103,11 @@ def _get_sample_date(before: PlanState, after: PlanState, diff: Diff) -> dt.date
             return _find_next_usual_date(after)
         if isinstance(operation, ops.StartDeload):
             return select_overrides(after.overrides, Deload)[-1].end_date - DELOAD_DURATION
-        if isinstance(operation, ops.StartLifeMode | ops.EndLifeMode):
-            state = after if isinstance(operation, ops.StartLifeMode) else before
-            if life_mode := get_unfinished_life_mode(state.overrides, state.today):
-                return max(life_mode.start_date, state.today)
+        if isinstance(operation, ops.StartLifeMode):
+            return max(operation.start_date, after.today)
+        if isinstance(operation, ops.EndLifeMode):
+            ended = get_unfinished_life_mode(before.overrides, before.today, operation.start_date)
+            return max(ended.start_date, before.today) if ended else None
     return None
 
 
@@ -132,13 +137,24 @@ def _resolve_sessions(
 
 
 def _select_sessions(sessions: list[ScheduledSession], diff: Diff) -> list[ScheduledSession]:
-    """The diff's session and, for template scope, the next session of each other template day."""
+    """The diff's session and, for template scope, the next session of each other template day.
+
+    Sessions in the same life mode or deload as the diff's are preferred, so that one card does not
+    mix scaled and usual set counts.
+    """
     selected = {session.day.name: session for session in sessions if session.id == diff.session_id}
     if diff.scope == DiffScope.TEMPLATE:
-        for session in sessions:
+        periods = [_get_period_adjustments(session) for session in selected.values()]
+        for session in sorted(
+            sessions, key=lambda item: _get_period_adjustments(item) not in periods
+        ):
             if not session.is_started:
                 selected.setdefault(session.day.name, session)
     return list(selected.values())
+
+
+def _get_period_adjustments(session: ScheduledSession) -> frozenset[Adjustment]:
+    return PERIOD_ADJUSTMENTS.intersection(session.adjustments)
 
 
 def _summarize(state: PlanState, sessions: list[ResolvedSession]) -> PlanSummary:

@@ -8,7 +8,7 @@ from loadstar.training.engine.overrides import (
     DateChange,
     Override,
     get_life_mode_on,
-    get_unfinished_life_mode,
+    list_unfinished_life_modes,
     select_overrides,
 )
 
@@ -16,6 +16,7 @@ HORIZON_DAYS = 21
 WEEKS_PER_BLOCK = 4
 MAX_FULL_BODY_DAY_COUNT = 3
 ONE_DAY = dt.timedelta(days=1)
+ONE_WEEK = dt.timedelta(weeks=1)
 
 
 @dataclass(frozen=True)
@@ -79,7 +80,7 @@ def list_training_dates(
 def _get_horizon(today: dt.date, overrides: Sequence[Override]) -> dt.date:
     """The horizon reaches past a life mode, so that an offline phone holds the usual plan too."""
     horizon = today + HORIZON_DAYS * ONE_DAY
-    life_mode = get_unfinished_life_mode(overrides, today)
-    if life_mode and life_mode.start_date <= horizon:
-        return max(horizon, life_mode.end_date + 7 * ONE_DAY)
+    for life_mode in list_unfinished_life_modes(overrides, today):
+        if life_mode.start_date <= horizon:
+            horizon = max(horizon, life_mode.end_date + ONE_WEEK)
     return horizon

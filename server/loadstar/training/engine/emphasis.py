@@ -5,7 +5,7 @@ from dataclasses import replace
 from loadstar.exercises.types import Muscle
 from loadstar.training.engine.adjustments import LIGHTENING_ADJUSTMENTS, SET_FRACTIONS, EmphasisKind
 from loadstar.training.engine.operations import AddExercise, ModifyExercise
-from loadstar.training.engine.overrides import SessionEdit, get_emphasis_on, select_overrides
+from loadstar.training.engine.overrides import get_emphasis_on
 from loadstar.training.engine.schedule import ScheduledSession
 from loadstar.training.engine.state import PlanState
 from loadstar.training.engine.timing import MIN_COMPOUND_SET_COUNT, Prescription, estimate_minutes
@@ -84,9 +84,7 @@ def _select_exercise_ids(
     ids_by_muscle: dict[Muscle, str] = {}
     for item in candidates:
         ids_by_muscle.setdefault(item.exercise.primary_muscle, item.exercise.id)
-    session_edits = select_overrides(state.overrides, SessionEdit)
-    operations = [edit.operation for edit in state.template.edits]
-    operations += [edit.operation for edit in session_edits if edit.session_id == session.id]
+    operations = [*(edit.operation for edit in state.template.edits), *session.edits]
     fixed_ids = {
         operation.exercise_id
         for operation in operations

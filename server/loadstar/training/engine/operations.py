@@ -115,7 +115,10 @@ class EndInjuryCover:
 
 @dataclass(frozen=True)
 class StartLifeMode:
-    """Replaces a running or planned life mode. `end_date` is the first normal day."""
+    """Takes its days from any life mode that it overlaps. `end_date` is the first normal day.
+
+    An overlapped life mode resumes at `end_date` only if its `mode` is another.
+    """
 
     kind: Literal["start_life_mode"]
     mode: LifeModeKind
@@ -124,11 +127,23 @@ class StartLifeMode:
     # None keeps the user's own equipment.
     equipment: EquipmentList | None
     is_full_rest: bool
+    # The start date of a life mode that this one replaces, whether or not they overlap.
+    replaced_start_date: dt.date | None = None
 
 
 @dataclass(frozen=True)
 class EndLifeMode:
+    """Ends the life mode that starts on `start_date`, or with None the earliest unfinished one."""
+
     kind: Literal["end_life_mode"]
+    start_date: dt.date | None = None
+
+
+@dataclass(frozen=True)
+class RefreshSubstitutes:
+    """Chooses the substitutes of every restriction again, for the present dislikes and injuries."""
+
+    kind: Literal["refresh_substitutes"]
 
 
 @dataclass(frozen=True)
@@ -185,8 +200,8 @@ PeriodOperation = StartDeload | CoverInjury | EndInjuryCover | StartLifeMode | E
 RequestableOperation = (
     ExerciseOperation | SessionOperation | SettingsOperation | PeriodOperation | ExcludeExercises
 )
-# Only the start or the end of a phase changes the emphasis.
-Operation = RequestableOperation | ChangeEmphasis
+# The server raises the other two, when a phase starts or ends and when a dislike is deleted.
+Operation = RequestableOperation | ChangeEmphasis | RefreshSubstitutes
 
 
 class DiffScope(StrEnum):

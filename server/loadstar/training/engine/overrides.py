@@ -139,10 +139,18 @@ def get_life_mode_on(overrides: Iterable[Override], date: dt.date) -> LifeMode |
     return next((item for item in life_modes if item.start_date <= date < item.end_date), None)
 
 
-def get_unfinished_life_mode(overrides: Iterable[Override], today: dt.date) -> LifeMode | None:
-    """The life mode that is running or yet to start. There is at most one."""
-    life_modes = select_overrides(overrides, LifeMode)
-    return next((item for item in life_modes if today < item.end_date), None)
+def list_unfinished_life_modes(overrides: Iterable[Override], today: dt.date) -> list[LifeMode]:
+    """The life modes that are running or yet to start, in date order. They never overlap."""
+    life_modes = (item for item in select_overrides(overrides, LifeMode) if today < item.end_date)
+    return sorted(life_modes, key=lambda item: item.start_date)
+
+
+def get_unfinished_life_mode(
+    overrides: Iterable[Override], today: dt.date, start_date: dt.date | None = None
+) -> LifeMode | None:
+    """The one that starts on `start_date`, or with None the earliest."""
+    life_modes = list_unfinished_life_modes(overrides, today)
+    return next((item for item in life_modes if start_date in (None, item.start_date)), None)
 
 
 def get_emphasis_on(overrides: Iterable[Override], date: dt.date) -> Emphasis | None:

@@ -6,7 +6,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from loadstar.exercises.types import BodyRegion
-from loadstar.training.engine.adjustments import Adjustment
+from loadstar.training.engine.adjustments import SET_FRACTIONS, Adjustment
 from loadstar.training.engine.reasons import Reason
 from loadstar.training.engine.targets import Target
 
@@ -34,8 +34,7 @@ class PlannedExercise:
     reason: Reason
     # The first working set asks for as many good reps as are comfortable, and for RIR.
     is_calibration: bool
-    # The exercise loads an injured region. Its sets stay in the plan, and are not performed.
-    is_paused: bool
+    # An injured region that the exercise loads. Its sets stay in the plan, and are not performed.
     paused_region: BodyRegion | None
     rest_seconds: int
     warmup_rest_seconds: int
@@ -44,6 +43,10 @@ class PlannedExercise:
     step_kg: float
     # Warm-ups first.
     sets: tuple[PlannedSet, ...]
+
+    @property
+    def is_paused(self) -> bool:
+        return self.paused_region is not None
 
     @property
     def working_set_count(self) -> int:
@@ -63,6 +66,11 @@ class ResolvedSession:
     # Working sets removed to meet the time limit.
     trimmed_set_count: int
     exercises: tuple[PlannedExercise, ...]
+
+    @property
+    def is_scaled(self) -> bool:
+        """Whether a life mode, a deload or low energy has reduced the set counts."""
+        return any(adjustment in SET_FRACTIONS for adjustment in self.adjustments)
 
 
 @dataclass(frozen=True)

@@ -1,13 +1,13 @@
 """Decides the targets and the set counts of a scheduled session."""
 
-from collections.abc import Iterable, Mapping
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import replace
 
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.training.engine.adjustments import LIGHTENING_ADJUSTMENTS, SET_FRACTIONS
 from loadstar.training.engine.loads import get_load_scale
 from loadstar.training.engine.profile import TrainingProfile
-from loadstar.training.engine.scaling import calculate_set_quota, scale_to_set_count
+from loadstar.training.engine.scaling import calculate_set_quota, scale_day
 from loadstar.training.engine.schedule import ScheduledSession
 from loadstar.training.engine.slot_targets import (
     apply_session_request,
@@ -17,7 +17,7 @@ from loadstar.training.engine.slot_targets import (
 )
 from loadstar.training.engine.state import PlanState
 from loadstar.training.engine.targets import Target, TargetRule
-from loadstar.training.engine.template import Slot, TemplateDay
+from loadstar.training.engine.template import Slot, TemplateDay, apply_session_edits
 from loadstar.training.engine.timing import (
     Prescription,
     count_sets,
@@ -52,19 +52,8 @@ def prescribe_session(
     """The session before it is trimmed to its time limit."""
     prescriptions = [
         prescribe_slot(slot, _get_session_target(state, session, slot, targets), session.profile)
-        for slot in session.day.slots
+        for slot in _list_scaled_slots(state, session, targets)
     ]
-    fractions = [SET_FRACTIONS[item] for item in session.adjustments if item in SET_FRACTIONS]
-    if fractions:
-        days = state.template.days
-        day_index = session.sequence % len(days)
-        usual_counts = [_count_usual_sets(state, day, targets) for day in days[: day_index + 1]]
-        quota = calculate_set_quota(usual_counts, day_index, min(fractions))
-        prescriptions = scale_to_set_count(
-            prescriptions,
-            quota + session.added_set_count,
-            keeps_compounds=state.profile.is_glp1_mode,
-        )
     if session.is_started:
         return [_keep_remaining_sets(state, session, item) for item in prescriptions]
     return prescriptions
@@ -74,6 +63,24 @@ def trim_session(prescriptions: list[Prescription], profile: TrainingProfile) ->
     return trim_to_time_limit(
         prescriptions, profile.session_minutes, keeps_compounds=profile.is_glp1_mode
     )
+
+
+def _list_scaled_slots(
+    state: PlanState, session: ScheduledSession, targets: Mapping[str, Target]
+) -> Sequence[Slot]:
+    """The edits apply after the scaling, so a set count that the user chose is exact."""
+    fractions = [SET_FRACTIONS[item] for item in session.adjustments if item in SET_FRACTIONS]
+    if not fractions:
+        return session.day.slots
+    days = state.template.days
+    day_index = session.sequence % len(days)
+    usual_counts = [_count_usual_sets(state, day, targets) for day in days[: day_index + 1]]
+    quota = calculate_set_quota(usual_counts, day_index, min(fractions))
+    scaled_day = scale_day(session.unedited_day, quota, keeps_compounds=state.profile.is_glp1_mode)
+    edited_day = apply_session_edits(scaled_day, session.edits, session.profile)
+    # A day keeps its last slot, also if an edit removes it. Another exercise then takes its place.
+    slots = [slot for slot in edited_day.slots if session.day.get_slot(slot.exercise_id)]
+    return slots or [replace(session.day.slots[0], set_count=scaled_day.set_count)]
 
 
 def _get_session_target(

@@ -20,11 +20,16 @@ class TrainingProfile:
     equipment: frozenset[Equipment]
     load_settings: LoadSettings
     is_glp1_mode: bool = False
+    is_running_enabled: bool = True
     # From memory. These guide changes to the plan, and never change a planned set by themselves.
     disliked_exercise_ids: frozenset[str] = frozenset()
     liked_exercise_ids: frozenset[str] = frozenset()
     injured_regions: frozenset[BodyRegion] = frozenset()
     blocked_weekdays: frozenset[int] = frozenset()
+
+    @property
+    def bmi(self) -> float:
+        return self.bodyweight_kg / (self.height_cm / 100) ** 2
 
 
 def is_eligible(exercise: Exercise, profile: TrainingProfile) -> bool:
@@ -41,10 +46,9 @@ def is_paused(exercise: Exercise, profile: TrainingProfile) -> bool:
 
 def suits_ability(exercise: Exercise, profile: TrainingProfile) -> bool:
     """Whether `exercise` is neither too hard nor too easy to offer unprompted."""
-    if exercise.is_hard_at_high_bmi and profile.experience == Experience.NEW:
-        bmi = profile.bodyweight_kg / (profile.height_cm / 100) ** 2
-        if bmi >= HIGH_BMI:
-            return False
+    is_new = profile.experience == Experience.NEW
+    if exercise.is_hard_at_high_bmi and is_new and profile.bmi >= HIGH_BMI:
+        return False
     return (
         _EXPERIENCE_RANKS[exercise.min_experience]
         <= _EXPERIENCE_RANKS[profile.experience]

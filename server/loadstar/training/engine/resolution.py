@@ -115,7 +115,6 @@ def _build_exercise(
         exercise_id=exercise.id,
         reason=explain_target(exercise, target, settings.weight_unit),
         is_calibration=is_calibration and performance is None,
-        is_paused=is_paused(exercise, state.profile),
         paused_region=min(
             state.profile.injured_regions.intersection(exercise.body_regions), default=None
         ),

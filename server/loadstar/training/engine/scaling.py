@@ -1,9 +1,11 @@
-"""Reduces a session to a number of working sets, for life mode, a deload or low energy."""
+"""Reduces a day to a number of working sets, for life mode, a deload or low energy."""
 
 from collections.abc import Sequence
 from dataclasses import replace
 
-from loadstar.training.engine.timing import MIN_COMPOUND_SET_COUNT, Prescription, count_sets
+from loadstar.exercises.catalogue import load_catalogue
+from loadstar.training.engine.template import Slot, TemplateDay
+from loadstar.training.engine.timing import MIN_COMPOUND_SET_COUNT
 
 
 def calculate_set_quota(usual_set_counts: Sequence[int], day_index: int, fraction: float) -> int:
@@ -13,25 +15,23 @@ def calculate_set_quota(usual_set_counts: Sequence[int], day_index: int, fractio
     return round(running_count * fraction) - round(earlier_count * fraction)
 
 
-def scale_to_set_count(
-    prescriptions: Sequence[Prescription], set_count: int, *, keeps_compounds: bool
-) -> list[Prescription]:
+def scale_day(day: TemplateDay, set_count: int, *, keeps_compounds: bool) -> TemplateDay:
     """Level every exercise to two sets, then remove accessory sets, then compound sets."""
-    scaled = list(prescriptions)
-    while count_sets(scaled) > max(1, set_count):
-        index = max(range(len(scaled)), key=lambda index: (*_rank_removal(scaled[index]), index))
-        item = scaled[index]
-        if item.set_count > 1:
-            scaled[index] = replace(item, set_count=item.set_count - 1)
-        elif keeps_compounds and item.exercise.is_compound:
+    slots = list(day.slots)
+    for _ in range(day.set_count - max(1, set_count)):
+        index = max(range(len(slots)), key=lambda index: (*_rank_removal(slots[index]), index))
+        slot = slots[index]
+        if slot.set_count > 1:
+            slots[index] = replace(slot, set_count=slot.set_count - 1)
+        elif keeps_compounds and load_catalogue()[slot.exercise_id].is_compound:
             break
         else:
-            del scaled[index]
-    return scaled
+            del slots[index]
+    return TemplateDay(day.name, tuple(slots))
 
 
-def _rank_removal(item: Prescription) -> tuple[int, bool, bool]:
+def _rank_removal(slot: Slot) -> tuple[int, bool, bool]:
     """Higher ranks lose a set first."""
-    is_accessory = not item.exercise.is_compound
-    surplus_count = max(0, item.set_count - MIN_COMPOUND_SET_COUNT)
-    return surplus_count, is_accessory, is_accessory or item.set_count > 1
+    is_accessory = not load_catalogue()[slot.exercise_id].is_compound
+    surplus_count = max(0, slot.set_count - MIN_COMPOUND_SET_COUNT)
+    return surplus_count, is_accessory, is_accessory or slot.set_count > 1

@@ -13,6 +13,7 @@ from loadstar.exercises.types import BodyRegion
 from loadstar.training.engine.adjustments import Adjustment, LifeModeKind
 from loadstar.training.engine.dates import list_training_dates
 from loadstar.training.engine.errors import PlanError
+from loadstar.training.engine.operations import ExerciseOperation
 from loadstar.training.engine.overrides import (
     DateChange,
     InjuryCover,
@@ -27,7 +28,7 @@ from loadstar.training.engine.overrides import (
 from loadstar.training.engine.profile import TrainingProfile
 from loadstar.training.engine.state import PlanState
 from loadstar.training.engine.substitution import restrict_day, restrict_profile
-from loadstar.training.engine.template import TemplateDay, edit_day
+from loadstar.training.engine.template import TemplateDay, apply_session_edits
 
 
 @dataclass(frozen=True)
@@ -41,8 +42,9 @@ class ScheduledSession:
     # The user's profile with the equipment and the minutes that this session has.
     profile: TrainingProfile
     adjustments: tuple[Adjustment, ...]
-    # Working sets that edits to this session added, or removed if negative.
-    added_set_count: int
+    # `day` is `unedited_day` with `edits` applied in order.
+    unedited_day: TemplateDay
+    edits: tuple[ExerciseOperation, ...]
     # The injuries known to its overrides. Their exercises are the first to go when time is short.
     injured_regions: frozenset[BodyRegion]
 
@@ -138,12 +140,11 @@ class _SessionBuilder:
             if (day, restrictions) not in self._restricted_days:
                 self._restricted_days[day, restrictions] = restrict_day(day, restricted_profile)
             day = self._restricted_days[day, restrictions]
-        unedited_set_count = day.set_count
-        # A restriction's exclusions limit its substitutes, not the edits that the user approved.
-        edit_profile = replace(restricted_profile, disliked_exercise_ids=frozenset())
-        for edit in select_overrides(state.overrides, SessionEdit):
-            if edit.session_id == session_id:
-                day = edit_day(day, edit.operation, edit_profile)
+        edits = tuple(
+            edit.operation
+            for edit in select_overrides(state.overrides, SessionEdit)
+            if edit.session_id == session_id
+        )
 
         minute_limits = [limit.max_minutes for limit in limits if limit.max_minutes]
         profile = replace(
@@ -156,10 +157,11 @@ class _SessionBuilder:
             sequence=sequence,
             date=date,
             is_started=started_day is not None,
-            day=day,
+            day=apply_session_edits(day, edits, profile),
             profile=profile,
             adjustments=self._list_adjustments(date, limits),
-            added_set_count=day.set_count - unedited_set_count,
+            unedited_day=day,
+            edits=edits,
             injured_regions=restricted_profile.injured_regions.union(
                 *(limit.injured_regions for limit in limits)
             ),

@@ -14,7 +14,7 @@ from loadstar.training.engine.overrides import (
     InjuryCover,
     InjuryReturn,
     RequestedTarget,
-    get_unfinished_life_mode,
+    list_unfinished_life_modes,
     select_overrides,
 )
 from loadstar.training.engine.schedule import schedule_sessions
@@ -37,14 +37,19 @@ def _get_touched_state(state: PlanState, diff: Diff, operation: ops.Operation) -
         case ops.ChangeSchedule() | ops.ChangeEquipment() | ops.ChangeGlp1Mode():
             return capture_choices(state).settings, state.template.days
         case ops.StartDeload() | ops.StartLifeMode() | ops.EndLifeMode() | ops.ChangeEmphasis():
-            return get_unfinished_life_mode(state.overrides, state.today), state.template.days
+            return list_unfinished_life_modes(state.overrides, state.today), state.template.days
         case ops.CoverInjury() | ops.EndInjuryCover():
             return _get_injury_state(state, operation.body_region)
         case ops.ExcludeExercises():
             return _list_slots(state.template.days, set(operation.exercise_ids))
         case ops.MoveSession() | ops.SkipSession():
             return [(session.day.name, session.date) for session in sessions]
-        case ops.ShortenSession() | ops.LightenSession() | ops.LimitEquipment():
+        case (
+            ops.ShortenSession()
+            | ops.LightenSession()
+            | ops.LimitEquipment()
+            | ops.RefreshSubstitutes()
+        ):
             return [
                 (item.day, item.adjustments, item.profile.session_minutes, item.profile.equipment)
                 for item in sessions

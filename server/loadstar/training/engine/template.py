@@ -1,6 +1,6 @@
 """The program template, and exercise edits to one of its days."""
 
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from dataclasses import dataclass, field, replace
 
 from loadstar.exercises.catalogue import load_catalogue
@@ -83,6 +83,15 @@ def edit_template(template: Template, edit: TemplateEdit, profile: TrainingProfi
         slots = tuple(replace(slot, replaced_exercise_ids=()) for slot in edited_day.slots)
         days.append(TemplateDay(day.name, slots))
     return replace(template, days=tuple(days), edits=(*template.edits, edit))
+
+
+def apply_session_edits(
+    day: TemplateDay, operations: Iterable[ExerciseOperation], profile: TrainingProfile
+) -> TemplateDay:
+    """The user approved `operations`, so a dislike that was stored later does not undo them."""
+    for operation in operations:
+        day = edit_day(day, operation, replace(profile, disliked_exercise_ids=frozenset()))
+    return day
 
 
 def rotate_day(

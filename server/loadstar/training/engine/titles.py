@@ -22,6 +22,7 @@ _FIXED_TITLES: dict[type, str] = {
     ops.StartDeload: "A lighter week",
     ops.ChangeEmphasis: "Training for your phase",
     ops.EndLifeMode: "Back to your usual plan",
+    ops.RefreshSubstitutes: "Closer substitutes",
 }
 _EXERCISE_VERBS: dict[type, str] = {
     ops.AddExercise: "Add",

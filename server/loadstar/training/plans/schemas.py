@@ -74,4 +74,4 @@ class PlanResponse(ResponseSchema):
         description="The walks and runs logged this week, newest first."
     )
     notices: list[str] = Field(description="What the equipment cannot train.")
-    life_mode: LifeModeResponse | None = Field(description="Running, or yet to start.")
+    life_modes: list[LifeModeResponse] = Field(description="Running or yet to start, by date.")

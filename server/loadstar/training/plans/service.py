@@ -21,7 +21,7 @@ from loadstar.training.engine.dates import (
 )
 from loadstar.training.engine.generation import generate_template
 from loadstar.training.engine.history import ExerciseHistory
-from loadstar.training.engine.overrides import LifeMode, get_unfinished_life_mode
+from loadstar.training.engine.overrides import LifeMode, list_unfinished_life_modes
 from loadstar.training.engine.profile import TrainingProfile
 from loadstar.training.logs.queries import get_logged_sets_by_session
 from loadstar.training.logs.schemas import LoggedSetResponse
@@ -74,7 +74,7 @@ def get_plan(db: Session, user: User, now: dt.datetime) -> PlanResponse:
     logged_sets = get_logged_sets_by_session(
         db, [session.id for session in sessions if session.status != SessionStatus.PLANNED]
     )
-    life_mode = get_unfinished_life_mode(program.overrides, today)
+    life_modes = list_unfinished_life_modes(program.overrides, today)
     cardio = list_cardio_sessions(db, user.id, CardioSession.date >= get_week_start(today))
     return PlanResponse(
         today=today,
@@ -100,7 +100,7 @@ def get_plan(db: Session, user: User, now: dt.datetime) -> PlanResponse:
         ),
         cardio_sessions=cardio,
         notices=program.notices,
-        life_mode=life_mode and _build_life_mode_response(life_mode),
+        life_modes=[_build_life_mode_response(life_mode) for life_mode in life_modes],
     )
 
 

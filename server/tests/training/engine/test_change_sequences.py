@@ -1,6 +1,7 @@
 """Applies random sequences of changes, injuries, sessions and days to one plan."""
 
 import datetime as dt
+import itertools
 from dataclasses import replace
 
 from hypothesis import settings
@@ -76,6 +77,7 @@ def create_plan_operations(present_ids):
         st.builds(ops.ExcludeExercises, exercise_ids=st.lists(present_ids, min_size=1, max_size=3)),
         st.builds(ops.StartDeload),
         st.builds(ops.EndLifeMode),
+        st.builds(ops.RefreshSubstitutes),
     )
 
 
@@ -223,7 +225,8 @@ class PlanMachine(RuleBasedStateMachine):
     @invariant()
     def check_life_modes(self):
         life_modes = select_overrides(self.state.overrides, LifeMode)
-        assert sum(self.state.today < item.end_date for item in life_modes) <= 1
+        for first, second in itertools.combinations(life_modes, 2):
+            assert first.end_date <= second.start_date or second.end_date <= first.start_date
         for session in schedule_sessions(self.state):
             is_covered = any(item.start_date <= session.date < item.end_date for item in life_modes)
             assert len(LIFE_MODE_ADJUSTMENTS.intersection(session.adjustments)) == is_covered

@@ -13,6 +13,7 @@ from loadstar.training.engine.operations import (
     ExerciseOperation,
     Operation,
     PeriodOperation,
+    RefreshSubstitutes,
     SessionOperation,
     SettingsOperation,
 )
@@ -41,6 +42,8 @@ def _apply_operation(state: PlanState, diff: Diff, operation: Operation) -> Plan
         return apply_exclusion(state, operation)
     if isinstance(operation, ChangeEmphasis):
         return change_emphasis(state, operation)
+    if isinstance(operation, RefreshSubstitutes):
+        return state.refresh_restrictions()
     if isinstance(operation, PeriodOperation):
         return apply_period_operation(state, operation)
     return apply_settings_operation(state, operation)

@@ -4,8 +4,8 @@ import datetime as dt
 from dataclasses import replace
 
 from loadstar.exercises.types import BodyRegion
-from loadstar.training.engine.adjustments import LifeModeKind
 from loadstar.training.engine.dates import ONE_DAY
+from loadstar.training.engine.diffs.life_modes import end_life_mode, start_life_mode
 from loadstar.training.engine.errors import PlanError
 from loadstar.training.engine.operations import (
     ChangeEmphasis,
@@ -21,9 +21,6 @@ from loadstar.training.engine.overrides import (
     Emphasis,
     InjuryCover,
     InjuryReturn,
-    LifeMode,
-    Restriction,
-    get_unfinished_life_mode,
     select_overrides,
 )
 from loadstar.training.engine.schedule import schedule_sessions
@@ -45,23 +42,9 @@ def apply_period_operation(state: PlanState, operation: PeriodOperation) -> Plan
             state = _remove_cover(state, operation.body_region).refresh_restrictions()
             return state.add_overrides(InjuryReturn(operation.body_region, state.today))
         case StartLifeMode():
-            life_mode = _build_life_mode(state, operation)
-            return end_life_mode(state).add_overrides(life_mode)
+            return start_life_mode(state, operation)
         case EndLifeMode():
-            if get_unfinished_life_mode(state.overrides, state.today) is None:
-                raise PlanError("You’re already on your usual plan.")
-            return end_life_mode(state)
-
-
-def end_life_mode(state: PlanState) -> PlanState:
-    """Make today the first normal day. The days already past stay on record."""
-    life_mode = get_unfinished_life_mode(state.overrides, state.today)
-    if life_mode is None:
-        return state
-    state = state.remove_overrides(life_mode)
-    if life_mode.start_date < state.today:
-        return state.add_overrides(replace(life_mode, end_date=state.today))
-    return state
+            return end_life_mode(state, operation)
 
 
 def change_emphasis(state: PlanState, operation: ChangeEmphasis) -> PlanState:
@@ -95,23 +78,3 @@ def _cover_injury(state: PlanState, body_region: BodyRegion) -> PlanState:
 def _remove_cover(state: PlanState, body_region: BodyRegion) -> PlanState:
     covers = select_overrides(state.overrides, InjuryCover)
     return state.remove_overrides(*(item for item in covers if item.body_region == body_region))
-
-
-def _build_life_mode(state: PlanState, operation: StartLifeMode) -> LifeMode:
-    start_date = max(operation.start_date, state.today)
-    if operation.end_date <= start_date:
-        bound = "today" if start_date == state.today else "the day it starts"
-        message = f"Pick a return date after {bound}."
-        raise PlanError(message, field_errors={"end_date": message})
-    if (operation.end_date - state.today).days > MAX_LIFE_MODE_DAYS:
-        message = f"Pick a return date within {MAX_LIFE_MODE_DAYS} days. You can extend it later."
-        raise PlanError(message, field_errors={"end_date": message})
-    if operation.is_full_rest and operation.mode != LifeModeKind.ILLNESS:
-        raise PlanError("Full rest is for when you’re ill.")
-
-    restriction: Restriction | None = None
-    if operation.equipment is not None:
-        restriction = state.create_restriction(equipment=frozenset(operation.equipment))
-    return LifeMode(
-        operation.mode, start_date, operation.end_date, operation.is_full_rest, restriction
-    )

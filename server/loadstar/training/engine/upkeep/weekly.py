@@ -6,7 +6,7 @@ from dataclasses import dataclass, replace
 
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import Muscle
-from loadstar.training.engine.dates import get_block_position
+from loadstar.training.engine.dates import ONE_WEEK, get_block_position
 from loadstar.training.engine.overrides import Deload, InjuryReturn, LifeMode, select_overrides
 from loadstar.training.engine.state import PlanState
 from loadstar.training.engine.template import Template, rotate_day
@@ -26,7 +26,6 @@ ADDED_SET_COUNT = 2
 # A muscle this close to its planned sets has performed its earlier additions.
 PERFORMED_TOLERANCE_SETS = 1
 FULL_WEEK_FRACTION = 0.85
-ONE_WEEK = dt.timedelta(weeks=1)
 
 
 @dataclass(frozen=True)
