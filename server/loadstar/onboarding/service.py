@@ -16,7 +16,7 @@ from loadstar.onboarding.schemas import OnboardingRequest, WeekPreviewResponse
 from loadstar.profiles.models import Profile
 from loadstar.profiles.service import build_training_profile, validate_birth_year
 from loadstar.training.engine.coverage import describe_equipment_gaps
-from loadstar.training.engine.generation import generate_template
+from loadstar.training.engine.generation import generate_first_template
 from loadstar.training.engine.loads import get_default_bar_kg
 from loadstar.training.engine.resolution import resolve_plan
 from loadstar.training.engine.state import PlanState
@@ -31,13 +31,9 @@ def preview_first_week(
     profile = build_training_profile(
         _build_profile(user, request, now), PlanMemory(frozenset(request.disliked_exercise_ids))
     )
-    state = PlanState(
-        uuid.uuid4(),
-        get_local_date(user, now),
-        profile,
-        generate_template(profile),
-        histories=load_histories(db, user.id),
-    )
+    today, histories = get_local_date(user, now), load_histories(db, user.id)
+    template = generate_first_template(profile, histories, today)
+    state = PlanState(uuid.uuid4(), today, profile, template, histories=histories)
     sessions = resolve_plan(state).sessions[: len(profile.weekdays)]
     return WeekPreviewResponse(
         sessions=[SessionContent.model_validate(session) for session in sessions],

@@ -1,5 +1,6 @@
 """Generates a program template that fits the user's days, minutes and equipment."""
 
+import datetime as dt
 from collections.abc import Mapping
 from dataclasses import dataclass, replace
 
@@ -8,11 +9,14 @@ from loadstar.exercises.types import Experience, MovementPattern
 from loadstar.training.engine.calibration import estimate_first_target
 from loadstar.training.engine.coverage import can_pull
 from loadstar.training.engine.errors import PlanError
+from loadstar.training.engine.history import ExerciseHistory
 from loadstar.training.engine.prescribing import prescribe_slot
 from loadstar.training.engine.profile import TrainingProfile
 from loadstar.training.engine.selection import select_exercise
 from loadstar.training.engine.splits import FALLBACK_ROLES, Role, get_split
 from loadstar.training.engine.template import (
+    MIN_SET_COUNT,
+    STANDARD_SET_COUNT,
     Slot,
     Template,
     TemplateDay,
@@ -32,13 +36,12 @@ from loadstar.training.engine.volume import count_sets_by_muscle
 MAIN_EXERCISE_COUNT = 3
 LEAD_EXERCISE_COUNT = 2
 MIN_EXERCISE_COUNT = 2
-MIN_SET_COUNT = 2
-STANDARD_SET_COUNT = 3
 # Time left free each week for accessory sets added later.
 RESERVED_WEEKLY_SET_COUNT = 4
 RESERVED_SET_REPS = 10
 # A light first target needs fewer warm-ups than the weight that the user soon reaches.
 EXPECTED_WEIGHT_GROWTH = 2
+MAX_FAMILIAR_AGE = dt.timedelta(weeks=8)
 
 
 @dataclass(frozen=True)
@@ -59,14 +62,28 @@ _VOLUME_LIMITS = {
 }
 
 
+def generate_first_template(
+    profile: TrainingProfile, histories: Mapping[str, ExerciseHistory], today: dt.date
+) -> Template:
+    """Prefers the exercises that `histories`, which come from an import, show to be in use."""
+    familiar_ids = frozenset(
+        exercise_id
+        for exercise_id, history in histories.items()
+        if history.recent and today - history.recent[0].date <= MAX_FAMILIAR_AGE
+    )
+    return generate_template(profile, familiar_exercise_ids=familiar_ids)
+
+
 def generate_template(
     profile: TrainingProfile,
     edits: tuple[TemplateEdit, ...] = (),
     rotations: Mapping[str, str] | None = None,
+    familiar_exercise_ids: frozenset[str] = frozenset(),
 ) -> Template:
     """Fill all days together, one role at a time, so that they share the weekly volume evenly."""
     split = get_split(len(profile.weekdays), can_fill_pull_day=can_pull(profile))
-    week = _WeekBuilder(profile, len(split))
+    preferred_ids = profile.liked_exercise_ids | familiar_exercise_ids
+    week = _WeekBuilder(replace(profile, liked_exercise_ids=preferred_ids), len(split))
     roles_by_day = [day.roles for day in split]
 
     week.add_exercises([roles[:MAIN_EXERCISE_COUNT] for roles in roles_by_day], is_main=True)
@@ -81,7 +98,10 @@ def generate_template(
         for day, slots in zip(split, week.days, strict=True)
     )
     # Rotations come first, because the user's edits name the rotated accessories.
-    template = Template(tuple(rotate_day(day, rotations or {}, profile) for day in days))
+    template = Template(
+        tuple(rotate_day(day, rotations or {}, profile) for day in days),
+        familiar_exercise_ids=familiar_exercise_ids,
+    )
     for edit in edits:
         template = edit_template(template, edit, profile)
     return template

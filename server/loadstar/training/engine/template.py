@@ -15,6 +15,9 @@ from loadstar.training.engine.operations import (
 from loadstar.training.engine.profile import TrainingProfile, is_eligible
 from loadstar.training.engine.upkeep.record import UpkeepRecord
 
+MIN_SET_COUNT = 2
+STANDARD_SET_COUNT = 3
+
 
 @dataclass(frozen=True)
 class Slot:
@@ -54,6 +57,8 @@ class Template:
     # The user's lasting edits, replayed when the days are generated again.
     edits: tuple[TemplateEdit, ...] = ()
     upkeep: UpkeepRecord = field(default_factory=UpkeepRecord)
+    # What the user was performing before the program began. Generation prefers these.
+    familiar_exercise_ids: frozenset[str] = frozenset()
 
     def get_day(self, sequence: int) -> TemplateDay:
         return self.days[sequence % len(self.days)]

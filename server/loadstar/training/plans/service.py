@@ -19,13 +19,18 @@ from loadstar.training.engine.dates import (
     get_week_start,
     list_training_dates,
 )
-from loadstar.training.engine.generation import generate_template
+from loadstar.training.engine.generation import generate_first_template
 from loadstar.training.engine.history import ExerciseHistory
 from loadstar.training.engine.overrides import LifeMode, list_unfinished_life_modes
 from loadstar.training.engine.profile import TrainingProfile
 from loadstar.training.logs.queries import get_logged_sets_by_session
 from loadstar.training.logs.schemas import LoggedSetResponse
-from loadstar.training.plans.loading import OPEN_STATUSES, load_plan, require_program
+from loadstar.training.plans.loading import (
+    OPEN_STATUSES,
+    load_histories,
+    load_plan,
+    require_program,
+)
 from loadstar.training.plans.models import ExerciseState, PlannedSession, Program, SessionStatus
 from loadstar.training.plans.saving import save_plan
 from loadstar.training.plans.schemas import (
@@ -42,7 +47,7 @@ def start_program(db: Session, user: User, profile: TrainingProfile, now: dt.dat
     db.add(
         Program(
             user_id=user.id,
-            template=generate_template(profile),
+            template=generate_first_template(profile, load_histories(db, user.id), today),
             start_date=list_training_dates(profile.weekdays, today, started_dates=())[0],
             resolved_date=today,
         )

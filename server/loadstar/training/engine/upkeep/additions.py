@@ -5,10 +5,15 @@ from dataclasses import replace
 
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import LEG_MUSCLES, Exercise, Experience, MovementPattern, Muscle
-from loadstar.training.engine.generation import MIN_SET_COUNT, STANDARD_SET_COUNT
 from loadstar.training.engine.profile import is_paused
 from loadstar.training.engine.selection import list_candidates
-from loadstar.training.engine.template import Slot, TemplateDay, create_slot
+from loadstar.training.engine.template import (
+    MIN_SET_COUNT,
+    STANDARD_SET_COUNT,
+    Slot,
+    TemplateDay,
+    create_slot,
+)
 from loadstar.training.engine.upkeep.week import UsualWeek
 from loadstar.training.engine.volume import MAX_WEEKLY_SETS, MIN_WEEKLY_SETS
 
@@ -17,7 +22,7 @@ MAJOR_MUSCLES = (
     Muscle.CHEST, Muscle.BACK, Muscle.QUADS, Muscle.HAMSTRINGS, Muscle.GLUTES, Muscle.SHOULDERS,
 )  # fmt: skip
 MINOR_MUSCLES = (Muscle.BICEPS, Muscle.TRICEPS, Muscle.CALVES, Muscle.CORE)
-MAX_COMPOUND_SET_COUNT = 5
+MAX_COMPOUND_SET_COUNTS = {Experience.NEW: 4, Experience.INTERMEDIATE: 5, Experience.ADVANCED: 5}
 MAX_ACCESSORY_SET_COUNT = 4
 MAX_SESSION_SET_COUNTS = {Experience.NEW: 24, Experience.INTERMEDIATE: 30, Experience.ADVANCED: 32}
 # Left free, so that the next rep that the user gains does not trim the added set.
@@ -63,12 +68,14 @@ class SetAllocator:
     def add_sets(self, muscle: Muscle, set_count: int) -> int:
         """Return how many of `set_count` direct sets found room."""
         added_count = 0
-        while added_count < set_count and (count := self._add(muscle, set_count - added_count)):
+        while added_count < set_count and (
+            count := self._apply_first_option(muscle, set_count - added_count)
+        ):
             added_count += count
             self._served_muscles.add(muscle)
         return added_count
 
-    def _add(self, muscle: Muscle, max_count: int) -> int:
+    def _apply_first_option(self, muscle: Muscle, max_count: int) -> int:
         """Apply the first option that fits in spare time, or else by displacing other sets."""
         options = self._list_options(muscle, max_count)
         is_under_planned = self._week.count_weekly_sets(self.days)[muscle] < MIN_WEEKLY_SETS
@@ -76,8 +83,12 @@ class SetAllocator:
         for can_displace, can_remove in ((False, False), (True, False), (True, is_under_planned)):
             for index, grown_day in options:
                 day: TemplateDay | None = grown_day
-                while day and not self._fits(day):
-                    day = self._displace(index, day, muscle, can_remove) if can_displace else None
+                while day and not self._is_within_session_limits(day):
+                    day = (
+                        self._displace_sets(index, day, muscle, can_remove)
+                        if can_displace
+                        else None
+                    )
                 if day and self._is_within_max_volume(index, day):
                     added_count = grown_day.set_count - self.days[index].set_count
                     lost = set(grown_day.slots) - set(day.slots)
@@ -96,7 +107,8 @@ class SetAllocator:
         ]
         slots.sort(key=lambda item: (item[1].set_count, _get_exercise(item[1]).is_compound))
         options = [
-            (index, _resize(self.days[index], slot, slot.set_count + 1)) for index, slot in slots
+            (index, _resize_slot(self.days[index], slot, slot.set_count + 1))
+            for index, slot in slots
         ]
         if max_count >= MIN_SET_COUNT:
             options += self._list_new_slots(muscle)
@@ -104,12 +116,15 @@ class SetAllocator:
 
     def _can_grow(self, slot: Slot) -> bool:
         exercise = _get_exercise(slot)
-        max_set_count = MAX_COMPOUND_SET_COUNT if exercise.is_compound else MAX_ACCESSORY_SET_COUNT
+        max_set_count = MAX_ACCESSORY_SET_COUNT
         if exercise.movement_pattern == MovementPattern.DEADLIFT:
             max_set_count = STANDARD_SET_COUNT
+        elif exercise.is_compound:
+            max_set_count = MAX_COMPOUND_SET_COUNTS[self._week.profile.experience]
         return (
             slot.set_count < max_set_count
             and exercise.id not in self._week.fixed_ids
+            and not self._week.is_stalled(slot)
             and not is_paused(exercise, self._week.profile)
         )
 
@@ -137,7 +152,7 @@ class SetAllocator:
                 slot = create_slot(accessory, MIN_SET_COUNT, profile)
                 yield index, replace(day, slots=(*day.slots, slot))
 
-    def _fits(self, day: TemplateDay) -> bool:
+    def _is_within_session_limits(self, day: TemplateDay) -> bool:
         return (
             day.set_count <= MAX_SESSION_SET_COUNTS[self._week.profile.experience]
             and self._week.get_spare_seconds(day) >= HEADROOM_SECONDS
@@ -147,7 +162,7 @@ class SetAllocator:
         before, after = self._week.count_weekly_sets(self.days), self._count_sets_with(index, day)
         return all(count <= max(MAX_WEEKLY_SETS, before[muscle]) for muscle, count in after.items())
 
-    def _displace(
+    def _displace_sets(
         self, index: int, day: TemplateDay, recipient: Muscle, can_remove: bool
     ) -> TemplateDay | None:
         """`day` with less accessory work, last-in first, or None if none can be spared."""
@@ -163,7 +178,7 @@ class SetAllocator:
                 or (is_last_sets and not (can_remove and exercise.id in self._removable_ids))
             ):
                 continue
-            reduced = _resize(day, slot, 0 if is_last_sets else slot.set_count - 1)
+            reduced = _resize_slot(day, slot, 0 if is_last_sets else slot.set_count - 1)
             remaining_count = self._count_sets_with(index, reduced)[donor]
             if donor in self._surplus_muscles and remaining_count >= MIN_WEEKLY_SETS:
                 return reduced
@@ -177,7 +192,7 @@ class SetAllocator:
 
 
 def _suits_muscle(exercise: Exercise, muscle: Muscle) -> bool:
-    """Whether a day with `exercise` is a natural place for an accessory of `muscle`."""
+    """Whether a day with `exercise` is a suitable one for an accessory of `muscle`."""
     if muscle in LEG_MUSCLES:
         return exercise.is_compound and exercise.primary_muscle in LEG_MUSCLES
     return muscle in (Muscle.CORE, exercise.primary_muscle, *exercise.secondary_muscles)
@@ -187,7 +202,7 @@ def _get_exercise(slot: Slot) -> Exercise:
     return load_catalogue()[slot.exercise_id]
 
 
-def _resize(day: TemplateDay, slot: Slot, set_count: int) -> TemplateDay:
+def _resize_slot(day: TemplateDay, slot: Slot, set_count: int) -> TemplateDay:
     """A `set_count` of 0 removes `slot`."""
     slots = (replace(item, set_count=set_count) if item == slot else item for item in day.slots)
     return replace(day, slots=tuple(item for item in slots if item.set_count))

@@ -14,7 +14,9 @@ from loadstar.training.engine.volume import MIN_WEEKLY_SETS
 def regenerate_template(state: PlanState) -> Template:
     """Rotations return where eligible, and added sets where they fit and are still needed."""
     record = state.template.upkeep
-    template = generate_template(state.profile, state.template.edits, record.rotations)
+    template = generate_template(
+        state.profile, state.template.edits, record.rotations, state.template.familiar_exercise_ids
+    )
     week = UsualWeek(replace(state, template=template))
     allocator = SetAllocator(week, template.days)
     added_set_counts = {}

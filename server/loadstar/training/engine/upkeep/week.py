@@ -10,6 +10,7 @@ from loadstar.training.engine.overrides import InjuryCover, SessionEdit, select_
 from loadstar.training.engine.prescribing import prescribe_slot, trim_session
 from loadstar.training.engine.slot_targets import calculate_slot_target
 from loadstar.training.engine.state import PlanState
+from loadstar.training.engine.targets import TargetRule
 from loadstar.training.engine.template import Slot, TemplateDay
 from loadstar.training.engine.timing import Prescription, estimate_seconds
 from loadstar.training.engine.volume import count_sets_by_muscle
@@ -40,11 +41,16 @@ class UsualWeek:
 
     def get_spare_seconds(self, day: TemplateDay) -> int:
         """Negative if `day` needs trimming."""
-        return self.profile.session_minutes * 60 - estimate_seconds(map(self._prescribe, day.slots))
+        return self.profile.session_minutes * 60 - estimate_seconds(
+            map(self._get_prescription, day.slots)
+        )
+
+    def is_stalled(self, slot: Slot) -> bool:
+        return self._get_prescription(slot).target.rule == TargetRule.STALL
 
     def count_trimmed_day(self, day: TemplateDay) -> dict[str, int]:
         """The working sets that remain after trimming, keyed by exercise id."""
-        trimmed = trim_session([self._prescribe(slot) for slot in day.slots], self.profile)
+        trimmed = trim_session([self._get_prescription(slot) for slot in day.slots], self.profile)
         return {item.exercise.id: item.set_count for item in trimmed}
 
     def count_weekly_sets(self, days: Iterable[TemplateDay]) -> defaultdict[Muscle, float]:
@@ -52,7 +58,7 @@ class UsualWeek:
             item for day in days for item in self.count_trimmed_day(day).items()
         )
 
-    def _prescribe(self, slot: Slot) -> Prescription:
+    def _get_prescription(self, slot: Slot) -> Prescription:
         if slot not in self._prescriptions:
             history = self.state.get_history(slot.exercise_id)
             target = calculate_slot_target(self.state, slot, self.state.today, history)
