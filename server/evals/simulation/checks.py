@@ -107,7 +107,7 @@ def check_restoration(
 ) -> Iterator[Violation]:
     """`usual_day` is from before the life mode. Trimmed sets still belong to the session."""
 
-    def identify(exercise_id: str) -> object:
+    def get_identity(exercise_id: str) -> object:
         exercise = load_catalogue()[exercise_id]
         if is_injured:
             return None
@@ -117,9 +117,9 @@ def check_restoration(
 
     expected: Counter[object] = Counter()
     for slot in usual_day.slots:
-        expected[identify(slot.exercise_id)] += slot.set_count
+        expected[get_identity(slot.exercise_id)] += slot.set_count
     for item in session.exercises:
-        expected[identify(item.exercise_id)] -= item.working_set_count
+        expected[get_identity(item.exercise_id)] -= item.working_set_count
     is_scaled = any(item != "return_from_illness" for item in session.adjustments)
     if is_scaled or min(expected.values()) < 0 or expected.total() != session.trimmed_set_count:
         yield Violation.PLAN_NOT_RESTORED

@@ -45,25 +45,27 @@ class LifeEvents:
         self.restoration: Restoration | None = None
         self.absent_until = state.today
         self._random = random
-        self._trace = trace
+        self._write_trace = trace
         self._recovery_dates: dict[BodyRegion, dt.date] = {}
 
     def start_day(self, state: PlanState) -> PlanState:
         """Apply today's events. The user approves every change that they raise."""
         state = self._update_injuries(self._update_life_mode(state))
-        if self._occurs(BREAKS_PER_YEAR):
+        if self._draw_occurrence(BREAKS_PER_YEAR):
             self.absent_until = state.today + self._random.randint(28, 120) * ONE_DAY
-            self._trace(f"absent until {self.absent_until}")
+            self._write_trace(f"absent until {self.absent_until}")
         return state
 
     def _update_life_mode(self, state: PlanState) -> PlanState:
         restoration, today = self.restoration, state.today
         if restoration is None:
-            modes = [mode for mode, rate in LIFE_MODES_PER_YEAR.items() if self._occurs(rate)]
+            modes = [
+                mode for mode, rate in LIFE_MODES_PER_YEAR.items() if self._draw_occurrence(rate)
+            ]
             return self._start_life_mode(state, modes[0]) if modes else state
         if today < restoration.end_date and self._random.random() < EARLY_END_PROBABILITY:
             restoration.end_date = today
-            state = self._apply(state, EndLifeMode("end_life_mode"))
+            state = self._apply_operation(state, EndLifeMode("end_life_mode"))
         if today == restoration.end_date:
             regions = self.circumstances.injured_regions
             self.circumstances = Circumstances(state.profile.equipment, regions)
@@ -83,18 +85,20 @@ class LifeEvents:
         operation = StartLifeMode(
             "start_life_mode", mode, state.today, end_date, equipment, is_resting
         )
-        return self._apply(state, operation)
+        return self._apply_operation(state, operation)
 
     def _update_injuries(self, state: PlanState) -> PlanState:
         for region, date in list(self._recovery_dates.items()):
             if date == state.today:
                 del self._recovery_dates[region]
                 state = self._store_injuries(state)
-                state = self._apply(state, EndInjuryCover("end_injury_cover", region))
-        if self._occurs(INJURIES_PER_YEAR):
+                state = self._apply_operation(state, EndInjuryCover("end_injury_cover", region))
+        if self._draw_occurrence(INJURIES_PER_YEAR):
             region = self._random.choice(list(BodyRegion))
             self._recovery_dates[region] = state.today + self._random.randint(7, 42) * ONE_DAY
-            state = self._apply(self._store_injuries(state), CoverInjury("cover_injury", region))
+            state = self._apply_operation(
+                self._store_injuries(state), CoverInjury("cover_injury", region)
+            )
         return state
 
     def _store_injuries(self, state: PlanState) -> PlanState:
@@ -102,9 +106,9 @@ class LifeEvents:
         profile = replace(state.profile, injured_regions=frozenset(self._recovery_dates))
         return replace(state, profile=profile)
 
-    def _apply(self, state: PlanState, operation: Operation) -> PlanState:
-        self._trace(" ".join(map(str, vars(operation).values())))
+    def _apply_operation(self, state: PlanState, operation: Operation) -> PlanState:
+        self._write_trace(" ".join(map(str, vars(operation).values())))
         return apply_diff(state, Diff(DiffScope.TEMPLATE, None, (operation,)))
 
-    def _occurs(self, count_per_year: float) -> bool:
+    def _draw_occurrence(self, count_per_year: float) -> bool:
         return self._random.random() < count_per_year / 365

@@ -9,7 +9,7 @@ from evals.simulation.results import Results
 from evals.simulation.strength import HARD_SET_MAX_RIR, SECONDS_PER_REP, HiddenStrength
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import Exercise, LoadType
-from loadstar.training.engine.adjustments import LIFE_MODE_ADJUSTMENTS, LIGHTENING_ADJUSTMENTS
+from loadstar.training.engine.adjustments import LIFE_MODE_ADJUSTMENTS, is_lightened
 from loadstar.training.engine.back_off import calculate_back_off_target
 from loadstar.training.engine.calibration import calibrate_target
 from loadstar.training.engine.history import (
@@ -54,7 +54,7 @@ class SessionPerformer:
                     session.id,
                     session.date,
                     self._perform_exercise(session, item),
-                    is_lightened=not LIGHTENING_ADJUSTMENTS.isdisjoint(session.adjustments),
+                    is_lightened=is_lightened(session.adjustments),
                     is_life_mode=not LIFE_MODE_ADJUSTMENTS.isdisjoint(session.adjustments),
                 )
                 history = state.get_history(item.exercise_id)

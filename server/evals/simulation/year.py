@@ -57,7 +57,7 @@ class _Simulation:
         program_id = uuid.UUID(int=random.getrandbits(128))
         self.state = PlanState(program_id, today, profile, generate_template(profile))
         self._start_date = list_training_dates(profile.weekdays, today, ())[0]
-        self._events = LifeEvents(self.state, random, self._trace)
+        self._events = LifeEvents(self.state, random, self._write_trace)
         self._performer = SessionPerformer(self._user, random, self.results)
         # None once something has changed the schedule.
         self._sessions: list[ScheduledSession] | None = None
@@ -67,7 +67,7 @@ class _Simulation:
         self._lifting_days: list[LiftingDay] = []
         self._logged_cardio: list[tuple[dt.date, CardioType]] = []
         self._set_counts: Counter[str] = Counter()
-        self._trace(str(self._user))
+        self._write_trace(str(self._user))
 
     def run_day(self) -> None:
         today = self.state.today
@@ -78,9 +78,9 @@ class _Simulation:
             self._reschedule(session)
             session = self._resolve_todays_session()
         if is_present:
-            self._do_cardio(session)
+            self._perform_cardio(session)
         if session and self._random.random() >= self._user.miss_probability:
-            self._lift(session)
+            self._perform_session(session)
         elif session or not is_present:
             self._sessions = self._planned_cardio = None
         if today.weekday() == 6:
@@ -107,9 +107,9 @@ class _Simulation:
 
     def _check_session(self, session: ResolvedSession) -> None:
         circumstances, restoration = self._events.circumstances, self._events.restoration
-        self._record(checks.check_session(session, self._user.profile, circumstances))
+        self._record_violations(checks.check_session(session, self._user.profile, circumstances))
         if self._offered_cardio_date == session.date - ONE_DAY and checks.is_lower_body(session):
-            self._record([Violation.MISPLACED_CARDIO])
+            self._record_violations([Violation.MISPLACED_CARDIO])
         if restoration and session.date >= restoration.end_date:
             usual_day = next(day for day in restoration.days if day.name == session.name)
             violations = checks.check_restoration(
@@ -118,7 +118,7 @@ class _Simulation:
                 has_rotated=restoration.has_rotated,
                 is_injured=bool(circumstances.injured_regions),
             )
-            self._record(violations)
+            self._record_violations(violations)
 
     def _reschedule(self, session: ResolvedSession) -> None:
         move = MoveSession("move_session", session.date + self._random.randint(1, 2) * ONE_DAY)
@@ -128,12 +128,12 @@ class _Simulation:
         try:
             state = apply_diff(self.state, Diff(DiffScope.SESSION, session.id, (operation,)))
         except PlanError as error:
-            self._trace(f"{operation.kind} refused: {error.message}")
+            self._write_trace(f"{operation.kind} refused: {error.message}")
             return
-        self._trace(f"{operation.kind} {session.name}")
+        self._write_trace(f"{operation.kind} {session.name}")
         self._change_plan(state if is_move else _close_sequence(state, session.sequence))
 
-    def _do_cardio(self, session: ResolvedSession | None) -> None:
+    def _perform_cardio(self, session: ResolvedSession | None) -> None:
         today = self.state.today
         planned = next((item for item in self._get_planned_cardio() if item.date == today), None)
         if planned:
@@ -141,10 +141,10 @@ class _Simulation:
             run_dates = [date for date, kind in self._logged_cardio if kind == CardioType.RUN]
             is_leg_day = session is not None and checks.is_lower_body(session)
             circumstances = self._events.circumstances
-            self._record(
+            self._record_violations(
                 checks.check_cardio(planned, run_dates, circumstances, is_leg_day=is_leg_day)
             )
-            self._trace(f"{planned.type} {planned.minutes} min")
+            self._write_trace(f"{planned.type} {planned.minutes} min")
             if self._random.random() < self._user.cardio_probability:
                 self._logged_cardio.append((today, planned.type))
         elif self._random.random() < UNPLANNED_RUN_PROBABILITY:
@@ -174,7 +174,7 @@ class _Simulation:
         usual_day = self.state.template.get_day(session.sequence)
         return cardio.create_lifting_day(session.date, exercise_ids, usual_day)
 
-    def _lift(self, session: ResolvedSession) -> None:
+    def _perform_session(self, session: ResolvedSession) -> None:
         scheduled, *later_sessions = self._get_sessions()
         is_ill = self._events.circumstances.is_ill
         state = self._performer.perform_session(self.state, session, is_ill=is_ill)
@@ -194,7 +194,7 @@ class _Simulation:
             if upcoming and item.reason.rule == TargetRule.PROGRESSION_LIMIT:
                 operation = find_harder_variant(upcoming[0], load_catalogue()[item.exercise_id])
                 if operation:
-                    self._trace(f"{operation.exercise_id} -> {operation.replacement_id}")
+                    self._write_trace(f"{operation.exercise_id} -> {operation.replacement_id}")
                     diff = Diff(DiffScope.TEMPLATE, upcoming[0].id, (operation,))
                     self._change_plan(apply_diff(self.state, diff))
                     return
@@ -208,7 +208,9 @@ class _Simulation:
             program_start=self._start_date,
         )
         for change in result.report.changes if result.report else ():
-            self._trace(f"upkeep {change.title}: {'; '.join(change.details)}. {change.reason}")
+            self._write_trace(
+                f"upkeep {change.title}: {'; '.join(change.details)}. {change.reason}"
+            )
             if change.kind == UpkeepChangeKind.ROTATED and self._events.restoration:
                 self._events.restoration.has_rotated = True
         state = result.state
@@ -221,10 +223,10 @@ class _Simulation:
         self._change_plan(replace(state, started_sessions=started, overrides=overrides))
         self._lifting_days, self._logged_cardio, self._set_counts = [], [], Counter()
 
-    def _record(self, violations: Iterable[Violation]) -> None:
+    def _record_violations(self, violations: Iterable[Violation]) -> None:
         for violation in violations:
             self.results.violation_counts[violation] += 1
-            self._trace(f"VIOLATION {violation}")
+            self._write_trace(f"VIOLATION {violation}")
 
     def _trace_session(self, session: ResolvedSession) -> None:
         parts = []
@@ -233,9 +235,9 @@ class _Simulation:
             targets = dict.fromkeys(f"{item.target_reps}@{item.kg:.4g}" for item in sets)
             parts.append(f"{exercise_id} {len(rirs)}x{'>'.join(targets)} r{rirs[-1]}")
         heading = " ".join((session.name, *session.adjustments))
-        self._trace(f"{heading} {session.estimated_minutes} min: {', '.join(parts)}")
+        self._write_trace(f"{heading} {session.estimated_minutes} min: {', '.join(parts)}")
 
-    def _trace(self, text: str) -> None:
+    def _write_trace(self, text: str) -> None:
         if self._trace_file:
             self._trace_file.write(f"{self.state.today:%m-%d %a} {text}\n")
 

@@ -35,7 +35,7 @@ class FakeJob:
             schedule_jobs(self._db, user, self._clock.now(), self._jobs)
         self._db.commit()
 
-    def tick(self, utc_time, stop_event=None):
+    def run_due_at(self, utc_time, stop_event=None):
         self._clock.set_time(dt.datetime.fromisoformat(f"{utc_time}Z"))
         return run_due_jobs(self._database.session_factory, self._clock, self._jobs, stop_event)
 
@@ -64,14 +64,14 @@ def job(db, database, clock):
 def test_job_runs_at_local_time(job, create_user):
     job.schedule(create_user(time_zone="Asia/Tokyo"))
 
-    assert [job.tick("2027-01-11T10:59"), job.tick("2027-01-11T11:00")] == [0, 1]
+    assert [job.run_due_at("2027-01-11T10:59"), job.run_due_at("2027-01-11T11:00")] == [0, 1]
 
 
 def test_job_runs_once_per_period(job, user):
     job.schedule(user)
 
     for time in ("2027-01-11T20:00", "2027-01-11T20:01", "2027-01-12T20:00"):
-        job.tick(time)
+        job.run_due_at(time)
 
     assert job.periods == [MONDAY, dt.date(2027, 1, 12)]
 
@@ -79,23 +79,23 @@ def test_job_runs_once_per_period(job, user):
 def test_scheduling_twice_adds_no_run(job, user):
     job.schedule(user, user)
 
-    assert job.tick("2027-01-11T20:00") == 1
+    assert job.run_due_at("2027-01-11T20:00") == 1
 
 
 def test_weekly_job_catches_up_with_latest_period_after_downtime(db, database, clock, user):
     job = FakeJob(db, database, clock, weekday=calendar.SUNDAY)
     job.schedule(user)
 
-    job.tick("2027-02-02T09:00")
+    job.run_due_at("2027-02-02T09:00")
 
     assert job.periods == [dt.date(2027, 1, 31)]
 
 
 def test_job_keeps_local_time_across_daylight_saving(job, create_user):
     job.schedule(create_user(time_zone="Europe/London"))
-    job.tick("2027-03-27T20:00")
+    job.run_due_at("2027-03-27T20:00")
 
-    assert [job.tick("2027-03-28T18:59"), job.tick("2027-03-28T19:00")] == [0, 1]
+    assert [job.run_due_at("2027-03-28T18:59"), job.run_due_at("2027-03-28T19:00")] == [0, 1]
 
 
 def test_job_follows_new_time_zone(job, user, user_client):
@@ -103,15 +103,15 @@ def test_job_follows_new_time_zone(job, user, user_client):
 
     user_client.patch("/me", json={"time_zone": "America/New_York"})
 
-    assert [job.tick("2027-01-11T20:00"), job.tick("2027-01-12T01:00")] == [0, 1]
+    assert [job.run_due_at("2027-01-11T20:00"), job.run_due_at("2027-01-12T01:00")] == [0, 1]
 
 
 def test_period_does_not_repeat_after_travel_west(job, user, user_client):
     job.schedule(user)
-    job.tick("2027-01-11T20:00")
+    job.run_due_at("2027-01-11T20:00")
 
     user_client.patch("/me", json={"time_zone": "America/Los_Angeles"})
-    job.tick("2027-01-12T04:00")
+    job.run_due_at("2027-01-12T04:00")
 
     assert job.periods == [MONDAY]
 
@@ -121,7 +121,7 @@ def test_concurrent_ticks_run_each_user_once(job, create_user):
     job.schedule(*users)
 
     with ThreadPoolExecutor(2) as executor:
-        list(executor.map(job.tick, ["2027-01-11T20:00"] * 2))
+        list(executor.map(job.run_due_at, ["2027-01-11T20:00"] * 2))
 
     assert sorted(job.runs) == sorted((user.id, MONDAY) for user in users)
 
@@ -131,7 +131,7 @@ def test_locked_user_is_skipped(job, db, user, create_user):
     job.schedule(user, other_user)
     lock_user(db, user.id)
 
-    job.tick("2027-01-11T20:00")
+    job.run_due_at("2027-01-11T20:00")
 
     assert job.runs == [(other_user.id, MONDAY)]
 
@@ -141,7 +141,7 @@ def test_failure_stops_no_other_user(job, user, create_user):
     job.schedule(user, other_user)
     job.fail_for(user)
 
-    job.tick("2027-01-11T20:00")
+    job.run_due_at("2027-01-11T20:00")
 
     assert job.runs == [(other_user.id, MONDAY)]
 
@@ -150,7 +150,7 @@ def test_failed_run_is_rolled_back(job, db, user):
     job.schedule(user)
     job.fail_for(user)
 
-    job.tick("2027-01-11T20:00")
+    job.run_due_at("2027-01-11T20:00")
 
     assert db.scalar(select(User.email)) == "user@example.com"
 
@@ -158,22 +158,22 @@ def test_failed_run_is_rolled_back(job, db, user):
 def test_failed_run_is_retried_after_delay(job, user):
     job.schedule(user)
     job.fail_for(user)
-    job.tick("2027-01-11T20:00")
+    job.run_due_at("2027-01-11T20:00")
 
     job.stop_failing()
 
-    assert [job.tick("2027-01-11T20:00:30"), job.tick("2027-01-11T20:01")] == [0, 1]
+    assert [job.run_due_at("2027-01-11T20:00:30"), job.run_due_at("2027-01-11T20:01")] == [0, 1]
 
 
 def test_interrupted_run_stays_due(job, user):
     job.schedule(user)
     job.fail_for(user, SystemExit)
     with pytest.raises(SystemExit):
-        job.tick("2027-01-11T20:00")
+        job.run_due_at("2027-01-11T20:00")
 
     job.stop_failing()
 
-    assert job.tick("2027-01-11T20:00") == 1
+    assert job.run_due_at("2027-01-11T20:00") == 1
 
 
 def test_stop_event_ends_tick_after_current_run(job, create_user):
@@ -181,13 +181,13 @@ def test_stop_event_ends_tick_after_current_run(job, create_user):
     stop_event = Event()
     job.side_effect = lambda db, user: stop_event.set()
 
-    assert job.tick("2027-01-11T20:00", stop_event) == 1
+    assert job.run_due_at("2027-01-11T20:00", stop_event) == 1
 
 
 def test_only_last_and_next_run_are_kept(job, db, user):
     job.schedule(user)
 
     for day in range(11, 16):
-        job.tick(f"2027-01-{day}T20:00")
+        job.run_due_at(f"2027-01-{day}T20:00")
 
     assert db.scalar(select(func.count()).select_from(JobRun)) == 2

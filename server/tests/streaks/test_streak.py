@@ -3,6 +3,7 @@
 import pytest
 
 from tests.nutrition.meals.helpers import create_meal
+from tests.training.helpers import create_life_mode
 from tests.weigh_ins.helpers import create_sample, create_weigh_in
 
 
@@ -26,16 +27,7 @@ def get_reminder(phone):
 
 
 def start_illness(phone, is_full_rest):
-    phone.change_plan(
-        {
-            "kind": "start_life_mode",
-            "mode": "illness",
-            "start_date": "2027-01-11",
-            "end_date": "2027-01-18",
-            "equipment": None,
-            "is_full_rest": is_full_rest,
-        }
-    )
+    phone.change_plan(create_life_mode("illness", is_full_rest=is_full_rest))
 
 
 def test_new_user_has_no_reminder_dates(phone):

@@ -84,6 +84,12 @@ def test_heavy_novice_or_older_user_only_walks(new_phone, answers):
     assert list_planned(new_phone, "walk") == list_planned(new_phone) != []
 
 
+def test_switching_runs_off_plans_only_walks(phone):
+    phone.client.patch("/profile", json={"is_running_enabled": False}).raise_for_status()
+
+    assert list_planned(phone, "walk") == list_planned(phone) != []
+
+
 def test_illness_pauses_runs_until_it_ends(phone):
     phone.change_plan(create_life_mode("illness"))
 

@@ -32,7 +32,7 @@ def create_trained_phone(create_phone, create_user):
 
 
 @pytest.fixture
-def tick(clock, run_jobs):
+def run_jobs_at(clock, run_jobs):
     def run(utc_time=SUNDAY_EVENING):
         set_time(clock, utc_time)
         run_jobs()
@@ -81,10 +81,10 @@ def fail_next_report(monkeypatch):
     monkeypatch.setattr(upkeep, "post_coach_message", raise_once)
 
 
-def test_upkeep_waits_until_sunday_at_20(create_trained_phone, tick):
+def test_upkeep_waits_until_sunday_at_20(create_trained_phone, run_jobs_at):
     phone = create_trained_phone()
 
-    tick("2027-01-17T19:59")
+    run_jobs_at("2027-01-17T19:59")
 
     assert list_reports(phone) == []
 
@@ -101,7 +101,7 @@ def test_two_processes_run_each_upkeep_once(create_trained_phone, clock, start_p
 
 
 def test_killed_run_is_repeated_without_doubling_sets(
-    create_trained_phone, db, start_process, tick
+    create_trained_phone, db, start_process, run_jobs_at
 ):
     phone = create_trained_phone()
     set_count = count_next_week_sets(phone, "chest")
@@ -111,104 +111,104 @@ def test_killed_run_is_repeated_without_doubling_sets(
 
     process.kill()
     wait_for_unlocked_users(db)
-    tick()
+    run_jobs_at()
 
     assert len(list_reports(phone)) == 1
     assert count_next_week_sets(phone, "chest") == set_count + 2
 
 
-def test_upkeep_catches_up_after_two_days_of_downtime(create_trained_phone, tick):
+def test_upkeep_catches_up_after_two_days_of_downtime(create_trained_phone, run_jobs_at):
     phone = create_trained_phone()
 
-    tick("2027-01-19T20:00")
-    tick("2027-01-20T20:00")
+    run_jobs_at("2027-01-19T20:00")
+    run_jobs_at("2027-01-20T20:00")
 
     assert [report["week_start"] for report in list_reports(phone)] == ["2027-01-18"]
 
 
-def test_upkeep_keeps_local_time_across_daylight_saving(create_trained_phone, clock, tick):
+def test_upkeep_keeps_local_time_across_daylight_saving(create_trained_phone, clock, run_jobs_at):
     set_time(clock, "2027-03-08T15:00")
     phone = create_trained_phone("America/New_York")
 
-    tick("2027-03-14T23:59")
+    run_jobs_at("2027-03-14T23:59")
     assert list_reports(phone) == []
-    tick("2027-03-15T00:00")
-    tick("2027-03-15T01:00")
+    run_jobs_at("2027-03-15T00:00")
+    run_jobs_at("2027-03-15T01:00")
 
     assert len(list_reports(phone)) == 1
 
 
-def test_flight_west_does_not_repeat_upkeep(create_trained_phone, tick):
+def test_flight_west_does_not_repeat_upkeep(create_trained_phone, run_jobs_at):
     phone = create_trained_phone("Asia/Tokyo")
-    tick("2027-01-17T11:00")
+    run_jobs_at("2027-01-17T11:00")
 
     phone.client.patch("/me", json={"time_zone": "America/Los_Angeles"}).raise_for_status()
-    tick("2027-01-18T04:00")
+    run_jobs_at("2027-01-18T04:00")
 
     assert len(list_reports(phone)) == 1
 
 
-def test_flight_east_does_not_skip_upkeep(create_trained_phone, clock, tick):
+def test_flight_east_does_not_skip_upkeep(create_trained_phone, clock, run_jobs_at):
     phone = create_trained_phone("America/Los_Angeles")
-    tick("2027-01-17T22:00")
+    run_jobs_at("2027-01-17T22:00")
 
     phone.client.patch("/me", json={"time_zone": "Asia/Tokyo"}).raise_for_status()
-    tick("2027-01-17T22:01")
+    run_jobs_at("2027-01-17T22:01")
 
     assert len(list_reports(phone)) == 1
 
 
-def test_one_failure_stops_no_other_upkeep(create_trained_phone, tick, monkeypatch):
+def test_one_failure_stops_no_other_upkeep(create_trained_phone, run_jobs_at, monkeypatch):
     phones = [create_trained_phone() for _ in range(2)]
     fail_next_report(monkeypatch)
 
-    tick()
+    run_jobs_at()
 
     assert sorted(len(list_reports(phone)) for phone in phones) == [0, 1]
 
 
-def test_started_session_is_unchanged(create_trained_phone, clock, tick):
+def test_started_session_is_unchanged(create_trained_phone, clock, run_jobs_at):
     phone = create_trained_phone()
     set_time(clock, "2027-01-17T19:45")
     session = phone.get_next_session()
     phone.sync(phone.create_start(session))
     exercises = phone.get_session(session)["exercises"]
 
-    tick()
+    run_jobs_at()
 
     assert session["name"] in str(list_reports(phone))
     assert phone.get_session(session)["exercises"] == exercises
 
 
-def test_each_change_has_a_decision(create_trained_phone, tick, db):
+def test_each_change_has_a_decision(create_trained_phone, run_jobs_at, db):
     phone = create_trained_phone()
 
-    tick()
+    run_jobs_at()
 
     query = select(PlanDecision.reason).filter_by(rule="weekly_upkeep").order_by(PlanDecision.id)
     assert db.scalars(query).all() == [item["reason"] for item in list_reports(phone)[0]["changes"]]
 
 
-def test_touched_proposal_becomes_stale(create_trained_phone, tick):
+def test_touched_proposal_becomes_stale(create_trained_phone, run_jobs_at):
     phone = create_trained_phone()
     proposal = phone.propose(create_schedule_change(session_minutes=45))
 
-    tick()
+    run_jobs_at()
 
     assert phone.client.post(f"/proposals/{proposal['id']}/decline").json()["status"] == "stale"
 
 
-def test_untouched_proposal_stays_pending(create_trained_phone, tick):
+def test_untouched_proposal_stays_pending(create_trained_phone, run_jobs_at):
     phone = create_trained_phone()
     swap = create_swap("deadlift", "sumo_deadlift")
     proposal = phone.propose(swap, session=phone.get_next_session())
 
-    tick()
+    run_jobs_at()
 
     assert phone.approve(proposal) == "approved"
 
 
-def test_empty_week_posts_no_report(phone, tick):
-    tick()
+def test_empty_week_posts_no_report(phone, run_jobs_at):
+    run_jobs_at()
 
     assert list_reports(phone) == []

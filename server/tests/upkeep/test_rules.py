@@ -4,7 +4,7 @@ from dataclasses import replace
 from hypothesis import given
 
 from loadstar.exercises.catalogue import load_catalogue
-from loadstar.exercises.types import BodyRegion, Equipment, Muscle
+from loadstar.exercises.types import BodyRegion, Equipment, Experience, Muscle
 from loadstar.training.engine.adjustments import LifeModeKind
 from loadstar.training.engine.diffs import apply_diff
 from loadstar.training.engine.history import ExerciseHistory, Performance
@@ -22,7 +22,13 @@ from loadstar.training.engine.schedule import schedule_sessions
 from loadstar.training.engine.upkeep.weekly import apply_upkeep
 from loadstar.training.engine.volume import count_sets_by_muscle
 from tests.training.engine.strategies import PROFILES, seeded
-from tests.training.factories import MONDAY, create_profile, create_state, create_working_set
+from tests.training.factories import (
+    MONDAY,
+    create_calibrated_history,
+    create_profile,
+    create_state,
+    create_working_set,
+)
 
 BLOCK_END_WEEK = 4
 
@@ -98,6 +104,49 @@ def test_report_says_when_nothing_fits():
     result = run_upkeep(create_state(create_profile(session_minutes=20)))
 
     assert "no room" in result.report.notes[0]
+
+
+def test_report_names_a_muscle_above_20():
+    result = run_upkeep(create_state(), logged=[("calf_press", 21)])
+
+    assert "calves had more than 20 sets" in result.report.notes[-1]
+
+
+def test_report_says_when_no_exercise_can_take_more_sets():
+    state = create_state(create_profile(weekdays=(0, 1, 3, 4), session_minutes=120))
+    for week_number in (1, 2):
+        state = run_upkeep(state, week_number=week_number).state
+
+    notes = run_upkeep(state, week_number=3).report.notes
+
+    assert "can’t usefully take more sets" in " ".join(notes)
+
+
+def test_stalled_exercise_gains_no_set():
+    miss = create_working_set(60, reps=3, target_reps=6)
+    histories = {"bench_press": create_calibrated_history(miss, miss)}
+    profile = create_profile(
+        session_minutes=120,
+        equipment=frozenset({Equipment.BARBELL, Equipment.BENCH, Equipment.RACK}),
+        weekdays=(0, 3),
+    )
+    state = create_state(profile, histories=histories)
+
+    result = run_upkeep(state, logged=[("back_squat", 3)])
+
+    assert (
+        dict(list_set_counts(result.state))["bench_press"]
+        == dict(list_set_counts(state))["bench_press"]
+    )
+
+
+def test_novice_exercise_grows_to_at_most_four_sets():
+    state = create_state(create_profile(experience=Experience.NEW, equipment=frozenset()))
+
+    for week_number in range(1, 4):
+        state = run_upkeep(state, week_number=week_number).state
+
+    assert max(set_count for _, set_count in list_set_counts(state)) == 4
 
 
 def test_partial_week_removes_no_exercise():
@@ -227,20 +276,32 @@ def test_stored_record_does_not_grow_with_blocks():
     assert len(state.template.upkeep.rotations) <= len(generated_ids)
 
 
-@seeded
-@given(PROFILES)
-def test_upkeep_keeps_time_and_volume_limits(profile):
+def run_five_upkeeps(profile):
     state = create_state(profile)
-
     for week_number in range(1, 6):
         state = run_upkeep(state, week_number=week_number).state
+    return state
 
-    sessions = resolve_plan(state).sessions
+
+@seeded
+@given(PROFILES)
+def test_upkeep_keeps_the_time_limit(profile):
+    sessions = resolve_plan(run_five_upkeeps(profile)).sessions
+
     assert max(session.estimated_minutes for session in sessions) <= profile.session_minutes
-    assert max(count_sets(state).values()) <= 20
-    assert all(
-        len(day.slots) == len({s.exercise_id for s in day.slots}) for day in state.template.days
-    )
+
+
+@seeded
+@given(PROFILES)
+def test_upkeep_keeps_every_muscle_at_20_sets_or_fewer(profile):
+    assert max(count_sets(run_five_upkeeps(profile)).values()) <= 20
+
+
+@seeded
+@given(PROFILES)
+def test_upkeep_repeats_no_exercise_within_a_day(profile):
+    for day in run_five_upkeeps(profile).template.days:
+        assert len(day.slots) == len({slot.exercise_id for slot in day.slots})
 
 
 def test_sets_added_after_a_missed_session_are_not_traded_back():

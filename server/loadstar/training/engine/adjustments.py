@@ -1,5 +1,6 @@
 """The ways in which a session can differ from the usual plan."""
 
+from collections.abc import Iterable
 from enum import StrEnum
 
 
@@ -39,3 +40,12 @@ SET_FRACTIONS = {
     Adjustment.DELOAD: 0.6,
     Adjustment.LOW_ENERGY: 0.75,
 }
+
+
+def is_scaled(adjustments: Iterable[Adjustment]) -> bool:
+    """Whether a life mode, a deload or low energy reduces the set counts."""
+    return any(adjustment in SET_FRACTIONS for adjustment in adjustments)
+
+
+def is_lightened(adjustments: Iterable[Adjustment]) -> bool:
+    return not LIGHTENING_ADJUSTMENTS.isdisjoint(adjustments)

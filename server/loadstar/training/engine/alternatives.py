@@ -10,6 +10,7 @@ from loadstar.training.engine.errors import PlanError
 from loadstar.training.engine.operations import Diff, DiffScope, ReplaceExercise
 from loadstar.training.engine.plan import PlannedExercise
 from loadstar.training.engine.prescribing import calculate_targets
+from loadstar.training.engine.profile import TrainingProfile, is_above_experience
 from loadstar.training.engine.resolution import resolve_session
 from loadstar.training.engine.schedule import ScheduledSession, get_open_session
 from loadstar.training.engine.state import PlanState
@@ -17,6 +18,8 @@ from loadstar.training.engine.substitution import rank_replacements
 from loadstar.training.engine.targets import TargetRule
 
 MAX_ALTERNATIVE_COUNT = 8
+# Above the length of any chain of harder variants.
+UNRELATED_HARDER_RANK = 100
 
 
 @dataclass(frozen=True)
@@ -36,8 +39,13 @@ def list_alternatives(state: PlanState, session_id: UUID, exercise_id: str) -> l
     is_outgrown = current is not None and current.reason.rule == TargetRule.PROGRESSION_LIMIT
     preferred_id = exercise.harder_variant_id if is_outgrown else None
 
+    replacements = rank_replacements(exercise, session.profile, preferred_id)
+    if not is_outgrown:
+        # The sort is stable, so the ranking holds within each level of difficulty.
+        replacements.sort(key=lambda other: _rank_difficulty(exercise, other, state.profile))
+
     alternatives = []
-    for other in rank_replacements(exercise, session.profile, preferred_id):
+    for other in replacements:
         if session.day.get_slot(other.id):
             continue
         operation = ReplaceExercise("replace_exercise", exercise.id, other.id)
@@ -45,7 +53,9 @@ def list_alternatives(state: PlanState, session_id: UUID, exercise_id: str) -> l
         # None if the replacement takes longer and the time limit trims it away.
         planned = _find_planned_exercise(changed, get_open_session(changed, session.id), other.id)
         if planned:
-            alternatives.append(Alternative(planned, _describe_relation(exercise, other)))
+            alternatives.append(
+                Alternative(planned, _describe_relation(exercise, other, state.profile))
+            )
         if len(alternatives) == MAX_ALTERNATIVE_COUNT:
             break
     return alternatives
@@ -58,10 +68,26 @@ def _find_planned_exercise(
     return next((item for item in exercises if item.exercise_id == exercise_id), None)
 
 
-def _describe_relation(exercise: Exercise, other: Exercise) -> str:
-    if other.id == exercise.harder_variant_id:
+def _rank_difficulty(exercise: Exercise, other: Exercise, profile: TrainingProfile) -> int:
+    """0 unless `other` is harder than `exercise`. Its harder variants precede other hard ones."""
+    step_count = _count_steps_harder(exercise, other)
+    return step_count or (UNRELATED_HARDER_RANK if is_above_experience(other, profile) else 0)
+
+
+def _count_steps_harder(exercise: Exercise, other: Exercise) -> int:
+    """The number of harder variants from `exercise` up to `other`, or 0 if none lead there."""
+    step_count = 0
+    while exercise.harder_variant_id:
+        exercise, step_count = load_catalogue()[exercise.harder_variant_id], step_count + 1
+        if exercise.id == other.id:
+            return step_count
+    return 0
+
+
+def _describe_relation(exercise: Exercise, other: Exercise, profile: TrainingProfile) -> str:
+    if _rank_difficulty(exercise, other, profile):
         return "Harder version"
-    if other.harder_variant_id == exercise.id:
+    if _count_steps_harder(other, exercise):
         return "Easier version"
     if other.movement_pattern == exercise.movement_pattern:
         return "Same movement"

@@ -9,8 +9,8 @@ from loadstar.training.engine.targets import Target, TargetRule
 FIRST_ESTIMATE_FACTOR = 0.8
 CALIBRATION_FRACTION = 0.75
 MAX_CALIBRATION_REPS = 20
-# If the nearest weight is lighter by more than this, reps make up the difference.
-MAX_ROUNDING_FRACTION = 0.15
+# If the nearest weight differs by more than this fraction, the reps make up the difference.
+MAX_ROUNDING_FRACTION = 0.1
 # At this rep count, CALIBRATION_FRACTION of the Epley estimate equals the weight lifted.
 BREAK_EVEN_REPS = 10
 
@@ -45,8 +45,9 @@ def calibrate_target(first_set: PerformedSet, reps: int, scale: LoadScale) -> Ta
         counted_reps = min(first_set.reps, MAX_CALIBRATION_REPS)
         kg = CALIBRATION_FRACTION * estimate_one_rep_max(first_set.kg, counted_reps)
     loadable_kg = scale.round_to_nearest(kg)
+    equal_effort_reps = estimate_reps(loadable_kg, kg, reps)
     if loadable_kg < kg * (1 - MAX_ROUNDING_FRACTION):
-        reps = max(
-            reps, min(estimate_reps(loadable_kg, kg, reps), first_set.reps, MAX_CALIBRATION_REPS)
-        )
+        reps = max(reps, min(equal_effort_reps, first_set.reps, MAX_CALIBRATION_REPS))
+    elif first_set.is_miss and loadable_kg > kg * (1 + MAX_ROUNDING_FRACTION):
+        reps = max(1, equal_effort_reps)
     return Target(loadable_kg, reps, TargetRule.CALIBRATION, first_set)

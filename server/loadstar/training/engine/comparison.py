@@ -1,7 +1,7 @@
 """The before and after that a proposal card shows."""
 
 import datetime as dt
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from loadstar.training.engine import operations as ops
 from loadstar.training.engine.adjustments import PERIOD_ADJUSTMENTS, Adjustment
@@ -77,13 +77,23 @@ def compare_plans(before: PlanState, after: PlanState, diff: Diff) -> Comparison
     sessions_before, profile_before = _resolve_sessions(before, diff, sample_date)
     sessions_after, profile_after = _resolve_sessions(after, diff, sample_date)
 
+    summarized_before = sessions_before
+    if regions := {
+        item.body_region for item in diff.operations if isinstance(item, ops.CoverInjury)
+    }:
+        # The totals are those from before the injury, or the substitutes would seem to add work.
+        profile = replace(before.profile, injured_regions=before.profile.injured_regions - regions)
+        summarized_before, _ = _resolve_sessions(
+            replace(before, profile=profile), diff, sample_date
+        )
+
     changes_dates = any(
         isinstance(item, ops.MoveSession | ops.SkipSession) for item in diff.operations
     )
     existing_notices = describe_equipment_gaps(profile_before)
     return Comparison(
-        before=_summarize(before, sessions_before),
-        after=_summarize(after, sessions_after),
+        before=_summarize_sessions(before, summarized_before),
+        after=_summarize_sessions(after, sessions_after),
         changes=list_exercise_changes(sessions_before, sessions_after, diff)
         if sessions_after
         else (),
@@ -157,7 +167,7 @@ def _get_period_adjustments(session: ScheduledSession) -> frozenset[Adjustment]:
     return PERIOD_ADJUSTMENTS.intersection(session.adjustments)
 
 
-def _summarize(state: PlanState, sessions: list[ResolvedSession]) -> PlanSummary:
+def _summarize_sessions(state: PlanState, sessions: list[ResolvedSession]) -> PlanSummary:
     summaries = tuple(
         SessionSummary(
             session.name,

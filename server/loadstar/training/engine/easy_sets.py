@@ -15,7 +15,7 @@ from loadstar.training.engine.progression import (
 )
 from loadstar.training.engine.targets import Target, TargetRule
 
-# One session is evidence enough if its last set exceeded the target by this many reps.
+# One session is evidence enough if a set exceeded its target by this many reps.
 MIN_SURPLUS_REPS = 3
 # The reps in reserve that the offered weight is expected to leave.
 EXPECTED_RIR = 2
@@ -46,15 +46,17 @@ def find_heavier_target(
 
 
 def _is_plainly_easy(last_set: PerformedSet, history: ExerciseHistory) -> bool:
-    """Easy with reps well above the target, or easy at this weight in two sessions in a row."""
+    """Easy with a set well above its target, or easy at this weight in two sessions in a row."""
     if not last_set.is_easy:
         return False
-    if last_set.reps >= last_set.target_reps + MIN_SURPLUS_REPS:
-        return True
-    last_sets = [item.sets[-1] for item in history.recent if not item.is_lightened]
-    previous_set = last_sets[1] if len(last_sets) > 1 else None
-    return (
-        previous_set is not None
-        and previous_set.is_easy
-        and not is_heavier(last_set.kg, previous_set.kg)
+    latest, *earlier = (item for item in history.recent if not item.is_lightened)
+    has_surplus = any(
+        item.is_easy
+        and item.reps >= item.target_reps + MIN_SURPLUS_REPS
+        and not is_heavier(last_set.kg, item.kg)
+        for item in latest.sets
     )
+    if has_surplus or not earlier:
+        return has_surplus
+    previous_set = earlier[0].sets[-1]
+    return previous_set.is_easy and not is_heavier(last_set.kg, previous_set.kg)

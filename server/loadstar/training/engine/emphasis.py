@@ -3,19 +3,18 @@
 from dataclasses import replace
 
 from loadstar.exercises.types import Muscle
-from loadstar.training.engine.adjustments import LIGHTENING_ADJUSTMENTS, SET_FRACTIONS, EmphasisKind
+from loadstar.training.engine.adjustments import EmphasisKind, is_lightened, is_scaled
 from loadstar.training.engine.operations import AddExercise, ModifyExercise
 from loadstar.training.engine.overrides import get_emphasis_on
 from loadstar.training.engine.schedule import ScheduledSession
 from loadstar.training.engine.state import PlanState
-from loadstar.training.engine.timing import MIN_COMPOUND_SET_COUNT, Prescription, estimate_minutes
+from loadstar.training.engine.template import MIN_SET_COUNT
+from loadstar.training.engine.timing import Prescription, estimate_minutes
 from loadstar.training.engine.volume import MAX_WEEKLY_SETS, count_sets_by_muscle
 
 CHANGED_EXERCISE_COUNT = 2
 REST_REDUCTION_SECONDS = 15
 MIN_REST_SECONDS = 45
-# These sessions are scaled from the usual plan, so the two changes never compound.
-_SCALING_ADJUSTMENTS = LIGHTENING_ADJUSTMENTS.union(SET_FRACTIONS)
 
 
 def apply_emphasis(
@@ -23,28 +22,29 @@ def apply_emphasis(
 ) -> list[Prescription]:
     """Changes no exercise and no target, and no set count that the user chose."""
     emphasis = get_emphasis_on(state.overrides, session.date)
-    if emphasis is None or not _SCALING_ADJUSTMENTS.isdisjoint(session.adjustments):
+    # A scaled session is scaled from the usual plan, so the two changes never compound.
+    if emphasis is None or is_scaled(session.adjustments):
         return prescriptions
     if emphasis.emphasis == EmphasisKind.KEEP_STRENGTH:
         return _remove_sets(state, session, prescriptions)
-    return prescriptions if session.injured_regions else _add_sets(state, session, prescriptions)
+    if session.injured_regions or is_lightened(session.adjustments):
+        return prescriptions
+    return _add_sets(state, session, prescriptions)
 
 
 def _remove_sets(
     state: PlanState, session: ScheduledSession, prescriptions: list[Prescription]
 ) -> list[Prescription]:
-    """Take a set from the most-trained muscles, sparing the session's first exercise."""
-    weekly_counts = _count_weekly_sets(state)
+    """Take a set from the last exercises, which keep two. The first exercise is spared."""
     reducible = [item for item in reversed(prescriptions[1:]) if item.set_count > 1]
-    # A compound goes below its minimum, or loses any set in GLP-1 mode, only in a session that has
-    # no other candidate.
+    # An exercise goes down to one set, or a compound loses a set in GLP-1 mode, only in a session
+    # that has no other candidate.
     candidates = [
         item
         for item in reducible
-        if not item.exercise.is_compound
-        or (item.set_count > MIN_COMPOUND_SET_COUNT and not state.profile.is_glp1_mode)
+        if item.set_count > MIN_SET_COUNT
+        and not (item.exercise.is_compound and state.profile.is_glp1_mode)
     ] or reducible[:1]
-    candidates.sort(key=lambda item: -weekly_counts[item.exercise.primary_muscle])
     for exercise_id in _select_exercise_ids(state, session, candidates):
         prescriptions = _change_set_count(prescriptions, exercise_id, -1)
     return prescriptions

@@ -7,6 +7,7 @@ from typing import Annotated, Literal
 from uuid import UUID
 
 from annotated_types import Interval, Len, MaxLen
+from pydantic import FailFast
 
 from loadstar.exercises.types import BodyRegion, Equipment
 from loadstar.training.engine.adjustments import EmphasisKind, LifeModeKind
@@ -14,7 +15,8 @@ from loadstar.training.engine.units import WeightUnit
 
 ExerciseId = Annotated[str, Len(1, 80)]
 SetCount = Annotated[int, Interval(ge=1, le=10)]
-Weekdays = Annotated[set[Annotated[int, Interval(ge=0, le=6)]], Len(2, 6)]
+# Len counts only the valid items of a set, so FailFast bounds the number of errors.
+Weekdays = Annotated[set[Annotated[int, Interval(ge=0, le=6)]], Len(2, 6), FailFast()]
 SessionMinutes = Annotated[int, Interval(ge=20, le=120)]
 MaxDumbbellKg = Annotated[float, Interval(ge=1, le=100)]
 EquipmentList = Annotated[list[Equipment], MaxLen(len(Equipment))]

@@ -6,7 +6,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from loadstar.exercises.types import BodyRegion
-from loadstar.training.engine.adjustments import SET_FRACTIONS, Adjustment
+from loadstar.training.engine.adjustments import Adjustment, is_scaled
 from loadstar.training.engine.reasons import Reason
 from loadstar.training.engine.targets import Target
 
@@ -69,8 +69,7 @@ class ResolvedSession:
 
     @property
     def is_scaled(self) -> bool:
-        """Whether a life mode, a deload or low energy has reduced the set counts."""
-        return any(adjustment in SET_FRACTIONS for adjustment in self.adjustments)
+        return is_scaled(self.adjustments)
 
 
 @dataclass(frozen=True)

@@ -4,7 +4,7 @@ from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import replace
 
 from loadstar.exercises.catalogue import load_catalogue
-from loadstar.training.engine.adjustments import LIGHTENING_ADJUSTMENTS, SET_FRACTIONS
+from loadstar.training.engine.adjustments import SET_FRACTIONS, is_lightened
 from loadstar.training.engine.loads import get_load_scale
 from loadstar.training.engine.profile import TrainingProfile
 from loadstar.training.engine.scaling import calculate_set_quota, scale_day
@@ -93,7 +93,7 @@ def _get_session_target(
         target = calculate_slot_target(state, slot, session.date, history)
     else:
         target = restore_slot_reps(exercise, targets[exercise.id], slot, settings)
-    if LIGHTENING_ADJUSTMENTS.intersection(session.adjustments):
+    if is_lightened(session.adjustments):
         target = lighten_target(exercise, target, settings, TargetRule.LIGHTENED)
     return apply_session_request(state, session.id, exercise, target)
 

@@ -44,13 +44,14 @@ def is_paused(exercise: Exercise, profile: TrainingProfile) -> bool:
     return not profile.injured_regions.isdisjoint(exercise.body_regions)
 
 
+def is_above_experience(exercise: Exercise, profile: TrainingProfile) -> bool:
+    return _EXPERIENCE_RANKS[exercise.min_experience] > _EXPERIENCE_RANKS[profile.experience]
+
+
 def suits_ability(exercise: Exercise, profile: TrainingProfile) -> bool:
     """Whether `exercise` is neither too hard nor too easy to offer unprompted."""
     is_new = profile.experience == Experience.NEW
     if exercise.is_hard_at_high_bmi and is_new and profile.bmi >= HIGH_BMI:
         return False
-    return (
-        _EXPERIENCE_RANKS[exercise.min_experience]
-        <= _EXPERIENCE_RANKS[profile.experience]
-        <= _EXPERIENCE_RANKS[exercise.max_experience]
-    )
+    is_too_easy = _EXPERIENCE_RANKS[profile.experience] > _EXPERIENCE_RANKS[exercise.max_experience]
+    return not is_too_easy and not is_above_experience(exercise, profile)

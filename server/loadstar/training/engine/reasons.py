@@ -54,6 +54,9 @@ def explain_target(exercise: Exercise, target: Target, unit: WeightUnit) -> Reas
         return Reason(target.rule, "First time: the target you asked for", Trend.NEW, None)
     if target.source_set is None:
         return Reason(target.rule, _describe_first_estimate(exercise), Trend.NEW, None)
+    if target.rule == TargetRule.REP_RANGE_CHANGE:
+        text = f"Same effort: the weight is adjusted for sets of {target.reps}"
+        return Reason(target.rule, text, Trend.SAME, None)
     change = _describe_change(exercise, target, target.source_set, unit)
     cause = _describe_cause(exercise, target, target.source_set, unit)
     return Reason(target.rule, f"{change.phrase}: {cause}", change.trend, change.label)
@@ -104,8 +107,6 @@ def _describe_cause(
             return _describe_success(exercise, source_set)
         case TargetRule.REPEAT_AFTER_MISS:
             return f"another go at {_format_reps(exercise, target.reps)}"
-        case TargetRule.REP_RANGE_CHANGE:
-            return f"adjusted for sets of {target.reps}"
     return _FIXED_CAUSES[target.rule]
 
 

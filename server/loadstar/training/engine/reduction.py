@@ -6,7 +6,7 @@ from dataclasses import replace
 from loadstar.exercises.types import Exercise, LoadType
 from loadstar.training.engine.history import estimate_reps
 from loadstar.training.engine.loads import LoadScale, is_heavier
-from loadstar.training.engine.progression import EXTENDED_REP_LIMIT
+from loadstar.training.engine.progression import COMPOUND_REP_LIMIT, EXTENDED_REP_LIMIT
 from loadstar.training.engine.targets import Target, TargetRule
 
 REDUCTION_FRACTION = 0.1
@@ -29,11 +29,13 @@ def reduce_target(exercise: Exercise, target: Target, scale: LoadScale) -> Targe
 
 def _reduce_weight(exercise: Exercise, target: Target, lighter_kg: float) -> Target:
     """Regaining a dumbbell takes a session for each rep, so every break would cost months."""
-    if (
-        exercise.load_type not in (LoadType.DUMBBELL, LoadType.KETTLEBELL)
-        or target.rule == TargetRule.STALL
-        or lighter_kg > target.kg * (1 - COARSE_STEP_FRACTION)
-    ):
+    if exercise.load_type not in (
+        LoadType.DUMBBELL,
+        LoadType.KETTLEBELL,
+    ) or lighter_kg > target.kg * (1 - COARSE_STEP_FRACTION):
         return replace(target, kg=lighter_kg)
     reps = estimate_reps(lighter_kg, target.kg * (1 - REDUCTION_FRACTION), target.reps)
-    return replace(target, kg=lighter_kg, reps=max(target.reps, min(reps, EXTENDED_REP_LIMIT)))
+    # After a miss the target must be easier, and a long set at a light weight is not.
+    follows_miss = target.rule in (TargetRule.STALL, TargetRule.BACK_OFF)
+    max_reps = COMPOUND_REP_LIMIT if follows_miss else EXTENDED_REP_LIMIT
+    return replace(target, kg=lighter_kg, reps=max(target.reps, min(reps, max_reps)))

@@ -1,9 +1,11 @@
 """Resolves template, overrides and history into dated sessions and sets."""
 
 from collections.abc import Mapping
+from dataclasses import replace
 from uuid import UUID, uuid5
 
 from loadstar.exercises.types import LoadType
+from loadstar.training.engine.adjustments import is_lightened, is_scaled
 from loadstar.training.engine.back_off import calculate_back_off_target
 from loadstar.training.engine.calibration import calibrate_target
 from loadstar.training.engine.emphasis import apply_emphasis
@@ -41,7 +43,7 @@ def resolve_session(
     state: PlanState, session: ScheduledSession, targets: Mapping[str, Target]
 ) -> ResolvedSession:
     prescriptions = prescribe_session(state, session, targets)
-    trimmed = trim_session(_drop_paused_if_over_time(prescriptions, session), session.profile)
+    trimmed = _fit_time_limit(_limit_to_usual_sets(state, session, targets, prescriptions), session)
     emphasized = apply_emphasis(state, session, trimmed)
     return ResolvedSession(
         id=session.id,
@@ -56,6 +58,30 @@ def resolve_session(
         trimmed_set_count=count_sets(prescriptions) - count_sets(trimmed),
         exercises=tuple(_build_exercise(state, session.id, item) for item in emphasized),
     )
+
+
+def _limit_to_usual_sets(
+    state: PlanState,
+    session: ScheduledSession,
+    targets: Mapping[str, Target],
+    prescriptions: list[Prescription],
+) -> list[Prescription]:
+    """Easier targets take less time, which must not bring back sets that are usually trimmed."""
+    if not is_lightened(session.adjustments) or is_scaled(session.adjustments):
+        return prescriptions
+    usual = prescribe_session(state, replace(session, adjustments=()), targets)
+    set_counts = {item.exercise.id: item.set_count for item in _fit_time_limit(usual, session)}
+    return [
+        replace(item, set_count=set_counts[item.exercise.id])
+        for item in prescriptions
+        if item.exercise.id in set_counts
+    ]
+
+
+def _fit_time_limit(
+    prescriptions: list[Prescription], session: ScheduledSession
+) -> list[Prescription]:
+    return trim_session(_drop_paused_if_over_time(prescriptions, session), session.profile)
 
 
 def _drop_paused_if_over_time(

@@ -19,7 +19,7 @@ class SplitDay:
     roles: tuple[Role, ...]
 
 
-def _vary(role: Role) -> Role:
+def _vary_role(role: Role) -> Role:
     return replace(role, is_variation=True)
 
 
@@ -50,26 +50,41 @@ FULL_BODY_A = (SQUAT, CHEST_PRESS, ROW, HINGE, LATERAL_RAISE, PLANK, TRICEPS, CA
 FULL_BODY_B = (DEADLIFT, SHOULDER_PRESS, PULLDOWN, LUNGE, BICEPS, CRUNCH, CHEST_FLY, LEG_CURL)
 # With no third day, the chest needs a press on both days.
 TWO_DAY_FULL_BODY_B = (
-    DEADLIFT, _vary(INCLINE_PRESS), PULLDOWN, LUNGE, SHOULDER_PRESS, BICEPS, LEG_CURL, CRUNCH,
+    DEADLIFT, _vary_role(INCLINE_PRESS), PULLDOWN, LUNGE, SHOULDER_PRESS, BICEPS, LEG_CURL, CRUNCH,
 )  # fmt: skip
 FULL_BODY_C = (
-    _vary(SQUAT), _vary(INCLINE_PRESS), _vary(ROW), HIP_THRUST, LEG_CURL, REAR_DELT,
-    _vary(TRICEPS), _vary(BICEPS), CALVES,
+    _vary_role(SQUAT), _vary_role(INCLINE_PRESS), _vary_role(ROW), HIP_THRUST, LEG_CURL, REAR_DELT,
+    _vary_role(TRICEPS), _vary_role(BICEPS), CALVES,
 )  # fmt: skip
 UPPER_A = (CHEST_PRESS, ROW, SHOULDER_PRESS, PULLDOWN, LATERAL_RAISE, TRICEPS, BICEPS, CHEST_FLY)
 UPPER_B = (
-    INCLINE_PRESS, PULLDOWN, _vary(ROW), _vary(CHEST_PRESS), LATERAL_RAISE, _vary(BICEPS),
-    _vary(TRICEPS), REAR_DELT,
+    INCLINE_PRESS, PULLDOWN, _vary_role(ROW), _vary_role(CHEST_PRESS), LATERAL_RAISE,
+    _vary_role(BICEPS), _vary_role(TRICEPS), REAR_DELT,
 )  # fmt: skip
 LOWER_A = (SQUAT, HINGE, LUNGE, LEG_CURL, CALVES, PLANK, LEG_EXTENSION)
-LOWER_B = (DEADLIFT, _vary(SQUAT), HIP_THRUST, _vary(LEG_CURL), _vary(CALVES), CRUNCH)
+LOWER_B = (
+    DEADLIFT,
+    _vary_role(SQUAT),
+    HIP_THRUST,
+    _vary_role(LEG_CURL),
+    _vary_role(CALVES),
+    CRUNCH,
+)
 PUSH_A = (CHEST_PRESS, SHOULDER_PRESS, INCLINE_PRESS, LATERAL_RAISE, TRICEPS, CHEST_FLY)
 PUSH_B = (
-    INCLINE_PRESS, _vary(SHOULDER_PRESS), _vary(CHEST_PRESS), _vary(LATERAL_RAISE),
-    _vary(TRICEPS), CHEST_FLY,
+    INCLINE_PRESS, _vary_role(SHOULDER_PRESS), _vary_role(CHEST_PRESS), _vary_role(LATERAL_RAISE),
+    _vary_role(TRICEPS), CHEST_FLY,
 )  # fmt: skip
-PULL_A = (ROW, PULLDOWN, REAR_DELT, BICEPS, _vary(ROW), _vary(BICEPS))
-PULL_B = (_vary(PULLDOWN), _vary(ROW), REAR_DELT, _vary(BICEPS), ROW, _vary(BICEPS), _vary(CRUNCH))
+PULL_A = (ROW, PULLDOWN, REAR_DELT, BICEPS, _vary_role(ROW), _vary_role(BICEPS))
+PULL_B = (
+    _vary_role(PULLDOWN),
+    _vary_role(ROW),
+    REAR_DELT,
+    _vary_role(BICEPS),
+    ROW,
+    _vary_role(BICEPS),
+    _vary_role(CRUNCH),
+)
 
 # Tried when a day's own roles give too few exercises.
 FALLBACK_ROLES = tuple(Role((pattern,)) for pattern in Pattern if pattern != Pattern.OLYMPIC_LIFT)

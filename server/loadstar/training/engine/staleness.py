@@ -30,7 +30,8 @@ def calculate_fingerprint(state: PlanState, diff: Diff) -> str:
 
 
 def _get_touched_state(state: PlanState, diff: Diff, operation: ops.Operation) -> object:
-    sessions = [session for session in schedule_sessions(state) if session.id == diff.session_id]
+    scheduled = schedule_sessions(state) if diff.session_id else []
+    sessions = [session for session in scheduled if session.id == diff.session_id]
     match operation:
         case ops.ChangeUnits() | ops.ChangeLoadStep():
             return state.profile.load_settings

@@ -7,7 +7,7 @@ from dataclasses import replace
 from sqlalchemy import and_, bindparam, func, literal, select, update
 from sqlalchemy.orm import Session
 
-from loadstar.training.engine.adjustments import LIFE_MODE_ADJUSTMENTS, LIGHTENING_ADJUSTMENTS
+from loadstar.training.engine.adjustments import LIFE_MODE_ADJUSTMENTS, is_lightened
 from loadstar.training.engine.history import (
     RECENT_SESSION_COUNT,
     Bests,
@@ -81,7 +81,7 @@ def _load_recent_performances(db: Session, key: Mapping[str, object]) -> tuple[P
                 session_id,
                 date,
                 sets=(),
-                is_lightened=not LIGHTENING_ADJUSTMENTS.isdisjoint(adjustments),
+                is_lightened=is_lightened(adjustments),
                 is_life_mode=not LIFE_MODE_ADJUSTMENTS.isdisjoint(adjustments),
                 is_imported=import_id is not None,
             )

@@ -92,7 +92,7 @@ class LogWriter:
         self._start_session(session, started_at, date)
         if data.finished_at:
             session.status = SessionStatus.DONE
-            session.finished_at = started_at + self._get_duration(data.started_at, data.finished_at)
+            session.finished_at = started_at + _get_duration(data.started_at, data.finished_at)
             session.template_day = None
         return session
 
@@ -210,6 +210,6 @@ class LogWriter:
         if logged_set.kind == SetKind.WORKING and not is_own_exercise_id(logged_set.exercise_id):
             self._changed_exercise_ids.add(logged_set.exercise_id)
 
-    @staticmethod
-    def _get_duration(started_at: dt.datetime, finished_at: dt.datetime) -> dt.timedelta:
-        return min(max(finished_at - started_at, dt.timedelta()), MAX_SESSION_DURATION)
+
+def _get_duration(started_at: dt.datetime, finished_at: dt.datetime) -> dt.timedelta:
+    return min(max(finished_at - started_at, dt.timedelta()), MAX_SESSION_DURATION)

@@ -54,7 +54,7 @@ class DecisionLog:
             }
         else:
             inputs = {"bodyweight_kg": profile.bodyweight_kg, "experience": profile.experience}
-        self._add(
+        self._add_decision(
             after.rule,
             reason.text,
             inputs=inputs,
@@ -69,7 +69,7 @@ class DecisionLog:
             return
         self._trimmed_session_names.add(session.name)
         minutes = self._state.profile.session_minutes
-        self._add(
+        self._add_decision(
             TIME_LIMIT_RULE,
             f"{session.name} was adjusted to fit your {minutes} minutes",
             inputs={"session_id": session.id, "session_minutes": minutes},
@@ -78,7 +78,7 @@ class DecisionLog:
         )
 
     def record_approval(self, proposal_id: uuid.UUID, diff: Diff, comparison: Comparison) -> None:
-        self._add(
+        self._add_decision(
             APPROVAL_RULE,
             "You approved this change",
             inputs={"proposal_id": proposal_id, "diff": diff},
@@ -87,7 +87,7 @@ class DecisionLog:
         )
 
     def record_undo(self, proposal_id: uuid.UUID, comparison: Comparison) -> None:
-        self._add(
+        self._add_decision(
             UNDO_RULE,
             "You undid this change",
             inputs={"proposal_id": proposal_id},
@@ -97,7 +97,7 @@ class DecisionLog:
 
     def record_upkeep(self, report: UpkeepReport) -> None:
         for change in report.changes:
-            self._add(
+            self._add_decision(
                 UPKEEP_RULE,
                 change.reason,
                 inputs={"week_start": report.week_start, "block_number": report.block_number},
@@ -105,7 +105,7 @@ class DecisionLog:
                 after=change,
             )
 
-    def _add(
+    def _add_decision(
         self,
         rule: str,
         reason: str,

@@ -110,3 +110,11 @@ def test_set_after_a_miss_is_judged_by_what_was_lifted(shown_kg, kg, reps, expec
     target = calculate_target("back_squat", create_history(FIRST_SESSION, [MISS, last_set]))
 
     assert target.kg == expected_kg
+
+
+def test_back_off_from_a_light_dumbbell_has_at_most_12_reps():
+    miss = create_working_set(4, reps=4, target_reps=5)
+
+    target = calculate_back_off([miss], "dumbbell_shoulder_press", target_kg=4)
+
+    assert (target.kg, target.reps) == (2, 12)

@@ -12,7 +12,7 @@ from pydantic import TypeAdapter
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import BodyRegion
 from loadstar.training.engine import operations as ops
-from loadstar.training.engine.adjustments import LIFE_MODE_ADJUSTMENTS, LIGHTENING_ADJUSTMENTS
+from loadstar.training.engine.adjustments import LIFE_MODE_ADJUSTMENTS, is_lightened
 from loadstar.training.engine.choices import AppliedChange, capture_choices, undo_change
 from loadstar.training.engine.comparison import Comparison, compare_plans
 from loadstar.training.engine.diffs import apply_diff
@@ -192,7 +192,7 @@ class PlanMachine(RuleBasedStateMachine):
                 session.id,
                 session.date,
                 (PerformedSet(0, kg, reps - missed_reps, rir, kg, reps),),
-                is_lightened=not LIGHTENING_ADJUSTMENTS.isdisjoint(session.adjustments),
+                is_lightened=is_lightened(session.adjustments),
                 is_life_mode=not LIFE_MODE_ADJUSTMENTS.isdisjoint(session.adjustments),
             )
             recent = self.state.get_history(planned.exercise_id).recent

@@ -45,3 +45,27 @@ def test_second_break_does_not_compound_for_an_accessory(days_ago):
     history = create_calibrated_history(*sets, days_ago=days_ago)
 
     assert calculate_target("calf_press", history, starting_reps=10).kg == 90
+
+
+@pytest.mark.parametrize(
+    ("kg", "reps", "rir", "expected"),
+    [
+        pytest.param(8, 15, 3, (8, 12), id="9 kg rounds down"),
+        pytest.param(8, 10, 2, (8, 8), id="8 kg is loadable"),
+        pytest.param(4, 6, 0, (4, 4), id="3.6 kg rounds up"),
+    ],
+)
+def test_calibration_makes_up_for_rounding_with_reps(kg, reps, rir, expected):
+    history = create_history([create_working_set(kg, reps, rir, target_reps=8)])
+
+    target = calculate_target("goblet_squat", history, starting_reps=8)
+
+    assert (target.kg, target.reps) == expected
+
+
+def test_stall_returns_a_large_dumbbell_step_as_at_most_12_reps():
+    miss = create_working_set(6, reps=3, target_reps=5)
+
+    target = calculate_target("dumbbell_curl", create_calibrated_history(miss, miss))
+
+    assert (target.kg, target.reps, target.rule) == (4, 12, "stall")

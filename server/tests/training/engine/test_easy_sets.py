@@ -8,14 +8,18 @@ from tests.training.factories import (
     KG_SETTINGS,
     calculate_target,
     create_calibrated_history,
+    create_history,
     create_working_set,
 )
 
 EASY_SET = create_working_set(6, 10, rir=3)
 
 
-def find_offer(*last_sets, exercise_id="goblet_squat", settings=KG_SETTINGS):
-    history = create_calibrated_history(*last_sets)
+def find_offer(*last_sets, **options):
+    return find_offer_after(create_calibrated_history(*last_sets), **options)
+
+
+def find_offer_after(history, exercise_id="goblet_squat", settings=KG_SETTINGS):
     target = calculate_target(exercise_id, history, settings)
     offer = find_heavier_target(load_catalogue()[exercise_id], history, target, settings)
     return offer and (offer.kg, offer.reps)
@@ -27,6 +31,14 @@ def test_two_easy_sessions_offer_the_next_dumbbell():
 
 def test_easy_set_well_above_its_target_offers_the_next_dumbbell():
     assert find_offer(create_working_set(6, 14, rir=3, target_reps=10)) == (8, 8)
+
+
+def test_earlier_set_well_above_its_target_counts():
+    history = create_history(
+        [create_working_set(6, 14, rir=3, target_reps=10), create_working_set(6, 14, rir=3)]
+    )
+
+    assert find_offer_after(history) == (8, 8)
 
 
 def test_offer_skips_dumbbells_that_the_estimate_shows_are_too_light():

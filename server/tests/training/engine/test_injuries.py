@@ -2,6 +2,7 @@ from dataclasses import replace
 
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import LEG_MUSCLES, BodyRegion
+from loadstar.training.engine.comparison import compare_plans
 from loadstar.training.engine.diffs import apply_diff
 from loadstar.training.engine.operations import CoverInjury, Diff, DiffScope, EndInjuryCover
 from loadstar.training.engine.resolution import resolve_plan
@@ -52,6 +53,15 @@ def test_cover_replaces_paused_exercises_with_unpaused_ones():
     substitutes = [item for item in covered if item.exercise_id not in original_ids]
     assert substitutes
     assert not any(item.is_paused for item in substitutes)
+
+
+def test_cover_card_compares_with_the_week_before_the_injury():
+    state = create_state()
+    injured = set_injuries(state, BodyRegion.KNEE)
+
+    comparison = compare_plans(injured, apply_diff(injured, COVER), COVER)
+
+    assert comparison.before.working_set_count == sum(day.set_count for day in state.template.days)
 
 
 def test_substitutes_stay_until_the_return_is_approved():

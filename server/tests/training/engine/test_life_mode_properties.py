@@ -1,23 +1,12 @@
-import datetime as dt
 from dataclasses import replace
 
 from hypothesis import given
 from hypothesis import strategies as st
 
 from loadstar.exercises.catalogue import load_catalogue
-from loadstar.training.engine.adjustments import LifeModeKind
-from loadstar.training.engine.diffs import apply_diff
-from loadstar.training.engine.operations import Diff, DiffScope, StartLifeMode
 from loadstar.training.engine.resolution import resolve_plan
+from tests.training.engine.changes import start_travel
 from tests.training.engine.strategies import EQUIPMENT, draw_new_state, seeded
-
-
-def start_life_mode(state, equipment=None):
-    end_date = state.today + dt.timedelta(days=14)
-    operation = StartLifeMode(
-        "start_life_mode", LifeModeKind.TRAVEL, state.today, end_date, equipment, False
-    )
-    return apply_diff(state, Diff(DiffScope.TEMPLATE, None, (operation,)))
 
 
 def resolve_week(state):
@@ -36,7 +25,7 @@ def list_compound_ids(sessions):
 @seeded
 @given(draw_new_state())
 def test_weekly_sets_fall_by_40_percent_to_the_nearest_set(state):
-    scaled = resolve_week(start_life_mode(state))
+    scaled = resolve_week(start_travel(state))
 
     assert count_sets(scaled) == round(0.6 * count_sets(resolve_week(state)))
 
@@ -44,7 +33,7 @@ def test_weekly_sets_fall_by_40_percent_to_the_nearest_set(state):
 @seeded
 @given(draw_new_state(), st.none() | EQUIPMENT.map(sorted))
 def test_every_session_is_shorter(state, equipment):
-    scaled = resolve_week(start_life_mode(state, equipment))
+    scaled = resolve_week(start_travel(state, equipment))
 
     for usual_session, session in zip(resolve_week(state), scaled, strict=True):
         assert 0 < session.estimated_minutes < usual_session.estimated_minutes
@@ -53,7 +42,7 @@ def test_every_session_is_shorter(state, equipment):
 @seeded
 @given(draw_new_state(), EQUIPMENT)
 def test_travel_uses_only_the_equipment_there(state, equipment):
-    for session in resolve_week(start_life_mode(state, sorted(equipment))):
+    for session in resolve_week(start_travel(state, sorted(equipment))):
         for item in session.exercises:
             assert equipment.issuperset(load_catalogue()[item.exercise_id].required_equipment)
 
@@ -63,6 +52,6 @@ def test_travel_uses_only_the_equipment_there(state, equipment):
 def test_glp1_mode_keeps_every_compound(state):
     state = replace(state, profile=replace(state.profile, is_glp1_mode=True))
 
-    scaled = resolve_week(start_life_mode(state))
+    scaled = resolve_week(start_travel(state))
 
     assert list_compound_ids(scaled) == list_compound_ids(resolve_week(state))

@@ -2,6 +2,7 @@ import pytest
 
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.training.engine.reasons import explain_target
+from loadstar.training.engine.targets import Target, TargetRule
 from tests.training.factories import (
     KG_SETTINGS,
     LB,
@@ -93,3 +94,11 @@ def test_trend_tells_whether_the_target_is_harder(exercise_id, history, expected
     reason = explain_next_target(exercise_id, history)
 
     assert (reason.trend, reason.change_label) == expected
+
+
+def test_weight_adjusted_for_other_reps_has_no_trend():
+    target = Target(95, 5, TargetRule.REP_RANGE_CHANGE, create_working_set(100, 3))
+
+    reason = explain_target(load_catalogue()["deadlift"], target, KG_SETTINGS.weight_unit)
+
+    assert (reason.trend, reason.change_label) == ("same", None)

@@ -20,7 +20,7 @@ def create_miss(kg):
         ("back_squat", 100, 90),
         ("back_squat", 102.5, 92.5),
         pytest.param("back_squat", 62.5, 55, id="tie rounds down"),
-        pytest.param("dumbbell_curl", 6, 4, id="at least one step"),
+        pytest.param("triceps_pushdown", 4, 3, id="at least one step"),
         pytest.param("assisted_pull_up", 25, 27.5, id="assistance rises"),
     ],
 )

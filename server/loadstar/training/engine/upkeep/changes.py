@@ -59,6 +59,32 @@ def describe_volume_changes(
     ]
 
 
+def describe_volume_limits(
+    *,
+    without_time: Sequence[Muscle],
+    without_exercise: Sequence[Muscle],
+    above_range: Sequence[Muscle],
+) -> list[str]:
+    """Notes on the muscles that stay outside the weekly range, by cause."""
+    notes = []
+    if without_time:
+        notes.append(
+            "Your usual sessions are as full as your time and recovery allow, so there was no room "
+            f"for more sets for your {format_muscles(without_time)}."
+        )
+    if without_exercise:
+        notes.append(
+            f"The exercises for your {format_muscles(without_exercise)} can’t usefully take more "
+            "sets for now, so none were added."
+        )
+    if above_range:
+        notes.append(
+            f"Your {format_muscles(above_range)} had more than {MAX_WEEKLY_SETS} sets. "
+            "Ask me for fewer if you’re slow to recover."
+        )
+    return notes
+
+
 def describe_trim(
     day: TemplateDay, remaining_counts: Mapping[str, int], reported_count: int, minutes: int
 ) -> UpkeepChange:

@@ -7,7 +7,13 @@ from dataclasses import dataclass, replace
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import Muscle
 from loadstar.training.engine.dates import ONE_WEEK, get_block_position
-from loadstar.training.engine.overrides import Deload, InjuryReturn, LifeMode, select_overrides
+from loadstar.training.engine.overrides import (
+    Deload,
+    InjuryReturn,
+    LifeMode,
+    get_emphasis_on,
+    select_overrides,
+)
 from loadstar.training.engine.state import PlanState
 from loadstar.training.engine.template import Template, rotate_day
 from loadstar.training.engine.upkeep.additions import MAJOR_MUSCLES, MINOR_MUSCLES, SetAllocator
@@ -15,12 +21,12 @@ from loadstar.training.engine.upkeep.changes import (
     describe_rotation,
     describe_trim,
     describe_volume_changes,
-    format_muscles,
+    describe_volume_limits,
 )
 from loadstar.training.engine.upkeep.report import UpkeepChange, UpkeepReport
 from loadstar.training.engine.upkeep.rotation import merge_rotations, select_rotations
 from loadstar.training.engine.upkeep.week import UsualWeek
-from loadstar.training.engine.volume import MIN_WEEKLY_SETS, count_sets_by_muscle
+from loadstar.training.engine.volume import MAX_WEEKLY_SETS, MIN_WEEKLY_SETS, count_sets_by_muscle
 
 ADDED_SET_COUNT = 2
 # A muscle this close to its planned sets has performed its earlier additions.
@@ -56,6 +62,10 @@ def apply_upkeep(
     elif logged:
         upkeep.add_sets(logged)
         upkeep.report_trims()
+        if upkeep.changes and get_emphasis_on(state.overrides, week_start):
+            upkeep.notes.append(
+                "These counts are for your usual plan. Your phase can move a lift by one set."
+            )
 
     if logged and not upkeep.changes and not upkeep.notes:
         upkeep.notes.append("Your sets and your session times need no changes.")
@@ -112,19 +122,22 @@ class _Upkeep:
             surplus_muscles=surplus_muscles - self.template.upkeep.added_set_counts.keys(),
             removable_ids=self._list_removable_ids(logged),
         )
-        unserved = [
-            muscle
-            for muscle in self._list_under_trained_muscles(logged)
-            if muscle not in allocator.displaced_muscles
-            and allocator.can_train(muscle)
-            and allocator.add_sets(muscle, ADDED_SET_COUNT) == 0
-        ]
+        without_time, without_exercise = [], []
+        for muscle in self._list_under_trained_muscles(logged):
+            if muscle in allocator.displaced_muscles:
+                continue
+            if not allocator.can_train(muscle):
+                without_exercise.append(muscle)
+            elif allocator.add_sets(muscle, ADDED_SET_COUNT) == 0:
+                without_time.append(muscle)
         planned = self._week.count_weekly_sets(allocator.days)
-        if unserved := [muscle for muscle in unserved if planned[muscle] < MIN_WEEKLY_SETS]:
-            self.notes.append(
-                f"Your {self._week.profile.session_minutes}-minute sessions are full, so there was "
-                f"no room for more sets for your {format_muscles(unserved)}."
-            )
+        self.notes += describe_volume_limits(
+            without_time=[muscle for muscle in without_time if planned[muscle] < MIN_WEEKLY_SETS],
+            without_exercise=[
+                muscle for muscle in without_exercise if 0 < planned[muscle] < MIN_WEEKLY_SETS
+            ],
+            above_range=[muscle for muscle in Muscle if logged.get(muscle, 0) > MAX_WEEKLY_SETS],
+        )
 
         changes = describe_volume_changes(self.template.days, allocator.days, logged)
         added_counts = dict(self.template.upkeep.added_set_counts)
