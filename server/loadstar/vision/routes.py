@@ -4,12 +4,13 @@ import uuid
 
 from fastapi import APIRouter
 
+from loadstar.accounts.dependencies import CurrentUserId
 from loadstar.core.database import AppDatabase
 from loadstar.core.settings import AppSettings
 from loadstar.foods.schemas import FoodResponse
-from loadstar.media.dependencies import CurrentUserId
 from loadstar.vision.estimator import AppPhotoEstimator
 from loadstar.vision.meal_photos import ModelsUnavailableError, estimate_meal_photo
+from loadstar.vision.portions import add_served_portion
 from loadstar.vision.schemas import MealEstimateResponse
 
 router = APIRouter(tags=["meals"])
@@ -29,9 +30,10 @@ async def get_meal_estimate(
     estimate = await estimate_meal_photo(
         database, estimator, settings.media_directory, user_id, storage_key
     )
+    foods = map(add_served_portion, estimate.candidates)
     return MealEstimateResponse(
         is_food=estimate.is_food,
-        candidates=[FoodResponse.model_validate(food) for food in estimate.candidates],
+        candidates=[FoodResponse.model_validate(food) for food in foods],
         is_confident=estimate.is_confident,
         is_sample=estimator.is_sample,
     )

@@ -45,6 +45,13 @@ def test_estimate_gives_foods_from_the_table(user_client, estimate_path):
     assert (candidates[0]["id"], candidates[0]["kcal"]) == (pizza.id, pizza.kcal)
 
 
+def test_dish_is_offered_by_the_plate(user_client, estimate_path):
+    candidates = user_client.get(estimate_path).json()["candidates"]
+
+    lasagna = next(food for food in candidates if food["name"] == "Lasagna")
+    assert lasagna["portions"][0] == {"label": "plate", "grams": 350}
+
+
 def test_stand_in_result_is_marked_as_a_sample(user_client, estimate_path):
     assert user_client.get(estimate_path).json()["is_sample"] is True
 
