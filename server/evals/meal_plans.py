@@ -31,7 +31,8 @@ class Case:
     preferences: Preferences
 
     def create_plan(self) -> MealPlan:
-        slots = select_slots(list_open_slots(self.hour), self.targets.kcal - self.eaten.kcal)
+        remaining_kcal = self.targets.kcal - self.eaten.kcal
+        slots = select_slots(list_open_slots(self.hour), remaining_kcal, self.preferences.appetite)
         return plan_meals(slots, self.targets, self.eaten, self.preferences, seed=self.seed)
 
     def swap_meal(self, plan: MealPlan) -> MealPlan:

@@ -39,7 +39,7 @@ def suggest_meals(
     if slot is None or remaining_kcal < MIN_MAIN_KCAL:
         slot = get_slot(Course.SNACK)
 
-    day_slots = {slot, *select_slots(open_slots, remaining_kcal)}
+    day_slots = {slot, *select_slots(open_slots, remaining_kcal, preferences.appetite)}
     fraction_per_weight = min(
         1 / sum(SLOT_RULES[other].weight for other in day_slots),
         MAX_DAY_FRACTION_PER_WEIGHT * targets.kcal / remaining_kcal,

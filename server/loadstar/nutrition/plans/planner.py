@@ -1,5 +1,6 @@
 """Plans meals for what remains of a day's targets. Pure, and deterministic for a seed."""
 
+import math
 import random
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
@@ -17,7 +18,7 @@ from loadstar.nutrition.plans.solver import Candidates, Choice, Vector, solve_me
 KCAL_TOLERANCE = 0.05
 PROTEIN_TOLERANCE = 0.1
 # The search widens until the plan is within tolerance. A short list keeps plans varied.
-SHORTLIST_LENGTHS = (4, 10, None)
+SHORTLIST_LENGTHS = (6, 12, None)
 
 
 class Shortfall(StrEnum):
@@ -61,9 +62,11 @@ def plan_meals(
     target_vector = convert_to_vector(targets)
     remainder = target_vector - convert_to_vector(eaten)
     unit_share = np.maximum(remainder, 0) / sum(SLOT_RULES[slot].weight for slot in rankings)
-    for length in SHORTLIST_LENGTHS:
+    searches = [(length, preferences.appetite.comfortable_grams) for length in SHORTLIST_LENGTHS]
+    # The targets have priority over the weight of a meal.
+    for length, comfortable_grams in [*searches, (None, math.inf)]:
         candidates = [
-            Candidates(recipes[:length], unit_share * SLOT_RULES[slot].weight)
+            Candidates(recipes[:length], unit_share * SLOT_RULES[slot].weight, comfortable_grams)
             for slot, recipes in rankings.items()
         ]
         choices = solve_meals(candidates, target_vector)

@@ -8,6 +8,7 @@ from dataclasses import dataclass
 from loadstar.foods.terms import list_terms
 from loadstar.nutrition.plans.ingredients import Ingredient, load_ingredients
 from loadstar.nutrition.plans.recipes import Course, Recipe, load_recipes
+from loadstar.nutrition.plans.slots import NORMAL_APPETITE, Appetite
 from loadstar.profiles.models import Allergen, DietType
 
 # The sampling weight that a recipe gains for a familiar main ingredient, and for all ingredients.
@@ -34,6 +35,7 @@ class Preferences:
     allergies: frozenset[Allergen] = frozenset()
     disliked: frozenset[Ingredient] = frozenset()
     familiar: frozenset[Ingredient] = frozenset()
+    appetite: Appetite = NORMAL_APPETITE
 
     def is_permitted(self, recipe: Recipe) -> bool:
         return all(

@@ -40,6 +40,7 @@ class Servings:
     amounts: NDArray[np.float64]
     # The columns are those of `convert_to_vector`.
     nutrients: NDArray[np.float64]
+    grams: NDArray[np.float64]
 
 
 @dataclass(frozen=True, eq=False)
@@ -61,6 +62,11 @@ class Recipe:
         return frozenset(item for item in self.amounts if item.role == Role.PROTEIN)
 
     @cached_property
+    def protein_kinds(self) -> frozenset[frozenset[str]]:
+        """The first keyword of each protein source, which breast and thigh share: "chicken"."""
+        return frozenset(item.keywords[0] for item in self.protein_sources)
+
+    @cached_property
     def servings(self) -> Servings:
         rows = {
             self._scale_amounts({Role.PROTEIN: protein, Role.ENERGY: energy, Role.FIXED: 1})
@@ -73,7 +79,8 @@ class Recipe:
             for item in self.amounts
         ]
         is_allowed = nutrients[:, 0] <= MAX_SERVING_KCAL[self.course]
-        return Servings(amounts[is_allowed], nutrients[is_allowed])
+        grams = amounts @ [item.unit_grams for item in self.amounts]
+        return Servings(amounts[is_allowed], nutrients[is_allowed], grams[is_allowed])
 
     def create_entries(self, serving_index: int) -> list[MealEntry]:
         amounts = zip(self.amounts, self.servings.amounts[serving_index], strict=True)

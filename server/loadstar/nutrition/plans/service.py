@@ -25,7 +25,14 @@ from loadstar.nutrition.plans.schemas import (
     MealSwapRequest,
     PlannedMealResponse,
 )
-from loadstar.nutrition.plans.slots import MealSlot, get_slot, list_open_slots, select_slots
+from loadstar.nutrition.plans.slots import (
+    NORMAL_APPETITE,
+    SMALL_APPETITE,
+    MealSlot,
+    get_slot,
+    list_open_slots,
+    select_slots,
+)
 from loadstar.nutrition.targets.service import get_daily_targets
 from loadstar.profiles.models import Profile
 from loadstar.profiles.service import require_profile
@@ -39,13 +46,13 @@ def create_plan(
     _validate_date(request.date, get_local_date(user, now))
     profile = require_profile(db, user.id)
     targets = Nutrients.model_validate(get_daily_targets(db, profile, request.date))
-    eaten = Nutrients.model_validate(request.eaten)
+    eaten, preferences = Nutrients.model_validate(request.eaten), load_preferences(db, profile)
     open_slots = set(list_remaining_slots(db, user, request.date, now)) - set(request.logged_slots)
     plan = plan_meals(
-        select_slots(open_slots, targets.kcal - eaten.kcal),
+        select_slots(open_slots, targets.kcal - eaten.kcal, preferences.appetite),
         targets,
         eaten,
-        load_preferences(db, profile),
+        preferences,
         seed=request.seed,
         excluded_names=request.kept_names,
     )
@@ -80,6 +87,7 @@ def load_preferences(db: Session, profile: Profile) -> Preferences:
         allergies=frozenset(profile.allergies),
         disliked=find_disliked_ingredients(item.text for item in list_items(db, profile.user_id)),
         familiar=find_ingredients(food.entry.name for food in past_foods),
+        appetite=SMALL_APPETITE if profile.is_glp1_mode else NORMAL_APPETITE,
     )
 
 

@@ -9,9 +9,19 @@ from loadstar.nutrition.plans.recipes import Course
 
 MIN_SNACK_KCAL = 100
 MIN_MAIN_KCAL = 300
-# Snacks take the calories beyond this much for each main meal.
-USUAL_MAIN_KCAL = 600
-USUAL_SNACK_KCAL = 450
+
+
+@dataclass(frozen=True)
+class Appetite:
+    # Snacks take the calories beyond `main_kcal` for each main meal.
+    main_kcal: int
+    snack_kcal: int
+    # The solver avoids a meal whose ingredients weigh more.
+    comfortable_grams: int
+
+
+NORMAL_APPETITE = Appetite(main_kcal=600, snack_kcal=450, comfortable_grams=600)
+SMALL_APPETITE = Appetite(main_kcal=360, snack_kcal=200, comfortable_grams=330)
 
 
 class MealSlot(StrEnum):
@@ -65,12 +75,14 @@ def get_slot(course: Course) -> MealSlot:
     return MealSlot.AFTERNOON_SNACK if course == Course.SNACK else MealSlot(course.value)
 
 
-def select_slots(open_slots: Collection[MealSlot], kcal: float) -> list[MealSlot]:
+def select_slots(
+    open_slots: Collection[MealSlot], kcal: float, appetite: Appetite = NORMAL_APPETITE
+) -> list[MealSlot]:
     """Return as many of `open_slots` as `kcal` fills, in order. Later main meals have priority."""
     if kcal < MIN_SNACK_KCAL:
         return []
     open_mains = [slot for slot in reversed(MAIN_SLOTS) if slot in open_slots]
     mains = open_mains[: int(kcal // MIN_MAIN_KCAL)]
-    snack_count = max(0, math.ceil((kcal - len(mains) * USUAL_MAIN_KCAL) / USUAL_SNACK_KCAL))
+    snack_count = max(0, math.ceil((kcal - len(mains) * appetite.main_kcal) / appetite.snack_kcal))
     snacks = [slot for slot in SNACK_SLOTS_BY_PRIORITY if slot in open_slots][:snack_count]
     return [slot for slot in MealSlot if slot in mains or slot in snacks]

@@ -13,6 +13,8 @@ MAX_PASS_COUNT = 6
 TOTAL_ERROR_SCALES = np.array([0.015, 0.025, 0.25, 0.2])
 # The same for one meal's distance from its share of the budget.
 SHARE_ERROR_SCALES = np.array([0.05, 0.08, 0.5, 0.5])
+# The weight over `Candidates.comfortable_grams` that costs 1.
+EXCESS_GRAMS_SCALE = 25
 RANK_COST = 0.3
 REPEATED_PROTEIN_COST = 3
 REPEATED_RECIPE_COST = 1000
@@ -36,6 +38,7 @@ class Candidates:
     recipes: Sequence[Recipe]
     # The meal's proportion of the budget.
     share: Vector
+    comfortable_grams: float
 
 
 def solve_meals(meals: Sequence[Candidates], targets: Vector) -> list[Choice]:
@@ -63,8 +66,10 @@ def _choose_serving(
         nutrients = recipe.servings.nutrients
         costs = _compute_costs(nutrients - remainder, targets * TOTAL_ERROR_SCALES)
         costs += _compute_costs(nutrients - candidates.share, targets * SHARE_ERROR_SCALES)
+        excess_grams = np.maximum(recipe.servings.grams - candidates.comfortable_grams, 0)
+        costs += excess_grams / EXCESS_GRAMS_SCALE
         repeat_count = sum(
-            len(recipe.protein_sources & other.protein_sources) for other in other_recipes
+            len(recipe.protein_kinds & other.protein_kinds) for other in other_recipes
         )
         cost = (
             costs.min()

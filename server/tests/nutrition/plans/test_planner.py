@@ -9,8 +9,8 @@ from loadstar.nutrition.plans.ideas import suggest_meals
 from loadstar.nutrition.plans.ingredients import load_ingredients
 from loadstar.nutrition.plans.planner import Shortfall
 from loadstar.nutrition.plans.preferences import Preferences, find_ingredients
-from loadstar.nutrition.plans.recipes import Course
-from loadstar.nutrition.plans.slots import MealSlot, list_open_slots, select_slots
+from loadstar.nutrition.plans.recipes import Course, load_recipes
+from loadstar.nutrition.plans.slots import SMALL_APPETITE, MealSlot, list_open_slots, select_slots
 from loadstar.profiles.models import Allergen, DietType
 
 TARGETS = Nutrients(kcal=2400, protein_g=160, carbs_g=280, fat_g=70)
@@ -67,6 +67,24 @@ def test_familiar_ingredient_is_planned_more_often():
 
     assert count_salmon_meals(Preferences(familiar=salmon)) > 1.5 * count_salmon_meals(
         Preferences()
+    )
+
+
+@pytest.mark.parametrize("seed", range(5))
+def test_small_appetite_gets_no_heavy_meal(seed):
+    targets = Nutrients(kcal=1400, protein_g=120, carbs_g=132, fat_g=44)
+    case = Case(seed, 0, targets, targets.scale(0), Preferences(appetite=SMALL_APPETITE))
+
+    meals = case.create_plan().meals
+
+    assert max(sum(entry.grams for entry in meal.entries) for meal in meals) <= 450
+
+
+def test_chicken_breast_and_thigh_are_one_kind_of_protein():
+    recipes = {recipe.name: recipe for recipe in load_recipes()}
+
+    assert (
+        recipes["Chicken fajitas"].protein_kinds == recipes["Lemon chicken traybake"].protein_kinds
     )
 
 

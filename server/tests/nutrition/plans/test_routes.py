@@ -34,6 +34,15 @@ def test_plan_meets_the_users_targets(phone):
     assert sum_meals(list_meals(phone)).kcal == pytest.approx(target_kcal, rel=0.05)
 
 
+def test_glp1_mode_spreads_the_day_over_more_meals(phone):
+    eaten = NOTHING | {"kcal": 900, "protein_g": 60}
+    usual_meal_count = len(list_meals(phone, eaten=eaten))
+
+    phone.change_plan({"kind": "change_glp1_mode", "is_enabled": True})
+
+    assert len(list_meals(phone, eaten=eaten)) > usual_meal_count
+
+
 def test_plan_is_empty_once_the_target_is_eaten(phone):
     assert list_meals(phone, eaten=NOTHING | {"kcal": 9000}) == []
 
