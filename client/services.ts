@@ -18,7 +18,7 @@ export function createServices(adapters: Adapters): Services {
   setCrashReporter(adapters.crashReporter);
   connectDeviceEvents(adapters.connectivity);
   const auth = new AuthStore(adapters);
-  void auth.restore();
+  void auth.restore().then(() => auth.eraseDeletedAccounts());
   adapters.backgroundTask.register(() => runBackgroundSync(auth));
   adapters.lockScreen.register(() => runLockScreenTask(auth));
   connectWatch(auth, adapters);

@@ -23,6 +23,7 @@ afterEach(() => jest.restoreAllMocks());
 
 test('a 401 signs out and remembers the email, also after a restart', async () => {
   const { storage, secureStore } = (await setUpExpiredSignIn()).services;
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
 
   const { services } = await startServices({ storage, secureStore });
 

@@ -6,6 +6,7 @@ import { isAccountDeletedError } from '@/api/errors';
 import {
   createToken,
   deleteAccount,
+  getDeletionStatus,
   getUser,
   requestCode,
   revokeToken,
@@ -19,6 +20,7 @@ import { Store } from '@/utils/Store';
 import { TaskQueue } from '@/utils/TaskQueue';
 
 import { openAccount, type Account } from './account';
+import { listStoredUserIds } from './accountStorage';
 import { eraseDeviceData } from './deviceData';
 
 interface SignOutReason {
@@ -36,15 +38,6 @@ export type AuthState =
 // `token` is null once the server has refused it.
 const credentialsSchema = z.object({ token: z.string().nullable(), user: zUserResponse });
 
-function hasUnsyncedItems({ outbox, messageOutbox, photoOutbox }: Account): boolean {
-  const queues = [
-    outbox.getState().items,
-    messageOutbox.queue.getState(),
-    photoOutbox.queue.getState(),
-  ];
-  return queues.some((items) => items.length > 0);
-}
-
 export class AuthStore extends Store<AuthState> {
   private readonly tasks = new TaskQueue();
   private readonly credentials: StoredValue<z.infer<typeof credentialsSchema>>;
@@ -52,7 +45,6 @@ export class AuthStore extends Store<AuthState> {
   private readonly deletedUserId: StoredValue<string>;
   private readonly anonymousClient: ApiClient;
   private activeToken: string | null = null;
-  private requestedDeletionUserId: string | null = null;
 
   constructor(private readonly adapters: Adapters) {
     super({ status: 'restoring' });
@@ -125,7 +117,6 @@ export class AuthStore extends Store<AuthState> {
 
   /** Deletes the account on the server, then erases its data from the device. */
   async deleteAccount({ apiClient, user }: Account): Promise<void> {
-    this.requestedDeletionUserId = user.id;
     try {
       await deleteAccount({ client: apiClient });
     } catch (error) {
@@ -140,15 +131,20 @@ export class AuthStore extends Store<AuthState> {
   }
 
   /**
-   * A server on an empty or restored database also reports an account as deleted, so unsynced
-   * items are erased only if this device requested the deletion.
+   * Erases what the device holds of signed-out accounts that were deleted on another device.
+   * Those have no token, so no request reports their deletion. Never rejects.
    */
-  private async handleAccountDeleted(account: Account, response: TokenResponse): Promise<void> {
-    if (account.user.id === this.requestedDeletionUserId || !hasUnsyncedItems(account)) {
-      return this.eraseAccount(account.user.id);
+  async eraseDeletedAccounts(): Promise<void> {
+    try {
+      for (const userId of await listStoredUserIds(this.adapters.storage)) {
+        if (userId === this.getAccount()?.user.id) continue;
+        const path = { user_id: userId };
+        const { data } = await getDeletionStatus({ client: this.anonymousClient, path });
+        if (data.is_deleted) await this.tasks.run(() => this.eraseAccount(userId));
+      }
+    } catch (error) {
+      reportError('Erasing deleted accounts failed', error);
     }
-    await this.expireSignIn(response);
-    await account.cache.removeStoredQueries();
   }
 
   private async eraseAccount(userId: string): Promise<void> {
@@ -178,9 +174,7 @@ export class AuthStore extends Store<AuthState> {
     const account = await openAccount(this.adapters, response, ({ isAccountDeleted }) => {
       this.tasks
         .run(() =>
-          isAccountDeleted
-            ? this.handleAccountDeleted(account, response)
-            : this.expireSignIn(response),
+          isAccountDeleted ? this.eraseAccount(response.user.id) : this.expireSignIn(response),
         )
         .catch((error) => reportError('Ending the refused sign-in failed', error));
     });

@@ -26,6 +26,8 @@ import { OutboxStorage } from '@/sync/OutboxStorage';
 import { updateCache } from '@/sync/updateCache';
 import { WatchController } from '@/watch/WatchController';
 
+import { createAccountStorage } from './accountStorage';
+
 /**
  * Everything that belongs to one signed-in user. Each sign-in opens a new Account that shares
  * nothing with the last, so a late response can never reach another user's data.
@@ -62,7 +64,7 @@ export async function openAccount(
   { token, user }: TokenResponse,
   onUnauthorized: UnauthorizedHandler,
 ): Promise<Account> {
-  const storage = createScopedStorage(adapters.storage, `account.${user.id}`);
+  const storage = createAccountStorage(adapters.storage, user.id);
   const apiClient = createApiClient(adapters, { token, onUnauthorized });
   const queryClient = createQueryClient();
   const cache = new PersistedCache(queryClient, createScopedStorage(storage, 'cache'));

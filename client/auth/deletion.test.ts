@@ -10,7 +10,8 @@ import { requireAccount, startServices } from '@/test/signedInServices';
 const DELETED = { code: 'account_deleted' };
 const NOTHING_STORED = { keys: [], credentials: null, device: null, photoCount: 0 };
 
-async function setUpSynced() {
+/** An account with a cache, an unsent set and an unsent photo. */
+async function setUp() {
   const photos = new FakePhotos();
   const lockScreen = new FakeLockScreen();
   const sockets = new FakeSocketServer();
@@ -18,6 +19,8 @@ async function setUpSynced() {
     adapters: { photos, lockScreen, socketTransport: sockets.transport },
   });
   const { account, services } = context;
+  await account.outbox.saveSet(context.set);
+  await account.photoOutbox.addPhoto(PICTURE, { purpose: 'progress', date: '2027-01-13' });
 
   async function readDevice() {
     return {
@@ -32,14 +35,7 @@ async function setUpSynced() {
   return { ...context, auth: services.auth, lockScreen, sockets, readDevice, waitForErasure };
 }
 
-/** An account with a cache, an unsent set and an unsent photo. */
-async function setUp() {
-  const context = await setUpSynced();
-  await context.account.outbox.saveSet(context.set);
-  await context.account.photoOutbox.addPhoto(PICTURE, { purpose: 'progress', date: '2027-01-13' });
-  return context;
-}
-
+beforeEach(() => void jest.spyOn(console, 'warn').mockImplementation(() => {}));
 afterEach(() => jest.restoreAllMocks());
 
 test('deletion erases the token, the cache and everything unsent', async () => {
@@ -123,9 +119,9 @@ test('a later request confirms a deletion that failed offline, and erases the de
   await waitForErasure();
 });
 
-describe('a deletion that this device did not request', () => {
-  test('erases a synced device when its socket reports it', async () => {
-    const { account, sockets, waitForErasure } = await setUpSynced();
+describe('a deletion on another device', () => {
+  test('erases the device when its socket reports it', async () => {
+    const { account, sockets, waitForErasure } = await setUp();
     account.liveUpdates.start();
 
     sockets.getLastConnection().onClose(4410);
@@ -133,27 +129,68 @@ describe('a deletion that this device did not request', () => {
     await waitForErasure();
   });
 
-  test('erases a synced device when its sign-out reports it', async () => {
-    const { auth, server, waitForErasure } = await setUpSynced();
+  test('erases the device when its sign-out reports it', async () => {
+    const { auth, server, waitForErasure } = await setUp();
     server.refuse('DELETE /auth/token', 401, DELETED);
-    jest.spyOn(console, 'warn').mockImplementation(() => {});
 
     await auth.signOut();
 
     await waitForErasure();
   });
 
-  test('keeps the unsent items for the next sign-in', async () => {
-    const { account, auth, outbox, server, services, set, readDevice } = await setUp();
+  test('erases the device when a sync reports it', async () => {
+    const { outbox, server, waitForErasure } = await setUp();
     server.refuse('POST /sync', 401, DELETED);
+
     await outbox.flush();
-    await waitFor(() => expect(auth.getState().status).toBe('signedOut'));
-    server.refuse('POST /sync', 503);
 
-    await auth.signIn({ token: 'second-token', user: createUser(account.user) });
+    await waitForErasure();
+  });
+});
 
-    expect(requireAccount(services).outbox.getState().items).toMatchObject([{ id: set.id }]);
-    expect((await readDevice()).photoCount).toBe(1);
+describe('a signed-out account', () => {
+  async function setUpSignedOut() {
+    const context = await setUp();
+    await context.auth.signOut();
+    return { ...context, statusRoute: `GET /accounts/${context.account.user.id}/deletion` };
+  }
+
+  test('is erased once the server reports its deletion', async () => {
+    const { auth, server, statusRoute, readDevice } = await setUpSignedOut();
+    server.on(statusRoute, () => ({ is_deleted: true }));
+
+    await auth.eraseDeletedAccounts();
+
+    expect(await readDevice()).toEqual(NOTHING_STORED);
+  });
+
+  test('is erased without signing out the current account', async () => {
+    const { auth, server, statusRoute } = await setUpSignedOut();
+    await auth.signIn({ token: 'other-token', user: createUser() });
+    server.on(statusRoute, () => ({ is_deleted: true }));
+
+    await auth.eraseDeletedAccounts();
+
+    expect(auth.getAccount()?.token).toBe('other-token');
+  });
+
+  test('keeps its unsent items if the server has no record of a deletion', async () => {
+    const { auth, server, statusRoute, readDevice } = await setUpSignedOut();
+    const expected = await readDevice();
+    server.on(statusRoute, () => ({ is_deleted: false }));
+
+    await auth.eraseDeletedAccounts();
+
+    expect(await readDevice()).toEqual(expected);
+  });
+
+  test('keeps its unsent items while the server is unreachable', async () => {
+    const { auth, readDevice } = await setUpSignedOut();
+    const expected = await readDevice();
+
+    await auth.eraseDeletedAccounts();
+
+    expect(await readDevice()).toEqual(expected);
   });
 });
 

@@ -1,13 +1,14 @@
 import type { Adapters } from '@/adapters/types';
 import { PhotoFiles } from '@/media/PhotoFiles';
-import { createScopedStorage } from '@/storage/scopedStorage';
 import { getDeviceKey } from '@/sync/OutboxStorage';
 import { eraseWatchEvents } from '@/watch/deletedAccount';
+
+import { createAccountStorage } from './accountStorage';
 
 /** Removes everything that the device stores for `userId`, whose account must not be open. */
 export async function eraseDeviceData(adapters: Adapters, userId: string): Promise<void> {
   const { fileSharing, lockScreen, photos, secureStore } = adapters;
-  const storage = createScopedStorage(adapters.storage, `account.${userId}`);
+  const storage = createAccountStorage(adapters.storage, userId);
 
   await new PhotoFiles(storage, photos).deleteFilesExcept([]);
   for (const key of await storage.getAllKeys()) await storage.removeItem(key);

@@ -2,6 +2,7 @@ import fs from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
+import { deleteAccount } from '../../client/api/generated';
 import { expect, test } from '../support/fixtures';
 
 /** It holds only the account's random id, which tells a watch to drop its unsent events. */
@@ -48,6 +49,25 @@ test('deletion clears the phone even if its response is lost', async ({
   await expect(app.getText('Your account is deleted')).toBeVisible();
   await expect.poll(() => listStoredKeys(page)).toEqual(KEYS_AFTER_DELETION);
   await expect(user.getProfile()).rejects.toThrow();
+});
+
+test('a deletion on another phone erases an unsent message', async ({
+  app,
+  device,
+  page,
+  user,
+}) => {
+  await device.launchAppAs(user, '/coach');
+  await app.coach.messageField.waitFor();
+  await device.setOffline(true);
+  await app.coach.submitMessage('My knee hurts');
+  await expect.poll(() => listStoredKeys(page)).toContainEqual(expect.stringContaining('outbox'));
+
+  await deleteAccount({ client: user.client });
+  await device.setOffline(false);
+
+  await expect(app.getText('Your account is deleted')).toBeVisible();
+  await expect.poll(() => listStoredKeys(page)).toEqual(KEYS_AFTER_DELETION);
 });
 
 test('an account can be deleted before onboarding ends', async ({ app, device, page, server }) => {
