@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import Enum, auto
 
-from loadstar.imports.text import split_words
+from loadstar.language.words import split_words
 from loadstar.training.engine.units import WeightUnit
 from loadstar.training.logs.models import ImportSource
 

@@ -16,14 +16,17 @@ _DURATION_PART = re.compile(r"(\d{1,6})\s*(h|std|小时|m|分|s|秒)", re.IGNORE
 _SECONDS_BY_UNIT = {"h": 3600, "std": 3600, "小时": 3600, "m": 60, "分": 60, "s": 1, "秒": 1}
 # "3000", "3,000" and "3000.0".
 _PLAIN_SECONDS = re.compile(r"(\d{1,3}\W\d{3}|\d{1,9})(?:[.,]\d+)?")
+# As East Asian keyboards type them. NFKC would also turn "10²" into "102".
+_FULL_WIDTH_TO_ASCII = str.maketrans("０１２３４５６７８９．，", "0123456789.,")  # noqa: RUF001 (full-width on purpose)
 
 
 class NumberParser:
     """Parses numbers with a decimal point or comma. The file's weights tell what "1,250" means."""
 
     def __init__(self, weight_texts: Iterable[str]) -> None:
+        ascii_texts = (text.translate(_FULL_WIDTH_TO_ASCII) for text in weight_texts)
         counts = Counter(
-            match[1] for text in weight_texts if (match := _CERTAIN_DECIMAL.fullmatch(text))
+            match[1] for text in ascii_texts if (match := _CERTAIN_DECIMAL.fullmatch(text))
         )
         self._decimal_separator = max(counts, key=lambda item: counts[item], default=None)
 
@@ -31,6 +34,7 @@ class NumberParser:
         """A number from 0 to `maximum`. An empty `text` is 0."""
         if not text:
             return 0
+        text = text.translate(_FULL_WIDTH_TO_ASCII)
         if not _DECIMAL.fullmatch(text):
             raise RowError(f"{label} {quote_value(text)} isn’t a number.")
         number = float(text.replace(",", "."))

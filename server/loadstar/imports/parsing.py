@@ -9,9 +9,10 @@ from loadstar.imports.columns import UNITS_BY_NAME, Column
 from loadstar.imports.errors import FileError, RowError, quote_value
 from loadstar.imports.numbers import NumberParser, parse_duration
 from loadstar.imports.table import Row, Table, read_table
-from loadstar.imports.text import clean_text, split_words, unescape_cell
+from loadstar.imports.text import clean_text, unescape_cell
 from loadstar.imports.times import parse_times
 from loadstar.imports.types import ParsedFile, ParsedSet, RejectedRow, Workout
+from loadstar.language.words import split_words
 from loadstar.training.engine.loads import MAX_KG
 from loadstar.training.engine.plan import SetKind
 from loadstar.training.engine.units import WeightUnit, convert_to_kg

@@ -5,7 +5,6 @@ from collections.abc import Mapping, Sequence
 
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.imports.matching import create_name_key
-from loadstar.imports.names import suggest_exercise_ids
 from loadstar.imports.schemas import (
     BestSet,
     ImportedName,
@@ -13,6 +12,7 @@ from loadstar.imports.schemas import (
     RejectedRowResponse,
     UnitExample,
 )
+from loadstar.imports.suggestions import suggest_exercise_ids
 from loadstar.imports.types import MatchedSet, ParsedFile, ParsedSet
 from loadstar.training.engine.history import MAX_RECORD_REPS, estimate_one_rep_max
 from loadstar.training.engine.plan import SetKind
@@ -54,7 +54,7 @@ def build_preview(
 
 
 def list_best_sets(sets: Sequence[MatchedSet]) -> list[BestSet]:
-    """The set with the highest e1RM of each of the most performed lifts, compounds first."""
+    """The set with the highest e1RM of each of the heaviest lifts, main lifts first."""
     catalogue = load_catalogue()
     sets_by_id = defaultdict(list)
     for item in sets:
@@ -62,15 +62,20 @@ def list_best_sets(sets: Sequence[MatchedSet]) -> list[BestSet]:
         is_counted = parsed.kind == SetKind.WORKING and 0 < parsed.reps <= MAX_RECORD_REPS
         if exercise and exercise.has_external_load and is_counted and parsed.kg:
             sets_by_id[exercise.id].append(parsed)
-    ranked_ids = sorted(
-        sets_by_id, key=lambda id_: (not catalogue[id_].is_compound, -len(sets_by_id[id_]))
-    )
+
     best_sets = []
-    for exercise_id in ranked_ids[:MAX_BEST_SET_COUNT]:
-        best = max(sets_by_id[exercise_id], key=lambda s: estimate_one_rep_max(s.kg, s.reps))
+    for exercise_id, exercise_sets in sets_by_id.items():
+        best = max(exercise_sets, key=lambda item: estimate_one_rep_max(item.kg, item.reps))
         date = best.workout.start_time.date()
         best_sets.append(BestSet(exercise_id=exercise_id, kg=best.kg, reps=best.reps, date=date))
-    return best_sets
+    return sorted(best_sets, key=_get_best_set_rank)[:MAX_BEST_SET_COUNT]
+
+
+def _get_best_set_rank(best_set: BestSet) -> tuple[bool, bool, float]:
+    """Compounds, then the first choice of each movement pattern, then by e1RM."""
+    exercise = load_catalogue()[best_set.exercise_id]
+    one_rep_max = estimate_one_rep_max(best_set.kg, best_set.reps)
+    return not exercise.is_compound, exercise.priority > 1, -one_rep_max
 
 
 def _find_unit_example(sets: Sequence[ParsedSet], unit: WeightUnit) -> UnitExample | None:
@@ -100,14 +105,17 @@ def _list_names(
     names = []
     for key, sets in sets_by_key.items():
         is_timed = sum(not item.reps for item in sets) > len(sets) / 2
+        max_kg = max(item.kg for item in sets)
         names.append(
             ImportedName(
                 name=sets[0].exercise_name,
                 set_count=len(sets),
                 is_timed=is_timed,
-                max_kg=max(item.kg for item in sets),
+                max_kg=max_kg,
                 exercise_id=ids_by_name_key.get(key),
-                suggested_exercise_ids=suggest_exercise_ids(key, is_timed=is_timed),
+                suggested_exercise_ids=suggest_exercise_ids(
+                    key, is_timed=is_timed, has_weight=max_kg > 0
+                ),
                 is_fixed=key in fixed_keys,
             )
         )

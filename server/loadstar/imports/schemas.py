@@ -113,4 +113,4 @@ class ImportResultResponse(ResponseSchema):
     duplicate_count: int
     rejected_count: int
     own_exercise_count: int
-    best_sets: list[BestSet] = Field(description="Of the most performed lifts in the import.")
+    best_sets: list[BestSet] = Field(description="Of the heaviest main lifts in the import.")

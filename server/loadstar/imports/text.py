@@ -13,12 +13,6 @@ def clean_text(text: str) -> str:
     return " ".join(_CONTROL_CHARACTER.sub(" ", unicodedata.normalize("NFC", text)).split())
 
 
-def split_words(text: str) -> list[str]:
-    """The runs of letters and digits in `text`, without case or accents."""
-    characters = unicodedata.normalize("NFKD", text.casefold())
-    return re.findall(r"[^\W_]+", "".join(c for c in characters if not unicodedata.combining(c)))
-
-
 def escape_cell(text: str) -> str:
     """Add the apostrophe that stops a spreadsheet from reading a formula, number or date."""
     is_plain_text = text[:1].isalpha() and not _TYPED_VALUE.fullmatch(text)

@@ -156,3 +156,11 @@ def test_distance_and_unperformed_rows_are_counted_apart():
     file = parse(create_file(create_row(), run, create_row(reps=0), create_row(reps="")))
 
     assert (len(file.sets), file.distance_row_count, file.empty_row_count) == (1, 1, 2)
+
+
+def test_full_width_digits_are_read():
+    row = create_row(weight="６２．５", reps="８", rpe="９．０")  # noqa: RUF001 (full-width on purpose)
+
+    [item] = parse(create_file(row)).sets
+
+    assert (item.kg, item.reps, item.rir) == (62.5, 8, 1)

@@ -20,7 +20,7 @@ def list_exercise_ids(phone):
     return [item["exercise_id"] for item in list_history_sets(phone)]
 
 
-def undo(phone, result):
+def undo_import(phone, result):
     phone.client.delete(f"/imports/{result['workout_import']['id']}").raise_for_status()
 
 
@@ -160,10 +160,10 @@ def test_oversized_file_is_refused(phone):
 
 
 def test_failed_import_stores_nothing(phone, monkeypatch):
-    def fail(*_arguments):
+    def raise_runtime_error(*_arguments):
         raise RuntimeError("refresh_plan failed")
 
-    monkeypatch.setattr("loadstar.imports.service.refresh_plan", fail)
+    monkeypatch.setattr("loadstar.imports.service.refresh_plan", raise_runtime_error)
 
     with pytest.raises(RuntimeError):
         post_file(phone, SLED_FILE, choices='{"Sled": "leg_press"}')
@@ -176,7 +176,7 @@ def test_undo_removes_only_that_import(phone):
     result = import_file(phone, SQUAT_FILE)
     import_file(phone, SLED_FILE)
 
-    undo(phone, result)
+    undo_import(phone, result)
 
     assert (list_exercise_ids(phone), len(phone.get("/imports"))) == (["own:Sled"], 1)
 
@@ -184,12 +184,26 @@ def test_undo_removes_only_that_import(phone):
 def test_undo_restores_the_targets(phone):
     weight = phone.get_next_weight()
 
-    undo(phone, import_file(phone, SQUAT_FILE))
+    undo_import(phone, import_file(phone, SQUAT_FILE))
 
     assert phone.get_next_weight() == weight
 
 
 def test_another_user_cannot_undo(phone, create_phone):
-    undo(create_phone(), import_file(phone, SLED_FILE))
+    undo_import(create_phone(), import_file(phone, SLED_FILE))
 
     assert list_exercise_ids(phone) == ["own:Sled"]
+
+
+def test_best_sets_are_the_heaviest_main_lifts(phone):
+    content = create_file(
+        *[create_row("Pendlay Row (Barbell)", 90)] * 3,
+        create_row("Leg Press", 300),
+        create_row("Bench Press (Barbell)", 100),
+        create_row("Squat (Barbell)", 140),
+        create_row("Deadlift (Barbell)", 180),
+    )
+
+    best_sets = import_file(phone, content)["best_sets"]
+
+    assert [item["exercise_id"] for item in best_sets] == ["deadlift", "back_squat", "bench_press"]
