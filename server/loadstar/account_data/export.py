@@ -6,14 +6,19 @@ import uuid
 from collections.abc import Iterable, Iterator, Sequence
 from contextlib import suppress
 from pathlib import Path
-from typing import IO
+from typing import IO, Any
 from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from loadstar.account_data.tables import BATCH_SIZE, iterate_rows, list_exported_tables
+from loadstar.account_data.tables import (
+    BATCH_SIZE,
+    iterate_rows,
+    list_exported_tables,
+    list_free_text_indexes,
+)
 from loadstar.accounts.models import User
 from loadstar.imports.export import export_workouts_csv
 from loadstar.imports.text import escape_cell
@@ -41,12 +46,12 @@ MEALS_HEADER = ("Date", "Time", "Food", "Grams", "kcal", "Protein (g)", "Carbs (
 
 def write_records(db: Session, user: User, file: IO[bytes]) -> None:
     """Start an archive in `file`, with everything that comes from the database."""
-    with ZipFile(file, "w", ZIP_DEFLATED) as archive:
+    with ZipFile(file, "w", ZIP_DEFLATED, compresslevel=1) as archive:
         archive.writestr("README.txt", README)
         archive.writestr("workouts.csv", export_workouts_csv(db, user))
         _write_csv(archive, "meals.csv", MEALS_HEADER, _iterate_meal_rows(db, user))
         for table in list_exported_tables():
-            rows = iterate_rows(db, table, user.id)
+            rows = _escape_cells(iterate_rows(db, table, user.id), list_free_text_indexes(table))
             _write_csv(archive, f"data/{table.name}.csv", table.columns.keys(), rows)
 
 
@@ -65,13 +70,15 @@ def _write_csv(
     with io.TextIOWrapper(archive.open(name, "w"), "utf-8-sig", newline="") as output:
         writer = csv.writer(output)
         writer.writerow(header)
-        writer.writerows(map(_format_cell, row) for row in rows)
+        writer.writerows(rows)
 
 
-def _format_cell(value: object) -> object:
-    # Text that starts with a bracket is never converted, and escaping it would break JSON.
-    needs_escape = isinstance(value, str) and value and not value.startswith(("[", "{"))
-    return escape_cell(str(value)) if needs_escape else value
+def _escape_cells(rows: Iterable[Sequence[Any]], indexes: Sequence[int]) -> Iterator[list[Any]]:
+    for row in rows:
+        cells = list(row)
+        for index in indexes:
+            cells[index] = cells[index] and escape_cell(cells[index])
+        yield cells
 
 
 def _iterate_meal_rows(db: Session, user: User) -> Iterator[Sequence[object]]:
@@ -89,4 +96,4 @@ def _iterate_meal_rows(db: Session, user: User) -> Iterator[Sequence[object]]:
                 (total.kcal, total.protein_g, total.carbs_g, total.fat_g) if total else (None,) * 4
             )
             rounded = [amount and round(amount, 1) for amount in (entry.grams, *amounts)]
-            yield (date, time, entry.name, *rounded)
+            yield (date, time, escape_cell(entry.name), *rounded)

@@ -4,7 +4,21 @@ import uuid
 from collections.abc import Iterator, Sequence
 from typing import Any
 
-from sqlalchemy import ARRAY, JSON, Column, ColumnElement, Table, Text, cast, func, select
+from sqlalchemy import (
+    ARRAY,
+    JSON,
+    Column,
+    ColumnElement,
+    DateTime,
+    Enum,
+    String,
+    Table,
+    Text,
+    Uuid,
+    cast,
+    func,
+    select,
+)
 from sqlalchemy.orm import Session
 
 from loadstar.accounts.models import (
@@ -34,7 +48,7 @@ def list_exported_tables() -> list[Table]:
 
 def iterate_rows(db: Session, table: Table, user_id: uuid.UUID) -> Iterator[Sequence[Any]]:
     """Yield the rows of `user_id` in batches from the server. Lists and objects are JSON text."""
-    yield from db.execute(
+    yield from db.connection().execute(
         select(*map(_select_column, table.columns))
         .where(_build_owner_condition(table, user_id))
         .order_by(*_list_sort_columns(table))
@@ -42,9 +56,20 @@ def iterate_rows(db: Session, table: Table, user_id: uuid.UUID) -> Iterator[Sequ
     )
 
 
+def list_free_text_indexes(table: Table) -> list[int]:
+    """The indexes of the columns whose text may have come from the user."""
+    return [
+        index
+        for index, column in enumerate(table.columns)
+        if isinstance(column.type, String) and not isinstance(column.type, Enum)
+    ]
+
+
 def _select_column(column: Column[Any]) -> ColumnElement[Any]:
-    is_structured = isinstance(column.type, ARRAY | JSON | TypedJson)
-    return cast(func.to_json(column), Text) if is_structured else column
+    if isinstance(column.type, ARRAY | JSON | TypedJson):
+        return cast(func.to_json(column), Text)
+    # PostgreSQL formats these several times faster than Python parses and formats them.
+    return cast(column, Text) if isinstance(column.type, Uuid | Enum | DateTime) else column
 
 
 def _list_sort_columns(table: Table) -> list[ColumnElement[Any]]:

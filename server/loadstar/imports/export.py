@@ -6,7 +6,7 @@ from collections.abc import Iterable, Sequence
 from typing import Any
 
 from sqlalchemy import extract, select
-from sqlalchemy.orm import Bundle, Session
+from sqlalchemy.orm import Session
 
 from loadstar.accounts.models import User
 from loadstar.exercises.own import get_exercise_name, is_own_exercise_id
@@ -40,17 +40,15 @@ def export_workouts_csv(db: Session, user: User) -> bytes:
             select_start_time(user),
             PlannedSession.name,
             extract("epoch", PlannedSession.finished_at - PlannedSession.started_at),
-            Bundle(
-                "item",
-                LoggedSet.exercise_id,
-                LoggedSet.kind,
-                LoggedSet.kg,
-                LoggedSet.reps,
-                LoggedSet.duration_seconds,
-                LoggedSet.rir,
-                LoggedSet.is_failed_attempt,
-                LoggedSet.heart_rate_bpm,
-            ),
+            LoggedSet.exercise_id,
+            LoggedSet.is_failed_attempt,
+            LoggedSet.heart_rate_bpm,
+            # The columns from "Set Type" to "RIR", which are written unchanged.
+            LoggedSet.kind,
+            LoggedSet.kg,
+            LoggedSet.reps,
+            LoggedSet.duration_seconds,
+            LoggedSet.rir,
         )
         .select_from(LoggedSet)
         .join(PlannedSession)
@@ -64,21 +62,17 @@ def export_workouts_csv(db: Session, user: User) -> bytes:
     output = io.TextIOWrapper(io.BytesIO(), "utf-8-sig", newline="")
     writer = csv.writer(output)
     writer.writerow(HEADER)
-    for start_time, name, seconds, item in rows:
+    for start_time, name, seconds, exercise_id, is_failed_attempt, heart_rate_bpm, *result in rows:
         writer.writerow(
             (
                 start_time.isoformat(" ", "seconds"),
                 escape_cell(name),
                 round(seconds or 0) or None,
-                escape_cell(get_exercise_name(item.exercise_id)),
-                OWN_EXERCISE_LABEL if is_own_exercise_id(item.exercise_id) else item.exercise_id,
-                item.kind,
-                item.kg,
-                item.reps,
-                item.duration_seconds,
-                item.rir,
-                "yes" if item.is_failed_attempt else None,
-                item.heart_rate_bpm,
+                escape_cell(get_exercise_name(exercise_id)),
+                OWN_EXERCISE_LABEL if is_own_exercise_id(exercise_id) else exercise_id,
+                *result,
+                "yes" if is_failed_attempt else None,
+                heart_rate_bpm,
             )
         )
     return output.detach().getvalue()
