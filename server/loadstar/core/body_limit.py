@@ -4,8 +4,10 @@ Starlette's own limit answers in plain text, and API clients expect an `ErrorRes
 """
 
 import asyncio
+import gc
+import json
 from collections.abc import Iterator
-from contextlib import nullcontext
+from contextlib import suppress
 from tempfile import SpooledTemporaryFile
 from typing import IO
 
@@ -28,6 +30,8 @@ ROUTE_LIMIT_MEGABYTES = {
 # Parsed JSON takes up to 30 times its size, and FastAPI parses it before the request can queue.
 LARGE_JSON_BYTES = 64 * 1024
 MAX_CONCURRENT_LARGE_JSON = 2
+# Validation makes an error of each unknown field, and 1 MB of those fields takes 150 MB.
+MAX_FIELD_COUNT = 100
 
 
 class BodyLimitMiddleware:
@@ -51,17 +55,27 @@ class BodyLimitMiddleware:
             try:
                 _check_size(int(Headers(scope=scope).get("content-length", 0)), limit_megabytes)
                 is_complete = await _receive_body(receive, body, limit_megabytes)
+                is_large_json = (
+                    route not in ROUTE_LIMIT_MEGABYTES and body.tell() > LARGE_JSON_BYTES
+                )
+                if is_large_json:
+                    _check_field_counts(body)
             except PayloadTooLargeError as error:
                 await create_error_response(error)(scope, receive, send)
                 return
-            is_large_json = route not in ROUTE_LIMIT_MEGABYTES and body.tell() > LARGE_JSON_BYTES
             messages = _generate_messages(body) if is_complete else iter([DISCONNECT_MESSAGE])
 
             async def receive_buffered() -> Message:
                 return next(messages, None) or await receive()
 
-            async with self._large_json_semaphore if is_large_json else nullcontext():
-                await self.app(scope, receive_buffered, send)
+            handle_request = self._handle_large_json if is_large_json else self.app
+            await handle_request(scope, receive_buffered, send)
+
+    async def _handle_large_json(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async with self._large_json_semaphore:
+            await self.app(scope, receive, send)
+            # A handled exception and its frames form a reference cycle that holds the parsed body.
+            gc.collect()
 
 
 async def _receive_body(receive: Receive, body: IO[bytes], limit_megabytes: int) -> bool:
@@ -90,3 +104,16 @@ def _generate_messages(body: IO[bytes]) -> Iterator[Message]:
 def _check_size(byte_count: int, limit_megabytes: int) -> None:
     if byte_count > limit_megabytes * BYTES_PER_MEGABYTE:
         raise PayloadTooLargeError(f"That request is over the {limit_megabytes} MB limit.")
+
+
+def _check_field_counts(body: IO[bytes]) -> None:
+    """Reads `body` to its end. Malformed JSON passes, because the route reports it."""
+
+    def check_object(fields: dict[str, object]) -> None:
+        if len(fields) > MAX_FIELD_COUNT:
+            message = f"That request has an object over the limit of {MAX_FIELD_COUNT} fields."
+            raise PayloadTooLargeError(message)
+
+    body.seek(0)
+    with suppress(ValueError, RecursionError):
+        json.load(body, object_hook=check_object)

@@ -50,7 +50,7 @@ async def _handle_validation_error(
     if any(detail["type"] == "json_invalid" for detail in error.errors()):
         return create_error_response(InvalidInputError(MALFORMED_REQUEST_MESSAGE))
     # The first segment of `loc` is the source ("body", "query" or "path"), not a field.
-    details = [{**detail, "loc": detail["loc"][1:]} for detail in error.errors()]
+    details = ({**detail, "loc": detail["loc"][1:]} for detail in error.errors())
     return create_error_response(create_invalid_input_error(details))
 
 

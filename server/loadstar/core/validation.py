@@ -1,11 +1,14 @@
 """Conversion of Pydantic validation errors to messages that a user can read."""
 
 from collections.abc import Iterable, Mapping
+from itertools import islice
 from typing import Any
 
 from loadstar.core.errors import InvalidInputError
 
 DEFAULT_MESSAGE = "Enter a valid value."
+# Bounds the response to a sync batch in which every item has hundreds of errors.
+MAX_REPORTED_ERROR_COUNT = 20
 # Keyed by Pydantic error type and formatted with the error's context.
 MESSAGE_TEMPLATES = {
     "missing": "This is required.",
@@ -33,7 +36,7 @@ def create_invalid_input_error(errors: Iterable[Mapping[str, Any]]) -> InvalidIn
     """Convert the result of `ValidationError.errors()`, keeping the first error of each field."""
     message = "Check what you entered and try again."
     field_errors: dict[str, str] = {}
-    for error in errors:
+    for error in islice(errors, MAX_REPORTED_ERROR_COUNT):
         if error["loc"]:
             field_path = ".".join(str(segment) for segment in error["loc"])
             field_errors.setdefault(field_path, _format_message(error))

@@ -68,7 +68,7 @@ def _capture_item_error(value: object, handler: ValidatorFunctionWrapHandler) ->
         return handler(value)
     except ValidationError as error:
         # A location is (entity, "data", field); the response names only the field.
-        details = [{**detail, "loc": detail["loc"][2:]} for detail in error.errors()]
+        details = ({**detail, "loc": detail["loc"][2:]} for detail in error.errors())
         return InvalidItem(create_invalid_input_error(details))
 
 

@@ -5,6 +5,7 @@ from pydantic import Field, model_validator
 from loadstar.app import create_api
 from loadstar.core.errors import ConflictError, InvalidInputError, NotFoundError
 from loadstar.core.schemas import RequestSchema
+from loadstar.core.validation import MAX_REPORTED_ERROR_COUNT
 
 
 class ItemRequest(RequestSchema):
@@ -81,6 +82,12 @@ def test_invalid_field_is_reported_by_path(api, item_json, expected_errors):
     response = post_batch(api, f'{{"items": [{item_json}]}}')
 
     assert (response.status_code, response.json()["field_errors"]) == (422, expected_errors)
+
+
+def test_field_errors_are_limited(api):
+    response = TestClient(api).post("/batch", json={"items": [{}] * 1000})
+
+    assert len(response.json()["field_errors"]) == MAX_REPORTED_ERROR_COUNT
 
 
 def test_model_validator_error_becomes_message(api):

@@ -1,7 +1,12 @@
 import asyncio
+import gc
+import weakref
 
 import pytest
+from fastapi import Depends, Request
+from fastapi.testclient import TestClient
 
+from loadstar.app import create_api
 from loadstar.core.body_limit import (
     LARGE_JSON_BYTES,
     MAX_CONCURRENT_LARGE_JSON,
@@ -34,3 +39,25 @@ async def measure_concurrency(byte_count):
 )
 def test_only_large_json_bodies_queue(byte_count, expected_concurrency):
     assert asyncio.run(measure_concurrency(byte_count)) == expected_concurrency
+
+
+@pytest.fixture
+def no_automatic_collection():
+    gc.disable()
+    yield
+    gc.enable()
+
+
+@pytest.mark.usefixtures("no_automatic_collection")
+def test_refused_large_body_is_freed_at_once():
+    api, requests = create_api(), weakref.WeakValueDictionary()
+
+    async def track_request(request: Request) -> None:
+        requests["latest"] = request
+
+    @api.post("/numbers", dependencies=[Depends(track_request)])
+    def add_numbers(body: list[int]) -> None: ...
+
+    response = TestClient(api).post("/numbers", json="x" * LARGE_JSON_BYTES)
+
+    assert (response.status_code, len(requests)) == (422, 0)

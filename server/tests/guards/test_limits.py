@@ -57,6 +57,7 @@ OVERSIZED_REQUESTS = {
     "1 MB": lambda: create_message(BYTES_PER_MEGABYTE),
     "2000": lambda: create_message(2001),
     "500": lambda: ("sync_items", Inputs(body={"device_id": create_id(), "items": [{}] * 50_000})),
+    "100 fields": lambda: ("sync_items", Inputs(body=dict.fromkeys(range(30_000), 0))),
     "10 MB": lambda: create_photo(bytes(10 * BYTES_PER_MEGABYTE + 1)),
     "40 megapixel": lambda: create_photo(encode_blank_png((8000, 5001))),
     "25 MB": lambda: create_import(bytes(25 * BYTES_PER_MEGABYTE + 1)),
@@ -78,6 +79,14 @@ def test_oversized_request_is_refused_quickly_and_stores_nothing(account, db, li
     assert responses[0].status_code in {413, 422}
     assert limit in responses[0].text
     assert dump_tables(db) == expected_tables
+
+
+def test_set_of_invalid_values_is_refused_in_bounded_memory(account):
+    request = build_request(
+        account.client, "complete_onboarding", Inputs(body={"weekdays": [9] * 100_000})
+    )
+
+    assert measure_peak_megabytes(lambda: account.client.send(request)) < MAX_REFUSAL_MEGABYTES
 
 
 def test_upload_is_not_buffered_in_memory():
