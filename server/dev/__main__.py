@@ -33,7 +33,7 @@ def prepare_database(settings: DevSettings) -> None:
     database = Database(settings)
     with database.session_factory() as db:
         seed_foods(db)
-        seed_test_logins(db, SystemClock().now())
+        seed_test_logins(db, settings.media_directory, SystemClock().now())
         db.commit()
     database.engine.dispose()
 

@@ -2,12 +2,14 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from pathlib import Path
 
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from dev.seed_meals import seed_meals
 from dev.seed_phases import seed_cut
+from dev.seed_photos import seed_progress_photos
 from dev.simulation import SimulatedUser
 from loadstar.accounts.models import User
 from loadstar.accounts.service import get_local_date, get_or_create_user
@@ -59,12 +61,13 @@ GYM_USER_ANSWERS = OnboardingRequest(
 )
 
 
-def seed_test_logins(db: Session, now: datetime) -> None:
+def seed_test_logins(db: Session, media_directory: Path, now: datetime) -> None:
     """Create the accounts that are missing. It runs on every start, and the caller commits."""
     get_or_create_user(db, NEW_USER_LOGIN.email, "UTC", now)
     history_user = seed_user_with_history(db, HISTORY_LOGIN.email, now)
     seed_cut(db, history_user, now)
     seed_meals(db, history_user, now)
+    seed_progress_photos(db, media_directory, history_user, now)
     _seed_travelling_user(db, now)
 
 
