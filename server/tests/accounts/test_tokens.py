@@ -54,7 +54,7 @@ def test_use_extends_token(user_client, clock):
     assert user_client.get("/me").status_code == 200
 
 
-def test_token_of_deleted_user_is_unauthorized(user_client, user, db):
+def test_token_of_missing_user_is_unauthorized(user_client, user, db):
     db.delete(user)
     db.commit()
 

@@ -3,7 +3,7 @@ import uuid
 
 import pytest
 from alembic import command
-from sqlalchemy import NullPool, create_engine, text
+from sqlalchemy import NullPool, create_engine, inspect, text
 
 from dev.databases import create_alembic_config, create_temporary_database
 from dev.seed import seed_user_with_history
@@ -31,11 +31,17 @@ def test_schema_matches_the_models_after_a_full_downgrade_and_upgrade(database_u
     command.check(config)
 
 
+def test_full_downgrade_removes_every_table(database_url):
+    command.downgrade(create_alembic_config(database_url), "base")
+
+    table_names = inspect(create_engine(database_url, poolclass=NullPool)).get_table_names()
+
+    assert table_names == ["alembic_version"]
+
+
 def test_upgrade_from_0002_schedules_the_phase_check_before_the_pending_upkeep(database_url):
-    config, engine = (
-        create_alembic_config(database_url),
-        create_engine(database_url, poolclass=NullPool),
-    )
+    config = create_alembic_config(database_url)
+    engine = create_engine(database_url, poolclass=NullPool)
     command.downgrade(config, "0002")
     values = {"id": uuid.uuid4(), "due_at": UPKEEP_TIME}
     with engine.begin() as connection:

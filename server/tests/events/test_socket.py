@@ -14,7 +14,7 @@ def create_change_frame(topic, device_id=None):
     return {"type": "change", "topic": topic, "device_id": device_id}
 
 
-def publish(db, user, *topics):
+def commit_events(db, user, *topics):
     """Publishes on a connection outside the application, as another process would."""
     for topic in topics:
         publish_event(db, user.id, topic)
@@ -50,7 +50,7 @@ def socket(anonymous_socket, user_client):
 
 
 def test_committed_event_reaches_socket(socket, db, user):
-    publish(db, user, EventTopic.COACH)
+    commit_events(db, user, EventTopic.COACH)
 
     assert socket.receive_json() == create_change_frame("coach")
 
@@ -59,15 +59,15 @@ def test_rolled_back_event_is_not_sent(socket, db, user):
     publish_event(db, user.id, EventTopic.COACH)
     db.rollback()
 
-    publish(db, user, EventTopic.MEMORY)
+    commit_events(db, user, EventTopic.MEMORY)
 
     assert socket.receive_json() == create_change_frame("memory")
 
 
 def test_event_of_other_user_is_not_sent(socket, db, user, create_user):
-    publish(db, create_user(), EventTopic.COACH)
+    commit_events(db, create_user(), EventTopic.COACH)
 
-    publish(db, user, EventTopic.MEMORY)
+    commit_events(db, user, EventTopic.MEMORY)
 
     assert socket.receive_json() == create_change_frame("memory")
 
@@ -75,7 +75,7 @@ def test_event_of_other_user_is_not_sent(socket, db, user, create_user):
 def test_unknown_payload_is_ignored(socket, db, user):
     db.execute(select(func.pg_notify(CHANNEL, f"{user.id},unknown_topic,")))
 
-    publish(db, user, EventTopic.MEMORY)
+    commit_events(db, user, EventTopic.MEMORY)
 
     assert socket.receive_json() == create_change_frame("memory")
 
@@ -113,7 +113,7 @@ def test_socket_without_token_times_out(user_client, monkeypatch):
 
 def test_idle_socket_is_pinged(socket, db, user, monkeypatch):
     monkeypatch.setattr(routes, "PING_INTERVAL_SECONDS", 0.01)
-    publish(db, user, EventTopic.COACH)
+    commit_events(db, user, EventTopic.COACH)
 
     assert {"type": "ping"} in [socket.receive_json(), socket.receive_json()]
 
@@ -129,7 +129,7 @@ def test_revoking_other_token_keeps_socket(socket, user_client, db, settings, us
     db.commit()
 
     user_client.delete("/auth/token", headers={"Authorization": f"Bearer {other_token}"})
-    publish(db, user, EventTopic.COACH)
+    commit_events(db, user, EventTopic.COACH)
 
     assert socket.receive_json() == create_change_frame("coach")
 
@@ -150,5 +150,5 @@ def test_events_resume_after_listener_connection_drops(socket, db, user):
     db.execute(select(func.pg_terminate_backend(listener_pid)))
 
     assert socket.receive_json() == READY_FRAME
-    publish(db, user, EventTopic.COACH)
+    commit_events(db, user, EventTopic.COACH)
     assert socket.receive_json() == create_change_frame("coach")

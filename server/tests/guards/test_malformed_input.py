@@ -31,11 +31,8 @@ READ_ONLY_POSTS = {
 COACH_MESSAGES = (
     *("Add 5 kg to my squat", "Do 4 sets of 8 on bench press", "I weigh 80 kg", "I ate 2 eggs"),
     *("I'm travelling for 10 days", "I only have 30 minutes today", "Train 4 days a week"),
-    *(
-        "What did I squat 2 weeks ago?",
-        "Move my workout to 14 January",
-        "Remember my gym shuts at 9",
-    ),
+    *("What did I squat 2 weeks ago?", "Move my workout to 14 January"),
+    "Remember my gym shuts at 9",
     *("I'm sick until 2027-01-15", "My dumbbells go up to 20 kg", "What did I eat 3 days ago?"),
 )
 

@@ -27,12 +27,13 @@ export function createSleeve(
   radius = PLATE_RADIUS,
   length = 0.3,
 ): Shape[] {
-  const at = (distance: number) => toVector(collar).addScaledVector(toVector(axis), distance);
+  const getPosition = (distance: number) =>
+    toVector(collar).addScaledVector(toVector(axis), distance);
   return [
-    rod(at(0), at(length), 0.025),
-    rod(at(0), at(0.03), 0.04),
-    plate(at(0.03), at(0.086), radius),
-    rod(at(0.086), at(0.12), 0.042, 'weight'),
+    rod(getPosition(0), getPosition(length), 0.025),
+    rod(getPosition(0), getPosition(0.03), 0.04),
+    plate(getPosition(0.03), getPosition(0.086), radius),
+    rod(getPosition(0.086), getPosition(0.12), 0.042, 'weight'),
   ];
 }
 
@@ -82,11 +83,12 @@ export const landmine =
   };
 
 export function createDumbbell(center: Vector3, axis: Position): Shape[] {
-  const at = (distance: number) => center.clone().addScaledVector(toVector(axis), distance);
+  const getPosition = (distance: number) =>
+    center.clone().addScaledVector(toVector(axis), distance);
   return [
-    rod(at(-0.142), at(0.142), 0.016),
-    rod(at(-0.138), at(-0.072), 0.06, 'weight'),
-    rod(at(0.072), at(0.138), 0.06, 'weight'),
+    rod(getPosition(-0.142), getPosition(0.142), 0.016),
+    rod(getPosition(-0.138), getPosition(-0.072), 0.06, 'weight'),
+    rod(getPosition(0.072), getPosition(0.138), 0.06, 'weight'),
   ];
 }
 
@@ -106,20 +108,20 @@ export function createKettlebell(
   direction: Position,
   handleAxis: Position = [1, 0, 0],
 ): Shape[] {
-  const at = (across: number, along: number) =>
+  const getPosition = (across: number, along: number) =>
     handle
       .clone()
       .addScaledVector(toVector(handleAxis), across)
       .addScaledVector(toVector(direction), along);
   const outline = [
-    at(-0.06, 0.11),
-    at(-0.085, 0.03),
-    at(-0.06, 0),
-    at(0.06, 0),
-    at(0.085, 0.03),
-    at(0.06, 0.11),
+    getPosition(-0.06, 0.11),
+    getPosition(-0.085, 0.03),
+    getPosition(-0.06, 0),
+    getPosition(0.06, 0),
+    getPosition(0.085, 0.03),
+    getPosition(0.06, 0.11),
   ];
-  return [...tube(outline, 0.016, 'weight'), ball(at(0, 0.16), 0.095, 'weight')];
+  return [...tube(outline, 0.016, 'weight'), ball(getPosition(0, 0.16), 0.095, 'weight')];
 }
 
 export const hangingKettlebell: Equipment = ({ body }) =>

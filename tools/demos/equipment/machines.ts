@@ -111,11 +111,11 @@ export const seatHandles: Equipment = ({ start }) => {
 };
 
 function createShoulderPad(body: Skeleton): Shape[] {
-  const at = (point: Point) => getPoint(body.chest, point);
+  const getPosition = (point: Point) => getPoint(body.chest, point);
   const [bottom, top] = getHandleEnds(body.left, 0.15).sort((first, second) => first.y - second.y);
   return [
-    pad(at([0.15, 0.595, -0.14]), at([0.15, 0.595, 0.1]), 0.11),
-    ...tube([at([0.15, 0.62, 0.08]), top, bottom], 0.015, 'steel'),
+    pad(getPosition([0.15, 0.595, -0.14]), getPosition([0.15, 0.595, 0.1]), 0.11),
+    ...tube([getPosition([0.15, 0.62, 0.08]), top, bottom], 0.015, 'steel'),
   ];
 }
 

@@ -16,7 +16,7 @@ export function createWeightStack(
   height: number,
   lift: number,
 ): Shape[] {
-  const at = (across: number, y: number) =>
+  const getPosition = (across: number, y: number) =>
     facing === 'z'
       ? mount
           .clone()
@@ -29,16 +29,22 @@ export function createWeightStack(
   const getPlateHeight = (index: number) =>
     0.085 + index * PLATE_SPACING + (index >= PLATE_COUNT - LIFTED_PLATE_COUNT ? lift : 0);
   const plates = Array.from({ length: PLATE_COUNT }, (_, index) =>
-    beam(at(-0.13, getPlateHeight(index)), at(0.13, getPlateHeight(index)), 0.12, 0.042, 'weight'),
+    beam(
+      getPosition(-0.13, getPlateHeight(index)),
+      getPosition(0.13, getPlateHeight(index)),
+      0.12,
+      0.042,
+      'weight',
+    ),
   );
   return [
     ...plates,
     ...[-1, 1].flatMap((sign) => [
-      beam(at(sign * 0.19, 0), at(sign * 0.19, height), 0.05),
-      rod(at(sign * 0.08, 0.04), at(sign * 0.08, height), 0.007),
+      beam(getPosition(sign * 0.19, 0), getPosition(sign * 0.19, height), 0.05),
+      rod(getPosition(sign * 0.08, 0.04), getPosition(sign * 0.08, height), 0.007),
     ]),
-    beam(at(-0.24, 0.025), at(0.24, 0.025), 0.24, 0.05),
-    beam(at(-0.215, height), at(0.215, height), 0.07, 0.06),
-    beam(at(-0.19, mount.y), at(0.19, mount.y), 0.045),
+    beam(getPosition(-0.24, 0.025), getPosition(0.24, 0.025), 0.24, 0.05),
+    beam(getPosition(-0.215, height), getPosition(0.215, height), 0.07, 0.06),
+    beam(getPosition(-0.19, mount.y), getPosition(0.19, mount.y), 0.045),
   ];
 }

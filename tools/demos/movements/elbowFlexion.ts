@@ -14,8 +14,12 @@ import type { Movement, Movements } from './types';
 const armPad =
   (x: number, width: number, length: number): Equipment =>
   ({ start }) => {
-    const at = (y: number, depth = 0.09) => getPoint(start.left.upperArm, [0, y, -depth]).setX(x);
-    return [pad(at(0.19), at(0.19 + length), width), ...post(at(0.15 + length, 0.12))];
+    const getPosition = (y: number, depth = 0.09) =>
+      getPoint(start.left.upperArm, [0, y, -depth]).setX(x);
+    return [
+      pad(getPosition(0.19), getPosition(0.19 + length), width),
+      ...post(getPosition(0.15 + length, 0.12)),
+    ];
   };
 
 const elbowLever = rotaryLever(

@@ -22,12 +22,12 @@ const kneePads =
   ({ body: { left } }) => {
     const onThigh = (point: Point) => getPoint(left.thigh, point);
     const corner = onThigh([side * 0.09, 0.34, -0.16]);
-    const sole = (z: number) => getPoint(left.foot, [0, -0.092, z]);
+    const getSolePoint = (z: number) => getPoint(left.foot, [0, -0.092, z]);
     return mirrorShapes([
       pad(onThigh([side * 0.09, 0.26, 0]), onThigh([side * 0.09, 0.46, 0]), 0.06, 0.17),
       ...tube([onThigh([side * 0.09, 0.34, 0]), corner, [0.05, 0.42, 0.08]], 0.02, 'frame'),
-      ...tube([corner, sole(-0.1)], 0.018, 'frame'),
-      beam(sole(-0.1), sole(0.14), 0.11, 0.022),
+      ...tube([corner, getSolePoint(-0.1)], 0.018, 'frame'),
+      beam(getSolePoint(-0.1), getSolePoint(0.14), 0.11, 0.022),
     ]);
   };
 

@@ -13,10 +13,10 @@ const PIVOT: Point = [0.19, 1.04, -0.26];
 
 /** A roller outside each elbow, on a lever that pivots behind the shoulder. */
 const elbowRollers: Equipment = ({ body }) => {
-  const at = (z: number) => getPoint(body.left.upperArm, [0.095, 0.25, z]);
+  const getPosition = (z: number) => getPoint(body.left.upperArm, [0.095, 0.25, z]);
   return mirrorShapes([
-    rod(at(-0.1), at(0.12), 0.052, 'padding'),
-    ...tube([at(0), at(-0.25), PIVOT], 0.022, 'frame'),
+    rod(getPosition(-0.1), getPosition(0.12), 0.052, 'padding'),
+    ...tube([getPosition(0), getPosition(-0.25), PIVOT], 0.022, 'frame'),
   ]);
 };
 
