@@ -9,10 +9,10 @@ from sqlalchemy.orm import Session
 
 from loadstar.foods.catalogue import load_catalogue, load_products
 from loadstar.foods.matching import FoodIndex
-from loadstar.foods.queries import get_foods_by_id, list_labels, search_loaded_foods
+from loadstar.foods.own_foods import load_own_foods
+from loadstar.foods.queries import search_loaded_foods
 from loadstar.foods.terms import list_terms
 from loadstar.foods.types import Food, FoodKind
-from loadstar.nutrition.meals.queries import list_past_foods
 
 GROUP_SIZE = 20
 MAX_BUNDLED_MATCH_COUNT = 40
@@ -27,7 +27,7 @@ class SearchResults:
 
 def search_foods(db: Session, user_id: uuid.UUID, query: str) -> SearchResults:
     """A blank `query` returns only the user's own foods."""
-    own_foods = _list_own_foods(db, user_id)
+    own_foods = list(load_own_foods(db, user_id).values())
     if not query.strip():
         return SearchResults(own_foods[:GROUP_SIZE], [], [])
 
@@ -55,17 +55,6 @@ def _search_shared_foods(db: Session, terms: Sequence[str]) -> list[Food]:
         *search_loaded_foods(db, terms, GROUP_SIZE, kind=FoodKind.FOOD),
         *search_loaded_foods(db, terms, GROUP_SIZE, kind=FoodKind.PRODUCT),
     ]
-
-
-def _list_own_foods(db: Session, user_id: uuid.UUID) -> list[Food]:
-    """Return the logged foods, most frequent first, then the labels that are not among them."""
-    past_ids = [past.entry.food_id for past in list_past_foods(db, user_id) if past.entry.food_id]
-    # The catalogue's values have the aliases, which the database's rows lack.
-    catalogue = load_catalogue()
-    stored_foods = get_foods_by_id(db, user_id, set(past_ids) - catalogue.keys())
-    past_foods = (catalogue.get(food_id) or stored_foods.get(food_id) for food_id in past_ids)
-    foods = [*filter(None, past_foods), *list_labels(db, user_id)]
-    return list({food.id: food for food in foods}.values())
 
 
 @cache

@@ -90,7 +90,8 @@ def _is_one_food(left: Phrase, right: Phrase, matcher: Matcher) -> bool:
         takes_any_noun = dish in lexicon.filled_dishes or dish in lexicon.modifiers
         is_bare_singular = right.words[0] == dish and not right.tokens[0].is_plural
         is_known_variety = load_bundled_index().has_food_with(left.nouns[-1], dish)
-        if takes_any_noun or is_bare_singular or is_known_variety:
+        is_meat_free = not lexicon.meat_free.isdisjoint(left.words)
+        if takes_any_noun or is_bare_singular or is_known_variety or is_meat_free:
             return True
     return _has_compound_name(left, right, matcher)
 

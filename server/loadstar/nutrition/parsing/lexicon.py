@@ -40,6 +40,8 @@ class Lexicon:
     spellings: Mapping[tuple[str, ...], tuple[str, ...]]
     links: Mapping[str, Link]
     senses: Sequence[Sense]
+    dish_by_chain: Mapping[str, str]
+    dry_forms: Mapping[str, str]
     filler: frozenset[str]
     modifiers: frozenset[str]
     varieties: frozenset[str]
@@ -54,8 +56,19 @@ class Lexicon:
     sauces: frozenset[str]
     sandwiches: frozenset[str]
     breads: frozenset[str]
+    sliced_breads: frozenset[str]
+    bread_kinds: frozenset[str]
+    meats: frozenset[str]
+    other_proteins: frozenset[str]
+    meat_free: frozenset[str]
+    combos: frozenset[str]
+    protein_products: frozenset[str]
+    supplements: frozenset[str]
+    meal_names: frozenset[str]
+    settings: frozenset[str]
     hot_drinks: frozenset[str]
     articles: frozenset[str]
+    setting_links: frozenset[str]
     item_links: frozenset[str]
     numbers: Mapping[str, float]
     grams: Mapping[str, float]
@@ -68,7 +81,8 @@ class Lexicon:
         canonical_forms = [word for form in self.spellings.values() for word in form]
         units = [*self.containers, *self.grams, *self.milliliters]
         other_words = [*self.links, *self.filler, *self.modifiers, *self.sizes, *self.numbers]
-        return [*variants, *canonical_forms, *units, *other_words]
+        names = [*self.dish_by_chain, *self.supplements, *self.meat_free]
+        return [*variants, *canonical_forms, *units, *other_words, *names]
 
     def is_measure(self, word: str) -> bool:
         return word in self.grams or word in self.milliliters
@@ -99,10 +113,16 @@ def load_lexicon() -> Lexicon:
         for word, neighbors_by_name in tables.pop("senses").items()
         for name, neighbors in neighbors_by_name.items()
     ]
+    dish_by_chain = {
+        chain: dish
+        for dish, chains in tables.pop("chains").items()
+        for chain in _parse_word_set(chains)
+    }
     word_sets: dict[str, Any] = {
         name: _parse_word_set(words) for name, words in tables.pop("words").items()
     }
-    return Lexicon(spellings, {**links, ",": Link.LISTED}, senses, **word_sets, **tables)
+    links[","] = Link.LISTED
+    return Lexicon(spellings, links, senses, dish_by_chain, **word_sets, **tables)
 
 
 def _parse_word_set(text: str) -> frozenset[str]:

@@ -47,6 +47,14 @@ class Match:
     # The name that fits best, and its words that the text lacks.
     name: Name
     missing_words: frozenset[str]
+    # The words that say what is in the food: `NamedFood.recipe_words` and those of `name`.
+    recipe_words: frozenset[str]
+
+    @property
+    def is_meat(self) -> bool:
+        lexicon = load_lexicon()
+        has_meat = not lexicon.meats.isdisjoint(self.recipe_words)
+        return has_meat and lexicon.meat_free.isdisjoint(self.words)
 
 
 @dataclass
@@ -54,6 +62,7 @@ class Matcher:
     """Searches the bundled foods and the user's own, which rank first among equals."""
 
     own_foods: Collection[NamedFood] = ()
+    is_vegetarian: bool = False
     _own_ids: frozenset[str] = field(init=False)
     _indexes: tuple[NameIndex, NameIndex] = field(init=False)
 
@@ -73,7 +82,10 @@ class Matcher:
             for food in index.list_candidates(query.nouns, other_words)
         } | {food.id: read_food_names(food) for food in extra_foods}
         matches = [self._score_food(query, food) for food in candidates.values() if food.names]
-        return sorted(matches, key=lambda match: -match.score)
+        matches.sort(key=lambda match: -match.score)
+        if self.is_vegetarian and matches and matches[0].is_meat:
+            matches.sort(key=lambda match: not _is_meat_free_variety(query, match))
+        return matches
 
     def _score_food(self, query: Query, food: NamedFood) -> Match:
         typed_words = food.words.intersection(query.words)
@@ -84,7 +96,8 @@ class Matcher:
         score = max(scores)
         name = food.names[scores.index(score)]
         missing_words = frozenset(name.words) - typed_words - context_words
-        match = Match(food.food, score, food.words, name, missing_words)
+        recipe_words = food.recipe_words.union(name.words)
+        match = Match(food.food, score, food.words, name, missing_words, recipe_words)
 
         bonus = COMMON_BONUS * food.food.is_common
         if food.food.id not in self._own_ids:
@@ -117,14 +130,23 @@ def _is_own_variety(query: Query, match: Match) -> bool:
     """Whether the user's own food is what they mean by a plainer name.
 
     Their whole milk is their "milk", and their brand of Greek yogurt their "greek yogurt". Their
-    hot chocolate is not their "chocolate".
+    hot chocolate is not their "chocolate", nor their strawberry Greek yogurt their "greek yogurt".
     """
     lexicon = load_lexicon()
     words = [w for w in query.words if not lexicon.is_unit(w) and w not in lexicon.sizes]
     if match.name.head != query.head or not match.words.issuperset(words):
         return False
     is_product = match.food.kind != FoodKind.FOOD
-    return match.missing_words <= lexicon.varieties or (is_product and len(words) > 1)
+    is_flavored = any((word,) in load_bundled_index().sequences for word in match.missing_words)
+    is_own_brand = is_product and len(words) > 1 and not is_flavored
+    return match.missing_words <= lexicon.varieties or is_own_brand
+
+
+def _is_meat_free_variety(query: Query, match: Match) -> bool:
+    """True for a veggie burger as a "burger", and false for vegetable soup as "chicken soup"."""
+    markers = load_lexicon().meat_free | {"vegetable"}
+    is_variety = bool(match.missing_words) and match.missing_words <= markers
+    return is_variety and match.words.issuperset(query.nouns) and not match.is_meat
 
 
 def _sum_weights(words: Iterable[str]) -> float:

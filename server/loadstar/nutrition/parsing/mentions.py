@@ -43,10 +43,10 @@ def find_mentions(phrases: Sequence[Phrase], matcher: Matcher) -> list[Mention]:
         dependents = _list_dependents(head, pending)
         query = _build_query(head, dependents)
         matches = matcher.rank_foods(query)
-        food_words = matches[0].words if matches else frozenset()
+        food_words = matches[0].recipe_words if matches else frozenset()
         parts = [phrase for phrase in dependents if _is_part(phrase, head, food_words)]
         other_foods = [phrase for phrase in dependents if phrase not in parts]
-        pending[: len(dependents)] = _mark_additions(head, other_foods)
+        pending[: len(dependents)] = [_add_implied_amount(phrase, head) for phrase in other_foods]
 
         end = _find_end(head, dependents, parts)
         mentions.append(Mention(head, _find_amount(head, parts), query, matches, end))
@@ -70,7 +70,9 @@ def _names_food(phrase: Phrase) -> bool:
     last_word = phrase.words[-1] if phrase.words else None
     is_unknown = last_word is not None and not load_lexicon().is_qualifier(last_word)
     is_measured = bool(phrase.amount.measure or phrase.amount.container)
-    return is_measured and (is_unknown or last_word in load_lexicon().dishes)
+    # After "and", an amount alone is another food: "a pie and 2 pints".
+    is_added = phrase.link_word == "and" and all(map(load_lexicon().is_unit, phrase.words))
+    return is_measured and (is_unknown or is_added or last_word in load_lexicon().dishes)
 
 
 def _list_dependents(head: Phrase, phrases: Sequence[Phrase]) -> list[Phrase]:
@@ -177,11 +179,12 @@ def _find_amount(head: Phrase, parts: Sequence[Phrase]) -> Amount:
     return head.amount
 
 
-def _mark_additions(head: Phrase, phrases: Sequence[Phrase]) -> list[Phrase]:
-    """The milk of "coffee with milk" is a splash, not milk's usual glass."""
-    return [
-        replace(phrase, amount=Amount(container="splash"))
-        if _is_milk_in_hot_drink(phrase, head) and not phrase.amount.is_stated
-        else phrase
-        for phrase in phrases
-    ]
+def _add_implied_amount(phrase: Phrase, head: Phrase) -> Phrase:
+    """The milk of "coffee with milk" is a splash, and the toast of "beans on toast" two slices."""
+    if phrase.amount.is_stated:
+        return phrase
+    if _is_milk_in_hot_drink(phrase, head):
+        return replace(phrase, amount=Amount(container="splash"))
+    if phrase.link_word == "on" and phrase.nouns[-1] in load_lexicon().sliced_breads:
+        return replace(phrase, amount=Amount(count=2, container="slice"))
+    return phrase

@@ -31,17 +31,22 @@ class NamedFood:
     names: tuple[Name, ...]
     # Every word of `names`.
     words: frozenset[str]
+    # The words of its own name and its description. An alias need not name an ingredient.
+    recipe_words: frozenset[str]
 
 
 def read_food_names(food: Food) -> NamedFood:
     description = _UNSPECIFIED_PATTERN.sub("", food.usda_description)
-    names = [_read_name(text) for text in (food.name, *food.aliases, description)]
+    # A comma ends the head only in a description: "Burrito, chicken", but "Egg, ham burrito".
+    names = [_read_name(text.replace(",", " and")) for text in (food.name, *food.aliases)]
+    names.append(_read_name(description))
+    recipe_words = frozenset(names[0].words + names[-1].words)
     if food.brand:
         # A product also goes by its brand and its kind: "Quest bar".
         names.append(_read_name(f"{food.brand} {names[0].head}"))
     words = {word for name in names for word in name.words}
     distinct_names = dict.fromkeys(name for name in names if name.words)
-    return NamedFood(food, tuple(distinct_names), frozenset(words))
+    return NamedFood(food, tuple(distinct_names), frozenset(words), recipe_words)
 
 
 def _find_head(words: Sequence[str]) -> str:

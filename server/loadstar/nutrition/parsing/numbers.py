@@ -6,6 +6,7 @@ from dataclasses import replace
 from loadstar.nutrition.parsing.lexicon import load_lexicon
 from loadstar.nutrition.parsing.tokens import Token
 
+MAX_CLAIMED_PROTEIN_G = 45
 _MULTIPLIERS = frozenset({"hundred", "dozen"})
 _DENOMINATORS = frozenset({"third", "quarter"})
 
@@ -23,9 +24,17 @@ def join_numbers(tokens: Sequence[Token]) -> list[Token]:
 def _reduce_last_tokens(tokens: list[Token]) -> bool:
     """Join the end of `tokens` in place. Return whether anything changed."""
     match tokens[-4:]:
-        # An energy figure is no amount of food.
-        case [*_, Token(number=float()), Token(word="kcal")]:
+        # An energy figure or a diameter is no amount of food.
+        case [*_, Token(number=float()), Token(word="kcal" | "inch")]:
             del tokens[-2:]
+        # Nor is the claim of "a 30g protein shake", or of "a shake 30g protein".
+        case [grams, Token(word="g"), Token(word="protein"), food] if _is_claim(grams, food):
+            del tokens[-4:-2]
+        case [food, grams, Token(word="g"), Token(word="protein")] if _is_claim(grams, food):
+            del tokens[-3:]
+        # "1c rice"
+        case [*_, Token(number=float()), Token(word="c") as unit]:
+            tokens[-1] = replace(unit, word="cup")
         # "a half", "a couple"
         case [*_, article, last] if _is_article(article) and _takes_article(last):
             tokens[-2:] = [replace(last, start=article.start)]
@@ -69,6 +78,11 @@ def _combine_numbers(first: Token, last: Token) -> float | None:
 
 def _join_tokens(first: Token, last: Token, number: float) -> Token:
     return Token(last.word, first.start, last.end, number)
+
+
+def _is_claim(grams: Token, food: Token) -> bool:
+    is_plausible = grams.number is not None and grams.number <= MAX_CLAIMED_PROTEIN_G
+    return is_plausible and food.word in load_lexicon().protein_products
 
 
 def _is_counted_unit(count: Token, unit: Token) -> bool:

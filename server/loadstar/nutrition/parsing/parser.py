@@ -7,8 +7,9 @@ from functools import lru_cache
 from loadstar.foods.types import Food, FoodKind
 from loadstar.nutrition.meals.entries import MealEntry, Nutrients
 from loadstar.nutrition.meals.schemas import MAX_AMOUNT, MAX_MEAL_TEXT_LENGTH
+from loadstar.nutrition.parsing.certainty import is_certain
+from loadstar.nutrition.parsing.chains import add_chain_dishes
 from loadstar.nutrition.parsing.compounds import resolve_compounds
-from loadstar.nutrition.parsing.index import load_bundled_index
 from loadstar.nutrition.parsing.lexicon import load_lexicon
 from loadstar.nutrition.parsing.matching import Match, Matcher
 from loadstar.nutrition.parsing.mentions import Mention, create_unknown_mention, find_mentions
@@ -23,8 +24,7 @@ from loadstar.nutrition.parsing.vocabulary import Vocabulary
 
 ALTERNATIVE_COUNT = 4
 MAX_SEARCH_COUNT = 4
-# A word that so few foods have identifies one without the rest of its name.
-MAX_FOODS_PER_BRAND = 2
+NO_NUTRIENTS = Nutrients(kcal=0, protein_g=0, carbs_g=0, fat_g=0)
 
 _read_own_food_names = lru_cache(maxsize=2048)(read_food_names)
 
@@ -39,6 +39,8 @@ class FoodSources:
     corrections: Mapping[frozenset[str], Food] = field(default_factory=dict)
     # Returns the operator-loaded foods and products that have every word of a text.
     search_foods: Callable[[str], Sequence[Food]] = lambda _text: ()
+    # If true, "sausages" are vegetarian ones.
+    is_vegetarian: bool = False
 
 
 @dataclass(frozen=True)
@@ -50,7 +52,7 @@ class Candidate:
 @dataclass(frozen=True)
 class Item:
     entry: MealEntry
-    # None if the food is unknown. The entry then has no nutrients.
+    # None for a supplement, and for an unknown food, whose entry has no nutrients.
     food: Food | None
     alternatives: Sequence[Candidate] = ()
 
@@ -61,12 +63,13 @@ def parse_text(text: str, sources: FoodSources | None = None) -> list[Item]:
     if not text:
         return []
     own_foods = [_read_own_food_names(food) for food in sources.own_foods]
-    matcher = Matcher(own_foods)
+    matcher = Matcher(own_foods, sources.is_vegetarian)
     vocabulary = Vocabulary({word for food in own_foods for word in food.words}, matcher.is_name)
 
     tokens = join_numbers(tokenize_text(text, vocabulary.correct_word))
     tokens = vocabulary.mark_nouns([t for t in tokens if t.word not in load_lexicon().filler])
-    phrases = resolve_senses(resolve_compounds(split_phrases(tokens), matcher))
+    phrases = add_chain_dishes(split_phrases(tokens))
+    phrases = resolve_senses(resolve_compounds(phrases, matcher))
     if any(phrase.nouns or phrase.amount.is_explicit for phrase in phrases):
         phrases = mark_unknown_dishes(phrases, matcher)
     mentions = find_mentions(phrases, matcher) or [create_unknown_mention(tokens, 0, len(text))]
@@ -122,9 +125,11 @@ def _create_item(
         # The flag keeps the correction among the user's latest meals.
         entry = candidates[0].entry.model_copy(update={"is_corrected": True})
         return Item(entry, corrected_food, candidates[1:])
-    if matches and _is_certain(mention, matches[0]):
+    if matches and is_certain(mention.phrase, matches[0]):
         return Item(candidates[0].entry, candidates[0].food, candidates[1:])
     entry = MealEntry(name=source_text, source_text=source_text)
+    if mention.phrase.nouns and load_lexicon().supplements.issuperset(mention.phrase.nouns):
+        return Item(entry.model_copy(update={"fixed_nutrients": NO_NUTRIENTS}), None)
     return Item(entry, None, candidates[:ALTERNATIVE_COUNT])
 
 
@@ -134,16 +139,6 @@ def _remove_repeated_names(foods: Sequence[Food]) -> list[Food]:
     for food in foods:
         foods_by_name.setdefault(_format_entry_name(food), food)
     return list(foods_by_name.values())
-
-
-def _is_certain(mention: Mention, match: Match) -> bool:
-    """False for "chicken paprikash" as chicken, and for "protein" as a protein bar."""
-    head = mention.query.head
-    if head not in match.words and head not in load_bundled_index().positions_by_word:
-        return False
-    typed_word_count = len(match.words.intersection(mention.phrase.words))
-    is_brand = len(load_bundled_index().positions_by_word.get(head, ())) <= MAX_FOODS_PER_BRAND
-    return match.name.head not in match.missing_words or typed_word_count > 1 or is_brand
 
 
 def _format_entry_name(food: Food) -> str:

@@ -80,24 +80,31 @@ def _split_at_amounts(clause: Sequence[Token]) -> list[list[Token]]:
     """Split "200g chicken 150g rice" before each amount, and "chicken 200g rice 150g" after."""
     parts: list[list[Token]] = [[]]
     for token in clause:
-        if _starts_amount(token) and has_noun(parts[-1]):
+        if starts_amount(token) and has_noun(parts[-1]):
             parts.append([])
         parts[-1].append(token)
 
-    if len(parts) == 1 or has_noun(parts[-1]) or parts[-1][0].number is None:
+    if len(parts) == 1 or not _is_bare_amount(parts[-1]):
         return parts
     if any(token.number is not None for token in parts[0]):
         # Only the last amount follows its food: "2 eggs 120g".
         return [*parts[:-2], parts[-2] + parts[-1]]
     for previous_part, part in pairwise(parts):
-        while part and (_starts_amount(part[0]) or load_lexicon().is_unit(part[0].word)):
+        while part and (starts_amount(part[0]) or load_lexicon().is_unit(part[0].word)):
             previous_part.append(part.pop(0))
     return [part for part in parts if part]
+
+
+def _is_bare_amount(tokens: Sequence[Token]) -> bool:
+    """True for "150g raw", and false for "2 rock stars", whose plural the number counts."""
+    last = tokens[-1]
+    is_counted_name = last.is_plural and not load_lexicon().is_qualifier(last.word)
+    return tokens[0].number is not None and not has_noun(tokens) and not is_counted_name
 
 
 def has_noun(tokens: Sequence[Token]) -> bool:
     return any(token.is_noun for token in tokens)
 
 
-def _starts_amount(token: Token) -> bool:
+def starts_amount(token: Token) -> bool:
     return token.number is not None or token.word in load_lexicon().articles

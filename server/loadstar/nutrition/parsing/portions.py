@@ -25,6 +25,9 @@ ITEM_WORDS = (
 # For a plural with no amount, such as "eggs", if the usual portion is one small item.
 PLURAL_ITEM_COUNT = 2
 MAX_SMALL_ITEM_GRAMS = 100
+# A number with no unit is a weight if it is this high, and would otherwise exceed the second limit.
+MIN_BARE_WEIGHT_GRAMS = 20
+MAX_COUNTED_GRAMS = 500
 STANDARD_SIZES = frozenset({"medium", "regular"})
 PART_WORDS = frozenset({"piece", "slice", "half", "wedge"})
 PACKAGE_WORDS = frozenset({"serving", "package", "packet", "bag", "pouch", "box", "order"})
@@ -64,26 +67,40 @@ def weigh_food(food: Food, amount: Amount, tokens: Sequence[Token]) -> Weight:
     if is_item and (weight := _weigh_named_item(food, count, tokens)):
         return weight
 
+    # The pieces of "10 piece nuggets" are items.
+    is_item = is_item or amount.container == "piece"
     portion = (
         _find_container_portion(food, containers, hints)
         or (_find_portion(food, sizes, hints) if sizes else None)
+        or (_find_alias_portion(food, hints) if is_counted else None)
         or (_find_item_portion(food, hints) if is_item else None)
         or food.usual_portion
     )
     if not is_counted and not amount.is_stated and _is_small_item(portion, tokens[-1].word):
         count = PLURAL_ITEM_COUNT
-    has_size = not _read_label(portion.label).isdisjoint(sizes)
-    factor = 1 if has_size or not sizes else lexicon.size_factors.get(sizes[0], 1)
-    return Weight(count * factor, portion)
+    if is_item and _is_bare_weight(count, portion, tokens):
+        return Weight(count, None)
+    return _apply_size(count, portion, sizes)
 
 
 def borrow_volumes(food: Food, generic_food: Food | None) -> Food:
-    """Give a product, which has only a serving, the cup and spoon weights of `generic_food`."""
+    """Give a product, which has only a serving, the volumes and the tub of `generic_food`."""
     if food.kind == FoodKind.FOOD or generic_food is None:
         return food
-    units = load_lexicon().milliliters
+    units = {*load_lexicon().milliliters, "tub"}
     volumes = [p for p in generic_food.portions if _read_label_unit(p.label) in units]
     return replace(food, portions=(*food.portions, *volumes))
+
+
+def _apply_size(count: float, portion: Portion, sizes: Sequence[str]) -> Weight:
+    """Scale `portion` by the first of `sizes`, unless its label already has one of them."""
+    lexicon, label = load_lexicon(), _read_label(portion.label)
+    factor = lexicon.size_factors.get(sizes[0]) if sizes and label.isdisjoint(sizes) else None
+    if factor is None:
+        return Weight(count, portion)
+    if len(label) == 1 and label.isdisjoint(lexicon.sizes):
+        return Weight(count, Portion(f"{sizes[0]} {portion.label}", portion.grams * factor))
+    return Weight(count * factor, portion)
 
 
 def _weigh_measure(food: Food, measure: Measure) -> Weight:
@@ -121,7 +138,10 @@ def _weigh_named_item(food: Food, count: float, tokens: Sequence[Token]) -> Weig
         # "A 3 egg omelette" counts eggs.
         portion = portions.get(frozenset({first.word}))
         return Weight(count, portion) if portion else None
-    if first.word == "whole" or first.word in load_lexicon().sizes:
+    if first.word == "whole":
+        portion = portions.get(frozenset({"half", last.word}))
+        return Weight(count * 2, portion) if portion else None
+    if first.word in load_lexicon().sizes:
         return None
     # "A pie" serves one.
     portion = portions.get(frozenset({"individual", last.word}))
@@ -200,6 +220,25 @@ def _is_standard_item(portion: Portion, noun: str) -> bool:
     other_words = _read_label(portion.label.partition("(")[0]) - {noun}
     is_part = not other_words.isdisjoint(PART_WORDS | PACKAGE_WORDS)
     return not other_words or (not other_words.isdisjoint(STANDARD_SIZES) and not is_part)
+
+
+def _is_bare_weight(count: float, portion: Portion, tokens: Sequence[Token]) -> bool:
+    """True for "chicken 200" and "oats 60", and false for "20 wings" and "30 shrimp"."""
+    is_plural = any(token.is_plural for token in tokens[-1:])
+    counts_items = is_plural and _read_label(portion.label).isdisjoint({"serving", "cup"})
+    is_implausible = count >= MIN_BARE_WEIGHT_GRAMS and count * portion.grams > MAX_COUNTED_GRAMS
+    return is_implausible and not counts_items
+
+
+def _find_alias_portion(food: Food, hints: Sequence[str]) -> Portion | None:
+    """Return the portion that a typed alias labels: the "crumpet" of an English muffin."""
+    alias_words = {word for word in hints if not load_lexicon().is_qualifier(word)}
+    alias_words -= _read_label(food.name)
+    for portion in food.portions:
+        label = _read_label(portion.label)
+        if label.issubset(hints) and not label.isdisjoint(alias_words):
+            return portion
+    return None
 
 
 def _is_small_item(portion: Portion, noun: str) -> bool:

@@ -1,17 +1,17 @@
 """Parses a meal for one user, with their own foods and the operator-loaded tables."""
 
 import uuid
-from collections.abc import Sequence
 
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from loadstar.foods.catalogue import load_catalogue
-from loadstar.foods.queries import get_foods_by_id, list_labels, search_loaded_foods
+from loadstar.foods.own_foods import load_own_foods
+from loadstar.foods.queries import search_loaded_foods
 from loadstar.foods.terms import list_terms
-from loadstar.foods.types import Food
 from loadstar.nutrition.meals.entries import MealEntry
-from loadstar.nutrition.meals.queries import list_corrections, list_past_foods
+from loadstar.nutrition.meals.queries import list_corrections
 from loadstar.nutrition.parsing.parser import FoodSources, Item, create_correction_key, parse_text
+from loadstar.profiles.models import DietType, Profile
 
 LOADED_FOOD_COUNT = 10
 
@@ -25,29 +25,17 @@ def parse_entries(db: Session, user_id: uuid.UUID, text: str) -> list[MealEntry]
 
 
 def _load_sources(db: Session, user_id: uuid.UUID) -> FoodSources:
-    past_ids = [past.entry.food_id for past in list_past_foods(db, user_id) if past.entry.food_id]
-    foods = _get_foods(db, user_id, past_ids)
+    foods = load_own_foods(db, user_id)
     # Oldest first, so that the latest correction of a text replaces the others.
     corrections = {
         key: foods[entry.food_id]
         for entry in reversed(list_corrections(db, user_id))
         if entry.food_id in foods and (key := create_correction_key(entry.source_text or ""))
     }
-    labels = {label.id: label for label in list_labels(db, user_id)}
+    diet = db.scalar(select(Profile.diet_type).filter_by(user_id=user_id))
     return FoodSources(
-        own_foods=list((foods | labels).values()),
+        own_foods=list(foods.values()),
         corrections=corrections,
         search_foods=lambda text: search_loaded_foods(db, list_terms(text), LOADED_FOOD_COUNT),
+        is_vegetarian=diet in (DietType.VEGETARIAN, DietType.VEGAN),
     )
-
-
-def _get_foods(db: Session, user_id: uuid.UUID, ids: Sequence[str]) -> dict[str, Food]:
-    """Return the foods of `ids`, in that order. Only the catalogue has aliases."""
-    catalogue = load_catalogue()
-    other_ids = [food_id for food_id in ids if food_id not in catalogue]
-    other_foods = get_foods_by_id(db, user_id, other_ids) if other_ids else {}
-    return {
-        food_id: food
-        for food_id in ids
-        if (food := catalogue.get(food_id) or other_foods.get(food_id))
-    }

@@ -6,7 +6,7 @@ from dataclasses import replace
 from loadstar.nutrition.parsing.lexicon import Link, load_lexicon
 from loadstar.nutrition.parsing.matching import Matcher, Query
 from loadstar.nutrition.parsing.phrases import Phrase, join_phrases
-from loadstar.nutrition.parsing.vocabulary import has_noun_form
+from loadstar.nutrition.parsing.vocabulary import has_noun_form, is_setting
 
 MAX_DISH_WORD_COUNT = 3
 LIST_LINKS = (Link.LISTED, Link.ACCOMPANYING)
@@ -28,7 +28,11 @@ def _group_phrases(phrases: Sequence[Phrase]) -> Iterator[list[Phrase]]:
     group: list[Phrase] = []
     for phrase in phrases:
         is_continuation = (
-            phrase.link in LIST_LINKS and phrase.link_word != "," and not phrase.amount.is_explicit
+            phrase.link in LIST_LINKS
+            and phrase.link_word != ","
+            and not phrase.amount.is_explicit
+            # The second food of "a long john and a bear claw" has its own article.
+            and not (phrase.link == Link.LISTED and phrase.amount.has_article)
         )
         if group and not (is_continuation and _is_ordinary(group[-1]) and _is_ordinary(phrase)):
             yield group
@@ -39,13 +43,17 @@ def _group_phrases(phrases: Sequence[Phrase]) -> Iterator[list[Phrase]]:
 
 
 def _is_ordinary(phrase: Phrase) -> bool:
-    """Whether `phrase` has no food word, and ends in a word that could name one."""
-    if phrase.nouns or not phrase.words:
+    """Whether `phrase` has no food word, but a word that could name one: "ghost energy"."""
+    lexicon = load_lexicon()
+    if phrase.nouns or not lexicon.meal_names.isdisjoint(phrase.words):
         return False
-    return has_noun_form(phrase.words[-1]) and not load_lexicon().is_qualifier(phrase.words[-1])
+    words = [word for word in phrase.words if not lexicon.is_qualifier(word)]
+    return bool(words) and has_noun_form(words[-1]) and phrase.words[-1] not in lexicon.attributes
 
 
 def _is_list_item(phrase: Phrase, previous: Phrase | None) -> bool:
+    if phrase.link_word in load_lexicon().setting_links:
+        return not any(map(is_setting, phrase.words))
     if phrase.link != Link.LISTED and phrase.link_word != "with":
         return not phrase.link_word or phrase.link_word in load_lexicon().item_links
     if previous is None or previous.is_unknown_dish:
@@ -70,7 +78,7 @@ def _is_dish_name(phrase: Phrase) -> bool:
 
 def _is_description(phrase: Phrase, previous: Phrase | None, matcher: Matcher) -> bool:
     """Whether a known food has the words of both phrases: "smoothie with protein"."""
-    if previous is None or not previous.nouns or phrase.link_word != "with":
+    if previous is None or not previous.nouns or phrase.link != Link.ACCOMPANYING:
         return False
     matches = matcher.rank_foods(Query(previous.words, previous.nouns, frozenset(phrase.words)))
     return bool(matches) and matches[0].words.issuperset(phrase.words)

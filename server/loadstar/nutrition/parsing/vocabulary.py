@@ -13,14 +13,18 @@ from loadstar.language.vectors import FloatArray, load_word_vectors
 from loadstar.language.words import singularize_word
 from loadstar.nutrition.parsing.index import load_bundled_index
 from loadstar.nutrition.parsing.lexicon import Link, load_lexicon
+from loadstar.nutrition.parsing.phrases import starts_amount
 from loadstar.nutrition.parsing.tokens import Token
 
 MAX_ORDINARY_NAME_LENGTH = 3
 MIN_LENGTH_FOR_ONE_EDIT = 4
 MIN_LENGTH_FOR_TWO_EDITS = 8
+MIN_CORRECTED_NAME_LENGTH = 6
 MAX_CORRECTED_LENGTH = 20
 # The cosine to the mean food word, above which an English word may be a food.
 MIN_FOOD_SIMILARITY = 0.45
+# The cosine to a word of the lexicon's `settings`, above which a word is a setting too.
+MIN_SETTING_SIMILARITY = 0.55
 _NON_NOUN_PATTERN = re.compile(r"\w{3,}(?:ed|ing|ly|ness|ful|ous|ive|zy|ity|ment)|.{1,2}")
 
 
@@ -46,7 +50,7 @@ class Vocabulary:
             flags[index] |= _is_short_name(words, index)
             # So can one that ends its phrase: "2 rashers".
             is_last = index + 1 == len(words) or words[index + 1] in lexicon.links
-            is_counted = index > 0 and tokens[index - 1].number is not None
+            is_counted = index > 0 and starts_amount(tokens[index - 1])
             flags[index] |= (
                 is_last and is_counted and word in lexicon.containers and self.is_name((word,))
             )
@@ -61,7 +65,10 @@ class Vocabulary:
         lexicon = load_lexicon()
         if lexicon.is_qualifier(word) or word in lexicon.links or word in lexicon.articles:
             return False
-        return self.is_name((word,)) or word in lexicon.dishes or _is_possible_food(word)
+        if word in lexicon.dish_by_chain:
+            return False
+        is_listed = word in lexicon.dishes or word in lexicon.supplements
+        return is_listed or self.is_name((word,)) or is_possible_food(word)
 
 
 def has_noun_form(word: str) -> bool:
@@ -73,11 +80,11 @@ def _is_short_name(words: Sequence[str], index: int) -> bool:
     """Whether one word of a food's name is a whole list item: "swiss" in "ham and swiss"."""
     lexicon = load_lexicon()
     word, neighbors = words[index], (*words[index - 1 : index], *words[index + 1 : index + 2])
-    links = [lexicon.links.get(neighbor) for neighbor in neighbors]
     return (
-        all(link in (Link.LISTED, Link.ACCOMPANYING) for link in links)
+        all(other == "with" or lexicon.links.get(other) == Link.LISTED for other in neighbors)
         and word in load_bundled_index().positions_by_word
         and not lexicon.is_qualifier(word)
+        and word not in lexicon.dish_by_chain
         and not _NON_NOUN_PATTERN.fullmatch(word)
     )
 
@@ -102,6 +109,8 @@ def _correct_word(word: str) -> str:
         if len(spelling) - len(choice) < 2
         # So does one letter more than a very short word: "huel" is not "hue".
         and (len(choice) >= MIN_LENGTH_FOR_ONE_EDIT or len(choice) == len(spelling))
+        # Short foreign names are too close to each other: "gulab" is not "gulai".
+        and (len(choice) >= MIN_CORRECTED_NAME_LENGTH or _is_english(choice))
     ]
     return min(matches)[2] if matches else word
 
@@ -116,8 +125,9 @@ def _is_english(word: str) -> bool:
 
 
 @lru_cache(maxsize=10_000)
-def _is_possible_food(word: str) -> bool:
-    if not has_noun_form(word):
+def is_possible_food(word: str) -> bool:
+    """Whether `word` is a noun whose vector is near those of foods, or that has no vector."""
+    if not has_noun_form(word) or word in load_lexicon().settings:
         return False
     vectors = load_word_vectors()
     # Stemming can remove the last letter of a word that is not a plural: "always".
@@ -126,6 +136,18 @@ def _is_possible_food(word: str) -> bool:
             similarity = vectors.get_vector(form) @ _compute_food_direction()
             return float(similarity) >= MIN_FOOD_SIMILARITY
     return True
+
+
+@lru_cache(maxsize=10_000)
+def is_setting(word: str) -> bool:
+    """Whether `word` names a place, a time or an activity."""
+    similarities = _stack_setting_vectors() @ load_word_vectors().get_vector(word)
+    return word in load_lexicon().settings or float(similarities.max()) >= MIN_SETTING_SIMILARITY
+
+
+@cache
+def _stack_setting_vectors() -> FloatArray:
+    return np.stack([load_word_vectors().get_vector(word) for word in load_lexicon().settings])
 
 
 @cache

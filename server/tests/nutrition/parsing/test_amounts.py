@@ -29,6 +29,7 @@ def parse_entry(text):
         ("a cup and a half of rice", 1.5),
         ("a couple of cups of rice", 2),
         ("rice 2 cups", 2),
+        ("2c rice", 2),
     ],
 )
 def test_reads_number_of_cups(text, expected_quantity):
@@ -50,6 +51,9 @@ def test_reads_number_of_cups(text, expected_quantity):
         ("2 x 50g chicken", 100),
         ("chicken 200g", 200),
         ("chicken, 200g", 200),
+        ("chicken 200", 200),
+        ("oats 60", 60),
+        ("a 60g protein bar", 60),
         ("a bagel that weighed 90g", 90),
         ("2 eggs 120g", 120),
         ("93/7 ground beef 200g", 200),
@@ -112,6 +116,14 @@ def test_half_a_pizza_is_more_than_two_slices():
         ("half a roast chicken", (1, "half chicken")),
         ("a 3 egg omelette", (3, "egg")),
         ("a burrito bowl", (1, "item")),
+        ("a whole rotisserie chicken", (2, "half chicken")),
+        ("10 piece nuggets", (10, "nugget")),
+        ("a few bites of mash", (3, "bite")),
+        ("a large glass of white wine", (1, "large glass")),
+        ("20 wings", (20, "drummette")),
+        ("3 tim tams", (3, "Tim Tam")),
+        ("a footlong turkey sub", (1, "footlong")),
+        ("half a tub of ben and jerrys", (0.5, "tub")),
     ],
 )
 def test_count_refers_to_the_portion_that_the_words_name(text, expected_amount):
@@ -130,8 +142,28 @@ def test_percentage_is_not_a_count():
     assert (entry.name, entry.quantity) == ("2% milk", 1)
 
 
+@pytest.mark.parametrize("text", ["a 12 inch pizza", "a 10 inch pizza", "6 inch meatball sub"])
+def test_length_is_not_a_count(text):
+    assert parse_entry(text).quantity == 1
+
+
+@pytest.mark.parametrize("text", ["30g protein shake", "protein shake 30g protein"])
+def test_protein_claim_is_not_the_weight(text):
+    assert parse_entry(text).grams == parse_entry("protein shake").grams
+
+
+def test_count_of_an_unknown_food_does_not_move_to_the_food_before_it():
+    _, eggs, _ = parse_text("toast 3 eggs 2 rock stars")
+
+    assert eggs.entry.quantity == 3
+
+
 def test_time_of_day_is_not_a_count():
     assert parse_entry("8am banana").quantity == 1
+
+
+def test_food_on_toast_has_two_slices():
+    assert parse_text("beans on toast")[1].entry.quantity == 2
 
 
 def test_milk_in_a_hot_drink_is_a_splash():

@@ -58,6 +58,19 @@ def test_past_food_does_not_replace_a_different_food(user_client, log_food, past
     assert parse_food_id(user_client, text) == get_food_by_name(text).id
 
 
+def test_past_flavored_product_does_not_replace_the_plain_food(user_client, new_phone, db):
+    product = create_product(db, name="Strawberry Greek Yogurt")
+    new_phone.sync(create_meal(new_phone, entries=[create_entry(food_id=product.id)]))
+
+    assert parse_food_id(user_client, "greek yogurt") == get_food_by_name("greek yogurt").id
+
+
+def test_users_diet_selects_the_meat_free_food(phone):
+    phone.client.patch("/profile", json={"diet_type": "vegetarian"})
+
+    assert parse_food_id(phone.client, "sausages") == get_food_by_name("veggie sausage").id
+
+
 def test_correction_applies_to_the_same_words_with_another_amount(user_client, log_food):
     food_id = log_food("french fries", source_text="a bag of chips", is_corrected=True)
 

@@ -2,20 +2,11 @@ import random
 
 import pytest
 
-from loadstar.foods.catalogue import get_food_by_name, load_catalogue
+from loadstar.foods.catalogue import load_catalogue
 from loadstar.nutrition.meals.schemas import MAX_ENTRY_COUNT, MealEntryData
 from loadstar.nutrition.parsing.lexicon import load_lexicon
-from loadstar.nutrition.parsing.parser import parse_text
-
-
-def parse_foods(text):
-    return [item.food for item in parse_text(text)]
-
-
-def get_foods(*names):
-    foods = [get_food_by_name(name) for name in names]
-    assert None not in foods
-    return foods
+from loadstar.nutrition.parsing.parser import FoodSources, parse_text
+from tests.nutrition.parsing.helpers import get_foods, parse_foods
 
 
 @pytest.mark.parametrize(
@@ -30,6 +21,7 @@ def get_foods(*names):
         ("a burger with fries", ["burger", "fries"]),
         ("peanut butter on toast", ["peanut butter", "toast"]),
         ("a cola and chicken sandwich", ["cola", "chicken sandwich"]),
+        ("3 parle g with tea", ["parle g", "tea"]),
     ],
 )
 def test_separates_foods(text, expected_names):
@@ -49,6 +41,9 @@ def test_separates_foods(text, expected_names):
         "a hamburger on a white bun",
         "a burrito filled with beans, rice and cheese",
         "a soft, white roll",
+        "onion gravy",
+        "burger king whopper",
+        "a chipotle bowl with chicken, white rice and black beans",
     ],
 )
 def test_compound_is_one_food(text):
@@ -64,6 +59,7 @@ def test_compound_is_one_food(text):
         ("coffee without milk or sugar", ["coffee"]),
         ("burger no cheese, fries", ["burger", "fries"]),
         ("no breakfast just coffee", ["coffee"]),
+        ("a burger, couldnt finish it", ["burger"]),
     ],
 )
 def test_omits_negated_food(text, expected_names):
@@ -80,6 +76,12 @@ def test_omits_negated_food(text, expected_names):
         ("steak and banana chips", ["steak", "banana chips"]),
         ("a tin of beans", ["baked beans"]),
         ("cereal with skimmed", ["cereal", "skim milk"]),
+        ("chicken and zesto chips", ["chicken", "chunky chips"]),
+        ("chips and curry sauce", ["chunky chips", "curry sauce"]),
+        ("turkey on white", ["turkey", "white bread"]),
+        ("a shake and a banana", ["protein shake", "banana"]),
+        ("a shake and fries", ["milkshake", "fries"]),
+        ("a glass of red", ["red wine"]),
     ],
 )
 def test_other_foods_resolve_an_ambiguous_word(text, expected_names):
@@ -95,6 +97,56 @@ def test_counted_container_can_be_the_food():
 )
 def test_brand_selects_a_product(text, expected_brand):
     assert [food.brand for food in parse_foods(text)] == [expected_brand]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_name"),
+    [
+        ("Hovis toast", "toast"),
+        ("ben and jerrys", "premium ice cream"),
+        ("myprotein shake", "protein shake"),
+        ("subway footlong turkey", "turkey sub"),
+        ("3 slices of dominos pepperoni", "pepperoni pizza"),
+        ("chick fil a 12 count nuggets", "chicken nuggets"),
+        ("dominos garlic bread", "garlic bread"),
+        ("lunch at subway, a banana", "banana"),
+    ],
+)
+def test_brand_in_everyday_phrasing_gives_one_food(text, expected_name):
+    assert parse_foods(text) == get_foods(expected_name)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_name"), [("50g porridge", "oats"), ("300g porridge", "oatmeal")]
+)
+def test_weight_tells_a_dry_cereal_from_a_cooked_one(text, expected_name):
+    assert parse_foods(text) == get_foods(expected_name)
+
+
+def test_meat_free_dish_adds_no_meat():
+    assert parse_foods("quorn mince spag bol") == get_foods("veggie bolognese")
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_name"),
+    [
+        ("2 sausages", "vegetarian sausage"),
+        ("nuggets", "meat-free nuggets"),
+        ("curry", "vegetable curry"),
+        ("juice", "juice"),
+        ("chicken soup", "chicken soup"),
+    ],
+)
+def test_vegetarian_gets_the_meat_free_variety_of_a_meat(text, expected_name):
+    items = parse_text(text, FoodSources(is_vegetarian=True))
+
+    assert [item.food for item in items] == get_foods(expected_name)
+
+
+def test_supplement_counts_as_no_energy():
+    _, item = parse_text("whey and 5g creatine")
+
+    assert item.entry.fixed_nutrients.kcal == 0
 
 
 def test_entry_of_a_product_names_its_brand():
@@ -155,6 +207,11 @@ def test_alternatives_have_the_typed_amount():
         ("peas, rocks in a basket", "rocks in a basket"),
         ("2 eggs with soldiers", "soldiers"),
         ("tea + 2 rock stars", "2 rock stars"),
+        ("eggs on soldiers", "soldiers"),
+        ("eggs in purgatory", "purgatory"),
+        ("soup after toad in the hole", "toad in the hole"),
+        ("coffee and phantom energy", "phantom energy"),
+        ("a pie and 2 pints", "2 pints"),
     ],
 )
 def test_flags_unknown_food(text, expected_name):
@@ -165,6 +222,29 @@ def test_flags_unknown_food(text, expected_name):
         None,
         None,
     )
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "angels on horseback",
+        "devils",
+        "egg curry",
+        "vegan curry",
+        "halloumi wrap",
+        "protein pancakes",
+        "big mac meal",
+        "jamin",
+    ],
+)
+def test_partial_match_is_flagged(text):
+    assert [(item.entry.name, item.food) for item in parse_text(text)] == [(text, None)]
+
+
+def test_partial_match_is_offered_as_an_alternative():
+    (item,) = parse_text("protein pancakes")
+
+    assert get_foods("pancakes")[0] in [alternative.food for alternative in item.alternatives]
 
 
 @pytest.mark.parametrize("prefix", ["", "I had ", "For dinner, "])
@@ -179,6 +259,9 @@ def test_flags_unknown_dish_before_a_food(prefix):
     [
         "after my run, a banana",
         "a banana on the train",
+        "a banana on the tram",
+        "a banana in the garden",
+        "a banana after leg day",
         "lunch with friends, a banana",
         "a banana to relax and sleep",
         "hey coach, a banana, thanks",
