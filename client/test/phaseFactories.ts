@@ -23,5 +23,11 @@ export function createPhaseSummary(overrides: Partial<PhaseSummary> = {}): Phase
 export function createNutritionTargets(
   overrides: Partial<NutritionTargetsResponse> = {},
 ): NutritionTargetsResponse {
-  return { maintenance: createDailyTargets(), periods: [], phase: null, ...overrides };
+  return {
+    maintenance: createDailyTargets(),
+    periods: [],
+    phase: null,
+    suggested_max_protein_g: null,
+    ...overrides,
+  };
 }

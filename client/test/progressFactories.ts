@@ -20,7 +20,11 @@ export function createProgress(overrides: Partial<ProgressResponse> = {}): Progr
     min_weekly_sets: 10,
     max_weekly_sets: 20,
     volume_weeks: [
-      { week_start: WEEK_START, muscles: [{ muscle: 'quads', set_count: 3, exercises }] },
+      {
+        week_start: WEEK_START,
+        muscles: [{ muscle: 'quads', set_count: 3, exercises }],
+        is_scaled_down: false,
+      },
     ],
     trends: { bodyweight: [], lifts: [], recovery: [] },
     has_earlier_data: false,

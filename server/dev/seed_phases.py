@@ -14,10 +14,9 @@ from loadstar.phases.models import Phase
 from loadstar.phases.queries import list_phases
 from loadstar.phases.rules.body_fat import BodyFatBand
 from loadstar.phases.rules.goals import PhaseGoal, plan_energy
-from loadstar.phases.rules.pace import ONE_WEEK
 from loadstar.phases.weekly_check import check_week
 from loadstar.profiles.service import build_body, require_profile
-from loadstar.training.engine.dates import ONE_DAY, get_week_start
+from loadstar.training.engine.dates import ONE_DAY, ONE_WEEK, get_week_start
 from loadstar.weigh_ins.models import WeighInSource
 from loadstar.weigh_ins.schemas import WeighInData
 from loadstar.weigh_ins.writer import update_bodyweight, write_weigh_in

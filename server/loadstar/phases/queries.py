@@ -4,19 +4,17 @@ import datetime as dt
 import uuid
 from collections import defaultdict
 
-from sqlalchemy import func, select
-from sqlalchemy.orm import Session
+from sqlalchemy import exists, func, literal, select
+from sqlalchemy.orm import Session, aliased
 
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.phases.models import Phase
 from loadstar.phases.rules import strength
 from loadstar.phases.rules.strength import LiftResult, StrengthTrend
-from loadstar.training.engine.adjustments import (
-    LIFE_MODE_ADJUSTMENTS,
-    LIGHTENING_ADJUSTMENTS,
-    LifeModeKind,
-)
-from loadstar.training.engine.history import MAX_RECORD_REPS, estimate_one_rep_max
+from loadstar.progress.conditions import IS_SCALED_DOWN
+from loadstar.progress.strength import is_main_lift
+from loadstar.training.engine.adjustments import LifeModeKind
+from loadstar.training.engine.history import estimate_one_rep_max
 from loadstar.training.engine.overrides import LifeMode, select_overrides
 from loadstar.training.engine.plan import SetKind
 from loadstar.training.logs.models import LoggedSet
@@ -51,10 +49,17 @@ def find_illness_end_date(db: Session, user_id: uuid.UUID, last_date: dt.date) -
 
 
 def load_strength_trend(db: Session, user_id: uuid.UUID, today: dt.date) -> StrengthTrend:
-    """The main lifts are the compounds with an external load."""
-    main_lift_ids = [
-        item.id for item in load_catalogue().values() if item.is_compound and item.has_external_load
-    ]
+    main_lift_ids = list(filter(is_main_lift, load_catalogue()))
+    earlier_set = aliased(LoggedSet)
+    # A lift's first session calibrates it, with a set that is harder than the next sessions' are.
+    is_calibrated = exists().where(
+        earlier_set.user_id == user_id,
+        earlier_set.exercise_id == LoggedSet.exercise_id,
+        earlier_set.logged_at < LoggedSet.logged_at,
+        earlier_set.session_id != LoggedSet.session_id,
+        earlier_set.kind == literal(SetKind.WORKING.value, literal_execute=True),
+        ~earlier_set.is_deleted,
+    )
     rows = db.execute(
         select(
             LoggedSet.exercise_id,
@@ -69,12 +74,13 @@ def load_strength_trend(db: Session, user_id: uuid.UUID, today: dt.date) -> Stre
         .where(
             PlannedSession.user_id == user_id,
             PlannedSession.date.between(today - strength.WINDOW, today),
-            ~PlannedSession.adjustments.overlap([*LIFE_MODE_ADJUSTMENTS, *LIGHTENING_ADJUSTMENTS]),
+            ~IS_SCALED_DOWN,
             LoggedSet.exercise_id.in_(main_lift_ids),
             LoggedSet.kind == SetKind.WORKING,
             LoggedSet.kg > 0,
-            LoggedSet.reps.between(1, MAX_RECORD_REPS),
+            LoggedSet.reps.between(1, strength.MAX_REPS),
             ~LoggedSet.is_deleted,
+            is_calibrated,
         )
         .group_by(LoggedSet.exercise_id, PlannedSession.date)
     )

@@ -11,10 +11,11 @@ from loadstar.phases.models import Phase, PhaseReport
 from loadstar.phases.queries import get_active_phase
 from loadstar.phases.rules import pace
 from loadstar.profiles.service import require_profile
+from loadstar.training.engine.dates import ONE_WEEK
 from loadstar.weigh_ins.queries import load_plausible_weights
 
 # The longest rule compares a report's week with the two before it.
-MEASURED_PERIOD = 3 * pace.ONE_WEEK
+MEASURED_PERIOD = 3 * ONE_WEEK
 
 
 def set_report_pace(

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 
 from sqlalchemy.orm import Session
 
+from loadstar.exercises.types import Experience
 from loadstar.media.progress_photos.queries import find_estimate_photo
 from loadstar.nutrition.targets.rules import DailyTargets
 from loadstar.nutrition.targets.service import build_targets, calculate_carried_tdee
@@ -74,7 +75,12 @@ def assess_user(db: Session, profile: Profile, request: SetupRequest, today: dt.
     photo = find_estimate_photo(db, profile.user_id, today)
     ratio = photo.waist_to_height_ratio if photo else None
     photo_percent = estimate_photo_percent(body, ratio) if ratio else None
-    estimated_band = estimate_band(body, waist_cm=request.waist_cm, photo_percent=photo_percent)
+    estimated_band = estimate_band(
+        body,
+        waist_cm=request.waist_cm,
+        photo_percent=photo_percent,
+        is_advanced=profile.experience == Experience.ADVANCED,
+    )
     weigh_in_count = direction.count_setup_weigh_ins(weights, today)
     return Assessment(
         profile=profile,

@@ -12,7 +12,7 @@ from loadstar.phases.models import Phase
 from loadstar.phases.queries import list_phases, was_ill
 from loadstar.phases.rules.endings import MAX_CUT_WEEK_COUNT, EndReason, WeekResult, find_end_reason
 from loadstar.phases.rules.goals import PhaseGoal, find_limit
-from loadstar.phases.rules.pace import TOLERANCE_PERCENT, Pace
+from loadstar.phases.rules.pace import GLP1_MAX_LOSS_PERCENT, TOLERANCE_PERCENT, Pace
 from loadstar.phases.schemas import (
     ActivePhaseResponse,
     PastPhaseResponse,
@@ -23,6 +23,7 @@ from loadstar.phases.schemas import (
 )
 from loadstar.profiles.models import Profile
 from loadstar.profiles.service import build_body
+from loadstar.training.engine.dates import ONE_DAY
 
 
 def describe_phases(db: Session, profile: Profile, today: dt.date) -> PhasesResponse:
@@ -51,7 +52,9 @@ def describe_active_phase(
 
 
 def summarize_phase(db: Session, profile: Profile, phase: Phase, today: dt.date) -> PhaseSummary:
-    is_ill = was_ill(db, phase.user_id, today, today)
+    # A verdict from before an illness does not return when the illness ends.
+    checked_date = phase.reports[0].date if phase.reports else phase.start_date
+    is_ill = was_ill(db, phase.user_id, min(checked_date + ONE_DAY, today), today)
     report = phase.reports[0] if phase.reports and not is_ill else None
     pace_without_report = Pace.PAUSED if is_ill else Pace.TOO_EARLY
     return PhaseSummary(
@@ -98,4 +101,7 @@ def _choose_advice(
         return texts.MORE_FOOD_ADVICE
     if reason := load_end_reason(db, profile, phase, today):
         return texts.write_end_advice(phase.goal, reason, is_glp1_mode=profile.is_glp1_mode)
+    rate_percent = phase.reports[0].rate_percent if phase.reports else None
+    if profile.is_glp1_mode and rate_percent is not None and rate_percent < -GLP1_MAX_LOSS_PERCENT:
+        return texts.FAST_WEEK_ADVICE
     return None

@@ -39,7 +39,7 @@ STRENGTH_TEXTS = {
     StrengthTrend.UNKNOWN: "There isn’t enough recent lifting to show a trend.",
 }
 EMPHASIS_TEXTS = {
-    PhaseGoal.CUT: "Your weights stay heavy to keep muscle, with up to two sets fewer a session so "
+    PhaseGoal.CUT: "Your sets stay just as hard to keep muscle, with up to two fewer a session so "
     "that you recover on less food.",
     PhaseGoal.MAINTAIN: "You train on your usual plan.",
     PhaseGoal.BULK: "Up to two more sets a session go to your least-trained muscles. Rests get "
@@ -60,6 +60,12 @@ MORE_FOOD_ADVICE = PhaseAdvice(
     title="Try to eat a little more",
     text="You’ve lost more than 1% a week for two weeks, which can cost muscle. Add some food, "
     "protein first, and have a word with your prescriber.",
+    should_end=False,
+)
+FAST_WEEK_ADVICE = PhaseAdvice(
+    title="A little faster than planned",
+    text="GLP-1 mode aims for at most 1% a week, to keep your muscle. Try to reach your calorie "
+    "and protein targets this week.",
     should_end=False,
 )
 _GLP1_REVIEW_ADVICE = PhaseAdvice(

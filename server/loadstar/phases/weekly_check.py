@@ -59,13 +59,15 @@ def check_week(db: Session, user: User, sunday: dt.date, now: dt.datetime) -> We
     report = _measure_week(db, phase, weights, sunday, is_paused=is_paused) if phase else None
     # The target never moves in a way that speeds up a phase that is already ahead.
     ahead_goal = phase.goal if phase and report and report.pace == pace.Pace.AHEAD else None
+    # The first week's change of weight is largely water, which would read as expenditure.
+    is_settling = report is not None and report.pace == pace.Pace.TOO_EARLY and not has_fast_loss
     target = _adapt_target(
         db,
         profile,
         phase,
         get_local_date(user, now),
-        can_fall=not (is_paused or has_fast_loss or ahead_goal == PhaseGoal.CUT),
-        can_rise=ahead_goal != PhaseGoal.BULK,
+        can_fall=not (is_settling or is_paused or has_fast_loss or ahead_goal == PhaseGoal.CUT),
+        can_rise=not (is_settling or ahead_goal == PhaseGoal.BULK),
     )
     if phase and report and target:
         report.kcal, report.kcal_change = target.kcal, target.kcal_change

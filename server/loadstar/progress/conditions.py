@@ -4,7 +4,7 @@ import uuid
 
 from sqlalchemy import BindParameter, ColumnElement, and_, func, literal
 
-from loadstar.training.engine.adjustments import LIGHTENING_ADJUSTMENTS
+from loadstar.training.engine.adjustments import LIFE_MODE_ADJUSTMENTS, LIGHTENING_ADJUSTMENTS
 from loadstar.training.engine.history import MAX_RECORD_REPS
 from loadstar.training.engine.plan import SetKind
 from loadstar.training.logs.models import LoggedSet
@@ -15,6 +15,10 @@ REPS_OR_SECONDS = func.coalesce(LoggedSet.duration_seconds, LoggedSet.reps)
 E1RM_KG = LoggedSet.kg * (30 + LoggedSet.reps) / 30.0
 HAS_RECORD_REPS = LoggedSet.reps.between(1, MAX_RECORD_REPS)
 IS_LIGHTENED = PlannedSession.adjustments.overlap(sorted(LIGHTENING_ADJUSTMENTS))
+# Lightened, or shortened by a life mode.
+IS_SCALED_DOWN = PlannedSession.adjustments.overlap(
+    sorted({*LIFE_MODE_ADJUSTMENTS, *LIGHTENING_ADJUSTMENTS})
+)
 IS_WORKING_SET = and_(
     # Rendered inline, so that a prepared statement can still use the partial index.
     LoggedSet.kind == literal(SetKind.WORKING.value, literal_execute=True),

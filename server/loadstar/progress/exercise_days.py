@@ -11,6 +11,7 @@ from loadstar.progress.conditions import (
     E1RM_KG,
     HAS_RECORD_REPS,
     IS_LIGHTENED,
+    IS_SCALED_DOWN,
     IS_WORKING_SET,
     is_started_session,
 )
@@ -22,10 +23,12 @@ from loadstar.training.plans.models import PlannedSession
 class ExerciseDay(NamedTuple):
     date: dt.date
     exercise_id: str
+    # Without failed attempts, which add effort but no volume.
     set_count: int
     effort: float
     # None in a lightened session, and when no set has a rep count that records use.
     e1rm_kg: float | None
+    is_scaled_down: bool
 
 
 _USER_ID = bindparam("user_id", type_=Uuid)
@@ -40,7 +43,7 @@ _EFFORT = case(
 _SESSION_TOTALS = (
     select(
         LoggedSet.exercise_id,
-        func.count().label("set_count"),
+        func.count().filter(~LoggedSet.is_failed_attempt).label("set_count"),
         func.sum(cast(_EFFORT, Float)).label("effort"),
         func.max(E1RM_KG).filter(HAS_RECORD_REPS).label("e1rm_kg"),
     )
@@ -56,6 +59,7 @@ _EXERCISE_DAYS_QUERY = (
         _SESSION_TOTALS.c.set_count,
         _SESSION_TOTALS.c.effort,
         case((~IS_LIGHTENED, _SESSION_TOTALS.c.e1rm_kg)),
+        IS_SCALED_DOWN,
     )
     .join_from(PlannedSession, _SESSION_TOTALS, true())
     .where(

@@ -55,6 +55,7 @@ class MuscleVolume(ResponseSchema):
 class VolumeWeek(ResponseSchema):
     week_start: dt.date
     muscles: list[MuscleVolume] = Field(description="Every muscle, trained or not.")
+    is_scaled_down: bool = Field(description="Whether a deload or a life mode reduced a session.")
 
 
 class LiftBests(ResponseSchema):
@@ -70,7 +71,9 @@ class ProgressResponse(ResponseSchema):
     trends: TrendsResponse = Field(description="The last 13 weeks, including this one.")
     has_earlier_data: bool = Field(description="Whether a session or weigh-in precedes `trends`.")
     recovery: RecoveryResponse | None = Field(description="Today's. Null without recent data.")
-    lift_bests: list[LiftBests] = Field(description="The all-time bests of `trends.lifts`.")
+    lift_bests: list[LiftBests] = Field(
+        description="The all-time bests of `trends.lifts`, or of the main lifts of older training."
+    )
 
 
 class SetResult(ResponseSchema):

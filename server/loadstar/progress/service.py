@@ -19,9 +19,9 @@ from loadstar.progress.recovery import (
 )
 from loadstar.progress.schemas import LiftBests, ProgressResponse, RecoveryResponse, TrendsResponse
 from loadstar.progress.series import build_weekly_series
-from loadstar.progress.strength import build_strength_trends, load_template
-from loadstar.progress.volume import ONE_WEEK, build_volume_week
-from loadstar.training.engine.dates import ONE_DAY, get_week_start
+from loadstar.progress.strength import build_strength_trends, load_template, select_main_lifts
+from loadstar.progress.volume import build_volume_week
+from loadstar.training.engine.dates import ONE_DAY, ONE_WEEK, get_week_start
 from loadstar.training.engine.volume import MAX_WEEKLY_SETS, MIN_WEEKLY_SETS
 from loadstar.training.plans.models import ExerciseState, PlannedSession
 from loadstar.weigh_ins.models import WeighIn
@@ -52,6 +52,7 @@ def get_progress(db: Session, user_id: uuid.UUID, today: dt.date) -> ProgressRes
     inputs = load_recovery_inputs(db, user_id, days, start_date)
     trends = _build_trends(db, user_id, days, inputs, start_date, today)
     recovery = calculate_recovery(inputs, today)
+    lift_ids = [lift.exercise_id for lift in trends.lifts] or _list_past_main_lifts(db, user_id)
     return ProgressResponse(
         min_weekly_sets=MIN_WEEKLY_SETS,
         max_weekly_sets=MAX_WEEKLY_SETS,
@@ -64,7 +65,7 @@ def get_progress(db: Session, user_id: uuid.UUID, today: dt.date) -> ProgressRes
             _HAS_EARLIER_DATA_QUERY, {"user_id": user_id, "start_date": start_date}
         ).scalar_one(),
         recovery=RecoveryResponse.model_validate(recovery) if recovery else None,
-        lift_bests=_list_lift_bests(db, user_id, [lift.exercise_id for lift in trends.lifts]),
+        lift_bests=_list_lift_bests(db, user_id, lift_ids),
     )
 
 
@@ -95,6 +96,14 @@ def _build_trends(
             "recovery": build_recovery_series(inputs, start_date, end_date),
         }
     )
+
+
+def _list_past_main_lifts(db: Session, user_id: uuid.UUID) -> list[str]:
+    states = db.scalars(select(ExerciseState).filter_by(user_id=user_id))
+    exercise_ids = [
+        state.exercise_id for state in states if state.history.calculate_bests().e1rm_kg
+    ]
+    return select_main_lifts(sorted(exercise_ids), load_template(db, user_id))
 
 
 def _list_lift_bests(db: Session, user_id: uuid.UUID, exercise_ids: list[str]) -> list[LiftBests]:

@@ -9,6 +9,7 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.types import LoadType
 from loadstar.profiles.service import NotOnboardedError
 from loadstar.progress.exercise_days import ExerciseDay
 from loadstar.progress.series import WeeklyPoint, build_weekly_series
@@ -35,17 +36,27 @@ def load_template(db: Session, user_id: uuid.UUID) -> Template:
 
 
 def build_strength_trends(days: Iterable[ExerciseDay], template: Template) -> list[LiftTrend]:
-    """Main lifts are weighted compounds: those that open a template day, then the most trained."""
     results = defaultdict(list)
     for day in days:
-        exercise = load_catalogue().get(day.exercise_id)
-        if day.e1rm_kg and exercise and exercise.is_compound and exercise.has_external_load:
+        if day.e1rm_kg:
             results[day.exercise_id].append((day.date, day.e1rm_kg))
     most_trained_ids = sorted(results, key=lambda id_: (-len(results[id_]), id_))
     return [
         LiftTrend(exercise_id, build_weekly_series(results[exercise_id], max))
-        for exercise_id in sort_by_slot_index(most_trained_ids, template)[:MAX_MAIN_LIFT_COUNT]
+        for exercise_id in select_main_lifts(most_trained_ids, template)
     ]
+
+
+def is_main_lift(exercise_id: str) -> bool:
+    exercise = load_catalogue().get(exercise_id)
+    return exercise is not None and exercise.is_compound and exercise.has_external_load
+
+
+def select_main_lifts(exercise_ids: Iterable[str], template: Template) -> list[str]:
+    """Barbell lifts come first, then by slot index, then in the order of `exercise_ids`."""
+    main_ids = sort_by_slot_index(filter(is_main_lift, exercise_ids), template)
+    main_ids.sort(key=lambda id_: load_catalogue()[id_].load_type != LoadType.BARBELL)
+    return main_ids[:MAX_MAIN_LIFT_COUNT]
 
 
 def sort_by_slot_index(exercise_ids: Iterable[str], template: Template) -> list[str]:

@@ -8,17 +8,16 @@ from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import Muscle
 from loadstar.progress.exercise_days import ExerciseDay
 from loadstar.progress.schemas import MuscleExercise, MuscleVolume, VolumeWeek
+from loadstar.training.engine.dates import ONE_WEEK
 from loadstar.training.engine.volume import count_sets_by_muscle
-
-ONE_WEEK = dt.timedelta(weeks=1)
 
 
 def build_volume_week(days: Iterable[ExerciseDay], week_start: dt.date) -> VolumeWeek:
     """The user's own exercises have no muscles, so their sets do not count."""
-    next_week_start = week_start + ONE_WEEK
+    week_days = [day for day in days if week_start <= day.date < week_start + ONE_WEEK]
     set_counts: Counter[str] = Counter()
-    for day in days:
-        if week_start <= day.date < next_week_start and day.exercise_id in load_catalogue():
+    for day in week_days:
+        if day.set_count and day.exercise_id in load_catalogue():
             set_counts[day.exercise_id] += day.set_count
 
     exercises: dict[Muscle, list[MuscleExercise]] = {muscle: [] for muscle in Muscle}
@@ -37,4 +36,5 @@ def build_volume_week(days: Iterable[ExerciseDay], week_start: dt.date) -> Volum
         )
         for muscle, items in exercises.items()
     ]
-    return VolumeWeek(week_start=week_start, muscles=muscles)
+    is_scaled_down = any(day.is_scaled_down for day in week_days)
+    return VolumeWeek(week_start=week_start, muscles=muscles, is_scaled_down=is_scaled_down)

@@ -26,6 +26,7 @@ RISING, STALLING, FALLING, UNKNOWN = StrengthTrend
         pytest.param({"weight_kg": 64}, {}, LEAN, id="low BMI"),
         pytest.param({}, {}, MODERATE, id="middle BMI"),
         pytest.param({"weight_kg": 90}, {}, HIGH, id="high BMI"),
+        pytest.param({"weight_kg": 90}, {"is_advanced": True}, MODERATE, id="advanced lifter"),
         pytest.param({"age": 50}, {}, HIGH, id="older"),
         pytest.param({"sex": Sex.FEMALE}, {}, MODERATE, id="female bounds"),
         pytest.param({"weight_kg": 90}, {"waist_cm": 80}, MODERATE, id="small waist"),

@@ -5,13 +5,13 @@ import pytest
 from loadstar.phases.rules.endings import EndReason, WeekResult, find_end_reason
 from loadstar.phases.rules.goals import Limit, PhaseGoal
 from loadstar.phases.rules.pace import (
-    ONE_WEEK,
     Pace,
     WeeklyRate,
     calculate_rate,
     is_losing_too_fast,
     judge_pace,
 )
+from loadstar.training.engine.dates import ONE_WEEK
 from tests.phases.helpers import SUNDAY, index_by_date
 
 CUT, MAINTAIN, BULK = PhaseGoal

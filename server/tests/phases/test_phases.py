@@ -21,13 +21,20 @@ def test_targets_before_the_first_phase_are_maintenance(lifter):
     assert lifter.get_targets() == {"kcal": 2530, "protein_g": 160, "carbs_g": 295, "fat_g": 79}
 
 
-def test_lower_protein_target_applies_until_it_is_cleared(lifter):
+def test_lower_protein_target_applies_to_a_running_phase(lifter):
     lifter.start("cut")
 
     lifter.phone.client.patch("/profile", json={"max_protein_g": 100})
+
     assert lifter.get_targets()["protein_g"] == 100
 
+
+def test_clearing_the_lower_protein_target_restores_the_usual_one(lifter):
+    lifter.start("cut")
+    lifter.phone.client.patch("/profile", json={"max_protein_g": 100})
+
     lifter.phone.client.patch("/profile", json={"max_protein_g": None})
+
     assert lifter.get_targets()["protein_g"] == 160
 
 
@@ -188,27 +195,48 @@ def test_unknown_phase_cannot_be_ended(lifter):
     assert lifter.phone.client.post(f"/phases/{uuid.uuid4()}/end").status_code == 404
 
 
+def perform_lifts(phone, kg):
+    session = phone.get_next_session()
+    start = phone.create_start(session)
+    fields = {"kg": kg, "reps": 5, "target_kg": 100, "target_reps": 5, "planned_set_id": None}
+    sets = []
+    for order, exercise_id in enumerate(("back_squat", "bench_press")):
+        item = phone.create_set(session, session["exercises"][0]["exercise_id"])
+        item["data"] |= fields | {"exercise_id": exercise_id, "order": order}
+        sets.append(item)
+    phone.sync(start, *sets, phone.create_finish(start))
+
+
+def test_strength_trend_leaves_out_the_calibration_session(phone, db, user, clock):
+    for kg, day_count in ((120, 2), (100, 19), (105, 0)):
+        perform_lifts(phone, kg)
+        clock.advance(days=day_count)
+
+    assert load_strength_trend(db, user.id, clock.now().date()) == StrengthTrend.RISING
+
+
 @pytest.mark.parametrize(
     ("is_deload", "expected"), [(False, StrengthTrend.FALLING), (True, StrengthTrend.UNKNOWN)]
 )
 def test_strength_trend_leaves_out_a_deload(phone, db, user, clock, is_deload, expected):
-    def perform_lifts(kg):
-        session = phone.get_next_session()
-        start = phone.create_start(session)
-        sets = [
-            phone.create_set(session, kg=kg, reps=5, target_kg=100, target_reps=5, order=index)
-            for index in range(2)
-        ]
-        sets[1]["data"] |= {"exercise_id": "bench_press", "planned_set_id": None}
-        phone.sync(start, *sets, phone.create_finish(start))
-
-    perform_lifts(100)
+    perform_lifts(phone, 100)
+    clock.advance(days=2)
+    perform_lifts(phone, 100)
     for _ in range(2):
         clock.advance(days=7)
         phone.sync(*phone.create_workout(phone.get_next_session()))
     clock.advance(days=7)
     if is_deload:
         phone.change_plan({"kind": "start_deload"})
-    perform_lifts(90)
+    perform_lifts(phone, 90)
 
     assert load_strength_trend(db, user.id, clock.now().date()) == expected
+
+
+@pytest.mark.parametrize(("bodyweight_kg", "expected_protein_g"), [(104, 133), (70, None)])
+def test_lower_protein_target_is_suggested_at_a_high_bmi(
+    create_lifter, bodyweight_kg, expected_protein_g
+):
+    lifter = create_lifter(bodyweight_kg=bodyweight_kg, height_cm=163)
+
+    assert lifter.phone.get("/nutrition/targets")["suggested_max_protein_g"] == expected_protein_g

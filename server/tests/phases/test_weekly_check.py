@@ -31,6 +31,15 @@ def test_first_week_has_no_verdict(lifter):
     assert [report["pace"] for report in lifter.list_reports()] == ["too_early"]
 
 
+def test_first_week_does_not_move_the_target(lifter):
+    lifter.finish_week(80, intake_kcal=3200)
+    lifter.start("cut")
+
+    lifter.finish_week(80, intake_kcal=3200)
+
+    assert lifter.list_reports()[0]["kcal_change"] == 0
+
+
 def test_check_runs_once_a_week(lifter, run_jobs):
     lifter.start("cut")
     lifter.finish_week(80)
@@ -96,6 +105,28 @@ def test_illness_pauses_the_badge_at_once(lifter):
     lifter.phone.change_plan(create_life_mode("illness"))
 
     assert lifter.get_summary()["pace"] == "paused"
+
+
+def test_badge_stays_paused_from_an_illness_to_the_next_check(lifter, clock):
+    lifter.start("cut")
+    lifter.finish_week(80)
+    lifter.finish_week(79.6)
+    clock.advance(days=1)
+    illness = create_life_mode("illness", start_date="2027-01-25", end_date="2027-01-27")
+    lifter.phone.change_plan(illness)
+
+    clock.advance(days=3)
+
+    assert lifter.get_summary()["pace"] == "paused"
+
+
+def test_one_fast_week_in_glp1_mode_gets_advice(glp1_lifter):
+    glp1_lifter.start("cut")
+
+    for weight_kg in (80, 79):
+        glp1_lifter.finish_week(weight_kg)
+
+    assert glp1_lifter.get_summary()["advice"]["title"] == "A little faster than planned"
 
 
 def test_illness_pauses_the_verdict_and_any_lower_target(lifter):

@@ -22,8 +22,11 @@ def test_imported_set_is_in_the_strength_trend(phone):
     assert lift["points"] == [{"week_start": "2027-01-04", "value": E1RM_KG}]
 
 
-def test_imported_set_is_a_record(phone):
+def test_imported_set_is_a_main_lifts_best(phone):
     assert phone.get("/progress")["lift_bests"][0]["e1rm_kg"] == E1RM_KG
+
+
+def test_imported_set_is_a_record(phone):
     assert phone.get("/progress/records")[0]["e1rm_kg"] == E1RM_KG
 
 

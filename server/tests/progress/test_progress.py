@@ -1,6 +1,7 @@
 import pytest
 
 from loadstar.training.engine.history import estimate_one_rep_max
+from tests.imports.helpers import create_file, create_row, import_file
 from tests.weigh_ins.helpers import create_weigh_in
 
 
@@ -38,6 +39,19 @@ def test_warmups_and_deleted_sets_do_not_count(phone, store_session):
     store_session({}, {"kind": "warmup"}, {"is_deleted": True})
 
     assert get_volume(phone, "quads")["set_count"] == 1
+
+
+def test_failed_attempt_adds_no_volume(phone, store_session):
+    store_session({}, {"reps": 0, "is_failed_attempt": True})
+
+    assert get_volume(phone, "quads")["set_count"] == 1
+
+
+@pytest.mark.parametrize(("adjustments", "expected"), [([], False), (["deload"], True)])
+def test_deload_week_is_marked_as_scaled_down(phone, store_session, adjustments, expected):
+    store_session({}, adjustments=adjustments)
+
+    assert phone.get("/progress")["volume_weeks"][0]["is_scaled_down"] is expected
 
 
 def test_sundays_sets_count_for_last_week(phone, store_session):
@@ -101,12 +115,27 @@ def test_main_lifts_are_weighted_compounds_in_template_order(phone, store_sessio
     assert [lift["exercise_id"] for lift in lifts] == ["back_squat", "bench_press"]
 
 
+def test_barbell_lift_outside_the_plan_comes_before_a_machine_lift(phone, store_session):
+    for exercise_id in ("lat_pulldown", "lat_pulldown", "front_squat"):
+        store_session({}, exercise_id=exercise_id)
+
+    lifts = phone.get("/progress")["trends"]["lifts"]
+
+    assert [lift["exercise_id"] for lift in lifts] == ["front_squat", "lat_pulldown"]
+
+
 def test_main_lift_has_its_all_time_bests(phone):
     phone.perform_squats({"kg": 100, "reps": 3}, {"kg": 90, "reps": 10})
 
     assert phone.get("/progress")["lift_bests"] == [
         {"exercise_id": "back_squat", "kg": 100, "e1rm_kg": pytest.approx(120)}
     ]
+
+
+def test_bests_remain_after_13_weeks_without_training(phone):
+    import_file(phone, create_file(create_row(weight=90, reps=10, date="2026-03-02 18:00:15")))
+
+    assert [bests["kg"] for bests in phone.get("/progress")["lift_bests"]] == [90]
 
 
 def test_bodyweight_point_is_the_weeks_mean(phone):

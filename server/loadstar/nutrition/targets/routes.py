@@ -26,4 +26,5 @@ def get_nutrition_targets(
         maintenance=service.calculate_maintenance_targets(profile, today),
         periods=service.list_target_periods(db, profile),
         phase=summarize_phase(db, profile, phase, today) if phase else None,
+        suggested_max_protein_g=service.suggest_protein_limit(profile, today),
     )

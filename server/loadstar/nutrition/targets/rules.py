@@ -4,12 +4,15 @@ from dataclasses import dataclass
 
 from loadstar.profiles.body import Body
 from loadstar.profiles.models import Sex
+from loadstar.training.engine.profile import HIGH_BMI
 
 KCAL_PER_KG = 7700
 KCAL_STEP = 10
 PROTEIN_G_PER_KG = 2.0
 GLP1_PROTEIN_G_PER_KG = 2.2
 MAX_PROTEIN_G = 250
+# Body fat needs little protein, so at a high BMI a target by bodyweight overstates the need.
+REFERENCE_BMI = 25
 FAT_KCAL_FRACTION = 0.28
 KCAL_PER_PROTEIN_G = 4
 KCAL_PER_CARBS_G = 4
@@ -44,6 +47,14 @@ def calculate_protein_g(weight_kg: float, *, is_glp1_mode: bool, max_protein_g: 
     """`max_protein_g` is the user's own lower target, if they set one."""
     g_per_kg = GLP1_PROTEIN_G_PER_KG if is_glp1_mode else PROTEIN_G_PER_KG
     return min(round(weight_kg * g_per_kg), MAX_PROTEIN_G, max_protein_g or MAX_PROTEIN_G)
+
+
+def suggest_max_protein_g(body: Body, *, is_glp1_mode: bool) -> int | None:
+    """The target at the weight of REFERENCE_BMI. None unless the BMI is above HIGH_BMI."""
+    if body.bmi <= HIGH_BMI:
+        return None
+    reference_kg = body.weight_kg * REFERENCE_BMI / body.bmi
+    return calculate_protein_g(reference_kg, is_glp1_mode=is_glp1_mode, max_protein_g=None)
 
 
 def split_calories(kcal: int, protein_g: int) -> DailyTargets:

@@ -12,3 +12,6 @@ class NutritionTargetsResponse(ResponseSchema):
     maintenance: DailyTargets = Field(description="For every day before the first period.")
     periods: list[TargetPeriod] = Field(description="Oldest first. The last one has no end.")
     phase: PhaseSummary | None = Field(description="The running phase.")
+    suggested_max_protein_g: int | None = Field(
+        description="A lower protein target to offer at a BMI over 30. Null once the user has one."
+    )

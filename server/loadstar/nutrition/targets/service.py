@@ -13,6 +13,7 @@ from loadstar.nutrition.targets.rules import (
     calculate_formula_tdee,
     calculate_protein_g,
     split_calories,
+    suggest_max_protein_g,
 )
 from loadstar.profiles.models import Profile
 from loadstar.profiles.service import build_body
@@ -67,6 +68,13 @@ def build_targets(profile: Profile, kcal: int, bodyweight_kg: float) -> DailyTar
         bodyweight_kg, is_glp1_mode=profile.is_glp1_mode, max_protein_g=profile.max_protein_g
     )
     return split_calories(kcal, protein_g)
+
+
+def suggest_protein_limit(profile: Profile, today: dt.date) -> int | None:
+    """None once the user has set a limit."""
+    if profile.max_protein_g is not None:
+        return None
+    return suggest_max_protein_g(build_body(profile, today), is_glp1_mode=profile.is_glp1_mode)
 
 
 def get_tdee_in_use(db: Session, profile: Profile, today: dt.date) -> int:

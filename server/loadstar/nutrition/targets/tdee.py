@@ -20,7 +20,7 @@ WEIGHT_NOISE_FRACTION = 0.005
 MAX_DEVIATION_FRACTION = 0.35
 MAX_WEEKLY_STEP_KCAL = 150
 # A smaller difference is noise, and leaves the target alone.
-MIN_WEEKLY_STEP_KCAL = 30
+MIN_WEEKLY_STEP_KCAL = 50
 
 
 def estimate_tdee(

@@ -13,6 +13,8 @@ WAIST_SHARE = 2
 PHOTO_SHARE = 1
 # Subtracted from a photo's estimate, which reads high. It is a judgement, not a measurement.
 PHOTO_BIAS_PERCENT = 8
+# Subtracted from the BMI estimate, which takes an advanced lifter's muscle for fat.
+ADVANCED_BIAS_PERCENT = 5
 
 
 class BodyFatBand(StrEnum):
@@ -39,10 +41,15 @@ _MALE_FACTORS = {Sex.MALE: 1, Sex.OTHER: 0.5, Sex.FEMALE: 0}
 
 
 def estimate_band(
-    body: Body, *, waist_cm: float | None = None, photo_percent: float | None = None
+    body: Body,
+    *,
+    waist_cm: float | None = None,
+    photo_percent: float | None = None,
+    is_advanced: bool = False,
 ) -> BodyFatBand:
     """A photo never makes the band HIGH against the other inputs, since HIGH starts a cut."""
-    percents, shares = [_estimate_from_bmi(body)], [BMI_SHARE]
+    bmi_percent = _estimate_from_bmi(body) - (ADVANCED_BIAS_PERCENT if is_advanced else 0)
+    percents, shares = [bmi_percent], [BMI_SHARE]
     if waist_cm is not None:
         percents.append(_estimate_from_waist(body, waist_cm))
         shares.append(WAIST_SHARE)

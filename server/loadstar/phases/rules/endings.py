@@ -6,7 +6,8 @@ from dataclasses import dataclass
 from enum import StrEnum
 
 from loadstar.phases.rules.goals import Limit, PhaseGoal
-from loadstar.phases.rules.pace import ONE_WEEK, Pace
+from loadstar.phases.rules.pace import Pace
+from loadstar.training.engine.dates import ONE_WEEK
 
 MAX_CUT_WEEK_COUNT = 12
 BEHIND_WEEK_COUNT = 2

@@ -7,8 +7,8 @@ from dataclasses import dataclass
 from enum import StrEnum
 
 from loadstar.phases.rules.goals import PhaseGoal
+from loadstar.training.engine.dates import ONE_WEEK
 
-ONE_WEEK = dt.timedelta(weeks=1)
 TOLERANCE_PERCENT = 0.25
 # Fewer weigh-ins in either week make the rate an early estimate.
 MIN_WEEKLY_WEIGH_IN_COUNT = 3

@@ -8,6 +8,8 @@ from enum import StrEnum
 RECENT_PERIOD = dt.timedelta(days=14)
 # The recent period, and the earlier one that it is compared with.
 WINDOW = dt.timedelta(weeks=10)
+# Higher than a record's, since a light dumbbell lift progresses by reps up to this many.
+MAX_REPS = 20
 MIN_LIFT_COUNT = 2
 FALLING_FRACTION = 0.95
 RISING_FRACTION = 1.01
