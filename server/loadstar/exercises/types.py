@@ -126,6 +126,8 @@ class Exercise:
     max_experience: Experience = Experience.ADVANCED
     # Not generated for a novice with a high BMI, whose own weight makes it too hard.
     is_hard_at_high_bmi: bool = False
+    # The logged weight is only what is added to the user's own, as in a weighted pull-up.
+    is_added_to_bodyweight: bool = False
     # Reps are performed once per side.
     is_unilateral: bool = False
     # 2 when a dumbbell or kettlebell is held in each hand.

@@ -3,6 +3,8 @@
 from dataclasses import dataclass
 from enum import StrEnum
 
+from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.names import format_name
 from loadstar.exercises.types import Exercise, LoadType
 from loadstar.training.engine.history import OPEN_ENDED_RIR, PerformedSet
 from loadstar.training.engine.loads import is_heavier
@@ -53,7 +55,9 @@ def explain_target(exercise: Exercise, target: Target, unit: WeightUnit) -> Reas
     if target.source_set is None and target.rule == TargetRule.USER_REQUEST:
         return Reason(target.rule, "First time: the target you asked for", Trend.NEW, None)
     if target.source_set is None:
-        return Reason(target.rule, _describe_first_estimate(exercise), Trend.NEW, None)
+        return Reason(
+            target.rule, _describe_first_estimate(exercise, target, unit), Trend.NEW, None
+        )
     if target.rule == TargetRule.REP_RANGE_CHANGE:
         text = f"Same effort: the weight is adjusted for sets of {target.reps}"
         return Reason(target.rule, text, Trend.SAME, None)
@@ -62,7 +66,11 @@ def explain_target(exercise: Exercise, target: Target, unit: WeightUnit) -> Reas
     return Reason(target.rule, f"{change.phrase}: {cause}", change.trend, change.label)
 
 
-def _describe_first_estimate(exercise: Exercise) -> str:
+def _describe_first_estimate(exercise: Exercise, target: Target, unit: WeightUnit) -> str:
+    if estimate := target.related_estimate:
+        name = format_name(load_catalogue()[estimate.exercise_id])
+        weight = format_weight(estimate.kg, unit)
+        return f"First time: a cautious estimate. Your {name} suggests up to {weight}"
     if exercise.has_external_load:
         return "First time: a cautious estimate from your size and experience"
     return "First time: a starting point for your experience"

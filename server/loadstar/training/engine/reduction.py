@@ -5,8 +5,12 @@ from dataclasses import replace
 
 from loadstar.exercises.types import Exercise, LoadType
 from loadstar.training.engine.history import estimate_reps
-from loadstar.training.engine.loads import LoadScale, is_heavier
-from loadstar.training.engine.progression import COMPOUND_REP_LIMIT, EXTENDED_REP_LIMIT
+from loadstar.training.engine.loads import TOLERANCE, LoadScale, is_heavier
+from loadstar.training.engine.progression import (
+    COMPOUND_REP_LIMIT,
+    EXTENDED_REP_LIMIT,
+    HOLD_INCREMENT_SECONDS,
+)
 from loadstar.training.engine.targets import Target, TargetRule
 
 REDUCTION_FRACTION = 0.1
@@ -23,19 +27,28 @@ def reduce_target(exercise: Exercise, target: Target, scale: LoadScale) -> Targe
     if exercise.has_external_load and is_heavier(kg, scale.min_kg):
         lighter_kg = scale.round_to_nearest(kg * (1 - REDUCTION_FRACTION))
         return _reduce_weight(exercise, target, min(lighter_kg, scale.get_next_lighter(kg)))
-    reps = math.floor(target.reps * (1 - REDUCTION_FRACTION))
-    return replace(target, kg=scale.min_kg, reps=max(1, reps))
+    return replace(target, kg=scale.min_kg, reps=_reduce_reps(exercise, target.reps))
+
+
+def _reduce_reps(exercise: Exercise, reps: int) -> int:
+    """Rounds as weights do. A hold counts in the seconds by which it progresses."""
+    step = HOLD_INCREMENT_SECONDS if exercise.load_type == LoadType.HOLD else 1
+    nearest = step * math.ceil(reps * (1 - REDUCTION_FRACTION) / step - 0.5 - TOLERANCE)
+    next_lower = step * (math.ceil(reps / step) - 1)
+    return max(1, min(nearest, next_lower))
 
 
 def _reduce_weight(exercise: Exercise, target: Target, lighter_kg: float) -> Target:
-    """Regaining a dumbbell takes a session for each rep, so every break would cost months."""
-    if exercise.load_type not in (
-        LoadType.DUMBBELL,
-        LoadType.KETTLEBELL,
-    ) or lighter_kg > target.kg * (1 - COARSE_STEP_FRACTION):
+    """Return the excess of a coarse step as reps, since regaining it takes a session a rep."""
+    if (
+        exercise.load_type not in (LoadType.DUMBBELL, LoadType.KETTLEBELL)
+        # A lightened session moves no target, so it has nothing to regain.
+        or target.rule == TargetRule.LIGHTENED
+        or lighter_kg > target.kg * (1 - COARSE_STEP_FRACTION)
+    ):
         return replace(target, kg=lighter_kg)
     reps = estimate_reps(lighter_kg, target.kg * (1 - REDUCTION_FRACTION), target.reps)
-    # After a miss the target must be easier, and a long set at a light weight is not.
-    follows_miss = target.rule in (TargetRule.STALL, TargetRule.BACK_OFF)
-    max_reps = COMPOUND_REP_LIMIT if follows_miss else EXTENDED_REP_LIMIT
+    # After a miss or an injury the target must be easier, and a long set at a light weight is not.
+    is_after_break = target.rule == TargetRule.REDUCTION_AFTER_BREAK
+    max_reps = EXTENDED_REP_LIMIT if is_after_break else COMPOUND_REP_LIMIT
     return replace(target, kg=lighter_kg, reps=max(target.reps, min(reps, max_reps)))

@@ -12,6 +12,7 @@ from loadstar.training.engine.next_target import calculate_next_target
 from loadstar.training.engine.overrides import InjuryReturn, RequestedTarget, select_overrides
 from loadstar.training.engine.progression import progresses_reps_first
 from loadstar.training.engine.reduction import reduce_target
+from loadstar.training.engine.related_exercises import estimate_from_related
 from loadstar.training.engine.state import PlanState
 from loadstar.training.engine.targets import Target, TargetRule
 from loadstar.training.engine.template import Slot
@@ -24,6 +25,9 @@ def calculate_slot_target(
     settings = state.profile.load_settings
     target = calculate_next_target(exercise, slot.starting_reps, history, state.profile, date)
     target = restore_slot_reps(exercise, target, slot, settings)
+    if target.rule == TargetRule.FIRST_ESTIMATE:
+        estimate = estimate_from_related(exercise, target, state.histories, state.profile)
+        target = replace(target, related_estimate=estimate)
     if _is_returning_from_injury(state, exercise, history):
         target = lighten_target(exercise, target, settings, TargetRule.REDUCTION_AFTER_INJURY)
 
@@ -56,6 +60,8 @@ def lighten_target(
             return target
         if target.rule in (TargetRule.WEIGHT_PROGRESSION, TargetRule.REP_PROGRESSION):
             target = replace(target, kg=source_set.kg, reps=source_set.target_reps)
+        elif target.rule == TargetRule.REPEAT_AFTER_MISS and not exercise.has_external_load:
+            target = replace(target, reps=max(1, source_set.reps))
     return reduce_target(exercise, replace(target, rule=rule), get_load_scale(exercise, settings))
 
 

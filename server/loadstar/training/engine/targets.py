@@ -25,6 +25,14 @@ class TargetRule(StrEnum):
 
 
 @dataclass(frozen=True)
+class RelatedEstimate:
+    """The weight that the results of `exercise_id` suggest for an exercise never performed."""
+
+    exercise_id: str
+    kg: float
+
+
+@dataclass(frozen=True)
 class Target:
     """For a hold, `reps` is seconds. For an assisted exercise, `kg` is the assistance."""
 
@@ -33,3 +41,5 @@ class Target:
     rule: TargetRule
     # The logged set that the rule was applied to; None for a first estimate.
     source_set: PerformedSet | None = None
+    # Advice that accompanies a first estimate. It never changes `kg`.
+    related_estimate: RelatedEstimate | None = None

@@ -2,8 +2,11 @@ from dataclasses import replace
 
 import pytest
 
+from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import Experience, MovementPattern
 from loadstar.training.engine.selection import list_candidates
+from loadstar.training.engine.slot_targets import lighten_target
+from loadstar.training.engine.targets import Target, TargetRule
 from tests.training.factories import (
     KG_SETTINGS,
     calculate_target,
@@ -69,3 +72,25 @@ def test_stall_returns_a_large_dumbbell_step_as_at_most_12_reps():
     target = calculate_target("dumbbell_curl", create_calibrated_history(miss, miss))
 
     assert (target.kg, target.reps, target.rule) == (4, 12, "stall")
+
+
+@pytest.mark.parametrize(
+    ("rule", "expected"),
+    [(TargetRule.LIGHTENED, (8, 10)), (TargetRule.REDUCTION_AFTER_INJURY, (8, 12))],
+)
+def test_deload_adds_no_reps_and_an_injury_at_most_up_to_12(rule, expected):
+    target = Target(10, 10, TargetRule.REPEAT_AT_ZERO_RIR)
+
+    lightened = lighten_target(load_catalogue()["goblet_squat"], target, KG_SETTINGS, rule)
+
+    assert (lightened.kg, lightened.reps) == expected
+
+
+def test_return_from_injury_is_below_the_reps_of_a_missed_bodyweight_set():
+    target = Target(0, 6, TargetRule.REPEAT_AFTER_MISS, create_working_set(0, 4, target_reps=6))
+
+    lightened = lighten_target(
+        load_catalogue()["split_squat"], target, KG_SETTINGS, TargetRule.REDUCTION_AFTER_INJURY
+    )
+
+    assert lightened.reps == 3

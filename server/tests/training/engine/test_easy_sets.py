@@ -66,3 +66,12 @@ def test_lift_that_adds_weight_every_session_has_no_offer():
     easy_set = create_working_set(60, 12, rir=3, target_reps=5)
 
     assert find_offer(easy_set, exercise_id="back_squat") is None
+
+
+def test_easy_lighter_sets_after_a_success_offer_progress_from_the_heavier_weight():
+    top_set = create_working_set(100, 5, rir=1)
+    history = create_history(
+        [top_set] * 3, [top_set, create_working_set(90, 5, rir=3, target_kg=100)]
+    )
+
+    assert find_offer_after(history, "back_squat") == (102.5, 5)

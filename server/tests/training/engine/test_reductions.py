@@ -100,7 +100,8 @@ def test_return_after_28_days_is_not_a_stall():
 
 
 @pytest.mark.parametrize(
-    ("exercise_id", "reps", "expected"), [("band_row", 20, 18), ("plank", 60, 54)]
+    ("exercise_id", "reps", "expected"),
+    [("band_row", 20, 18), ("band_row", 12, 11), ("plank", 60, 55), ("plank", 20, 15)],
 )
 def test_unweighted_exercise_returns_10_percent_easier(exercise_id, reps, expected):
     history = create_calibrated_history(create_working_set(0, reps), days_ago=28)

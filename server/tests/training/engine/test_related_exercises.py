@@ -1,0 +1,32 @@
+import pytest
+
+from loadstar.training.engine.resolution import resolve_plan
+from tests.training.factories import create_history, create_state, create_working_set
+
+
+def resolve_bench_press(exercise_id, kg):
+    state = create_state(histories={exercise_id: create_history([create_working_set(kg, 6)])})
+    return resolve_plan(state).sessions[0].exercises[1]
+
+
+def test_first_estimate_names_the_weight_that_a_related_lift_suggests():
+    assert resolve_bench_press("floor_press", 60).reason.text == (
+        "First time: a cautious estimate. Your floor press suggests up to 70 kg"
+    )
+
+
+def test_related_lift_changes_no_planned_set():
+    assert resolve_bench_press("floor_press", 60).sets == resolve_bench_press("leg_press", 60).sets
+
+
+@pytest.mark.parametrize(
+    ("exercise_id", "kg"),
+    [
+        pytest.param("floor_press", 40, id="close to the estimate"),
+        pytest.param("leg_press", 300, id="another muscle"),
+        pytest.param("pec_deck", 100, id="isolation"),
+        pytest.param("weighted_dip", 40, id="added weight"),
+    ],
+)
+def test_other_results_suggest_nothing(exercise_id, kg):
+    assert "suggests" not in resolve_bench_press(exercise_id, kg).reason.text
