@@ -4,7 +4,15 @@ import { barbell, dumbbells, rackedKettlebell } from '../equipment/freeWeights';
 import { getGrip } from '../equipment/landmarks';
 import { handLevers, smithFrame } from '../equipment/machines';
 import { beam, crossbar, type Equipment, post } from '../equipment/shapes';
-import { backrest, counter, COUNTER_HEIGHT, fittedBench, rack, seat } from '../equipment/supports';
+import {
+  backrest,
+  counter,
+  COUNTER_HEIGHT,
+  fittedBench,
+  rack,
+  seat,
+  wall,
+} from '../equipment/supports';
 import { getPoint } from '../pose/frames';
 import type { Arm, Point, Pose } from '../pose/types';
 import {
@@ -13,6 +21,7 @@ import {
   ON_FLAT_BENCH,
   OVERHAND,
   pivotOnToes,
+  placeHandOnWall,
   plantHand,
   RECLINED,
   STAGGERED,
@@ -206,6 +215,16 @@ export const HORIZONTAL_PUSH: Movements = {
     position: KNEELING.position,
     leg: { bend: 62, footPitch: 40 },
   }),
+  wall_push_up: {
+    start: {
+      ...pivotOnToes(0, 0),
+      pitch: 14,
+      arm: { ...placeHandOnWall([0.3, 1.36, 0.72]), elbow: [1, -0.8, -0.3] },
+    },
+    keys: [{ pitch: 23, leg: { heelLift: 4 } }],
+    equipment: [wall(0.75)],
+    view: [108, 8],
+  },
   diamond_push_up: {
     ...createPushUp(
       { ...plantHand([0.085, 0.03, 1.2], [0.5, -1, -0.5]), fingers: [-0.45, 0, 1] },

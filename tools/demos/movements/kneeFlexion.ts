@@ -26,7 +26,7 @@ const proneBench: Equipment = () => [
   crossbar([0, 0.4, 0.62], 0.6, 0.016),
   ...post([0, 0.52, 0.62]),
 ];
-const dumbbellBetweenFeet: Equipment = ({ body }) =>
+export const dumbbellBetweenFeet: Equipment = ({ body }) =>
   createDumbbell(
     getPoint(body.left.foot, [0, -0.03, 0.05]).setX(0),
     getDirection(body.left.foot, [0, 1, 0]),

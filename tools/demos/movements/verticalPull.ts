@@ -11,6 +11,7 @@ import {
   thighRoller,
 } from '../equipment/supports';
 import type { Arm, Leg, Point, Pose } from '../pose/types';
+import { dumbbellBetweenFeet } from './kneeFlexion';
 import { hangFromBar, KNEELING, OVERHAND, SEATED, UNDERHAND } from './stances';
 import type { Movement, Movements } from './types';
 
@@ -50,6 +51,11 @@ const createAssistedPullUp = (grip: 'overhand' | 'underhand'): Movement => ({
   ...createPullUp(grip, 2.15, KNEELING_LEG),
   equipment: [pullUpBar(2.15), assistPad(0.62)],
   view: [132, 8],
+});
+
+const createWeightedPullUp = (grip: 'overhand' | 'underhand'): Movement => ({
+  ...createPullUp(grip),
+  equipment: [pullUpBar(PULL_UP_BAR_HEIGHT), dumbbellBetweenFeet],
 });
 
 const createPulldown = (top: Point, bottom: Point, arm: Arm, equipment: Equipment[]): Movement => ({
@@ -129,6 +135,8 @@ export const VERTICAL_PULL: Movements = {
     handLevers([0.44, 1.38, 0.78], 0.78),
   ]),
   chin_up: createPullUp('underhand'),
+  weighted_pull_up: createWeightedPullUp('overhand'),
+  weighted_chin_up: createWeightedPullUp('underhand'),
   assisted_pull_up: createAssistedPullUp('overhand'),
   close_grip_pulldown: {
     ...createPulldown([0.08, 0.635, 0.16], [0.08, -0.01, 0.22], { elbow: [0.4, -1, 0.4] }, [
