@@ -1,5 +1,6 @@
 import pytest
 
+from loadstar.training.logs import queries
 from tests.training.helpers import get_exercise
 
 
@@ -60,3 +61,37 @@ def test_history_pages_cover_every_session_newest_first(phone, clock):
     sessions = first_page["sessions"] + last_page["sessions"]
     assert [session["id"] for session in sessions] == session_ids[::-1]
     assert last_page["next_cursor"] is None
+
+
+def list_record_set_ids(phone):
+    """The first page's, newest session first."""
+    return [session["record_set_ids"] for session in phone.get("/history")["sessions"]]
+
+
+def test_history_marks_the_best_set_that_beat_a_record(phone, clock):
+    phone.perform_squats({"kg": 100})
+    clock.advance(days=7)
+
+    _, best_set, _ = phone.perform_squats({"kg": 102.5}, {"kg": 105}, {"kg": 105})
+
+    assert list_record_set_ids(phone) == [[best_set["id"]], []]
+
+
+@pytest.mark.parametrize("fields", [{"kg": 100}, {"kg": 90, "reps": 20}])
+def test_history_marks_no_equal_result_or_set_above_12_reps(phone, clock, fields):
+    phone.perform_squats({"kg": 100})
+    clock.advance(days=7)
+
+    phone.perform_squats(fields)
+
+    assert list_record_set_ids(phone) == [[], []]
+
+
+def test_history_compares_a_record_with_older_pages(phone, clock, monkeypatch):
+    monkeypatch.setattr(queries, "HISTORY_PAGE_SIZE", 2)
+    sets = []
+    for kg in (100, 110, 105, 112.5):
+        sets += phone.perform_squats({"kg": kg})
+        clock.advance(days=7)
+
+    assert list_record_set_ids(phone) == [[sets[-1]["id"]], []]

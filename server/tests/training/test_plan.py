@@ -156,6 +156,17 @@ def test_last_time_leaves_out_the_session_in_progress(phone, clock):
     assert ([item["kg"] for item in results["last_sets"]], results["best_kg"]) == ([100], 100)
 
 
+def test_last_time_leaves_out_a_lightened_session(phone, clock):
+    phone.perform_squats({"kg": 100, "rir": 2})
+    clock.advance(days=7)
+    phone.change_plan({"kind": "start_deload"})
+
+    phone.perform_squats({"kg": 90, "rir": 3})
+
+    results = phone.get("/plan")["results_by_exercise"]["back_squat"]
+    assert [item["kg"] for item in results["last_sets"]] == [100]
+
+
 def test_best_e1rm_ignores_sets_above_12_reps(phone):
     phone.perform_squats({"kg": 90, "reps": 30}, {"kg": 100, "reps": 6})
 

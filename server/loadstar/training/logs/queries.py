@@ -12,6 +12,7 @@ from loadstar.core.errors import NotFoundError
 from loadstar.training.cardio.models import CardioSession
 from loadstar.training.cardio.queries import list_cardio_sessions
 from loadstar.training.logs.models import LoggedSet
+from loadstar.training.logs.records import find_record_set_ids
 from loadstar.training.logs.schemas import (
     FinishedSessionResponse,
     HistoryPageResponse,
@@ -58,6 +59,7 @@ def get_history_page(
                 PlannedSession.date,
                 PlannedSession.started_at,
                 PlannedSession.finished_at,
+                PlannedSession.adjustments,
             )
             .filter_by(user_id=user_id, status=SessionStatus.DONE)
             .where(is_older_session)
@@ -75,9 +77,16 @@ def get_history_page(
     entries.sort(key=lambda entry: entry[0], reverse=True)
     page_ids = [entry_id for _, entry_id in entries[:HISTORY_PAGE_SIZE]]
     logged_sets = get_logged_sets_by_session(db, page_ids)
+    record_ids = find_record_set_ids(db, user_id, [logged_sets[id_] for id_ in reversed(page_ids)])
     return HistoryPageResponse(
         sessions=[
-            FinishedSessionResponse(**row, logged_sets=logged_sets[row["id"]])
+            FinishedSessionResponse(
+                **row,
+                logged_sets=logged_sets[row["id"]],
+                record_set_ids=[
+                    item.id for item in logged_sets[row["id"]] if item.id in record_ids
+                ],
+            )
             for row in sessions
             if row["id"] in page_ids
         ],

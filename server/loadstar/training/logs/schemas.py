@@ -11,6 +11,7 @@ from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.schemas import LoggedExerciseId
 from loadstar.exercises.types import LoadType
 from loadstar.training.cardio.schemas import CardioSessionResponse
+from loadstar.training.engine.adjustments import Adjustment
 from loadstar.training.engine.loads import MAX_KG
 from loadstar.training.engine.plan import SetKind
 from loadstar.training.logs.models import SetSource
@@ -116,7 +117,11 @@ class FinishedSessionResponse(ResponseSchema):
     date: dt.date
     started_at: dt.datetime
     finished_at: dt.datetime
+    adjustments: list[Adjustment]
     logged_sets: list[LoggedSetResponse]
+    record_set_ids: list[uuid.UUID] = Field(
+        description="The sets that beat their exercise's best e1RM at the time."
+    )
 
 
 class HistoryPageResponse(ResponseSchema):

@@ -44,7 +44,7 @@ class PreviousSet(ResponseSchema):
 class ExerciseResults(ResponseSchema):
     """An exercise's results, leaving out any session that is in progress."""
 
-    last_date: dt.date
+    last_date: dt.date = Field(description="A lightened session counts only if there is no other.")
     last_sets: list[PreviousSet] = Field(description="The working sets of that date, in order.")
     best_kg: float | None = Field(description="Null if no weight has been lifted.")
     best_e1rm_kg: float | None = Field(description="From working sets of up to 12 reps.")

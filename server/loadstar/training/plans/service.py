@@ -175,7 +175,10 @@ def _load_exercise_results(
 
 
 def _build_exercise_results(exercise: Exercise, history: ExerciseHistory) -> ExerciseResults:
-    last_performance = history.recent[0]
+    # Targets build on the last session that was not lightened.
+    last_performance = next(
+        (item for item in history.recent if not item.is_lightened), history.recent[0]
+    )
     is_hold = exercise.load_type == LoadType.HOLD
     bests = history.calculate_bests()
     return ExerciseResults(
