@@ -1,12 +1,14 @@
 """Trains the classifier and the splitter, and prints the accuracy on held-out voices.
 
-Usage: python -m interpreter_build [--errors PATH]
+Usage: python -m interpreter_build [--errors PATH] [--workers COUNT]
 """
 
 import argparse
 import random
 from collections.abc import Sequence
+from concurrent.futures import Executor, Future, ProcessPoolExecutor
 from dataclasses import dataclass
+from functools import cached_property
 from itertools import product
 from pathlib import Path
 
@@ -16,7 +18,7 @@ from interpreter_build.corpus import Message, load_messages
 from interpreter_build.linear import train_linear_model
 from interpreter_build.network import merge_networks, train_network
 from interpreter_build.remarks import Remarks, load_remarks, sample_with_remarks
-from interpreter_build.splitter import create_split_examples, train_splitter
+from interpreter_build.splitter import list_split_examples, train_splitter
 from loadstar.coach.interpretation.classifier import (
     CLASSIFIER_PATH,
     INTENTS,
@@ -27,8 +29,8 @@ from loadstar.coach.interpretation.classifier import (
     compute_network_logits,
     encode_request,
 )
-from loadstar.coach.interpretation.emergency import is_probable_emergency
-from loadstar.coach.interpretation.tokens import split_words
+from loadstar.coach.interpretation.emergency import EMERGENCY_THRESHOLD, get_emergency_probability
+from loadstar.coach.interpretation.tokens import list_token_words
 from loadstar.coach.interpretation.types import Intent
 from loadstar.language.vectors import FloatArray
 
@@ -46,31 +48,47 @@ class Example:
 
 
 @dataclass(frozen=True)
+class ClassifierJob:
+    networks: Sequence[Future[Weights]]
+    linear_model: Future[Weights]
+
+    @cached_property
+    def weights(self) -> Weights:
+        """Blocks until the training has finished."""
+        networks = [future.result() for future in self.networks]
+        return {**self.linear_model.result(), **merge_networks(networks)}
+
+
+@dataclass(frozen=True)
 class Fold:
     held_out_examples: Sequence[Example]
     held_out_remarks: Remarks
-    weights: Weights
+    job: ClassifierJob
 
 
 def encode_messages(messages: Sequence[Message]) -> list[Example]:
     return [
         Example(message, encode_request(words), INTENTS.index(message.intent))
         for message in messages
-        if (words := split_words(message.text))
+        if (words := list_token_words(message.text))
     ]
 
 
-def train_classifier(examples: Sequence[Example], remarks: Remarks, network_count: int) -> Weights:
+def submit_training(
+    executor: Executor, examples: Sequence[Example], remarks: Remarks, network_count: int
+) -> ClassifierJob:
     messages = [example.message for example in examples]
     augmented = sample_with_remarks(messages, remarks, REMARK_EXAMPLE_RATIO, random.Random(0))
     examples = [*examples, *encode_messages(augmented)]
     requests = [example.request for example in examples]
     labels = np.array([example.label for example in examples])
-    networks = [train_network(requests, labels, seed) for seed in range(network_count)]
-    return {**train_linear_model(requests, labels), **merge_networks(networks)}
+    return ClassifierJob(
+        [executor.submit(train_network, requests, labels, seed) for seed in range(network_count)],
+        executor.submit(train_linear_model, requests, labels),
+    )
 
 
-def train_folds(examples: Sequence[Example], remarks: Remarks) -> list[Fold]:
+def submit_folds(executor: Executor, examples: Sequence[Example], remarks: Remarks) -> list[Fold]:
     """Hold each voice and each remark out of one classifier."""
     voices = sorted({example.message.voice for example in examples})
     folds = []
@@ -83,14 +101,14 @@ def train_folds(examples: Sequence[Example], remarks: Remarks) -> list[Fold]:
             topic: [text for text in texts if text not in held_out_remarks[topic]]
             for topic, texts in remarks.items()
         }
-        weights = train_classifier(rest, training_remarks, network_count=1)
-        folds.append(Fold(held_out, held_out_remarks, weights))
+        job = submit_training(executor, rest, training_remarks, network_count=1)
+        folds.append(Fold(held_out, held_out_remarks, job))
     return folds
 
 
 def compute_held_out_logits(folds: Sequence[Fold]) -> tuple[FloatArray, FloatArray]:
     """Return the linear model's logits and the network's."""
-    pairs = [(item.request, fold.weights) for fold in folds for item in fold.held_out_examples]
+    pairs = [(item.request, fold.job.weights) for fold in folds for item in fold.held_out_examples]
     return (
         np.stack([compute_linear_logits(*pair) for pair in pairs]),
         np.stack([compute_network_logits(*pair) for pair in pairs]),
@@ -125,7 +143,7 @@ def print_accuracy(examples: Sequence[Example], probabilities: FloatArray) -> No
         right, wrong = (is_confident & is_correct).mean(), (is_confident & ~is_correct).mean()
         print(f"Threshold {threshold}: {right:.1%} right, {wrong:.1%} acted on wrongly")
     is_emergency = np.array([item.message.intent == Intent.REPORT_EMERGENCY for item in examples])
-    is_alarm = np.array([is_probable_emergency(row) for row in probabilities])
+    is_alarm = np.array(list(map(get_emergency_probability, probabilities))) >= EMERGENCY_THRESHOLD
     recall, false_alarm_rate = is_alarm[is_emergency].mean(), is_alarm[~is_emergency].mean()
     print(
         f"Emergencies, classifier alone: {recall:.1%} caught, {false_alarm_rate:.1%} false alarms"
@@ -141,14 +159,8 @@ def write_errors(examples: Sequence[Example], probabilities: FloatArray, path: P
     path.write_text("\n".join(sorted(lines)), "utf-8")
 
 
-def main() -> None:
-    parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("--errors", type=Path, help="where to write the held-out errors, as TSV")
-    errors_path = parser.parse_args().errors
-
-    examples = encode_messages(load_messages())
-    remarks = load_remarks()
-    folds = train_folds(examples, remarks)
+def calibrate_logits(folds: Sequence[Fold], errors_path: Path | None) -> tuple[float, float]:
+    """Return the result of `fit_scales` for the held-out messages, and report their accuracy."""
     held_out = [example for fold in folds for example in fold.held_out_examples]
     linear_logits, network_logits = compute_held_out_logits(folds)
     scales = fit_scales(linear_logits, network_logits, [example.label for example in held_out])
@@ -156,22 +168,36 @@ def main() -> None:
     print_accuracy(held_out, probabilities)
     if errors_path is not None:
         write_errors(held_out, probabilities, errors_path)
+    return scales
 
-    rng = random.Random(0)
-    split_examples = [
-        split_example
-        for fold in folds
-        for split_example in create_split_examples(
+
+def train_weights(executor: Executor, errors_path: Path | None) -> Weights:
+    examples, remarks = encode_messages(load_messages()), load_remarks()
+    folds = submit_folds(executor, examples, remarks)
+    final_job = submit_training(executor, examples, remarks, NETWORK_COUNT)
+    scales = calibrate_logits(folds, errors_path)
+    split_futures = [
+        executor.submit(
+            list_split_examples,
             [example.message for example in fold.held_out_examples],
             fold.held_out_remarks,
-            scale_logits(fold.weights, *scales),
-            rng,
+            scale_logits(fold.job.weights, *scales),
+            seed,
         )
+        for seed, fold in enumerate(folds)
     ]
-    weights = {
-        **scale_logits(train_classifier(examples, remarks, NETWORK_COUNT), *scales),
-        **train_splitter(split_examples),
-    }
+    split_examples = [example for future in split_futures for example in future.result()]
+    return {**train_splitter(split_examples), **scale_logits(final_job.weights, *scales)}
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("--errors", type=Path, help="where to write the held-out errors, as TSV")
+    parser.add_argument("--workers", type=int, help="the process count; by default, one per core")
+    options = parser.parse_args()
+
+    with ProcessPoolExecutor(options.workers) as executor:
+        weights = train_weights(executor, options.errors)
     arrays = {name: array.astype(np.float16) for name, array in weights.items()}
     np.savez_compressed(CLASSIFIER_PATH, allow_pickle=False, **arrays)
 

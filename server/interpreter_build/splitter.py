@@ -16,7 +16,7 @@ from loadstar.coach.interpretation.splitting import (
     compute_split_features,
     list_splits,
 )
-from loadstar.coach.interpretation.tokens import split_words
+from loadstar.coach.interpretation.tokens import list_token_words
 from loadstar.coach.interpretation.types import Intent
 from loadstar.language.vectors import FloatArray
 
@@ -38,12 +38,14 @@ _PAIRED_INTENTS = (Intent.CHANGE_VOLUME, Intent.CHANGE_PRESCRIPTION)
 SplitExample = tuple[FloatArray, bool]
 
 
-def create_split_examples(
-    messages: Sequence[Message], remarks: Remarks, weights: Weights, rng: random.Random
-) -> Iterator[SplitExample]:
-    """Yield the labelled boundaries. `weights` must not have been trained on `messages`."""
+def list_split_examples(
+    messages: Sequence[Message], remarks: Remarks, weights: Weights, seed: int
+) -> list[SplitExample]:
+    """Return the labelled boundaries. `weights` must not have been trained on `messages`."""
+    rng = random.Random(seed)
+    examples: list[SplitExample] = []
     for message in [*messages, *sample_with_remarks(messages, remarks, REMARK_MESSAGE_RATIO, rng)]:
-        yield from _label_boundaries(split_words(message.text), [], weights)
+        examples += _label_boundaries(list_token_words(message.text), [], weights)
 
     # Small talk beside a request is not a second request.
     joinable = [message for message in messages if message.intent != Intent.SMALL_TALK]
@@ -58,13 +60,14 @@ def create_split_examples(
             min((message.text for message in rng.sample(pool, rng.randint(1, 4))), key=len)
             for _ in range(part_count)
         ]
-        words = split_words(texts[0].rstrip(".?! "))
+        words = list_token_words(texts[0].rstrip(".?! "))
         joint_indices = []
         for text in texts[1:]:
             joint_indices.append(len(words))
             (joiner,) = rng.choices(list(_WEIGHTS_BY_JOINER), list(_WEIGHTS_BY_JOINER.values()))
-            words += split_words(joiner + text.rstrip(".! "))
-        yield from _label_boundaries(words, joint_indices, weights)
+            words += list_token_words(joiner + text.rstrip(".! "))
+        examples += _label_boundaries(words, joint_indices, weights)
+    return examples
 
 
 def train_splitter(examples: Sequence[SplitExample]) -> Weights:

@@ -42,7 +42,7 @@ def answer_message(
             # The conversation has moved on since the chip was offered.
             dialogue = DialogueState(quick_replies=quick_replies)
     else:
-        dialogue = _drop_deleted_notes(context, dialogue)
+        dialogue = _drop_deleted_notes(context, dialogue.drop_expired_request(now))
     turn = take_turn(context, dialogue, body.body)
 
     responses = []

@@ -5,12 +5,19 @@ import uuid
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from loadstar.coach.context import CoachContext
 from loadstar.coach.models import CoachMessage, MessageRole
 from loadstar.coach.schemas import LogCardStatus, MealCardResponse, WeighInCardResponse
+from loadstar.events.publishing import EventTopic, publish_event
 from loadstar.nutrition.meals.models import Meal, MealStatus
-from loadstar.nutrition.meals.schemas import MealResponse
+from loadstar.nutrition.meals.schemas import MealData, MealResponse
+from loadstar.nutrition.meals.writer import write_meal
+from loadstar.phases.reports import revise_reports
 from loadstar.weigh_ins.models import WeighIn, WeighInSource
-from loadstar.weigh_ins.schemas import WeighInResponse
+from loadstar.weigh_ins.schemas import WeighInData, WeighInDraft, WeighInResponse
+from loadstar.weigh_ins.writer import update_bodyweight, write_weigh_in
+
+LogCard = MealCardResponse | WeighInCardResponse
 
 
 def load_meal_card(db: Session, message: CoachMessage) -> MealCardResponse | None:
@@ -43,15 +50,45 @@ def load_weigh_in_card(db: Session, message: CoachMessage) -> WeighInCardRespons
     return WeighInCardResponse(status=LogCardStatus.PENDING, weigh_in=weigh_in)
 
 
-def has_pending_log_card(db: Session, user_id: uuid.UUID) -> bool:
-    """Whether the coach's newest message has a card that the user has not answered."""
-    message = db.scalar(
-        select(CoachMessage)
+def list_pending_cards(db: Session, user_id: uuid.UUID) -> list[LogCard]:
+    """The unanswered cards of the coach's latest replies."""
+    latest_reply_to_id = (
+        select(CoachMessage.reply_to_id)
         .filter_by(user_id=user_id, role=MessageRole.COACH)
         .order_by(CoachMessage.sequence.desc())
         .limit(1)
+        .scalar_subquery()
     )
-    if message is None:
-        return False
-    card = load_meal_card(db, message) or load_weigh_in_card(db, message)
-    return card is not None and card.status == LogCardStatus.PENDING
+    messages = db.scalars(select(CoachMessage).filter_by(reply_to_id=latest_reply_to_id)).all()
+    cards = (load_meal_card(db, item) or load_weigh_in_card(db, item) for item in messages)
+    return [card for card in cards if card and card.status == LogCardStatus.PENDING]
+
+
+def answer_card(context: CoachContext, card: LogCard, *, is_discarded: bool) -> None:
+    """Save or discard the record of `card`. Raises InvalidInputError if it cannot be saved.
+
+    The revision stays the same, so a queued answer from the card's buttons is no sync conflict.
+    """
+    if isinstance(card, WeighInCardResponse):
+        draft = WeighInDraft(card.weigh_in.id, card.weigh_in.date, card.weigh_in.kg)
+        store_weigh_in(context, draft, is_deleted=is_discarded)
+        return
+    answer = {"status": MealStatus.SAVED, "is_deleted": is_discarded, "is_parse_pending": False}
+    fields = card.meal.model_dump(include=set(MealData.model_fields)) | answer
+    write_meal(context.db, context.user.id, card.meal.id, MealData(**fields), context.now)
+    publish_event(context.db, context.user.id, EventTopic.MEALS)
+
+
+def store_weigh_in(context: CoachContext, draft: WeighInDraft, *, is_deleted: bool = False) -> None:
+    db, user = context.db, context.user
+    data = WeighInData(
+        date=draft.date,
+        logged_at=context.now,
+        kg=draft.kg,
+        source=WeighInSource.MANUAL,
+        is_deleted=is_deleted,
+    )
+    write_weigh_in(db, user.id, draft.id, data, context.now)
+    update_bodyweight(db, user)
+    revise_reports(db, user.id)
+    publish_event(db, user.id, EventTopic.WEIGH_INS)

@@ -28,6 +28,7 @@ from loadstar.training.plans.loading import load_plan
 from loadstar.training.plans.saving import save_plan
 from loadstar.training.proposals.models import ChangeProposal, ProposalStatus
 from loadstar.training.proposals.service import create_proposal
+from loadstar.training.proposals.substitutes import propose_new_substitutes
 
 
 @dataclass(frozen=True)
@@ -37,7 +38,6 @@ class MemoryChange:
     body_region: BodyRegion | None = None
     paused_exercise_ids: tuple[str, ...] = ()
     proposal: ChangeProposal | None = None
-    is_renewal: bool = False
 
 
 def report_injury(
@@ -45,7 +45,6 @@ def report_injury(
 ) -> MemoryChange:
     """Store or renew the injury, pause the lifts that load it, and propose replacements."""
     lock_user(db, user.id)
-    is_renewal = memory.find_injury(db, user.id, body_region) is not None
     injury = memory.add_injury(db, user, body_region, now)
     state = _apply_memory_to_plan(db, user, now)
     _withdraw_injury_proposals(db, user.id, body_region, now)
@@ -56,7 +55,7 @@ def report_injury(
         proposal = _propose_if_effective(
             db, user, state, CoverInjury("cover_injury", body_region), now
         )
-    return MemoryChange(injury, body_region, paused_ids, proposal, is_renewal)
+    return MemoryChange(injury, body_region, paused_ids, proposal)
 
 
 def check_injury(
@@ -77,7 +76,7 @@ def check_injury(
 def remove_memory_item(
     db: Session, user: User, item_id: uuid.UUID, now: dt.datetime
 ) -> MemoryChange:
-    """Erase the item. For an injury, propose the return to the lifts that load it."""
+    """Erase the item. Propose the exercises that it kept out, for an injury or a temporary plan."""
     lock_user(db, user.id)
     item = memory.require_item(db, user.id, item_id)
     body_region = item.body_region
@@ -85,7 +84,7 @@ def remove_memory_item(
     memory.remove_item(db, item)
     state = _apply_memory_to_plan(db, user, now)
     if body_region is None:
-        return MemoryChange(item)
+        return MemoryChange(item, proposal=propose_new_substitutes(db, user, now))
     _withdraw_injury_proposals(db, user.id, body_region, now)
 
     operation = EndInjuryCover("end_injury_cover", body_region)
@@ -102,15 +101,18 @@ def remove_memory_item(
 
 def update_thread(db: Session, user: User, change: MemoryChange, now: dt.datetime) -> None:
     """Reflect in the thread a `change` that the user made outside it."""
-    if change.body_region is None:
+    if change.body_region:
+        close_injury_check(db, user.id, change.body_region)
+    if change.proposal is None:
         return
-    close_injury_check(db, user.id, change.body_region)
-    if change.proposal:
-        context = create_context(db, user, now)
+    context = create_context(db, user, now)
+    if change.body_region:
         is_removed = change.item.status == MemoryStatus.REMOVED
         key = "injury_cards.return" if is_removed else "injury_cards.cover"
         text = context.render(key, region=format_body_region(change.body_region))
-        post_coach_message(context, Reply(text, proposal=change.proposal))
+    else:
+        text = context.render("notes.closer_substitutes")
+    post_coach_message(context, Reply(text, proposal=change.proposal))
 
 
 def _apply_memory_to_plan(db: Session, user: User, now: dt.datetime) -> PlanState:

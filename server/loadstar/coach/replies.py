@@ -19,6 +19,7 @@ class Request(Command):
     # The user has accepted a warning about this request.
     is_confirmed: bool = False
     is_full_rest: bool | None = None
+    is_for_all_exercises: bool = False
     memory_item_id: uuid.UUID | None = None
 
 
@@ -67,6 +68,7 @@ class Link:
 
 
 FOOD_LINK = Link(LinkKind.FOOD, "Open Food")
+HISTORY_LINK = Link(LinkKind.HISTORY, "Open History")
 MEAL_PLAN_LINK = Link(LinkKind.MEAL_PLAN, "Open meal plan")
 MEMORY_LINK = Link(LinkKind.MEMORY, "Open Memory")
 SETTINGS_LINK = Link(LinkKind.SETTINGS, "Open Settings")

@@ -69,5 +69,9 @@ class Chat:
         message = next(item for item in self.list_messages() if item["id"] == reply["id"])
         return message["proposal"]["status"]
 
+    def get_life_mode(self):
+        """The earliest unfinished one, or None."""
+        return next(iter(self.phone.get("/plan")["life_modes"]), None)
+
     def list_notes(self):
         return [item["text"] for item in self.phone.get("/memory")["items"]]

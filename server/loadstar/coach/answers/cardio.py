@@ -2,8 +2,8 @@
 
 import datetime as dt
 
-from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
+from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import Reply, Request
 from loadstar.coach.wording.formatting import format_body_region, format_day
 from loadstar.training.engine.adjustments import LifeModeKind

@@ -16,12 +16,12 @@ from loadstar.coach.answers.queries import (
     list_sessions,
     load_session_sets,
 )
-from loadstar.coach.answers.records import describe_record, describe_records
-from loadstar.coach.answers.text import contains_pattern
+from loadstar.coach.answers.records import describe_record, describe_records, describe_total
 from loadstar.coach.answers.volume import describe_volume
 from loadstar.coach.context import CoachContext
 from loadstar.coach.interpretation.types import DateRange
-from loadstar.coach.replies import Link, LinkKind, Reply, Request
+from loadstar.coach.keywords import contains_pattern
+from loadstar.coach.replies import HISTORY_LINK, Reply, Request
 from loadstar.coach.wording.formatting import format_count, format_day
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.names import format_name
@@ -33,22 +33,27 @@ from loadstar.training.engine.history import PerformedSet
 RECORD_PATTERN = (
     r"prs?|pbs?|records?|best|heaviest|max|maxes|e?1 ?rm|most(?! recent)|top|strongest|highest"
 )
-WEIGH_IN_PATTERN = r"weigh|weighed|my (?:body ?)?weight|much (?:\w+ )?(?:did|have) i los[et]"
+WEIGH_IN_PATTERN = (
+    r"weigh|weighed|(?:my|current) (?:\w+ )?(?:body ?)?weight(?! (?:moved|lifted))|scales?"
+    r"|how heavy (?:am|was) i|much (?:\w+ )?(?:did|have) i los[et]"
+)
+TOTAL_PATTERN = r"sbd|(?:powerlifting|three|3|deadlift|my|i) total(?=\W*$)"
 VOLUME_PATTERN = r"volume|(?:many|total|weekly) (?:\w+ )?sets"
 ATTENDANCE_PATTERN = r"how (?:many|often)|consisten\w+|attendance|streak|miss\w*|skip\w*|shown up"
 MAX_LISTED_SESSION_COUNT = 5
 DEFAULT_ATTENDANCE_DAYS = 28
-HISTORY_LINKS = (Link(LinkKind.HISTORY, "Open History"),)
 
 
 def answer_history(context: CoachContext, request: Request) -> Reply:
     if reply := answer_own_exercise(context, request):
         return reply
+    if contains_pattern(request.text, TOTAL_PATTERN):
+        return Reply(describe_total(context), links=(HISTORY_LINK,))
     slots, period = request.slots, request.slots.date_range
     if slots.exercise:
         exercise = resolve_performed_exercise(context, slots.exercise, period)
         text = _describe_exercise(context, request, exercise)
-        return Reply(text, links=HISTORY_LINKS, exercise_id=exercise.id)
+        return Reply(text, links=(HISTORY_LINK,), exercise_id=exercise.id)
 
     if not slots.muscles and contains_pattern(request.text, WEIGH_IN_PATTERN):
         return Reply(describe_bodyweight(context, period))
@@ -63,7 +68,7 @@ def answer_history(context: CoachContext, request: Request) -> Reply:
         text = _describe_attendance(context, period)
     else:
         text = _describe_latest_session(context, None)
-    return Reply(text, links=HISTORY_LINKS)
+    return Reply(text, links=(HISTORY_LINK,))
 
 
 def _describe_exercise(context: CoachContext, request: Request, exercise: Exercise) -> str:

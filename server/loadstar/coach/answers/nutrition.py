@@ -8,10 +8,11 @@ from loadstar.coach.answers.formatting import format_bullets
 from loadstar.coach.answers.knowledge.search import search_articles
 from loadstar.coach.answers.medication import find_drug_referral
 from loadstar.coach.answers.phases import explain_calorie_target
-from loadstar.coach.answers.text import contains_pattern
+from loadstar.coach.answers.target_concerns import answer_target_concern
 from loadstar.coach.context import CoachContext
 from loadstar.coach.interpretation.slots import read_past_day
 from loadstar.coach.interpretation.types import Intent
+from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import (
     FOOD_LINK,
     MEAL_PLAN_LINK,
@@ -75,6 +76,8 @@ def answer_nutrition(context: CoachContext, request: Request) -> Reply:
     text = request.text
     if referral := find_drug_referral(text):
         return Reply(referral)
+    if reply := answer_target_concern(context, text):
+        return reply
     if contains_pattern(text, REASON_PATTERN):
         if contains_pattern(text, CALORIE_PATTERN):
             return Reply(explain_calorie_target(context), (REMAINING_REPLY,))

@@ -1,17 +1,22 @@
 """Answers a request for something that the coach does not do."""
 
 from loadstar.coach.answers.knowledge.search import search_articles
-from loadstar.coach.answers.medication import GLP1_PATTERN, MEDICATION_TEXT, find_drug_referral
-from loadstar.coach.answers.text import contains_pattern
+from loadstar.coach.answers.medication import (
+    DOSE_PATTERN,
+    GLP1_PATTERN,
+    MEDICATION_TEXT,
+    find_drug_referral,
+)
 from loadstar.coach.context import CoachContext
 from loadstar.coach.dialogue.starters import STARTERS
+from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import Reply, Request
 
 
 def answer_out_of_scope(context: CoachContext, request: Request) -> Reply:
     if referral := find_drug_referral(request.text):
         return Reply(referral)
-    if contains_pattern(request.text, f"{GLP1_PATTERN}|dos(?:e|es|age)|mg|pills?|tablets?"):
+    if contains_pattern(request.text, f"{GLP1_PATTERN}|{DOSE_PATTERN}|pills?|tablets?"):
         return Reply(MEDICATION_TEXT)
     result = search_articles(request.text)
     if result.article and result.is_close_match:

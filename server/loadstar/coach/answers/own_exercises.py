@@ -5,10 +5,10 @@ import re
 from sqlalchemy import select
 
 from loadstar.coach.context import CoachContext
-from loadstar.coach.replies import Link, LinkKind, Reply, Request
+from loadstar.coach.replies import HISTORY_LINK, Reply, Request
 from loadstar.coach.wording.formatting import format_count, format_day
 from loadstar.exercises.own import OWN_ID_PREFIX, get_exercise_name
-from loadstar.imports.text import split_words
+from loadstar.language.words import singularize_word, split_words
 from loadstar.progress.conditions import REPS_OR_SECONDS, is_working_set
 from loadstar.training.logs.models import LoggedSet
 from loadstar.training.plans.models import PlannedSession
@@ -18,7 +18,7 @@ PARENTHESES_PATTERN = r"\(.*?\)"
 
 def answer_own_exercise(context: CoachContext, request: Request) -> Reply | None:
     """The heaviest set and the latest top set. None if `request` names no own exercise."""
-    exercise_id = _find_exercise_id(context, request)
+    exercise_id = find_own_exercise_id(context, request)
     if exercise_id is None:
         return None
     query = (
@@ -42,10 +42,10 @@ def answer_own_exercise(context: CoachContext, request: Request) -> Reply | None
     if latest_date != best_date:
         day = format_day(latest_date, context.today)
         text += f" You last did it {day}, with a top set of {_format_set(context, latest)}."
-    return Reply(text, links=(Link(LinkKind.HISTORY, "Open History"),))
+    return Reply(text, links=(HISTORY_LINK,))
 
 
-def _find_exercise_id(context: CoachContext, request: Request) -> str | None:
+def find_own_exercise_id(context: CoachContext, request: Request) -> str | None:
     """The own exercise with the longest name in the text."""
     own_ids = context.db.scalars(
         select(LoggedSet.exercise_id)
@@ -76,7 +76,7 @@ def _count_recognised_words(request: Request) -> int:
 
 
 def _list_singulars(text: str) -> list[str]:
-    return [word.removesuffix("s") for word in split_words(text)]
+    return [singularize_word(word) for word in split_words(text)]
 
 
 def _format_set(context: CoachContext, item: LoggedSet) -> str:

@@ -12,14 +12,15 @@ from loadstar.phases import texts
 from loadstar.phases.measurements import load_average_kg
 from loadstar.phases.models import Phase
 from loadstar.phases.queries import get_active_phase
-from loadstar.phases.rules.pace import ONE_WEEK
 from loadstar.phases.schemas import PhaseAdvice, PhaseSummary
 from loadstar.phases.summaries import summarize_phase
+from loadstar.training.engine.dates import ONE_WEEK
 
 PHASE_LINK = Link(LinkKind.PHASE, "See your phase")
 PHASE_SETUP_LINK = Link(LinkKind.PHASE_SETUP, "Set up a phase")
 TIMELINE_PATTERN = (
-    r"when (?:does|do|will|should|is|can)|how (?:long|much longer)|weeks left|comes? (?:after|next)"
+    r"when (?:does|do|will|should|is|can)|how (?:long|much longer|far)|comes? (?:after|next)"
+    r"|(?:wh\w+|many(?: more)?) weeks?|weeks left|end date"
 )
 
 
@@ -56,6 +57,9 @@ def describe_pace(context: CoachContext, summary: PhaseSummary) -> str:
         f" Your weekly average moved {_format_rate(summary.rate_percent)}, against a target of"
         f" {_format_rate(summary.target_rate_percent)}."
     )
+    if summary.rate_percent:
+        change_kg = context.profile.bodyweight_kg * summary.rate_percent / 100
+        text += f" That’s {format_weight_change(context, change_kg)} in a week."
     if summary.is_early_estimate:
         text += " That’s an early estimate, from only a few weigh-ins."
     return text

@@ -14,9 +14,9 @@ from loadstar.coach.answers.history import answer_history
 from loadstar.coach.answers.queries import list_sessions
 from loadstar.coach.answers.reasons.plan_changes import explain_adjustments, explain_pause
 from loadstar.coach.answers.small_talk import EASIER_SESSION_CHOICES
-from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
 from loadstar.coach.interpretation.types import DateRange, Intent, Slots
+from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import (
     Link,
     LinkKind,
@@ -26,16 +26,26 @@ from loadstar.coach.replies import (
     create_mention,
     create_request,
 )
-from loadstar.coach.wording.formatting import format_date, format_day, format_list, format_weekdays
+from loadstar.coach.wording.formatting import (
+    PLAN_NAMES,
+    format_date,
+    format_day,
+    format_list,
+    format_weekdays,
+)
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.names import format_name
 from loadstar.exercises.types import Exercise, Muscle
 from loadstar.training.engine.dates import HORIZON_DAYS, ONE_DAY
-from loadstar.training.engine.overrides import get_life_mode_on
+from loadstar.training.engine.overrides import get_life_mode_on, list_unfinished_life_modes
 from loadstar.training.engine.plan import PlannedExercise, ResolvedSession, SetKind
 
 PLAN_LINKS = (Link(LinkKind.PLAN, "Open Plan"),)
 SCHEDULE_PATTERN = r"split|schedule|routine|program\w*|my plan|(?:which|what|many|rest) days"
+RETURN_PATTERN = (
+    r"(?:normal|usual|regular) (?:plan|program\w*|workouts)|back to normal"
+    r"|(?:travel|busy|recovery|reduced|sick|life) (?:plan|mode)|lighter week|deload"
+)
 WARMUP_PATTERN = r"warm\w*"
 MAX_DONE_SESSION_COUNT = 7
 
@@ -44,6 +54,8 @@ def answer_plan(context: CoachContext, request: Request) -> Reply:
     slots, today = request.slots, context.today
     if contains_pattern(request.text, CARDIO_PATTERN):
         return answer_cardio(context, request)
+    if contains_pattern(request.text, RETURN_PATTERN) and (text := _describe_return(context)):
+        return Reply(text, links=PLAN_LINKS)
     if slots.exercise:
         return _describe_exercise(context, request, context.resolve_exercise(slots.exercise))
     period = DateRange(slots.session_date, slots.session_date) if slots.session_date else None
@@ -86,6 +98,9 @@ def answer_missed_session(context: CoachContext, _request: Request) -> Reply:
         day=format_day(session.date, context.today),
         minutes=session.estimated_minutes,
     )
+    has_trained = any(item.date == context.today for item in context.state.started_sessions)
+    if session.date > context.today and not has_trained:
+        next_step += " If today suits you, tap Start now on Today."
     preview = QuickReply("What’s in it?", create_request(Intent.ASK_PLAN))
     return Reply(f"{encouragement} {next_step}", (preview, *EASIER_SESSION_CHOICES))
 
@@ -116,6 +131,19 @@ def _describe_exercise(context: CoachContext, request: Request, exercise: Exerci
         sets = (f"{context.format_weight(item.target_kg)} × {item.target_reps}" for item in warmups)
         text += f" Warm up with {format_list(sets)}."
     return Reply(text, links=PLAN_LINKS, exercise_id=exercise.id)
+
+
+def _describe_return(context: CoachContext) -> str | None:
+    """When each life mode or the deload ends. None if there is neither."""
+    sentences = [
+        f"Your {PLAN_NAMES[item.mode]} ends {format_day(item.end_date, context.today)}."
+        for item in list_unfinished_life_modes(context.state.overrides, context.today)
+    ]
+    usual = next((item for item in context.sessions if not item.is_scaled), None)
+    if usual and usual is not context.sessions[0]:
+        day = format_day(usual.date, context.today)
+        sentences.append(f"Your next usual session is {usual.name} {day}.")
+    return " ".join(sentences) or None
 
 
 def _describe_muscles(context: CoachContext, muscles: tuple[Muscle, ...]) -> str:

@@ -13,10 +13,17 @@ from loadstar.coach.answers.formatting import (
 from loadstar.coach.answers.own_exercises import answer_own_exercise
 from loadstar.coach.answers.phases import TIMELINE_PATTERN, answer_timeline, answer_weight_progress
 from loadstar.coach.answers.queries import DatedSet, list_daily_top_sets
-from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
 from loadstar.coach.interpretation.types import DateRange, Intent, Slots
-from loadstar.coach.replies import QuickReply, Reply, Request, create_mention, create_request
+from loadstar.coach.keywords import contains_pattern
+from loadstar.coach.replies import (
+    QuickReply,
+    Reply,
+    Request,
+    create_mention,
+    create_request,
+    update_slots,
+)
 from loadstar.coach.wording.formatting import format_date, format_day
 from loadstar.exercises.names import format_name
 from loadstar.exercises.types import Exercise, LoadType
@@ -32,7 +39,13 @@ MAX_LISTED_LIFT_COUNT = 5
 MIN_CHANGE_FRACTION = 0.02
 BODYWEIGHT_PATTERN = (
     r"cut|cutting|bulk|bulking|shred|diet|fat|scale|pace|weigh|weight|bodyweight|leaner|loss"
-    r"|lose|lost|losing|dropped|gaining|phase|maintenance|maintaining"
+    r"|lose|lost|losing|dropped|gaining|phase|maintenance|maintaining|dieting|put on|gained|heavier"
+)
+WEIGHT_GAIN_PATTERN = r"put on|gained|(?:gone|went|im) up|heavier|period|due on"
+PHASE_PATTERN = r"(?:this|the|my) (?:cut|bulk|diet|phase)"
+WATER_NOTE = (
+    "A quick rise is mostly water, from new training, salt or the days around a period, so I go by "
+    "weekly averages."
 )
 STRENGTH_PATTERN = r"strong\w*|strength|lift\w*|weak\w*"
 RECOVERY_PATTERN = r"recover\w*"
@@ -78,7 +91,11 @@ def answer_progress(context: CoachContext, request: Request) -> Reply:
     if is_about_weight and not is_about_strength:
         if phase and contains_pattern(request.text, TIMELINE_PATTERN):
             return answer_timeline(context, phase)
-        return answer_weight_progress(context, request.slots.date_range)
+        reply = answer_weight_progress(context, request.slots.date_range)
+        is_worried = contains_pattern(request.text, WEIGHT_GAIN_PATTERN)
+        return replace(reply, text=f"{reply.text} {WATER_NOTE}") if is_worried else reply
+    if phase and request.slots.date_range is None and contains_pattern(request.text, PHASE_PATTERN):
+        request = update_slots(request, date_range=DateRange(phase.start_date, context.today))
     lifts_text = _describe_main_lifts(context, request)
     if is_about_weight or (phase and not is_about_strength):
         reply = answer_weight_progress(context, request.slots.date_range)
@@ -145,7 +162,11 @@ def _format_trend(context: CoachContext, trend: _Trend) -> str:
         f"({format_short_date(item.date)})"
         for item in (trend.first, trend.last)
     )
-    return f"{trend.exercise.name}: {first} to {last}"
+    text = f"{trend.exercise.name}: {first} to {last}"
+    if not trend.exercise.has_external_load or trend.first.reps == trend.last.reps:
+        return text
+    before, after = (format_estimate(context, item.e1rm_kg) for item in (trend.first, trend.last))
+    return f"{text}, estimated max {before} to {after}"
 
 
 def _load_trend(

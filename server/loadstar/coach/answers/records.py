@@ -11,10 +11,12 @@ from loadstar.coach.answers.queries import DatedSet, find_heaviest_set, find_rec
 from loadstar.coach.context import CoachContext
 from loadstar.coach.interpretation.types import DateRange
 from loadstar.coach.wording.formatting import format_day
+from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.names import format_name
 from loadstar.exercises.types import Exercise
 
 MAX_LISTED_LIFT_COUNT = 5
+TOTAL_EXERCISE_IDS = ("back_squat", "bench_press", "deadlift")
 
 
 def describe_record(context: CoachContext, exercise: Exercise, period: DateRange | None) -> str:
@@ -49,6 +51,18 @@ def describe_records(context: CoachContext, period: DateRange | None) -> str:
     if period:
         return f"I have no sets of your main lifts logged {when}."
     return context.render("answers.empty_log")
+
+
+def describe_total(context: CoachContext) -> str:
+    """The sum of the heaviest squat, bench press and deadlift."""
+    lines, total_kg = [], 0.0
+    for exercise in (load_catalogue()[exercise_id] for exercise_id in TOTAL_EXERCISE_IDS):
+        heaviest = find_heaviest_set(context.db, context.user.id, exercise)
+        if heaviest is None:
+            return f"I need a logged {format_name(exercise)} to add up your total."
+        lines.append(f"{exercise.name}: {_format_dated_set(context, exercise, heaviest)}")
+        total_kg += heaviest.kg
+    return format_bullets(f"Your heaviest lifts total {context.format_weight(total_kg)}:", lines)
 
 
 def _format_dated_set(context: CoachContext, exercise: Exercise, item: DatedSet) -> str:

@@ -1,9 +1,9 @@
 """Answers `small_talk` with one line that fits the message."""
 
-from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
 from loadstar.coach.dialogue.starters import STARTERS
-from loadstar.coach.interpretation.types import Intent
+from loadstar.coach.interpretation.types import Intent, Scope, Slots
+from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import QuickReply, Reply, Request, create_request
 
 # Keyed by template name. The first match wins.
@@ -14,6 +14,8 @@ PATTERNS = {
     "apology": r"sorry|my bad|oops|apolog\w+",
     "complaint": r"(?:you|u|this app|youre) (?:\w+ )?(?:sucks?|useless|wrong|stupid|dumb|annoying)"
     r"|not help\w*|unhelpful|hate (?:you|this)|shut up",
+    "self_doubt": r"(?:im|i am|am i|i feel|like im) (?:\w+ ){0,3}(?:useless|rubbish|hopeless|weak"
+    r"|bad at|failure|unfit|fat|chubby|out of shape)|never be any good|stronger than me",
     "low_mood": r"sad|down|low(?! energy)|depress\w+|stress\w*|anxious|lonely|upset|miserable"
     r"|(?:bad|rough|long|hard|awful|terrible) (?:day|week)|frustrat\w+|discourag\w+|awful",
     "low_energy": r"tired|exhausted|drained|sleepy|knackered|wiped|meh|ugh+|lazy|unmotivated"
@@ -36,14 +38,19 @@ PATTERNS = {
     r"|whats up|gday|greetings|to meet you",
     "laughter": r"lol|lmao|(?:ha ?)+|funny",
 }
+LIGHTER_SESSION_CHOICE = QuickReply(
+    "Make it lighter", create_request(Intent.REQUEST_DELOAD, Slots(scope=Scope.TODAY_ONLY))
+)
 EASIER_SESSION_CHOICES = (
     QuickReply("Make it shorter", create_request(Intent.SHORTEN_SESSION)),
+    LIGHTER_SESSION_CHOICE,
     QuickReply("Move it to another day", create_request(Intent.MOVE_SESSION)),
 )
 CHOICES = {
     "greeting": STARTERS,
     "capabilities": STARTERS,
     "complaint": STARTERS,
+    "self_doubt": (LIGHTER_SESSION_CHOICE,),
     "low_energy": EASIER_SESSION_CHOICES,
 }
 

@@ -3,8 +3,8 @@
 from loadstar.coach.answers.exercises import create_exercise_choice
 from loadstar.coach.answers.formatting import format_bullets
 from loadstar.coach.answers.knowledge.search import search_articles
-from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
+from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import Link, LinkKind, Question, Reply, Request
 from loadstar.coach.wording.formatting import format_list
 from loadstar.exercises.catalogue import load_catalogue

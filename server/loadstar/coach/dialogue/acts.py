@@ -3,6 +3,8 @@
 import re
 from enum import Enum, auto
 
+from loadstar.coach.keywords import normalize_text
+
 
 class DialogueAct(Enum):
     AFFIRM = auto()
@@ -25,9 +27,12 @@ _ACT_PATTERNS = {
         r"((yes+|yeah?|yep|yup|ya|y|sure|ok|okay|k|alright|correct|right|exactly|absolutely"
         r"|definitely|of course|go ahead|go for it|(lets )?do (it|that)|(sounds|looks) good"
         r"|(i )?(approve|accept|confirm)(ed|d)?( it| that| this)?|apply (it|that)|that works"
-        r"|im sure|it (still )?does|please do) ?)+"
+        r"|im sure|it (still )?does|please do|thats (right|correct)|(log|save) (it|that)|save) ?)+"
     ),
-    DialogueAct.DENY: r"((no+|nope|nah|n|not really|not now|not any ?more|decline( it)?|dont) ?)+",
+    DialogueAct.DENY: (
+        r"((no+|nope|nah|n|not really|not now|not any ?more|(decline|discard)( it| that)?"
+        r"|dont( (log|save) (it|that))?) ?)+"
+    ),
     DialogueAct.ASK_WHY: (
         r"((but|ok|okay|and|hm+) )?(why( is that| that( one)?| so| not| though| tho)?"
         r"|how come|whys that|what for|explain( that)?)"
@@ -56,11 +61,6 @@ _ORDINAL_PATTERN = re.compile(
     r"(?:(?:yes|yeah|ok|no|actually|lets|ill|i|meant|do|take|go|with|the) )*"
     rf"(?:({'|'.join(_ORDINALS)})(?: one| option)?|(?:option|number) ([1-9]))"
 )
-
-
-def normalize_text(text: str) -> str:
-    """Lower-case words and numbers, separated by single spaces, without apostrophes."""
-    return " ".join(re.findall(r"\d+(?:[.,]\d+)?\w*|\w+", re.sub("['’]", "", text.lower())))
 
 
 def parse_dialogue_act(text: str) -> DialogueAct | None:

@@ -48,6 +48,7 @@ def run_requests(context: CoachContext, requests: Sequence[Request]) -> Turn:
     dialogue = replace(
         DialogueState.from_reply(replies[-1]),
         last_request=questions[0][0] if questions else accepted[-1],
+        requested_at=context.now,
         deferred_requests=tuple(request for request, _ in questions[1:]),
         proposal_ids=tuple(reply.proposal.id for reply in replies if reply.proposal),
         request_count=len(accepted),

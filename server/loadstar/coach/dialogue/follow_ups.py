@@ -6,9 +6,9 @@ import re
 from dataclasses import replace
 from typing import Any
 
-from loadstar.coach.dialogue.acts import normalize_text
 from loadstar.coach.interpretation.slots import extract_all_slots, extract_slots
 from loadstar.coach.interpretation.types import Command, EquipmentChange, Intent, Slots
+from loadstar.coach.keywords import normalize_text
 from loadstar.coach.replies import Question, Request, create_mention, create_request
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import BodyRegion, Equipment, Muscle

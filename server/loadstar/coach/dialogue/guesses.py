@@ -3,10 +3,10 @@
 from collections.abc import Sequence
 
 from loadstar.coach.context import CoachContext
-from loadstar.coach.dialogue.acts import normalize_text
 from loadstar.coach.dialogue.starters import STARTERS
 from loadstar.coach.interpretation.slots import extract_all_slots
 from loadstar.coach.interpretation.types import ExerciseMention, Intent, Slots
+from loadstar.coach.keywords import normalize_text
 from loadstar.coach.replies import QuickReply, Reply, Request, create_request
 from loadstar.exercises.names import format_name
 
@@ -37,7 +37,7 @@ GUESS_LABELS = {
     Intent.ASK_NUTRITION: "Ask about food",
     Intent.ASK_PROGRESS: "Show my progress",
     Intent.ASK_TECHNIQUE: "How to do {exercise}",
-    Intent.ASK_CONCEPT: "Answer a training question",
+    Intent.ASK_CONCEPT: "Just explain it to me",
     Intent.LOG_MEAL: "Log a meal",
     Intent.LOG_WEIGHT: "Log my weight",
     Intent.REPORT_MISSED_SESSION: "I missed a session",

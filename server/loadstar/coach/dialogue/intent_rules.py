@@ -4,11 +4,11 @@ from loadstar.coach.answers.cardio import CARDIO_PATTERN
 from loadstar.coach.answers.medication import DOSE_PATTERN
 from loadstar.coach.answers.nutrition import MEAL_PLAN_PATTERN
 from loadstar.coach.answers.reasons.questions import UPKEEP_PATTERN
-from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.glp1 import GLP1_MODE_PATTERN
 from loadstar.coach.interpretation.slots import extract_all_slots, extract_slots
 from loadstar.coach.interpretation.types import Intent
+from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import Request, create_request
 from loadstar.nutrition.plans.preferences import find_disliked_ingredients
 from loadstar.training.engine.adjustments import LifeModeKind

@@ -4,9 +4,9 @@ import datetime as dt
 import re
 from dataclasses import replace
 
-from loadstar.coach.dialogue.acts import normalize_text
 from loadstar.coach.interpretation.slots import extract_all_slots
 from loadstar.coach.interpretation.types import Command, ExerciseMention, Intent
+from loadstar.coach.keywords import normalize_text
 from loadstar.coach.replies import Request, create_mention, update_slots
 from loadstar.exercises.catalogue import load_catalogue
 
@@ -30,7 +30,7 @@ _DETAIL_SLOTS = {
     Intent.CHANGE_VOLUME: ("set_count", "is_set_count_difference"),
     Intent.CHANGE_EQUIPMENT: ("weight", "weight_unit"),
     Intent.REQUEST_DELOAD: ("session_date",),
-    Intent.END_LIFE_MODE: ("end_date",),
+    Intent.END_LIFE_MODE: ("end_date", "mode"),
     Intent.STATE_PREFERENCE: ("muscles",),
 }
 _PRONOUN_PATTERN = re.compile(r"\b(?:it|them|those|these|that|this)\b(?! (?:week|month|year))")

@@ -2,6 +2,7 @@
 
 from dataclasses import replace
 
+from loadstar.coach.answers.emergencies import is_urgent
 from loadstar.coach.context import CoachContext
 from loadstar.coach.dialogue.acts import DialogueAct
 from loadstar.coach.dialogue.execution import run_requests
@@ -9,8 +10,9 @@ from loadstar.coach.dialogue.starters import STARTERS
 from loadstar.coach.dialogue.state import DialogueState, Turn
 from loadstar.coach.handlers.drafts import list_cards
 from loadstar.coach.interpretation.types import Intent, Slots
-from loadstar.coach.log_cards import has_pending_log_card
+from loadstar.coach.log_cards import LogCard, answer_card, list_pending_cards
 from loadstar.coach.replies import MEMORY_LINK, Reply, create_mention, create_request
+from loadstar.core.errors import InvalidInputError
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.training.proposals.models import ProposalStatus
 from loadstar.training.proposals.service import decline_proposal
@@ -27,15 +29,16 @@ EMERGENCY_REMINDER = (
 def answer_dialogue_act(
     context: CoachContext, dialogue: DialogueState, act: DialogueAct, text: str
 ) -> Turn:
-    if dialogue.last_request and dialogue.last_request.intent == Intent.REPORT_EMERGENCY:
+    request = dialogue.last_request
+    if request and request.intent == Intent.REPORT_EMERGENCY and is_urgent(request):
         return _keep_dialogue(dialogue, EMERGENCY_REMINDER)
-    if act in _CARD_ANSWERS and has_pending_log_card(context.db, context.user.id):
-        return _keep_dialogue(dialogue, context.render("nutrition.use_card"))
+    is_card_answer = act in _CARD_ANSWERS and not dialogue.question
+    if is_card_answer and (cards := list_pending_cards(context.db, context.user.id)):
+        return _answer_log_cards(context, dialogue, cards, is_discarded=act != DialogueAct.AFFIRM)
     match act:
         case DialogueAct.AFFIRM:
             return _answer_yes(context, dialogue)
         case DialogueAct.DENY | DialogueAct.CANCEL:
-            request = dialogue.last_request
             is_note = request and request.intent in _NOTE_INTENTS and not dialogue.question
             if request and is_note and "forget" in text.lower():
                 deletion = create_request(Intent.DELETE_MEMORY, text=request.text)
@@ -57,6 +60,18 @@ def repeat_options(context: CoachContext, dialogue: DialogueState, template_key:
 
 def _keep_dialogue(dialogue: DialogueState, text: str) -> Turn:
     return Turn((Reply(text, dialogue.quick_replies),), dialogue)
+
+
+def _answer_log_cards(
+    context: CoachContext, dialogue: DialogueState, cards: list[LogCard], *, is_discarded: bool
+) -> Turn:
+    try:
+        for card in cards:
+            answer_card(context, card, is_discarded=is_discarded)
+    except InvalidInputError as error:
+        return Turn.from_reply(Reply(f"{error.message} Tap Edit on the card to fix it."))
+    text = context.render("nutrition.discarded" if is_discarded else "nutrition.logged")
+    return Turn((Reply(text),), DialogueState(proposal_ids=dialogue.proposal_ids))
 
 
 def _answer_yes(context: CoachContext, dialogue: DialogueState) -> Turn:

@@ -1,16 +1,21 @@
 """What the coach keeps between two messages."""
 
+import datetime as dt
 import uuid
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from typing import Self
 
 from loadstar.coach.replies import Question, QuickReply, Reply, Request
+
+# After this, a fragment such as "80" no longer amends the last request.
+MAX_REQUEST_AGE = dt.timedelta(hours=3)
 
 
 @dataclass(frozen=True)
 class DialogueState:
     # The request that the latest reply answered, which "make it 4" amends.
     last_request: Request | None = None
+    requested_at: dt.datetime | None = None
     # Requests of the same message that wait for the answer to `question`.
     deferred_requests: tuple[Request, ...] = ()
     # How many requests the latest replies answered, and the proposals that they carry.
@@ -38,6 +43,10 @@ class DialogueState:
             exercise_id=reply.exercise_id,
             explanation=reply.explanation,
         )
+
+    def drop_expired_request(self, now: dt.datetime) -> Self:
+        is_expired = self.requested_at is not None and now - self.requested_at > MAX_REQUEST_AGE
+        return replace(self, last_request=None, question=None) if is_expired else self
 
 
 @dataclass(frozen=True)

@@ -3,11 +3,10 @@
 from dataclasses import replace
 
 from loadstar.coach.answers.knowledge.search import search_articles
-from loadstar.coach.answers.text import contains_pattern
+from loadstar.coach.answers.medication import DOSE_PATTERN, VOMITING_TEXT, is_vomiting_on_medication
 from loadstar.coach.context import CoachContext
 from loadstar.coach.dialogue.acts import (
     DialogueAct,
-    normalize_text,
     parse_dialogue_act,
     parse_option_index,
 )
@@ -27,6 +26,7 @@ from loadstar.coach.dialogue.state import DialogueState, Turn
 from loadstar.coach.handlers.drafts import list_cards
 from loadstar.coach.interpretation.interpreter import interpret_message
 from loadstar.coach.interpretation.types import Intent, Interpretation
+from loadstar.coach.keywords import contains_pattern, normalize_text
 from loadstar.coach.replies import QuickReply, Reply, Request, create_request
 from loadstar.training.proposals.models import ProposalStatus
 from loadstar.training.proposals.service import decline_proposal
@@ -49,6 +49,8 @@ def take_turn(context: CoachContext, dialogue: DialogueState, text: str) -> Turn
     requests = create_requests(interpretation.commands, dialogue.exercise_id, context.today)
     if emergencies := [item for item in requests if item.intent == Intent.REPORT_EMERGENCY]:
         return run_requests(context, emergencies[:1])
+    if is_vomiting_on_medication(text):
+        return Turn.from_reply(Reply(VOMITING_TEXT))
     if option := _match_answer_pattern(dialogue, text):
         return _run_option(context, dialogue, option)
     if follow_up := _find_follow_up(context, dialogue, text, interpretation):
@@ -64,6 +66,8 @@ def _answer_unclear_message(
 ) -> Turn:
     if dialogue.question:
         return repeat_options(context, dialogue, "dialogue.answer_not_understood")
+    if contains_pattern(text, DOSE_PATTERN):
+        return run_requests(context, [create_request(Intent.OUT_OF_SCOPE, text=text)])
     search = search_articles(text)
     is_question = "?" in text or contains_pattern(text, _QUESTION_PATTERN)
     if is_question and search.article and search.is_close_match:

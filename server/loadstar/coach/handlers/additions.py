@@ -2,7 +2,7 @@
 
 from dataclasses import replace
 
-from loadstar.coach.answers.text import contains_pattern
+from loadstar.coach.answers.own_exercises import find_own_exercise_id
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.drafts import (
     describe_planned,
@@ -15,16 +15,21 @@ from loadstar.coach.handlers.drafts import (
 from loadstar.coach.handlers.limits import check_counts, offer_longer_sessions
 from loadstar.coach.handlers.lookup import (
     Occurrence,
+    describe_delay,
     describe_obstacle,
     describe_session,
     find_occurrence,
     get_scope,
+    list_named_sessions,
     list_planned_ids,
     list_rotation,
+    offer_exchange,
 )
 from loadstar.coach.handlers.schedule import change_schedule
+from loadstar.coach.handlers.swaps import swap_exercise
 from loadstar.coach.handlers.volume import change_volume
 from loadstar.coach.interpretation.types import Direction, ExerciseMention, Intent, Scope, Slots
+from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import (
     MEMORY_LINK,
     SETTINGS_LINK,
@@ -38,16 +43,25 @@ from loadstar.coach.replies import (
 )
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.names import format_name
+from loadstar.exercises.own import get_exercise_name
 from loadstar.exercises.types import Exercise
 from loadstar.training.engine.operations import AddExercise, DiffScope, ModifyExercise, Operation
 from loadstar.training.engine.plan import ResolvedSession
 from loadstar.training.engine.substitution import rank_replacements
 
 DEFAULT_SET_COUNT = 3
+_FURTHER_DAY_PATTERN = r"twice|(?:times|x) a week|(?:another|second) day|more often"
+_RETURN_PATTERN = r"bring\w* (?:\w+ ){0,3}back|back in|again"
+WEIGHTED_NOTE = "I plan this one by reps, with no added weight."
 
 
 def add_exercise(context: CoachContext, request: Request) -> Reply:
     slots = request.slots
+    if own_id := find_own_exercise_id(context, request):
+        return Reply(
+            f"{get_exercise_name(own_id)} is one of your own exercises. I keep its history, but I "
+            "can only plan exercises from my library."
+        )
     if slots.exercise is None and slots.muscle:
         return change_volume(context, update_slots(request, direction=Direction.INCREASE))
     if slots.exercise is None and slots.weekdays and contains_pattern(request.text, r"\w+days"):
@@ -62,9 +76,15 @@ def add_exercise(context: CoachContext, request: Request) -> Reply:
         return _offer_alternative(context, request, exercise, obstacle)
     check_counts(exercise, slots.set_count, slots.rep_count)
 
+    if former := _find_former_variant(context, request, exercise):
+        swap = Slots(exercise=create_mention(exercise), replacement=create_mention(former))
+        return swap_exercise(context, create_request(Intent.SWAP_EXERCISE, swap))
+
     sessions = _list_sessions(context, request, exercise)
     occurrence = find_occurrence(context, create_mention(exercise), slots)
     is_day_stated = get_scope(slots) == DiffScope.SESSION or slots.session_date is not None
+    is_day_stated |= bool(list_named_sessions(sessions, request))
+    is_day_stated |= contains_pattern(request.text, _FURTHER_DAY_PATTERN)
     if occurrence and not (sessions and (request.is_confirmed or is_day_stated)):
         return _report_already_planned(context, request, occurrence, has_free_day=bool(sessions))
     for session in sessions:
@@ -80,6 +100,21 @@ def _resolve_addition(context: CoachContext, mention: ExerciseMention) -> Exerci
     return min(candidates, key=lambda item: describe_obstacle(context, item) is not None)
 
 
+def _find_former_variant(
+    context: CoachContext, request: Request, exercise: Exercise
+) -> Exercise | None:
+    """For "bring back lateral raises", the performed variant that `exercise` has replaced."""
+    mention, planned_ids = request.slots.exercise, list_planned_ids(context)
+    if not (
+        mention and exercise.id in planned_ids and contains_pattern(request.text, _RETURN_PATTERN)
+    ):
+        return None
+    former_ids = (id_ for id_ in mention.candidate_ids if id_ not in planned_ids)
+    return next(
+        (load_catalogue()[id_] for id_ in former_ids if context.state.get_history(id_).recent), None
+    )
+
+
 def _list_sessions(
     context: CoachContext, request: Request, exercise: Exercise
 ) -> list[ResolvedSession]:
@@ -89,6 +124,7 @@ def _list_sessions(
     if not sessions:
         is_once = slots.scope == Scope.TODAY_ONLY
         sessions = [context.sessions[0]] if is_once else list_rotation(context)
+        sessions = list_named_sessions(sessions, request) or sessions
 
     def get_rank(session: ResolvedSession) -> tuple[bool, int]:
         planned = [catalogue[item.exercise_id] for item in session.exercises]
@@ -119,14 +155,19 @@ def _propose_addition(
         "exercises.add",
         exercise=format_name(exercise),
         prescription=describe_planned(context, change.after),
-        session=f"every {session.name}" if is_lasting else describe_session(context, session),
+        session=f"every {session.name} session"
+        if is_lasting
+        else describe_session(context, session),
     )
     is_reduced = change.after.working_set_count < set_count
+    is_weighted = contains_pattern(request.text, "weighted")
     return Reply(
         join_sentences(
             text,
             "That’s as many sets as there’s time for." if is_reduced else "",
             describe_trimming(context, proposal, {exercise.id}),
+            describe_delay(context) if is_lasting else "",
+            WEIGHTED_NOTE if is_weighted and not exercise.has_external_load else "",
         ),
         proposal=proposal,
         exercise_id=exercise.id,
@@ -140,6 +181,10 @@ def _offer_alternative(
     profile = context.state.profile
     has_equipment = profile.equipment.issuperset(exercise.required_equipment)
     links = (MEMORY_LINK if has_equipment else SETTINGS_LINK,)
+    if has_equipment and exercise.id in profile.disliked_exercise_ids:
+        deletion = create_request(Intent.DELETE_MEMORY, text=exercise.name)
+        choice = QuickReply("Forget that note", deletion)
+        return Reply(obstacle, (choice,), links, yes_reply=choice, exercise_id=exercise.id)
     planned_ids = list_planned_ids(context)
     options = (item for item in rank_replacements(exercise, profile) if item.id not in planned_ids)
     alternative = next(options, None)
@@ -184,9 +229,7 @@ def _report_already_planned(
 
 
 def _report_no_time(context: CoachContext, exercise: Exercise, session: ResolvedSession) -> Reply:
-    last = load_catalogue()[session.exercises[-1].exercise_id]
-    slots = Slots(exercise=create_mention(last), replacement=create_mention(exercise))
-    swap = QuickReply(f"Swap out {format_name(last)}", create_request(Intent.SWAP_EXERCISE, slots))
+    swap = offer_exchange(session, exercise)
     text = context.render(
         "exercises.no_time",
         addition=format_name(exercise),

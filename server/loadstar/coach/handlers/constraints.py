@@ -9,7 +9,6 @@ from pathlib import Path
 
 from pydantic import TypeAdapter
 
-from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.drafts import draft_plan_change
 from loadstar.coach.handlers.equipment import change_equipment
@@ -25,6 +24,7 @@ from loadstar.coach.handlers.notes import (
 from loadstar.coach.handlers.schedule import ALL_WEEKDAYS, change_schedule, choose_weekdays
 from loadstar.coach.interpretation.slots import extract_all_slots, extract_slots
 from loadstar.coach.interpretation.types import EquipmentChange, Intent, Scope, Slots
+from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import MEMORY_LINK, Reply, Request, create_request
 from loadstar.coach.wording.formatting import format_list, format_weekdays
 from loadstar.exercises.catalogue import load_catalogue
@@ -49,6 +49,8 @@ class MovementConstraint:
     pattern: str
     exercise_ids: tuple[str, ...]
     movement_patterns: tuple[MovementPattern, ...] = ()
+    # Applies only if the message rules out nothing else, for which it would be the reason.
+    is_reason: bool = False
 
     def list_exercise_ids(self) -> list[str]:
         return [
@@ -96,12 +98,15 @@ def _read_exclusions(text: str, slots: Slots) -> dict[str, list[str]]:
     for mention in mentions:
         if not mention.text.lower().startswith("overhead"):
             remainder = remainder.replace(mention.text.lower(), "")
-    for constraint in load_movement_constraints():
-        if re.search(constraint.pattern, remainder):
-            covered_ids = constraint.list_exercise_ids()
-            exclusions = {k: ids for k, ids in exclusions.items() if ids[0] not in covered_ids}
-            exclusions[constraint.label] = covered_ids
-    return exclusions
+    matches = [item for item in load_movement_constraints() if re.search(item.pattern, remainder)]
+    stated = [item for item in matches if not item.is_reason]
+    movements = {
+        item.label: item.list_exercise_ids() for item in (stated if stated or mentions else matches)
+    }
+    covered_ids = {id_ for ids in movements.values() for id_ in ids}
+    return {
+        label: ids for label, ids in exclusions.items() if ids[0] not in covered_ids
+    } | movements
 
 
 def _exclude_movements(context: CoachContext, exclusions: dict[str, list[str]]) -> Reply:

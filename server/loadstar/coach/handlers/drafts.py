@@ -18,6 +18,8 @@ from loadstar.training.proposals.models import ChangeProposal, ProposalStatus
 from loadstar.training.proposals.service import create_proposal
 
 MAX_LISTED_EXERCISE_COUNT = 4
+# With more spare time than this, the time limit may not be why an exercise loses sets.
+FULL_SESSION_MARGIN_MINUTES = 5
 
 
 def draft_proposal(context: CoachContext, diff: Diff) -> ChangeProposal:
@@ -77,7 +79,7 @@ def describe_planned(context: CoachContext, planned: PlannedExercise) -> str:
 def describe_trimming(
     context: CoachContext, proposal: ChangeProposal, intended_ids: Collection[str]
 ) -> str:
-    """A sentence on the other exercises that lose sets to the time limit, or an empty string."""
+    """A sentence on the other exercises that lose sets, or an empty string."""
     trimmed_ids = [
         change.before.exercise_id
         for change in proposal.comparison.changes
@@ -89,6 +91,8 @@ def describe_trimming(
     if not trimmed_ids:
         return ""
     minutes = get_minute_limit(context, proposal.session_id)
+    if proposal.comparison.after.minutes_per_session < minutes - FULL_SESSION_MARGIN_MINUTES:
+        return f"That also takes sets from {format_names(trimmed_ids)}."
     return f"To stay within {minutes} minutes, that takes time from {format_names(trimmed_ids)}."
 
 

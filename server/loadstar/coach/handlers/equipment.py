@@ -2,12 +2,12 @@
 
 from collections.abc import Collection
 
-from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.drafts import draft_plan_change, draft_session_change, join_sentences
 from loadstar.coach.handlers.limits import MAX_DUMBBELL_KG, MIN_DUMBBELL_KG
 from loadstar.coach.handlers.lookup import describe_session, find_session, get_scope
 from loadstar.coach.interpretation.types import EquipmentChange, Scope, Slots
+from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import SETTINGS_LINK, Question, QuickReply, Reply, Request, update_slots
 from loadstar.coach.wording.formatting import format_equipment
 from loadstar.exercises.types import Equipment
@@ -54,7 +54,7 @@ def change_equipment(context: CoachContext, request: Request) -> Reply:
     note = "" if proposal.comparison.changes else "Your exercises stay the same for now."
     once = QuickReply("Just for one session", update_slots(request, scope=Scope.TODAY_ONLY))
     return Reply(
-        join_sentences(text, note, *proposal.comparison.notices),
+        join_sentences(text, note),
         (once,) if profile.equipment - equipment else (),
         proposal=proposal,
     )

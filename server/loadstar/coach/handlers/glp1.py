@@ -1,9 +1,9 @@
 """Explains GLP-1 mode, and proposes turning it on or off."""
 
 from loadstar.coach.answers.medication import GLP1_PATTERN
-from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.drafts import draft_plan_change
+from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import SETTINGS_LINK, Reply, Request
 from loadstar.training.engine.operations import ChangeGlp1Mode
 

@@ -1,11 +1,15 @@
 """Records an injury, and the recovery from one."""
 
+from dataclasses import replace
+
+from loadstar.accounts.service import get_local_date
 from loadstar.coach import memory_flows
-from loadstar.coach.answers.text import contains_pattern
+from loadstar.coach.answers.knowledge.articles import load_articles
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.drafts import format_names, join_sentences
 from loadstar.coach.handlers.life_modes import end_life_mode
 from loadstar.coach.interpretation.types import Intent, Slots
+from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.memory_flows import MemoryChange
 from loadstar.coach.replies import (
     MEMORY_LINK,
@@ -31,6 +35,7 @@ _COMMON_REGIONS = (
     BodyRegion.WRIST,
     BodyRegion.HIP,
 )
+_PAINLESS_PATTERN = r"(?:no|not|without) (?:real |any )?pain(?:ful)?|doesnt hurt|painless"
 SAFETY_ADVICE = "If it’s sharp, swollen or getting worse, have a doctor or physio look at it."
 
 
@@ -41,10 +46,14 @@ def report_injury(context: CoachContext, request: Request) -> Reply:
         regions = context.resolve_exercise(mention).body_regions if mention else _COMMON_REGIONS
         return _ask_for_region(request, regions, context.render("injuries.ask_region"))
 
+    if contains_pattern(request.text, _PAINLESS_PATTERN) and not request.is_confirmed:
+        return _ask_before_pausing(request, region)
+
     change = memory_flows.report_injury(context.db, context.user, region, context.now)
     context.discard_cached_plan()
+    is_from_earlier_day = get_local_date(context.user, change.item.created_at) < context.today
     text = context.render(
-        "injuries.renewed" if change.is_renewal else "injuries.noted",
+        "injuries.renewed" if is_from_earlier_day else "injuries.noted",
         region=format_body_region(region),
         date=format_date(context.today + memory.INJURY_DURATION, context.today),
     )
@@ -91,6 +100,14 @@ def clear_injury(context: CoachContext, injury: MemoryItem) -> Reply:
         proposal=change.proposal,
         explanation="After a break, starting a little lighter lets you test it before you push.",
     )
+
+
+def _ask_before_pausing(request: Request, region: BodyRegion) -> Reply:
+    name = format_body_region(region)
+    pause = QuickReply(f"Rest my {name}", replace(request, is_confirmed=True))
+    swap = create_request(Intent.SWAP_EXERCISE, Slots(exercise=request.slots.exercise))
+    text = f"{load_articles()['clicking'].answer} Shall I pause the lifts that load your {name}?"
+    return Reply(text, (QuickReply("Just swap that exercise", swap), pause), yes_reply=pause)
 
 
 def _offer_correction(context: CoachContext, request: Request) -> tuple[QuickReply, ...]:

@@ -3,10 +3,10 @@
 import datetime as dt
 from dataclasses import replace
 
-from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.drafts import join_sentences
 from loadstar.coach.interpretation.types import Intent
+from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import (
     Question,
     QuickReply,
@@ -14,10 +14,10 @@ from loadstar.coach.replies import (
     Request,
     update_slots,
 )
-from loadstar.coach.wording.formatting import format_date, format_day
+from loadstar.coach.wording.formatting import format_bare_day, format_date
 from loadstar.training.engine.adjustments import LifeModeKind
 from loadstar.training.engine.dates import ONE_DAY
-from loadstar.training.engine.diffs.periods import MAX_LIFE_MODE_DAYS
+from loadstar.training.engine.diffs.life_modes import MAX_LIFE_MODE_DAYS
 
 DURATION_OPTIONS = {"3 days": 3, "A week": 7, "2 weeks": 14}
 _RECENT_DATE_OFFSETS = range(300, 365)
@@ -41,7 +41,7 @@ def describe_date_problem(context: CoachContext, start_date: dt.date, end_date: 
     if (end_date - today).days in _RECENT_DATE_OFFSETS:
         return f"{end_date.day} {end_date:%B} has already passed."
     if end_date <= start_date:
-        first_day = format_day(start_date, today).removeprefix("on ")
+        first_day = format_bare_day(start_date, today)
         return f"Your first normal day has to be after {first_day}."
     if (end_date - today).days > MAX_LIFE_MODE_DAYS:
         return f"I can plan up to {MAX_LIFE_MODE_DAYS} days ahead, and we can extend it later."

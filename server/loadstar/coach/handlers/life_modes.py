@@ -3,10 +3,10 @@
 import datetime as dt
 from dataclasses import replace
 
-from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.drafts import draft_plan_change, join_sentences
 from loadstar.coach.handlers.equipment import ask_for_equipment, read_equipment
+from loadstar.coach.handlers.life_mode_cards import propose_life_mode
 from loadstar.coach.handlers.life_mode_dates import (
     DURATION_OPTIONS,
     ask_for_end_date,
@@ -14,7 +14,8 @@ from loadstar.coach.handlers.life_mode_dates import (
     read_end_date,
 )
 from loadstar.coach.handlers.lookup import describe_session
-from loadstar.coach.interpretation.types import EquipmentChange, Intent
+from loadstar.coach.interpretation.types import EquipmentChange, Intent, Slots
+from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import (
     Question,
     QuickReply,
@@ -23,38 +24,36 @@ from loadstar.coach.replies import (
     create_request,
     update_slots,
 )
-from loadstar.coach.wording.formatting import format_day, format_equipment
+from loadstar.coach.wording.formatting import PLAN_NAMES, format_day
 from loadstar.exercises.types import Equipment
 from loadstar.training.engine.adjustments import LifeModeKind
 from loadstar.training.engine.operations import EndLifeMode, StartLifeMode
-from loadstar.training.engine.overrides import LifeMode, get_life_mode_on, get_unfinished_life_mode
+from loadstar.training.engine.overrides import (
+    LifeMode,
+    get_life_mode_on,
+    list_unfinished_life_modes,
+)
 
 _MODE_LABELS = {
     LifeModeKind.TRAVEL: "I’m travelling",
     LifeModeKind.ILLNESS: "I’m ill",
     LifeModeKind.BUSY: "I’m busy",
 }
-_PLAN_NAMES = {
-    LifeModeKind.TRAVEL: "travel plan",
-    LifeModeKind.ILLNESS: "recovery plan",
-    LifeModeKind.BUSY: "busy plan",
-}
 _EXTENSION_PATTERN = (
     r"another|more (?:days?|weeks?)|extra|(?:days?|weeks?) longer|extend\w*(?: \w+){0,3} (?:by|for)"
 )
+_MOVE_PATTERN = r"moved?|postponed|pushed|delayed|rescheduled|instead"
+_FURTHER_PERIOD_PATTERN = r"(?:another|second) (?:trip|holiday|vacation)"
 
 
 def start_life_mode(context: CoachContext, request: Request) -> Reply:
-    current = get_unfinished_life_mode(context.state.overrides, context.today)
-    mode = request.slots.mode or (current.mode if current else None)
+    mode = request.slots.mode or next((item.mode for item in _list_life_modes(context)), None)
     if mode is None and request.slots.equipment_change:
         mode = LifeModeKind.TRAVEL
     if mode is None:
         return _ask_for_mode(context, request)
     request = update_slots(request, mode=mode)
-    if current and _is_after_running_period(context, request, current):
-        return _defer_next_period(context, current)
-    if current and current.mode == mode:
+    if current := _find_changed_life_mode(context, request):
         return _change_life_mode(context, request, current)
     if mode == LifeModeKind.ILLNESS and request.is_full_rest is None:
         return _offer_full_rest(context, request)
@@ -73,22 +72,30 @@ def start_life_mode(context: CoachContext, request: Request) -> Reply:
     operation = StartLifeMode(
         "start_life_mode", mode, start_date, end_date, equipment, is_full_rest
     )
-    return _propose_life_mode(context, operation)
+    return propose_life_mode(context, operation)
 
 
 def end_life_mode(context: CoachContext, request: Request) -> Reply:
-    current = get_unfinished_life_mode(context.state.overrides, context.today)
-    if current is None:
+    life_modes = _list_life_modes(context)
+    if not life_modes:
         session = describe_session(context, context.sessions[0])
         return Reply(context.render("life_modes.already_normal", session=session))
+    current = next((item for item in life_modes if item.mode == request.slots.mode), life_modes[0])
     return_date = request.slots.end_date or request.slots.session_date
     if return_date and return_date > context.today:
         return _change_life_mode(context, update_slots(request, end_date=return_date), current)
 
-    proposal = draft_plan_change(context, EndLifeMode("end_life_mode"))
+    proposal = draft_plan_change(context, EndLifeMode("end_life_mode", current.start_date))
+    if current.start_date > context.today:
+        text = context.render(
+            "life_modes.cancel",
+            plan=PLAN_NAMES[current.mode],
+            start=format_day(current.start_date, context.today),
+        )
+        return Reply(text, proposal=proposal)
     has_begun = current.start_date < context.today
     is_eased = current.mode == LifeModeKind.ILLNESS and has_begun
-    text = context.render("life_modes.end", plan=_PLAN_NAMES[current.mode])
+    text = context.render("life_modes.end", plan=PLAN_NAMES[current.mode])
     note = "Your first session back is 10% lighter." if is_eased else ""
     return Reply(join_sentences(text, note), proposal=proposal)
 
@@ -103,6 +110,7 @@ def _change_life_mode(context: CoachContext, request: Request, current: LifeMode
         current.end_date,
         _list_equipment(current),
         current.is_full_rest,
+        replaced_start_date=current.start_date,
     )
     end_date = slots.end_date or current.end_date
     if slots.end_date and contains_pattern(request.text, _EXTENSION_PATTERN):
@@ -120,20 +128,28 @@ def _change_life_mode(context: CoachContext, request: Request, current: LifeMode
         return ask_for_end_date(context, update_slots(request, end_date=end_date), today)
     if operation == unchanged:
         return _report_running(context, request, current)
-    return _propose_life_mode(context, operation)
+    is_date_change = operation == replace(unchanged, end_date=end_date)
+    return propose_life_mode(context, operation, is_date_change=is_date_change)
 
 
-def _is_after_running_period(context: CoachContext, request: Request, current: LifeMode) -> bool:
-    """A plan holds one life mode, so approving such a request would end `current` today."""
-    start_date = request.slots.start_date
-    return start_date is not None and current.start_date <= context.today < start_date
+def _find_changed_life_mode(context: CoachContext, request: Request) -> LifeMode | None:
+    """The life mode that `request` changes, or None if it describes a further one."""
+    slots, life_modes = request.slots, _list_life_modes(context)
+    if contains_pattern(request.text, _FURTHER_PERIOD_PATTERN):
+        return None
+    is_change = contains_pattern(request.text, f"{_EXTENSION_PATTERN}|{_MOVE_PATTERN}")
+    for item in life_modes:
+        is_later = slots.start_date is not None and slots.start_date >= item.end_date
+        is_earlier = (
+            slots.end_date is not None and context.today < slots.end_date <= item.start_date
+        )
+        if item.mode == slots.mode and (is_change or not (is_later or is_earlier)):
+            return item
+    return None
 
 
-def _defer_next_period(context: CoachContext, current: LifeMode) -> Reply:
-    return Reply(
-        f"I can hold one temporary plan at a time, and your {_PLAN_NAMES[current.mode]} ends "
-        f"{format_day(current.end_date, context.today)}. Tell me again then, and I’ll set it up."
-    )
+def _list_life_modes(context: CoachContext) -> list[LifeMode]:
+    return list_unfinished_life_modes(context.state.overrides, context.today)
 
 
 def _list_equipment(life_mode: LifeMode | None) -> list[Equipment] | None:
@@ -147,54 +163,12 @@ def _read_available_equipment(
 ) -> list[Equipment] | None:
     """Away from home, a list is all there is, unless it adds to `known_equipment`."""
     slots = request.slots
-    is_addition = known_equipment is not None and slots.equipment_change == EquipmentChange.GAINED
+    is_addition = known_equipment is not None and slots.equipment_change != EquipmentChange.ONLY
     if set(slots.equipment) - set(slots.missing_equipment) and not is_addition:
         slots = replace(slots, equipment_change=EquipmentChange.ONLY)
     available = context.state.profile.equipment if known_equipment is None else known_equipment
     equipment = read_equipment(slots, frozenset(available))
     return None if equipment is None else sorted(equipment)
-
-
-def _propose_life_mode(context: CoachContext, operation: StartLifeMode) -> Reply:
-    proposal = draft_plan_change(context, operation)
-    today, comparison = context.today, proposal.comparison
-    dates = {
-        "start": format_day(operation.start_date, today).removeprefix("on "),
-        "end": format_day(operation.end_date, today),
-    }
-    if operation.is_full_rest:
-        text = context.render("life_modes.full_rest", **dates)
-    else:
-        equipment = operation.equipment
-        is_limited = equipment is not None and set(equipment) != set(Equipment)
-        text = context.render(
-            "life_modes.start",
-            plan=_PLAN_NAMES[operation.mode],
-            equipment=f", with {format_equipment(equipment or ())}" if is_limited else "",
-            before=comparison.before.working_set_count,
-            after=comparison.after.working_set_count,
-            **dates,
-        )
-    is_ill = operation.mode == LifeModeKind.ILLNESS
-    advice = "If it gets worse or lingers, please see a doctor." if is_ill else ""
-    replacement = _describe_replacement(context, operation)
-    return Reply(
-        join_sentences(text, replacement, *comparison.notices, advice),
-        proposal=proposal,
-        explanation=(
-            "Strength holds for weeks on far less than it took to build. Nothing in this stretch "
-            "counts as a stall, and your usual exercises come back afterwards."
-        ),
-    )
-
-
-def _describe_replacement(context: CoachContext, operation: StartLifeMode) -> str:
-    """An empty string unless `operation` takes the place of another life mode."""
-    current = get_unfinished_life_mode(context.state.overrides, context.today)
-    if current is None or current.mode == operation.mode:
-        return ""
-    end = format_day(current.end_date, context.today)
-    return f"It replaces your {_PLAN_NAMES[current.mode]}, which was to end {end}."
 
 
 def _ask_for_mode(context: CoachContext, request: Request) -> Reply:
@@ -232,10 +206,12 @@ def _report_running(context: CoachContext, request: Request, current: LifeMode) 
     if current.mode == LifeModeKind.ILLNESS:
         label = "Train lightly" if current.is_full_rest else "Full rest"
         chips.append(QuickReply(label, replace(request, is_full_rest=not current.is_full_rest)))
-    chips.append(QuickReply("End it now", create_request(Intent.END_LIFE_MODE)))
+    chips.append(
+        QuickReply("End it now", create_request(Intent.END_LIFE_MODE, Slots(mode=current.mode)))
+    )
     text = context.render(
         "life_modes.running",
-        plan=_PLAN_NAMES[current.mode],
+        plan=PLAN_NAMES[current.mode],
         end=format_day(current.end_date, context.today),
     )
     return Reply(text, tuple(chips))

@@ -1,15 +1,11 @@
 """The bounds of the operations' fields, which a message can exceed."""
 
-from collections.abc import Iterable
-
 from loadstar.coach.context import CoachContext
 from loadstar.coach.interpretation.types import Intent, Slots
 from loadstar.coach.replies import QuickReply, create_request
 from loadstar.exercises.types import Exercise, LoadType
-from loadstar.training.engine.adjustments import SET_FRACTIONS
 from loadstar.training.engine.diffs.exercises import MAX_REQUESTED_REPS
 from loadstar.training.engine.errors import PlanError
-from loadstar.training.engine.plan import ResolvedSession
 
 MAX_SET_COUNT = 10
 MAX_HOLD_SECONDS = 300
@@ -28,14 +24,6 @@ def check_counts(exercise: Exercise, set_count: int | None, rep_count: int | Non
     max_count, unit = (MAX_HOLD_SECONDS, "seconds") if is_hold else (MAX_REQUESTED_REPS, "reps")
     if rep_count is not None and not 1 <= rep_count <= max_count:
         raise PlanError(f"I can plan from 1 to {max_count} {unit} a set.")
-
-
-def check_usual_sets(sessions: Iterable[ResolvedSession]) -> None:
-    """Raises PlanError if a session is scaled down, where a card could not show new set counts."""
-    if any(item in SET_FRACTIONS for session in sessions for item in session.adjustments):
-        raise PlanError(
-            "Your sets are scaled down for now, so let’s change them once your usual plan is back."
-        )
 
 
 def offer_longer_sessions(context: CoachContext) -> tuple[QuickReply, ...]:

@@ -7,10 +7,10 @@ from dataclasses import dataclass
 from sqlalchemy import select
 
 from loadstar.coach.answers.exercises import create_exercise_choice
-from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.drafts import find_change
 from loadstar.coach.interpretation.types import ExerciseMention, Intent, Scope, Slots
+from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import (
     Question,
     QuickReply,
@@ -52,12 +52,19 @@ class Occurrence:
 
 
 def list_rotation(context: CoachContext) -> list[ResolvedSession]:
-    """The next unstarted session of each template day, in date order."""
+    """The next unstarted, unscaled session of each template day, in date order."""
     sessions: dict[str, ResolvedSession] = {}
     for session in context.sessions:
-        if not session.is_started:
+        if not session.is_started and not session.is_scaled:
             sessions.setdefault(session.name, session)
     return list(sessions.values())
+
+
+def describe_delay(context: CoachContext) -> str:
+    """For a lasting change that is drafted on `list_rotation`. Empty if it applies at once."""
+    return (
+        "It applies in full once your usual plan is back." if context.sessions[0].is_scaled else ""
+    )
 
 
 def list_planned_ids(context: CoachContext) -> list[str]:
@@ -71,11 +78,21 @@ def find_session(sessions: Iterable[ResolvedSession], request: Request) -> Resol
     is_move = request.intent == Intent.MOVE_SESSION
     if date := request.slots.source_date if is_move else request.slots.session_date:
         return next((session for session in sessions if session.date == date), None)
-    for session in sessions:
-        pattern = _SESSION_NAME_PATTERNS.get(session.name.split()[0])
-        if pattern and contains_pattern(request.text, pattern):
-            return session
-    return next(iter(sessions), None)
+    return next(iter(list_named_sessions(sessions, request) or sessions), None)
+
+
+def list_named_sessions(
+    sessions: Iterable[ResolvedSession], request: Request
+) -> list[ResolvedSession]:
+    """The sessions that `request` names, as "leg day" names Lower A. "Leg curls" names none."""
+    mention = request.slots.exercise
+    text = request.text.replace(mention.text, "") if mention else request.text
+    return [
+        session
+        for session in sessions
+        if (pattern := _SESSION_NAME_PATTERNS.get(session.name.split()[0]))
+        and contains_pattern(text, pattern)
+    ]
 
 
 def find_occurrence(
@@ -98,6 +115,16 @@ def find_occurrence(
         ),
         default=None,
     )
+
+
+def find_unscaled_occurrence(context: CoachContext, exercise_id: str) -> Occurrence | None:
+    occurrences = (
+        Occurrence(session, planned)
+        for session in list_rotation(context)
+        for planned in session.exercises
+        if planned.exercise_id == exercise_id
+    )
+    return next(occurrences, None)
 
 
 def find_similar_planned(context: CoachContext, exercise: Exercise) -> Exercise | None:
@@ -177,11 +204,24 @@ def report_not_planned(context: CoachContext, request: Request, mention: Exercis
     similar, replacement = find_similar_planned(context, exercise), request.slots.replacement
     if similar and replacement and similar.id in replacement.candidate_ids:
         return Reply(f"{text} You already have {format_name(similar)}.", exercise_id=similar.id)
-    if similar:
-        choice = create_exercise_choice(request, similar)
-        question = f"Did you mean {format_name(similar)}?"
-        return Reply(f"{text} {question}", (choice,), yes_reply=choice, exercise_id=exercise.id)
-    addition = create_request(Intent.ADD_EXERCISE, Slots(exercise=create_mention(exercise)))
-    return Reply(
-        text, (QuickReply(f"Add {format_name(exercise)}", addition),), exercise_id=exercise.id
+    slots = Slots(
+        exercise=create_mention(exercise),
+        set_count=request.slots.set_count,
+        session_date=request.slots.session_date,
     )
+    addition = QuickReply(
+        f"Add {format_name(exercise)}", create_request(Intent.ADD_EXERCISE, slots)
+    )
+    if similar is None:
+        return Reply(text, (addition,), exercise_id=exercise.id)
+    choice = create_exercise_choice(request, similar)
+    chips = (choice,) if request.intent == Intent.REMOVE_EXERCISE else (choice, addition)
+    question = f"Did you mean {format_name(similar)}?"
+    return Reply(f"{text} {question}", chips, yes_reply=choice, exercise_id=exercise.id)
+
+
+def offer_exchange(session: ResolvedSession, addition: Exercise) -> QuickReply:
+    """A chip that makes room for `addition` by replacing the last exercise of `session`."""
+    last = load_catalogue()[session.exercises[-1].exercise_id]
+    slots = Slots(exercise=create_mention(last), replacement=create_mention(addition))
+    return QuickReply(f"Swap out {format_name(last)}", create_request(Intent.SWAP_EXERCISE, slots))

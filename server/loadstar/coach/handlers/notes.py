@@ -7,12 +7,15 @@ from loadstar.coach.handlers.drafts import describe_replacements, draft_plan_cha
 from loadstar.coach.handlers.lookup import list_planned_ids
 from loadstar.coach.interpretation.types import ExerciseMention
 from loadstar.coach.replies import MEMORY_LINK, Reply
+from loadstar.coach.wording.formatting import format_list
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.memory.models import MemoryKind
 from loadstar.memory.service import add_note
 from loadstar.nutrition.plans.preferences import find_disliked_ingredients
 from loadstar.training.engine.errors import PlanError
 from loadstar.training.engine.operations import ExcludeExercises
+
+MAX_NAMED_FOOD_COUNT = 3
 
 
 def save_note(
@@ -40,8 +43,11 @@ def save_note(
 
 def describe_note_effect(context: CoachContext, text: str) -> str:
     """For a note that changes no training."""
-    is_food_dislike = bool(find_disliked_ingredients([text]))
-    return context.render("notes.food_dislike" if is_food_dislike else "notes.not_actionable")
+    labels = sorted({item.label.lower() for item in find_disliked_ingredients([text])})
+    if not labels:
+        return context.render("notes.not_actionable")
+    foods = format_list(labels) if len(labels) <= MAX_NAMED_FOOD_COUNT else "those foods"
+    return context.render("notes.food_dislike", foods=foods)
 
 
 def propose_exclusion(context: CoachContext, text: str, exercise_ids: Collection[str]) -> Reply:

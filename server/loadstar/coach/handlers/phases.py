@@ -12,10 +12,11 @@ from loadstar.coach.answers.phases import (
     describe_advice,
     describe_end,
 )
-from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
+from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import QuickReply, Reply, Request
 from loadstar.coach.wording.formatting import format_count
+from loadstar.exercises.types import Experience
 from loadstar.phases import texts
 from loadstar.phases.models import Phase
 from loadstar.phases.queries import get_active_phase
@@ -25,6 +26,11 @@ from loadstar.phases.service import end_phase
 from loadstar.phases.setup import assess_user
 from loadstar.phases.summaries import summarize_phase
 
+GOAL_DEFINITIONS = {
+    PhaseGoal.CUT: "Losing fat takes a spell of eating a little less, which I call a cut.",
+    PhaseGoal.MAINTAIN: "Maintenance means eating to hold your weight while you get stronger.",
+    PhaseGoal.BULK: "Gaining muscle takes a spell of eating a little more, which I call a bulk.",
+}
 END_PATTERN = (
     r"end|ends|ending|stop|stopping|quit|finish|finished|done|cancel|no more|break"
     r"|(?:sick|tired|out|enough) of|(?:had |thats |^)enough|(?:me|come|get|go) off"
@@ -85,6 +91,8 @@ def _offer_goal(context: CoachContext, goal: PhaseGoal | None) -> Reply:
     reason = texts.describe_cause(recommendation.cause)
     suggestion = f"I’d suggest a {texts.GOAL_NOUNS[recommendation.goal]}. {reason}"
     text = f"{suggestion} {offer}" if goal == recommendation.goal else f"{offer} {suggestion}"
+    if context.profile.experience == Experience.NEW:
+        text = f"{GOAL_DEFINITIONS[goal]} {text}"
     return Reply(
         f"{text} Nothing changes until you accept it.",
         links=(replace(PHASE_SETUP_LINK, goal=goal),),

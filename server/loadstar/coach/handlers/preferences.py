@@ -12,6 +12,7 @@ from loadstar.coach.handlers.notes import (
     save_note,
 )
 from loadstar.coach.interpretation.types import Direction, ExerciseMention, Intent, Sentiment, Slots
+from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.note_cards import withdraw_note_cards
 from loadstar.coach.replies import (
     MEMORY_LINK,
@@ -25,6 +26,11 @@ from loadstar.coach.wording.formatting import format_list
 from loadstar.exercises.names import format_name
 from loadstar.memory.models import MemoryKind
 from loadstar.memory.service import list_items, remove_item
+from loadstar.nutrition.plans.preferences import find_disliked_ingredients, find_ingredients
+
+_REMOVAL_PATTERN = (
+    r"(?:take|leave) .* out|remove|drop|rid of|stop|quit|enough with|(?:fed up|tired) of"
+)
 
 
 def state_preference(context: CoachContext, request: Request) -> Reply:
@@ -40,8 +46,11 @@ def state_preference(context: CoachContext, request: Request) -> Reply:
 
 
 def _remember_statement(context: CoachContext, request: Request) -> Reply:
-    save_note(context, MemoryKind.PREFERENCE, request.text)
-    slots = request.slots
+    slots, text = request.slots, request.text
+    if contains_pattern(text, _REMOVAL_PATTERN) and find_ingredients([text]):
+        # Meal plans find a dislike by the negative wording of its note.
+        text = text if find_disliked_ingredients([text]) else f"Avoid: {text}"
+    save_note(context, MemoryKind.PREFERENCE, text)
     chips: tuple[QuickReply, ...] = ()
     if slots.muscles and slots.sentiment:
         is_liked = slots.sentiment == Sentiment.LIKE
@@ -51,7 +60,7 @@ def _remember_statement(context: CoachContext, request: Request) -> Reply:
         )
         label = f"{'More' if is_liked else 'Less'} work for {format_list(slots.muscles)}"
         chips = (QuickReply(label, change),)
-    return Reply(describe_note_effect(context, request.text), chips, (MEMORY_LINK,))
+    return Reply(describe_note_effect(context, text), chips, (MEMORY_LINK,))
 
 
 def _remember_likes(context: CoachContext, mentions: tuple[ExerciseMention, ...]) -> Reply:

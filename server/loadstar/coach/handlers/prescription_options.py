@@ -1,16 +1,33 @@
-"""The chips for a request that names an exercise but not what to change."""
+"""The chips for a request that does not name its exercise, or what to change."""
+
+from dataclasses import replace
 
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.limits import MAX_SET_COUNT
-from loadstar.coach.handlers.lookup import Occurrence
-from loadstar.coach.interpretation.types import Direction, Slots
-from loadstar.coach.replies import QuickReply, Request, create_request, update_slots
+from loadstar.coach.handlers.lookup import Occurrence, ask_for_exercise
+from loadstar.coach.interpretation.types import Direction, Goal, Intent, Slots
+from loadstar.coach.replies import QuickReply, Reply, Request, create_request, update_slots
 from loadstar.exercises.types import LoadType
 from loadstar.training.engine.diffs.exercises import MAX_REQUESTED_REPS
 from loadstar.training.engine.units import convert_to_kg
 
 # A bare number below this share of the current weight is not read as a weight.
 MIN_WEIGHT_RATIO = 0.5
+
+
+def ask_for_subject(context: CoachContext, request: Request) -> Reply:
+    """Besides one exercise, "too easy" can mean all of them and "take 5 kg off" the bodyweight."""
+    slots, reply = request.slots, ask_for_exercise(context, request, "change")
+    if slots.is_weight_difference:
+        goal = Goal.CUT if slots.direction == Direction.DECREASE else Goal.BULK
+        phase_change = create_request(Intent.CHANGE_PHASE, Slots(goal=goal))
+        chip = QuickReply("I mean my bodyweight", phase_change, "body ?weight|my weight|myself")
+    elif slots.direction and (slots.set_count, slots.rep_count, slots.weight) == (None, None, None):
+        everything = replace(request, is_for_all_exercises=True)
+        chip = QuickReply("The whole session", everything, "all|everything|whole")
+    else:
+        return reply
+    return replace(reply, quick_replies=(chip, *reply.quick_replies))
 
 
 def list_change_options(

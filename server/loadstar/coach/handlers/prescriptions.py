@@ -2,7 +2,6 @@
 
 from dataclasses import replace
 
-from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.drafts import (
     describe_planned,
@@ -12,18 +11,27 @@ from loadstar.coach.handlers.drafts import (
     get_minute_limit,
     join_sentences,
 )
-from loadstar.coach.handlers.limits import check_counts, check_usual_sets, offer_longer_sessions
+from loadstar.coach.handlers.limits import check_counts, offer_longer_sessions
 from loadstar.coach.handlers.lookup import (
     Occurrence,
-    ask_for_exercise,
+    describe_delay,
     describe_scope,
     find_occurrence,
+    find_unscaled_occurrence,
     get_scope,
     report_not_planned,
 )
-from loadstar.coach.handlers.prescription_options import list_change_options
-from loadstar.coach.interpretation.types import Direction
+from loadstar.coach.handlers.prescription_options import ask_for_subject, list_change_options
+from loadstar.coach.handlers.prescription_steps import (
+    build_step,
+    get_reps,
+    set_weight,
+    step_session,
+)
+from loadstar.coach.interpretation.types import Direction, Scope
+from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import QuickReply, Reply, Request, update_slots
+from loadstar.coach.wording.formatting import format_day
 from loadstar.exercises.names import format_name
 from loadstar.exercises.types import LoadType
 from loadstar.training.engine.errors import PlanError
@@ -33,16 +41,19 @@ from loadstar.training.engine.units import convert_to_kg
 
 # The same threshold at which a logged weight asks for confirmation.
 MAX_UNQUESTIONED_RATIO = 1.3
-# The changes that "lighter" and "more reps" stand for.
-LIGHTER_RATIO = 0.95
-REP_STEP = 2
-HOLD_STEP_SECONDS = 10
+# The notation of a training log, as in "315x5x3 @8".
+LOG_ENTRY_PATTERN = r"\d{2,} ?x ?\d+ ?x ?\d+|\d+ ?@ ?(?:rpe ?)?(?:[6-9](?:\.5)?|10)(?! ?(?:kg|lb))"
 
 
 def change_prescription(context: CoachContext, request: Request) -> Reply:
     slots = request.slots
     if slots.exercise is None:
-        return ask_for_exercise(context, request, "change")
+        if request.is_for_all_exercises:
+            return step_session(context, request)
+        return ask_for_subject(context, request)
+    if contains_pattern(request.text, LOG_ENTRY_PATTERN):
+        choice = QuickReply("Make it my target", replace(request, text=""))
+        return Reply("If you lifted that, log it in a session from Today, so it counts.", (choice,))
     occurrence = find_occurrence(context, slots.exercise, slots)
     if occurrence is None:
         return report_not_planned(context, request, slots.exercise)
@@ -58,9 +69,12 @@ def change_prescription(context: CoachContext, request: Request) -> Reply:
             prescription=describe_planned(context, occurrence.planned),
         )
         return Reply(text, options, exercise_id=occurrence.exercise.id)
+    is_lasting = get_scope(slots, occurrence.session) == DiffScope.TEMPLATE
+    if operation.set_count is not None and is_lasting and occurrence.session.is_scaled:
+        # The card shows the usual set counts. A temporary substitute is in no usual session.
+        occurrence = find_unscaled_occurrence(context, operation.exercise_id) or occurrence
+        operation = _build_operation(context, request, occurrence) or operation
     check_counts(occurrence.exercise, operation.set_count, operation.reps)
-    if operation.set_count is not None:
-        check_usual_sets([occurrence.session])
     if operation.kg is not None and not request.is_confirmed:
         _check_weight(context, operation.kg)
         if question := _question_weight(context, request, occurrence, operation.kg):
@@ -82,7 +96,7 @@ def _build_operation(
             is_rep_count_difference=slots.is_weight_difference,
         )
     if (slots.set_count, slots.rep_count, slots.weight) == (None, None, None):
-        return _build_step(context, request, occurrence) if slots.direction else None
+        return build_step(context, request, occurrence) if slots.direction else None
 
     def apply_amount(current: float, amount: float, is_difference: bool) -> float:
         if not is_difference:
@@ -96,39 +110,25 @@ def _build_operation(
         )
         operation = replace(operation, set_count=int(count))
     if slots.rep_count is not None:
-        reps = apply_amount(_get_reps(occurrence), slots.rep_count, slots.is_rep_count_difference)
+        reps = apply_amount(get_reps(occurrence), slots.rep_count, slots.is_rep_count_difference)
         operation = replace(operation, reps=int(reps))
     if slots.weight is not None:
         kg = convert_to_kg(slots.weight, slots.weight_unit or context.profile.weight_unit)
         kg = apply_amount(planned.sets[-1].target_kg, kg, slots.is_weight_difference)
-        operation = replace(operation, kg=kg)
-    return operation
+        operation = set_weight(context, occurrence, operation, kg)
+    is_contradiction = slots.direction == Direction.INCREASE and _is_easier(occurrence, operation)
+    return None if is_contradiction and contains_pattern(request.text, "light|easy") else operation
 
 
-def _build_step(context: CoachContext, request: Request, occurrence: Occurrence) -> ModifyExercise:
-    """A small change in the request's direction: of weight, unless it speaks of sets or reps."""
-    exercise, planned = occurrence.exercise, occurrence.planned
-    is_increase = request.slots.direction == Direction.INCREASE
-    sign = 1 if is_increase else -1
-    operation = ModifyExercise("modify_exercise", exercise.id)
-    if contains_pattern(request.text, "sets?|volume"):
-        return replace(operation, set_count=planned.working_set_count + sign)
-    if contains_pattern(request.text, "reps?") or exercise.bodyweight_ratios is None:
-        step = HOLD_STEP_SECONDS if exercise.load_type == LoadType.HOLD else REP_STEP
-        return replace(operation, reps=max(1, _get_reps(occurrence) + sign * step))
-
-    scale = get_load_scale(exercise, context.state.profile.load_settings)
-    kg = planned.sets[-1].target_kg
-    # More assistance makes an exercise easier.
-    if is_increase != (exercise.load_type == LoadType.ASSISTED):
-        return replace(operation, kg=scale.get_next_heavier(kg))
-    lighter_kg = min(scale.get_next_lighter(kg), scale.round_to_nearest(kg * LIGHTER_RATIO))
-    return replace(operation, kg=lighter_kg)
-
-
-def _get_reps(occurrence: Occurrence) -> int:
-    last_set = occurrence.planned.sets[-1]
-    return last_set.target_duration_seconds or last_set.target_reps
+def _is_easier(occurrence: Occurrence, operation: ModifyExercise) -> bool:
+    """Whether `operation` lowers the weight, or only the set count or reps."""
+    planned = occurrence.planned
+    if operation.kg is not None:
+        is_assisted = occurrence.exercise.load_type == LoadType.ASSISTED
+        return (operation.kg < planned.sets[-1].target_kg) != is_assisted
+    return (operation.set_count or 0) <= planned.working_set_count and (
+        operation.reps or 0
+    ) <= get_reps(occurrence)
 
 
 def _check_weight(context: CoachContext, kg: float) -> None:
@@ -186,7 +186,7 @@ def _propose_change(
         exercise=format_name(exercise),
         before=describe_planned(context, change.before),
         after=describe_planned(context, change.after),
-        scope="starting next time"
+        scope=f"starting {format_day(session.date, context.today)}"
         if is_starting_weight
         else describe_scope(context, scope, session),
     )
@@ -201,7 +201,11 @@ def _propose_change(
     if change.after.working_set_count < (operation.set_count or 0):
         notes.append("That’s as many sets as there’s time for.")
     notes.append(describe_trimming(context, proposal, {exercise.id}))
-    return Reply(join_sentences(text, *notes), proposal=proposal, exercise_id=exercise.id)
+    chips: tuple[QuickReply, ...] = ()
+    if operation.set_count is not None and not session.is_scaled and describe_delay(context):
+        notes.append(describe_delay(context))
+        chips = (QuickReply("Just my next session", update_slots(request, scope=Scope.TODAY_ONLY)),)
+    return Reply(join_sentences(text, *notes), chips, proposal=proposal, exercise_id=exercise.id)
 
 
 def _report_no_change(

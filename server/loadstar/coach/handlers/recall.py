@@ -7,12 +7,11 @@ from rapidfuzz import fuzz
 
 from loadstar.coach import memory_flows
 from loadstar.coach.answers.formatting import format_bullets
-from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
-from loadstar.coach.dialogue.acts import normalize_text
 from loadstar.coach.handlers.drafts import discard_proposal, draft_plan_change, join_sentences
 from loadstar.coach.handlers.injuries import clear_injury
 from loadstar.coach.interpretation.slots import extract_all_slots
+from loadstar.coach.keywords import contains_pattern, normalize_text
 from loadstar.coach.replies import MEMORY_LINK, QuickReply, Reply, Request
 from loadstar.coach.wording.formatting import format_count, format_date
 from loadstar.coach.wording.shaming import contains_shaming_term
@@ -104,8 +103,11 @@ def _delete_item(context: CoachContext, item: MemoryItem) -> Reply:
         return clear_injury(context, item)
     text = context.render("notes.deleted", note=_get_quotable_text(item))
     had_effect = item.disliked_exercise_ids or item.blocked_weekdays
-    memory_flows.remove_memory_item(context.db, context.user, item.id, context.now)
+    change = memory_flows.remove_memory_item(context.db, context.user, item.id, context.now)
     context.discard_cached_plan()
+    if change.proposal:
+        offer = context.render("notes.closer_substitutes")
+        return Reply(f"{text} {offer}", proposal=change.proposal)
     note = (
         "Your plan stays as it is, so tell me if you want anything back in." if had_effect else ""
     )
@@ -113,7 +115,7 @@ def _delete_item(context: CoachContext, item: MemoryItem) -> Reply:
 
 
 def _delete_all(context: CoachContext, items: Sequence[MemoryItem]) -> Reply:
-    """The returns from all injuries share one card."""
+    """The changes that follow from all the deletions share one card."""
     operations: list[Operation] = []
     for item in items:
         change = memory_flows.remove_memory_item(context.db, context.user, item.id, context.now)
@@ -124,7 +126,7 @@ def _delete_all(context: CoachContext, items: Sequence[MemoryItem]) -> Reply:
     text = context.render("notes.deleted_all")
     if not operations:
         return Reply(text)
-    proposal = draft_plan_change(context, *operations)
+    proposal = draft_plan_change(context, *dict.fromkeys(operations))
     return Reply(f"{text} This brings your usual lifts back.", proposal=proposal)
 
 

@@ -14,9 +14,12 @@ from loadstar.coach.handlers.lookup import (
     find_occurrence,
     find_similar_planned,
     get_scope,
+    list_named_sessions,
+    list_rotation,
     report_not_planned,
 )
-from loadstar.coach.interpretation.types import ExerciseMention, Intent
+from loadstar.coach.handlers.notes import format_family, list_family_ids
+from loadstar.coach.interpretation.types import ExerciseMention, Intent, Sentiment, Slots
 from loadstar.coach.replies import QuickReply, Reply, Request, create_mention, create_request
 from loadstar.training.engine.operations import DiffScope, ExcludeExercises, RemoveExercise
 from loadstar.training.proposals.models import ChangeProposal
@@ -35,19 +38,47 @@ def remove_exercise(context: CoachContext, request: Request) -> Reply:
         return report_not_planned(context, request, slots.exercise)
 
     first = occurrences[0]
+    if len(occurrences) == 1 and (named := _find_named_occurrence(context, request, first)):
+        text, proposal = _remove_from_session(context, [named])
+        return Reply(text, proposal=proposal, exercise_id=named.exercise.id)
     if get_scope(slots, first.session) == DiffScope.SESSION:
         text, proposal = _remove_from_session(context, occurrences)
     else:
         text, proposal = _remove_from_plan(context, occurrences)
-    swap = QuickReply("Swap it instead", create_request(Intent.SWAP_EXERCISE, slots))
+    is_match = len(occurrences) == 1 and first.exercise.id in slots.exercise.candidate_ids
     return Reply(
         join_sentences(text, *(_describe_mismatch(context, *item) for item in found.items())),
-        (swap,)
-        if len(occurrences) == 1 and first.exercise.id in slots.exercise.candidate_ids
-        else (),
+        _list_alternatives(request, slots.exercise, proposal) if is_match else (),
         proposal=proposal,
         exercise_id=first.exercise.id,
     )
+
+
+def _list_alternatives(
+    request: Request, mention: ExerciseMention, proposal: ChangeProposal
+) -> tuple[QuickReply, ...]:
+    swap = QuickReply("Swap it instead", create_request(Intent.SWAP_EXERCISE, request.slots))
+    if proposal.scope == DiffScope.SESSION or len(list_family_ids(mention)) == 1:
+        return (swap,)
+    dislike = create_request(
+        Intent.STATE_PREFERENCE, Slots(exercise=mention, sentiment=Sentiment.DISLIKE)
+    )
+    return swap, QuickReply(f"No {format_family(mention)} of any kind", dislike)
+
+
+def _find_named_occurrence(
+    context: CoachContext, request: Request, occurrence: Occurrence
+) -> Occurrence | None:
+    """The occurrence in a session that `request` names, if other sessions have the exercise too."""
+    occurrences = [
+        Occurrence(session, planned)
+        for session in list_rotation(context)
+        for planned in session.exercises
+        if planned.exercise_id == occurrence.exercise.id
+    ]
+    sessions = list_named_sessions((item.session for item in occurrences), request)
+    named = [item for item in occurrences if item.session in sessions]
+    return named[0] if 0 < len(named) < len(occurrences) else None
 
 
 def _find_removable(

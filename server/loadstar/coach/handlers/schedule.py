@@ -4,7 +4,6 @@ import calendar
 import itertools
 from collections.abc import Collection
 
-from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.drafts import draft_plan_change
 from loadstar.coach.handlers.limits import (
@@ -14,6 +13,7 @@ from loadstar.coach.handlers.limits import (
     MIN_SESSION_MINUTES,
 )
 from loadstar.coach.interpretation.types import Direction, Intent, Slots
+from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import (
     SETTINGS_LINK,
     Question,

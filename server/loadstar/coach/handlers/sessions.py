@@ -21,7 +21,7 @@ from loadstar.coach.replies import (
     create_request,
     update_slots,
 )
-from loadstar.coach.wording.formatting import format_date, format_day, format_list
+from loadstar.coach.wording.formatting import format_bare_day, format_date, format_day, format_list
 from loadstar.training.engine.dates import HORIZON_DAYS, ONE_DAY
 from loadstar.training.engine.errors import PlanError
 from loadstar.training.engine.operations import (
@@ -86,7 +86,7 @@ def move_session(context: CoachContext, request: Request) -> Reply:
     text = context.render(
         "session_changes.move",
         session=describe_session(context, session),
-        date=format_day(date, context.today).removeprefix("on "),
+        date=format_bare_day(date, context.today),
     )
     _, *displaced = proposal.comparison.date_changes
     moves = [
@@ -221,5 +221,5 @@ def _ask_for_date(
 
 
 def _format_date_label(date: dt.date, today: dt.date) -> str:
-    label = format_day(date, today).removeprefix("on ")
+    label = format_bare_day(date, today)
     return label[0].upper() + label[1:]

@@ -1,6 +1,5 @@
 """Replaces one exercise with another."""
 
-from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.drafts import (
     describe_planned,
@@ -23,6 +22,7 @@ from loadstar.coach.handlers.lookup import (
     report_not_planned,
 )
 from loadstar.coach.interpretation.types import ExerciseMention
+from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import (
     SETTINGS_LINK,
     Question,
@@ -39,6 +39,8 @@ from loadstar.training.engine.operations import ModifyExercise, Operation, Repla
 from loadstar.training.engine.substitution import rank_replacements
 
 MAX_OPTION_COUNT = 3
+_HARDER_PATTERN = "harder|tougher|challenging|too easy"
+_EASIER_PATTERN = r"easier(?! on)|simpler|beginner|too (?:hard|difficult)|cant (?:do|manage)"
 
 
 def swap_exercise(context: CoachContext, request: Request) -> Reply:
@@ -105,8 +107,9 @@ def _list_replacements(
         for item in session.exercises
     }
     missing = set(slots.missing_equipment)
-    is_harder_requested = contains_pattern(request.text, "harder|tougher|challenging")
-    preferred_id = exercise.harder_variant_id if is_harder_requested else None
+    preferred_id = (
+        exercise.harder_variant_id if contains_pattern(request.text, _HARDER_PATTERN) else None
+    )
     options = [
         option
         for option in rank_replacements(exercise, context.state.profile, preferred_id)
@@ -117,7 +120,18 @@ def _list_replacements(
         request.text, r"eas\w+|gentler?|kinder|friendl\w+|hurts?|bother\w*"
     )
     spared_region = slots.body_region if is_sparing else None
-    return sorted(options, key=lambda option: spared_region in option.body_regions)
+    options.sort(key=lambda option: spared_region in option.body_regions)
+    if contains_pattern(request.text, _EASIER_PATTERN):
+        harder_ids = _list_harder_ids(exercise)
+        options = [option for option in options if option.id not in harder_ids]
+        options.sort(key=lambda option: exercise.id not in _list_harder_ids(option))
+    return options
+
+
+def _list_harder_ids(exercise: Exercise) -> list[str]:
+    """The chain of harder variants that starts after `exercise`."""
+    harder_id = exercise.harder_variant_id
+    return [harder_id, *_list_harder_ids(load_catalogue()[harder_id])] if harder_id else []
 
 
 def _resolve_replacement(

@@ -9,8 +9,13 @@ from loadstar.coach.handlers.drafts import (
     format_names,
     join_sentences,
 )
-from loadstar.coach.handlers.limits import MAX_SET_COUNT, check_usual_sets, offer_longer_sessions
-from loadstar.coach.handlers.lookup import list_planned_ids, list_rotation
+from loadstar.coach.handlers.limits import MAX_SET_COUNT, offer_longer_sessions
+from loadstar.coach.handlers.lookup import (
+    describe_delay,
+    list_planned_ids,
+    list_rotation,
+    offer_exchange,
+)
 from loadstar.coach.interpretation.types import Direction, Slots
 from loadstar.coach.replies import Question, QuickReply, Reply, Request, update_slots
 from loadstar.coach.wording.formatting import format_list
@@ -40,7 +45,6 @@ def change_volume(context: CoachContext, request: Request) -> Reply:
     muscles = slots.muscles or ((slots.muscle,) if slots.muscle else ())
     if not muscles:
         return _ask_for_muscle(context, request)
-    check_usual_sets(list_rotation(context))
     difference = _read_difference(context, slots, muscles[0])
     if difference == 0:
         return Reply(f"You already get about {slots.set_count} sets a week for your {muscles[0]}.")
@@ -178,6 +182,7 @@ def _describe_proposal(
             "I change volume a few sets at a time, so ask again for more." if is_partial else "",
             warning if is_high else "",
             describe_trimming(context, proposal, exercise_ids),
+            describe_delay(context),
         ),
         proposal=proposal,
         explanation=(
@@ -200,4 +205,6 @@ def _report_no_change(
         addition=f"more work for your {names}",
         minutes=context.profile.session_minutes,
     )
-    return Reply(text, offer_longer_sessions(context))
+    addition = _select_addition(context, muscles[0])
+    exchanges = (offer_exchange(list_rotation(context)[0], addition),) if addition else ()
+    return Reply(text, (*exchanges, *offer_longer_sessions(context)))

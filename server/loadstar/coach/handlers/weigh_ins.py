@@ -1,13 +1,14 @@
-"""Turns a stated bodyweight into a card. Nothing is stored until the user answers it."""
+"""Turns a stated bodyweight into a card, which the user confirms unless they asked to log it."""
 
 import datetime as dt
 import uuid
 
-from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.phases import change_phase
 from loadstar.coach.interpretation.slots import read_past_day
 from loadstar.coach.interpretation.types import Goal, Intent, Slots
+from loadstar.coach.keywords import contains_pattern
+from loadstar.coach.log_cards import store_weigh_in
 from loadstar.coach.replies import Question, Reply, Request, create_request
 from loadstar.coach.wording.formatting import format_day
 from loadstar.profiles.models import Profile
@@ -16,6 +17,8 @@ from loadstar.weigh_ins.schemas import MAX_WEIGH_IN_KG, MIN_WEIGH_IN_KG, WeighIn
 
 # A weight within this fraction of the profile's bodyweight is plausible.
 MAX_PLAUSIBLE_CHANGE = 0.15
+# "Log 80.2" is its own confirmation.
+INSTRUCTION_PATTERN = "^(?:please )?(?:log|record|save|track)"
 # Precedes a weight that the user wants to reach.
 GOAL_PATTERN = (
     r"(?:(?:want|like|need|trying|hoping|aiming) to (?:get|be|reach|hit|weigh)"
@@ -44,11 +47,11 @@ def log_weight(context: CoachContext, request: Request) -> Reply:
         return Reply("Which day was that? Tell me the weight again with its date.")
 
     draft = WeighInDraft(uuid.uuid4(), read_past_day(request.text, context.today), kg)
-    text = context.render(
-        "nutrition.weigh_in_draft",
-        weight=context.format_weight(kg),
-        day=format_day(draft.date, context.today),
-    )
+    facts = {"weight": context.format_weight(kg), "day": format_day(draft.date, context.today)}
+    if contains_pattern(request.text, INSTRUCTION_PATTERN) and _is_plausible(kg, context.profile):
+        store_weigh_in(context, draft)
+        return Reply(context.render("nutrition.weigh_in_saved", **facts), weigh_in_draft=draft)
+    text = context.render("nutrition.weigh_in_draft", **facts)
     if not _is_plausible(kg, context.profile):
         last_weight = context.format_weight(context.profile.bodyweight_kg)
         text += " " + context.render("nutrition.unusual_weight", weight=last_weight)

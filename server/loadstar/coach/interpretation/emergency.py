@@ -36,5 +36,5 @@ def has_emergency_phrase(words: Sequence[str]) -> bool:
     )
 
 
-def is_probable_emergency(probabilities: FloatArray) -> bool:
-    return bool(probabilities[_EMERGENCY_INDEX] >= EMERGENCY_THRESHOLD)
+def get_emergency_probability(probabilities: FloatArray) -> float:
+    return float(probabilities[_EMERGENCY_INDEX])

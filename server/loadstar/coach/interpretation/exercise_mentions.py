@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from functools import cache, lru_cache
 
 from loadstar.coach.interpretation.lexicon import Phrase, load_lexicon, match_phrases
-from loadstar.coach.interpretation.tokens import split_words
+from loadstar.coach.interpretation.tokens import list_token_words
 from loadstar.exercises.catalogue import load_catalogue
 
 _ARTICLES = frozenset({"a", "an", "the", "my", "on", "for"})
@@ -33,6 +33,11 @@ def find_exercise_spans(words: Sequence[str]) -> list[ExerciseSpan]:
             continue
         query = frozenset(match.key.split())
         start = match.start
+        if spans and spans[-1].end == start:
+            # In "incline curl", the first word is not the nickname of the incline press.
+            joined_query = query.union(stems[spans[-1].start : start])
+            if rank_candidates(joined_query):
+                start, query = spans.pop().start, joined_query
         # Take in the modifiers that narrow the match, as in "seated dumbbell press".
         while start > (spans[-1].end if spans else 0) and stems[start - 1] not in _NON_MODIFIERS:
             if not rank_candidates(query | {stems[start - 1]}):
@@ -81,7 +86,7 @@ def _stem_word(word: str) -> str:
 def _stem_phrase(text: str) -> Phrase:
     # "Squat (Barbell)" is said as "barbell squat".
     spoken_text = re.sub(r"(.*) \((.*)\)", r"\2 \1", text).replace(" - ", " ")
-    return tuple(_stem_word(word) for word in split_words(spoken_text))
+    return tuple(_stem_word(word) for word in list_token_words(spoken_text))
 
 
 @cache

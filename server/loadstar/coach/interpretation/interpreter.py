@@ -5,7 +5,11 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from loadstar.coach.interpretation.classifier import INTENTS, Weights, load_weights
-from loadstar.coach.interpretation.emergency import has_emergency_phrase, is_probable_emergency
+from loadstar.coach.interpretation.emergency import (
+    EMERGENCY_THRESHOLD,
+    get_emergency_probability,
+    has_emergency_phrase,
+)
 from loadstar.coach.interpretation.slots import extract_slots
 from loadstar.coach.interpretation.spelling import is_known_word
 from loadstar.coach.interpretation.splitting import Segment, classify_segment, split_requests
@@ -47,13 +51,13 @@ def interpret_with_weights(text: str, today: dt.date, weights: Weights) -> Inter
     if not any(is_known_word(word) or word[0].isdigit() for word in words):
         return Interpretation(commands=())
 
-    emergency = Interpretation((Command(Intent.REPORT_EMERGENCY, Slots(), text, confidence=1),))
     if has_emergency_phrase(words):
-        return emergency
+        return _create_emergency(text, confidence=1)
     segments = split_requests(words[:MAX_TOKEN_COUNT], weights)
     checked_segments = [*segments, *_classify_windows(words, weights)]
-    if any(is_probable_emergency(segment.probabilities) for segment in checked_segments):
-        return emergency
+    probability = max(get_emergency_probability(item.probabilities) for item in checked_segments)
+    if probability >= EMERGENCY_THRESHOLD:
+        return _create_emergency(text, probability)
 
     segments = _merge_repetitions(words, _drop_small_talk(segments), weights)
     least_certain = min(segments, key=lambda segment: segment.probabilities.max())
@@ -64,6 +68,10 @@ def interpret_with_weights(text: str, today: dt.date, weights: Weights) -> Inter
         for segment in segments
     ]
     return Interpretation(_resolve_references(commands))
+
+
+def _create_emergency(text: str, confidence: float) -> Interpretation:
+    return Interpretation((Command(Intent.REPORT_EMERGENCY, Slots(), text, confidence),))
 
 
 def _classify_windows(words: Sequence[str], weights: Weights) -> list[Segment]:

@@ -17,6 +17,8 @@ _INTEGER = r"(?<!\S)(\d+)(?!\S)"
 _COMPARATIVE = r"(?:more|extra|additional|fewer|less)"
 # The old value in "4 sets instead of 3" or "from 100 to 90".
 _OLD_VALUE = rf"\b(?:instead of|rather than|not|from|was|used to be) {_NUMBER}"
+# The tokenizer turns the pronoun in "an easier one" into a number.
+_PRONOUN_ONE = r"\b(?:the|which|different|new|easy|hard|good|same|(?!under|over)\w+er) 1(?!\S)"
 _DIFFERENCE_VERB = (
     r"(?:add|adding|by|another|extra|plus|\+|minus|knock|take|shave|remove|lose|drop|cut|up|down)"
 )
@@ -71,6 +73,10 @@ def read_prescription(words: Sequence[str], *, is_unweighted: bool) -> Prescript
         Quantity(_REP_COUNTS_BY_WORD[word]) for word in words if word in _REP_COUNTS_BY_WORD
     )
     rep_count = rep_count or next(named_counts, None)
+
+    if dumbbells := re.search(rf"\bthe {_NUMBER} s\b", text):
+        # "The 6s" is a pair of dumbbells, where "do 6s" is reps.
+        weight = weight or Quantity(float(dumbbells[1]))
 
     bare_number = _read_bare_number(text.replace(scheme.group(), "") if scheme else text)
     if bare_number is None or weight is not None:
@@ -178,6 +184,7 @@ def _read_bare_number(text: str) -> Quantity | None:
     pattern = (
         rf"(?<!sets of )(?<!that )(?<!this ){_NUMBER}(?! (?:{_COMPARATIVE} )?(?:{units})(?!\S))"
     )
+    text = re.sub(_PRONOUN_ONE, "_", text)
     matches = list(re.finditer(pattern, text))
     return Quantity(float(matches[-1][1]), _is_difference(text, matches[-1])) if matches else None
 

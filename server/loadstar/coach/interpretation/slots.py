@@ -15,6 +15,7 @@ from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import UNWEIGHTED_LOAD_TYPES
 
 MAX_PAST_DAY_COUNT = 365
+_COMPARISON_WORDS = frozenset({"now", "vs", "versus", "compare", "compared", "than"})
 
 
 @dataclass(frozen=True)
@@ -73,9 +74,16 @@ def _create_mention(request: _Request, span: ExerciseSpan | None) -> ExerciseMen
 
 
 def _fill_exercises(request: _Request, slots: Slots) -> Slots:
-    mentions = [_create_mention(request, span) for span in request.exercise_spans]
+    spans = [span for span in request.exercise_spans if not _is_equipment(request.words, span)]
+    mentions = [_create_mention(request, span) for span in spans or request.exercise_spans]
     distinct = list({mention.candidate_ids: mention for mention in mentions if mention}.values())
     return replace(slots, exercise=next(iter(distinct), None), other_exercises=tuple(distinct[1:]))
+
+
+def _is_equipment(words: Sequence[str], span: ExerciseSpan) -> bool:
+    """Whether `span` is the bench in "I don't have a bench"."""
+    is_bench = span.start > 0 and list(words[span.start : span.end]) == ["bench"]
+    return is_bench and words[span.start - 1] in {"a", "without"}
 
 
 def _fill_swap(request: _Request, slots: Slots) -> Slots:
@@ -218,7 +226,8 @@ def _fill_past_range(request: _Request, slots: Slots) -> Slots:
         return slots
     span = spans[0]
     is_open_ended = "since" in request.words[max(span.start - 2, 0) : span.start]
-    end_date = request.today if is_open_ended else span.last_date
+    is_comparison = "ago" in request.words and not _COMPARISON_WORDS.isdisjoint(request.words)
+    end_date = request.today if is_open_ended or is_comparison else span.last_date
     return replace(slots, date_range=DateRange(span.first_date, end_date))
 
 

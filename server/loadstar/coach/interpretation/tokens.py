@@ -64,7 +64,7 @@ def tokenize_text(text: str) -> list[Token]:
     return tokens
 
 
-def split_words(text: str) -> list[str]:
+def list_token_words(text: str) -> list[str]:
     return [token.word for token in tokenize_text(text)]
 
 

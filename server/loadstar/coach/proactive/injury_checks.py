@@ -14,7 +14,7 @@ from loadstar.coach.models import MessageKind
 from loadstar.coach.proactive.models import PromptKind
 from loadstar.coach.proactive.prompts import can_send_prompt, get_last_prompt_date, send_prompt
 from loadstar.coach.queries import get_newest_message
-from loadstar.coach.replies import Link, LinkKind, QuickReply, Reply, create_request
+from loadstar.coach.replies import MEMORY_LINK, QuickReply, Reply, create_request
 from loadstar.coach.service import create_context, get_or_create_thread
 from loadstar.coach.wording.formatting import format_body_region
 from loadstar.events.publishing import EventTopic, publish_event
@@ -51,7 +51,7 @@ def _build_question(context: CoachContext, body_region: BodyRegion) -> Reply:
     return Reply(
         context.render("proactive.injury_check", region=format_body_region(body_region)),
         quick_replies=(yes_reply, no_reply),
-        links=(Link(LinkKind.MEMORY, "Open Memory"),),
+        links=(MEMORY_LINK,),
         yes_reply=yes_reply,
         no_reply=no_reply,
     )

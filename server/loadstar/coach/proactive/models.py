@@ -13,6 +13,7 @@ from loadstar.core.database import Base
 class PromptKind(StrEnum):
     RECORD = "record"
     STALL = "stall"
+    EASY_SETS = "easy_sets"
     STREAK = "streak"
     LIFE_MODE_RETURN = "life_mode_return"
     WELCOME_BACK = "welcome_back"
@@ -25,7 +26,7 @@ class SentPrompt(Base):
 
     user_id: Mapped[UserId] = mapped_column(primary_key=True)
     kind: Mapped[PromptKind] = mapped_column(create_enum_type(PromptKind), primary_key=True)
-    # The id of the session, exercise or memory item, or the date that a streak would lapse on.
+    # The id of the session, exercise or memory item, a session's name, or a date.
     subject: Mapped[str] = mapped_column(primary_key=True)
     # The user's local date when it was sent.
     date: Mapped[dt.date] = mapped_column(primary_key=True)

@@ -11,7 +11,7 @@ from loadstar.coach.proactive.models import PromptKind
 from loadstar.coach.proactive.prompts import can_send_prompt, get_last_prompt_date, send_prompt
 from loadstar.coach.replies import Link, LinkKind, Reply
 from loadstar.exercises.catalogue import load_catalogue
-from loadstar.exercises.types import Exercise
+from loadstar.exercises.types import Exercise, LoadType
 from loadstar.training.engine.history import (
     MAX_RECORD_REPS,
     ExerciseHistory,
@@ -42,7 +42,7 @@ def send_record_prompt(context: CoachContext, session_id: uuid.UUID) -> None:
 
 
 def _list_records(db: Session, user_id: uuid.UUID, session_id: uuid.UUID) -> list[PersonalRecord]:
-    """The heaviest first."""
+    """Barbell lifts first, then other compounds, each by e1RM."""
     rows = db.execute(
         select(ExerciseState.exercise_id, ExerciseState.history).filter_by(user_id=user_id)
     )
@@ -51,7 +51,14 @@ def _list_records(db: Session, user_id: uuid.UUID, session_id: uuid.UUID) -> lis
         for exercise_id, history in rows
         if (record := _find_record(load_catalogue()[exercise_id], history, session_id))
     ]
-    return sorted(records, key=lambda record: record.e1rm_kg, reverse=True)
+    return sorted(
+        records,
+        key=lambda item: (
+            item.exercise.load_type != LoadType.BARBELL,
+            not item.exercise.is_compound,
+            -item.e1rm_kg,
+        ),
+    )
 
 
 def _find_record(

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 
 from loadstar.accounts.models import User
 from loadstar.accounts.service import get_local_date
+from loadstar.coach.answers.reasons.decisions import list_approvals
 from loadstar.coach.context import CoachContext
 from loadstar.coach.proactive.models import PromptKind
 from loadstar.coach.proactive.prompts import can_send_prompt, get_last_prompt_date, send_prompt
@@ -16,6 +17,7 @@ from loadstar.coach.wording.formatting import format_count, format_list
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.training.engine.adjustments import Adjustment
 from loadstar.training.engine.next_target import REDUCE_AFTER_DAYS
+from loadstar.training.engine.operations import EndLifeMode
 from loadstar.training.engine.overrides import LifeMode, get_life_mode_on, select_overrides
 from loadstar.training.engine.profile import is_paused
 from loadstar.training.engine.upkeep.week import UsualWeek
@@ -40,7 +42,7 @@ def send_life_mode_return(db: Session, user: User, _period: dt.date, now: dt.dat
         return
     life_mode = max(ended, key=lambda item: item.end_date)
     kind, subject = PromptKind.LIFE_MODE_RETURN, life_mode.end_date.isoformat()
-    if _is_due(db, user, kind, subject, today):
+    if _is_due(db, user, kind, subject, today) and not _was_ended_early(db, user, life_mode):
         context = create_context(db, user, now)
         text = _describe_return(context, life_mode)
         send_prompt(
@@ -69,6 +71,16 @@ def send_welcome_back(db: Session, user: User, now: dt.datetime) -> None:
 def _is_due(db: Session, user: User, kind: PromptKind, subject: str, today: dt.date) -> bool:
     was_sent = get_last_prompt_date(db, user.id, kind, subject) is not None
     return not was_sent and can_send_prompt(db, user.id, kind, today)
+
+
+def _was_ended_early(db: Session, user: User, life_mode: LifeMode) -> bool:
+    """The user who approved the end has seen on its card what comes back."""
+    return any(
+        isinstance(operation, EndLifeMode)
+        for approval in list_approvals(db, user.id)
+        if approval.date == life_mode.end_date
+        for operation in approval.proposal.diff.operations
+    )
 
 
 def _describe_return(context: CoachContext, life_mode: LifeMode) -> str:

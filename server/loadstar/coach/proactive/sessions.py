@@ -9,6 +9,7 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
 from loadstar.accounts.models import User
+from loadstar.coach.proactive.easy_sets import send_easy_sets_prompt
 from loadstar.coach.proactive.records import send_record_prompt
 from loadstar.coach.proactive.returns import send_welcome_back
 from loadstar.coach.proactive.stalls import send_stall_prompt
@@ -45,6 +46,7 @@ def send_session_prompts(
         for _, session_id in sorted(finished):
             send_record_prompt(context, session_id)
         send_stall_prompt(db, user, context.today, now)
+        send_easy_sets_prompt(context)
 
 
 @contextmanager

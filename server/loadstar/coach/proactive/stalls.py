@@ -18,7 +18,7 @@ from loadstar.coach.service import create_context
 from loadstar.coach.wording.formatting import format_count
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import Exercise, LoadType
-from loadstar.training.engine.history import ExerciseHistory
+from loadstar.training.engine.history import RECENT_SESSION_COUNT, ExerciseHistory
 from loadstar.training.engine.loads import is_heavier
 from loadstar.training.engine.operations import Diff, DiffScope, ModifyExercise, ReplaceExercise
 from loadstar.training.engine.overrides import get_life_mode_on
@@ -40,6 +40,7 @@ class StallKind(StrEnum):
     """Each value is the name of a template in `proactive.toml`."""
 
     MISSES = "stall"
+    TOO_HEAVY = "too_heavy"
     PLATEAU = "plateau"
     PROGRESSION_LIMIT = "progression_limit"
 
@@ -82,7 +83,7 @@ def _list_new_stalls(db: Session, user: User, today: dt.date) -> list[Stall]:
             continue
         prompted_on = get_last_prompt_date(db, user.id, PromptKind.STALL, exercise_id)
         prompted_on = prompted_on or dt.date.min
-        is_repeat = kind != StallKind.MISSES and today - prompted_on < REPEAT_INTERVAL
+        is_repeat = target.rule != TargetRule.STALL and today - prompted_on < REPEAT_INTERVAL
         if prompted_on < history.recent[0].date and not is_repeat:
             is_second = today - prompted_on <= SECOND_STALL_INTERVAL
             stalls.append(Stall(kind, load_catalogue()[exercise_id], target, is_second))
@@ -92,12 +93,20 @@ def _list_new_stalls(db: Session, user: User, today: dt.date) -> list[Stall]:
 def _classify_stall(history: ExerciseHistory, target: Target) -> StallKind | None:
     match target.rule:
         case TargetRule.STALL:
-            return StallKind.MISSES
+            return StallKind.TOO_HEAVY if _is_too_heavy(history) else StallKind.MISSES
         case TargetRule.PROGRESSION_LIMIT:
             return StallKind.PROGRESSION_LIMIT
         case TargetRule.REPEAT_AT_ZERO_RIR if _is_plateau(history):
             return StallKind.PLATEAU
     return None
+
+
+def _is_too_heavy(history: ExerciseHistory) -> bool:
+    """Whether the misses are no loss of progress: the lift is new, or its reps are rising."""
+    last_sets = [performance.sets[-1] for performance in history.recent]
+    is_new = len(last_sets) < RECENT_SESSION_COUNT and all(item.is_miss for item in last_sets)
+    latest, previous, *_ = last_sets
+    return is_new or (latest.reps > previous.reps and not is_heavier(previous.kg, latest.kg))
 
 
 def _is_plateau(history: ExerciseHistory) -> bool:
@@ -151,6 +160,8 @@ def _build_reply(context: CoachContext, session: ScheduledSession, stall: Stall)
 def _select_remedy(
     session: ScheduledSession, stall: Stall
 ) -> ModifyExercise | ReplaceExercise | None:
+    if stall.kind == StallKind.TOO_HEAVY:
+        return None
     if stall.kind == StallKind.PROGRESSION_LIMIT:
         return find_harder_variant(session, stall.exercise)
     rep_range = find_rep_range(session, stall.exercise, stall.target)

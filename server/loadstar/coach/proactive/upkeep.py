@@ -5,10 +5,15 @@ import datetime as dt
 from sqlalchemy.orm import Session
 
 from loadstar.accounts.models import User
+from loadstar.coach.answers.queries import count_sets_by_exercise, list_sessions
+from loadstar.coach.context import CoachContext
+from loadstar.coach.handlers.drafts import join_sentences
+from loadstar.coach.interpretation.types import DateRange
 from loadstar.coach.models import MessageKind
 from loadstar.coach.replies import Link, LinkKind, Reply
 from loadstar.coach.service import create_context, post_coach_message
 from loadstar.coach.wording.formatting import format_count
+from loadstar.training.engine.dates import get_week_start
 from loadstar.training.upkeep.service import run_upkeep
 
 
@@ -22,10 +27,24 @@ def run_weekly_upkeep(db: Session, user: User, period: dt.date, now: dt.datetime
     else:
         text = context.render("upkeep.unchanged")
     reply = Reply(
-        text,
+        join_sentences(_describe_week(context, period), text),
         links=(Link(LinkKind.PLAN, "See your plan"),),
         explanation=" ".join(
             (*(f"{change.title}: {change.reason}" for change in report.changes), *report.notes)
         ),
     )
     post_coach_message(context, reply, MessageKind.UPKEEP_REPORT).upkeep_report = report
+
+
+def _describe_week(context: CoachContext, sunday: dt.date) -> str:
+    """What was logged in the week that ends on `sunday`. Empty for a week with no session."""
+    db, user_id, week = context.db, context.user.id, DateRange(get_week_start(sunday), sunday)
+    _, session_count = list_sessions(db, user_id, week, limit=1)
+    if not session_count:
+        return ""
+    set_count = sum(count for _, count in count_sets_by_exercise(db, user_id, week))
+    return context.render(
+        "upkeep.recap",
+        sessions=format_count(session_count, "session"),
+        sets=format_count(set_count, "set"),
+    )

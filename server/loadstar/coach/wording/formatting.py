@@ -5,7 +5,13 @@ import datetime as dt
 from collections.abc import Iterable
 
 from loadstar.exercises.types import BodyRegion, Equipment
+from loadstar.training.engine.adjustments import LifeModeKind
 
+PLAN_NAMES = {
+    LifeModeKind.TRAVEL: "travel plan",
+    LifeModeKind.ILLNESS: "recovery plan",
+    LifeModeKind.BUSY: "busy plan",
+}
 _RELATIVE_DAYS = {-1: "yesterday", 0: "today", 1: "tomorrow"}
 _EQUIPMENT_NAMES = {
     Equipment.BARBELL: "a barbell",
@@ -29,6 +35,11 @@ def format_date(date: dt.date, today: dt.date) -> str:
 def format_day(date: dt.date, today: dt.date) -> str:
     """An adverbial: "today", "tomorrow", "yesterday" or "on Friday 15 January"."""
     return _RELATIVE_DAYS.get((date - today).days) or f"on {format_date(date, today)}"
+
+
+def format_bare_day(date: dt.date, today: dt.date) -> str:
+    """`format_day` for use after a preposition: "tomorrow" or "Friday 15 January"."""
+    return format_day(date, today).removeprefix("on ")
 
 
 def format_count(count: float, noun: str) -> str:

@@ -25,6 +25,7 @@ from loadstar.training.engine.operations import (
     ModifyExercise,
     RemoveExercise,
     ReplaceExercise,
+    SettingsOperation,
 )
 from loadstar.training.engine.schedule import schedule_sessions
 from loadstar.training.engine.staleness import calculate_fingerprint
@@ -187,6 +188,9 @@ def _resolve_proposal(
 def _is_outdated(db: Session, state: PlanState, proposal: ChangeProposal) -> bool:
     """Whether `proposal` offers an Approve or an Undo that is no longer possible."""
     if proposal.status == ProposalStatus.PENDING:
+        # Regenerating the template is too slow for a listing. Approval still validates the diff.
+        if all(isinstance(item, SettingsOperation) for item in proposal.diff.operations):
+            return calculate_fingerprint(state, proposal.diff) != proposal.fingerprint
         return _revalidate(state, proposal) is None
     try:
         build_undone_state(db, state, proposal)

@@ -91,3 +91,9 @@ def test_attendance_counts_only_the_sessions_that_took_place(log_squats, ask):
     reply = ask(Intent.ASK_HISTORY, "how many sessions did I miss?", date_range=JANUARY)
 
     assert reply.text.startswith("You’ve logged 2 sessions in January.")
+
+
+def test_total_names_the_missing_lift(log_squats, ask):
+    log_squats(100, 5)
+
+    assert ask(Intent.ASK_HISTORY, "what's my SBD?").text.startswith("I need a logged bench press")

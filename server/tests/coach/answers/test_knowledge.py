@@ -32,6 +32,17 @@ def test_synonym_finds_the_article():
     assert search_articles("is booze bad for hypertrophy").article.id == "alcohol"
 
 
+@pytest.mark.parametrize("question", ["what does 3 x 8 mean", "what is 5×5"])
+def test_any_set_scheme_finds_the_article(question):
+    assert search_articles(question).article.id == "working_sets"
+
+
+def test_nausea_after_an_injection_gets_its_article(phone, ask):
+    reply = ask(Intent.ASK_CONCEPT, "queasy since my ozempic jab, do I train?")
+
+    assert reply.text == load_articles()["glp1_nausea"].answer
+
+
 def test_misspelled_word_finds_the_article():
     assert search_articles("what is progresive overlaod").article.id == "overload"
 

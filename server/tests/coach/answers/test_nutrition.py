@@ -70,3 +70,14 @@ def test_ideas_are_recipes_of_the_course_and_the_diet(phone, ask_nutrition):
 
 def test_ideas_link_to_the_meal_plan(phone, ask):
     assert ask(Intent.ASK_NUTRITION, "make me a meal plan").links == (MEAL_PLAN_LINK,)
+
+
+@pytest.mark.parametrize("text", ["my protein is too high", "160g protein?? I can barely eat"])
+def test_concern_about_protein_names_the_setting(ask_nutrition, text):
+    assert "set a lower one in Settings" in ask_nutrition(text)
+
+
+def test_protein_sources_follow_the_diet(phone, ask_nutrition):
+    phone.client.patch("/profile", json={"diet_type": "vegan"}).raise_for_status()
+
+    assert "are tofu, tempeh" in ask_nutrition("how am I meant to eat that much protein")

@@ -12,6 +12,7 @@ from loadstar.profiles.models import CoachPersona
         ("thanks!", "thanks"),
         ("hi, rough day", "low_mood"),
         ("feeling kinda down today", "low_mood"),
+        ("I'm so bad at this", "self_doubt"),
         ("not feeling great", "low_energy"),
         ("feeling great", "eagerness"),
         ("are you a real person?", "identity"),

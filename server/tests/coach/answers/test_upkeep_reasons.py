@@ -35,3 +35,9 @@ def test_question_about_a_muscle_gets_only_its_change(ask):
 
 def test_question_about_the_plan_gets_the_upkeep(ask):
     assert "weekly review" in ask(Intent.ASK_REASON, "why did you change my plan?").text
+
+
+def test_report_opens_with_the_logged_week(chat):
+    report = next(item for item in chat.list_messages() if item["upkeep_report"])
+
+    assert report["body"].startswith("You put in 1 session and ")

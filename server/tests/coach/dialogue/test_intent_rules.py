@@ -5,10 +5,6 @@ import pytest
 from tests.training.helpers import create_life_mode
 
 
-def get_life_mode(chat):
-    return chat.phone.get("/plan")["life_mode"]
-
-
 @pytest.mark.parametrize("text", ["I went for a 30 minute walk", "I ran 5k this morning"])
 def test_reported_cardio_proposes_no_change(chat, text):
     reply = chat.send(text)
@@ -84,7 +80,7 @@ def test_one_week_longer_extends_the_life_mode(chat):
 
     chat.approve(chat.send("make it one week longer"))
 
-    assert get_life_mode(chat)["end_date"] == "2027-01-25"
+    assert chat.get_life_mode()["end_date"] == "2027-01-25"
 
 
 def test_feeling_better_ends_an_illness(chat):
@@ -92,7 +88,7 @@ def test_feeling_better_ends_an_illness(chat):
 
     chat.approve(chat.send("feeling better now"))
 
-    assert get_life_mode(chat) is None
+    assert chat.get_life_mode() is None
 
 
 @pytest.mark.parametrize(
@@ -108,7 +104,7 @@ def test_equipment_on_a_trip_changes_the_trip(chat, text, expected):
 
     chat.approve(chat.send(text))
 
-    assert get_life_mode(chat)["equipment"] == expected
+    assert chat.get_life_mode()["equipment"] == expected
 
 
 @pytest.mark.parametrize(

@@ -207,3 +207,24 @@ def test_number_with_one_plausible_meaning_needs_no_question(chat):
     change = chat.send("make it 50")["proposal"]["comparison"]["changes"][0]
 
     assert list_weights(change["after"])[0] == 50
+
+
+def test_number_on_a_later_day_does_not_amend_the_last_request(chat, clock):
+    chat.request(Intent.CHANGE_PRESCRIPTION, "back_squat", weight=50)
+    clock.advance(days=1)
+
+    assert chat.send("80.2")["weigh_in_card"]["weigh_in"]["kg"] == 80.2
+
+
+def test_vomiting_on_medication_is_sent_to_a_doctor_today(chat):
+    commands = create_command(Intent.START_LIFE_MODE), create_command(Intent.OUT_OF_SCOPE)
+
+    (reply,) = chat.send_interpreted(*commands, body="can't keep food down, do I take my jab?")
+
+    assert reply["body"].startswith("Please call your doctor or prescriber today")
+
+
+def test_unclear_message_about_a_dose_is_referred(chat):
+    (reply,) = chat.send_interpreted(body="up to 1mg next week then")
+
+    assert "prescriber" in reply["body"]

@@ -5,7 +5,7 @@ from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import Muscle
 from loadstar.training.engine.units import KG_PER_LB
 from tests.coach.helpers import list_changes
-from tests.training.helpers import list_exercise_ids, list_sets, list_weights
+from tests.training.helpers import create_swap, list_exercise_ids, list_sets, list_weights
 
 
 def test_removal_for_today_stores_no_dislike(chat):
@@ -145,3 +145,112 @@ def test_swap_spares_named_body_region(chat):
 
     replacement = load_catalogue()[dict(list_changes(reply))["deadlift"]]
     assert "lower_back" not in replacement.body_regions
+
+
+def test_easier_swap_is_an_easier_variant(create_chat):
+    chat = create_chat(equipment=[])
+
+    reply = chat.request(Intent.SWAP_EXERCISE, "push_up", text="is there an easier one")
+
+    assert dict(list_changes(reply))["push_up"] in ("incline_push_up", "knee_push_up")
+
+
+def test_addition_joins_the_named_session(create_chat):
+    chat = create_chat(weekdays=[0, 1, 2, 3, 4], session_minutes=90)
+
+    reply = chat.request(Intent.ADD_EXERCISE, "reverse_crunch", text="reverse crunch on pull day")
+
+    assert "every Pull session" in reply["body"]
+
+
+def test_weight_difference_without_an_exercise_can_mean_bodyweight(chat):
+    question = chat.request(
+        Intent.CHANGE_PRESCRIPTION,
+        weight=10,
+        is_weight_difference=True,
+        direction=Direction.DECREASE,
+    )
+
+    reply = chat.tap(question, "I mean my bodyweight")
+
+    assert [link["kind"] for link in reply["links"]] == ["phase_setup"]
+
+
+def test_whole_session_gets_one_step_on_each_exercise(chat, first_session):
+    question = chat.request(Intent.CHANGE_PRESCRIPTION, direction=Direction.INCREASE)
+
+    reply = chat.tap(question, "The whole session")
+
+    assert [before for before, _ in list_changes(reply)] == list_exercise_ids(first_session)
+
+
+def test_removal_from_a_named_session_keeps_the_others(create_chat):
+    chat = create_chat(weekdays=[0, 1, 2, 3, 4], session_minutes=90)
+    legs = next(item for item in chat.phone.list_sessions() if item["name"] == "Legs")
+    addition = {"kind": "add_exercise", "exercise_id": "barbell_row", "set_count": 2}
+    chat.phone.change_plan(addition, session=legs)
+
+    reply = chat.request(Intent.REMOVE_EXERCISE, "barbell_row", text="barbell row off leg day")
+
+    assert reply["proposal"]["comparison"]["changes"][0]["session_names"] == ["Legs"]
+
+
+def test_dropped_family_can_be_ruled_out_whole(create_chat):
+    chat = create_chat(equipment=["dumbbells"])
+
+    chat.tap(chat.send("drop lunges"), "No lunges of any kind")
+
+    assert chat.list_notes() == ["Would rather not do: lunges"]
+
+
+def test_complaint_about_light_work_never_lowers_it(chat):
+    reply = chat.request(
+        Intent.CHANGE_PRESCRIPTION,
+        "back_squat",
+        text="too easy",
+        direction=Direction.INCREASE,
+        rep_count=2,
+    )
+
+    assert reply["proposal"] is None
+
+
+def test_heavier_dumbbell_restarts_high_reps(create_chat):
+    chat = create_chat(equipment=["dumbbells"])
+    chat.approve(chat.request(Intent.CHANGE_PRESCRIPTION, "goblet_squat", rep_count=19))
+
+    reply = chat.request(Intent.CHANGE_PRESCRIPTION, "goblet_squat", direction=Direction.INCREASE)
+
+    assert list_sets(reply["proposal"]["comparison"]["changes"][0]["after"])[0]["target_reps"] == 8
+
+
+def test_log_notation_changes_no_target(chat):
+    reply = chat.request(Intent.CHANGE_PRESCRIPTION, "back_squat", text="60x5x3 @8", weight=60)
+
+    assert reply["proposal"] is None
+
+
+def test_higher_frequency_adds_the_exercise_to_another_day(create_chat):
+    chat = create_chat(session_minutes=90)
+
+    reply = chat.request(Intent.ADD_EXERCISE, "deadlift", text="deadlift twice a week")
+
+    assert (None, "deadlift") in list_changes(reply)
+
+
+def test_disliked_addition_offers_to_forget_the_note(chat):
+    chat.approve(chat.request(Intent.REMOVE_EXERCISE, "plank"))
+
+    chat.tap(chat.request(Intent.ADD_EXERCISE, "plank"), "Forget that note")
+
+    assert chat.list_notes() == []
+
+
+def test_bringing_back_a_variant_swaps_it_in(chat):
+    chat.phone.perform_squats({})
+    chat.phone.change_plan(
+        create_swap("back_squat", "front_squat"),
+        session=chat.phone.get_next_session_with("back_squat"),
+    )
+
+    assert ("front_squat", "back_squat") in list_changes(chat.send("bring the squats back in"))

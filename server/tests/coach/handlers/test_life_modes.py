@@ -2,10 +2,13 @@ import datetime as dt
 
 import pytest
 
-from loadstar.coach.interpretation.types import Intent
+from loadstar.coach.interpretation.types import Direction, EquipmentChange, Intent, Scope
+from loadstar.exercises.types import Muscle
 from loadstar.training.engine.adjustments import LifeModeKind
+from tests.training.helpers import list_sets
 
 NEXT_MONDAY = dt.date(2027, 1, 18)
+FEBRUARY = {"start_date": dt.date(2027, 2, 1), "end_date": dt.date(2027, 2, 8)}
 
 
 @pytest.fixture
@@ -15,16 +18,12 @@ def busy_chat(chat):
     return chat
 
 
-def get_life_mode(chat):
-    return chat.phone.get("/plan")["life_mode"]
-
-
 def test_missing_end_date_is_taken_from_answer(chat):
     chat.request(Intent.START_LIFE_MODE, mode=LifeModeKind.BUSY)
 
     chat.approve(chat.send("until friday"))
 
-    assert get_life_mode(chat)["end_date"] == "2027-01-15"
+    assert chat.get_life_mode()["end_date"] == "2027-01-15"
 
 
 @pytest.mark.parametrize("end_date", [dt.date(2027, 1, 2), dt.date(2028, 1, 2)])
@@ -39,7 +38,7 @@ def test_travel_uses_equipment_from_answer(chat):
 
     chat.approve(chat.send("a kettlebell and some bands"))
 
-    assert sorted(get_life_mode(chat)["equipment"]) == ["bands", "kettlebell"]
+    assert sorted(chat.get_life_mode()["equipment"]) == ["bands", "kettlebell"]
 
 
 def test_illness_offers_full_rest_first(chat):
@@ -54,7 +53,7 @@ def test_answer_decides_full_rest(chat, answer, expected):
 
     chat.approve(chat.send(answer))
 
-    assert get_life_mode(chat)["is_full_rest"] == expected
+    assert chat.get_life_mode()["is_full_rest"] == expected
 
 
 def test_extension_counts_from_current_end_date(busy_chat):
@@ -63,7 +62,7 @@ def test_extension_counts_from_current_end_date(busy_chat):
     reply = busy_chat.request(Intent.START_LIFE_MODE, text="3 more days", end_date=in_three_days)
     busy_chat.approve(reply)
 
-    assert get_life_mode(busy_chat)["end_date"] == "2027-01-21"
+    assert busy_chat.get_life_mode()["end_date"] == "2027-01-21"
 
 
 def test_repeating_running_mode_gives_no_card(busy_chat):
@@ -73,24 +72,44 @@ def test_repeating_running_mode_gives_no_card(busy_chat):
 def test_approved_end_restores_usual_plan(busy_chat):
     busy_chat.approve(busy_chat.request(Intent.END_LIFE_MODE))
 
-    assert get_life_mode(busy_chat) is None
+    assert busy_chat.get_life_mode() is None
 
 
 def test_end_with_later_date_moves_end_date(busy_chat):
     busy_chat.approve(busy_chat.request(Intent.END_LIFE_MODE, text="I'm back on Thursday"))
 
-    assert get_life_mode(busy_chat)["end_date"] == "2027-01-14"
+    assert busy_chat.get_life_mode()["end_date"] == "2027-01-14"
 
 
 def test_end_without_life_mode_gives_no_card(chat):
     assert chat.request(Intent.END_LIFE_MODE)["proposal"] is None
 
 
-def test_set_change_waits_until_usual_plan_is_back(busy_chat):
-    reply = busy_chat.request(Intent.CHANGE_PRESCRIPTION, "back_squat", set_count=5)
+def test_set_change_for_a_scaled_session_is_exact(busy_chat):
+    reply = busy_chat.request(
+        Intent.CHANGE_PRESCRIPTION, "back_squat", set_count=3, scope=Scope.TODAY_ONLY
+    )
 
-    assert reply["proposal"] is None
-    assert "scaled down" in reply["body"]
+    busy_chat.approve(reply)
+
+    assert len(list_sets(busy_chat.phone.get_next_exercise())) == 3
+
+
+def test_lasting_set_change_starts_with_the_usual_plan(busy_chat):
+    reply = busy_chat.request(Intent.CHANGE_PRESCRIPTION, "back_squat", set_count=2)
+
+    assert len(list_sets(reply["proposal"]["comparison"]["changes"][0]["after"])) == 2
+    assert "once your usual plan is back" in reply["body"]
+
+
+def test_volume_change_starts_with_the_usual_plan(busy_chat):
+    reply = busy_chat.request(
+        Intent.CHANGE_VOLUME, muscle=Muscle.CHEST, direction=Direction.DECREASE
+    )
+
+    before, after = (reply["proposal"]["comparison"][side] for side in ("before", "after"))
+    assert after["working_set_count"] - before["working_set_count"] == -2
+    assert "once your usual plan is back" in reply["body"]
 
 
 def test_this_week_on_a_sunday_is_the_coming_week(chat, clock):
@@ -98,16 +117,38 @@ def test_this_week_on_a_sunday_is_the_coming_week(chat, clock):
 
     chat.approve(chat.send("super busy this week"))
 
-    assert get_life_mode(chat)["end_date"] == "2027-01-25"
+    assert chat.get_life_mode()["end_date"] == "2027-01-25"
 
 
 def test_later_period_does_not_end_the_running_one(busy_chat):
-    dates = {"start_date": dt.date(2027, 2, 1), "end_date": dt.date(2027, 2, 8)}
+    busy_chat.approve(busy_chat.request(Intent.START_LIFE_MODE, mode=LifeModeKind.BUSY, **FEBRUARY))
 
-    reply = busy_chat.request(Intent.START_LIFE_MODE, mode=LifeModeKind.BUSY, **dates)
+    assert busy_chat.get_life_mode()["end_date"] == "2027-01-18"
 
-    assert reply["proposal"] is None
-    assert "ends on Monday 18 January" in reply["body"]
+
+def test_named_later_period_is_cancelled(busy_chat):
+    trip = {"mode": LifeModeKind.TRAVEL, "equipment_change": EquipmentChange.ONLY, **FEBRUARY}
+    busy_chat.approve(busy_chat.request(Intent.START_LIFE_MODE, **trip))
+
+    reply = busy_chat.request(Intent.END_LIFE_MODE, text="my trip is cancelled")
+
+    assert "cancels the travel plan that was to start on Monday 1 February" in reply["body"]
+
+
+def test_postponed_period_leaves_its_old_dates(chat, clock):
+    dates = {"start_date": NEXT_MONDAY, "end_date": dt.date(2027, 1, 22)}
+    chat.approve(chat.request(Intent.START_LIFE_MODE, mode=LifeModeKind.BUSY, **dates))
+
+    chat.approve(chat.request(Intent.START_LIFE_MODE, text="it got postponed", **FEBRUARY))
+
+    assert chat.get_life_mode()["start_date"] == "2027-02-01"
+
+
+def test_card_says_which_period_resumes(busy_chat):
+    dates = {"end_date": dt.date(2027, 1, 14)}
+    busy_chat.request(Intent.START_LIFE_MODE, mode=LifeModeKind.ILLNESS, **dates)
+
+    assert "Your busy plan takes over on Thursday 14 January" in busy_chat.send("yes")["body"]
 
 
 def test_card_says_which_period_it_replaces(busy_chat):
@@ -121,7 +162,7 @@ def test_equipment_after_a_travel_card_amends_the_trip(chat):
 
     chat.approve(chat.send("no equipment"))
 
-    assert get_life_mode(chat)["equipment"] == []
+    assert chat.get_life_mode()["equipment"] == []
 
 
 def test_illness_on_a_trip_keeps_its_equipment(chat):
@@ -130,4 +171,4 @@ def test_illness_on_a_trip_keeps_its_equipment(chat):
 
     chat.approve(chat.send("Keep training lightly"))
 
-    assert get_life_mode(chat)["equipment"] == ["dumbbells"]
+    assert chat.get_life_mode()["equipment"] == ["dumbbells"]

@@ -4,6 +4,7 @@ import pytest
 
 from loadstar.coach.interpretation.types import Intent
 from loadstar.training.engine.units import KG_PER_LB
+from tests.coach.helpers import create_command
 from tests.nutrition.meals.helpers import list_meals
 from tests.weigh_ins.helpers import list_weights
 
@@ -59,10 +60,66 @@ def test_list_of_disliked_foods_is_not_a_meal(chat):
     assert (reply["meal_card"], list_meals(chat.phone)) == (None, [])
 
 
-def test_typed_yes_points_to_the_card(chat):
+@pytest.mark.parametrize(
+    ("answer", "expected"), [("yes", ["saved"]), ("log it", ["saved"]), ("no", [])]
+)
+def test_typed_answer_settles_the_meal(chat, answer, expected):
     chat.send("just ate a banana")
 
-    assert "card" in chat.send("yes")["body"]
+    chat.send(answer)
+
+    assert [meal["status"] for meal in list_meals(chat.phone)] == expected
+
+
+def test_typed_yes_reports_a_meal_that_cannot_be_saved(chat):
+    chat.request(Intent.LOG_MEAL, text="900 g butter")
+
+    assert "Check the amount" in chat.send("yes")["body"]
+
+
+def test_queued_tap_after_a_typed_yes_is_no_conflict(chat):
+    meal = chat.send("just ate a banana")["meal_card"]["meal"]
+    chat.send("yes")
+
+    answer_card(chat, "meal", meal, is_deleted=True)
+
+    assert list_meals(chat.phone) == []
+
+
+@pytest.mark.parametrize(("answer", "expected_kg"), [("yes", 79.6), ("no", 80)])
+def test_typed_answer_settles_the_weigh_in(chat, answer, expected_kg):
+    chat.send("weighed 79.6 today")
+
+    chat.send(answer)
+
+    assert chat.phone.get("/profile")["bodyweight_kg"] == expected_kg
+
+
+def test_typed_yes_saves_every_card_of_a_message(chat):
+    chat.send_interpreted(
+        create_command(Intent.LOG_MEAL, text="a banana"),
+        create_command(Intent.LOG_WEIGHT, weight=79.6),
+    )
+
+    chat.send("yes")
+
+    assert (list_meals(chat.phone)[0]["status"], len(list_weights(chat.phone))) == ("saved", 1)
+
+
+def test_typed_yes_ignores_the_card_of_an_earlier_message(chat):
+    chat.send("weighed 79.6 today")
+    chat.send("what's my next session?")
+
+    chat.send("ok")
+
+    assert list_weights(chat.phone) == []
+
+
+@pytest.mark.parametrize(("text", "expected"), [("log 79.6", "saved"), ("log 110", "pending")])
+def test_instruction_saves_a_plausible_weight_at_once(chat, text, expected):
+    reply = chat.request(Intent.LOG_WEIGHT, text=text, weight=float(text.split()[1]))
+
+    assert reply["weigh_in_card"]["status"] == expected
 
 
 def test_stated_weight_is_not_stored_until_it_is_confirmed(chat):

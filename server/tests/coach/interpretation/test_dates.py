@@ -48,6 +48,7 @@ def test_impossible_date_is_ignored(text):
         ("what did I squat on friday", ("2027-01-08", "2027-01-08")),
         ("what did I squat on dec 3rd", ("2026-12-03", "2026-12-03")),
         ("sets in the last 2 weeks", ("2026-12-30", "2027-01-13")),
+        ("bench now vs 3 months ago", ("2026-10-01", "2027-01-13")),
         ("sessions since december", ("2026-12-01", "2027-01-13")),
     ],
 )

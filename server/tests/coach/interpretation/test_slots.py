@@ -20,6 +20,7 @@ def get_best_id(mention):
         ("no more RDLs", "romanian_deadlift"),
         ("bin the bulgarians", "bulgarian_split_squat"),
         ("lose the incline db press", "incline_dumbbell_press"),
+        ("remove incline dumbbell curls", "incline_curl"),
         ("remove leg curls", "seated_leg_curl"),
     ],
 )
@@ -81,6 +82,7 @@ def test_equipment_names_the_replacement():
         ("take squats from 100 to 90", (None, None, 90)),
         ("bring the reps on rows up to 15", (None, 15, None)),
         ("deadlift 140 for 5", (None, 5, 140)),
+        ("let me use the 12s on curls", (None, None, 12)),
     ],
 )
 def test_prescription_numbers_are_assigned(text, expected):
@@ -237,3 +239,15 @@ def test_day_in_answer_fills_both_dates():
     slots = extract_all_slots("saturday", TODAY)
 
     assert slots.session_date == slots.end_date == dt.date(2027, 1, 16)
+
+
+def test_pronoun_one_is_not_a_quantity():
+    slots = extract_slots(Intent.CHANGE_PRESCRIPTION, "push ups, is there an easier one", TODAY)
+
+    assert slots.rep_count is None
+
+
+def test_bench_as_equipment_is_not_the_exercise():
+    slots = extract_slots(Intent.ASK_TECHNIQUE, "I don't have a bench, how do I do rows", TODAY)
+
+    assert slots.exercise.text == "rows"

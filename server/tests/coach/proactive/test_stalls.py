@@ -111,3 +111,9 @@ def test_paused_lift_raises_no_prompt(phone, clock):
     perform_weekly_squats(phone, clock, MISS)
 
     assert list_prompts(phone) == []
+
+
+def test_misses_with_rising_reps_are_not_called_a_stall(phone, clock):
+    perform_weekly_squats(phone, clock, SUCCESS, MISS, create_result(100, reps=4, rir=0))
+
+    assert list_prompts(phone)[0]["body"].startswith("I set Back squat a little high")

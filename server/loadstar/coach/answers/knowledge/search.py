@@ -12,8 +12,8 @@ from rapidfuzz.distance import OSA
 from loadstar.coach.answers.knowledge.articles import Article, load_articles
 from loadstar.coach.answers.knowledge.terms import (
     extract_terms,
+    list_search_words,
     load_vocabulary,
-    split_words,
     stem_word,
 )
 from loadstar.language.vectors import load_word_vectors
@@ -58,7 +58,9 @@ class SearchIndex:
         words = set(vocabulary.stop_words | vocabulary.synonym_words)
         for entry in self._entries:
             article_counts.update(entry.question_terms | entry.answer_terms)
-            words.update(split_words(" ".join((*entry.article.questions, entry.article.answer))))
+            words.update(
+                list_search_words(" ".join((*entry.article.questions, entry.article.answer)))
+            )
         self._weights = {
             term: math.log(1 + len(self._entries) / count) for term, count in article_counts.items()
         } | dict.fromkeys(vocabulary.generic_terms, GENERIC_TERM_WEIGHT)
@@ -67,7 +69,9 @@ class SearchIndex:
 
     def rank_articles(self, question: str) -> list[tuple[float, Article]]:
         """Return (score from 0 to 1, article) pairs, best first."""
-        terms = extract_terms([self._correct_spelling(word) for word in split_words(question)])
+        terms = extract_terms(
+            [self._correct_spelling(word) for word in list_search_words(question)]
+        )
         topic_terms = terms - load_vocabulary().generic_terms
         ranking = [
             (self._calculate_score(terms, entry), entry.article)
@@ -107,9 +111,9 @@ class SearchIndex:
 
 
 def _create_entry(article: Article) -> _Entry:
-    terms_by_question = tuple(extract_terms(split_words(text)) for text in article.questions)
+    terms_by_question = tuple(extract_terms(list_search_words(text)) for text in article.questions)
     question_terms = frozenset[str]().union(*terms_by_question)
-    answer_terms = extract_terms(split_words(article.answer)) - question_terms
+    answer_terms = extract_terms(list_search_words(article.answer)) - question_terms
     return _Entry(article, terms_by_question, question_terms, answer_terms)
 
 

@@ -6,8 +6,9 @@ from dataclasses import dataclass
 from functools import cache
 
 from loadstar.coach.answers.knowledge.articles import DATA_DIRECTORY
+from loadstar.language.words import split_words
 
-_WORD_PATTERN = re.compile(r"[a-z0-9]+")
+_SET_SCHEME_PATTERN = re.compile(r"\d+ ?[x×] ?\d+", re.IGNORECASE)
 _SUFFIX_PATTERN = re.compile(r"(?<=...)(?:ing|ed|ly)$")
 _DOUBLE_CONSONANT_PATTERN = re.compile(r"([bdgmnprt])\1$")
 # Stemming would merge these with an unrelated word.
@@ -41,8 +42,9 @@ def load_vocabulary() -> Vocabulary:
     )
 
 
-def split_words(text: str) -> list[str]:
-    return _WORD_PATTERN.findall(re.sub("['’]", "", text.lower()))
+def list_search_words(text: str) -> list[str]:
+    """Split `text`, with one word for any set scheme such as "3 x 8"."""
+    return split_words(_SET_SCHEME_PATTERN.sub(" setsxreps ", text))
 
 
 def stem_word(word: str) -> str:

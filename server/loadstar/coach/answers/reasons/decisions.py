@@ -121,7 +121,11 @@ def _is_revisited(
 
 
 def _remove_averted_breaks(changes: Iterable[TargetChange]) -> list[TargetChange]:
-    """A break is decided ahead of its date, and is averted by a session at the earlier target."""
+    """Merge each break that never happened into the change that follows it.
+
+    A break is decided when the next session is scheduled far enough ahead. If the user starts that
+    session early, they lift the target from before the break.
+    """
     kept: list[TargetChange] = []
     for change in changes:
         source_set = change.inputs.set

@@ -35,8 +35,8 @@ from loadstar.coach.answers.reasons.questions import (
 )
 from loadstar.coach.answers.reasons.targets import explain_back_off, explain_change
 from loadstar.coach.answers.reasons.upkeep import explain_exercise_upkeep, explain_latest_upkeep
-from loadstar.coach.answers.text import contains_pattern
 from loadstar.coach.context import CoachContext
+from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import Reply, Request
 from loadstar.coach.wording.formatting import format_date, format_day, format_list
 from loadstar.exercises.catalogue import load_catalogue
@@ -51,7 +51,6 @@ MAX_DECISION_COUNT = 500
 MAX_SCANNED_LIFT_COUNT = 20
 MAX_SCANNED_DECISION_COUNT = 40
 MAX_CHOICE_COUNT = 3
-MOVEMENT_NAMES = {Trend.DOWN: "drop", Trend.UP: "rise", None: "change"}
 
 
 def answer_reason(context: CoachContext, request: Request) -> Reply:
@@ -115,6 +114,8 @@ def _explain_target(context: CoachContext, request: Request, exercise: Exercise)
     if not changes:
         return f"I have no decision about {name} on record yet."
     latest, change = changes[0], _find_change(request, exercise, changes)
+    if change is None and trend is None:
+        return _explain_latest(context, exercise, latest)
     if change is None:
         period = request.slots.date_range
         when = (
@@ -122,7 +123,7 @@ def _explain_target(context: CoachContext, request: Request, exercise: Exercise)
             if period
             else f"since {format_date(changes[-1].date, context.today)}"
         )
-        movement = MOVEMENT_NAMES[trend]
+        movement = "drop" if trend == Trend.DOWN else "rise"
         opening = context.render("reasons.no_change", exercise=name, movement=movement, period=when)
         return f"{opening} {_explain_latest(context, exercise, latest)}"
     if change is latest:

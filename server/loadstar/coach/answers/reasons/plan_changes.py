@@ -30,6 +30,7 @@ OPERATION_NAMES: dict[type, str] = {
     ops.StartDeload: "a lighter week",
     ops.CoverInjury: "replacements for paused lifts",
     ops.EndInjuryCover: "bringing paused lifts back",
+    ops.RefreshSubstitutes: "closer stand-ins",
     ops.StartLifeMode: "a temporary plan",
     ops.EndLifeMode: "going back to your usual plan",
     ops.ChangeEmphasis: "training to suit your phase",
@@ -152,7 +153,10 @@ def _has_operation(approval: Approval, operation_type: type) -> bool:
 
 def _describe_approval(context: CoachContext, approval: Approval) -> str:
     name = OPERATION_NAMES.get(type(approval.proposal.diff.operations[0]), "a plan change")
-    return f"You approved {name} {format_day(approval.date, context.today)}"
+    proposal = approval.proposal
+    is_once = proposal.scope == ops.DiffScope.SESSION and proposal.can_change_scope
+    suffix = ", for one session only" if is_once else ""
+    return f"You approved {name} {format_day(approval.date, context.today)}{suffix}"
 
 
 def _describe_change(context: CoachContext, change: ExerciseChange) -> str:

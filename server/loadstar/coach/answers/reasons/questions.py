@@ -1,6 +1,6 @@
 """Keyword patterns that tell what a "why" question is about."""
 
-from loadstar.coach.answers.text import contains_pattern
+from loadstar.coach.keywords import contains_pattern
 from loadstar.training.engine.reasons import Trend
 
 DECREASE_PATTERN = (

@@ -4,24 +4,26 @@ from sqlalchemy import select
 
 from loadstar.coach.answers.formatting import format_set, format_sets
 from loadstar.coach.answers.queries import list_sessions, load_session_sets
-from loadstar.coach.answers.reasons.decisions import BETWEEN_SESSION_RULES, TargetChange
+from loadstar.coach.answers.reasons.decisions import BETWEEN_SESSION_RULES, Load, TargetChange
 from loadstar.coach.context import CoachContext
 from loadstar.coach.interpretation.types import DateRange
 from loadstar.coach.wording.formatting import format_count, format_day, format_list
 from loadstar.exercises.names import format_name
 from loadstar.exercises.types import Exercise
 from loadstar.training.engine.dates import ONE_DAY
-from loadstar.training.engine.history import RECENT_SESSION_COUNT
+from loadstar.training.engine.history import OPEN_ENDED_RIR, RECENT_SESSION_COUNT
+from loadstar.training.engine.loads import is_heavier
 from loadstar.training.engine.next_target import (
     REDUCE_AFTER_DAYS,
     REPEAT_AFTER_DAYS,
     STALL_MISS_COUNT,
 )
 from loadstar.training.engine.plan import PlannedExercise
-from loadstar.training.engine.reasons import OPEN_ENDED_RIR, Trend
+from loadstar.training.engine.reasons import Trend
 from loadstar.training.engine.targets import TargetRule
 from loadstar.training.plans.models import PlannedSession
 
+PROGRESSION_RULES = (TargetRule.WEIGHT_PROGRESSION, TargetRule.REP_PROGRESSION)
 CAUSES = {
     TargetRule.FIRST_ESTIMATE: "It’s a cautious estimate from your size and experience, "
     "and what you log will take over from it.",
@@ -65,7 +67,11 @@ def explain_back_off(context: CoachContext, exercise: Exercise, planned: Planned
 
 
 def _describe_outcome(context: CoachContext, exercise: Exercise, change: TargetChange) -> str:
-    before, trend = change.before, change.get_trend(exercise)
+    before, trend, lifted = change.before, change.get_trend(exercise), change.inputs.set
+    is_progression = change.rule in PROGRESSION_RULES and exercise.has_external_load
+    if is_progression and before and lifted and is_heavier(lifted.kg, before.kg):
+        # The user lifted more than the old target, and the increment adds to that.
+        before = Load(lifted.kg, lifted.target_reps)
     return context.render(
         f"reasons.target_{trend}",
         exercise=format_name(exercise),
