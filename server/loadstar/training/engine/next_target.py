@@ -21,13 +21,18 @@ from loadstar.training.engine.history import (
 )
 from loadstar.training.engine.loads import LoadScale, get_load_scale, is_heavier
 from loadstar.training.engine.profile import TrainingProfile
-from loadstar.training.engine.progression import EXTENDED_REP_LIMIT, progress_target
+from loadstar.training.engine.progression import (
+    EXTENDED_REP_LIMIT,
+    progress_target,
+    progresses_reps_first,
+)
 from loadstar.training.engine.reduction import REDUCTION_FRACTION, reduce_target
 from loadstar.training.engine.targets import Target, TargetRule
 
 REPEAT_AFTER_DAYS = 14
 REDUCE_AFTER_DAYS = 28
 STALL_MISS_COUNT = 2
+MIN_EARLY_INCREASE_REPS = 6
 # An accessory takes turns with up to three others, so it can sit out three blocks.
 MAX_ROTATION_BREAK_DAYS = 98
 
@@ -47,6 +52,9 @@ def calculate_next_target(
     last_set = _get_last_set(exercise, recent, scale)
     break_days = _count_break_days(history, session_date)
     needs_calibration = _needs_calibration(exercise, recent)
+    is_early_increase = not needs_calibration and _is_early_increase(exercise, last_set, profile)
+    if is_early_increase:
+        last_set = replace(last_set, target_kg=last_set.kg, target_reps=last_set.reps)
 
     if break_days >= REDUCE_AFTER_DAYS:
         kg = _get_repeat_kg(exercise, last_set)
@@ -59,20 +67,28 @@ def calculate_next_target(
         return _build_reduction(exercise, kg, last_set, scale, TargetRule.REDUCTION_AFTER_BREAK)
     if needs_calibration:
         return calibrate_target(last_set, starting_reps, scale)
-    if _is_stalled(exercise, recent):
+    if not is_early_increase and _is_stalled(exercise, recent):
         kg = _get_repeat_kg(exercise, last_set)
         return _build_reduction(exercise, kg, last_set, scale, TargetRule.STALL)
 
-    if last_set.is_miss:
-        rule = TargetRule.REPEAT_AFTER_MISS
-    elif last_set.rir == 0:
-        rule = TargetRule.REPEAT_AT_ZERO_RIR
-    elif break_days >= REPEAT_AFTER_DAYS:
-        rule = TargetRule.REPEAT_AFTER_BREAK
-    else:
+    rule = (
+        TargetRule.REPEAT_AFTER_MISS
+        if is_early_increase
+        else _select_repeat_rule(last_set, break_days)
+    )
+    if rule is None:
         return progress_target(exercise, last_set, starting_reps, profile.load_settings)
     kg = scale.round_to_nearest(_get_repeat_kg(exercise, last_set))
     return Target(kg, last_set.target_reps, rule, last_set)
+
+
+def _select_repeat_rule(last_set: PerformedSet, break_days: int) -> TargetRule | None:
+    """None if the target progresses."""
+    if last_set.is_miss:
+        return TargetRule.REPEAT_AFTER_MISS
+    if last_set.rir == 0:
+        return TargetRule.REPEAT_AT_ZERO_RIR
+    return TargetRule.REPEAT_AFTER_BREAK if break_days >= REPEAT_AFTER_DAYS else None
 
 
 def _select_full_effort(
@@ -121,6 +137,24 @@ def _get_top_set(exercise: Exercise, performance: Performance) -> PerformedSet:
 def _needs_calibration(exercise: Exercise, recent: tuple[Performance, ...]) -> bool:
     is_only_set = len(recent) == 1 and len(recent[0].sets) == 1 and not recent[0].is_imported
     return exercise.has_external_load and is_only_set and not is_load_confirmed(recent[0].sets[0])
+
+
+def _is_early_increase(
+    exercise: Exercise, last_set: PerformedSet, profile: TrainingProfile
+) -> bool:
+    """Whether the user traded the target's reps for a heavier dumbbell, and did as much work.
+
+    The next session repeats that set, and does not return to the lighter weight.
+    """
+    return (
+        exercise.has_external_load
+        and progresses_reps_first(exercise, profile.load_settings)
+        and last_set.is_miss
+        and last_set.reps >= MIN_EARLY_INCREASE_REPS
+        and is_heavier(last_set.kg, last_set.target_kg)
+        and estimate_one_rep_max(last_set.kg, last_set.reps)
+        >= estimate_one_rep_max(last_set.target_kg, last_set.target_reps)
+    )
 
 
 def _is_still_reduced(exercise: Exercise, last_set: PerformedSet, history: ExerciseHistory) -> bool:

@@ -9,7 +9,7 @@ from loadstar.exercises.types import Exercise, LoadType
 from loadstar.training.engine.history import OPEN_ENDED_RIR, PerformedSet
 from loadstar.training.engine.loads import is_heavier
 from loadstar.training.engine.targets import Target, TargetRule
-from loadstar.training.engine.units import WeightUnit, format_weight, format_weight_number
+from loadstar.training.engine.units import WeightUnit, format_weight
 
 _FIXED_CAUSES = {
     TargetRule.PROGRESSION_LIMIT: "you've outgrown this one, so try a harder swap",
@@ -36,7 +36,7 @@ class Reason:
     text: str
     # Whether the target is harder (UP) or easier (DOWN) than the last set performed.
     trend: Trend
-    # The size of that change for a badge, such as "2.5" or "1 rep".
+    # The size of that change for a badge, such as "2.5 kg" or "1 rep".
     change_label: str | None
 
 
@@ -81,16 +81,15 @@ def _describe_change(
 ) -> _Change:
     difference_kg = abs(target.kg - source_set.kg)
     if exercise.bodyweight_ratios is not None and is_heavier(difference_kg, 0):
-        label = format_weight_number(difference_kg, unit)
         weight = format_weight(difference_kg, unit)
         is_more = target.kg > source_set.kg
         if exercise.load_type == LoadType.ASSISTED:
             if is_more:
-                return _Change(Trend.DOWN, label, f"{weight} more assistance")
-            return _Change(Trend.UP, label, f"{weight} less assistance")
+                return _Change(Trend.DOWN, weight, f"{weight} more assistance")
+            return _Change(Trend.UP, weight, f"{weight} less assistance")
         if is_more:
-            return _Change(Trend.UP, label, f"Up {weight}")
-        return _Change(Trend.DOWN, label, f"Down {weight}")
+            return _Change(Trend.UP, weight, f"Up {weight}")
+        return _Change(Trend.DOWN, weight, f"Down {weight}")
 
     has_more_reps = target.reps > max(source_set.reps, source_set.target_reps)
     if target.rule == TargetRule.REP_PROGRESSION or has_more_reps:

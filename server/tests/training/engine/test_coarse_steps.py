@@ -94,3 +94,19 @@ def test_return_from_injury_is_below_the_reps_of_a_missed_bodyweight_set():
     )
 
     assert lightened.reps == 3
+
+
+@pytest.mark.parametrize(
+    ("kg", "reps", "expected"),
+    [
+        pytest.param(12, 10, (12, 10), id="more work"),
+        pytest.param(10, 6, (8, 19), id="less work"),
+        pytest.param(14, 3, (8, 19), id="too few reps"),
+    ],
+)
+def test_heavier_dumbbell_at_fewer_reps_is_repeated_if_it_was_as_much_work(kg, reps, expected):
+    last_set = create_working_set(kg, reps, rir=2, target_kg=8, target_reps=19)
+
+    target = calculate_target("goblet_squat", create_calibrated_history(last_set))
+
+    assert (target.kg, target.reps) == expected

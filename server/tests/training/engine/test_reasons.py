@@ -84,10 +84,10 @@ def test_reason_uses_the_users_unit():
     ("exercise_id", "history", "expected"),
     [
         ("back_squat", create_history(), ("new", None)),
-        ("back_squat", create_calibrated_history(create_working_set(100, 5)), ("up", "2.5")),
+        ("back_squat", create_calibrated_history(create_working_set(100, 5)), ("up", "2.5 kg")),
         ("back_squat", create_calibrated_history(MISS), ("same", None)),
-        ("back_squat", create_calibrated_history(MISS, MISS), ("down", "10")),
-        ("assisted_pull_up", create_calibrated_history(MISS, MISS), ("down", "10")),
+        ("back_squat", create_calibrated_history(MISS, MISS), ("down", "10 kg")),
+        ("assisted_pull_up", create_calibrated_history(MISS, MISS), ("down", "10 kg")),
     ],
 )
 def test_trend_tells_whether_the_target_is_harder(exercise_id, history, expected):
