@@ -23,6 +23,7 @@ export interface Exercise {
   pattern: string;
   primaryMuscle: Muscle;
   secondaryMuscles: Muscle[];
+  requiredEquipment: string[];
 }
 
 function readPattern(fileName: string): Exercise[] {
@@ -34,6 +35,7 @@ function readPattern(fileName: string): Exercise[] {
       pattern: path.parse(fileName).name,
       primaryMuscle: table.primary_muscle as Muscle,
       secondaryMuscles: (table.secondary_muscles ?? []) as Muscle[],
+      requiredEquipment: (table.required_equipment ?? []) as string[],
     };
   });
 }

@@ -1,6 +1,7 @@
 import { assistPad, handLevers } from '../equipment/machines';
-import { backrest, BENCH_HEIGHT, crossBench, dipBars, seat } from '../equipment/supports';
+import { backrest, chair, CHAIR_HEIGHT, dipBars, seat } from '../equipment/supports';
 import type { Leg } from '../pose/types';
+import { dumbbellBetweenFeet } from './kneeFlexion';
 import { plantFoot, plantHand, SEATED, THUMB_FORWARD } from './stances';
 import type { Movement, Movements } from './types';
 
@@ -37,6 +38,7 @@ function createDip(lean: number, isAssisted: boolean): Movement {
 
 export const DIP: Movements = {
   chest_dip: createDip(34, false),
+  weighted_dip: { ...createDip(34, false), equipment: [dipBars, dumbbellBetweenFeet] },
   assisted_dip: createDip(32, true),
   machine_dip: {
     start: {
@@ -59,14 +61,14 @@ export const DIP: Movements = {
   bench_dip: {
     start: {
       anchor: 'shoulders',
-      position: [0, 0.985, 0.13],
+      position: [0, 1.005, 0.13],
       pitch: -8,
       nod: 6,
-      arm: plantHand([0.25, BENCH_HEIGHT + 0.03, -0.05], [0.15, 0, -1]),
+      arm: plantHand([0.2, CHAIR_HEIGHT + 0.03, -0.05], [0.15, 0, -1]),
       leg: plantFoot(0.12, 0.82),
     },
-    keys: [{ position: [0, 0.75, 0.17], pitch: -3 }],
-    equipment: [crossBench(-0.08)],
+    keys: [{ position: [0, 0.77, 0.17], pitch: -3 }],
+    equipment: [chair(-0.16)],
     view: [68, 12],
   },
 };

@@ -2,18 +2,18 @@ import { anchoredBand } from '../equipment/bands';
 import { cable, leftHandle, rope, straightBar } from '../equipment/cables';
 import { cuppedDumbbell, curlBar, dumbbells, kettlebellByHorns } from '../equipment/freeWeights';
 import type { Equipment } from '../equipment/shapes';
-import { counter, COUNTER_HEIGHT, fittedBench, wall } from '../equipment/supports';
+import { counter, COUNTER_HEIGHT, wall } from '../equipment/supports';
 import type { Arm } from '../pose/types';
 import { AT_PREACHER_BENCH, PREACHER_MACHINE } from './elbowFlexion';
 import {
   HAND_ON_HIP,
-  ON_FLAT_BENCH,
   OVERHAND,
   pivotOnToes,
   placeHandOnWall,
   plantHand,
   STAGGERED,
   STANDING,
+  SUPINE,
 } from './stances';
 import type { Movement, Movements } from './types';
 
@@ -44,9 +44,9 @@ const createOverheadExtension = (equipment: Equipment[], handX: number): Movemen
 });
 
 const createSkullCrusher = (arm: Arm, equipment: Equipment[], bend: number): Movement => ({
-  start: { ...ON_FLAT_BENCH, arm: { flex: 108, bend, ...arm } },
+  start: { ...SUPINE, arm: { flex: 108, bend, ...arm } },
   keys: [{ arm: { flex: 102, bend: 4 } }],
-  equipment: [fittedBench, ...equipment],
+  equipment,
   view: [52, 20],
   poster: 'start',
 });

@@ -4,7 +4,7 @@ import { curlBar, dumbbells, kettlebellByHorns, leftDumbbell } from '../equipmen
 import { getGrip } from '../equipment/landmarks';
 import { rotaryLever } from '../equipment/machines';
 import { type Equipment, pad, post } from '../equipment/shapes';
-import { backrest, flatBench, seat } from '../equipment/supports';
+import { backrest, chair, seat } from '../equipment/supports';
 import { getPoint } from '../pose/frames';
 import type { Arm, Pose } from '../pose/types';
 import { HAND_ON_HIP, OVERHAND, plantFoot, RECLINED, SEATED, STANDING, UNDERHAND } from './stances';
@@ -95,14 +95,15 @@ export const ELBOW_FLEXION: Movements = {
   concentration_curl: {
     start: {
       ...SEATED,
+      position: [0, 0.565, 0],
       pitch: 44,
       curl: 4,
       arm: { flex: 46, spread: -3, turn: 55, bend: 8, pronation: -90 },
-      rightArm: { hand: [0.28, 0.63, 0.34], elbow: [1, 0, -0.5], pronation: 70 },
+      rightArm: { hand: [0.28, 0.64, 0.34], elbow: [1, 0, -0.5], pronation: 70 },
       leg: plantFoot(0.38, 0.36, 32),
     },
     keys: [{ arm: { bend: 122 } }],
-    equipment: [leftDumbbell, flatBench(-0.85, 0.12)],
+    equipment: [leftDumbbell, chair(-0.06)],
     view: [8, 10],
   },
   cable_hammer_curl: {

@@ -10,10 +10,10 @@ import {
 import { getGrip } from '../equipment/landmarks';
 import { createFootplate, handLevers } from '../equipment/machines';
 import { beam, crossbar, type Equipment, mirrorShapes, post } from '../equipment/shapes';
-import { BENCH_HEIGHT, chestPad, flatBench, seat } from '../equipment/supports';
+import { chestPad, flatBench, seat } from '../equipment/supports';
 import { getPoint } from '../pose/frames';
 import type { Arm, Point, Pose } from '../pose/types';
-import { HINGED, OVERHAND, plantFoot, plantHand, SEATED, THUMB_FORWARD, THUMB_UP } from './stances';
+import { HINGED, OVERHAND, plantFoot, SEATED, THUMB_FORWARD, THUMB_UP } from './stances';
 import type { Movement, Movements, View } from './types';
 
 /** `path` is in world axes from the point between the shoulders. The shoulder blades retract. */
@@ -96,19 +96,10 @@ export const HORIZONTAL_PULL: Movements = {
     [rowStation, cable(doubleHandle, LOW_PULLEY, [0, 0, 0.14])],
   ),
   dumbbell_row: createRow(
-    {
-      position: [0, 0.9, -0.1],
-      pitch: 82,
-      curl: -2,
-      nod: -8,
-      arm: {},
-      rightArm: plantHand([0.16, BENCH_HEIGHT + 0.03, 0.44]),
-      leg: plantFoot(0.26, -0.2, 14),
-      rightLeg: { flex: 96, spread: 4, bend: 106, footPitch: 60 },
-    },
+    HAND_ON_THIGH,
     ONE_ARM_PATH,
     { thumb: THUMB_FORWARD },
-    [leftDumbbell, flatBench(-0.42, 0.72, -0.14)],
+    [leftDumbbell],
     [104, 18],
   ),
   machine_row: createRow(

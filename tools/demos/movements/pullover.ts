@@ -4,9 +4,9 @@ import { cuppedDumbbell } from '../equipment/freeWeights';
 import { getGrip } from '../equipment/landmarks';
 import { rotaryLever } from '../equipment/machines';
 import type { Equipment } from '../equipment/shapes';
-import { backrest, fittedBench, seat } from '../equipment/supports';
+import { backrest, seat } from '../equipment/supports';
 import { getPoint } from '../pose/frames';
-import { ON_FLAT_BENCH, OVERHAND, RECLINED, STANDING } from './stances';
+import { OVERHAND, RECLINED, STANDING, SUPINE } from './stances';
 import type { Movement, Movements } from './types';
 
 const createStraightArmPulldown = (equipment: Equipment): Movement => ({
@@ -26,9 +26,9 @@ const createStraightArmPulldown = (equipment: Equipment): Movement => ({
 export const PULLOVER: Movements = {
   straight_arm_pulldown: createStraightArmPulldown(cable(straightBar, [0, 2.05, 1], [0, 0, 0.14])),
   dumbbell_pullover: {
-    start: { ...ON_FLAT_BENCH, arm: { flex: 146, spread: -5, turn: 50, bend: 24 } },
-    keys: [{ arm: { flex: 80 } }],
-    equipment: [cuppedDumbbell, fittedBench],
+    start: { ...SUPINE, arm: { flex: 150, spread: -5, turn: 50, bend: 24 } },
+    keys: [{ arm: { flex: 78 } }],
+    equipment: [cuppedDumbbell],
     view: [62, 20],
     poster: 'start',
   },
