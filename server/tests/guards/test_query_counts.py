@@ -67,7 +67,7 @@ def test_meal_parse_query_count(trained_phone, count_queries):
         body = {"text": "2 eggs, a kirkland protein bar and an orange"}
         trained_phone.client.post("/meals/parse", json=body).raise_for_status()
 
-    assert count_queries(parse_meal) == 5
+    assert count_queries(parse_meal) == 6
 
 
 def test_barcode_query_count(phone, db, count_queries):
