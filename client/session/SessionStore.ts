@@ -197,16 +197,21 @@ export class SessionStore extends Store<SessionSnapshot> {
     return this.outboxTasks.run(() => this.endSession({ status: 'planned', finished_at: null }));
   }
 
-  /** Finishes an abandoned session at the time of its last set, or discards it if it has none. */
-  async closeAbandonedSession(): Promise<void> {
-    if (!this.isSessionAbandoned()) return;
+  /**
+   * Finishes an abandoned session at the time of its last set, or discards it if it has none.
+   * Resolves to the session if it was finished.
+   */
+  async closeAbandonedSession(): Promise<ActiveSession | null> {
+    if (!this.isSessionAbandoned()) return null;
     // Another device may have continued the session since the plan was cached.
     const isPlanCurrent = await this.refetchPlan();
-    await this.outboxTasks.run(async () => {
+    return this.outboxTasks.run(async () => {
       const isUsedOnThisDevice = Boolean(this.sessionState?.lastActionAtMs);
-      if (!this.isSessionAbandoned() || !(isPlanCurrent || isUsedOnThisDevice)) return;
-      const finishedAt = this.getState().session?.lastLoggedSet?.logged_at ?? null;
+      if (!this.isSessionAbandoned() || !(isPlanCurrent || isUsedOnThisDevice)) return null;
+      const { session } = this.getState();
+      const finishedAt = session?.lastLoggedSet?.logged_at ?? null;
       await this.endSession({ status: finishedAt ? 'done' : 'planned', finished_at: finishedAt });
+      return finishedAt ? session : null;
     });
   }
 

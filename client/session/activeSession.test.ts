@@ -94,6 +94,30 @@ it.each<[string, Scenario, number]>([
   expect(buildScenario(scenario).currentSet?.input.kg).toBe(expectedKg);
 });
 
+it('prefills a heavier weight and its reps when the set left reps to spare', () => {
+  const session = buildScenario({ loggedSets: [{ kg: 110, reps: 3, rir: 2 }] });
+
+  expect(session.currentSet?.input).toMatchObject({ kg: 110, reps: 3 });
+});
+
+it('prefills the target reps after a miss at the target weight', () => {
+  expect(buildScenario({ loggedSets: [{ reps: 3 }] }).currentSet?.input.reps).toBe(5);
+});
+
+it.each<[string, Partial<LoggedSetResponse>[], number]>([
+  ['the reps of a miss', [{ reps: 2 }], 2],
+  ['the reps before a failed attempt', [{ reps: 2 }, { reps: 0, is_failed_attempt: true }], 2],
+  ['the target after a failed first attempt', [{ reps: 0, is_failed_attempt: true }], 5],
+  ['the target after extra reps', [{ reps: 9 }], 5],
+])('prefills %s for an exercise without a weight', (_name, results, expectedReps) => {
+  const sets = ALL_SETS.map(({ order }) => createPlannedSet({ order, target_kg: 0 }));
+  const loggedSets = results.map((result, order) => ({ ...result, order, kg: 0, target_kg: 0 }));
+
+  const session = buildScenario({ exercises: [createPlannedExercise({ sets })], loggedSets });
+
+  expect(session.currentSet?.input.reps).toBe(expectedReps);
+});
+
 it.each<[string, Scenario, object]>([
   ['the first warm-up', { exercises: [createExerciseWithWarmups()] }, { kind: 'warmup', order: 0 }],
   [

@@ -2,12 +2,9 @@ import type { ExerciseResponse, LoggedSetResponse, SessionResponse } from '@/api
 import { hasExternalLoad } from '@/utils/setInput';
 import { getWorkingSets } from '@/utils/totals';
 
-import {
-  buildSessionSets,
-  getPendingSets,
-  isRecalibrated,
-  type ExerciseContext,
-} from './sessionSets';
+import { findRecord } from './records';
+import { buildSessionSets, isRecalibrated, type ExerciseContext } from './sessionSets';
+import { listPendingSetsFrom } from './setPosition';
 import { sortByLoggedAt, type SessionState } from './state';
 import type { ActiveSession, SessionExercise, SessionSet } from './types';
 
@@ -34,6 +31,7 @@ function buildExercise(context: ExerciseContext, details: ExerciseResponse): Ses
     results,
     sets: buildSessionSets(context),
     bestKg: hasExternalLoad(details) && bestKg > 0 ? bestKg : null,
+    record: findRecord(details, workingSets, results?.best_e1rm_kg ?? null),
     needsCalibration: Boolean(context.planned?.is_calibration) && workingSets.length === 0,
     isRecalibrated: isRecalibrated(context),
     isPaused: Boolean(context.planned?.paused_region),
@@ -42,10 +40,7 @@ function buildExercise(context: ExerciseContext, details: ExerciseResponse): Ses
 
 /** The selected set, or else the first pending set from the current exercise on, wrapping round. */
 function findCurrentSet(state: SessionState, exercises: SessionExercise[]): SessionSet | null {
-  const currentIndex = exercises.findIndex((exercise) => exercise.id === state.currentExerciseId);
-  const startIndex = Math.max(0, currentIndex);
-  const rotatedExercises = [...exercises.slice(startIndex), ...exercises.slice(0, startIndex)];
-  const pendingSets = getPendingSets(rotatedExercises.flatMap((exercise) => exercise.sets));
+  const pendingSets = listPendingSetsFrom(exercises, state.currentExerciseId);
   return pendingSets.find((set) => set.key === state.selectedSetKey) ?? pendingSets[0] ?? null;
 }
 

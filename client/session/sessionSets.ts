@@ -1,8 +1,8 @@
 import type { LoggedSetResponse, PlannedExercise, SetKind } from '@/api/generated';
-import { getTargetValues } from '@/utils/prescription';
-import { getSetInput, KG_TOLERANCE, type SetResult } from '@/utils/setInput';
+import { getSetInput, type SetResult } from '@/utils/setInput';
 import { getWarmupSets, getWorkingSets } from '@/utils/totals';
 
+import { getPrefilledValues } from './prefill';
 import type { SessionState } from './state';
 import type { SessionSet, SetTarget } from './types';
 
@@ -62,29 +62,10 @@ function listSlots({ state, exerciseId, planned, loggedSets }: ExerciseContext):
   return [...getWarmupSets(sortedSlots), ...getWorkingSets(sortedSlots)];
 }
 
-/**
- * The weight last entered carries forward, unless the server has changed the target since, or that
- * weight was above the target and missed.
- */
-function getPrefilledKg(slot: SetSlot, context: ExerciseContext): number {
-  const workingSets = getWorkingSets(context.loggedSets);
-  const lastSet = workingSets.at(-1);
-  if (slot.kind === 'warmup' || !lastSet) return slot.target.target_kg;
-
-  const hasTargetChanged = Math.abs(lastSet.target_kg - slot.target.target_kg) > KG_TOLERANCE;
-  // A calibration can arrive at the same weight as the estimate that it replaces.
-  const followsCalibration = workingSets.length === 1 && isRecalibrated(context);
-  const isMissAboveTarget = lastSet.reps < lastSet.target_reps && lastSet.kg > lastSet.target_kg;
-  return hasTargetChanged || followsCalibration || isMissAboveTarget
-    ? slot.target.target_kg
-    : lastSet.kg;
-}
-
 function getInput(slot: SetSlot, context: ExerciseContext): SessionSet['input'] {
   if (slot.loggedSet) return getSetInput(slot.loggedSet);
   return {
-    ...getTargetValues(slot.target),
-    kg: getPrefilledKg(slot, context),
+    ...getPrefilledValues(slot, context.loggedSets, isRecalibrated(context)),
     rir: null,
     is_failed_attempt: false,
     ...context.state.drafts[slot.key],

@@ -1,3 +1,5 @@
+import { formatCount } from '@/utils/formatCount';
+
 import { getPendingSets } from './sessionSets';
 import type { ActiveSession, SessionExercise, SessionSet } from './types';
 
@@ -7,14 +9,24 @@ export function findExercise(session: ActiveSession, set: SessionSet): SessionEx
   return exercise;
 }
 
+/** The pending sets from `exerciseId` on, wrapping round. An unknown id starts at the first. */
+export function listPendingSetsFrom(
+  exercises: readonly SessionExercise[],
+  exerciseId: string | null,
+): SessionSet[] {
+  const index = Math.max(
+    0,
+    exercises.findIndex(({ id }) => id === exerciseId),
+  );
+  const rotatedExercises = [...exercises.slice(index), ...exercises.slice(0, index)];
+  return getPendingSets(rotatedExercises.flatMap(({ sets }) => sets));
+}
+
 /** The sets that are pending once `set` is logged, in the order in which they become current. */
 export function listFollowingSets(session: ActiveSession, set: SessionSet): SessionSet[] {
-  const { exercises } = session;
-  const index = exercises.findIndex(({ id }) => id === set.exerciseId);
-  const rotatedExercises = [...exercises.slice(index), ...exercises.slice(0, index)];
   const isPassedWarmup = (other: SessionSet) =>
     other.kind === 'warmup' && set.kind === 'working' && other.exerciseId === set.exerciseId;
-  const pendingSets = getPendingSets(rotatedExercises.flatMap(({ sets }) => sets));
+  const pendingSets = listPendingSetsFrom(session.exercises, set.exerciseId);
   return pendingSets.filter((other) => other.key !== set.key && !isPassedWarmup(other));
 }
 
@@ -36,4 +48,9 @@ export function formatSetPosition(set: SessionSet, exercise: SessionExercise): s
 /** "Back squat, set 2" */
 export function formatExerciseAndSet(session: ActiveSession, set: SessionSet): string {
   return `${findExercise(session, set).details.name}, ${formatSetNumber(set)}`;
+}
+
+/** "1 of 13 sets" */
+export function formatSetProgress({ loggedSetCount, totalSetCount }: ActiveSession): string {
+  return `${loggedSetCount} of ${formatCount(totalSetCount, 'set')}`;
 }

@@ -9,6 +9,7 @@ import type {
 } from '@/api/generated';
 import type { SetInput } from '@/utils/setInput';
 
+import type { PersonalRecord } from './records';
 import type { Rest } from './rest';
 
 export type SetTarget = Pick<PlannedSet, 'target_kg' | 'target_reps' | 'target_duration_seconds'>;
@@ -39,6 +40,8 @@ export interface SessionExercise {
   sets: SessionSet[];
   /** The heaviest weight lifted, including in this session. */
   bestKg: number | null;
+  /** This session's best set so far, if it is a record. */
+  record: PersonalRecord | null;
   /** Whether the next working set is the first ever, which sets the weight of the others. */
   needsCalibration: boolean;
   isRecalibrated: boolean;

@@ -15,9 +15,11 @@ import type { OutboxItem } from './outboxItem';
 export type HistoryData = InfiniteData<HistoryPageResponse>;
 
 function getFinishedSession(session: SessionResponse): FinishedSessionResponse | null {
-  const { id, revision, name, date, started_at, finished_at, logged_sets } = session;
+  const { id, revision, name, date, started_at, finished_at, adjustments, logged_sets } = session;
   if (!started_at || !finished_at) return null;
-  return { id, revision, name, date, started_at, finished_at, logged_sets };
+  const values = { id, revision, name, date, started_at, finished_at, adjustments, logged_sets };
+  // The server marks the records once the session has synced.
+  return { ...values, record_set_ids: [] };
 }
 
 /** Returns `history` with `items` applied. Newly finished sessions are taken from `mergedPlan`. */

@@ -159,6 +159,8 @@ export function createFinishedSession(
     date,
     started_at: `${date}T09:00:00Z`,
     finished_at: `${date}T09:45:00Z`,
+    adjustments: [],
+    record_set_ids: [],
     logged_sets: [createLoggedSet({ session_id: id, revision: 1, logged_at: `${date}T09:05:00Z` })],
     ...overrides,
   };

@@ -1,4 +1,4 @@
-const MAX_RECORD_REPS = 12;
+export const MAX_RECORD_REPS = 12;
 
 /** Returns the Epley estimate of the one-rep max, or null if the set cannot count as a record. */
 export function calculateE1rm(kg: number, reps: number): number | null {

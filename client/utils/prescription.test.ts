@@ -1,6 +1,6 @@
 import { createExercise, createPlannedSet } from '@/test/factories';
 
-import { formatPrescription, formatSet } from './prescription';
+import { formatPrescription, formatSet, formatSetList } from './prescription';
 
 describe('formatPrescription', () => {
   it.each([
@@ -17,10 +17,10 @@ describe('formatPrescription', () => {
     expect(formatPrescription({ sets }, createExercise(exerciseOverrides), 'kg')).toBe(expected);
   });
 
-  it('counts warm-ups separately', () => {
+  it('leaves out warm-ups', () => {
     const sets = [createPlannedSet({ kind: 'warmup', target_kg: 40 }), createPlannedSet()];
 
-    expect(formatPrescription({ sets }, createExercise(), 'kg')).toBe('1 × 5 · 100 kg · 1 warm-up');
+    expect(formatPrescription({ sets }, createExercise(), 'kg')).toBe('1 × 5 · 100 kg');
   });
 });
 
@@ -34,5 +34,19 @@ describe('formatSet', () => {
     const set = { kg: 100, reps: 5, duration_seconds: null, ...setOverrides };
 
     expect(formatSet(set, createExercise(exerciseOverrides), 'kg')).toBe(expected);
+  });
+});
+
+describe('formatSetList', () => {
+  it.each([
+    ['8 kg × 5, 15', 'dumbbell', [{}, { reps: 15 }]],
+    ['8 kg × 5 · 6 kg × 5 · 8 kg × 5', 'dumbbell', [{}, { kg: 6 }, {}]],
+    ['1 rep', 'bodyweight', [{ reps: 1 }]],
+    ['5, 3 reps', 'bodyweight', [{}, { reps: 3 }]],
+    ['30 s, 25 s', 'hold', [{ duration_seconds: 30 }, { duration_seconds: 25 }]],
+  ] as const)('gives "%s"', (expected, loadType, setOverrides) => {
+    const sets = setOverrides.map((set) => ({ kg: 8, reps: 5, duration_seconds: null, ...set }));
+
+    expect(formatSetList(sets, createExercise({ load_type: loadType }), 'kg')).toBe(expected);
   });
 });

@@ -8,7 +8,7 @@ import type {
 } from '@/api/generated';
 
 import { formatCount } from './formatCount';
-import { getWarmupSets, getWorkingSets } from './totals';
+import { getWorkingSets } from './totals';
 import { formatWeight, formatWeightNumber } from './weight';
 
 export type ExerciseLoad = Pick<
@@ -69,29 +69,43 @@ export function formatCompactSet(set: SetValues, exercise: ExerciseLoad, unit: W
   return `${formatWeightNumber(set.kg, unit)} × ${set.reps}`;
 }
 
-/** "3 warm-ups", or null if there are none. */
-export function formatWarmupCount(plannedExercise: Pick<PlannedExercise, 'sets'>): string | null {
-  const warmupCount = getWarmupSets(plannedExercise.sets).length;
-  return warmupCount > 0 ? formatCount(warmupCount, 'warm-up') : null;
+/** "8 kg × 15, 8 · 6 kg × 10", "12, 10 reps" or "30 s, 25 s". Runs of one weight name it once. */
+export function formatSetList(
+  sets: readonly SetValues[],
+  exercise: ExerciseLoad,
+  unit: WeightUnit,
+): string {
+  const [firstSet] = sets;
+  if (!firstSet) return '';
+  if (!hasWeight(exercise)) {
+    if (sets.length === 1) return formatUnweightedSet(firstSet);
+    const counts = sets.map(formatRepsOrSeconds).join(', ');
+    return firstSet.duration_seconds === null ? `${counts} reps` : counts;
+  }
+
+  const runs: { kg: number; repCounts: number[] }[] = [];
+  for (const { kg, reps } of sets) {
+    const lastRun = runs.at(-1);
+    if (lastRun?.kg === kg) lastRun.repCounts.push(reps);
+    else runs.push({ kg, repCounts: [reps] });
+  }
+  return runs
+    .map(({ kg, repCounts }) => `${formatWeight(kg, unit)} × ${repCounts.join(', ')}`)
+    .join(' · ');
 }
 
-/** "3 × 5 · 102.5 kg · 3 warm-ups". The target shown is that of the last working set. */
+/** "3 × 5 · 102.5 kg". The target shown is that of the last working set. */
 export function formatPrescription(
   plannedExercise: Pick<PlannedExercise, 'sets'>,
   exercise: ExerciseLoad,
   unit: WeightUnit,
-  { includeWarmups = true } = {},
 ): string {
   const workingSets = getWorkingSets(plannedExercise.sets);
   const lastSet = workingSets.at(-1);
   if (!lastSet) return '';
 
   const target = getTargetValues(lastSet);
-  return [
-    appendSide(`${workingSets.length} × ${formatRepsOrSeconds(target)}`, exercise),
-    formatLoad(target.kg, exercise, unit),
-    includeWarmups && formatWarmupCount(plannedExercise),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const volume = appendSide(`${workingSets.length} × ${formatRepsOrSeconds(target)}`, exercise);
+  const load = formatLoad(target.kg, exercise, unit);
+  return load ? `${volume} · ${load}` : volume;
 }

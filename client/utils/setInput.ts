@@ -8,7 +8,9 @@ import { formatWeight } from './weight';
 export const MAX_KG = 500;
 export const MAX_REPS = 100;
 export const MAX_DURATION_SECONDS = 3600;
-const UNUSUAL_WEIGHT_RATIO = 1.3;
+const MAX_RATIO_TO_BEST = 1.3;
+/** A first estimate is cautious, so this only catches a mistyped weight. */
+const MAX_RATIO_TO_ESTIMATE = 4;
 /** Absorbs the floating-point residue of unit conversion. */
 export const KG_TOLERANCE = 1e-4;
 
@@ -68,10 +70,14 @@ export function parseSetInput(input: SetInput, exercise: ExerciseLoad): SetResul
 
 /** The heaviest weight that needs no confirmation. Null if there is no limit. */
 export function getMaxUsualKg(bestKg: number | null, expectedKg: number): number | null {
-  return bestKg ? Math.max(bestKg * UNUSUAL_WEIGHT_RATIO, expectedKg) : null;
+  if (bestKg) return Math.max(bestKg * MAX_RATIO_TO_BEST, expectedKg);
+  return expectedKg > 0 ? expectedKg * MAX_RATIO_TO_ESTIMATE : null;
 }
 
-/** Whether `kg` exceeds `bestKg` by more than 30%. A weight up to `expectedKg` never does. */
+/**
+ * Whether `kg` exceeds `bestKg` by more than 30% or, without a best, four times `expectedKg`. A
+ * weight up to `expectedKg` is never unusual.
+ */
 export function isUnusualWeight(kg: number, bestKg: number | null, expectedKg: number): boolean {
   return kg > (getMaxUsualKg(bestKg, expectedKg) ?? Infinity) + KG_TOLERANCE;
 }

@@ -48,7 +48,7 @@ test('a new user onboards, swaps, trains offline and gets the next targets', asy
 
     await expect(app.getHeading('Session complete')).toBeVisible();
     await expect(app.getText('1,300 kg')).toBeVisible();
-    await expect(app.getText('60 × 5 · 60 × 5 · 60 × 5')).toBeVisible();
+    await expect(app.getText('60 kg × 5, 5, 5')).toBeVisible();
     await expect(app.getText('First record')).toHaveCount(2);
     await app.session.closeSummary();
     await expect(app.getHeading('Done for today')).toBeVisible();

@@ -60,7 +60,7 @@ test('exercise-sheet-over-swap', async ({ app, capture, device, user }) => {
   await app.getButton('Swap').click();
   await capture('exercise-picker', app.swap.getButton(/^Watch /).first());
 
-  await app.swap.getText('Best').click();
+  await app.swap.getText('Closest').click();
   await capture('exercise-proposal', app.swap.approveButton);
   await app.swap.getButton(/^Bench press →/).click();
   await capture('exercise-sheet-over-swap', app.getText(/^Log a set/));

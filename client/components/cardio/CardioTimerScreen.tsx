@@ -93,6 +93,7 @@ export function CardioTimerScreen({ timer, plannedMinutes, onLogged }: CardioTim
             label="Finish"
             icon="checkmark"
             className="grow basis-2/5"
+            loading={isWriting}
             onPress={finishTimer}
           />
         </View>

@@ -9,7 +9,7 @@ import { useAccount } from '@/context/AccountContext';
 export function StartCardioButton({ type }: { type: CardioType }) {
   const { cardioStore } = useAccount();
   const timer = useCardioTimer();
-  const { runWrite } = useCardioWrite();
+  const { runWrite, isWriting } = useCardioWrite();
   if (timer) return null;
 
   async function startTimer() {
@@ -23,6 +23,7 @@ export function StartCardioButton({ type }: { type: CardioType }) {
       icon="play"
       variant="secondary"
       size="small"
+      loading={isWriting}
       onPress={() => runWrite(startTimer)}
     />
   );

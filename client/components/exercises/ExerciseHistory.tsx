@@ -120,7 +120,7 @@ interface LastSessionProps {
 
 function LastSession({ exerciseId, date, sets }: LastSessionProps) {
   const today = useToday();
-  const { formatCompact } = useSetFormat();
+  const { formatList } = useSetFormat();
 
   return (
     <View accessible className="-mt-1 gap-0.5 rounded-control bg-inset px-3 py-2">
@@ -128,7 +128,7 @@ function LastSession({ exerciseId, date, sets }: LastSessionProps) {
         Last time · {formatDay(date, today)}
       </Text>
       <Text tabular variant="bodyStrong">
-        {sets.map((set) => formatCompact(exerciseId, set)).join(' · ')}
+        {formatList(exerciseId, sets)}
       </Text>
     </View>
   );

@@ -32,7 +32,7 @@ it('shows the cached best and last time without the server', async () => {
 
   expect(await screen.findByText('Earlier sessions didn’t load')).toBeOnTheScreen();
   expect(screen.getByText('110 kg')).toBeOnTheScreen();
-  expect(screen.getByText('100 × 5')).toBeOnTheScreen();
+  expect(screen.getByText('100 kg × 5')).toBeOnTheScreen();
 });
 
 it('has no history during onboarding', async () => {

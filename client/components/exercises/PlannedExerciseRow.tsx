@@ -3,11 +3,13 @@ import { Pressable, View } from 'react-native';
 
 import type { ExerciseResponse, PlannedExercise, WeightUnit } from '@/api/generated';
 import { Icon, Text } from '@/components/ui';
-import { formatPrescription, formatWarmupCount } from '@/utils/prescription';
+import { formatCount } from '@/utils/formatCount';
+import { formatPrescription } from '@/utils/prescription';
+import { getWarmupSets } from '@/utils/totals';
 
 import { ExerciseButton } from './ExerciseButton';
 import { ExerciseThumbnail } from './ExerciseThumbnail';
-import { describePause } from './pausedExercises';
+import { PausedExerciseLabel } from './PausedExerciseLabel';
 import { TrendBadge } from './TrendBadge';
 
 interface PlannedExerciseRowProps {
@@ -29,26 +31,25 @@ export function PlannedExerciseRow({
   trailing = <TrendBadge reason={plannedExercise.reason} />,
   onPress,
 }: PlannedExerciseRowProps) {
-  const prescription = formatPrescription(plannedExercise, exercise, unit, {
-    includeWarmups: false,
-  });
-  const warmupText = formatWarmupCount(plannedExercise);
+  const warmupCount = getWarmupSets(plannedExercise.sets).length;
   const content = plannedExercise.paused_region ? (
-    <PausedContent plannedExercise={plannedExercise} exercise={exercise} />
+    <>
+      <PausedExerciseLabel plannedExercise={plannedExercise} exercise={exercise} />
+      <Icon name="pause-circle-outline" size={24} color="warning" />
+    </>
   ) : (
     <>
       <ExerciseThumbnail exercise={exercise} />
       <View className="flex-1">
         <Text variant="bodyStrong">{exercise.name}</Text>
         {/* Separate texts, so that a line wraps before the warm-ups and not at their hyphen. */}
-        <View className="flex-row flex-wrap">
+        <View className="flex-row flex-wrap gap-x-1">
           <Text variant="caption" color="muted">
-            {prescription}
-            {warmupText && ' · '}
+            {formatPrescription(plannedExercise, exercise, unit)}
           </Text>
-          {warmupText && (
+          {warmupCount > 0 && (
             <Text variant="caption" color="muted">
-              {warmupText}
+              + {formatCount(warmupCount, 'warm-up')}
             </Text>
           )}
         </View>
@@ -68,25 +69,5 @@ export function PlannedExerciseRow({
     <Pressable role="button" onPress={onPress} className={`${ROW_CLASS_NAME} active:opacity-60`}>
       {content}
     </Pressable>
-  );
-}
-
-function PausedContent({
-  plannedExercise,
-  exercise,
-}: Pick<PlannedExerciseRowProps, 'plannedExercise' | 'exercise'>) {
-  return (
-    <>
-      <ExerciseThumbnail exercise={exercise} isDimmed />
-      <View className="flex-1">
-        <Text variant="bodyStrong" color="muted">
-          {exercise.name}
-        </Text>
-        <Text variant="caption" color="warning">
-          {describePause(plannedExercise)}
-        </Text>
-      </View>
-      <Icon name="pause-circle-outline" size={24} color="warning" />
-    </>
   );
 }

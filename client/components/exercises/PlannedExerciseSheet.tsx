@@ -42,9 +42,7 @@ export function PlannedExerciseSheet({
   return (
     <ExerciseSheet exercise={exercise} visible={visible} onClose={onClose}>
       <View className="gap-0.5">
-        <Text variant="heading">
-          {formatPrescription(plannedExercise, exercise, unit, { includeWarmups: false })}
-        </Text>
+        <Text variant="heading">{formatPrescription(plannedExercise, exercise, unit)}</Text>
         <Text color="muted">{plannedExercise.reason.text}</Text>
       </View>
       {plannedExercise.paused_region && (

@@ -6,8 +6,10 @@ import { useCatalogue } from '@/api/exercises';
 import type { FinishedSessionResponse } from '@/api/generated';
 import { useWeightUnit } from '@/api/profile';
 import { ThumbnailRow } from '@/components/exercises/ThumbnailRow';
+import { AdjustmentBadge } from '@/components/plan/AdjustmentBadges';
 import { DateTile } from '@/components/plan/DateTile';
-import { Card, Icon, Text } from '@/components/ui';
+import { Badge, Card, Icon, Text } from '@/components/ui';
+import { formatCount } from '@/utils/formatCount';
 import { calculateSessionTotals, formatSessionTotals } from '@/utils/sessionTotals';
 
 import { groupSetsByExercise } from './grouping';
@@ -42,8 +44,25 @@ export const FinishedSessionCard = memo(function FinishedSessionCard({
           <Icon name="chevron-forward" size={18} color="muted" />
         </View>
         <ThumbnailRow exercises={exercises} size={34} />
+        <SessionBadges session={session} />
         <UnsyncedLabel sessionId={session.id} />
       </View>
     </Card>
   );
 });
+
+function SessionBadges({ session }: { session: FinishedSessionResponse }) {
+  const recordCount = session.record_set_ids.length;
+  if (recordCount === 0 && session.adjustments.length === 0) return null;
+
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      {recordCount > 0 && (
+        <Badge tone="warning" icon="trophy" label={formatCount(recordCount, 'record')} />
+      )}
+      {session.adjustments.map((adjustment) => (
+        <AdjustmentBadge key={adjustment} adjustment={adjustment} />
+      ))}
+    </View>
+  );
+}

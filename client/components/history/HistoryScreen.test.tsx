@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import type { FinishedSessionResponse } from '@/api/generated';
 import {
   createFinishedSession,
   createLoggedSet,
@@ -8,6 +9,7 @@ import {
 } from '@/test/factories';
 import { renderWithProviders } from '@/test/renderWithProviders';
 import { createSignedInServices } from '@/test/signedInServices';
+import { createId } from '@/utils/createId';
 
 import { HistoryScreen } from './HistoryScreen';
 
@@ -23,6 +25,19 @@ it('lists a session under its month with its totals', async () => {
 
   expect(screen.getByText('January 2027')).toBeOnTheScreen();
   expect(screen.getByText('1 set · 45 min · 500 kg')).toBeOnTheScreen();
+});
+
+it.each<[string, Partial<FinishedSessionResponse>]>([
+  ['1 record', { record_set_ids: [createId()] }],
+  ['Lighter week', { adjustments: ['deload'] }],
+])('labels a session with "%s"', async (label, overrides) => {
+  const { services } = await createSignedInServices({
+    history: [createFinishedSession(overrides)],
+  });
+
+  await renderWithProviders(<HistoryScreen />, services);
+
+  expect(screen.getByText(label)).toBeOnTheScreen();
 });
 
 it('leads to Today when no session has sets', async () => {

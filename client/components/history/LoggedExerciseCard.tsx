@@ -5,6 +5,7 @@ import type { LoggedSetResponse } from '@/api/generated';
 import { useWeightUnit } from '@/api/profile';
 import { ExerciseButton } from '@/components/exercises/ExerciseButton';
 import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
+import { RecordMark } from '@/components/sets/RecordMark';
 import { formatRir, getSetName } from '@/components/sets/setLabels';
 import { describeWatchOrigin, WatchMark } from '@/components/sets/WatchMark';
 import { Card, Icon, Text } from '@/components/ui';
@@ -19,10 +20,11 @@ import type { ExerciseGroup } from './grouping';
 
 interface LoggedExerciseCardProps {
   group: ExerciseGroup;
+  recordSetIds: readonly string[];
   onSelectSet: (set: LoggedSetResponse) => void;
 }
 
-export function LoggedExerciseCard({ group, onSelectSet }: LoggedExerciseCardProps) {
+export function LoggedExerciseCard({ group, recordSetIds, onSelectSet }: LoggedExerciseCardProps) {
   const catalogue = useCatalogue();
   const unit = useWeightUnit();
   const exercise = catalogue.get(group.exerciseId);
@@ -50,6 +52,7 @@ export function LoggedExerciseCard({ group, onSelectSet }: LoggedExerciseCardPro
           set={set}
           exerciseName={exerciseName}
           result={formatSet(set, getLoggedExercise(catalogue, set), unit)}
+          isRecord={recordSetIds.includes(set.id)}
           onPress={() => onSelectSet(set)}
         />
       ))}
@@ -61,10 +64,11 @@ interface LoggedSetRowProps {
   set: LoggedSetResponse;
   exerciseName: string;
   result: string;
+  isRecord: boolean;
   onPress: () => void;
 }
 
-function LoggedSetRow({ set, exerciseName, result, onPress }: LoggedSetRowProps) {
+function LoggedSetRow({ set, exerciseName, result, isRecord, onPress }: LoggedSetRowProps) {
   const isWarmup = set.kind === 'warmup';
   const rirText = set.rir === null ? null : `${formatRir(set.rir)} to spare`;
   const note = isWarmup ? 'Warm-up' : rirText;
@@ -72,7 +76,14 @@ function LoggedSetRow({ set, exerciseName, result, onPress }: LoggedSetRowProps)
   return (
     <Pressable
       role="button"
-      aria-label={[exerciseName, getSetName(set), result, rirText, describeWatchOrigin(set)]
+      aria-label={[
+        exerciseName,
+        getSetName(set),
+        result,
+        rirText,
+        describeWatchOrigin(set),
+        isRecord && 'record',
+      ]
         .filter(Boolean)
         .join(', ')}
       accessibilityHint="Corrects or deletes the set"
@@ -90,6 +101,7 @@ function LoggedSetRow({ set, exerciseName, result, onPress }: LoggedSetRowProps)
         >
           {result}
         </Text>
+        {isRecord && <RecordMark />}
         {set.source === 'watch' && <WatchMark set={set} />}
         {note && (
           <Text variant="caption" color="muted">

@@ -40,6 +40,15 @@ it('updates the totals when a set is corrected offline', async () => {
   expect(await screen.findByText('800 kg')).toBeOnTheScreen();
 });
 
+it('marks the set that was a record', async () => {
+  const history = [{ ...session, record_set_ids: session.logged_sets.map(({ id }) => id) }];
+  const { services } = await createSignedInServices({ history });
+
+  await renderWithProviders(<SessionDetailScreen sessionId={session.id} />, services);
+
+  expect(screen.getByRole('button', { name: /100 kg × 5, record$/ })).toBeOnTheScreen();
+});
+
 it('restores a deleted set on Undo', async () => {
   await renderCachedSession();
   await fireEvent.press(getSetRow());

@@ -14,21 +14,16 @@ import {
   Text,
 } from '@/components/ui';
 import { formatDate } from '@/utils/dates';
-import type { SessionLog } from '@/utils/sessionTotals';
+import { goBack } from '@/utils/goBack';
 
 import { groupSetsByExercise } from './grouping';
 import { LoggedExerciseCard } from './LoggedExerciseCard';
 import { SessionStats } from './SessionStats';
 import { UnsyncedLabel } from './UnsyncedLabel';
-import { useFinishedSession } from './useFinishedSession';
+import { useFinishedSession, type FinishedSession } from './useFinishedSession';
 
 function openHistory() {
   router.dismissTo('/history');
-}
-
-function goBack() {
-  if (router.canGoBack()) router.back();
-  else openHistory();
 }
 
 export function SessionDetailScreen({ sessionId }: { sessionId: string }) {
@@ -45,7 +40,7 @@ export function SessionDetailScreen({ sessionId }: { sessionId: string }) {
         />
       }
     >
-      {session && <SessionDetails sessionId={sessionId} session={session} />}
+      {session && <SessionDetails session={session} />}
       {result.status === 'loading' && <ListSkeleton label="Loading the session" rowCount={5} />}
       {result.status === 'error' && (
         <ErrorState message={getErrorMessage(result.error)} onRetry={result.retry} />
@@ -62,9 +57,10 @@ export function SessionDetailScreen({ sessionId }: { sessionId: string }) {
   );
 }
 
-function SessionDetails({ sessionId, session }: { sessionId: string; session: SessionLog }) {
+function SessionDetails({ session }: { session: FinishedSession }) {
   const [editedSet, setEditedSet] = useState<LoggedSetResponse | null>(null);
   const groups = groupSetsByExercise(session.logged_sets);
+  const recordSetIds = 'record_set_ids' in session ? session.record_set_ids : [];
 
   return (
     <>
@@ -79,13 +75,18 @@ function SessionDetails({ sessionId, session }: { sessionId: string; session: Se
         <>
           <Card className="gap-3">
             <SessionStats session={session} />
-            <UnsyncedLabel sessionId={sessionId} />
+            <UnsyncedLabel sessionId={session.id} />
           </Card>
           <Text variant="caption" color="muted" className="px-1">
             Tap a set to correct or delete it.
           </Text>
           {groups.map((group) => (
-            <LoggedExerciseCard key={group.exerciseId} group={group} onSelectSet={setEditedSet} />
+            <LoggedExerciseCard
+              key={group.exerciseId}
+              group={group}
+              recordSetIds={recordSetIds}
+              onSelectSet={setEditedSet}
+            />
           ))}
         </>
       )}

@@ -4,8 +4,10 @@ import type { FinishedSessionResponse, SessionResponse } from '@/api/generated';
 import { useHistoryQuery } from '@/api/history';
 import { usePlanQuery } from '@/api/plan';
 
+export type FinishedSession = FinishedSessionResponse | SessionResponse;
+
 export type FinishedSessionResult =
-  | { status: 'found'; session: FinishedSessionResponse | SessionResponse }
+  | { status: 'found'; session: FinishedSession }
   | { status: 'loading' }
   | { status: 'error'; error: unknown; retry: () => void }
   | { status: 'not_found' };

@@ -4,24 +4,32 @@ import type { LifeModeResponse } from '@/api/generated';
 import { StatusHeading } from '@/components/today/StatusHeading';
 import { Button, Card } from '@/components/ui';
 
-import { formatLifeModeTitle, formatReturnDate, isLifeModeDate, LIFE_MODES } from './lifeModes';
+import { describeLifeModeEnd, formatLifeModeTitle, isLifeModeDate, LIFE_MODES } from './lifeModes';
 
 interface CurrentLifeModeCardProps {
   lifeMode: LifeModeResponse;
+  /** Every unfinished one, including `lifeMode`. */
+  lifeModes: readonly LifeModeResponse[];
   today: string;
   onEnd: () => void;
   /** Absent while the form already edits `lifeMode`. */
   onEdit?: () => void;
 }
 
-export function CurrentLifeModeCard({ lifeMode, today, onEnd, onEdit }: CurrentLifeModeCardProps) {
+export function CurrentLifeModeCard({
+  lifeMode,
+  lifeModes,
+  today,
+  onEnd,
+  onEdit,
+}: CurrentLifeModeCardProps) {
   return (
     <Card className="gap-3">
       <StatusHeading
         icon={LIFE_MODES[lifeMode.mode].icon}
         tone="info"
         title={formatLifeModeTitle(lifeMode, today)}
-        message={formatReturnDate(lifeMode)}
+        message={describeLifeModeEnd(lifeMode, lifeModes)}
       />
       <View className="flex-row gap-3">
         {onEdit && (

@@ -2,11 +2,14 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import type { LifeModeResponse } from '@/api/generated';
+import { usePlanQuery } from '@/api/plan';
 import { Button, Card, Icon, Text } from '@/components/ui';
 
-import { formatReturnDate } from './lifeModes';
+import { describeLifeModeEnd } from './lifeModes';
 
 export function FullRestCard({ lifeMode }: { lifeMode: LifeModeResponse }) {
+  const lifeModes = usePlanQuery().data?.life_modes ?? [];
+
   return (
     <Card className="gap-4">
       <View className="items-center gap-1 pt-3">
@@ -17,7 +20,7 @@ export function FullRestCard({ lifeMode }: { lifeMode: LifeModeResponse }) {
           Rest and get well
         </Text>
         <Text variant="bodyStrong" className="text-center">
-          {formatReturnDate(lifeMode)}
+          {describeLifeModeEnd(lifeMode, lifeModes)}
         </Text>
         <Text color="muted" className="text-center">
           There’s nothing to do until then, and your first session back will be a little lighter.

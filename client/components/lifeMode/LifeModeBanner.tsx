@@ -1,16 +1,19 @@
 import { router } from 'expo-router';
 
 import type { LifeModeResponse } from '@/api/generated';
+import { usePlanQuery } from '@/api/plan';
 import { Banner } from '@/components/ui';
 
-import { formatLifeModeTitle, formatReturnDate, LIFE_MODES } from './lifeModes';
+import { describeLifeModeEnd, formatLifeModeTitle, LIFE_MODES } from './lifeModes';
 
 export function LifeModeBanner({ lifeMode, today }: { lifeMode: LifeModeResponse; today: string }) {
+  const lifeModes = usePlanQuery().data?.life_modes ?? [];
+
   return (
     <Banner
       icon={LIFE_MODES[lifeMode.mode].icon}
       title={formatLifeModeTitle(lifeMode, today)}
-      message={formatReturnDate(lifeMode)}
+      message={describeLifeModeEnd(lifeMode, lifeModes)}
       action={{ label: 'Change', onPress: () => router.push('/life-mode') }}
     />
   );

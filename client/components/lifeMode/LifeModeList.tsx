@@ -24,6 +24,7 @@ export function LifeModeList({ lifeModes, edited, today, onEdit, onEnd }: LifeMo
         <CurrentLifeModeCard
           key={lifeMode.start_date}
           lifeMode={lifeMode}
+          lifeModes={lifeModes}
           today={today}
           onEnd={() => onEnd(lifeMode)}
           onEdit={lifeMode === edited ? undefined : () => onEdit(lifeMode)}

@@ -75,6 +75,13 @@ export function formatLifeModeTitle(lifeMode: LifeModeResponse, today: string): 
     : name;
 }
 
-export function formatReturnDate(lifeMode: LifeModeResponse): string {
-  return `Usual plan returns ${formatShortDate(lifeMode.end_date)}`;
+/** "Usual plan returns Mon 18 Jan", or what follows `lifeMode` if that is another of `lifeModes`. */
+export function describeLifeModeEnd(
+  lifeMode: LifeModeResponse,
+  lifeModes: readonly LifeModeResponse[],
+): string {
+  const endDate = formatShortDate(lifeMode.end_date);
+  const next = lifeModes.find((other) => isLifeModeDate(other, lifeMode.end_date));
+  if (!next) return `Usual plan returns ${endDate}`;
+  return `Then ${getLifeModeName(next).toLowerCase()} from ${endDate}`;
 }

@@ -15,6 +15,10 @@ const BADGES: Record<Adjustment, { label: string; icon: IconName }> = {
   limited_equipment: { label: 'Less equipment', icon: 'barbell-outline' },
 };
 
+export function AdjustmentBadge({ adjustment }: { adjustment: Adjustment }) {
+  return <Badge tone="info" {...BADGES[adjustment]} />;
+}
+
 /** How the session differs from the usual plan. Renders nothing if it does not. */
 export function AdjustmentBadges({ session }: { session: SessionResponse }) {
   const pausedCount = session.exercises.filter((exercise) => exercise.paused_region).length;
@@ -23,7 +27,7 @@ export function AdjustmentBadges({ session }: { session: SessionResponse }) {
   return (
     <View className="flex-row flex-wrap gap-1.5 pt-1.5">
       {session.adjustments.map((adjustment) => (
-        <Badge key={adjustment} tone="info" {...BADGES[adjustment]} />
+        <AdjustmentBadge key={adjustment} adjustment={adjustment} />
       ))}
       {pausedCount > 0 && <Badge tone="warning" icon="pause" label={`${pausedCount} paused`} />}
     </View>

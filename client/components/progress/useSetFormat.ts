@@ -1,6 +1,6 @@
 import { useCatalogue } from '@/api/exercises';
 import { useWeightUnit } from '@/api/profile';
-import { formatCompactSet, formatSet, type SetValues } from '@/utils/prescription';
+import { formatCompactSet, formatSet, formatSetList, type SetValues } from '@/utils/prescription';
 
 /** Formats sets by exercise id, for catalogue exercises and the user's own. */
 export function useSetFormat() {
@@ -17,5 +17,7 @@ export function useSetFormat() {
     format: (exerciseId: string, set: SetValues) => formatSet(set, getLoad(exerciseId, set), unit),
     formatCompact: (exerciseId: string, set: SetValues) =>
       formatCompactSet(set, getLoad(exerciseId, set), unit),
+    formatList: (exerciseId: string, sets: readonly SetValues[]) =>
+      sets[0] ? formatSetList(sets, getLoad(exerciseId, sets[0]), unit) : '',
   };
 }

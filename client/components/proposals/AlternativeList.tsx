@@ -33,7 +33,7 @@ export function AlternativeList({ alternatives, onSelect }: AlternativeListProps
       {alternatives.map(({ exercise: planned, note }, index) => {
         const exercise = catalogue.get(planned.exercise_id);
         if (!exercise) return null;
-        const target = formatPrescription(planned, exercise, unit, { includeWarmups: false });
+        const target = formatPrescription(planned, exercise, unit);
         return (
           <ExerciseActionRow
             key={exercise.id}
@@ -42,7 +42,7 @@ export function AlternativeList({ alternatives, onSelect }: AlternativeListProps
             subtitle={`${target} · ${note}`}
             trailing={
               index === 0 ? (
-                <Badge label="Best" tone="accent" />
+                <Badge label="Closest" tone="accent" />
               ) : (
                 <Icon name="chevron-forward" size={18} color="muted" />
               )

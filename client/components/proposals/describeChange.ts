@@ -43,7 +43,7 @@ function describeExercise(
   const workingSets = getWorkingSets(planned.sets);
   return {
     name: exercise.name,
-    prescription: formatPrescription(planned, exercise, unit, { includeWarmups: false }),
+    prescription: formatPrescription(planned, exercise, unit),
     load: formatLoad(workingSets.at(-1)?.target_kg ?? 0, exercise, unit),
     workingSets: workingSets.map((set) => formatSet(getTargetValues(set), exercise, unit)),
     warmups: getWarmupSets(planned.sets).map((set) =>

@@ -7,7 +7,7 @@ import { useSessionStore, useSessionValue } from '@/session/hooks';
 import { getLoggedSets, getPendingSets } from '@/session/sessionSets';
 import type { SessionExercise } from '@/session/types';
 import { formatCount } from '@/utils/formatCount';
-import { formatCompactSet, formatPrescription } from '@/utils/prescription';
+import { formatPrescription, formatSetList } from '@/utils/prescription';
 import { getWorkingSets } from '@/utils/totals';
 
 import { useSetWrites } from './useSetWrites';
@@ -33,10 +33,10 @@ function describeProgress({ sets, planned, details }: SessionExercise, unit: Wei
   }
   if (loggedSets.length === 0) {
     if (pendingCount === 0) return 'Skipped';
-    return formatPrescription(planned, details, unit, { includeWarmups: false });
+    return formatPrescription(planned, details, unit);
   }
   if (pendingCount > 0) return `${loggedSets.length} of ${loggedSets.length + pendingCount} sets`;
-  return loggedSets.map((set) => formatCompactSet(set, details, unit)).join(' · ');
+  return formatSetList(loggedSets, details, unit);
 }
 
 export function CompactExerciseCard({ exercise, unit }: CompactExerciseCardProps) {

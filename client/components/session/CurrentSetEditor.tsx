@@ -6,16 +6,15 @@ import { PlateList } from '@/components/sets/PlateList';
 import { SetFields } from '@/components/sets/SetFields';
 import { getFailedAttemptLabel, getSetName } from '@/components/sets/setLabels';
 import { WeightConfirmDialog } from '@/components/sets/WeightConfirmDialog';
-import { Button, Icon, IconButton, Text } from '@/components/ui';
+import { Button, IconButton, Text } from '@/components/ui';
 import { useSessionStore } from '@/session/hooks';
-import { getLoggedSets } from '@/session/sessionSets';
 import type { LogOptions } from '@/session/SessionStore';
 import type { SessionExercise, SessionSet } from '@/session/types';
 import { getDefaultLoadScale } from '@/utils/loadScale';
 import { formatCompactSet } from '@/utils/prescription';
 import { listInvalidFields } from '@/utils/setInput';
-import { getWorkingSets } from '@/utils/totals';
 
+import { selectHint, SetHint } from './SetHint';
 import { useSetWrites } from './useSetWrites';
 
 interface CurrentSetEditorProps {
@@ -35,7 +34,7 @@ export function CurrentSetEditor({ exercise, set, unit, onReveal }: CurrentSetEd
   const [unconfirmedLog, setUnconfirmedLog] = useState<LogOptions | null>(null);
   const { details } = exercise;
   const { kg } = set.input;
-  const hint = set.kind === 'working' ? getCalibrationHint(exercise) : undefined;
+  const hint = set.kind === 'working' ? selectHint(exercise) : null;
   const scale = exercise.planned ?? getDefaultLoadScale(unit);
   const isWeightValid = kg !== null && !listInvalidFields(set.input, details).includes('kg');
 
@@ -70,7 +69,7 @@ export function CurrentSetEditor({ exercise, set, unit, onReveal }: CurrentSetEd
           <PlateList kg={kg} scale={scale} unit={unit} />
         )}
       </View>
-      {hint && <CalibrationHint text={hint} />}
+      {hint && <SetHint hint={hint} exerciseId={exercise.id} />}
       <SetFields
         exercise={details}
         kind={set.kind}
@@ -117,34 +116,12 @@ export function CurrentSetEditor({ exercise, set, unit, onReveal }: CurrentSetEd
       {unconfirmedLog && (
         <WeightConfirmDialog
           kg={kg ?? 0}
-          bestKg={exercise.bestKg ?? 0}
+          bestKg={exercise.bestKg}
           unit={unit}
           onConfirm={() => void submitSet({ ...unconfirmedLog, isWeightConfirmed: true })}
           onCancel={() => setUnconfirmedLog(null)}
         />
       )}
-    </View>
-  );
-}
-
-/** Asks for the calibration set, then explains the weight of the set that follows it. */
-function getCalibrationHint(exercise: SessionExercise): string | undefined {
-  if (exercise.needsCalibration) {
-    return 'Do as many good reps as feel comfortable, then pick your reps to spare.';
-  }
-  const loggedCount = getLoggedSets(getWorkingSets(exercise.sets)).length;
-  return exercise.isRecalibrated && loggedCount === 1
-    ? 'This weight is based on your first set.'
-    : undefined;
-}
-
-function CalibrationHint({ text }: { text: string }) {
-  return (
-    <View className="flex-row items-center gap-2 rounded-control bg-info-tint px-2.5 py-2">
-      <Icon name="speedometer-outline" size={18} color="info" />
-      <Text variant="caption" className="flex-1">
-        {text}
-      </Text>
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { describePause } from '@/components/exercises/pausedExercises';
 import { Button, Card, IconButton, Text } from '@/components/ui';
 import { canAddSet } from '@/session/actions';
 import { useSessionStore, useSessionValue } from '@/session/hooks';
+import { isImprovement } from '@/session/records';
 import { getPendingSets } from '@/session/sessionSets';
 import type { SessionExercise, SessionSet } from '@/session/types';
 import { getWarmupSets, getWorkingSets } from '@/utils/totals';
@@ -30,6 +31,7 @@ export function ExpandedExerciseCard({ exercise, unit }: ExpandedExerciseCardPro
   const { logSet, undoSet } = useSetWrites();
   const currentSetKey = useSessionValue((session) => session.currentSet?.key);
   const cardRef = useRef<View>(null);
+  const { record } = exercise;
   const hasPendingSets = getPendingSets(exercise.sets).length > 0;
   const revealEditor = useCallback(
     (editor: View | null) => revealExercise(cardRef.current, editor),
@@ -77,6 +79,7 @@ export function ExpandedExerciseCard({ exercise, unit }: ExpandedExerciseCardPro
         set={set}
         exercise={exercise.details}
         unit={unit}
+        isRecord={isImprovement(record) && record?.set.id === set.loggedSet?.id}
         onPress={() => openRow(set)}
         onToggle={() => toggleRow(set)}
       />

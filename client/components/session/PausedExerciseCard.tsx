@@ -1,9 +1,9 @@
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import type { ExerciseResponse, PlannedExercise } from '@/api/generated';
-import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
-import { describePause, listPausedRegions } from '@/components/exercises/pausedExercises';
-import { Button, Card, Text } from '@/components/ui';
+import { PausedExerciseLabel } from '@/components/exercises/PausedExerciseLabel';
+import { listPausedRegions } from '@/components/exercises/pausedExercises';
+import { Button, Card } from '@/components/ui';
 
 import { useOpenSheet } from './SessionSheets';
 
@@ -22,15 +22,7 @@ export function PausedExerciseCard({ planned, details }: PausedExerciseCardProps
         onPress={() => openSheet({ type: 'exercise', exerciseId: details.id })}
         className="flex-1 flex-row items-center gap-3 px-4 py-3.5 active:opacity-60"
       >
-        <ExerciseThumbnail exercise={details} isDimmed />
-        <View className="flex-1">
-          <Text variant="bodyStrong" color="muted">
-            {details.name}
-          </Text>
-          <Text variant="caption" color="warning">
-            {describePause(planned)}
-          </Text>
-        </View>
+        <PausedExerciseLabel plannedExercise={planned} exercise={details} />
       </Pressable>
       <Button
         label="Replace"

@@ -2,7 +2,9 @@ import { View } from 'react-native';
 
 import type { ExerciseResponse, WeightUnit } from '@/api/generated';
 import { Badge, Card, Icon, Text } from '@/components/ui';
-import type { ExerciseSummary, PersonalRecord } from '@/session/summary';
+import { isImprovement, type PersonalRecord } from '@/session/records';
+import type { ExerciseSummary } from '@/session/summary';
+import { MAX_RECORD_REPS } from '@/utils/e1rm';
 import { joinClassNames } from '@/utils/joinClassNames';
 import { formatSet } from '@/utils/prescription';
 import { formatEstimatedWeight } from '@/utils/weight';
@@ -12,18 +14,26 @@ interface RecordsCardProps {
   unit: WeightUnit;
 }
 
-/** Renders nothing without a record. */
+/** Lists improvements before first records. Renders nothing without a record. */
 export function RecordsCard({ exercises, unit }: RecordsCardProps) {
-  const rows = exercises.flatMap(({ details, record }) =>
+  const rows = [
+    ...exercises.filter(({ record }) => isImprovement(record)),
+    ...exercises.filter(({ record }) => !isImprovement(record)),
+  ].flatMap(({ details, record }) =>
     record ? [<RecordRow key={details.id} exercise={details} record={record} unit={unit} />] : [],
   );
   if (rows.length === 0) return null;
 
   return (
     <Card className="gap-3">
-      <Text role="heading" variant="heading">
-        Records
-      </Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text role="heading" variant="heading">
+          Records
+        </Text>
+        <Text variant="caption" color="muted">
+          From sets of up to {MAX_RECORD_REPS} reps
+        </Text>
+      </View>
       {rows}
     </Card>
   );

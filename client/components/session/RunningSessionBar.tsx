@@ -4,17 +4,17 @@ import { Pressable, View } from 'react-native';
 import { getSetName } from '@/components/sets/setLabels';
 import { Icon, Text } from '@/components/ui';
 import { useActiveSession } from '@/session/hooks';
+import { findExercise, formatSetProgress } from '@/session/setPosition';
 import type { ActiveSession } from '@/session/types';
-import { formatCount } from '@/utils/formatCount';
 
 import { ElapsedDigits, RestDigits } from './TimerDigits';
 
 const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
 
-function describeNextSet({ currentSet, exercises }: ActiveSession): string {
-  const exercise = exercises.find(({ id }) => id === currentSet?.exerciseId);
-  if (!currentSet || !exercise) return 'Ready to finish';
-  return `${getSetName(currentSet)} · ${exercise.details.name}`;
+function describeNextSet(session: ActiveSession): string {
+  const { currentSet } = session;
+  if (!currentSet) return 'Ready to finish';
+  return `${getSetName(currentSet)} · ${findExercise(session, currentSet).details.name}`;
 }
 
 /** Sits above the tab bar while a session runs, and reopens it. */
@@ -51,9 +51,7 @@ export function RunningSessionBar() {
             <ElapsedDigits startedAt={session.startedAt} color="overlayText" {...digitsProps} />
           )}
           <Text variant="label" color="overlayMuted" {...TEXT_PROPS}>
-            {session.rest
-              ? 'Rest'
-              : `${session.loggedSetCount} of ${formatCount(session.totalSetCount, 'set')}`}
+            {session.rest ? 'Rest' : formatSetProgress(session)}
           </Text>
         </View>
       </Pressable>

@@ -7,6 +7,7 @@ import { Banner, Button, Card, Text } from '@/components/ui';
 import { useSessionValue } from '@/session/hooks';
 
 import { useRevealExercise } from './SessionScrollView';
+import { useOpenSheet } from './SessionSheets';
 import { useSetWrites } from './useSetWrites';
 
 interface SessionFooterProps {
@@ -15,6 +16,7 @@ interface SessionFooterProps {
 }
 
 export function SessionFooter({ onFinish, onDiscard }: SessionFooterProps) {
+  const openSheet = useOpenSheet();
   const completingSetId = useSessionValue((session) =>
     session.currentSet ? null : session.lastLoggedSet?.id,
   );
@@ -31,7 +33,14 @@ export function SessionFooter({ onFinish, onDiscard }: SessionFooterProps) {
         />
       )}
       {completingSetId && <CompletionCard lastSetId={completingSetId} onFinish={onFinish} />}
-      <View className="mt-2 flex-row flex-wrap justify-center gap-2">
+      <Button
+        label="Add exercise"
+        icon="add"
+        variant="secondary"
+        size="medium"
+        onPress={() => openSheet({ type: 'add_exercise' })}
+      />
+      <View className="flex-row flex-wrap justify-center gap-2">
         <AdjustProvider>
           <RunningAdjustButton />
         </AdjustProvider>
@@ -67,7 +76,7 @@ function CompletionCard({ lastSetId, onFinish }: { lastSetId: string; onFinish: 
           <Text role="heading" variant="title">
             No sets to go
           </Text>
-          <Text color="muted">Finish to see how it went, or open an exercise to add more.</Text>
+          <Text color="muted">Finish to see how it went, or add a set or an exercise.</Text>
         </View>
         <Button label="Finish session" icon="flag" onPress={onFinish} />
         <Button

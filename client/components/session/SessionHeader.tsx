@@ -4,8 +4,8 @@ import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Button, Icon, ScreenHeader, Text } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSessionValue } from '@/session/hooks';
+import { formatSetProgress } from '@/session/setPosition';
 import { useOutboxState } from '@/sync/useOutboxState';
-import { formatCount } from '@/utils/formatCount';
 
 import { ElapsedDigits } from './TimerDigits';
 
@@ -45,9 +45,7 @@ export function SessionHeader({ onMinimize, onFinish }: SessionHeaderProps) {
 }
 
 function SetCount() {
-  const text = useSessionValue(
-    (session) => `${session.loggedSetCount} of ${formatCount(session.totalSetCount, 'set')}`,
-  );
+  const text = useSessionValue(formatSetProgress);
   return (
     <Text tabular variant="caption" color="muted">
       {text}

@@ -1,19 +1,24 @@
+import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { AccessibilityInfo, AppState } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
+import { useToast } from '@/context/ToastContext';
 import { reportError } from '@/crashReports/reportError';
 import { useSessionStore, useSessionValue } from '@/session/hooks';
+import { formatSetProgress } from '@/session/setPosition';
+import type { ActiveSession } from '@/session/types';
 
 const REST_POLL_INTERVAL_MS = 200;
 /** A rest that ended longer ago than this ended while the app was suspended, and gets no signal. */
 const MAX_SIGNAL_DELAY_MS = 3000;
-const ABANDONMENT_POLL_INTERVAL_MS = 60_000;
+export const ABANDONMENT_POLL_INTERVAL_MS = 60_000;
 
 /** Ends the rest at its deadline and closes an abandoned session, whichever screen is open. */
 export function SessionMonitor() {
   const store = useSessionStore();
   const { clock, haptics } = useServices();
+  const showToast = useToast();
   const sessionId = useSessionValue((session) => session.id);
   const deadlineMs = useSessionValue((session) => session.rest?.deadlineMs);
 
@@ -33,9 +38,17 @@ export function SessionMonitor() {
 
   useEffect(() => {
     if (!sessionId) return;
+    function announceClosedSession(session: ActiveSession | null) {
+      if (!session) return;
+      showToast({
+        message: `${session.name} was left open, so it’s saved with ${formatSetProgress(session)}`,
+        action: { label: 'View', onPress: () => router.push(`/history/${session.id}`) },
+      });
+    }
     function closeAbandonedSession() {
       store
         .closeAbandonedSession()
+        .then(announceClosedSession)
         .catch((error) => reportError('Closing the abandoned session failed', error));
     }
     closeAbandonedSession();
@@ -45,7 +58,7 @@ export function SessionMonitor() {
       clearInterval(intervalId);
       subscription.remove();
     };
-  }, [sessionId, store]);
+  }, [sessionId, showToast, store]);
 
   return null;
 }

@@ -1,12 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { INACTIVITY_TIMEOUT_MS } from '@/session/state';
 import { createPlannedExercise, createPlannedSet, createProfile } from '@/test/factories';
 import { renderWithProviders } from '@/test/renderWithProviders';
 import { createExerciseWithWarmups, PLANK, startTestSession } from '@/test/sessionFixtures';
 import { convertToKg } from '@/utils/weight';
 
 import { DOUBLE_TAP_INTERVAL_MS } from './DoubleTapGuard';
-import { SessionMonitor } from './SessionMonitor';
+import { ABANDONMENT_POLL_INTERVAL_MS, SessionMonitor } from './SessionMonitor';
 import { SessionScreen } from './SessionScreen';
 
 jest.mock('expo-router', () => ({ useRouter: () => ({}) }));
@@ -25,6 +26,13 @@ async function renderSession(options?: Parameters<typeof startTestSession>[0]) {
     context.services,
   );
   return context;
+}
+
+function createPlankExercise(setCount: number) {
+  const sets = Array.from({ length: setCount }, (_, order) =>
+    createPlannedSet({ order, target_kg: 0, target_reps: 0, target_duration_seconds: 30 }),
+  );
+  return createPlannedExercise({ exercise_id: PLANK.id, sets });
 }
 
 function advanceTimers(durationMs: number) {
@@ -58,11 +66,19 @@ it('logs one set for a double tap', async () => {
 });
 
 it('logs another row as prescribed from its tick', async () => {
-  await renderSession();
+  await renderSession({ results: {} });
 
   await pressButton('Log set 3');
 
   expect(screen.getByRole('button', { name: 'Set 3, logged, 100 kg × 5' })).toBeOnTheScreen();
+});
+
+it('marks a set that beats the best as a record', async () => {
+  await renderSession();
+
+  await pressButton('Log set');
+
+  expect(screen.getByRole('button', { name: /^Set 1, .*, new record$/ })).toBeOnTheScreen();
 });
 
 it('stores a weight typed in lb with a decimal comma', async () => {
@@ -96,6 +112,47 @@ it('logs a weight far above the best only after confirmation', async () => {
   expect(getSession().lastLoggedSet?.kg).toBe(200);
 });
 
+it('asks about a mistyped weight on a lift with no best', async () => {
+  await renderSession({ results: {} });
+
+  await fireEvent.changeText(screen.getByLabelText('Weight'), '450');
+  await pressButton('Log set');
+
+  expect(screen.getByText(/well above the target/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['10', 1],
+  ['25', 0],
+])('after %s of 30 seconds, offers %d easier versions', async (seconds, expectedCount) => {
+  await renderSession({ session: { exercises: [createPlankExercise(2)] } });
+
+  await fireEvent.changeText(screen.getByLabelText('Seconds'), seconds);
+  await pressButton('Log set');
+
+  expect(screen.queryAllByText('Try an easier version')).toHaveLength(expectedCount);
+});
+
+it('offers to add only the exercises that the session lacks', async () => {
+  await renderSession();
+  await pressButton('Add exercise');
+
+  await fireEvent.changeText(screen.getByLabelText('Search exercises'), 'n');
+
+  const options = screen.getAllByRole('button', { name: /^Watch / });
+  expect(options).toEqual([screen.getByRole('button', { name: 'Watch Plank' })]);
+});
+
+it('says what was saved of a session that was left open', async () => {
+  const { clock } = await renderSession();
+  await pressButton('Log set');
+
+  clock.advanceBy(INACTIVITY_TIMEOUT_MS);
+  await advanceTimers(ABANDONMENT_POLL_INTERVAL_MS);
+
+  expect(await screen.findByText(/left open, so it’s saved with 1 of 6 sets/)).toBeOnTheScreen();
+});
+
 it('shows a failed save', async () => {
   const { services } = await renderSession();
   jest.spyOn(services.storage, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
@@ -115,9 +172,7 @@ it('logs a failed attempt', async () => {
 });
 
 it('logs a hold in seconds, with no weight field', async () => {
-  const sets = [createPlannedSet({ target_kg: 0, target_reps: 0, target_duration_seconds: 30 })];
-  const exercises = [createPlannedExercise({ exercise_id: PLANK.id, sets })];
-  const { getSession } = await renderSession({ session: { exercises } });
+  const { getSession } = await renderSession({ session: { exercises: [createPlankExercise(1)] } });
   expect(screen.queryByLabelText('Weight')).toBeNull();
 
   await pressButton('Increase Seconds');
@@ -131,7 +186,7 @@ it('collapses the warm-ups into one line once they are logged', async () => {
 
   await pressButton('Log all warm-ups');
 
-  expect(screen.getByText('Warm-ups · 40 × 5 · 60 × 5')).toBeOnTheScreen();
+  expect(screen.getByText('Warm-ups · 40, 60 kg')).toBeOnTheScreen();
 });
 
 it('offers undo for the set that completed an exercise', async () => {

@@ -8,10 +8,12 @@ import { SwapSheet } from '@/components/proposals/SwapSheet';
 import { SetEditorSheet } from '@/components/sets/SetEditorSheet';
 import { useSessionExercise, useSessionStore } from '@/session/hooks';
 
+import { AddExerciseSheet } from './AddExerciseSheet';
 import { RestSetting } from './RestSetting';
 
 type SheetRequest =
   | { type: 'exercise' | 'swap'; exerciseId: string }
+  | { type: 'add_exercise' }
   | { type: 'set'; loggedSet: LoggedSetResponse }
   | { type: 'replacements'; bodyRegions: BodyRegion[] };
 
@@ -38,6 +40,10 @@ export function SessionSheets({ sessionId, children }: SessionSheetsProps) {
   }, []);
   const sheetProps = { visible: isVisible, onClose: () => setIsVisible(false) };
 
+  function openExercise(exerciseId: string) {
+    store.dispatch({ type: 'openExercise', exerciseId });
+  }
+
   return (
     <OpenSheetContext value={openSheet}>
       {children}
@@ -48,9 +54,12 @@ export function SessionSheets({ sessionId, children }: SessionSheetsProps) {
         <SwapSheet
           sessionId={sessionId}
           exerciseId={request.exerciseId}
-          onApproved={(exerciseId) => store.dispatch({ type: 'openExercise', exerciseId })}
+          onApproved={openExercise}
           {...sheetProps}
         />
+      )}
+      {request?.type === 'add_exercise' && (
+        <AddExerciseSheet sessionId={sessionId} onApproved={openExercise} {...sheetProps} />
       )}
       {request?.type === 'replacements' && (
         <ReplacementsSheet

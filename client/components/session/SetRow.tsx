@@ -1,6 +1,7 @@
 import { Pressable, View } from 'react-native';
 
 import type { ExerciseResponse, WeightUnit } from '@/api/generated';
+import { RecordMark } from '@/components/sets/RecordMark';
 import {
   formatRir,
   getCountUnitLabel,
@@ -16,12 +17,12 @@ import { parseSetInput } from '@/utils/setInput';
 import { formatWeightNumber } from '@/utils/weight';
 
 const COLUMNS = {
-  number: 'w-8 text-center',
+  number: 'w-7 text-center',
   previous: 'flex-1 pl-1',
   weight: 'w-16 text-center',
-  count: 'w-12 text-center',
+  count: 'w-10 text-center',
   wideCount: 'w-28 text-center',
-  rir: 'w-9 text-center',
+  rir: 'w-12 text-center',
 };
 // The columns have fixed widths. A row's label and its editor carry the same values at full scale.
 const MAX_CELL_FONT_SCALE = 1.3;
@@ -65,7 +66,7 @@ export function SetTableHeader({ exercise, unit }: TableProps) {
       ) : (
         <Cell column="wideCount">{countLabel.charAt(0).toUpperCase() + countLabel.slice(1)}</Cell>
       )}
-      <Cell column="rir">{exercise.load_type === 'hold' ? '' : 'RIR'}</Cell>
+      <Cell column="rir">{exercise.load_type === 'hold' ? '' : 'Spare'}</Cell>
     </View>
   );
 }
@@ -106,28 +107,50 @@ function ValueCells({ set, exercise, unit }: TableProps & { set: SessionSet }) {
   );
 }
 
+/** The set's result last time. A record, or a log from the watch, is noted in its place. */
+function NoteCell({ set, exercise, unit, isRecord }: Omit<SetRowProps, 'onPress' | 'onToggle'>) {
+  if (set.loggedSet?.source === 'watch') {
+    return (
+      <View className={COLUMNS.previous}>
+        <WatchMark set={set.loggedSet} maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} />
+      </View>
+    );
+  }
+  if (isRecord) {
+    return (
+      <View className={COLUMNS.previous}>
+        <RecordMark maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} />
+      </View>
+    );
+  }
+  const previousText = set.previousSet ? formatCompactSet(set.previousSet, exercise, unit) : '–';
+  return <Cell column="previous">{set.kind === 'warmup' ? '' : previousText}</Cell>;
+}
+
 interface SetRowProps extends TableProps {
   set: SessionSet;
+  isRecord: boolean;
   onPress: () => void;
   /** Logs a pending set, undoes a logged one or restores a skipped one. */
   onToggle: () => void;
 }
 
-export function SetRow({ set, exercise, unit, onPress, onToggle }: SetRowProps) {
+export function SetRow({ set, exercise, unit, isRecord, onPress, onToggle }: SetRowProps) {
   const { verb, ...buttonProps } = STATUS_BUTTONS[set.status];
   const isWarmup = set.kind === 'warmup';
-  const previousText = set.previousSet ? formatCompactSet(set.previousSet, exercise, unit) : '–';
+  const description = describeSet(set, exercise, unit);
+  const loggedBackground = isRecord ? 'bg-warning-tint' : 'bg-accent-tint';
 
   return (
     <View
       className={joinClassNames(
         'flex-row items-center rounded-control pr-2',
-        set.status === 'logged' ? 'bg-accent-tint' : 'bg-transparent',
+        set.status === 'logged' ? loggedBackground : 'bg-transparent',
       )}
     >
       <Pressable
         role="button"
-        aria-label={describeSet(set, exercise, unit)}
+        aria-label={isRecord ? `${description}, new record` : description}
         accessibilityHint={set.status === 'logged' ? 'Corrects or deletes it' : 'Makes it current'}
         onPress={onPress}
         className="min-h-[52px] flex-1 flex-row items-center pl-1 active:opacity-60"
@@ -143,13 +166,7 @@ export function SetRow({ set, exercise, unit, onPress, onToggle }: SetRowProps) 
           <Cell column="previous">Skipped</Cell>
         ) : (
           <>
-            {set.loggedSet?.source === 'watch' ? (
-              <View className={COLUMNS.previous}>
-                <WatchMark set={set.loggedSet} maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} />
-              </View>
-            ) : (
-              <Cell column="previous">{isWarmup ? '' : previousText}</Cell>
-            )}
+            <NoteCell set={set} exercise={exercise} unit={unit} isRecord={isRecord} />
             <ValueCells set={set} exercise={exercise} unit={unit} />
           </>
         )}

@@ -10,9 +10,10 @@ import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Button, Card, Screen, Text } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { isImprovement } from '@/session/records';
 import type { ExerciseSummary, SessionSummary } from '@/session/summary';
 import { formatLongDate, formatMinutes, getDurationMinutes } from '@/utils/dates';
-import { formatCompactSet } from '@/utils/prescription';
+import { formatSetList } from '@/utils/prescription';
 import { formatTotalWeight } from '@/utils/weight';
 
 import { RecordsCard } from './RecordsCard';
@@ -32,7 +33,8 @@ export function SummaryScreen({ summary, onDone }: SummaryScreenProps) {
   const { haptics } = useServices();
   const unit = useWeightUnit();
   const isOnline = useIsOnline();
-  const beatenRecordCount = summary.exercises.filter(({ record }) => record?.previousE1rmKg).length;
+  const beatenRecordCount = summary.exercises.filter(({ record }) => isImprovement(record)).length;
+  const recordsCard = <RecordsCard exercises={summary.exercises} unit={unit} />;
 
   useEffect(() => haptics.play('success'), [haptics]);
 
@@ -47,9 +49,10 @@ export function SummaryScreen({ summary, onDone }: SummaryScreenProps) {
           {summary.name} · {formatLongDate(summary.startedAt)}
         </Text>
       </View>
+      {beatenRecordCount > 0 && recordsCard}
       <Totals summary={summary} unit={unit} />
       {!isOnline && <SyncBanner />}
-      <RecordsCard exercises={summary.exercises} unit={unit} />
+      {beatenRecordCount === 0 && recordsCard}
       {summary.exercises.length > 0 && (
         <Card className="gap-3">
           <Text role="heading" variant="heading">
@@ -102,7 +105,7 @@ function ExerciseResult({ exercise, unit }: { exercise: ExerciseSummary; unit: W
       <View className="flex-1">
         <Text variant="bodyStrong">{details.name}</Text>
         <Text variant="caption" color="muted">
-          {workingSets.map((set) => formatCompactSet(set, details, unit)).join(' · ')}
+          {formatSetList(workingSets, details, unit)}
         </Text>
       </View>
     </ExerciseButton>

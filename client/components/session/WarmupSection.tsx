@@ -1,14 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import type { WeightUnit } from '@/api/generated';
+import type { ExerciseResponse, LoggedSetResponse, WeightUnit } from '@/api/generated';
 import { Button, Icon, Text } from '@/components/ui';
 import { useSessionStore } from '@/session/hooks';
 import { getLoggedSets, getPendingSets } from '@/session/sessionSets';
 import type { SessionExercise, SessionSet } from '@/session/types';
 import { joinClassNames } from '@/utils/joinClassNames';
-import { formatCompactSet } from '@/utils/prescription';
+import { formatSetList, hasWeight } from '@/utils/prescription';
 import { getWarmupSets } from '@/utils/totals';
+import { formatWeightNumber } from '@/utils/weight';
 
 interface WarmupSectionProps {
   exercise: SessionExercise;
@@ -17,6 +18,12 @@ interface WarmupSectionProps {
   onLogSet: (set: SessionSet) => Promise<boolean>;
   /** The warm-up rows. Once none is pending they collapse into one line. */
   children: ReactNode;
+}
+
+/** "40, 62.5, 82.5 kg", which fits one line, or the reps of an exercise without a weight. */
+function formatResults(sets: LoggedSetResponse[], exercise: ExerciseResponse, unit: WeightUnit) {
+  if (!hasWeight(exercise)) return formatSetList(sets, exercise, unit);
+  return `${sets.map(({ kg }) => formatWeightNumber(kg, unit)).join(', ')} ${unit}`;
 }
 
 export function WarmupSection({ exercise, unit, onLogSet, children }: WarmupSectionProps) {
@@ -60,10 +67,8 @@ export function WarmupSection({ exercise, unit, onLogSet, children }: WarmupSect
     );
   }
 
-  const results = getLoggedSets(warmupSets).map((set) =>
-    formatCompactSet(set, exercise.details, unit),
-  );
-  const hasResults = results.length > 0;
+  const loggedSets = getLoggedSets(warmupSets);
+  const hasResults = loggedSets.length > 0;
   return (
     <>
       <Pressable
@@ -81,7 +86,9 @@ export function WarmupSection({ exercise, unit, onLogSet, children }: WarmupSect
           color={hasResults ? 'accent' : 'muted'}
         />
         <Text variant="caption" color="muted" className="flex-1">
-          {hasResults ? ['Warm-ups', ...results].join(' · ') : 'Warm-ups skipped'}
+          {hasResults
+            ? `Warm-ups · ${formatResults(loggedSets, exercise.details, unit)}`
+            : 'Warm-ups skipped'}
         </Text>
         {isExpanded && <Icon name="chevron-up" size={16} color="muted" />}
       </Pressable>

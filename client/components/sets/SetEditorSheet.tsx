@@ -6,7 +6,7 @@ import { useCatalogue } from '@/api/exercises';
 import type { LoggedSetResponse } from '@/api/generated';
 import { usePlanQuery } from '@/api/plan';
 import { useWeightUnit } from '@/api/profile';
-import { Banner, Button, Chip, FieldError, Sheet } from '@/components/ui';
+import { Banner, Button, Chip, FieldError, IconButton, Sheet } from '@/components/ui';
 import { useAccount } from '@/context/AccountContext';
 import { useToast } from '@/context/ToastContext';
 import { getDefaultLoadScale } from '@/utils/loadScale';
@@ -130,30 +130,36 @@ function SetForm({ set, exercise, onDone }: SetFormProps) {
         isSubmitted={isSubmitted}
         onChange={(changes) => setInput({ ...input, ...changes })}
       />
-      <View className="flex-row flex-wrap justify-between gap-x-2">
+      <View className="flex-row">
         <Chip
           icon="close-circle-outline"
           label={getFailedAttemptLabel(exercise)}
           selected={input.is_failed_attempt}
           onPress={() => setInput({ ...input, is_failed_attempt: !input.is_failed_attempt })}
         />
-        <Chip
-          icon="trash-outline"
-          label="Delete set"
-          disabled={isWriting}
-          onPress={() => void submitWrite(deleteSet)}
-        />
       </View>
       <FieldError message={writeError} />
-      <Button
-        label="Save set"
-        loading={isWriting}
-        onPress={() => saveSet({ isWeightConfirmed: false })}
-      />
+      <View className="flex-row items-center gap-2">
+        <IconButton
+          icon="trash-outline"
+          label="Delete set"
+          shape="square"
+          color="danger"
+          disabled={isWriting}
+          className="min-h-[52px] min-w-[52px]"
+          onPress={() => void submitWrite(deleteSet)}
+        />
+        <Button
+          label="Save set"
+          className="flex-1"
+          loading={isWriting}
+          onPress={() => saveSet({ isWeightConfirmed: false })}
+        />
+      </View>
       {isConfirming && (
         <WeightConfirmDialog
           kg={input.kg ?? 0}
-          bestKg={bestKg ?? 0}
+          bestKg={bestKg}
           unit={unit}
           onConfirm={() => saveSet({ isWeightConfirmed: true })}
           onCancel={() => setIsConfirming(false)}

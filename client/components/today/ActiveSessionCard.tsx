@@ -7,7 +7,7 @@ import { AdjustmentBadges } from '@/components/plan/AdjustmentBadges';
 import { StartSessionButton } from '@/components/plan/StartSessionButton';
 import { Badge, Card, ProgressBar, Text } from '@/components/ui';
 import { useActiveSession, useSessionExercise } from '@/session/hooks';
-import { formatCount } from '@/utils/formatCount';
+import { formatSetProgress } from '@/session/setPosition';
 import { getWorkingSets } from '@/utils/totals';
 
 export function ActiveSessionCard({ session }: { session: SessionResponse }) {
@@ -30,7 +30,7 @@ export function ActiveSessionCard({ session }: { session: SessionResponse }) {
         {activeSession && (
           <View className="gap-2">
             <Text variant="caption" color="muted">
-              {activeSession.loggedSetCount} of {formatCount(activeSession.totalSetCount, 'set')}
+              {formatSetProgress(activeSession)}
             </Text>
             <ProgressBar
               label="Session progress"

@@ -133,7 +133,13 @@ it('counts only this week in the summary', async () => {
   ]);
 
   expect(screen.getByLabelText('1 of 2 sessions this week')).toBeOnTheScreen();
-  expect(screen.getByLabelText('1 of 4 sets this week')).toBeOnTheScreen();
+  expect(screen.getByLabelText('1 of 6 sets this week')).toBeOnTheScreen();
+});
+
+it('keeps the week’s goal when a session is finished early', async () => {
+  await renderToday([createDoneSession(TODAY)]);
+
+  expect(screen.getByLabelText('1 of 3 sets this week')).toBeOnTheScreen();
 });
 
 it('asks for a connection when the cache has no session left', async () => {

@@ -113,6 +113,8 @@ function TodayContent() {
     );
   }
 
+  // Once the session is done, food is the next thing to do.
+  const isFoodFirst = state.kind === 'done';
   return (
     <Screen hasTabBar header={header} refreshControl={refreshControl}>
       {stripAndBanner}
@@ -121,6 +123,7 @@ function TodayContent() {
         state.finishedSessions.map((session) => (
           <DoneSessionCard key={session.id} session={session} />
         ))}
+      {isFoodFirst && foodCard}
       {state.kind === 'rest' && !hasCardio && <RestDayCard />}
       {cardioCard}
       {state.kind !== 'in_progress' &&
@@ -129,7 +132,7 @@ function TodayContent() {
         ) : (
           <NoSessionsState isRefreshing={isFetching} onRefresh={() => void refetch()} />
         ))}
-      {foodCard}
+      {!isFoodFirst && foodCard}
       {weekSummary}
       <TrainingLinks />
     </Screen>

@@ -8,10 +8,9 @@ export interface WeekProgress extends SessionTotals {
   expectedSetCount: number;
 }
 
-/** A finished session counts as performed, so skipped sets never show as a shortfall. */
+/** Added sets raise the goal, and finishing early leaves it as it was. */
 function countExpectedSets(session: SessionResponse): number {
   const loggedCount = getWorkingSets(session.logged_sets).length;
-  if (session.status === 'done') return loggedCount;
   return Math.max(loggedCount, countPlannedWorkingSets(session.exercises));
 }
 

@@ -1,7 +1,7 @@
 import type { LoadType, LoggedSetResponse } from '@/api/generated';
 import { createExercise, createLoggedSet } from '@/test/factories';
 
-import { findRecord } from './summary';
+import { findRecord } from './records';
 
 const E1RM_OF_100_KG_BY_5 = 100 * (1 + 5 / 30);
 
