@@ -28,20 +28,11 @@ import { WatchController } from '@/watch/WatchController';
 
 import { createAccountStorage } from './accountStorage';
 
-/**
- * Everything that belongs to one signed-in user. Each sign-in opens a new Account that shares
- * nothing with the last, so a late response can never reach another user's data.
- */
-export interface Account {
-  user: Pick<UserResponse, 'id' | 'email'>;
-  /** For a download that bypasses `apiClient`. */
-  token: string;
-  apiClient: ApiClient;
-  queryClient: QueryClient;
+interface AccountStores {
   cache: PersistedCache;
   outbox: Outbox;
-  sessionStore: SessionStore;
   restPreferences: RestPreferences;
+  sessionStore: SessionStore;
   voiceSetting: VoiceSetting;
   cuePlayer: CuePlayer;
   lockScreenController: LockScreenController;
@@ -51,14 +42,73 @@ export interface Account {
   messageDraft: MessageDraft;
   photoOutbox: PhotoOutbox;
   healthSync: HealthSync;
-  liveUpdates: LiveUpdates;
   notifier: Notifier;
+}
+
+interface Lifecycle {
+  open(): Promise<void> | void;
+  close?(): Promise<void> | void;
+}
+
+/**
+ * Everything that belongs to one signed-in user. Each sign-in opens a new Account that shares
+ * nothing with the last, so a late response can never reach another user's data.
+ */
+export interface Account extends AccountStores {
+  user: Pick<UserResponse, 'id' | 'email'>;
+  /** For a download that bypasses `apiClient`. */
+  token: string;
+  apiClient: ApiClient;
+  queryClient: QueryClient;
+  liveUpdates: LiveUpdates;
   /** Holds only this user's keys. */
   storage: KeyValueStorage;
   close(): Promise<void>;
 }
 
-/** Loads the account from storage. It never waits for the network. */
+/** The adapters, with the account's own `storage` in place of the device's. */
+type StoreContext = Adapters &
+  Pick<Account, 'apiClient' | 'queryClient' | 'storage'> & { accountId: string };
+
+function createOutbox(context: StoreContext, cache: PersistedCache): Outbox {
+  const { accountId, apiClient, queryClient, secureStore, storage } = context;
+  const queue = new OutboxQueue(new OutboxStorage(storage, secureStore, accountId));
+  const sender = new OutboxSender(queue, apiClient, async (appliedItems) => {
+    await updateCache(queryClient, appliedItems);
+    await cache.save();
+  });
+  return new Outbox(queue, sender);
+}
+
+/** The stores open in the order of the returned keys, and close in reverse. */
+function createStores(context: StoreContext): AccountStores {
+  const { queryClient, storage } = context;
+  const cache = new PersistedCache(queryClient, createScopedStorage(storage, 'cache'));
+  const outbox = createOutbox(context, cache);
+  const restPreferences = new RestPreferences(storage);
+  const sessionStore = new SessionStore({ ...context, outbox, restPreferences });
+  const voiceSetting = new VoiceSetting({ ...context, cache });
+  const sharedStores = { cache, outbox, restPreferences, sessionStore, voiceSetting };
+  const dependencies = { ...context, ...sharedStores };
+
+  return {
+    ...sharedStores,
+    cuePlayer: new CuePlayer(dependencies),
+    lockScreenController: new LockScreenController(dependencies),
+    watchController: new WatchController(dependencies),
+    cardioStore: new CardioStore(dependencies),
+    messageOutbox: new MessageOutbox(dependencies),
+    messageDraft: new MessageDraft(storage),
+    photoOutbox: new PhotoOutbox(dependencies),
+    healthSync: new HealthSync(dependencies),
+    notifier: new Notifier(dependencies),
+  } satisfies Record<string, Lifecycle>;
+}
+
+/**
+ * Loads the account from storage. It never waits for the network. Stored lock-screen presses and
+ * watch events are applied first, so that no screen can close their session as abandoned.
+ */
 export async function openAccount(
   adapters: Adapters,
   { token, user }: TokenResponse,
@@ -67,115 +117,19 @@ export async function openAccount(
   const storage = createAccountStorage(adapters.storage, user.id);
   const apiClient = createApiClient(adapters, { token, onUnauthorized });
   const queryClient = createQueryClient();
-  const cache = new PersistedCache(queryClient, createScopedStorage(storage, 'cache'));
+  const context = { ...adapters, accountId: user.id, apiClient, queryClient, storage };
+  const stores = createStores(context);
+  const liveUpdates = new LiveUpdates({ ...context, outbox: stores.outbox, token, onUnauthorized });
 
-  const queue = new OutboxQueue(new OutboxStorage(storage, adapters.secureStore, user.id));
-  const sender = new OutboxSender(queue, apiClient, async (appliedItems) => {
-    await updateCache(queryClient, appliedItems);
-    await cache.save();
-  });
-  const outbox = new Outbox(queue, sender);
-  const { clock } = adapters;
-  const restPreferences = new RestPreferences(storage);
-  const sessionStore = new SessionStore({
-    apiClient,
-    clock,
-    outbox,
-    queryClient,
-    restPreferences,
-    storage,
-  });
-  const voiceSetting = new VoiceSetting({ apiClient, cache, queryClient, storage });
-  const cuePlayer = new CuePlayer({ ...adapters, queryClient, sessionStore, voiceSetting });
-  const lockScreenController = new LockScreenController({
-    ...adapters,
-    accountId: user.id,
-    queryClient,
-    sessionStore,
-    storage,
-  });
-  const watchController = new WatchController({
-    ...adapters,
-    accountId: user.id,
-    outbox,
-    queryClient,
-    restPreferences,
-    sessionStore,
-    storage,
-  });
-  const cardioStore = new CardioStore({ clock, outbox, storage });
-  const messageOutbox = new MessageOutbox({
-    apiClient,
-    cache,
-    clock,
-    outbox,
-    queryClient,
-    storage,
-  });
-  const messageDraft = new MessageDraft(storage);
-  const photoOutbox = new PhotoOutbox({
-    ...adapters,
-    apiClient,
-    cache,
-    queryClient,
-    storage,
-  });
-  const healthSync = new HealthSync({ ...adapters, apiClient, outbox, queryClient, storage });
-  const liveUpdates = new LiveUpdates({ ...adapters, outbox, queryClient, token, onUnauthorized });
-  const notifier = new Notifier({ ...adapters, outbox, queryClient, storage });
+  const lifecycles: Lifecycle[] = Object.values(stores);
+  for (const store of lifecycles) await store.open();
 
-  await cache.open();
-  await outbox.open();
-  await restPreferences.open();
-  await sessionStore.open();
-  await voiceSetting.open();
-  cuePlayer.open();
-  // Stored presses are applied before any screen can close the session as abandoned.
-  await lockScreenController.open();
-  await watchController.open();
-  await cardioStore.open();
-  await messageOutbox.open();
-  await messageDraft.open();
-  await photoOutbox.open();
-  await healthSync.open();
-  notifier.open();
+  async function close() {
+    liveUpdates.stop();
+    for (const store of [...lifecycles].reverse()) await store.close?.();
+    await adapters.fileSharing.deleteDownload();
+    await adapters.documentPicker.deleteCopies();
+  }
 
-  return {
-    user,
-    token,
-    apiClient,
-    queryClient,
-    cache,
-    outbox,
-    sessionStore,
-    restPreferences,
-    voiceSetting,
-    cuePlayer,
-    lockScreenController,
-    watchController,
-    cardioStore,
-    messageOutbox,
-    messageDraft,
-    photoOutbox,
-    healthSync,
-    liveUpdates,
-    notifier,
-    storage,
-    async close() {
-      liveUpdates.stop();
-      cuePlayer.close();
-      voiceSetting.close();
-      await lockScreenController.close();
-      await watchController.close();
-      await messageOutbox.close();
-      await photoOutbox.close();
-      await healthSync.close();
-      await notifier.close();
-      await sessionStore.close();
-      await outbox.close();
-      await cache.close();
-      await adapters.fileSharing.deleteDownload();
-      await adapters.documentPicker.deleteCopies();
-    },
-  };
+  return { ...stores, user, token, apiClient, queryClient, liveUpdates, storage, close };
 }
