@@ -1,4 +1,5 @@
 import createConfig from './app.config';
+import devManifest from './dev/phone/app.json';
 
 // Jest already compiles TypeScript imports.
 jest.mock('tsx/cjs', () => ({}));
@@ -22,6 +23,13 @@ test('a store build embeds API_URL', () => {
   setEnvironment({ APP_VARIANT: 'store', API_URL: 'https://api.example.com' });
 
   expect(createConfig().extra?.apiUrl).toBe('https://api.example.com');
+});
+
+// adapters/healthConnect.ts recognises the app's own records by this value.
+test('the manifest that Metro serves has the development build’s package', () => {
+  setEnvironment({ APP_VARIANT: 'development' });
+
+  expect(devManifest.expo.android.package).toBe(createConfig().android?.package);
 });
 
 test('an unknown APP_VARIANT is refused', () => {
