@@ -7,16 +7,17 @@ import { openWebSocket, type SocketTransport } from '@/adapters/socket';
 import type { KeyValueStorage } from '@/adapters/storage';
 import type { Adapters } from '@/adapters/types';
 
-import { subscribeToDeviceCommands } from './deviceCommands';
+import { registerTask } from './deviceCommands';
 import { getDeviceSettings, getDeviceTime, subscribeToDeviceSettings } from './deviceSettings';
 import { fakeCamera } from './fakeCamera';
 import { FakeDatePicker } from './FakeDatePicker';
 import { fakeDocumentPicker } from './fakeDocumentPicker';
 import { fakeFileSharing } from './fakeFileSharing';
 import { fakeHealth } from './fakeHealth';
-import { fakeLockScreen, fakeSpeech } from './fakeLockScreen';
+import { fakeLockScreen } from './fakeLockScreen';
 import { fakeNotifications } from './fakeNotifications';
 import { fakePhotos } from './fakePhotos';
+import { fakeSpeech } from './fakeSpeech';
 import { fakeSpeechRecognition } from './fakeSpeechRecognition';
 import { previewEntitlements } from './fakeStore';
 import { fakeWatch } from './watch/link';
@@ -70,12 +71,7 @@ const openSocketUnlessOffline: SocketTransport = (url, handlers) => {
 };
 
 const fakeBackgroundTask: BackgroundTask = {
-  register(task) {
-    subscribeToDeviceCommands((command) => {
-      if (command.type !== 'runBackgroundTask') return;
-      task().catch((error) => console.warn('The background task failed', error));
-    });
-  },
+  register: (task) => registerTask('runBackgroundTask', task),
 };
 
 export function createBrowserAdapters(): Adapters {

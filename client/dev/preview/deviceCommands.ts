@@ -1,9 +1,7 @@
+type TaskCommandType = 'runBackgroundTask' | 'runLockScreenTask' | 'runWatchTask';
+
 /** What the device panel, or an end-to-end test, makes the simulated system do to the app. */
-export type DeviceCommand =
-  | { type: 'runBackgroundTask' }
-  | { type: 'runLockScreenTask' }
-  | { type: 'runWatchTask' }
-  | { type: 'tapNotification'; route: string };
+export type DeviceCommand = { type: TaskCommandType } | { type: 'tapNotification'; route: string };
 
 const CHANNEL_NAME = 'device-commands';
 
@@ -17,4 +15,11 @@ export function subscribeToDeviceCommands(listener: (command: DeviceCommand) => 
   const channel = new BroadcastChannel(CHANNEL_NAME);
   channel.onmessage = (event: MessageEvent<DeviceCommand>) => listener(event.data);
   return () => channel.close();
+}
+
+/** Runs `task` on each command of this `type`. */
+export function registerTask(type: TaskCommandType, task: () => Promise<void>): void {
+  subscribeToDeviceCommands((command) => {
+    if (command.type === type) task().catch((error) => console.warn(`${type} failed`, error));
+  });
 }

@@ -1,12 +1,9 @@
 import type { LockScreen } from '@/adapters/lockScreen';
-import type { Speech } from '@/adapters/speech';
 import type { LockScreenButton } from '@/lockScreen/buttons';
 import { createId } from '@/utils/createId';
 
-import { sendDeviceCommand, subscribeToDeviceCommands } from './deviceCommands';
+import { registerTask, sendDeviceCommand } from './deviceCommands';
 import { getDeviceSettings, getDeviceTime, updateDeviceSettings } from './deviceSettings';
-
-const MAX_STORED_CUE_COUNT = 3;
 
 /** Stores the press and then wakes the app, as the native modules do. */
 export function pressLockScreenButton({ payload }: LockScreenButton): void {
@@ -27,18 +24,5 @@ export const fakeLockScreen: LockScreen = {
     updateDeviceSettings({ lockScreenActions: lockScreenActions.filter((each) => each.id !== id) });
   },
 
-  register(task) {
-    subscribeToDeviceCommands((command) => {
-      if (command.type !== 'runLockScreenTask') return;
-      task().catch((error) => console.warn('The lock-screen task failed', error));
-    });
-  },
-};
-
-/** Lists the latest cues in the device panel instead of speaking them. */
-export const fakeSpeech: Speech = {
-  async speak(text) {
-    const spokenCues = [text, ...getDeviceSettings().spokenCues].slice(0, MAX_STORED_CUE_COUNT);
-    updateDeviceSettings({ spokenCues });
-  },
+  register: (task) => registerTask('runLockScreenTask', task),
 };

@@ -1,8 +1,9 @@
 import { updateDeviceSettings } from '../deviceSettings';
 import { renderPicture } from '../scenes';
+import { SelectField } from './SelectField';
 import { useDeviceSettings } from './useDeviceSettings';
 
-const SCENE_LABELS = {
+const SCENE_LABELS: Record<string, string> = {
   automatic: 'What the screen asks for',
   person: 'A person',
   landscape: 'A person with feet cut off',
@@ -24,24 +25,20 @@ async function selectFile(file: File | undefined) {
 
 export function CameraSection() {
   const { cameraScene } = useDeviceSettings();
+  const options =
+    cameraScene in SCENE_LABELS
+      ? SCENE_LABELS
+      : { ...SCENE_LABELS, [cameraScene]: 'The chosen file' };
 
   return (
     <section>
       <h2>Camera and library</h2>
-      <label className="row field">
-        <span>In view</span>
-        <select
-          value={cameraScene}
-          onChange={(event) => updateDeviceSettings({ cameraScene: event.target.value })}
-        >
-          {Object.entries(SCENE_LABELS).map(([scene, label]) => (
-            <option key={scene} value={scene}>
-              {label}
-            </option>
-          ))}
-          {!(cameraScene in SCENE_LABELS) && <option value={cameraScene}>The chosen file</option>}
-        </select>
-      </label>
+      <SelectField
+        label="In view"
+        options={options}
+        value={cameraScene}
+        onChange={(scene) => updateDeviceSettings({ cameraScene: scene })}
+      />
       <label className="row field">
         <span>Use a file</span>
         <input

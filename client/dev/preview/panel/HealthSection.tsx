@@ -8,6 +8,7 @@ import type { HealthStoreData } from '../../SimulatedHealth';
 import { sendDeviceCommand } from '../deviceCommands';
 import { getDeviceTime } from '../deviceSettings';
 import { fakeHealth, getHealthStoreJson, subscribeToHealthStore } from '../fakeHealth';
+import { SelectField } from './SelectField';
 
 const AVAILABILITY_LABELS: Record<HealthAvailability, string> = {
   available: 'Available',
@@ -46,32 +47,26 @@ export function HealthSection({ onChange }: { onChange: () => void }) {
   const deletedIds = data.weightChanges.filter(({ isDeleted }) => isDeleted).map(({ id }) => id);
   const weights = data.weightChanges.filter(({ id }) => !deletedIds.includes(id));
 
-  function renderSelect(label: string, key: 'availability' | 'access', labels: object) {
-    return (
-      <label className="row field">
-        <span>{label}</span>
-        <select
-          value={data[key]}
-          onChange={(event) => {
-            fakeHealth.updateData({ [key]: event.target.value });
-            onChange();
-          }}
-        >
-          {Object.entries(labels).map(([value, optionLabel]) => (
-            <option key={value} value={value}>
-              {optionLabel}
-            </option>
-          ))}
-        </select>
-      </label>
-    );
+  function updateStore(changes: Partial<HealthStoreData>) {
+    fakeHealth.updateData(changes);
+    onChange();
   }
 
   return (
     <section>
       <h2>Health store</h2>
-      {renderSelect('Store', 'availability', AVAILABILITY_LABELS)}
-      {renderSelect('Access', 'access', ACCESS_LABELS)}
+      <SelectField
+        label="Store"
+        options={AVAILABILITY_LABELS}
+        value={data.availability}
+        onChange={(availability) => updateStore({ availability })}
+      />
+      <SelectField
+        label="Access"
+        options={ACCESS_LABELS}
+        value={data.access}
+        onChange={(access) => updateStore({ access })}
+      />
       <form
         className="row"
         onSubmit={(event) => {

@@ -1,6 +1,7 @@
 import type { PermissionState } from '@/adapters/permission';
 
 import { updateDeviceSettings, type PermissionSetting } from '../deviceSettings';
+import { SelectField } from './SelectField';
 import { useDeviceSettings } from './useDeviceSettings';
 
 const PERMISSIONS: { setting: PermissionSetting; label: string }[] = [
@@ -23,22 +24,16 @@ export function PermissionsSection({ onChange }: { onChange: () => void }) {
     <section>
       <h2>Permissions</h2>
       {PERMISSIONS.map(({ setting, label }) => (
-        <label key={setting} className="row field">
-          <span>{label}</span>
-          <select
-            value={settings[setting]}
-            onChange={(event) => {
-              updateDeviceSettings({ [setting]: event.target.value });
-              onChange();
-            }}
-          >
-            {Object.entries(STATE_LABELS).map(([state, stateLabel]) => (
-              <option key={state} value={state}>
-                {stateLabel}
-              </option>
-            ))}
-          </select>
-        </label>
+        <SelectField
+          key={setting}
+          label={label}
+          options={STATE_LABELS}
+          value={settings[setting]}
+          onChange={(state) => {
+            updateDeviceSettings({ [setting]: state });
+            onChange();
+          }}
+        />
       ))}
       <label className="row field">
         <span>Dictation hears</span>

@@ -1,5 +1,6 @@
 import type { StoreSettings } from '../../fakeEntitlements';
 import { updateDeviceSettings } from '../deviceSettings';
+import { SelectField } from './SelectField';
 import { useDeviceSettings } from './useDeviceSettings';
 
 const STATUS_LABELS: Record<StoreSettings['entitlementStatus'], string> = {
@@ -16,11 +17,6 @@ const RESULT_LABELS: Record<StoreSettings['purchaseResult'], string> = {
   timeout: 'Times out',
 };
 
-const FIELDS = [
-  { setting: 'entitlementStatus', label: 'Subscription', options: STATUS_LABELS },
-  { setting: 'purchaseResult', label: 'A purchase', options: RESULT_LABELS },
-] as const;
-
 export function StoreSection() {
   const settings = useDeviceSettings();
 
@@ -35,21 +31,18 @@ export function StoreSection() {
         />
         Store reachable
       </label>
-      {FIELDS.map(({ setting, label, options }) => (
-        <label key={setting} className="row field">
-          <span>{label}</span>
-          <select
-            value={settings[setting]}
-            onChange={(event) => updateDeviceSettings({ [setting]: event.target.value })}
-          >
-            {Object.entries(options).map(([value, optionLabel]) => (
-              <option key={value} value={value}>
-                {optionLabel}
-              </option>
-            ))}
-          </select>
-        </label>
-      ))}
+      <SelectField
+        label="Subscription"
+        options={STATUS_LABELS}
+        value={settings.entitlementStatus}
+        onChange={(entitlementStatus) => updateDeviceSettings({ entitlementStatus })}
+      />
+      <SelectField
+        label="A purchase"
+        options={RESULT_LABELS}
+        value={settings.purchaseResult}
+        onChange={(purchaseResult) => updateDeviceSettings({ purchaseResult })}
+      />
     </section>
   );
 }

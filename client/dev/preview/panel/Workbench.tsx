@@ -8,8 +8,8 @@ import { SESSION_ROUTE } from '@/adapters/lockScreen';
 
 import { createDevApi } from '../../devApi';
 import { updateDeviceSettings } from '../deviceSettings';
-import { CameraSection } from './CameraSection';
 import { WatchSection } from '../watch/WatchSection';
+import { CameraSection } from './CameraSection';
 import { ClockSection } from './ClockSection';
 import { CodeSection } from './CodeSection';
 import { getColorVariables } from './getColorVariables';

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { Watch } from '@/adapters/watch';
 
-import { sendDeviceCommand, subscribeToDeviceCommands } from '../deviceCommands';
+import { registerTask, sendDeviceCommand } from '../deviceCommands';
 
 const STORAGE_KEY = 'watch-link';
 
@@ -49,10 +49,5 @@ export const fakeWatch: Watch = {
     updateLink({ messages: getLink().messages.filter((message) => message.id !== id) });
   },
 
-  register(task) {
-    subscribeToDeviceCommands((command) => {
-      if (command.type !== 'runWatchTask') return;
-      task().catch((error) => console.warn('The watch task failed', error));
-    });
-  },
+  register: (task) => registerTask('runWatchTask', task),
 };
