@@ -3,7 +3,7 @@ import { AppRegistry } from 'react-native';
 
 import { THEME_COLORS } from '@/constants/colors';
 import { reportError } from '@/crashReports/reportError';
-import { BUTTON_LABELS, type LockScreenButton } from '@/lockScreen/buttons';
+import { BUTTON_LABELS, isRestButton, type LockScreenButton } from '@/lockScreen/buttons';
 import { ANDROID_TASK_NAME, getAndroidModule } from '@/modules/lock-screen';
 
 import { SESSION_ROUTE, type LockScreen } from './lockScreen';
@@ -12,10 +12,10 @@ function getSharedFields(buttons: LockScreenButton[]) {
   return {
     url: createURL(SESSION_ROUTE),
     color: THEME_COLORS.light.accent,
-    buttons: buttons.map(({ type, payload }) => ({
-      label: BUTTON_LABELS[type],
-      payload,
-      needsRest: type !== 'logSet',
+    buttons: buttons.map((button) => ({
+      label: BUTTON_LABELS[button.type],
+      payload: button.payload,
+      needsRest: isRestButton(button),
     })),
   };
 }

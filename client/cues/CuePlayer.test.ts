@@ -1,7 +1,14 @@
 import type { CoachPersona } from '@/api/generated';
 import { createPlannedExercise, createPlannedSet, createProfile } from '@/test/factories';
 import { startLockedSession } from '@/test/lockScreenFixtures';
-import { PLANK, receiveSession, restartApp, SQUAT, SQUAT_RESULTS } from '@/test/sessionFixtures';
+import {
+  createExerciseWithWarmups,
+  PLANK,
+  receiveSession,
+  restartApp,
+  SQUAT,
+  SQUAT_RESULTS,
+} from '@/test/sessionFixtures';
 
 const NO_RECORD_RESULTS = { [SQUAT.id]: { ...SQUAT_RESULTS, best_e1rm_kg: 130 } };
 
@@ -46,6 +53,47 @@ it('announces the next set again when the server changes its target', async () =
   store.adoptPlan();
 
   expect(listCues().slice(1)).toEqual(['New target: Back squat, set 2 of 3. 90 kilos for 5 reps.']);
+});
+
+describe('an exercise that the user has never done', () => {
+  function startCalibration(exercise = createPlannedExercise()) {
+    const exercises = [{ ...exercise, is_calibration: true }];
+    return startSession({ session: { exercises }, results: {} });
+  }
+
+  it('is introduced with what its first set asks for', async () => {
+    const { logInApp, advanceSeconds, listCues } = await startCalibration(
+      createExerciseWithWarmups(),
+    );
+    await logInApp();
+    advanceSeconds(2);
+
+    await logInApp();
+
+    expect(listCues().at(-1)).toMatch(/100 kilos for as many good reps as feel comfortable/);
+  });
+
+  it('has its second set announced once, with the calibrated target', async () => {
+    const { account, store, session, logInApp, advanceSeconds, listCues } =
+      await startCalibration();
+    await logInApp();
+    const sets = [100, 90, 90].map((target_kg, order) => createPlannedSet({ order, target_kg }));
+
+    receiveSession(account, { ...session, exercises: [createPlannedExercise({ sets })] });
+    store.adoptPlan();
+    advanceSeconds(3);
+
+    expect(listCues()).toEqual(['Next: Back squat, set 2 of 3. 90 kilos for 5 reps.']);
+  });
+
+  it('has its second set announced after 3 s without a calibration', async () => {
+    const { logInApp, advanceSeconds, listCues } = await startCalibration();
+    await logInApp();
+
+    advanceSeconds(3);
+
+    expect(listCues()).toEqual(['Next: Back squat, set 2 of 3. 100 kilos for 5 reps.']);
+  });
 });
 
 it('announces a hold in seconds', async () => {

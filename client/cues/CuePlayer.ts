@@ -4,7 +4,9 @@ import { queryKeys } from '@/api/queryKeys';
 import type { Account } from '@/auth/account';
 import { reportError } from '@/crashReports/reportError';
 import { getLoggedSets } from '@/session/sessionSets';
+import { findExercise } from '@/session/setPosition';
 import type { ActiveSession, SessionSet } from '@/session/types';
+import { getWorkingSets } from '@/utils/totals';
 
 import { buildLoggedSetCue, buildNewTargetCue } from './loggedSetCue';
 import { getPhrase, PHRASES } from './phrases';
@@ -17,6 +19,8 @@ const MIN_REST_FOR_WARNING_MS = 20_000;
 const MAX_TIMED_CUE_DELAY_MS = 3000;
 /** Allows for a cold start between a press on the lock screen and its log. */
 const MAX_LOGGED_SET_CUE_DELAY_MS = 15_000;
+/** How long the announcement of the next set waits for the server's calibration. */
+const CALIBRATION_TIMEOUT_MS = 3000;
 
 interface TimedCue {
   kind: 'tenSeconds' | 'go';
@@ -30,7 +34,14 @@ function listLoggedSetIds(session: ActiveSession | null): string[] {
   return session?.exercises.flatMap(({ sets }) => getLoggedSets(sets).map(({ id }) => id)) ?? [];
 }
 
-/** The server's answer to a miss or a first set arrives after the next set has been announced. */
+/** Whether the current set follows a calibration set, and still has the estimated target. */
+function isAwaitingCalibration(session: ActiveSession | null): boolean {
+  if (!session?.currentSet) return false;
+  const { planned, sets } = findExercise(session, session.currentSet);
+  return Boolean(planned?.is_calibration) && getLoggedSets(getWorkingSets(sets)).length === 1;
+}
+
+/** The server's answer to a miss arrives after the next set has been announced. */
 function hasNewTarget(previousSet: SessionSet | null | undefined, currentSet: SessionSet): boolean {
   if (previousSet?.key !== currentSet.key) return false;
   return (
@@ -44,6 +55,8 @@ export class CuePlayer {
   private session: ActiveSession | null = null;
   private timedCues: TimedCue[] = [];
   private intervalId?: ReturnType<typeof setInterval>;
+  /** Set while the announcement of the next set waits for a calibration. */
+  private calibrationTimeoutId?: ReturnType<typeof setTimeout>;
   private lastSpeech: Promise<void> = Promise.resolve();
   private unsubscribe?: () => void;
 
@@ -59,6 +72,7 @@ export class CuePlayer {
 
   close(): void {
     this.unsubscribe?.();
+    clearTimeout(this.calibrationTimeoutId);
     clearInterval(this.intervalId);
   }
 
@@ -76,6 +90,11 @@ export class CuePlayer {
     this.session = session;
     if (session?.rest !== previousSession?.rest) this.scheduleRestCues();
 
+    if (this.calibrationTimeoutId !== undefined) {
+      if (!isAwaitingCalibration(session)) this.announceNextSet();
+      return;
+    }
+
     const currentSet = session?.currentSet;
     if (session?.rest && currentSet && hasNewTarget(previousSession?.currentSet, currentSet)) {
       this.speak((profile) => buildNewTargetCue(session, currentSet, profile.weight_unit));
@@ -85,6 +104,18 @@ export class CuePlayer {
     if (!session || !lastSet || listLoggedSetIds(previousSession).includes(lastSet.id)) return;
     const delayMs = clock.now().getTime() - Date.parse(lastSet.logged_at);
     if (delayMs > MAX_LOGGED_SET_CUE_DELAY_MS) return;
+    if (isAwaitingCalibration(session)) {
+      this.calibrationTimeoutId = setTimeout(() => this.announceNextSet(), CALIBRATION_TIMEOUT_MS);
+    } else {
+      this.announceNextSet();
+    }
+  }
+
+  private announceNextSet(): void {
+    clearTimeout(this.calibrationTimeoutId);
+    this.calibrationTimeoutId = undefined;
+    const { session } = this;
+    if (!session) return;
     this.speak((profile) => buildLoggedSetCue(session, profile.coach_persona, profile.weight_unit));
   }
 

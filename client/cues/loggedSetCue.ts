@@ -1,7 +1,6 @@
 import type { CoachPersona, ExerciseResponse, WeightUnit } from '@/api/generated';
-import { getLoggedSets } from '@/session/sessionSets';
+import { isImprovement } from '@/session/records';
 import { findExercise, formatSetPosition } from '@/session/setPosition';
-import { findRecord } from '@/session/summary';
 import type { ActiveSession, SessionSet } from '@/session/types';
 import { formatCount } from '@/utils/formatCount';
 import { hasWeight } from '@/utils/prescription';
@@ -12,16 +11,27 @@ import { getPhrase } from './phrases';
 
 const UNIT_NAMES: Record<WeightUnit, string> = { kg: 'kilo', lb: 'pound' };
 
-/** "102.5 kilos for 5 reps". Speech engines misread "kg" and "×". */
-function describeValues(set: SetResult, exercise: ExerciseResponse, unit: WeightUnit): string {
+const CALIBRATION_AMOUNT = 'as many good reps as feel comfortable';
+
+/** "5 reps" or "30 seconds a side" */
+function describeAmount(set: SetResult, exercise: ExerciseResponse): string {
   const count =
     set.duration_seconds === null
       ? formatCount(set.reps, 'rep')
       : formatCount(set.duration_seconds, 'second');
-  const amount = exercise.is_unilateral ? `${count} a side` : count;
+  return exercise.is_unilateral ? `${count} a side` : count;
+}
+
+/** "102.5 kilos for 5 reps". Speech engines misread "kg" and "×". */
+function describeValues(
+  kg: number,
+  amount: string,
+  exercise: ExerciseResponse,
+  unit: WeightUnit,
+): string {
   if (!hasWeight(exercise)) return amount;
 
-  const weight = formatCount(getDisplayWeight(set.kg, unit), UNIT_NAMES[unit]);
+  const weight = formatCount(getDisplayWeight(kg, unit), UNIT_NAMES[unit]);
   if (exercise.load_type === 'assisted') return `${amount} with ${weight} of assistance`;
   return `${exercise.implement_count > 1 ? `${weight} each` : weight} for ${amount}`;
 }
@@ -30,16 +40,17 @@ function describeSet(session: ActiveSession, set: SessionSet, unit: WeightUnit):
   const exercise = findExercise(session, set);
   const name = `${exercise.details.name}, ${formatSetPosition(set, exercise)}.`;
   const result = parseSetInput(set.input, exercise.details);
-  return result ? `${name} ${describeValues(result, exercise.details, unit)}.` : name;
+  if (!result) return name;
+  const isCalibration = set.kind === 'working' && exercise.needsCalibration;
+  const amount = isCalibration ? CALIBRATION_AMOUNT : describeAmount(result, exercise.details);
+  return `${name} ${describeValues(result.kg, amount, exercise.details, unit)}.`;
 }
 
 /** An exercise's first session has nothing to beat, so its sets are not announced as records. */
 function isLastSetRecord({ exercises, lastLoggedSet }: ActiveSession): boolean {
-  const exercise = exercises.find(({ id }) => id === lastLoggedSet?.exercise_id);
-  const previousE1rmKg = exercise?.results?.best_e1rm_kg;
-  if (!exercise || !previousE1rmKg) return false;
-  const record = findRecord(exercise.details, getLoggedSets(exercise.sets), previousE1rmKg);
-  return record?.set.id === lastLoggedSet?.id;
+  return exercises.some(
+    ({ record }) => isImprovement(record) && record?.set.id === lastLoggedSet?.id,
+  );
 }
 
 /** What the coach says after a set is logged: a record if it is one, then what comes next. */

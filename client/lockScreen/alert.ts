@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { buttonSchema } from './buttons';
+import { buttonSchema, isRestButton } from './buttons';
 import type { LockScreenContent } from './content';
 
 export const alertSchema = z.object({
@@ -14,7 +14,7 @@ export const alertSchema = z.object({
 export type SetAlert = z.infer<typeof alertSchema>;
 
 function findLogPayload({ buttons }: Pick<SetAlert, 'buttons'>): string | undefined {
-  return buttons.find(({ type }) => type === 'logSet')?.payload;
+  return buttons.find((button) => !isRestButton(button))?.payload;
 }
 
 /** Returns the alert that the system should hold, given the one that it holds now. */

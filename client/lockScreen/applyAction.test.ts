@@ -1,4 +1,4 @@
-import { createLoggedSet } from '@/test/factories';
+import { createLoggedSet, createPlannedExercise } from '@/test/factories';
 import { startLockedSession } from '@/test/lockScreenFixtures';
 import { BENCH, receiveSession, restartApp } from '@/test/sessionFixtures';
 
@@ -102,6 +102,18 @@ describe('Log set', () => {
 
     expect(getSession().lastLoggedSet).toMatchObject({ kg: 100, reps: 5 });
   });
+});
+
+it.each([
+  ['logWithRepsToSpare', 1],
+  ['logWithNoRepsToSpare', 0],
+] as const)('logs a calibration set from %s with RIR %i', async (type, rir) => {
+  const session = { exercises: [createPlannedExercise({ is_calibration: true })] };
+  const { press, getSession } = await startLockedSession({ session });
+
+  await press(type);
+
+  expect(getSession().lastLoggedSet).toMatchObject({ kg: 100, reps: 5, rir });
 });
 
 describe('a stored press', () => {

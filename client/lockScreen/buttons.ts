@@ -21,20 +21,30 @@ export const commandSchema = z.discriminatedUnion('type', [
 ]);
 
 export const buttonSchema = z.object({
-  type: z.enum(['logSet', 'extendRest', 'skipRest']),
+  type: z.enum(['logSet', 'logWithRepsToSpare', 'logWithNoRepsToSpare', 'extendRest', 'skipRest']),
   /** A `LockScreenCommand` as JSON. Native code stores it with the press and never parses it. */
   payload: z.string(),
 });
 
+export type Scope = z.infer<typeof scopeSchema>;
 export type LockScreenCommand = z.infer<typeof commandSchema>;
 export type LockScreenButton = z.infer<typeof buttonSchema>;
 
 export const BUTTON_LABELS: Record<LockScreenButton['type'], string> = {
   logSet: 'Log set',
+  logWithRepsToSpare: 'Log: 1+ to spare',
+  logWithNoRepsToSpare: 'Log: 0 to spare',
   extendRest: `+${REST_EXTENSION_SECONDS} s`,
   skipRest: 'Skip',
 };
 
-export function createButton(command: LockScreenCommand): LockScreenButton {
-  return { type: command.type, payload: JSON.stringify(command) };
+export function createButton(
+  command: LockScreenCommand,
+  type: LockScreenButton['type'] = command.type,
+): LockScreenButton {
+  return { type, payload: JSON.stringify(command) };
+}
+
+export function isRestButton({ type }: LockScreenButton): boolean {
+  return type === 'extendRest' || type === 'skipRest';
 }

@@ -73,6 +73,42 @@ it.each([
   expect(getContent()).toMatchObject({ detail: 'Tap to check this set', buttons: [] });
 });
 
+describe('a calibration set', () => {
+  function startCalibration(exercise = createPlannedExercise()) {
+    return startSession({ session: { exercises: [{ ...exercise, is_calibration: true }] } });
+  }
+
+  it('offers reps to spare in place of Log set', async () => {
+    const { getContent } = await startCalibration();
+
+    expect(getContent()).toMatchObject({
+      detail: '100 kg × 5 · tap if you do more',
+      buttons: [{ type: 'logWithRepsToSpare' }, { type: 'logWithNoRepsToSpare' }],
+    });
+  });
+
+  it('has three buttons during a rest', async () => {
+    const { getContent, logSet } = await startCalibration(createExerciseWithWarmups());
+
+    await logSet();
+    await logSet();
+
+    expect(getContent()?.buttons.map(({ type }) => type)).toEqual([
+      'logWithRepsToSpare',
+      'logWithNoRepsToSpare',
+      'extendRest',
+    ]);
+  });
+
+  it('offers Log set once the app has its reps to spare', async () => {
+    const { getContent, store, getCurrentSet } = await startCalibration();
+
+    store.dispatch({ type: 'editSet', setKey: getCurrentSet().key, changes: { rir: 2 } });
+
+    expect(getContent()?.buttons).toMatchObject([{ type: 'logSet' }]);
+  });
+});
+
 it('points to Finish after the last set', async () => {
   const exercises = [createPlannedExercise({ sets: [createPlannedSet()] })];
   const { getContent, logSet } = await startSession({ session: { exercises } });

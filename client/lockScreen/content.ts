@@ -14,7 +14,10 @@ import { formatCount } from '@/utils/formatCount';
 import { formatSet } from '@/utils/prescription';
 import { isUnusualWeight, parseSetInput } from '@/utils/setInput';
 
-import { buttonSchema, createButton, type LockScreenButton } from './buttons';
+import { buttonSchema, createButton, type LockScreenButton, type Scope } from './buttons';
+
+/** Android shows no more on a notification. */
+const MAX_BUTTON_COUNT = 3;
 
 export const contentSchema = z.object({
   /** "Next · set 2 of 3" */
@@ -49,6 +52,15 @@ function describeFollowingSet(session: ActiveSession, set: SessionSet): string {
   if (!followingSet) return 'Last set';
   if (followingSet.exerciseId === set.exerciseId) return `Then ${formatSetNumber(followingSet)}`;
   return `Then ${findExercise(session, followingSet).details.name}`;
+}
+
+/** Without reps to spare, a calibration set that meets its target lowers the weight. */
+function createCalibrationButtons(scope: Scope, { input }: SessionSet): LockScreenButton[] {
+  const command = { ...scope, type: 'logSet' } as const;
+  return [
+    createButton({ ...command, input: { ...input, rir: 1 } }, 'logWithRepsToSpare'),
+    createButton({ ...command, input: { ...input, rir: 0 } }, 'logWithNoRepsToSpare'),
+  ];
 }
 
 /** Returns null when the lock screen must be empty: without a session, or with an abandoned one. */
@@ -91,14 +103,19 @@ export function buildContent(
     setKey: set.key,
   };
   const buttons: LockScreenButton[] = [];
-  if (canLog) buttons.push(createButton({ ...scope, type: 'logSet', input: set.input }));
+  const needsRir = set.kind === 'working' && exercise.needsCalibration && set.input.rir === null;
+  if (canLog && needsRir) buttons.push(...createCalibrationButtons(scope, set));
+  else if (canLog) buttons.push(createButton({ ...scope, type: 'logSet', input: set.input }));
   if (rest) {
     buttons.push(createButton({ ...scope, type: 'extendRest', rest }));
     buttons.push(createButton({ ...scope, type: 'skipRest', rest }));
   }
 
   const position = formatSetPosition(set, exercise);
-  const detail = canLog ? formatSet(result, exercise.details, unit) : 'Tap to check this set';
+  const hint = needsRir ? ' · tap if you do more' : '';
+  const detail = canLog
+    ? formatSet(result, exercise.details, unit) + hint
+    : 'Tap to check this set';
   return {
     heading: `${rest ? 'Next' : 'Now'} · ${position}`,
     title: exercise.details.name,
@@ -107,7 +124,7 @@ export function buildContent(
     rest,
     progress,
     expiresAtMs,
-    buttons,
+    buttons: buttons.slice(0, MAX_BUTTON_COUNT),
     setSummary: `${exercise.details.name}, ${position} · ${detail}`,
   };
 }

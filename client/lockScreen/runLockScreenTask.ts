@@ -1,4 +1,5 @@
 import type { AuthStore } from '@/auth/AuthStore';
+import { syncTraining } from '@/sync/syncTraining';
 
 /**
  * Applies the stored presses with no React tree. Android keeps JavaScript running until this
@@ -10,7 +11,7 @@ export async function runLockScreenTask(auth: AuthStore): Promise<void> {
   if (!account) return;
 
   await account.lockScreenController.applyActions();
-  await account.lockScreenController.waitForRestEnd();
+  await Promise.all([syncTraining(account), account.lockScreenController.waitForRestEnd()]);
   await account.cuePlayer.waitForSpeech();
   await account.outbox.flush();
 }

@@ -34,15 +34,16 @@ function createSetWrite(set: LoggedSetResponse, isDeleted: boolean): OutboxWrite
   };
 }
 
-type CardioLog = Omit<CardioSessionResponse, 'kcal'>;
+type CardioLog = Omit<CardioSessionResponse, 'kcal'> & { measured_kcal?: number };
 
 function createCardioWrite(session: CardioLog, isDeleted: boolean): OutboxWrite {
-  const { id, revision, type, date, started_at, minutes, average_heart_rate_bpm } = session;
+  const { type, date, started_at, minutes, average_heart_rate_bpm, measured_kcal } = session;
+  const data = { type, date, started_at, minutes, average_heart_rate_bpm, measured_kcal };
   return {
     entity: 'cardio_session',
-    id,
-    base_revision: revision,
-    data: { type, date, started_at, minutes, average_heart_rate_bpm, is_deleted: isDeleted },
+    id: session.id,
+    base_revision: session.revision,
+    data: { ...data, is_deleted: isDeleted },
   };
 }
 

@@ -3,10 +3,10 @@ import { compareNewestFirst } from '@/utils/dates';
 
 import type { OutboxCardioItem, OutboxItem } from './outboxItem';
 
-/** `kcal` is 0 until the server has calculated it. */
+/** Unless a watch measured it, `kcal` is 0 until the server has estimated it. */
 function getItemSession({ id, base_revision, data }: OutboxCardioItem): CardioSessionResponse {
-  const { is_deleted: _isDeleted, ...values } = data;
-  return { id, revision: base_revision, kcal: 0, ...values };
+  const { is_deleted: _isDeleted, measured_kcal: kcal = 0, ...values } = data;
+  return { id, revision: base_revision, kcal, ...values };
 }
 
 /** Returns `sessions` with `items` applied, newest first. */

@@ -32,7 +32,7 @@ const setDataSchema = zLoggedSetResponse
 
 const cardioDataSchema = zCardioSessionResponse
   .omit({ id: true, revision: true, kcal: true })
-  .extend({ is_deleted: z.boolean() });
+  .extend({ measured_kcal: z.int().optional(), is_deleted: z.boolean() });
 
 const mealDataSchema = zMealResponse
   .omit({ id: true, revision: true })

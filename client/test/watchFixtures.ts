@@ -60,7 +60,7 @@ export async function signInExampleAccount(services: Services, session = createE
 export async function startPairedPhone(session = createExampleSession()) {
   const watch = new FakeWatch();
   const clock = new FakeClock(EXAMPLE_START.toISOString());
-  const { services } = await startServices({ watch, clock });
+  const { services, server } = await startServices({ watch, clock });
   const account = await signInExampleAccount(services, session);
 
   /** Delivers events together, and waits until the phone has answered. */
@@ -71,6 +71,7 @@ export async function startPairedPhone(session = createExampleSession()) {
 
   return {
     services,
+    server,
     account,
     watch,
     clock,

@@ -1,6 +1,7 @@
 import { getMergedMeals } from '@/api/meals';
-import { createId } from '@/utils/createId';
+import { getMergedPlan } from '@/api/plan';
 import { createExampleSession, EXAMPLE_START, startPairedPhone } from '@/test/watchFixtures';
+import { createId } from '@/utils/createId';
 
 import events from './examples/events.json';
 
@@ -103,6 +104,14 @@ it('stores the exact weight behind an unchanged value in pounds', async () => {
   expect(getSession()?.logged_sets).toMatchObject([{ kg: 100 }]);
 });
 
+it('stores the reps to spare of a set', async () => {
+  const { deliver, getSession } = await startPairedPhone();
+
+  await deliver({ ...logSet, rir: 1 });
+
+  expect(getSession()?.logged_sets).toMatchObject([{ rir: 1 }]);
+});
+
 it('keeps a set whose heart rate is implausible', async () => {
   const { deliver, getSession } = await startPairedPhone();
 
@@ -164,6 +173,14 @@ it('logs a run with its own start, minutes and heart rate', async () => {
   expect(listItems()).toMatchObject([
     { data: { type: 'run', started_at, minutes: 30, average_heart_rate_bpm: 148 } },
   ]);
+});
+
+it('shows a run with the kcal that the watch measured', async () => {
+  const { account, deliver } = await startPairedPhone();
+
+  await deliver(events.logCardio);
+
+  expect(getMergedPlan(account)?.cardio_sessions).toMatchObject([{ kcal: events.logCardio.kcal }]);
 });
 
 it('limits a run that was left running to the server’s maximum', async () => {

@@ -33,7 +33,7 @@ function mergeLogs(storedSet: LoggedSetResponse, watchSet: LoggedSetResponse): L
     ...(isWatchLater ? watchSet : storedSet),
     id: storedSet.id,
     revision: storedSet.revision,
-    rir: storedSet.rir,
+    rir: storedSet.rir ?? watchSet.rir,
     source: 'watch',
     heart_rate_bpm: watchSet.heart_rate_bpm ?? storedSet.heart_rate_bpm,
   };
@@ -105,6 +105,7 @@ function logCardio(event: EventOfType<'logCardio'>, { outbox }: Context): Promis
     started_at: startedAt.toISOString(),
     minutes: Math.min(minutes, cardioMinutesSchema.maxValue ?? minutes),
     average_heart_rate_bpm: event.heartRateBpm ?? null,
+    measured_kcal: event.kcal,
   });
 }
 

@@ -79,6 +79,7 @@ function buildSet(
       label: getCountUnitLabel(details),
     },
     weightGroup: isWarmup ? null : exerciseId,
+    isCalibration: !isWarmup && exercise.needsCalibration,
     confirmAboveWeight: maxUsualKg === null ? null : getDisplayWeight(maxUsualKg, unit),
     restSeconds: plannedRestSeconds ?? 0,
   };
@@ -94,7 +95,7 @@ export function buildSession(
   const pendingSets = currentSet ? [currentSet, ...listFollowingSets(session, currentSet)] : [];
   const exercises = session.exercises.flatMap(({ details, planned, isPaused }) => {
     if (!planned || isPaused) return [];
-    const detail = formatPrescription(planned, details, context.unit, { includeWarmups: false });
+    const detail = formatPrescription(planned, details, context.unit);
     return [{ name: details.name, detail }];
   });
 

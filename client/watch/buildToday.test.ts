@@ -1,6 +1,14 @@
 import { queryKeys } from '@/api/queryKeys';
-import { createProfile } from '@/test/factories';
+import {
+  createPlan,
+  createPlannedExercise,
+  createPlannedSet,
+  createProfile,
+  createSession,
+} from '@/test/factories';
 import { createFood, createFoodMeal } from '@/test/foodFactories';
+import { createExerciseWithWarmups } from '@/test/sessionFixtures';
+import { applyAllItems } from '@/test/syncResponses';
 import { createExampleSession, startPairedPhone } from '@/test/watchFixtures';
 
 import events from './examples/events.json';
@@ -44,6 +52,29 @@ it('sends weights in the user’s unit', async () => {
     value: 220.5,
     label: 'lb',
   });
+});
+
+it('marks the working sets of a new exercise as calibration sets', async () => {
+  const exercises = [{ ...createExerciseWithWarmups(), is_calibration: true }];
+
+  const { watch } = await startPairedPhone(createExampleSession({ exercises }));
+
+  const sets = watch.snapshot?.today?.session?.sets;
+  expect(sets?.map((set) => set.isCalibration)).toEqual([false, false, true, true, true]);
+});
+
+it('sends the server’s new target after a set, with no React tree', async () => {
+  const { server, watch, deliver, getSession } = await startPairedPhone();
+  const sets = [100, 90].map((target_kg, order) => createPlannedSet({ order, target_kg }));
+  const exercises = [createPlannedExercise({ sets })];
+  server.on('POST /sync', applyAllItems);
+  server.on('GET /plan', () =>
+    createPlan({ sessions: [createSession({ ...getSession(), exercises })] }),
+  );
+
+  await deliver(events.startSession, events.logSet);
+
+  expect(watch.snapshot?.today?.session?.sets[0]?.weight?.value).toBe(90);
 });
 
 it('sends the target while the phone’s field is empty', async () => {

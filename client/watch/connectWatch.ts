@@ -1,6 +1,7 @@
 import type { Adapters } from '@/adapters/types';
 import type { AuthStore } from '@/auth/AuthStore';
 import { reportError } from '@/crashReports/reportError';
+import { syncTraining } from '@/sync/syncTraining';
 
 import { removeDeletedEvents } from './deletedAccount';
 import { SIGNED_OUT_SNAPSHOT } from './protocol';
@@ -20,7 +21,8 @@ async function answerWatch(auth: AuthStore, adapters: Adapters): Promise<void> {
 
   await account.watchController.receiveMessages();
   await account.lockScreenController.refresh();
-  await account.outbox.flush();
+  await syncTraining(account);
+  await account.watchController.refresh();
 }
 
 /** Answers a watch with no React tree, and tells it when no account is signed in. */

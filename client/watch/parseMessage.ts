@@ -40,7 +40,7 @@ function parseSet(event: EventOfType<'logSet'>): LoggedSetResponse {
     kg: event.weight === undefined ? kg : resolveEditedKg(event.weight, unit, kg),
     reps: isHold ? 0 : event.count,
     duration_seconds: isHold ? event.count : null,
-    rir: null,
+    rir: event.rir ?? null,
     is_failed_attempt: false,
     ...reference.target,
     logged_at: new Date(event.timeMs).toISOString(),

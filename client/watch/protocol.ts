@@ -1,5 +1,5 @@
 // The messages between the phone and a watch. Protocol.kt and Protocol.swift mirror these schemas,
-// and the files in ./examples hold the three to one format.
+// and the files in ./examples are the fixtures of their tests.
 import { z } from 'zod';
 
 import { zCardioType, zSetKind, zWeightUnit } from '@/api/generated/zod.gen';
@@ -32,6 +32,8 @@ const setSchema = z.object({
   count: dialSchema,
   /** A logged weight prefills the other sets of its group. Null for a warm-up. */
   weightGroup: z.string().nullable(),
+  /** Whether the set asks for reps to spare. Logging it clears this for the rest of its group. */
+  isCalibration: z.boolean(),
   /** A heavier weight takes a second press. */
   confirmAboveWeight: z.number().nullable(),
   restSeconds: z.int(),
@@ -114,8 +116,9 @@ export const setReferenceSchema = z.object({
 });
 
 const timeSchema = z.int().min(Date.UTC(2020, 0)).max(Date.UTC(2100, 0));
-// A sensor's implausible reading must not cost the set.
+// A sensor reading that is out of range is dropped, so that its event is still stored.
 const heartRateSchema = z.int().min(25).max(250).optional().catch(undefined);
+const kcalSchema = z.int().min(1).max(10_000).optional().catch(undefined);
 
 /** The fields that every protocol version has. */
 export const envelopeSchema = z.object({ version: z.int(), accountId: z.string() });
@@ -141,6 +144,7 @@ export const eventSchema = z.discriminatedUnion('type', [
     reference: z.string(),
     weight: z.number().nonnegative().optional(),
     count: z.int().positive(),
+    rir: z.int().nonnegative().optional(),
     heartRateBpm: heartRateSchema,
   }),
   sessionHeaderSchema.extend({ type: z.literal('skipSet'), setKey: z.string() }),
@@ -152,6 +156,7 @@ export const eventSchema = z.discriminatedUnion('type', [
     cardioType: zCardioType,
     startedAtMs: timeSchema,
     heartRateBpm: heartRateSchema,
+    kcal: kcalSchema,
   }),
   headerSchema.extend({
     type: z.literal('logMeal'),

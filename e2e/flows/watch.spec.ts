@@ -24,7 +24,7 @@ test('acceptance check 12: a set from the watch appears with its heart rate when
   await panel.watch.getHeading(/^Set 1 of/).waitFor();
   await panel.getButton('Kill app').click();
 
-  await panel.press('Increase', 'Log set');
+  await panel.press('Increase', 'Log set', '2 to spare');
   await panel.getButton('Restart app').click();
   await panel.app.getButton('Resume session').click();
 
@@ -63,7 +63,7 @@ test('a whole session and a run, logged away from the phone, arrive complete', a
   await panel.press('Start session');
   for (const index of plannedSets.keys()) {
     await device.freezeTime(getSetTime(index));
-    await panel.press('Log set');
+    await panel.logSet();
   }
   await device.freezeTime(runStart);
   await panel.press('Finish session', 'Run');
@@ -74,7 +74,7 @@ test('a whole session and a run, logged away from the phone, arrive complete', a
 
   await expect
     .poll(() => user.listCardioSessions())
-    .toMatchObject([{ type: 'run', minutes: 20, average_heart_rate_bpm: 132 }]);
+    .toMatchObject([{ type: 'run', minutes: 20, kcal: 140, average_heart_rate_bpm: 132 }]);
   const session = await user.getFirstSession();
   expect([session.started_at, session.finished_at].map((time) => new Date(time ?? ''))).toEqual([
     START,
@@ -95,7 +95,7 @@ test('a set logged on both devices is one set with its heart rate', async ({
   await panel.skipWarmups();
   await panel.waitForAcknowledgements();
   await panel.inRangeCheckbox.uncheck();
-  await panel.press('Log set');
+  await panel.logSet();
   await device.freezeTime(addSeconds(START, 5));
   await panel.app.getButton('Resume session').click();
   await panel.app.getButton('Log set').click();
@@ -106,6 +106,19 @@ test('a set logged on both devices is one set with its heart rate', async ({
   await expect
     .poll(() => user.listLoggedSets())
     .toMatchObject([{ source: 'watch', heart_rate_bpm: 132 }]);
+});
+
+test('a new lift done as told on the watch keeps its weight', async ({ page, user }) => {
+  const panel = new WatchPanel(page);
+  await panel.press('Start session');
+  await panel.skipWarmups();
+
+  await panel.press('Log set', '2 to spare');
+
+  await expect.poll(() => user.listLoggedSets()).toMatchObject([{ rir: 2 }]);
+  const [firstSet] = await user.listLoggedSets();
+  const [exercise] = (await user.getFirstSession()).exercises;
+  expect(exercise?.sets.at(-1)?.target_kg).toBe(firstSet?.kg);
 });
 
 test('a spoken meal becomes a parsed draft on the phone', async ({ page, user }) => {

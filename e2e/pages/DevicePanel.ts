@@ -10,7 +10,7 @@ export class DevicePanel extends Region {
   readonly sessionCard = new Region(this.lockScreen.root.getByRole('group', { name: 'Session' }));
   readonly restAlert = new Region(this.lockScreen.root.getByRole('alert'));
   readonly restTimer = this.sessionCard.root.getByRole('timer');
-  readonly logButton = this.sessionCard.getButton('Log set');
+  readonly logButton = this.sessionCard.getButton(/^Log( set|: 1\+ to spare)$/);
   readonly spokenCues = this.root.getByRole('log', { name: 'Spoken cues' });
 
   async startSessionAndLock(): Promise<void> {

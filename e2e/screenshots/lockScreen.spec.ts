@@ -25,6 +25,15 @@ test.describe('device panel', () => {
     await device.freezeTime(addSeconds(START, 200));
     await capture('lock-screen-alert', panel.restAlert.root);
   });
+
+  test('lock-screen-calibration', async ({ capture, device, page, user }) => {
+    const panel = new DevicePanel(page);
+    await device.launchAppAs(user);
+    await panel.app.getButton('Start session').click();
+    await panel.app.getButton('Skip warm-ups').click();
+    await panel.getButton('Lock').click();
+    await capture('lock-screen-calibration', panel.sessionCard.getButton('Log: 0 to spare'));
+  });
 });
 
 test('lock-screen-settings', async ({ app, capture, device, user }) => {

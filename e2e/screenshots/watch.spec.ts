@@ -58,6 +58,16 @@ test('watch-session', async ({ capture, device, page, server }) => {
   await capture('watch-phone-history', panel.app.getText('132 bpm'));
 });
 
+test('watch-calibration', async ({ device, page, user }) => {
+  const panel = new WatchPanel(page);
+  await device.launchAppAs(user);
+  await panel.press('Start session');
+  await panel.skipWarmups();
+  await captureWatch(panel, 'calibration', /^As many good reps/);
+  await panel.press('Log set');
+  await captureWatch(panel, 'reps-to-spare', 'Reps to spare?');
+});
+
 test('watch-day', async ({ device, page, user }) => {
   const panel = new WatchPanel(page);
   const restDay = addSeconds(START, 86_400);
@@ -80,6 +90,8 @@ test('watch-day', async ({ device, page, user }) => {
   await panel.press('Back');
   await panel.inRangeCheckbox.uncheck();
   await panel.press('Finish run');
+  await captureWatch(panel, 'run-saved', 'Run saved');
+  await panel.press('Done');
   await captureWatch(panel, 'away', /No phone/);
 });
 

@@ -23,6 +23,7 @@ module.exports = (config) => ({
     inset: dark.inset,
     track: dark.track,
     muted: dark.muted,
+    info: dark.info,
     warning: dark.warning,
     danger: dark.danger,
     protein: dark.protein,

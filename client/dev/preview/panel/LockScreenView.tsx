@@ -5,7 +5,7 @@ import { format } from 'date-fns';
 import { useFonts } from 'expo-font';
 
 import { DISPLAY_FONT } from '@/constants/typography';
-import { BUTTON_LABELS, type LockScreenButton } from '@/lockScreen/buttons';
+import { BUTTON_LABELS, isRestButton, type LockScreenButton } from '@/lockScreen/buttons';
 import type { LockScreenContent } from '@/lockScreen/content';
 import { getRemainingFraction, getRemainingSeconds } from '@/session/rest';
 import { formatTimer } from '@/utils/formatTimer';
@@ -57,7 +57,7 @@ interface SessionCardProps {
 
 function SessionCard({ content, now, onOpen }: SessionCardProps) {
   const rest = content.rest && getRemainingSeconds(content.rest, now) > 0 ? content.rest : null;
-  const buttons = content.buttons.filter(({ type }) => rest || type === 'logSet');
+  const buttons = content.buttons.filter((button) => rest || !isRestButton(button));
   const fraction = rest ? getRemainingFraction(rest, now) : content.progress;
 
   return (

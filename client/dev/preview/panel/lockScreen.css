@@ -103,6 +103,7 @@
 
 .lock-buttons {
   display: flex;
+  flex-wrap: wrap;
   gap: 8px;
 }
 
@@ -115,8 +116,8 @@
   font-weight: 600;
 }
 
-.lock-screen .lock-buttons [data-type='logSet'] {
-  flex: 1;
+.lock-screen .lock-buttons :is([data-type='logSet'], [data-type='logWithRepsToSpare']) {
+  flex: 1 0 auto;
   order: 1;
   background: var(--accent);
   color: var(--on-accent);

@@ -41,3 +41,22 @@ export function CardioScreen({ cardio, ...props }: CardioScreenProps) {
     </Page>
   );
 }
+
+type CardioSummaryProps = ScreenProps & { summary: NonNullable<WatchState['cardioSummary']> };
+
+export function CardioSummaryScreen({ watch, nowMs, summary }: CardioSummaryProps) {
+  const { type, durationMs, kcal, averageHeartRateBpm: bpm } = summary;
+  const totals = [formatTimer(durationMs / 1000), kcal && `${kcal} kcal`, bpm && `${bpm} bpm`];
+  return (
+    <Page nowMs={nowMs}>
+      <Message
+        icon="checkmark-circle"
+        title={`${CARDIO_LABELS[type]} saved`}
+        text={totals.filter(Boolean).join(' · ')}
+      />
+      <button className="watch-primary" onClick={() => watch.dismissCardioSummary()}>
+        Done
+      </button>
+    </Page>
+  );
+}

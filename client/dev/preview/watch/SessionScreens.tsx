@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { formatRir, OPEN_ENDED_RIR } from '@/components/sets/setLabels';
 import { BUTTON_LABELS } from '@/lockScreen/buttons';
 import { formatTimer } from '@/utils/formatTimer';
 import type { WatchRest, WatchSet } from '@/watch/protocol';
@@ -11,11 +12,42 @@ import { getActiveRest, stepDial, type Workout } from './watchState';
 type SessionProps = ScreenProps & { workout: Workout & { startedAtMs: number } };
 type Field = 'weight' | 'count';
 
+const RIR_ROWS = [
+  [0, 1],
+  [2, OPEN_ENDED_RIR],
+];
+
+function RirPicker({ onPick, onBack }: { onPick: (rir: number) => void; onBack: () => void }) {
+  return (
+    <div className="watch-fill watch-centered">
+      <h4>Reps to spare?</h4>
+      {RIR_ROWS.map((row) => (
+        <div key={row[0]} className="watch-row">
+          {row.map((rir) => (
+            <button
+              key={rir}
+              className="watch-primary"
+              aria-label={`${formatRir(rir)} to spare`}
+              onClick={() => onPick(rir)}
+            >
+              {formatRir(rir)}
+            </button>
+          ))}
+        </div>
+      ))}
+      <button onClick={onBack}>Back</button>
+    </div>
+  );
+}
+
 function SetLogger({ set, ...props }: SessionProps & { set: WatchSet }) {
   const { watch, workout } = props;
   const [draft, setDraft] = useState(set);
-  const [selectedField, setSelectedField] = useState<Field>(set.weight ? 'weight' : 'count');
+  const [selectedField, setSelectedField] = useState<Field>(
+    set.weight && !set.isCalibration ? 'weight' : 'count',
+  );
   const [isConfirming, setIsConfirming] = useState(false);
+  const [isAskingRir, setIsAskingRir] = useState(false);
   const isUnusual = (draft.weight?.value ?? 0) > (set.confirmAboveWeight ?? Infinity);
 
   function stepSelectedDial(direction: 1 | -1) {
@@ -26,19 +58,28 @@ function SetLogger({ set, ...props }: SessionProps & { set: WatchSet }) {
 
   function logSet() {
     if (isUnusual && !isConfirming) setIsConfirming(true);
+    else if (set.isCalibration) setIsAskingRir(true);
     else watch.logSet(draft);
   }
 
+  function renderCaption() {
+    if (isConfirming) return <p className="watch-warning">Far above your best</p>;
+    if (set.isCalibration)
+      return <p className="watch-hint">As many good reps as feel comfortable</p>;
+    return <Metrics {...props} startedAtMs={workout.startedAtMs} />;
+  }
+
+  if (isAskingRir) {
+    return (
+      <RirPicker onPick={(rir) => watch.logSet(draft, rir)} onBack={() => setIsAskingRir(false)} />
+    );
+  }
   return (
     <div className="watch-fill" onWheel={({ deltaY }) => stepSelectedDial(deltaY < 0 ? 1 : -1)}>
       <Bar progress={workout.loggedSetCount / (workout.loggedSetCount + workout.sets.length)} />
       <div>
         <h4>{set.exerciseName}</h4>
-        {isConfirming ? (
-          <p className="watch-warning">Far above your best</p>
-        ) : (
-          <Metrics {...props} startedAtMs={workout.startedAtMs} />
-        )}
+        {renderCaption()}
       </div>
       <div className="watch-row watch-dials">
         {(['weight', 'count'] as const).map((field) => {

@@ -13,6 +13,7 @@ import { getRunningWorkout, getWorkout, receiveSnapshot, watchStateSchema } from
 
 const STORAGE_KEY = 'watch-state';
 const HEART_RATE_BPM = 132;
+const KCAL_PER_MINUTE = 7;
 const REST_EXTENSION_MS = REST_EXTENSION_SECONDS * 1000;
 
 const stateSchema = watchStateSchema.extend({
@@ -49,12 +50,17 @@ export class SimulatedWatch extends Store<State> {
     return this.getState().isHeartRateAllowed ? HEART_RATE_BPM : undefined;
   }
 
+  getKcal(durationMs: number): number | undefined {
+    const kcal = Math.floor((Math.max(0, durationMs) / 60_000) * KCAL_PER_MINUTE);
+    return this.getState().isHeartRateAllowed ? kcal : undefined;
+  }
+
   startSession(): void {
     this.addEvent({ ...this.createSessionHeader(), type: 'startSession' });
   }
 
   /** `set` holds the values that the user chose. */
-  logSet({ key, reference, weight, count }: WatchSet): void {
+  logSet({ key, reference, weight, count }: WatchSet, rir?: number): void {
     this.addEvent({
       ...this.createSessionHeader(),
       type: 'logSet',
@@ -62,6 +68,7 @@ export class SimulatedWatch extends Store<State> {
       reference,
       weight: weight?.value,
       count: count.value,
+      rir,
       heartRateBpm: this.getHeartRate(),
     });
   }
@@ -99,15 +106,25 @@ export class SimulatedWatch extends Store<State> {
   finishCardio(): void {
     const { cardio } = this.getState();
     if (!cardio) return;
+    const header = this.createHeader(cardio.accountId);
+    const durationMs = header.timeMs - cardio.startedAtMs;
+    const averageHeartRateBpm = this.getHeartRate();
+    const kcal = this.getKcal(durationMs);
     this.addEvent({
-      ...this.createHeader(cardio.accountId),
+      ...header,
       id: cardio.id,
       type: 'logCardio',
       cardioType: cardio.type,
       startedAtMs: cardio.startedAtMs,
-      heartRateBpm: this.getHeartRate(),
+      heartRateBpm: averageHeartRateBpm,
+      kcal,
     });
-    this.discardCardio();
+    const cardioSummary = { type: cardio.type, durationMs, averageHeartRateBpm, kcal };
+    this.update({ cardio: null, cardioSummary });
+  }
+
+  dismissCardioSummary(): void {
+    this.update({ cardioSummary: null });
   }
 
   discardCardio(): void {

@@ -9,7 +9,7 @@ import { formatCount } from '@/utils/formatCount';
 
 import { getColorVariables } from '../panel/getColorVariables';
 import { useDeviceTime } from '../panel/useDeviceTime';
-import { CardioScreen } from './CardioScreen';
+import { CardioScreen, CardioSummaryScreen } from './CardioScreen';
 import { Message, Page, type ScreenProps } from './parts';
 import { SessionScreen } from './SessionScreens';
 import { SimulatedWatch } from './SimulatedWatch';
@@ -37,6 +37,7 @@ function WatchScreen(props: ScreenProps) {
   const today = state.needsUpdate ? null : state.snapshot?.today;
 
   if (state.cardio) return <CardioScreen {...props} cardio={state.cardio} />;
+  if (state.cardioSummary) return <CardioSummaryScreen {...props} summary={state.cardioSummary} />;
   if (workout) return <SessionScreen {...props} workout={workout} />;
   if (today) return <TodayScreen {...props} today={today} />;
   return (

@@ -6,9 +6,6 @@ import { THEME_COLORS, type ColorToken } from '@/constants/colors';
 
 import type { SimulatedWatch } from './SimulatedWatch';
 
-/** The simulated sensor's energy rate. */
-const KCAL_PER_MINUTE = 7;
-
 type IconName = ComponentProps<typeof Ionicons>['name'];
 
 export interface ScreenProps {
@@ -76,7 +73,7 @@ export function Metrics({ watch, nowMs, startedAtMs }: ScreenProps & { startedAt
       </p>
     );
   }
-  const kcal = Math.floor((Math.max(0, nowMs - startedAtMs) / 60_000) * KCAL_PER_MINUTE);
+  const kcal = watch.getKcal(nowMs - startedAtMs);
   return (
     <p className="watch-metrics">
       <Icon name="heart" color="danger" size={15} /> <b>{heartRate}</b> bpm

@@ -232,6 +232,10 @@
   color: var(--warning);
 }
 
+.panel .watch .watch-hint {
+  color: var(--info);
+}
+
 .watch-message {
   display: grid;
   flex: 1;

@@ -1,4 +1,4 @@
-// The logic of the panel's watch. WatchState.kt and WatchState.swift hold the same.
+// The logic of the panel's watch. WatchState.kt and WatchState.swift implement the same.
 import { z } from 'zod';
 
 import { zCardioType } from '@/api/generated/zod.gen';
@@ -24,6 +24,16 @@ export const watchStateSchema = z.object({
   rejectedCount: z.int().default(0),
   cardio: z
     .object({ id: z.string(), accountId: z.string(), type: zCardioType, startedAtMs: z.int() })
+    .nullable()
+    .default(null),
+  /** The walk or run whose summary is on screen. */
+  cardioSummary: z
+    .object({
+      type: zCardioType,
+      durationMs: z.int(),
+      averageHeartRateBpm: z.int().optional(),
+      kcal: z.int().optional(),
+    })
     .nullable()
     .default(null),
 });
@@ -69,7 +79,11 @@ function applyEvent(workout: Workout, event: WatchState['events'][number]): Work
         .filter((set) => set !== loggedSet)
         .map((set) =>
           set.weight && set.weightGroup && set.weightGroup === loggedSet.weightGroup
-            ? { ...set, weight: { ...set.weight, value: event.weight ?? set.weight.value } }
+            ? {
+                ...set,
+                weight: { ...set.weight, value: event.weight ?? set.weight.value },
+                isCalibration: false,
+              }
             : set,
         );
       const rest = { deadlineMs: event.timeMs + durationMs, durationMs };

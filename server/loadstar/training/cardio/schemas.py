@@ -10,6 +10,7 @@ from loadstar.core.schemas import RequestSchema, ResponseSchema
 from loadstar.training.engine.cardio import CardioType
 
 MAX_CARDIO_MINUTES = 600
+MAX_CARDIO_KCAL = 10_000
 
 
 class CardioSessionData(RequestSchema):
@@ -18,6 +19,9 @@ class CardioSessionData(RequestSchema):
     started_at: AwareDatetime
     minutes: Annotated[int, Field(ge=1, le=MAX_CARDIO_MINUTES)]
     average_heart_rate_bpm: Annotated[int, Field(ge=25, le=250)] | None = None
+    measured_kcal: Annotated[int, Field(ge=1, le=MAX_CARDIO_KCAL)] | None = Field(
+        default=None, description="A watch's reading, which replaces the estimate."
+    )
     is_deleted: bool
 
 
@@ -28,5 +32,5 @@ class CardioSessionResponse(ResponseSchema):
     date: dt.date
     started_at: dt.datetime
     minutes: int
-    kcal: int = Field(description="Estimated from the type, the minutes and the bodyweight.")
+    kcal: int = Field(description="Measured, or estimated from the type, minutes and bodyweight.")
     average_heart_rate_bpm: int | None

@@ -26,7 +26,7 @@ def write_cardio_session(
     session.started_at = correct_time(user, data.started_at, session.started_at, now)
     session.date = correct_date(user, data.date, session.started_at)
     session.minutes = data.minutes
-    session.kcal = estimate_kcal(data.type, data.minutes, bodyweight_kg)
+    session.kcal = data.measured_kcal or estimate_kcal(data.type, data.minutes, bodyweight_kg)
     session.average_heart_rate_bpm = data.average_heart_rate_bpm
     session.is_deleted = data.is_deleted
     db.add(session)
