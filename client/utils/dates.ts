@@ -10,6 +10,8 @@ import {
 } from 'date-fns';
 
 export const DAYS_PER_WEEK = 7;
+/** The server refuses a meal or a weigh-in with an earlier date. */
+export const MIN_LOG_DATE = '2000-01-01';
 
 /** The date of `time` in the device's time zone. */
 export function getLocalDate(time: Date): string {
@@ -48,6 +50,11 @@ export function formatDate(date: string, pattern: string): string {
 /** "Wednesday 13 January" */
 export function formatLongDate(date: string): string {
   return formatDate(date, 'EEEE d MMMM');
+}
+
+/** "13 Jan 2027" */
+export function formatFullDate(date: string): string {
+  return formatDate(date, 'd MMM yyyy');
 }
 
 /** "Wed 13 Jan" */

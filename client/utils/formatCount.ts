@@ -7,3 +7,9 @@ export function formatInteger(value: number): string {
 export function formatCount(count: number, noun: string): string {
   return `${formatInteger(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
+
+/** "+0.3", "−2" or "0". */
+export function formatSignedNumber(value: number): string {
+  if (value === 0) return '0';
+  return `${value < 0 ? '−' : '+'}${Math.abs(value)}`;
+}

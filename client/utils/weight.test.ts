@@ -3,6 +3,7 @@ import {
   formatEstimatedWeight,
   formatTotalWeight,
   formatWeight,
+  formatWeightChange,
   resolveEditedKg,
 } from './weight';
 
@@ -38,4 +39,19 @@ it('formats a total as a whole number with separators', () => {
 
 it('formats an estimate with one decimal', () => {
   expect(formatEstimatedWeight(119.5833, 'kg')).toBe('119.6 kg');
+});
+
+it.each([
+  [418.4, '418 lb'],
+  [22.5, '22.5 lb'],
+])('formats an e1RM of %s lb as "%s"', (pounds, expected) => {
+  expect(formatEstimatedWeight(convertToKg(pounds, 'lb'), 'lb')).toBe(expected);
+});
+
+it.each([
+  [103.84, 98.46, '−5.3'],
+  [82, 82.4, '+0.4'],
+  [82, 82.04, '0'],
+])('formats the change from %s to %s kg as "%s"', (startKg, endKg, expected) => {
+  expect(formatWeightChange(startKg, endKg, 'kg')).toBe(expected);
 });

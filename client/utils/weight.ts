@@ -1,8 +1,11 @@
 import type { WeightUnit } from '@/api/generated';
 
+import { formatSignedNumber } from './formatCount';
+
 export const KG_PER_LB = 0.45359237;
 
 const DECIMAL_COUNT: Record<WeightUnit, number> = { kg: 2, lb: 1 };
+const MIN_WHOLE_ESTIMATE_LB = 100;
 
 export function convertFromKg(kg: number, unit: WeightUnit): number {
   return unit === 'lb' ? kg / KG_PER_LB : kg;
@@ -45,7 +48,29 @@ export function formatTotalWeight(kg: number, unit: WeightUnit): string {
   return `${formatTotalWeightNumber(kg, unit)} ${unit}`;
 }
 
-/** "119.6 kg": at most one decimal, for a calculated weight such as an e1RM. */
+/** Converts `kg` to `unit` with at most one decimal. */
+export function roundToTenth(kg: number, unit: WeightUnit): number {
+  return Number(convertFromKg(kg, unit).toFixed(1));
+}
+
+/** "81.4 kg": at most one decimal, for a bodyweight that may be a mean. */
+export function formatBodyweight(kg: number, unit: WeightUnit): string {
+  return `${roundToTenth(kg, unit)} ${unit}`;
+}
+
+/** "+0.3", "−0.4" or "0". The weights are rounded first, so it matches the displayed ones. */
+export function formatWeightChange(startKg: number, endKg: number, unit: WeightUnit): string {
+  const change = roundToTenth(endKg, unit) - roundToTenth(startKg, unit);
+  return formatSignedNumber(Number(change.toFixed(1)));
+}
+
+/** Converts an e1RM to `unit`. On a heavy lift, tenths of a pound would be false precision. */
+export function roundEstimatedWeight(kg: number, unit: WeightUnit): number {
+  const weight = roundToTenth(kg, unit);
+  return unit === 'lb' && weight >= MIN_WHOLE_ESTIMATE_LB ? Math.round(weight) : weight;
+}
+
+/** "119.6 kg" or "264 lb", for an e1RM. */
 export function formatEstimatedWeight(kg: number, unit: WeightUnit): string {
-  return `${Number(convertFromKg(kg, unit).toFixed(1))} ${unit}`;
+  return `${roundEstimatedWeight(kg, unit)} ${unit}`;
 }

@@ -18,7 +18,7 @@ test('a tap on a muscle lists its sets, which lead to the exercise’s history',
   await app.progress.tapChest();
 
   const sheet = app.getSheet('Chest');
-  await expect(sheet.getText('60 × 5 · 60 × 5 · 60 × 5')).toBeVisible();
+  await expect(sheet.getText('60 kg × 5, 5, 5')).toBeVisible();
   await sheet.getButton(/^Bench press/).click();
   await expect(app.getText('Heaviest set')).toBeVisible();
 });
@@ -65,4 +65,21 @@ test('a deleted weigh-in returns on Undo, also after the deletion has synced', a
   await app.getButton('Undo').click();
 
   await expect.poll(() => listWeights(user)).toEqual([82]);
+});
+
+test('Undo of a mistyped first weigh-in restores the food target', async ({
+  app,
+  device,
+  user,
+}) => {
+  await device.launchAppAs(user, '/food');
+  const sheet = await app.progress.openWeighInSheet();
+  await sheet.getField('Weight').fill('280');
+  await sheet.getButton('Save').click();
+  await app.getButton('Yes, that’s right').click();
+  await app.getText('0 / 250 g').waitFor();
+
+  await app.getButton('Undo').click();
+
+  await expect(app.getText('0 / 164 g')).toBeVisible();
 });

@@ -1,9 +1,6 @@
 import { DateField } from '@/components/lifeMode/DateField';
 import { Sheet } from '@/components/ui';
-import { addDaysToDate, formatRelativeDate } from '@/utils/dates';
-
-/** The server refuses a meal before this date. */
-export const EARLIEST_DATE = '2000-01-01';
+import { addDaysToDate, formatRelativeDate, MIN_LOG_DATE } from '@/utils/dates';
 
 const CHOICE_COUNT = 6;
 
@@ -26,7 +23,7 @@ export function DaySheet({ visible, date, today, onSelect, onClose }: DaySheetPr
       <DateField
         label="Day"
         value={date}
-        minDate={EARLIEST_DATE}
+        minDate={MIN_LOG_DATE}
         maxDate={today}
         choices={choices}
         onChange={onSelect}

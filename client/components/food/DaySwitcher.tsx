@@ -4,9 +4,9 @@ import { Pressable, View } from 'react-native';
 import { IconButton, Text } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import { useToday } from '@/hooks/useToday';
-import { addDaysToDate, formatRelativeDate } from '@/utils/dates';
+import { addDaysToDate, formatRelativeDate, MIN_LOG_DATE } from '@/utils/dates';
 
-import { DaySheet, EARLIEST_DATE } from './DaySheet';
+import { DaySheet } from './DaySheet';
 
 // It shares a row with the screen's title.
 const MAX_LABEL_FONT_SCALE = 1.3;
@@ -34,7 +34,7 @@ export function DaySwitcher({ date, onChange }: DaySwitcherProps) {
         icon="chevron-back"
         label="Previous day"
         variant="ghost"
-        disabled={date <= EARLIEST_DATE}
+        disabled={date <= MIN_LOG_DATE}
         onPress={() => selectDate(addDaysToDate(date, -1))}
       />
       <Pressable

@@ -7,11 +7,11 @@ import { ExerciseButton } from '@/components/exercises/ExerciseButton';
 import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
 import { SummaryEmblem } from '@/components/session/SummaryEmblem';
 import { Button, ListGroup, Screen, Text } from '@/components/ui';
+import { formatFullDate } from '@/utils/dates';
 import { formatCount } from '@/utils/formatCount';
 import { goBack } from '@/utils/goBack';
 import { formatWeight } from '@/utils/weight';
 
-import { formatFullDate } from './importText';
 import { ImportTotals } from './ImportTotals';
 import { UndoImportDialog } from './UndoImportDialog';
 

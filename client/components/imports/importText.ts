@@ -4,7 +4,7 @@ import type {
   ImportResponse,
   ImportSource,
 } from '@/api/generated';
-import { formatDate } from '@/utils/dates';
+import { formatFullDate } from '@/utils/dates';
 import { formatCount } from '@/utils/formatCount';
 
 export const SOURCE_LABELS: Record<ImportSource, string> = {
@@ -17,10 +17,6 @@ export const DUMBBELL_WEIGHT_LABELS: Record<DumbbellWeight, string> = {
   per_hand: 'Per hand',
   combined: 'Both together',
 };
-
-export function formatFullDate(date: string): string {
-  return formatDate(date, 'd MMM yyyy');
-}
 
 export function formatDateRange(range: Pick<ImportResponse, 'first_date' | 'last_date'>): string {
   const dates = new Set([range.first_date, range.last_date]);

@@ -9,11 +9,10 @@ import { useWeightUnit } from '@/api/profile';
 import { StatTile } from '@/components/exercises/StatTile';
 import { Banner, Button, Card, ConfirmDialog, ListGroup, ListRow, Text } from '@/components/ui';
 import { formatKcal } from '@/utils/nutrients';
-import { formatEstimatedWeight } from '@/utils/weight';
+import { formatBodyweight, formatWeightChange } from '@/utils/weight';
 
 import { PaceGauge } from './PaceGauge';
 import { PhaseHeading } from './PhaseHeading';
-import { formatWeightChange } from './phaseText';
 import { TargetsSummary } from './TargetsSummary';
 import { WeeklyReports } from './WeeklyReports';
 
@@ -106,11 +105,11 @@ function PaceCard({ phase }: { phase: ActivePhaseResponse }) {
       )}
       {noVerdictText && <Banner message={noVerdictText} />}
       <View className="flex-row flex-wrap gap-2">
-        <StatTile label="Start" value={formatEstimatedWeight(summary.start_kg, unit)} />
-        <StatTile label="Now" value={formatEstimatedWeight(phase.current_kg, unit)} />
+        <StatTile label="Start" value={formatBodyweight(summary.start_kg, unit)} />
+        <StatTile label="Now" value={formatBodyweight(phase.current_kg, unit)} />
         <StatTile
           label="Change"
-          value={formatWeightChange(phase.current_kg - summary.start_kg, unit)}
+          value={`${formatWeightChange(summary.start_kg, phase.current_kg, unit)} ${unit}`}
         />
       </View>
     </Card>

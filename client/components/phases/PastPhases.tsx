@@ -1,9 +1,10 @@
 import type { PastPhaseResponse } from '@/api/generated';
 import { useWeightUnit } from '@/api/profile';
 import { ListGroup, ListRow } from '@/components/ui';
-import { formatDate } from '@/utils/dates';
+import { formatDate, formatFullDate } from '@/utils/dates';
+import { formatWeightChange } from '@/utils/weight';
 
-import { GOALS, formatWeightChange } from './phaseText';
+import { GOALS } from './phaseText';
 
 export function PastPhases({ phases }: { phases: PastPhaseResponse[] }) {
   const unit = useWeightUnit();
@@ -16,8 +17,8 @@ export function PastPhases({ phases }: { phases: PastPhaseResponse[] }) {
           key={phase.id}
           icon={GOALS[phase.goal].icon}
           title={GOALS[phase.goal].label}
-          subtitle={`${formatDate(phase.start_date, 'd MMM')} to ${formatDate(phase.end_date, 'd MMM yyyy')}`}
-          value={formatWeightChange(phase.end_kg - phase.start_kg, unit)}
+          subtitle={`${formatDate(phase.start_date, 'd MMM')} to ${formatFullDate(phase.end_date)}`}
+          value={`${formatWeightChange(phase.start_kg, phase.end_kg, unit)} ${unit}`}
         />
       ))}
     </ListGroup>

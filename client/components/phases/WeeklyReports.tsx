@@ -4,9 +4,9 @@ import type { ActivePhaseResponse, ReportResponse, WeightUnit } from '@/api/gene
 import { useWeightUnit } from '@/api/profile';
 import { Badge, ListGroup, ListRow } from '@/components/ui';
 import { formatKcal } from '@/utils/nutrients';
-import { formatEstimatedWeight } from '@/utils/weight';
+import { formatBodyweight } from '@/utils/weight';
 
-import { PACES, formatRate, getWeekNumber } from './phaseText';
+import { PACES, formatRate, getReportWeekNumber } from './phaseText';
 
 const COLLAPSED_REPORT_COUNT = 4;
 
@@ -14,7 +14,7 @@ function describeReport(report: ReportResponse, unit: WeightUnit): string {
   const { average_kg: averageKg, kcal_change: kcalChange } = report;
   const target = formatKcal(report.kcal);
   return [
-    averageKg !== null && `${formatEstimatedWeight(averageKg, unit)} average`,
+    averageKg !== null && `${formatBodyweight(averageKg, unit)} average`,
     report.is_early_estimate && 'early estimate',
     kcalChange === 0
       ? `${target} kcal`
@@ -39,7 +39,7 @@ export function WeeklyReports({ phase: { summary, reports } }: { phase: ActivePh
         />
       )}
       {visibleReports.map((report) => {
-        const week = `Week ${getWeekNumber(summary.start_date, report.date)}`;
+        const week = `Week ${getReportWeekNumber(summary.start_date, report.date)}`;
         return (
           <ListRow
             key={report.date}

@@ -1,12 +1,12 @@
-import type { Pace, PhaseGoal, PhaseSummary, WeightUnit } from '@/api/generated';
+import type { Pace, PhaseGoal, PhaseSummary } from '@/api/generated';
 import type { IconName, Tone } from '@/components/ui';
 import { DAYS_PER_WEEK, countDaysBetween } from '@/utils/dates';
-import { convertFromKg } from '@/utils/weight';
+import { formatSignedNumber } from '@/utils/formatCount';
 
-export const GOALS: Record<PhaseGoal, { label: string; icon: IconName }> = {
-  cut: { label: 'Cut', icon: 'trending-down' },
-  maintain: { label: 'Maintain', icon: 'swap-horizontal' },
-  bulk: { label: 'Bulk', icon: 'trending-up' },
+export const GOALS: Record<PhaseGoal, { label: string; description: string; icon: IconName }> = {
+  cut: { label: 'Cut', description: 'Lose fat', icon: 'trending-down' },
+  maintain: { label: 'Maintain', description: 'Hold steady', icon: 'swap-horizontal' },
+  bulk: { label: 'Bulk', description: 'Build muscle', icon: 'trending-up' },
 };
 
 export const PACES: Record<Pace, { label: string; tone: Tone }> = {
@@ -19,31 +19,23 @@ export const PACES: Record<Pace, { label: string; tone: Tone }> = {
   paused: { label: 'Pace paused', tone: 'neutral' },
 };
 
-function formatSigned(value: number): string {
-  const sign = value === 0 ? '' : value < 0 ? '−' : '+';
-  return `${sign}${Math.abs(value)}`;
-}
-
 /** "−0.55%" */
 export function formatRate(percent: number): string {
-  return `${formatSigned(percent)}%`;
+  return `${formatSignedNumber(percent)}%`;
 }
 
-/** "−2.4 kg" */
-export function formatWeightChange(kg: number, unit: WeightUnit): string {
-  return `${formatSigned(Number(convertFromKg(kg, unit).toFixed(1)))} ${unit}`;
+/** The number of the week that a report of `date` covers, from 1. Day 7 closes week 1. */
+export function getReportWeekNumber(startDate: string, date: string): number {
+  return Math.ceil(countDaysBetween(startDate, date) / DAYS_PER_WEEK);
 }
 
-/** Counts from 1. */
-export function getWeekNumber(startDate: string, date: string): number {
-  return Math.floor(Math.max(0, countDaysBetween(startDate, date)) / DAYS_PER_WEEK) + 1;
-}
-
+/** "Week 3 of 12" */
 export function formatWeek(
   { start_date, planned_week_count }: PhaseSummary,
   today: string,
 ): string {
-  const weekNumber = getWeekNumber(start_date, today);
+  const dayCount = Math.max(0, countDaysBetween(start_date, today));
+  const weekNumber = Math.floor(dayCount / DAYS_PER_WEEK) + 1;
   const isWithinPlan = planned_week_count !== null && weekNumber <= planned_week_count;
   return isWithinPlan ? `Week ${weekNumber} of ${planned_week_count}` : `Week ${weekNumber}`;
 }

@@ -3,10 +3,11 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { useWeightUnit } from '@/api/profile';
 import { Card, SegmentedControl, Text } from '@/components/ui';
-import { formatEstimatedWeight } from '@/utils/weight';
+import { formatFullDate } from '@/utils/dates';
+import { formatBodyweight, formatWeightChange } from '@/utils/weight';
 
 import { Filmstrip } from './Filmstrip';
-import { formatInterval, formatPhotoDate, getPhotoLabel, type GalleryPhoto } from './gallery';
+import { formatInterval, getPhotoLabel, type GalleryPhoto } from './gallery';
 import { Photo } from './Photo';
 
 type Side = 'before' | 'after';
@@ -70,10 +71,10 @@ function ComparedPhoto({ photo }: { photo: GalleryPhoto }) {
       </View>
       <View className="items-center px-2 py-2.5">
         <Text variant="caption" color="muted">
-          {formatPhotoDate(photo.date)}
+          {formatFullDate(photo.date)}
         </Text>
         <Text variant="heading" color={photo.weightKg === null ? 'muted' : 'text'}>
-          {photo.weightKg === null ? 'No weigh-in' : formatEstimatedWeight(photo.weightKg, unit)}
+          {photo.weightKg === null ? 'No weigh-in' : formatBodyweight(photo.weightKg, unit)}
         </Text>
       </View>
     </View>
@@ -84,9 +85,8 @@ function Difference({ before, after }: Record<Side, GalleryPhoto>) {
   const unit = useWeightUnit();
   const parts = [formatInterval(before.date, after.date)];
   if (before.weightKg !== null && after.weightKg !== null) {
-    const changeKg = after.weightKg - before.weightKg;
-    const sign = changeKg < 0 ? '−' : '+';
-    parts.push(changeKg ? sign + formatEstimatedWeight(Math.abs(changeKg), unit) : 'same weight');
+    const change = formatWeightChange(before.weightKg, after.weightKg, unit);
+    parts.push(change === '0' ? 'same weight' : `${change} ${unit}`);
   }
 
   return (

@@ -5,10 +5,10 @@ import { useWeightUnit } from '@/api/profile';
 import { useDeleteProgressPhotoMutation } from '@/api/progressPhotos';
 import { ConfirmDialog, IconButton, Screen, ScreenHeader } from '@/components/ui';
 import { useToast } from '@/context/ToastContext';
+import { formatFullDate } from '@/utils/dates';
 import { goBack } from '@/utils/goBack';
-import { formatEstimatedWeight } from '@/utils/weight';
+import { formatBodyweight } from '@/utils/weight';
 
-import { formatPhotoDate } from './gallery';
 import { GalleryPlaceholder } from './GalleryPlaceholder';
 import { PhotoDetails } from './PhotoDetails';
 import { useGallery } from './useGallery';
@@ -31,8 +31,8 @@ export function PhotoScreen({ photoId }: { photoId: string }) {
     <Screen
       header={
         <ScreenHeader
-          title={photo ? formatPhotoDate(photo.date) : 'Photo'}
-          subtitle={photo?.weightKg ? formatEstimatedWeight(photo.weightKg, unit) : undefined}
+          title={photo ? formatFullDate(photo.date) : 'Photo'}
+          subtitle={photo?.weightKg ? formatBodyweight(photo.weightKg, unit) : undefined}
           navigation={{ type: 'back', onPress: goBack }}
           actions={
             photo && (

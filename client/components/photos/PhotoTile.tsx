@@ -3,9 +3,10 @@ import { Pressable, View } from 'react-native';
 import { useWeightUnit } from '@/api/profile';
 import { Text } from '@/components/ui';
 import { useUploadStatus } from '@/media/hooks';
-import { formatEstimatedWeight } from '@/utils/weight';
+import { formatFullDate } from '@/utils/dates';
+import { formatBodyweight } from '@/utils/weight';
 
-import { formatPhotoDate, getPhotoLabel, type GalleryPhoto } from './gallery';
+import { getPhotoLabel, type GalleryPhoto } from './gallery';
 import { Photo } from './Photo';
 import { openPhoto } from './photoRoutes';
 import { UploadBadge } from './UploadBadge';
@@ -34,11 +35,11 @@ export function PhotoTile({ photo }: { photo: GalleryPhoto }) {
       </View>
       <View>
         <Text aria-hidden variant="captionStrong">
-          {formatPhotoDate(photo.date)}
+          {formatFullDate(photo.date)}
         </Text>
         {photo.weightKg !== null && (
           <Text variant="label" color="muted">
-            {formatEstimatedWeight(photo.weightKg, unit)}
+            {formatBodyweight(photo.weightKg, unit)}
           </Text>
         )}
       </View>

@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import { Badge, Button, Card, Text } from '@/components/ui';
 import { useToday } from '@/hooks/useToday';
 import { useUploadStatus } from '@/media/hooks';
+import { formatFullDate } from '@/utils/dates';
 
-import { formatPhotoDate, getPhotoLabel, type GalleryPhoto } from './gallery';
+import { getPhotoLabel, type GalleryPhoto } from './gallery';
 import { Photo } from './Photo';
 import { openCapture } from './photoRoutes';
 import { PoseTile } from './PoseTile';
@@ -17,7 +18,7 @@ function describePhoto(photo: GalleryPhoto | undefined): string {
   if (photo.queued) return photo.queued.refusal ?? 'Saved on this phone. It counts once it’s sent.';
   if (!photo.check) return 'Saved as your starting point. The pose check isn’t available.';
   return (
-    photo.check.advice ?? `From ${formatPhotoDate(photo.date)}. It counts in the estimate below.`
+    photo.check.advice ?? `From ${formatFullDate(photo.date)}. It counts in the estimate below.`
   );
 }
 

@@ -1,6 +1,6 @@
 import type { PhotoCheck, ProgressPhotoResponse, WeighInResponse } from '@/api/generated';
 import type { QueuedPhoto } from '@/media/PhotoQueue';
-import { addDaysToDate, countDaysBetween, DAYS_PER_WEEK, formatDate } from '@/utils/dates';
+import { addDaysToDate, countDaysBetween, DAYS_PER_WEEK, formatFullDate } from '@/utils/dates';
 import { formatCount } from '@/utils/formatCount';
 
 export interface GalleryPhoto {
@@ -46,13 +46,8 @@ function listDatesByDistance(date: string): string[] {
   return dates;
 }
 
-/** "13 Jan 2027" */
-export function formatPhotoDate(date: string): string {
-  return formatDate(date, 'd MMM yyyy');
-}
-
 export function getPhotoLabel({ date }: GalleryPhoto): string {
-  return `Photo from ${formatPhotoDate(date)}`;
+  return `Photo from ${formatFullDate(date)}`;
 }
 
 /** "Same day", "9 days" or, from two weeks, "12 weeks". */

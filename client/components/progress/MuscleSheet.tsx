@@ -67,7 +67,7 @@ function MuscleExercises({
   onClose,
 }: Pick<MuscleSheetProps, 'volume' | 'weekStart' | 'onClose'>) {
   const query = useMuscleSessionsQuery(volume.muscle, weekStart);
-  const { formatCompact } = useSetFormat();
+  const { formatList } = useSetFormat();
 
   function openExercise(exerciseId: string) {
     onClose();
@@ -95,7 +95,7 @@ function MuscleExercises({
                     {formatDate(session.date, 'EEE')}
                   </Text>
                   <Text variant="caption" className="flex-1">
-                    {session.sets.map((set) => formatCompact(id, set)).join(' · ')}
+                    {formatList(id, session.sets)}
                   </Text>
                 </View>
               ))}

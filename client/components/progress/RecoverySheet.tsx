@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import type { RecoveryResponse } from '@/api/generated';
 import { ListRow, Sheet, Text } from '@/components/ui';
+import { formatSignedNumber } from '@/utils/formatCount';
 
 interface RecoverySheetProps {
   visible: boolean;
@@ -60,7 +61,7 @@ function Points({ points }: { points: number | null }) {
   }
   return (
     <Text variant="heading" color={points < 0 ? 'warning' : 'accent'}>
-      {points < 0 ? `−${-points}` : `+${points}`}
+      {formatSignedNumber(points)}
     </Text>
   );
 }

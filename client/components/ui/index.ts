@@ -22,6 +22,7 @@ export { Screen, type ScreenScrollRef } from './Screen';
 export { ScreenHeader } from './ScreenHeader';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
+export { SheetActions } from './SheetActions';
 export { Skeleton } from './Skeleton';
 export { SkeletonGroup } from './SkeletonGroup';
 export { Stepper } from './Stepper';

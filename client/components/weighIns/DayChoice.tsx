@@ -4,10 +4,7 @@ import { Keyboard, View } from 'react-native';
 import { Chip } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import { useToday } from '@/hooks/useToday';
-import { addDaysToDate, formatShortDate } from '@/utils/dates';
-
-// The server accepts no earlier date.
-const MIN_DATE = '2000-01-01';
+import { addDaysToDate, formatShortDate, MIN_LOG_DATE } from '@/utils/dates';
 
 /** Today, yesterday or an earlier day, in one row that fits above the keyboard. */
 export function DayChoice({ date, onChange }: { date: string; onChange: (date: string) => void }) {
@@ -57,7 +54,7 @@ export function DayChoice({ date, onChange }: { date: string; onChange: (date: s
         <DatePicker
           label="Day calendar"
           date={date}
-          minDate={MIN_DATE}
+          minDate={MIN_LOG_DATE}
           maxDate={today}
           onChange={selectDate}
           onClose={() => setIsPickerOpen(false)}

@@ -1,18 +1,17 @@
 import { View } from 'react-native';
 
-import type { WeightUnit } from '@/api/generated';
 import { useWeightUnit } from '@/api/profile';
 import { OutboxStatusLabel } from '@/components/history/UnsyncedLabel';
 import { Card, Icon, Text } from '@/components/ui';
 import { useToday } from '@/hooks/useToday';
 import { useOutboxItems } from '@/sync/useOutboxState';
 import { formatRelativeDate } from '@/utils/dates';
-import { convertFromKg, formatWeight } from '@/utils/weight';
+import { formatWeight, formatWeightChange } from '@/utils/weight';
 
 import type { WeighInEntry } from './weighInSections';
 
 export function WeighInRow({ entry, onPress }: { entry: WeighInEntry; onPress: () => void }) {
-  const { weighIn, isCounted, changeKg } = entry;
+  const { weighIn, isCounted, previousKg } = entry;
   const unit = useWeightUnit();
   const today = useToday();
   const items = useOutboxItems().filter(({ id }) => id === weighIn.id);
@@ -36,9 +35,9 @@ export function WeighInRow({ entry, onPress }: { entry: WeighInEntry; onPress: (
         )}
         <OutboxStatusLabel items={items} />
       </View>
-      {changeKg !== null && (
+      {previousKg !== null && (
         <Text tabular variant="caption" color="muted">
-          {formatChange(changeKg, unit)}
+          {formatWeightChange(previousKg, weighIn.kg, unit)}
         </Text>
       )}
       <Text variant="heading" color={isCounted ? 'text' : 'muted'} className="min-w-16 text-right">
@@ -47,11 +46,4 @@ export function WeighInRow({ entry, onPress }: { entry: WeighInEntry; onPress: (
       <Icon name="chevron-forward" size={18} color="muted" />
     </Card>
   );
-}
-
-/** "+0.3", "−0.4" or "0.0" */
-function formatChange(changeKg: number, unit: WeightUnit): string {
-  const amount = Math.abs(convertFromKg(changeKg, unit)).toFixed(1);
-  if (Number(amount) === 0) return amount;
-  return `${changeKg > 0 ? '+' : '−'}${amount}`;
 }

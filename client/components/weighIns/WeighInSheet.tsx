@@ -1,33 +1,35 @@
 import { useRef, useState, type Ref } from 'react';
 import { Keyboard, View, type TextInput } from 'react-native';
 
-import { getErrorMessage } from '@/api/errors';
 import type { WeighInResponse } from '@/api/generated';
 import { useProfileQuery, useWeightUnit } from '@/api/profile';
 import { createWeighIn, selectDailyWeighIns, useWeighInsQuery } from '@/api/weighIns';
 import { BODYWEIGHT_KG_RANGE, describeWeightRange } from '@/components/profile/limits';
-import { Banner, Button, ConfirmDialog, FieldError, IconButton, Sheet } from '@/components/ui';
+import { Banner, Sheet, SheetActions } from '@/components/ui';
 import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
-import { useToast } from '@/context/ToastContext';
+import { useSheetWrite } from '@/hooks/useSheetWrite';
 import { useToday } from '@/hooks/useToday';
+import { useUndoToast } from '@/hooks/useUndoToast';
 import { useOutboxItems } from '@/sync/useOutboxState';
-import { formatShortDate } from '@/utils/dates';
 import { formatWeight, getDisplayWeight, resolveEditedKg } from '@/utils/weight';
 
 import { BodyweightInput } from './BodyweightInput';
 import { DayChoice } from './DayChoice';
-import { findDistantWeighIn } from './findDistantWeighIn';
+import { DistantWeightDialog } from './DistantWeightDialog';
+import { findDistantWeight, type KnownWeight } from './findDistantWeight';
 
 interface WeighInSheetProps {
   visible: boolean;
   /** The weigh-in to edit. Without it, the sheet adds one. */
   weighIn?: WeighInResponse;
+  /** The date of a new weigh-in. Defaults to today. */
+  initialDate?: string;
   onClose: () => void;
 }
 
 /** Adds, edits or deletes a weigh-in through the outbox, so it works offline. */
-export function WeighInSheet({ visible, weighIn, onClose }: WeighInSheetProps) {
+export function WeighInSheet({ visible, weighIn, initialDate, onClose }: WeighInSheetProps) {
   const inputRef = useRef<TextInput>(null);
 
   return (
@@ -37,83 +39,73 @@ export function WeighInSheet({ visible, weighIn, onClose }: WeighInSheetProps) {
       onOpen={weighIn ? undefined : () => inputRef.current?.focus()}
       title={weighIn ? 'Edit weigh-in' : 'Weigh in'}
     >
-      <WeighInForm key={weighIn?.id} weighIn={weighIn} inputRef={inputRef} onDone={onClose} />
+      <WeighInForm
+        key={weighIn?.id}
+        weighIn={weighIn}
+        initialDate={initialDate}
+        inputRef={inputRef}
+        onDone={onClose}
+      />
     </Sheet>
   );
 }
 
-interface WeighInFormProps {
-  weighIn?: WeighInResponse;
+interface WeighInFormProps extends Pick<WeighInSheetProps, 'weighIn' | 'initialDate'> {
   inputRef: Ref<TextInput>;
   onDone: () => void;
 }
 
-function WeighInForm({ weighIn, inputRef, onDone }: WeighInFormProps) {
+function WeighInForm({ weighIn, initialDate, inputRef, onDone }: WeighInFormProps) {
   const { outbox } = useAccount();
   const { clock, haptics } = useServices();
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
   const unit = useWeightUnit();
   const today = useToday();
-  const previousKg = usePreviousKg();
-  const otherWeighIns = (useWeighInsQuery().data ?? []).filter(({ id }) => id !== weighIn?.id);
+  const profileKg = useProfileQuery().data?.bodyweight_kg;
+  const weighIns = useWeighInsQuery().data ?? [];
   const problem = useOutboxItems().find(({ id }) => id === weighIn?.id)?.problem;
+  const { submitWrite, isWriting, error: writeError } = useSheetWrite(onDone);
 
   const [weight, setWeight] = useState(weighIn ? getDisplayWeight(weighIn.kg, unit) : null);
-  const [date, setDate] = useState(weighIn?.date ?? today);
+  const [date, setDate] = useState(weighIn?.date ?? initialDate ?? today);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const [distantWeighIn, setDistantWeighIn] = useState<WeighInResponse>();
-  const [isWriting, setIsWriting] = useState(false);
-  const [writeError, setWriteError] = useState<string>();
+  const [distantWeight, setDistantWeight] = useState<KnownWeight>();
 
+  const previousKg = selectDailyWeighIns(weighIns)[0]?.kg ?? profileKg ?? BODYWEIGHT_KG_RANGE.min;
   const kg = resolveEditedKg(weight ?? 0, unit, weighIn?.kg ?? previousKg);
   const isValid = kg >= BODYWEIGHT_KG_RANGE.min && kg <= BODYWEIGHT_KG_RANGE.max;
 
-  /** After a success `isWriting` stays true, so a tap on the closing sheet writes nothing. */
-  async function submitWrite(write: () => Promise<void>) {
-    if (isWriting) return;
-    setIsWriting(true);
-    try {
-      await write();
-      onDone();
-    } catch (error) {
-      setWriteError(getErrorMessage(error));
-      setIsWriting(false);
-    }
+  async function saveWeighIn() {
+    const saved: WeighInResponse = weighIn
+      ? { ...weighIn, kg, date, source: 'manual' }
+      : createWeighIn({ kg, date }, clock.now());
+    await outbox.saveWeighIn(saved);
+    haptics.play('success');
+    showUndoToast(`Saved ${formatWeight(kg, unit)}`, () =>
+      weighIn ? outbox.saveWeighIn(weighIn) : outbox.deleteWeighIn(saved),
+    );
   }
 
-  async function saveWeighIn() {
-    await outbox.saveWeighIn(
-      weighIn
-        ? { ...weighIn, kg, date, source: 'manual' }
-        : createWeighIn({ kg, date }, clock.now()),
-    );
-    haptics.play('success');
-    showToast({ message: `Saved ${formatWeight(kg, unit)}` });
+  async function deleteWeighIn(deleted: WeighInResponse) {
+    await outbox.deleteWeighIn(deleted);
+    showUndoToast('Weigh-in deleted', () => outbox.saveWeighIn(deleted));
   }
 
   function submitForm() {
     setIsSubmitted(true);
     if (!isValid || isWriting) return;
-    const distant = findDistantWeighIn({ kg, date }, otherWeighIns);
+    const otherWeighIns = weighIns.filter(({ id }) => id !== weighIn?.id);
+    // The profile follows the weigh-ins, so it may hold the very weight that is being corrected.
+    const distant = findDistantWeight({ kg, date }, otherWeighIns, weighIn ? undefined : profileKg);
     if (!distant) return void submitWrite(saveWeighIn);
     // The keyboard would cover the dialog's buttons on a small phone.
     Keyboard.dismiss();
-    setDistantWeighIn(distant);
+    setDistantWeight(distant);
   }
 
   function confirmWeight() {
-    setDistantWeighIn(undefined);
+    setDistantWeight(undefined);
     void submitWrite(saveWeighIn);
-  }
-
-  async function deleteWeighIn(deleted: WeighInResponse) {
-    function restoreWeighIn() {
-      outbox.saveWeighIn(deleted).catch((error) => {
-        showToast({ type: 'error', message: getErrorMessage(error) });
-      });
-    }
-    await outbox.deleteWeighIn(deleted);
-    showToast({ message: 'Weigh-in deleted', action: { label: 'Undo', onPress: restoreWeighIn } });
   }
 
   return (
@@ -129,38 +121,26 @@ function WeighInForm({ weighIn, inputRef, onDone }: WeighInFormProps) {
         onSubmit={submitForm}
       />
       <DayChoice date={date} onChange={setDate} />
-      <FieldError message={writeError} />
-      <View className="flex-row items-center gap-2">
-        {weighIn && (
-          <IconButton
-            icon="trash-outline"
-            label="Delete weigh-in"
-            shape="square"
-            color="danger"
-            className="min-h-[52px] min-w-[52px]"
-            onPress={() => void submitWrite(() => deleteWeighIn(weighIn))}
-          />
-        )}
-        <Button label="Save" className="flex-1" loading={isWriting} onPress={submitForm} />
-      </View>
-      {distantWeighIn && (
-        <ConfirmDialog
-          visible
-          title={`Is ${formatWeight(kg, unit)} right?`}
-          message={`You weighed ${formatWeight(distantWeighIn.kg, unit)} on ${formatShortDate(distantWeighIn.date)}, and your food targets follow your weight.`}
-          confirmLabel="Yes, that’s right"
-          cancelLabel="Change weight"
+      <SheetActions
+        saveLabel="Save"
+        loading={isWriting}
+        error={writeError}
+        onSave={submitForm}
+        deleteAction={
+          weighIn && {
+            label: 'Delete weigh-in',
+            onPress: () => void submitWrite(() => deleteWeighIn(weighIn)),
+          }
+        }
+      />
+      {distantWeight && (
+        <DistantWeightDialog
+          kg={kg}
+          knownWeight={distantWeight}
           onConfirm={confirmWeight}
-          onCancel={() => setDistantWeighIn(undefined)}
+          onCancel={() => setDistantWeight(undefined)}
         />
       )}
     </View>
   );
-}
-
-/** The latest weigh-in that counts, or else the profile's bodyweight. */
-function usePreviousKg(): number {
-  const [latest] = selectDailyWeighIns(useWeighInsQuery().data ?? []);
-  const profile = useProfileQuery().data;
-  return latest?.kg ?? profile?.bodyweight_kg ?? BODYWEIGHT_KG_RANGE.min;
 }

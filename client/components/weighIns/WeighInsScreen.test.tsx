@@ -15,7 +15,7 @@ jest.mock('expo-router', () => ({ useRouter: () => ({ push: jest.fn() }) }));
 const MONDAY = new Date('2027-01-11T07:00:00Z');
 
 async function renderScreen(weighIns: WeighInResponse[] = [], unit: WeightUnit = 'kg') {
-  const profile = createProfile({ weight_unit: unit });
+  const profile = createProfile({ weight_unit: unit, bodyweight_kg: 82 });
   const { services, account } = await createSignedInServices({ profile });
   account.queryClient.setQueryData(queryKeys.weighIns, weighIns);
   await renderWithProviders(<WeighInsScreen />, services);
@@ -58,6 +58,37 @@ it('asks before saving a weight far from the previous one', async () => {
 
   expect(screen.getByText('Is 58 kg right?')).toBeOnTheScreen();
   expect(listWeighIns()).toHaveLength(1);
+});
+
+it('compares the first weigh-in with the weight from onboarding', async () => {
+  const { listWeighIns } = await renderScreen();
+
+  await enterWeight('182');
+  await pressButton('Save');
+
+  expect(screen.getByText(/^You weighed 82 kg when you joined/)).toBeOnTheScreen();
+  expect(listWeighIns()).toEqual([]);
+});
+
+it('removes a new weigh-in on Undo', async () => {
+  const { listWeighIns } = await renderScreen();
+  await enterWeight('81');
+  await pressButton('Save');
+
+  await pressButton('Undo');
+
+  await waitFor(() => expect(listWeighIns()).toEqual([]));
+});
+
+it('restores an edited weigh-in on Undo', async () => {
+  const { listWeighIns } = await renderScreen([createWeighIn({ kg: 81 }, MONDAY)]);
+  await pressButton(/Mon 11 Jan/);
+  await fireEvent.changeText(screen.getByLabelText('Weight'), '80');
+  await pressButton('Save');
+
+  await pressButton('Undo');
+
+  await waitFor(() => expect(listWeighIns()).toMatchObject([{ kg: 81 }]));
 });
 
 it('saves a distant weight once it is confirmed', async () => {

@@ -6,8 +6,8 @@ export interface WeighInEntry {
   weighIn: WeighInResponse;
   /** False when another weigh-in counts for the same day. */
   isCounted: boolean;
-  /** Since the previous day that has a weigh-in. Null for the first, and if not counted. */
-  changeKg: number | null;
+  /** Of the previous day that has a weigh-in. Null for the first, and if not counted. */
+  previousKg: number | null;
 }
 
 export interface WeighInSection {
@@ -28,7 +28,7 @@ export function groupWeighInsByMonth(weighIns: WeighInResponse[]): WeighInSectio
     sections.at(-1)?.data.push({
       weighIn,
       isCounted: index >= 0,
-      changeKg: previous ? weighIn.kg - previous.kg : null,
+      previousKg: previous?.kg ?? null,
     });
   }
   return sections;

@@ -5,8 +5,10 @@ import type { GoalPlan } from '@/api/generated';
 import { useProfileQuery, useWeightUnit } from '@/api/profile';
 import { ComparisonSummary } from '@/components/proposals/ComparisonSummary';
 import { Card, Text } from '@/components/ui';
+import { formatSignedNumber } from '@/utils/formatCount';
+import { roundToTenth } from '@/utils/weight';
 
-import { formatRate, formatWeightChange } from '../phaseText';
+import { formatRate } from '../phaseText';
 import { TargetsSummary } from '../TargetsSummary';
 
 /** The food targets and the plan changes that accepting a goal brings. */
@@ -15,7 +17,7 @@ export function GoalPreview({ plan }: { plan: GoalPlan }) {
   const catalogue = useCatalogue();
   const bodyweightKg = useProfileQuery().data?.bodyweight_kg ?? 0;
   const rate = plan.target_rate_percent;
-  const weeklyChange = formatWeightChange((bodyweightKg * rate) / 100, unit);
+  const weeklyChange = formatSignedNumber(roundToTenth((bodyweightKg * rate) / 100, unit));
 
   return (
     <>
@@ -25,7 +27,7 @@ export function GoalPreview({ plan }: { plan: GoalPlan }) {
           caption={
             rate === 0
               ? 'Holds your weight steady.'
-              : `Aims for ${weeklyChange} a week, or ${formatRate(rate)} of your weight.`
+              : `Aims for ${weeklyChange} ${unit} a week, or ${formatRate(rate)} of your weight.`
           }
         />
       </Card>
