@@ -111,6 +111,8 @@ class ActivePhaseResponse(ResponseSchema):
     tdee_kcal: int
     current_kg: float
     tolerance_percent: float = Field(description="How far from the target rate is on pace.")
+    first_report_date: dt.date
+    first_verdict_date: dt.date = Field(description="The first report that judges the pace.")
     emphasis_text: str
     end_rule_text: str
     next_step_text: str

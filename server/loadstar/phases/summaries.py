@@ -12,7 +12,13 @@ from loadstar.phases.models import Phase
 from loadstar.phases.queries import list_phases, was_ill
 from loadstar.phases.rules.endings import MAX_CUT_WEEK_COUNT, EndReason, WeekResult, find_end_reason
 from loadstar.phases.rules.goals import PhaseGoal, find_limit
-from loadstar.phases.rules.pace import GLP1_MAX_LOSS_PERCENT, TOLERANCE_PERCENT, Pace
+from loadstar.phases.rules.pace import (
+    GLP1_MAX_LOSS_PERCENT,
+    TOLERANCE_PERCENT,
+    Pace,
+    find_first_report_date,
+    find_first_verdict_date,
+)
 from loadstar.phases.schemas import (
     ActivePhaseResponse,
     PastPhaseResponse,
@@ -44,6 +50,8 @@ def describe_active_phase(
         tdee_kcal=get_tdee_in_use(db, profile, today),
         current_kg=load_average_kg(db, profile, today),
         tolerance_percent=TOLERANCE_PERCENT,
+        first_report_date=find_first_report_date(phase.start_date),
+        first_verdict_date=find_first_verdict_date(phase.start_date),
         emphasis_text=texts.EMPHASIS_TEXTS[phase.goal],
         end_rule_text=texts.END_RULE_TEXTS[phase.goal],
         next_step_text=texts.NEXT_STEP_TEXTS[phase.goal],

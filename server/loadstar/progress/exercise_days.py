@@ -26,8 +26,11 @@ class ExerciseDay(NamedTuple):
     # Without failed attempts, which add effort but no volume.
     set_count: int
     effort: float
-    # None in a lightened session, and when no set has a rep count that records use.
+    # None when no set has a rep count that records use.
     e1rm_kg: float | None
+    max_kg: float
+    max_reps: int
+    is_lightened: bool
     is_scaled_down: bool
 
 
@@ -46,6 +49,8 @@ _SESSION_TOTALS = (
         func.count().filter(~LoggedSet.is_failed_attempt).label("set_count"),
         func.sum(cast(_EFFORT, Float)).label("effort"),
         func.max(E1RM_KG).filter(HAS_RECORD_REPS).label("e1rm_kg"),
+        func.max(case((LoggedSet.reps > 0, LoggedSet.kg), else_=0)).label("max_kg"),
+        func.max(LoggedSet.reps).label("max_reps"),
     )
     .where(LoggedSet.session_id == PlannedSession.id, IS_WORKING_SET)
     .group_by(LoggedSet.exercise_id)
@@ -58,7 +63,10 @@ _EXERCISE_DAYS_QUERY = (
         _SESSION_TOTALS.c.exercise_id,
         _SESSION_TOTALS.c.set_count,
         _SESSION_TOTALS.c.effort,
-        case((~IS_LIGHTENED, _SESSION_TOTALS.c.e1rm_kg)),
+        _SESSION_TOTALS.c.e1rm_kg,
+        _SESSION_TOTALS.c.max_kg,
+        _SESSION_TOTALS.c.max_reps,
+        IS_LIGHTENED,
         IS_SCALED_DOWN,
     )
     .join_from(PlannedSession, _SESSION_TOTALS, true())

@@ -14,6 +14,14 @@ from loadstar.progress.recovery import RecoveryLevel
 MAX_HEALTH_DAY_COUNT = 400
 
 
+class TrendMetric(StrEnum):
+    E1RM = "e1rm"
+    WEIGHT = "weight"
+    ASSISTANCE = "assistance"
+    REPS = "reps"
+    SECONDS = "seconds"
+
+
 class WeeklyPointResponse(ResponseSchema):
     week_start: dt.date
     value: float
@@ -21,7 +29,8 @@ class WeeklyPointResponse(ResponseSchema):
 
 class LiftTrendResponse(ResponseSchema):
     exercise_id: str
-    points: list[WeeklyPointResponse] = Field(description="The best e1RM of each week, in kg.")
+    metric: TrendMetric
+    points: list[WeeklyPointResponse] = Field(description="The best `metric` of each week.")
 
 
 class TrendsResponse(ResponseSchema):
@@ -61,7 +70,7 @@ class VolumeWeek(ResponseSchema):
 class LiftBests(ResponseSchema):
     exercise_id: str
     kg: float
-    e1rm_kg: float
+    e1rm_kg: float = Field(description="0 if no set has an e1RM.")
 
 
 class ProgressResponse(ResponseSchema):
@@ -115,14 +124,6 @@ class ExerciseRecords(ResponseSchema):
     )
     e1rm_set: RecordSet | None = Field(description="Null if no set has an e1RM.")
     e1rm_kg: float | None
-
-
-class TrendMetric(StrEnum):
-    E1RM = "e1rm"
-    WEIGHT = "weight"
-    ASSISTANCE = "assistance"
-    REPS = "reps"
-    SECONDS = "seconds"
 
 
 class ExerciseProgressResponse(ResponseSchema):

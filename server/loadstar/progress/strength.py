@@ -1,8 +1,8 @@
-"""The weekly best e1RM of the main lifts."""
+"""The weekly bests of the main lifts."""
 
 import uuid
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 
 from sqlalchemy import bindparam, select
@@ -12,6 +12,7 @@ from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import LoadType
 from loadstar.profiles.service import NotOnboardedError
 from loadstar.progress.exercise_days import ExerciseDay
+from loadstar.progress.schemas import TrendMetric
 from loadstar.progress.series import WeeklyPoint, build_weekly_series
 from loadstar.training.engine.template import Template
 from loadstar.training.plans.models import Program
@@ -24,7 +25,8 @@ _TEMPLATE_QUERY = select(Program.template).filter_by(user_id=bindparam("user_id"
 @dataclass(frozen=True)
 class LiftTrend:
     exercise_id: str
-    # The best e1RM of each week in kg, without lightened sessions. Never empty.
+    metric: TrendMetric
+    # The best `metric` of each week, without lightened sessions. Never empty.
     points: list[WeeklyPoint]
 
 
@@ -36,15 +38,51 @@ def load_template(db: Session, user_id: uuid.UUID) -> Template:
 
 
 def build_strength_trends(days: Iterable[ExerciseDay], template: Template) -> list[LiftTrend]:
-    results = defaultdict(list)
+    """Lifts with an e1RM come first. High-rep and bodyweight compounds fill the rest."""
+    lift_days = defaultdict(list)
     for day in days:
-        if day.e1rm_kg:
-            results[day.exercise_id].append((day.date, day.e1rm_kg))
-    most_trained_ids = sorted(results, key=lambda id_: (-len(results[id_]), id_))
+        if day.max_reps > 0 and not day.is_lightened and _is_charted(day.exercise_id):
+            lift_days[day.exercise_id].append(day)
+    most_trained_ids = sorted(lift_days, key=lambda id_: (-len(lift_days[id_]), id_))
+    e1rm_ids = select_main_lifts(
+        (id_ for id_ in most_trained_ids if _has_e1rm_trend(lift_days[id_])), template
+    )
+    other_ids = sort_by_slot_index(
+        (id_ for id_ in most_trained_ids if id_ not in e1rm_ids), template
+    )[: MAX_MAIN_LIFT_COUNT - len(e1rm_ids)]
     return [
-        LiftTrend(exercise_id, build_weekly_series(results[exercise_id], max))
-        for exercise_id in select_main_lifts(most_trained_ids, template)
+        *(_build_e1rm_trend(id_, lift_days[id_]) for id_ in e1rm_ids),
+        *(_build_best_set_trend(id_, lift_days[id_]) for id_ in other_ids),
     ]
+
+
+def _is_charted(exercise_id: str) -> bool:
+    """Whether the exercise is a compound that progresses by more weight or more reps."""
+    exercise = load_catalogue().get(exercise_id)
+    return (
+        exercise is not None
+        and exercise.is_compound
+        and exercise.load_type not in (LoadType.ASSISTED, LoadType.HOLD)
+    )
+
+
+def _has_e1rm_trend(days: Sequence[ExerciseDay]) -> bool:
+    """Whether at least half of `days` have an e1RM. Fewer would hide high-rep progress."""
+    return 2 * sum(bool(day.e1rm_kg) for day in days) >= len(days)
+
+
+def _build_e1rm_trend(exercise_id: str, days: Sequence[ExerciseDay]) -> LiftTrend:
+    results = ((day.date, day.e1rm_kg) for day in days if day.e1rm_kg)
+    return LiftTrend(exercise_id, TrendMetric.E1RM, build_weekly_series(results, max))
+
+
+def _build_best_set_trend(exercise_id: str, days: Sequence[ExerciseDay]) -> LiftTrend:
+    """Reps are comparable only at one weight, so a lift whose weight changed shows the weight."""
+    if is_main_lift(exercise_id) and len({day.max_kg for day in days}) > 1:
+        weights = ((day.date, day.max_kg) for day in days)
+        return LiftTrend(exercise_id, TrendMetric.WEIGHT, build_weekly_series(weights, max))
+    rep_counts = ((day.date, day.max_reps) for day in days)
+    return LiftTrend(exercise_id, TrendMetric.REPS, build_weekly_series(rep_counts, max))
 
 
 def is_main_lift(exercise_id: str) -> bool:

@@ -8,6 +8,8 @@ from loadstar.phases.rules.pace import (
     Pace,
     WeeklyRate,
     calculate_rate,
+    find_first_report_date,
+    find_first_verdict_date,
     is_losing_too_fast,
     judge_pace,
 )
@@ -136,3 +138,13 @@ def test_weeks_around_a_missed_check_are_not_consecutive():
 @pytest.mark.parametrize("limit", Limit)
 def test_every_limit_is_a_reason_to_end(limit):
     assert find_end_reason(CUT, -0.75, [], phase_age=ONE_WEEK, limit=limit) == limit
+
+
+@pytest.mark.parametrize(("start_day", "expected_day"), [(3, 8), (7, 8), (8, 15)])
+def test_first_report_is_on_the_sunday_after_the_start(start_day, expected_day):
+    assert find_first_report_date(dt.date(2026, 3, start_day)) == dt.date(2026, 3, expected_day)
+
+
+@pytest.mark.parametrize(("start_day", "expected_day"), [(3, 15), (5, 15), (6, 22)])
+def test_first_verdict_is_on_the_first_sunday_from_day_10(start_day, expected_day):
+    assert find_first_verdict_date(dt.date(2026, 3, start_day)) == dt.date(2026, 3, expected_day)

@@ -95,9 +95,35 @@ def test_lift_point_is_the_weeks_best_e1rm(phone, store_session):
 
 
 def test_set_above_12_reps_has_no_e1rm(phone, store_session):
-    store_session({"kg": 60, "reps": 30})
+    store_session({"kg": 60, "reps": 30}, {"kg": 30, "reps": 10})
 
-    assert list_lift_values(phone) == []
+    assert list_lift_values(phone) == [[pytest.approx(estimate_one_rep_max(30, 10))]]
+
+
+@pytest.mark.parametrize(
+    ("exercise_id", "weights", "expected"),
+    [
+        ("push_up", (0, 0), ("reps", [17, 20])),
+        ("bench_press", (20, 20), ("reps", [17, 20])),
+        ("bench_press", (20, 22.5), ("weight", [20, 22.5])),
+    ],
+)
+def test_lift_without_an_e1rm_shows_its_best_sets(
+    phone, store_session, exercise_id, weights, expected
+):
+    store_session({"kg": weights[0], "reps": 17}, exercise_id=exercise_id, days_ago=7)
+    store_session({"kg": weights[1], "reps": 20}, exercise_id=exercise_id)
+
+    [lift] = phone.get("/progress")["trends"]["lifts"]
+
+    assert (lift["metric"], list_values(lift["points"])) == expected
+
+
+def test_lift_that_rarely_has_an_e1rm_shows_its_reps(phone, store_session):
+    for days_ago, reps in ((14, 12), (7, 15), (0, 18)):
+        store_session({"reps": reps}, days_ago=days_ago)
+
+    assert list_lift_values(phone) == [[12, 15, 18]]
 
 
 def test_deload_is_left_out_of_the_strength_trend(phone, store_session):
@@ -106,13 +132,13 @@ def test_deload_is_left_out_of_the_strength_trend(phone, store_session):
     assert list_lift_values(phone) == []
 
 
-def test_main_lifts_are_weighted_compounds_in_template_order(phone, store_session):
+def test_main_lifts_are_compounds_in_template_order_with_weighted_ones_first(phone, store_session):
     for exercise_id in ("push_up", "bench_press", "lateral_raise", "back_squat"):
         store_session({}, exercise_id=exercise_id)
 
     lifts = phone.get("/progress")["trends"]["lifts"]
 
-    assert [lift["exercise_id"] for lift in lifts] == ["back_squat", "bench_press"]
+    assert [lift["exercise_id"] for lift in lifts] == ["back_squat", "bench_press", "push_up"]
 
 
 def test_barbell_lift_outside_the_plan_comes_before_a_machine_lift(phone, store_session):

@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from enum import StrEnum
 
 from loadstar.phases.rules.goals import PhaseGoal
-from loadstar.training.engine.dates import ONE_WEEK
+from loadstar.training.engine.dates import ONE_DAY, ONE_WEEK, get_week_start
 
 TOLERANCE_PERCENT = 0.25
 # Fewer weigh-ins in either week make the rate an early estimate.
@@ -58,6 +58,18 @@ def calculate_rate(kg_by_date: Mapping[dt.date, float], last_date: dt.date) -> W
         percent=round((statistics.fmean(current) / statistics.fmean(previous) - 1) * 100, 2),
         is_early_estimate=min(len(current), len(previous)) < MIN_WEEKLY_WEIGH_IN_COUNT,
     )
+
+
+def find_first_report_date(start_date: dt.date) -> dt.date:
+    return _get_week_end(start_date + ONE_DAY)
+
+
+def find_first_verdict_date(start_date: dt.date) -> dt.date:
+    return _get_week_end(start_date + MIN_PHASE_AGE)
+
+
+def _get_week_end(date: dt.date) -> dt.date:
+    return get_week_start(date) + ONE_WEEK - ONE_DAY
 
 
 def judge_pace(
