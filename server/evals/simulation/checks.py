@@ -121,7 +121,8 @@ def check_restoration(
     for item in session.exercises:
         expected[get_identity(item.exercise_id)] -= item.working_set_count
     is_scaled = any(item != "return_from_illness" for item in session.adjustments)
-    if is_scaled or min(expected.values()) < 0 or expected.total() != session.trimmed_set_count:
+    removed_count = session.trimmed_set_count + session.dropped_paused_set_count
+    if is_scaled or min(expected.values()) < 0 or expected.total() != removed_count:
         yield Violation.PLAN_NOT_RESTORED
 
 

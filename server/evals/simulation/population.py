@@ -22,8 +22,7 @@ _MAX_DUMBBELLS = {WeightUnit.KG: (12, 24, 40), WeightUnit.LB: (25, 50, 90)}
 @dataclass(frozen=True)
 class FakeUser:
     profile: TrainingProfile
-    # The engine sees none of the remaining fields but `age`.
-    age: int
+    # The engine sees none of the remaining fields.
     is_female: bool
     miss_probability: float
     cardio_probability: float
@@ -51,10 +50,10 @@ def create_user(random: Random) -> FakeUser:
         disliked_exercise_ids=frozenset(
             random.sample(list(load_catalogue()), random.randint(0, 8))
         ),
+        age=random.randint(18, 70),
     )
     return FakeUser(
         profile,
-        age=random.randint(18, 70),
         is_female=is_female,
         miss_probability=random.uniform(0.03, 0.25),
         cardio_probability=random.uniform(0.2, 0.9),

@@ -160,7 +160,7 @@ class _Simulation:
                 if get_week_start(session.date) > self.state.today:
                     break
             self._planned_cardio = cardio.place_cardio(
-                cardio.calculate_allowance(self.state, self._user.age),
+                cardio.calculate_allowance(self.state),
                 lifting_days,
                 self._logged_cardio,
                 self.state.overrides,

@@ -28,10 +28,9 @@ from loadstar.training.plans.service import start_program
 def preview_first_week(
     db: Session, user: User, request: OnboardingRequest, now: datetime
 ) -> WeekPreviewResponse:
-    profile = build_training_profile(
-        _build_profile(user, request, now), PlanMemory(frozenset(request.disliked_exercise_ids))
-    )
     today, histories = get_local_date(user, now), load_histories(db, user.id)
+    memory = PlanMemory(frozenset(request.disliked_exercise_ids))
+    profile = build_training_profile(_build_profile(user, request, now), memory, today)
     template = generate_first_template(profile, histories, today)
     state = PlanState(uuid.uuid4(), today, profile, template, histories=histories)
     sessions = resolve_plan(state).sessions[: len(profile.weekdays)]
@@ -53,7 +52,8 @@ def complete_onboarding(
     disliked_exercise_ids = frozenset(request.disliked_exercise_ids)
     for exercise_id in sorted(disliked_exercise_ids):
         add_dislike(db, user.id, load_catalogue()[exercise_id], now)
-    start_program(db, user, build_training_profile(profile, PlanMemory(disliked_exercise_ids)), now)
+    memory, today = PlanMemory(disliked_exercise_ids), get_local_date(user, now)
+    start_program(db, user, build_training_profile(profile, memory, today), now)
     schedule_jobs(db, user, now)
     return profile
 

@@ -65,9 +65,10 @@ def update_profile(profile: Profile, request: ProfileUpdateRequest, today: dt.da
         profile.max_protein_g = request.max_protein_g
 
 
-def build_training_profile(profile: Profile, memory: PlanMemory) -> TrainingProfile:
+def build_training_profile(profile: Profile, memory: PlanMemory, today: dt.date) -> TrainingProfile:
     return TrainingProfile(
         experience=profile.experience,
+        age=calculate_age(profile.birth_year, today),
         height_cm=profile.height_cm,
         bodyweight_kg=profile.bodyweight_kg,
         weekdays=tuple(profile.weekdays),

@@ -23,6 +23,7 @@ LB_SETTINGS = LoadSettings(WeightUnit.LB, bar_kg=45 * LB)
 def create_profile(**fields):
     defaults = {
         "experience": Experience.INTERMEDIATE,
+        "age": 30,
         "height_cm": 180,
         "bodyweight_kg": 80,
         "weekdays": (0, 2, 4),

@@ -89,7 +89,7 @@ def test_extending_replaces_the_life_mode(phone, clock):
 def test_card_shows_the_scaled_week_beside_the_usual_one(phone):
     usual_set_count = count_working_sets(*phone.list_sessions()[:3])
 
-    comparison = phone.propose(create_life_mode(end_date="2027-01-12"))["comparison"]
+    comparison = phone.propose(create_life_mode(end_date="2027-01-18"))["comparison"]
 
     assert comparison["before"]["working_set_count"] == usual_set_count
     assert comparison["after"]["working_set_count"] == round(usual_set_count * 0.6)

@@ -1,8 +1,13 @@
 import datetime as dt
+from dataclasses import replace
 
 import pytest
 
 from loadstar.exercises.catalogue import load_catalogue
+from loadstar.exercises.types import Experience
+from loadstar.training.engine.cardio import calculate_allowance
+from loadstar.training.engine.upkeep.record import UpkeepRecord
+from tests.training.factories import create_profile, create_state
 from tests.training.helpers import create_life_mode, list_exercise_ids, list_statuses
 from tests.upkeep.helpers import create_cardio, perform_next_session
 
@@ -84,6 +89,19 @@ def test_heavy_novice_or_older_user_only_walks(new_phone, answers):
     assert list_planned(new_phone, "walk") == list_planned(new_phone) != []
 
 
+def test_novice_only_walks_in_the_first_block(new_phone):
+    new_phone.onboard(experience="new")
+
+    assert list_planned(new_phone, "walk") == list_planned(new_phone) != []
+
+
+def test_novice_runs_from_the_second_block():
+    state = create_state(create_profile(experience=Experience.NEW))
+    template = replace(state.template, upkeep=UpkeepRecord(block_number=2))
+
+    assert calculate_allowance(replace(state, template=template)).run_count == 1
+
+
 def test_switching_runs_off_plans_only_walks(phone):
     phone.client.patch("/profile", json={"is_running_enabled": False}).raise_for_status()
 
@@ -106,6 +124,12 @@ def test_leg_injury_pauses_runs(phone):
     phone.client.post("/memory/injuries", json={"body_region": "knee"}).raise_for_status()
 
     assert list_planned(phone, "run") == []
+
+
+def test_knee_injury_pauses_walks(phone):
+    phone.client.post("/memory/injuries", json={"body_region": "knee"}).raise_for_status()
+
+    assert list_planned(phone) == []
 
 
 def test_substituted_leg_day_still_counts(phone):

@@ -5,10 +5,11 @@ from hypothesis import given
 
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import BodyRegion, Equipment, Experience, Muscle
-from loadstar.training.engine.adjustments import LifeModeKind
+from loadstar.training.engine.adjustments import EmphasisKind, LifeModeKind
 from loadstar.training.engine.diffs import apply_diff
 from loadstar.training.engine.history import ExerciseHistory, Performance
 from loadstar.training.engine.operations import (
+    ChangeEmphasis,
     ChangeEquipment,
     ChangeSchedule,
     Diff,
@@ -19,11 +20,14 @@ from loadstar.training.engine.operations import (
 from loadstar.training.engine.overrides import LifeMode
 from loadstar.training.engine.resolution import resolve_plan
 from loadstar.training.engine.schedule import schedule_sessions
+from loadstar.training.engine.template import Slot, Template, TemplateDay
+from loadstar.training.engine.upkeep.record import UpkeepRecord
 from loadstar.training.engine.upkeep.weekly import apply_upkeep
 from loadstar.training.engine.volume import count_sets_by_muscle
 from tests.training.engine.strategies import PROFILES, seeded
 from tests.training.factories import (
     MONDAY,
+    PROGRAM_ID,
     create_calibrated_history,
     create_profile,
     create_state,
@@ -149,6 +153,34 @@ def test_novice_exercise_grows_to_at_most_four_sets():
     assert max(set_count for _, set_count in list_set_counts(state)) == 4
 
 
+def test_core_keeps_its_last_exercise():
+    profile = create_profile(
+        experience=Experience.NEW, bodyweight_kg=120, equipment=frozenset(), session_minutes=30
+    )
+
+    assert {"plank", "crunch"} & set(list_ids(run_upkeep(create_state(profile)).state))
+
+
+def test_report_in_a_cut_gives_the_set_counts_of_the_sessions():
+    cut = ChangeEmphasis("change_emphasis", EmphasisKind.KEEP_STRENGTH)
+    state = apply_operation(create_state(), cut)
+
+    (chest,) = (item for item in run_upkeep(state).report.changes if item.title == "Chest")
+
+    assert "Cable fly in Full body B: 2 → 3 sets" in chest.details
+
+
+def test_added_set_is_taken_back_to_keep_the_only_back_exercise():
+    slots = (Slot("bodyweight_good_morning", 5, 20), Slot("prone_y_raise", 2, 20))
+    record = UpkeepRecord(added_set_counts={Muscle.HAMSTRINGS: 2})
+    template = Template((TemplateDay("Full body A", slots),), upkeep=record)
+    state = replace(create_state(create_profile(session_minutes=15)), template=template)
+
+    result = run_upkeep(state, logged=[("chair_squat", 3)])
+
+    assert list_set_counts(result.state) == [("bodyweight_good_morning", 4), ("prone_y_raise", 2)]
+
+
 def test_partial_week_removes_no_exercise():
     state = create_state(create_profile(weekdays=(0, 3), session_minutes=45))
 
@@ -231,6 +263,37 @@ def test_liked_and_chosen_accessories_do_not_rotate():
     result = run_upkeep(state, week_number=BLOCK_END_WEEK)
 
     assert {"cable_fly", "dead_bug"} <= set(list_ids(result.state))
+
+
+def test_machine_accessory_never_rotates_to_a_free_weight():
+    state = create_state(create_profile(weekdays=(0, 1, 3, 4), session_minutes=90))
+
+    result = run_upkeep(state, week_number=BLOCK_END_WEEK)
+
+    assert {"dumbbell_leg_curl", "dumbbell_calf_raise"}.isdisjoint(list_rotations(result))
+
+
+def test_rotation_prefers_an_exercise_with_an_imported_history():
+    imported = Performance(PROGRAM_ID, MONDAY, (create_working_set(20, 10),), is_imported=True)
+    state = create_state(histories={"machine_curl": ExerciseHistory((imported,))})
+
+    assert "machine_curl" in list_rotations(run_upkeep(state, week_number=BLOCK_END_WEEK))
+
+
+def test_rotation_names_its_days_in_one_line():
+    changes = run_upkeep(create_state(), week_number=BLOCK_END_WEEK).report.changes
+
+    details = [change.details for change in changes]
+
+    assert ("Replaces Seated leg curl in Full body B and Full body C",) in details
+
+
+def test_report_explains_a_block_with_no_rotation():
+    state = create_state(create_profile(session_minutes=20))
+
+    notes = run_upkeep(state, week_number=BLOCK_END_WEEK).report.notes
+
+    assert notes[0].startswith("A new block starts with the same exercises")
 
 
 def test_accessory_with_no_equivalent_stays():

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from loadstar.exercises.catalogue import load_catalogue
-from loadstar.exercises.types import Exercise
+from loadstar.exercises.types import Exercise, Experience
 from loadstar.training.engine.diffs import apply_diff
 from loadstar.training.engine.errors import PlanError
 from loadstar.training.engine.operations import Diff, DiffScope, ReplaceExercise
@@ -14,12 +14,14 @@ from loadstar.training.engine.profile import TrainingProfile, is_above_experienc
 from loadstar.training.engine.resolution import resolve_session
 from loadstar.training.engine.schedule import ScheduledSession, get_open_session
 from loadstar.training.engine.state import PlanState
-from loadstar.training.engine.substitution import rank_replacements
+from loadstar.training.engine.substitution import is_suitable, rank_replacements
 from loadstar.training.engine.targets import TargetRule
 
 MAX_ALTERNATIVE_COUNT = 8
 # Above the length of any chain of harder variants.
 UNRELATED_HARDER_RANK = 100
+# A replacement that takes less of the load than this ranks last within its movement.
+MIN_LOAD_FRACTION = 0.4
 
 
 @dataclass(frozen=True)
@@ -39,13 +41,8 @@ def list_alternatives(state: PlanState, session_id: UUID, exercise_id: str) -> l
     is_outgrown = current is not None and current.reason.rule == TargetRule.PROGRESSION_LIMIT
     preferred_id = exercise.harder_variant_id if is_outgrown else None
 
-    replacements = rank_replacements(exercise, session.profile, preferred_id)
-    if not is_outgrown:
-        # The sort is stable, so the ranking holds within each level of difficulty.
-        replacements.sort(key=lambda other: _rank_difficulty(exercise, other, state.profile))
-
     alternatives = []
-    for other in replacements:
+    for other in rank_swaps(state, exercise, session.profile, preferred_id):
         if session.day.get_slot(other.id):
             continue
         operation = ReplaceExercise("replace_exercise", exercise.id, other.id)
@@ -61,6 +58,51 @@ def list_alternatives(state: PlanState, session_id: UUID, exercise_id: str) -> l
     return alternatives
 
 
+def rank_swaps(
+    state: PlanState, exercise: Exercise, profile: TrainingProfile, preferred_id: str | None = None
+) -> list[Exercise]:
+    """The replacements to offer a user who asks for one, the best first."""
+    planned_ids = {slot.exercise_id for day in state.template.days for slot in day.slots}
+    recent = state.get_history(exercise.id).recent
+    is_after_miss = bool(recent) and recent[0].sets[-1].is_miss
+
+    def get_rank(other: Exercise) -> tuple[int, ...]:
+        # A lighter weight makes up for a harder variant.
+        is_adjustable = (
+            other.has_external_load and is_suitable(other, profile) and not is_after_miss
+        )
+        return (
+            other.id != preferred_id,
+            not (is_after_miss and _is_easier(exercise, other)),
+            0 if is_adjustable else _rank_difficulty(exercise, other, profile),
+            not is_suitable(other, profile),
+            other.is_compound != exercise.is_compound,
+            other.id not in profile.liked_exercise_ids,
+            other.movement_pattern != exercise.movement_pattern,
+            exercise.has_external_load and not other.has_external_load,
+            other.id in planned_ids,
+            _get_load_ratio(other, profile)
+            < MIN_LOAD_FRACTION * _get_load_ratio(exercise, profile),
+        )
+
+    is_new = profile.experience == Experience.NEW
+    replacements = (
+        other
+        for other in rank_replacements(exercise, profile)
+        if other.id == preferred_id or not (is_new and other.min_experience == Experience.ADVANCED)
+    )
+    # The sort is stable, so the order of rank_replacements breaks ties.
+    return sorted(replacements, key=get_rank)
+
+
+def _get_load_ratio(exercise: Exercise, profile: TrainingProfile) -> float:
+    """The typical weight of both hands or both sides together, over bodyweight."""
+    if not exercise.has_external_load or exercise.bodyweight_ratios is None:
+        return 0
+    side_count = 2 if exercise.is_unilateral else 1
+    return exercise.bodyweight_ratios[profile.experience] * exercise.implement_count * side_count
+
+
 def _find_planned_exercise(
     state: PlanState, session: ScheduledSession, exercise_id: str
 ) -> PlannedExercise | None:
@@ -72,6 +114,12 @@ def _rank_difficulty(exercise: Exercise, other: Exercise, profile: TrainingProfi
     """0 unless `other` is harder than `exercise`. Its harder variants precede other hard ones."""
     step_count = _count_steps_harder(exercise, other)
     return step_count or (UNRELATED_HARDER_RANK if is_above_experience(other, profile) else 0)
+
+
+def _is_easier(exercise: Exercise, other: Exercise) -> bool:
+    """Two weighted movements differ, and neither is a version of the other."""
+    is_version = other.movement_pattern == exercise.movement_pattern or not other.has_external_load
+    return is_version and _count_steps_harder(other, exercise) > 0
 
 
 def _count_steps_harder(exercise: Exercise, other: Exercise) -> int:
@@ -87,7 +135,7 @@ def _count_steps_harder(exercise: Exercise, other: Exercise) -> int:
 def _describe_relation(exercise: Exercise, other: Exercise, profile: TrainingProfile) -> str:
     if _rank_difficulty(exercise, other, profile):
         return "Harder version"
-    if _count_steps_harder(other, exercise):
+    if _is_easier(exercise, other):
         return "Easier version"
     if other.movement_pattern == exercise.movement_pattern:
         return "Same movement"

@@ -15,7 +15,7 @@ from loadstar.training.engine.overrides import (
     get_life_mode_on,
     select_overrides,
 )
-from loadstar.training.engine.profile import HIGH_BMI
+from loadstar.training.engine.profile import HIGH_BMI, OLDER_AGE, VERY_HIGH_BMI
 from loadstar.training.engine.state import PlanState
 from loadstar.training.engine.template import TemplateDay
 
@@ -23,15 +23,14 @@ MAX_WEEKLY_RUN_COUNT = 2
 MAX_WEEKLY_CARDIO_COUNT = 3
 # From this many lifting days, the week has one run and one walk.
 HIGH_LIFTING_DAY_COUNT = 5
-VERY_HIGH_BMI = 35
-# The app knows no running history, so it starts nobody running from this age.
-WALK_ONLY_AGE = 60
 MIN_MINUTES = 10
 MINUTE_STEP = 5
 
 LEG_REGIONS = frozenset(
     {BodyRegion.HIP, BodyRegion.THIGH, BodyRegion.KNEE, BodyRegion.CALF, BodyRegion.ANKLE}
 )
+# Every step loads these, so an injury to one pauses walks as well as runs.
+WALKING_REGIONS = frozenset({BodyRegion.KNEE, BodyRegion.CALF, BodyRegion.ANKLE})
 _WALK_MINUTES = {Experience.NEW: 20, Experience.INTERMEDIATE: 30, Experience.ADVANCED: 30}
 _RUN_MINUTES = {Experience.NEW: 15, Experience.INTERMEDIATE: 20, Experience.ADVANCED: 25}
 
@@ -85,15 +84,20 @@ def create_lifting_day(
     )
 
 
-def calculate_allowance(state: PlanState, age: int) -> CardioAllowance:
+def calculate_allowance(state: PlanState) -> CardioAllowance:
     profile = state.profile
+    if not WALKING_REGIONS.isdisjoint(profile.injured_regions):
+        return CardioAllowance()
     is_new = profile.experience == Experience.NEW
     lifts_often = len(profile.weekdays) >= HIGH_LIFTING_DAY_COUNT
     covered_regions = {item.body_region for item in select_overrides(state.overrides, InjuryCover)}
+    is_in_first_block = state.template.upkeep.block_number == 1
+    # The app knows no running history, so it starts only those for whom the risk is low.
     can_run = (
         profile.is_running_enabled
         and profile.bmi < (HIGH_BMI if is_new else VERY_HIGH_BMI)
-        and age < WALK_ONLY_AGE
+        and profile.age < OLDER_AGE
+        and not (is_new and is_in_first_block)
         and LEG_REGIONS.isdisjoint(profile.injured_regions | covered_regions)
     )
     run_count = 1 if is_new or lifts_often else MAX_WEEKLY_RUN_COUNT

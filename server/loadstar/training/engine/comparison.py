@@ -28,6 +28,7 @@ from loadstar.training.engine.schedule import (
     schedule_sessions,
 )
 from loadstar.training.engine.state import PlanState
+from loadstar.training.engine.timing import get_rest_periods
 
 
 @dataclass(frozen=True)
@@ -63,7 +64,7 @@ class Comparison:
     changes: tuple[ExerciseChange, ...]
     # The diff's session first, then any others of the same week that it displaces.
     date_changes: tuple[SessionDateChange, ...]
-    # What the equipment cannot train, where the diff is the cause.
+    # Effects that no row shows: what the equipment cannot train, and shorter rests.
     notices: tuple[str, ...]
 
 
@@ -76,6 +77,12 @@ def compare_plans(before: PlanState, after: PlanState, diff: Diff) -> Comparison
         )
     sessions_before, profile_before = _resolve_sessions(before, diff, sample_date)
     sessions_after, profile_after = _resolve_sessions(after, diff, sample_date)
+
+    for operation in diff.operations:
+        if isinstance(operation, ops.StartLifeMode):
+            sessions_after = _restore_usual_sessions(
+                after, operation, sessions_before, sessions_after
+            )
 
     summarized_before = sessions_before
     if regions := {
@@ -90,7 +97,6 @@ def compare_plans(before: PlanState, after: PlanState, diff: Diff) -> Comparison
     changes_dates = any(
         isinstance(item, ops.MoveSession | ops.SkipSession) for item in diff.operations
     )
-    existing_notices = describe_equipment_gaps(profile_before)
     return Comparison(
         before=_summarize_sessions(before, summarized_before),
         after=_summarize_sessions(after, sessions_after),
@@ -98,12 +104,36 @@ def compare_plans(before: PlanState, after: PlanState, diff: Diff) -> Comparison
         if sessions_after
         else (),
         date_changes=_list_date_changes(before, after, diff) if changes_dates else (),
-        notices=tuple(
-            notice
-            for notice in describe_equipment_gaps(profile_after)
-            if notice not in existing_notices
-        ),
+        notices=_list_notices(profile_before, profile_after),
     )
+
+
+def _restore_usual_sessions(
+    state: PlanState,
+    life_mode: ops.StartLifeMode,
+    usual_sessions: list[ResolvedSession],
+    scaled_sessions: list[ResolvedSession],
+) -> list[ResolvedSession]:
+    """`scaled_sessions`, with the usual session for each template day that `life_mode` misses."""
+    covered_names = {
+        session.day.name
+        for session in schedule_sessions(state)
+        if life_mode.start_date <= session.date < life_mode.end_date
+    }
+    usual_by_name = {session.name: session for session in usual_sessions}
+    return [
+        session if session.name in covered_names else usual_by_name.get(session.name, session)
+        for session in scaled_sessions
+    ]
+
+
+def _list_notices(before: TrainingProfile, after: TrainingProfile) -> tuple[str, ...]:
+    existing_gaps = describe_equipment_gaps(before)
+    notices = [gap for gap in describe_equipment_gaps(after) if gap not in existing_gaps]
+    rests_before, rests_after = (get_rest_periods(item.session_minutes) for item in (before, after))
+    if rests_after.compound_seconds < rests_before.compound_seconds:
+        notices.append("Rests between sets get shorter, so that more of your sets fit.")
+    return tuple(notices)
 
 
 def _get_sample_date(before: PlanState, after: PlanState, diff: Diff) -> dt.date | None:
@@ -152,7 +182,13 @@ def _select_sessions(sessions: list[ScheduledSession], diff: Diff) -> list[Sched
     Sessions in the same life mode or deload as the diff's are preferred, so that one card does not
     mix scaled and usual set counts.
     """
-    selected = {session.day.name: session for session in sessions if session.id == diff.session_id}
+    # An injury's substitutes reach the session in progress, which is the one that matters most.
+    is_cover = any(isinstance(operation, ops.CoverInjury) for operation in diff.operations)
+    selected = {
+        session.day.name: session
+        for session in sessions
+        if session.id == diff.session_id or (is_cover and session.is_started)
+    }
     if diff.scope == DiffScope.TEMPLATE:
         periods = [_get_period_adjustments(session) for session in selected.values()]
         for session in sorted(

@@ -1,114 +1,154 @@
-"""Applies a phase's training emphasis to a session that already fits its time limit."""
+"""Applies a phase's training emphasis to the set counts of a session.
 
+The exercises that it changes are chosen from the days as they were when the emphasis began, so a
+later edit of one exercise changes no other.
+"""
+
+from collections.abc import Iterable, Sequence
 from dataclasses import replace
 
+from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import Muscle
 from loadstar.training.engine.adjustments import EmphasisKind, is_lightened, is_scaled
-from loadstar.training.engine.operations import AddExercise, ModifyExercise
-from loadstar.training.engine.overrides import get_emphasis_on
+from loadstar.training.engine.operations import AddExercise, ExerciseOperation, ModifyExercise
+from loadstar.training.engine.overrides import Emphasis, get_emphasis_on
 from loadstar.training.engine.schedule import ScheduledSession
 from loadstar.training.engine.state import PlanState
-from loadstar.training.engine.template import MIN_SET_COUNT
+from loadstar.training.engine.template import MIN_SET_COUNT, Slot, TemplateDay
 from loadstar.training.engine.timing import Prescription, estimate_minutes
-from loadstar.training.engine.volume import MAX_WEEKLY_SETS, count_sets_by_muscle
+from loadstar.training.engine.volume import MAX_WEEKLY_SETS, count_template_sets
 
 CHANGED_EXERCISE_COUNT = 2
 REST_REDUCTION_SECONDS = 15
 MIN_REST_SECONDS = 45
 
 
-def apply_emphasis(
+def emphasize_session(
     state: PlanState, session: ScheduledSession, prescriptions: list[Prescription]
 ) -> list[Prescription]:
-    """Changes no exercise and no target, and no set count that the user chose."""
     emphasis = get_emphasis_on(state.overrides, session.date)
     # A scaled session is scaled from the usual plan, so the two changes never compound.
     if emphasis is None or is_scaled(session.adjustments):
         return prescriptions
-    if emphasis.emphasis == EmphasisKind.KEEP_STRENGTH:
-        return _remove_sets(state, session, prescriptions)
-    if session.injured_regions or is_lightened(session.adjustments):
+    is_recovering = bool(session.injured_regions) or is_lightened(session.adjustments)
+    if emphasis.emphasis == EmphasisKind.BUILD_MUSCLE and is_recovering:
         return prescriptions
-    return _add_sets(state, session, prescriptions)
+    session_state = replace(state, profile=session.profile)
+    return apply_emphasis(session_state, emphasis, session.day, prescriptions, session.edits)
 
 
-def _remove_sets(
-    state: PlanState, session: ScheduledSession, prescriptions: list[Prescription]
+def apply_emphasis(
+    state: PlanState,
+    emphasis: Emphasis,
+    day: TemplateDay,
+    prescriptions: list[Prescription],
+    session_edits: Iterable[ExerciseOperation] = (),
 ) -> list[Prescription]:
-    """Take a set from the last exercises, which keep two. The first exercise is spared."""
-    reducible = [item for item in reversed(prescriptions[1:]) if item.set_count > 1]
-    # An exercise goes down to one set, or a compound loses a set in GLP-1 mode, only in a session
-    # that has no other candidate.
+    """Changes no exercise and no target, and no set count that the user chose."""
+    fixed_ids = {
+        operation.exercise_id
+        for operation in (*(edit.operation for edit in state.template.edits), *session_edits)
+        if isinstance(operation, AddExercise | ModifyExercise) and operation.set_count
+    }
+    initial_days = emphasis.initial_days or state.template.days
+    initial_day = next((item for item in initial_days if item.name == day.name), day)
+    if emphasis.emphasis == EmphasisKind.BUILD_MUSCLE:
+        candidates = _rank_for_bulk(initial_day, initial_days)
+        return _add_sets(
+            state, _select_slots(candidates, initial_day, day, fixed_ids), prescriptions
+        )
+
+    # Only a day with no third set anywhere takes an exercise down to one.
+    has_spare_set = any(slot.set_count > MIN_SET_COUNT for slot in initial_day.slots)
+    min_set_count = MIN_SET_COUNT if has_spare_set else 1
+    candidates = _rank_for_cut(initial_day, min_set_count, is_glp1_mode=state.profile.is_glp1_mode)
+    exercise_ids = {
+        slot.exercise_id for slot in _select_slots(candidates, initial_day, day, fixed_ids)
+    }
+    return [
+        replace(item, set_count=item.set_count - 1)
+        if item.exercise.id in exercise_ids and item.set_count > min_set_count
+        else item
+        for item in prescriptions
+    ]
+
+
+def _select_slots(
+    candidates: list[Slot], initial_day: TemplateDay, day: TemplateDay, fixed_ids: set[str]
+) -> list[Slot]:
+    """The slots of `day` that stand for the first `candidates`, at most one for each muscle."""
+    slots_by_muscle: dict[Muscle, Slot] = {}
+    for slot in candidates:
+        slots_by_muscle.setdefault(_get_muscle(slot), slot)
+    initial_slots = list(slots_by_muscle.values())[:CHANGED_EXERCISE_COUNT]
+    successors = (_find_successor(slot, initial_day, day) for slot in initial_slots)
+    return [slot for slot in successors if slot and slot.exercise_id not in fixed_ids]
+
+
+def _rank_for_cut(day: TemplateDay, min_set_count: int, *, is_glp1_mode: bool) -> list[Slot]:
+    """The last exercises first.
+
+    The first exercise, or a compound in GLP-1 mode, is chosen only if no other has a spare set.
+    """
+    reducible = [slot for slot in reversed(day.slots) if slot.set_count > min_set_count]
     candidates = [
-        item
-        for item in reducible
-        if item.set_count > MIN_SET_COUNT
-        and not (item.exercise.is_compound and state.profile.is_glp1_mode)
-    ] or reducible[:1]
-    for exercise_id in _select_exercise_ids(state, session, candidates):
-        prescriptions = _change_set_count(prescriptions, exercise_id, -1)
-    return prescriptions
+        slot
+        for slot in reducible
+        if slot != day.slots[0]
+        and slot.set_count > MIN_SET_COUNT
+        and not (is_glp1_mode and load_catalogue()[slot.exercise_id].is_compound)
+    ]
+    return candidates or reducible[:1]
+
+
+def _rank_for_bulk(day: TemplateDay, days: Sequence[TemplateDay]) -> list[Slot]:
+    """The least-trained muscles first. Core is last, because it always has few direct sets."""
+    counts = count_template_sets(days)
+    return sorted(
+        day.slots, key=lambda slot: (_get_muscle(slot) == Muscle.CORE, counts[_get_muscle(slot)])
+    )
+
+
+def _find_successor(initial_slot: Slot, initial_day: TemplateDay, day: TemplateDay) -> Slot | None:
+    """The slot with the same exercise, or else one that has since joined for the same muscle."""
+    slots = [slot for slot in day.slots if slot.usual_exercise_id == initial_slot.exercise_id]
+    slots += [
+        slot
+        for slot in day.slots
+        if initial_day.get_slot(slot.usual_exercise_id) is None
+        and _get_muscle(slot) == _get_muscle(initial_slot)
+    ]
+    return next(iter(slots), None)
 
 
 def _add_sets(
-    state: PlanState, session: ScheduledSession, prescriptions: list[Prescription]
+    state: PlanState, slots: list[Slot], prescriptions: list[Prescription]
 ) -> list[Prescription]:
-    """Give a set to the least-trained muscles, with shorter rests if it does not fit otherwise."""
-    weekly_counts = _count_weekly_sets(state)
+    """Give each of `slots` a set, with shorter rests if it does not fit otherwise."""
+    weekly_counts = count_template_sets(state.template.days)
     # Leaves room for one more set on every day of the week.
     max_count = MAX_WEEKLY_SETS - len(state.template.days)
-    candidates = [
-        item for item in prescriptions if weekly_counts[item.exercise.primary_muscle] <= max_count
-    ]
-    # Core always has few direct sets, so it would take every addition.
-    candidates.sort(
-        key=lambda item: (
-            item.exercise.primary_muscle == Muscle.CORE,
-            weekly_counts[item.exercise.primary_muscle],
-        )
-    )
+    max_minutes = state.profile.session_minutes
     has_usual_rests = True
-    for exercise_id in _select_exercise_ids(state, session, candidates):
-        extended = _change_set_count(prescriptions, exercise_id, 1)
-        if _fits_time_limit(extended, session):
+    for slot in slots:
+        if weekly_counts[_get_muscle(slot)] > max_count:
+            continue
+        extended = [
+            replace(item, set_count=item.set_count + 1)
+            if item.exercise.id == slot.exercise_id
+            else item
+            for item in prescriptions
+        ]
+        if estimate_minutes(extended) <= max_minutes:
             prescriptions = extended
-        elif has_usual_rests and _fits_time_limit(_shorten_rests(extended), session):
+        elif has_usual_rests and estimate_minutes(_shorten_rests(extended)) <= max_minutes:
             prescriptions, has_usual_rests = _shorten_rests(extended), False
     return prescriptions
 
 
-def _select_exercise_ids(
-    state: PlanState, session: ScheduledSession, candidates: list[Prescription]
-) -> list[str]:
-    """The first candidates, one for each muscle, less those whose set count the user chose."""
-    ids_by_muscle: dict[Muscle, str] = {}
-    for item in candidates:
-        ids_by_muscle.setdefault(item.exercise.primary_muscle, item.exercise.id)
-    operations = [*(edit.operation for edit in state.template.edits), *session.edits]
-    fixed_ids = {
-        operation.exercise_id
-        for operation in operations
-        if isinstance(operation, AddExercise | ModifyExercise) and operation.set_count
-    }
-    selected_ids = list(ids_by_muscle.values())[:CHANGED_EXERCISE_COUNT]
-    return [exercise_id for exercise_id in selected_ids if exercise_id not in fixed_ids]
-
-
-def _count_weekly_sets(state: PlanState) -> dict[Muscle, float]:
-    return count_sets_by_muscle(
-        (slot.exercise_id, slot.set_count) for day in state.template.days for slot in day.slots
-    )
-
-
-def _change_set_count(
-    prescriptions: list[Prescription], exercise_id: str, difference: int
-) -> list[Prescription]:
-    return [
-        replace(item, set_count=item.set_count + difference)
-        if item.exercise.id == exercise_id
-        else item
-        for item in prescriptions
-    ]
+def _get_muscle(slot: Slot) -> Muscle:
+    """That of the usual exercise, so that a substitute keeps the slot's set count."""
+    return load_catalogue()[slot.usual_exercise_id].primary_muscle
 
 
 def _shorten_rests(prescriptions: list[Prescription]) -> list[Prescription]:
@@ -118,7 +158,3 @@ def _shorten_rests(prescriptions: list[Prescription]) -> list[Prescription]:
         )
         for item in prescriptions
     ]
-
-
-def _fits_time_limit(prescriptions: list[Prescription], session: ScheduledSession) -> bool:
-    return estimate_minutes(prescriptions) <= session.profile.session_minutes

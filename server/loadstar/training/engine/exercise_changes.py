@@ -28,12 +28,21 @@ class _Occurrence:
     session_name: str
     index: int
     exercise: PlannedExercise
+    usual_exercise_id: str
 
 
 def list_exercise_changes(
     sessions_before: list[ResolvedSession], sessions_after: list[ResolvedSession], diff: Diff
 ) -> tuple[ExerciseChange, ...]:
     removed, added = _list_occurrences(sessions_before), _list_occurrences(sessions_after)
+    # A paused exercise is not performed, so it is no replacement and no addition.
+    existing_keys = {(item.session_name, item.exercise.exercise_id) for item in removed}
+    added = [
+        item
+        for item in added
+        if not item.exercise.is_paused
+        or (item.session_name, item.exercise.exercise_id) in existing_keys
+    ]
     pairs: list[tuple[_Occurrence | None, _Occurrence | None]] = []
     for old, new in _match_occurrences(removed, added, diff):
         removed.remove(old)
@@ -57,7 +66,7 @@ def list_exercise_changes(
 
 def _list_occurrences(sessions: list[ResolvedSession]) -> list[_Occurrence]:
     return [
-        _Occurrence(session.name, index, exercise)
+        _Occurrence(session.name, index, exercise, session.usual_exercise_ids[exercise.exercise_id])
         for session in sessions
         for index, exercise in enumerate(session.exercises)
     ]
@@ -79,12 +88,15 @@ def _match_occurrences(
             old_exercise = catalogue[old.exercise.exercise_id]
             new_exercise = catalogue[new.exercise.exercise_id]
             is_same_session = old.session_name == new.session_name
+            are_compounds = old_exercise.is_compound and new_exercise.is_compound
             similarity = (
+                is_same_session and old_exercise.id == new_exercise.id,
+                is_same_session and old.usual_exercise_id == new.usual_exercise_id,
                 old_exercise.id == new_exercise.id,
                 is_same_session and old_exercise.movement_pattern == new_exercise.movement_pattern,
                 is_same_session and old_exercise.primary_muscle == new_exercise.primary_muscle,
                 is_same_session and new_exercise.id in replacement_ids,
-                is_same_session and old.index == new.index and new_exercise.is_compound,
+                is_same_session and old.index == new.index and are_compounds,
             )
             if any(similarity):
                 candidates.append((similarity, old_index, new_index))

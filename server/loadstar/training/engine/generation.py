@@ -13,7 +13,7 @@ from loadstar.training.engine.history import ExerciseHistory
 from loadstar.training.engine.prescribing import prescribe_slot
 from loadstar.training.engine.profile import TrainingProfile
 from loadstar.training.engine.selection import select_exercise
-from loadstar.training.engine.splits import FALLBACK_ROLES, Role, get_split
+from loadstar.training.engine.splits import FALLBACK_ROLES, Role, SplitDay, get_split
 from loadstar.training.engine.template import (
     MIN_SET_COUNT,
     STANDARD_SET_COUNT,
@@ -36,6 +36,7 @@ from loadstar.training.engine.volume import count_sets_by_muscle
 MAIN_EXERCISE_COUNT = 3
 LEAD_EXERCISE_COUNT = 2
 MIN_EXERCISE_COUNT = 2
+GENTLE_SESSION_SET_COUNT = 14
 # Time left free each week for accessory sets added later.
 RESERVED_WEEKLY_SET_COUNT = 4
 RESERVED_SET_REPS = 10
@@ -83,7 +84,7 @@ def generate_template(
     """Fill all days together, one role at a time, so that they share the weekly volume evenly."""
     split = get_split(len(profile.weekdays), can_fill_pull_day=can_pull(profile))
     preferred_ids = profile.liked_exercise_ids | familiar_exercise_ids
-    week = _WeekBuilder(replace(profile, liked_exercise_ids=preferred_ids), len(split))
+    week = _WeekBuilder(replace(profile, liked_exercise_ids=preferred_ids), split)
     roles_by_day = [day.roles for day in split]
 
     week.add_exercises([roles[:MAIN_EXERCISE_COUNT] for roles in roles_by_day], is_main=True)
@@ -110,10 +111,13 @@ def generate_template(
 class _WeekBuilder:
     """The slots of each day, grown only while they stay within the time and volume limits."""
 
-    def __init__(self, profile: TrainingProfile, day_count: int) -> None:
+    def __init__(self, profile: TrainingProfile, split: tuple[SplitDay, ...]) -> None:
         self.profile = profile
         self.limits = _VOLUME_LIMITS[profile.experience]
-        self.days: list[list[Slot]] = [[] for _ in range(day_count)]
+        if profile.needs_gentle_start:
+            self.limits = replace(self.limits, session_sets=GENTLE_SESSION_SET_COUNT)
+        self.days: list[list[Slot]] = [[] for _ in split]
+        self._roles = {role for day in split for role in day.roles}
         self._seconds_by_slot: dict[Slot, int] = {}
 
     def add_exercises(self, roles_by_day: list[tuple[Role, ...]], *, is_main: bool) -> None:
@@ -145,7 +149,7 @@ class _WeekBuilder:
             role,
             self.profile,
             day_exercise_ids={slot.exercise_id for slot in slots},
-            week_exercise_ids={slot.exercise_id for day in self.days for slot in day},
+            week_exercise_ids=self._list_week_ids(role),
         )
         if exercise is None:
             return
@@ -153,6 +157,16 @@ class _WeekBuilder:
         # Main exercises keep a session balanced, so they may use the reserved time.
         if not self._is_within_limits() or not (is_main or self._has_reserved_time()):
             slots.pop()
+
+    def _list_week_ids(self, role: Role) -> list[str]:
+        """The week's exercises, with the one that the plain form of `role` has yet to take."""
+        week_ids = [slot.exercise_id for day in self.days for slot in day]
+        plain_role = replace(role, is_variation=False)
+        if role.is_variation and plain_role in self._roles:
+            exercise = select_exercise(plain_role, self.profile, (), ())
+            if exercise and exercise.id not in week_ids:
+                week_ids.append(exercise.id)
+        return week_ids
 
     def _add_set(self, slots: list[Slot], index: int) -> None:
         slot = slots[index]

@@ -12,6 +12,7 @@ from uuid import UUID
 from loadstar.exercises.types import BodyRegion, Equipment
 from loadstar.training.engine.adjustments import Adjustment, EmphasisKind, LifeModeKind
 from loadstar.training.engine.operations import ExerciseOperation
+from loadstar.training.engine.template import TemplateDay
 
 
 @dataclass(frozen=True)
@@ -92,6 +93,8 @@ class Emphasis:
     start_date: dt.date
     # `date.max` while the phase runs.
     end_date: dt.date = dt.date.max
+    # The template's days on `start_date`. If empty, the present ones are used.
+    initial_days: tuple[TemplateDay, ...] = ()
     kind: Literal["emphasis"] = "emphasis"
 
 

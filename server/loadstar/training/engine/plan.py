@@ -65,7 +65,11 @@ class ResolvedSession:
     estimated_minutes: int
     # Working sets removed to meet the time limit.
     trimmed_set_count: int
+    # Those of paused exercises, which go first. They are not in `trimmed_set_count`.
+    dropped_paused_set_count: int
     exercises: tuple[PlannedExercise, ...]
+    # The id of the template's exercise, keyed by the id of the one that is in its slot.
+    usual_exercise_ids: dict[str, str]
 
     @property
     def is_scaled(self) -> bool:

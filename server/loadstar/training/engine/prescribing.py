@@ -20,7 +20,6 @@ from loadstar.training.engine.targets import Target, TargetRule
 from loadstar.training.engine.template import Slot, TemplateDay, apply_session_edits
 from loadstar.training.engine.timing import (
     Prescription,
-    count_sets,
     get_rest_seconds,
     trim_to_time_limit,
 )
@@ -75,8 +74,10 @@ def _list_scaled_slots(
     days = state.template.days
     day_index = session.sequence % len(days)
     usual_counts = [_count_usual_sets(state, day, targets) for day in days[: day_index + 1]]
-    quota = calculate_set_quota(usual_counts, day_index, min(fractions))
-    scaled_day = scale_day(session.unedited_day, quota, keeps_compounds=state.profile.is_glp1_mode)
+    totals = [sum(counts.values()) for counts in usual_counts]
+    quota = calculate_set_quota(totals, day_index, min(fractions))
+    usual_day = _limit_set_counts(session.unedited_day, usual_counts[day_index])
+    scaled_day = scale_day(usual_day, quota, keeps_compounds=state.profile.is_glp1_mode)
     edited_day = apply_session_edits(scaled_day, session.edits, session.profile)
     # A day keeps its last slot, also if an edit removes it. Another exercise then takes its place.
     slots = [slot for slot in edited_day.slots if session.day.get_slot(slot.exercise_id)]
@@ -98,15 +99,28 @@ def _get_session_target(
     return apply_session_request(state, session.id, exercise, target)
 
 
-def _count_usual_sets(state: PlanState, day: TemplateDay, targets: Mapping[str, Target]) -> int:
-    """The working sets that `day` has with no override."""
+def _limit_set_counts(day: TemplateDay, usual_counts: Mapping[str, int]) -> TemplateDay:
+    """Keeps out of a scaled session the sets that the time limit usually trims."""
+    slots = (
+        replace(slot, set_count=usual_counts.get(slot.usual_exercise_id, slot.set_count))
+        for slot in day.slots
+    )
+    return TemplateDay(day.name, tuple(slot for slot in slots if slot.set_count) or day.slots)
+
+
+def _count_usual_sets(
+    state: PlanState, day: TemplateDay, targets: Mapping[str, Target]
+) -> dict[str, int]:
+    """The working sets of each exercise of `day` with no override, 0 if all are trimmed."""
     prescriptions = []
     for slot in day.slots:
         target = targets.get(slot.exercise_id) or calculate_slot_target(
             state, slot, state.today, state.get_history(slot.exercise_id)
         )
         prescriptions.append(prescribe_slot(slot, target, state.profile))
-    return count_sets(trim_session(prescriptions, state.profile))
+    counts = {item.exercise.id: 0 for item in prescriptions}
+    trimmed = trim_session(prescriptions, state.profile)
+    return counts | {item.exercise.id: item.set_count for item in trimmed}
 
 
 def _keep_remaining_sets(

@@ -6,12 +6,15 @@ from loadstar.exercises.types import BodyRegion, Equipment, Exercise, Experience
 from loadstar.training.engine.loads import LoadSettings
 
 HIGH_BMI = 30
+VERY_HIGH_BMI = 35
+OLDER_AGE = 60
 _EXPERIENCE_RANKS = {experience: rank for rank, experience in enumerate(Experience)}
 
 
 @dataclass(frozen=True)
 class TrainingProfile:
     experience: Experience
+    age: int
     height_cm: float
     bodyweight_kg: float
     # Sorted; 0 is Monday.
@@ -30,6 +33,15 @@ class TrainingProfile:
     @property
     def bmi(self) -> float:
         return self.bodyweight_kg / (self.height_cm / 100) ** 2
+
+    @property
+    def is_older_novice(self) -> bool:
+        return self.experience == Experience.NEW and self.age >= OLDER_AGE
+
+    @property
+    def needs_gentle_start(self) -> bool:
+        is_heavy_novice = self.experience == Experience.NEW and self.bmi >= VERY_HIGH_BMI
+        return is_heavy_novice or self.is_older_novice
 
 
 def is_eligible(exercise: Exercise, profile: TrainingProfile) -> bool:
@@ -50,8 +62,8 @@ def is_above_experience(exercise: Exercise, profile: TrainingProfile) -> bool:
 
 def suits_ability(exercise: Exercise, profile: TrainingProfile) -> bool:
     """Whether `exercise` is neither too hard nor too easy to offer unprompted."""
-    is_new = profile.experience == Experience.NEW
-    if exercise.is_hard_at_high_bmi and is_new and profile.bmi >= HIGH_BMI:
+    is_heavy_novice = profile.experience == Experience.NEW and profile.bmi >= HIGH_BMI
+    if exercise.is_hard_at_high_bmi and (is_heavy_novice or profile.is_older_novice):
         return False
     is_too_easy = _EXPERIENCE_RANKS[profile.experience] > _EXPERIENCE_RANKS[exercise.max_experience]
     return not is_too_easy and not is_above_experience(exercise, profile)

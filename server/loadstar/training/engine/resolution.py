@@ -8,7 +8,7 @@ from loadstar.exercises.types import LoadType
 from loadstar.training.engine.adjustments import is_lightened, is_scaled
 from loadstar.training.engine.back_off import calculate_back_off_target
 from loadstar.training.engine.calibration import calibrate_target
-from loadstar.training.engine.emphasis import apply_emphasis
+from loadstar.training.engine.emphasis import emphasize_session
 from loadstar.training.engine.loads import get_load_scale
 from loadstar.training.engine.plan import (
     PlannedExercise,
@@ -42,9 +42,9 @@ def resolve_plan(state: PlanState) -> ResolvedPlan:
 def resolve_session(
     state: PlanState, session: ScheduledSession, targets: Mapping[str, Target]
 ) -> ResolvedSession:
-    prescriptions = prescribe_session(state, session, targets)
-    trimmed = _fit_time_limit(_limit_to_usual_sets(state, session, targets, prescriptions), session)
-    emphasized = apply_emphasis(state, session, trimmed)
+    prescriptions = emphasize_session(state, session, prescribe_session(state, session, targets))
+    unpaused = _drop_paused_if_over_time(prescriptions, session)
+    trimmed = trim_session(_limit_to_usual_sets(state, session, targets, unpaused), session.profile)
     return ResolvedSession(
         id=session.id,
         sequence=session.sequence,
@@ -53,10 +53,12 @@ def resolve_session(
         is_started=session.is_started,
         adjustments=session.adjustments,
         estimated_minutes=estimate_minutes(
-            item for item in emphasized if not is_paused(item.exercise, state.profile)
+            item for item in trimmed if not is_paused(item.exercise, state.profile)
         ),
-        trimmed_set_count=count_sets(prescriptions) - count_sets(trimmed),
-        exercises=tuple(_build_exercise(state, session.id, item) for item in emphasized),
+        trimmed_set_count=count_sets(unpaused) - count_sets(trimmed),
+        dropped_paused_set_count=count_sets(prescriptions) - count_sets(unpaused),
+        exercises=tuple(_build_exercise(state, session.id, item) for item in trimmed),
+        usual_exercise_ids={slot.exercise_id: slot.usual_exercise_id for slot in session.day.slots},
     )
 
 
@@ -69,19 +71,17 @@ def _limit_to_usual_sets(
     """Easier targets take less time, which must not bring back sets that are usually trimmed."""
     if not is_lightened(session.adjustments) or is_scaled(session.adjustments):
         return prescriptions
-    usual = prescribe_session(state, replace(session, adjustments=()), targets)
-    set_counts = {item.exercise.id: item.set_count for item in _fit_time_limit(usual, session)}
+    usual_session = replace(session, adjustments=())
+    usual = emphasize_session(
+        state, usual_session, prescribe_session(state, usual_session, targets)
+    )
+    usual = trim_session(_drop_paused_if_over_time(usual, session), session.profile)
+    set_counts = {item.exercise.id: item.set_count for item in usual}
     return [
-        replace(item, set_count=set_counts[item.exercise.id])
+        replace(item, set_count=min(item.set_count, set_counts[item.exercise.id]))
         for item in prescriptions
         if item.exercise.id in set_counts
     ]
-
-
-def _fit_time_limit(
-    prescriptions: list[Prescription], session: ScheduledSession
-) -> list[Prescription]:
-    return trim_session(_drop_paused_if_over_time(prescriptions, session), session.profile)
 
 
 def _drop_paused_if_over_time(

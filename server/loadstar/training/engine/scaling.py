@@ -4,8 +4,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from loadstar.exercises.catalogue import load_catalogue
-from loadstar.training.engine.template import Slot, TemplateDay
-from loadstar.training.engine.timing import MIN_COMPOUND_SET_COUNT
+from loadstar.training.engine.template import MIN_SET_COUNT, Slot, TemplateDay
 
 
 def calculate_set_quota(usual_set_counts: Sequence[int], day_index: int, fraction: float) -> int:
@@ -27,11 +26,27 @@ def scale_day(day: TemplateDay, set_count: int, *, keeps_compounds: bool) -> Tem
             break
         else:
             del slots[index]
-    return TemplateDay(day.name, tuple(slots))
+    return TemplateDay(day.name, _move_single_set(slots, day))
+
+
+def _move_single_set(slots: list[Slot], usual_day: TemplateDay) -> tuple[Slot, ...]:
+    """An accessory reduced to one set gives it to the last exercise that has lost one."""
+    *others, last = slots
+    if (
+        last.set_count > 1
+        or last in usual_day.slots
+        or load_catalogue()[last.exercise_id].is_compound
+    ):
+        return tuple(slots)
+    for index, slot in reversed(list(enumerate(others))):
+        if slot not in usual_day.slots:
+            others[index] = replace(slot, set_count=slot.set_count + 1)
+            return tuple(others)
+    return tuple(slots)
 
 
 def _rank_removal(slot: Slot) -> tuple[int, bool, bool]:
     """Higher ranks lose a set first."""
     is_accessory = not load_catalogue()[slot.exercise_id].is_compound
-    surplus_count = max(0, slot.set_count - MIN_COMPOUND_SET_COUNT)
+    surplus_count = max(0, slot.set_count - MIN_SET_COUNT)
     return surplus_count, is_accessory, is_accessory or slot.set_count > 1

@@ -11,6 +11,7 @@ from uuid import UUID, uuid5
 
 from loadstar.exercises.types import BodyRegion
 from loadstar.training.engine.adjustments import Adjustment, LifeModeKind
+from loadstar.training.engine.coverage import can_pull
 from loadstar.training.engine.dates import list_training_dates
 from loadstar.training.engine.errors import PlanError
 from loadstar.training.engine.operations import ExerciseOperation
@@ -27,7 +28,11 @@ from loadstar.training.engine.overrides import (
 )
 from loadstar.training.engine.profile import TrainingProfile
 from loadstar.training.engine.state import PlanState
-from loadstar.training.engine.substitution import restrict_day, restrict_profile
+from loadstar.training.engine.substitution import (
+    replace_back_accessory_with_pull,
+    restrict_day,
+    restrict_profile,
+)
 from loadstar.training.engine.template import TemplateDay, apply_session_edits
 
 
@@ -138,7 +143,9 @@ class _SessionBuilder:
         day = started_day or state.template.get_day(sequence)
         if restrictions:
             if (day, restrictions) not in self._restricted_days:
-                self._restricted_days[day, restrictions] = restrict_day(day, restricted_profile)
+                self._restricted_days[day, restrictions] = self._restrict_day(
+                    day, restricted_profile
+                )
             day = self._restricted_days[day, restrictions]
         edits = tuple(
             edit.operation
@@ -166,6 +173,12 @@ class _SessionBuilder:
                 *(limit.injured_regions for limit in limits)
             ),
         )
+
+    def _restrict_day(self, day: TemplateDay, profile: TrainingProfile) -> TemplateDay:
+        home_profile = replace(profile, equipment=self._state.profile.equipment)
+        if not can_pull(home_profile) and can_pull(profile):
+            day = replace_back_accessory_with_pull(day, profile)
+        return restrict_day(day, profile)
 
     def _list_restrictions(
         self, date: dt.date, limits: list[SessionLimit]

@@ -1,6 +1,6 @@
 """Chooses the exercise for a role in the split."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import Exercise, Experience, LoadType, MovementPattern
@@ -14,6 +14,8 @@ MIN_FRACTION_OF_BAR = 0.7
 # A weight stack is coarse if its increment exceeds this fraction of the first estimate.
 MAX_COMPOUND_INCREMENT_FRACTION = 0.1
 MAX_ISOLATION_INCREMENT_FRACTION = 0.15
+# The days a week on which a novice performs one dumbbell, kettlebell, cable or machine compound.
+MAX_NOVICE_REPEAT_COUNT = 2
 
 
 def list_candidates(pattern: MovementPattern, profile: TrainingProfile) -> list[Exercise]:
@@ -42,6 +44,7 @@ def list_candidates(pattern: MovementPattern, profile: TrainingProfile) -> list[
         key=lambda item: (
             is_below_bar(item, profile),
             item.id not in profile.liked_exercise_ids,
+            profile.is_older_novice and item.load_type == LoadType.BARBELL,
             item.priority,
         ),
     )
@@ -51,8 +54,9 @@ def select_exercise(
     role: Role,
     profile: TrainingProfile,
     day_exercise_ids: Collection[str],
-    week_exercise_ids: Collection[str],
+    week_exercise_ids: Sequence[str],
 ) -> Exercise | None:
+    """`week_exercise_ids` has an id once for each day that uses it."""
     candidates = [
         exercise
         for pattern in role.patterns
@@ -62,18 +66,38 @@ def select_exercise(
     if not candidates:
         return None
     best = candidates[0]
-    # Novices learn the barbell lifts faster by repeating them.
-    is_learning = best.load_type == LoadType.BARBELL and profile.experience == Experience.NEW
-    if not role.is_variation or is_learning:
+    if not role.is_variation:
         return best
+    planned = [exercise for exercise in candidates if exercise.id in week_exercise_ids]
+    for exercise in (*planned, best):
+        if _is_worth_repeating(exercise, profile, week_exercise_ids):
+            return exercise
     variations = (
         exercise
         for exercise in candidates
         if exercise.id not in week_exercise_ids
         and exercise.movement_pattern == best.movement_pattern
-        and (exercise.has_external_load or exercise.load_type == best.load_type)
+        and (
+            exercise.has_external_load
+            or exercise.load_type == best.load_type
+            or exercise.id in profile.liked_exercise_ids
+        )
     )
     return next(variations, best)
+
+
+def _is_worth_repeating(
+    exercise: Exercise, profile: TrainingProfile, week_exercise_ids: Sequence[str]
+) -> bool:
+    """A novice learns a compound, and progresses on it, faster by repeating it."""
+    if profile.experience != Experience.NEW:
+        return False
+    if exercise.load_type == LoadType.BARBELL:
+        return True
+    return exercise.is_compound and (
+        not exercise.has_external_load
+        or week_exercise_ids.count(exercise.id) < MAX_NOVICE_REPEAT_COUNT
+    )
 
 
 def _has_coarse_steps(exercise: Exercise, profile: TrainingProfile) -> bool:

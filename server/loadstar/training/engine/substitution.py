@@ -4,11 +4,11 @@ from collections.abc import Iterable
 from dataclasses import replace
 
 from loadstar.exercises.catalogue import load_catalogue
-from loadstar.exercises.types import LEG_MUSCLES, Exercise, MovementPattern
+from loadstar.exercises.types import LEG_MUSCLES, Exercise, MovementPattern, Muscle
 from loadstar.training.engine.overrides import Restriction
 from loadstar.training.engine.profile import TrainingProfile, is_eligible, is_paused, suits_ability
 from loadstar.training.engine.selection import is_below_bar, list_candidates, select_exercise
-from loadstar.training.engine.splits import FALLBACK_ROLES
+from loadstar.training.engine.splits import FALLBACK_ROLES, ROW
 from loadstar.training.engine.template import (
     Slot,
     TemplateDay,
@@ -16,6 +16,8 @@ from loadstar.training.engine.template import (
     replace_slot_exercise,
     sort_compounds_first,
 )
+
+HIP_PATTERNS = (MovementPattern.HIP_THRUST, MovementPattern.HINGE, MovementPattern.HIP_ISOLATION)
 
 
 def rank_replacements(
@@ -26,7 +28,7 @@ def rank_replacements(
     def get_rank(other: Exercise) -> tuple[int, ...]:
         return (
             other.id != preferred_id,
-            not _is_suitable(other, profile),
+            not is_suitable(other, profile),
             other.is_compound != exercise.is_compound,
             other.id not in profile.liked_exercise_ids,
             exercise.has_external_load and not other.has_external_load,
@@ -61,7 +63,7 @@ def find_substitute(
         for other in rank_replacements(exercise, profile)
         if other.id not in taken_ids
         and (other.is_compound or other.movement_pattern not in taken_patterns)
-        and _is_suitable(other, profile)
+        and is_suitable(other, profile)
         and (exercise.is_compound or not other.is_compound)
     )
     return next(substitutes, None)
@@ -93,9 +95,7 @@ def restrict_day(day: TemplateDay, profile: TrainingProfile) -> TemplateDay:
         has_equipment = profile.equipment.issuperset(exercise.required_equipment)
         if has_equipment and not is_paused(exercise, profile):
             slots.append(slot)
-        elif substitute := find_substitute(exercise, profile, taken_ids) or _find_hip_substitute(
-            exercise, profile, taken_ids
-        ):
+        elif substitute := _select_substitute(exercise, profile, taken_ids):
             taken_ids.add(substitute.id)
             slots.append(replace_slot_exercise(slot, substitute, profile))
         elif has_equipment:
@@ -103,21 +103,59 @@ def restrict_day(day: TemplateDay, profile: TrainingProfile) -> TemplateDay:
     return TemplateDay(day.name, sort_compounds_first(slots or [_select_fallback(day, profile)]))
 
 
+def replace_back_accessory_with_pull(day: TemplateDay, profile: TrainingProfile) -> TemplateDay:
+    """For a user with nothing to pull at home, whose plan has a back accessory in its place."""
+    catalogue = load_catalogue()
+    pull = select_exercise(ROW, profile, (), ())
+    accessory = next(
+        (slot for slot in day.slots if catalogue[slot.exercise_id].primary_muscle == Muscle.BACK),
+        None,
+    )
+    if accessory is None or pull is None or is_paused(pull, profile):
+        return day
+    slots = [
+        replace_slot_exercise(slot, pull, profile) if slot is accessory else slot
+        for slot in day.slots
+    ]
+    return TemplateDay(day.name, sort_compounds_first(slots))
+
+
+def _select_substitute(
+    exercise: Exercise, profile: TrainingProfile, taken_ids: set[str]
+) -> Exercise | None:
+    pattern = exercise.movement_pattern
+    # The deadlifts that spare an injury are the same lift with a fraction of the load.
+    if pattern == MovementPattern.DEADLIFT and is_paused(exercise, profile):
+        return _find_hip_substitute(exercise, profile, taken_ids)
+    substitute = find_substitute(exercise, profile, taken_ids)
+    if substitute is None:
+        is_knee_dominant = pattern in (MovementPattern.SQUAT, MovementPattern.LUNGE)
+        return _find_hip_substitute(exercise, profile, taken_ids) if is_knee_dominant else None
+    # The rows already become back extensions, which would otherwise fill every session.
+    is_repeated_accessory = (
+        pattern == MovementPattern.VERTICAL_PULL
+        and is_paused(exercise, profile)
+        and not substitute.is_compound
+    )
+    return None if is_repeated_accessory else substitute
+
+
 def _find_hip_substitute(
     exercise: Exercise, profile: TrainingProfile, taken_ids: set[str]
 ) -> Exercise | None:
-    """An injured knee rules out every quad exercise, but the legs can still train from the hip."""
-    if exercise.movement_pattern not in (MovementPattern.SQUAT, MovementPattern.LUNGE):
-        return None
-    taken_patterns = [load_catalogue()[taken_id].movement_pattern for taken_id in taken_ids]
-    patterns = (MovementPattern.HIP_THRUST, MovementPattern.HINGE)
-    candidates = (
-        other
-        for pattern in sorted(patterns, key=taken_patterns.count)
-        for other in list_candidates(pattern, profile)
-        if other.id not in taken_ids and not is_paused(other, profile)
-    )
-    return next(candidates, None)
+    """An exercise of a hip movement that the day lacks, since the hip can train around a knee."""
+    taken = (load_catalogue()[taken_id] for taken_id in taken_ids)
+    taken_patterns = {item.movement_pattern for item in taken if not is_paused(item, profile)}
+    for pattern in HIP_PATTERNS:
+        candidates = [
+            other for other in list_candidates(pattern, profile) if not is_paused(other, profile)
+        ]
+        if candidates and pattern not in taken_patterns:
+            # Squats take the best exercise and the others the second best, so the days differ.
+            best, *others = candidates
+            is_squat = exercise.movement_pattern == MovementPattern.SQUAT
+            return best if is_squat or not others else others[0]
+    return None
 
 
 def _select_fallback(day: TemplateDay, profile: TrainingProfile) -> Slot:
@@ -140,5 +178,5 @@ def _select_fallback(day: TemplateDay, profile: TrainingProfile) -> Slot:
     return create_slot(exercise, day.slots[0].set_count, profile)
 
 
-def _is_suitable(exercise: Exercise, profile: TrainingProfile) -> bool:
+def is_suitable(exercise: Exercise, profile: TrainingProfile) -> bool:
     return suits_ability(exercise, profile) and not is_below_bar(exercise, profile)

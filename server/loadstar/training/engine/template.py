@@ -28,6 +28,10 @@ class Slot:
     # The exercises that overrides replaced in this slot, oldest first.
     replaced_exercise_ids: tuple[str, ...] = ()
 
+    @property
+    def usual_exercise_id(self) -> str:
+        return next(iter(self.replaced_exercise_ids), self.exercise_id)
+
 
 @dataclass(frozen=True)
 class TemplateDay:

@@ -6,6 +6,7 @@ from dataclasses import dataclass, replace
 
 from loadstar.exercises.types import Exercise, LoadType
 from loadstar.training.engine.targets import Target
+from loadstar.training.engine.template import MIN_SET_COUNT
 from loadstar.training.engine.warmups import Warmup
 
 SECONDS_PER_REP = 4
@@ -14,7 +15,6 @@ TRANSITION_SECONDS = 60
 WARMUP_REST_SECONDS = 30
 SHORT_SESSION_MINUTES = 30
 LONG_SESSION_MINUTES = 70
-MIN_COMPOUND_SET_COUNT = 2
 
 
 @dataclass(frozen=True)
@@ -88,7 +88,25 @@ def trim_to_time_limit(
             del trimmed[index]
         else:
             trimmed[index] = reduced
-    return trimmed
+    return _avoid_single_set(trimmed, prescriptions, session_minutes)
+
+
+def _avoid_single_set(
+    trimmed: list[Prescription], untrimmed: Sequence[Prescription], session_minutes: int
+) -> list[Prescription]:
+    """An accessory trimmed to one set takes a second from an earlier accessory, or is removed."""
+    if len(trimmed) < 2:
+        return trimmed
+    *others, last = trimmed
+    if last.exercise.is_compound or last.set_count > 1 or last in untrimmed:
+        return trimmed
+    for index, donor in reversed(list(enumerate(others))):
+        if not donor.exercise.is_compound and donor.set_count > MIN_SET_COUNT:
+            balanced = [*others, replace(last, set_count=MIN_SET_COUNT)]
+            balanced[index] = replace(donor, set_count=donor.set_count - 1)
+            if estimate_minutes(balanced) <= session_minutes:
+                return balanced
+    return others
 
 
 def _list_reductions(
@@ -102,9 +120,7 @@ def _list_reductions(
     for index, item in last_to_first[:-1]:
         if item.warmups:
             yield index, replace(item, warmups=item.warmups[1:])
-    for min_set_count in (
-        (MIN_COMPOUND_SET_COUNT, 1) if keeps_compounds else (MIN_COMPOUND_SET_COUNT,)
-    ):
+    for min_set_count in (MIN_SET_COUNT, 1) if keeps_compounds else (MIN_SET_COUNT,):
         yield from (
             (index, replace(item, set_count=item.set_count - 1))
             for index, item in last_to_first

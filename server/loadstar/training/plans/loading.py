@@ -98,7 +98,7 @@ def load_plan(db: Session, user: User, now: dt.datetime) -> StoredPlan:
     state = PlanState(
         program_id=program.id,
         today=today,
-        profile=build_training_profile(profile, load_plan_memory(db, user.id)),
+        profile=build_training_profile(profile, load_plan_memory(db, user.id), today),
         template=program.template,
         overrides=program.overrides,
         histories={exercise_id: row.history for exercise_id, row in exercise_states.items()},

@@ -5,7 +5,7 @@ from collections.abc import Collection
 
 from sqlalchemy.orm import Session
 
-from loadstar.profiles.service import calculate_age, update_plan_settings
+from loadstar.profiles.service import update_plan_settings
 from loadstar.training.engine.cardio import calculate_allowance
 from loadstar.training.engine.coverage import describe_equipment_gaps
 from loadstar.training.engine.history import EMPTY_HISTORY
@@ -81,8 +81,7 @@ def _save_choices(stored: StoredPlan, state: PlanState) -> None:
     stored.program.template = state.template
     stored.program.overrides = prune_overrides(state.overrides, state.today, open_ids)
     stored.program.notices = describe_equipment_gaps(state.profile)
-    age = calculate_age(stored.profile.birth_year, state.today)
-    stored.program.cardio_allowance = calculate_allowance(state, age)
+    stored.program.cardio_allowance = calculate_allowance(state)
     stored.program.resolved_date = state.today
 
 

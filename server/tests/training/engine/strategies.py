@@ -37,6 +37,7 @@ STEP_KG = st.sampled_from([0.25, 1.25, 5, 10 * LB, 20])
 PROFILES = st.builds(
     TrainingProfile,
     experience=st.sampled_from(Experience),
+    age=st.integers(16, 90),
     height_cm=st.integers(100, 250),
     bodyweight_kg=st.integers(30, 300),
     weekdays=WEEKDAYS.map(lambda weekdays: tuple(sorted(weekdays))),

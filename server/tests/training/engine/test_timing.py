@@ -28,7 +28,7 @@ FULL_SESSION = create_session((3, 4), (3, 4), (0, 4), (0, 4))
     [
         pytest.param([(3, 4), (3, 4), (0, 4), (0, 4)], id="nothing when it fits"),
         pytest.param([(3, 4), (3, 4), (0, 4), (0, 2)], id="last accessory first"),
-        pytest.param([(3, 4), (3, 4), (0, 1)], id="then the previous accessory"),
+        pytest.param([(3, 4), (3, 4), (0, 2)], id="then the previous accessory"),
         pytest.param([(3, 4), (3, 4)], id="every accessory before any warm-up"),
         pytest.param([(3, 4), (0, 3)], id="later warm-ups before compound sets"),
         pytest.param([(3, 2), (0, 2)], id="compound sets down to two"),
@@ -57,3 +57,17 @@ def test_estimate_covers_warmups_work_and_rest(fields):
     squat = FULL_SESSION[0]
 
     assert estimate_minutes([replace(squat, **fields)]) < estimate_minutes([squat])
+
+
+def test_accessory_takes_a_set_from_an_earlier_one_to_keep_two():
+    session_minutes = estimate_minutes(create_session((3, 4), (3, 4), (0, 4), (0, 1)))
+
+    trimmed = trim_to_time_limit(FULL_SESSION, session_minutes)
+
+    assert [item.set_count for item in trimmed] == [4, 4, 3, 2]
+
+
+def test_accessory_that_cannot_keep_two_sets_is_removed():
+    session_minutes = estimate_minutes(create_session((3, 4), (3, 4), (0, 1)))
+
+    assert trim_to_time_limit(FULL_SESSION, session_minutes) == FULL_SESSION[:2]

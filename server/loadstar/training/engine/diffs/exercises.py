@@ -146,7 +146,7 @@ def _build_template_edit(
         # The usual exercise must return when the restriction ends.
         return TemplateEdit(operation, day_name=None)
     # After a swap for this session only, the template still holds the original exercise.
-    original_id = next(iter(slot.replaced_exercise_ids), slot.exercise_id)
+    original_id = slot.usual_exercise_id
     if isinstance(operation, ModifyExercise) and original_id != slot.exercise_id:
         # Only the set count carries over: 60 seconds of a hold are not 60 reps of a squat.
         operation = replace(operation, reps=None)

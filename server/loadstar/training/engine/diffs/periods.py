@@ -21,13 +21,13 @@ from loadstar.training.engine.overrides import (
     Emphasis,
     InjuryCover,
     InjuryReturn,
+    get_emphasis_on,
     select_overrides,
 )
 from loadstar.training.engine.schedule import schedule_sessions
 from loadstar.training.engine.state import PlanState
 
 DELOAD_DURATION = dt.timedelta(days=7)
-MAX_LIFE_MODE_DAYS = 90
 
 
 def apply_period_operation(state: PlanState, operation: PeriodOperation) -> PlanState:
@@ -55,7 +55,17 @@ def change_emphasis(state: PlanState, operation: ChangeEmphasis) -> PlanState:
             state = state.remove_overrides(emphasis)
             if emphasis.start_date < date:
                 state = state.add_overrides(replace(emphasis, end_date=date))
-    return state.add_overrides(Emphasis(operation.emphasis, date)) if operation.emphasis else state
+    if operation.emphasis is None:
+        return state
+    return state.add_overrides(Emphasis(operation.emphasis, date, initial_days=state.template.days))
+
+
+def restart_emphasis(state: PlanState) -> PlanState:
+    """Make a running emphasis choose its exercises from the present template."""
+    emphasis = get_emphasis_on(state.overrides, state.today + ONE_DAY)
+    if emphasis is None:
+        return state
+    return change_emphasis(state, ChangeEmphasis("change_emphasis", emphasis.emphasis))
 
 
 def _start_deload(state: PlanState) -> PlanState:

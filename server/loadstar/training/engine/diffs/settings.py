@@ -2,6 +2,7 @@
 
 from dataclasses import replace
 
+from loadstar.training.engine.diffs.periods import restart_emphasis
 from loadstar.training.engine.diffs.validation import require_exercise, validate_weekdays
 from loadstar.training.engine.errors import PlanError
 from loadstar.training.engine.loads import convert_load_settings
@@ -15,14 +16,21 @@ from loadstar.training.engine.operations import (
 )
 from loadstar.training.engine.profile import TrainingProfile
 from loadstar.training.engine.state import PlanState
-from loadstar.training.engine.upkeep.regeneration import regenerate_template
+from loadstar.training.engine.upkeep.regeneration import regenerate_template, trim_template
 
 
 def apply_settings_operation(state: PlanState, operation: SettingsOperation) -> PlanState:
-    state = replace(state, profile=_update_profile(state.profile, operation))
-    if isinstance(operation, ChangeSchedule | ChangeEquipment):
-        return replace(state, template=regenerate_template(state))
-    return state
+    before, after = state.profile, _update_profile(state.profile, operation)
+    state = replace(state, profile=after)
+    if not isinstance(operation, ChangeSchedule | ChangeEquipment):
+        return state
+    if isinstance(operation, ChangeSchedule) and len(after.weekdays) == len(before.weekdays):
+        if after.session_minutes == before.session_minutes:
+            return state
+        # A new template would have only the compounds that fit, and GLP-1 mode keeps them all.
+        if after.is_glp1_mode and after.session_minutes < before.session_minutes:
+            return restart_emphasis(replace(state, template=trim_template(state)))
+    return restart_emphasis(replace(state, template=regenerate_template(state)))
 
 
 def _update_profile(profile: TrainingProfile, operation: SettingsOperation) -> TrainingProfile:

@@ -1,6 +1,7 @@
 """Finds room in the week for more sets of a muscle."""
 
-from collections.abc import Collection, Iterator
+from collections import Counter
+from collections.abc import Collection, Iterator, Mapping
 from dataclasses import replace
 
 from loadstar.exercises.catalogue import load_catalogue
@@ -15,7 +16,11 @@ from loadstar.training.engine.template import (
     create_slot,
 )
 from loadstar.training.engine.upkeep.week import UsualWeek
-from loadstar.training.engine.volume import MAX_WEEKLY_SETS, MIN_WEEKLY_SETS
+from loadstar.training.engine.volume import (
+    MIN_WEEKLY_SETS,
+    count_direct_sets,
+    is_within_max_volume,
+)
 
 # Served first, and in this order.
 MAJOR_MUSCLES = (
@@ -75,6 +80,38 @@ class SetAllocator:
             self._served_muscles.add(muscle)
         return added_count
 
+    def reclaim_sets(self, added_counts: Mapping[Muscle, int]) -> None:
+        """Take back sets of `added_counts` where they push a major muscle out of its session."""
+        remaining_counts = Counter(added_counts)
+        for index, day in enumerate(self.days):
+            reduced, counts = day, remaining_counts.copy()
+            while self._loses_major_muscle(reduced) and (
+                slot := self._find_added_set(reduced, counts)
+            ):
+                reduced = _resize_slot(reduced, slot, slot.set_count - 1)
+                counts[_get_exercise(slot).primary_muscle] -= 1
+            if not self._loses_major_muscle(reduced):
+                self.displaced_muscles |= set(remaining_counts - counts)
+                self.days[index], remaining_counts = reduced, counts
+
+    def _loses_major_muscle(self, day: TemplateDay) -> bool:
+        """Whether the time limit trims away every exercise that `day` has for a major muscle."""
+        kept_ids = self._week.count_trimmed_day(day)
+        kept_muscles = {load_catalogue()[exercise_id].primary_muscle for exercise_id in kept_ids}
+        muscles = {_get_exercise(slot).primary_muscle for slot in day.slots}
+        return not (muscles - kept_muscles).isdisjoint(MAJOR_MUSCLES)
+
+    def _find_added_set(self, day: TemplateDay, added_counts: Counter[Muscle]) -> Slot | None:
+        """The largest slot above the standard set count, of a muscle that upkeep has added to."""
+        slots = (
+            slot
+            for slot in reversed(day.slots)
+            if slot.set_count > STANDARD_SET_COUNT
+            and added_counts[_get_exercise(slot).primary_muscle] > 0
+            and slot.exercise_id not in self._week.fixed_ids
+        )
+        return max(slots, key=lambda slot: slot.set_count, default=None)
+
     def _apply_first_option(self, muscle: Muscle, max_count: int) -> int:
         """Apply the first option that fits in spare time, or else by displacing other sets."""
         options = self._list_options(muscle, max_count)
@@ -89,7 +126,7 @@ class SetAllocator:
                         if can_displace
                         else None
                     )
-                if day and self._is_within_max_volume(index, day):
+                if day and is_within_max_volume(self.days, self._replace_day(index, day)):
                     added_count = grown_day.set_count - self.days[index].set_count
                     lost = set(grown_day.slots) - set(day.slots)
                     self.displaced_muscles |= {_get_exercise(slot).primary_muscle for slot in lost}
@@ -158,10 +195,6 @@ class SetAllocator:
             and self._week.get_spare_seconds(day) >= HEADROOM_SECONDS
         )
 
-    def _is_within_max_volume(self, index: int, day: TemplateDay) -> bool:
-        before, after = self._week.count_weekly_sets(self.days), self._count_sets_with(index, day)
-        return all(count <= max(MAX_WEEKLY_SETS, before[muscle]) for muscle, count in after.items())
-
     def _displace_sets(
         self, index: int, day: TemplateDay, recipient: Muscle, can_remove: bool
     ) -> TemplateDay | None:
@@ -179,16 +212,19 @@ class SetAllocator:
             ):
                 continue
             reduced = _resize_slot(day, slot, 0 if is_last_sets else slot.set_count - 1)
-            remaining_count = self._count_sets_with(index, reduced)[donor]
+            days = self._replace_day(index, reduced)
+            remaining_count = self._week.count_weekly_sets(days)[donor]
             if donor in self._surplus_muscles and remaining_count >= MIN_WEEKLY_SETS:
                 return reduced
             is_outranked = donor in MINOR_MUSCLES and recipient in MAJOR_MUSCLES
-            if is_outranked and remaining_count >= MIN_SET_COUNT:
+            # Compounds train the arms well enough, but only brace the core.
+            loses_core = donor == Muscle.CORE and not count_direct_sets(days)[donor]
+            if is_outranked and remaining_count >= MIN_SET_COUNT and not loses_core:
                 minor_options.append(reduced)
         return max(minor_options, key=lambda option: option.set_count, default=None)
 
-    def _count_sets_with(self, index: int, day: TemplateDay) -> dict[Muscle, float]:
-        return self._week.count_weekly_sets([*self.days[:index], day, *self.days[index + 1 :]])
+    def _replace_day(self, index: int, day: TemplateDay) -> list[TemplateDay]:
+        return [*self.days[:index], day, *self.days[index + 1 :]]
 
 
 def _suits_muscle(exercise: Exercise, muscle: Muscle) -> bool:

@@ -1,4 +1,4 @@
-"""Carries the results of upkeep over to a template for a new schedule or new equipment."""
+"""Adapts a template to a new schedule or new equipment, and keeps the results of upkeep."""
 
 import math
 from dataclasses import replace
@@ -27,3 +27,16 @@ def regenerate_template(state: PlanState) -> Template:
                 added_set_counts[muscle] = count
     record = replace(record, added_set_counts=added_set_counts, reported_trim_counts={})
     return replace(template, days=tuple(allocator.days), upkeep=record)
+
+
+def trim_template(state: PlanState) -> Template:
+    """The same days with only the sets that fit the user's minutes."""
+    week = UsualWeek(state)
+    days = []
+    for day in state.template.days:
+        counts = week.count_trimmed_day(day)
+        slots = (slot for slot in day.slots if slot.exercise_id in counts)
+        resized = (replace(slot, set_count=counts[slot.exercise_id]) for slot in slots)
+        days.append(replace(day, slots=tuple(resized)))
+    record = replace(state.template.upkeep, reported_trim_counts={})
+    return replace(state.template, days=tuple(days), upkeep=record)

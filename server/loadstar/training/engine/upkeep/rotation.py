@@ -4,7 +4,7 @@ import datetime as dt
 from collections.abc import Mapping
 
 from loadstar.exercises.catalogue import load_catalogue
-from loadstar.exercises.types import Exercise
+from loadstar.exercises.types import Exercise, LoadType
 from loadstar.training.engine.calibration import estimate_unrounded_kg
 from loadstar.training.engine.dates import WEEKS_PER_BLOCK
 from loadstar.training.engine.loads import get_load_scale
@@ -12,6 +12,7 @@ from loadstar.training.engine.profile import is_paused
 from loadstar.training.engine.selection import is_below_bar, list_candidates
 from loadstar.training.engine.template import TemplateDay, rotate_day
 from loadstar.training.engine.upkeep.week import UsualWeek
+from loadstar.training.engine.volume import is_within_max_volume
 
 # A slot cycles through few exercises, so that each returns and can be progressed.
 ALTERNATIVE_COUNT = 2
@@ -39,9 +40,11 @@ def select_rotations(week: UsualWeek, week_start: dt.date) -> dict[str, str]:
             for other in _list_equivalents(week, exercise)
             if other.id not in taken_ids
             and all(_is_within_time(week, day, rotations | {exercise.id: other.id}) for day in days)
+            and _is_within_max_volume(week, rotations | {exercise.id: other.id})
         ]
-        if equivalents:
-            pool = equivalents[:ALTERNATIVE_COUNT]
+        # An imported history gives a known weight, where any other exercise needs an estimate.
+        imported = [other for other in equivalents if _is_last_imported(week, other)]
+        if pool := (imported or equivalents)[:ALTERNATIVE_COUNT]:
             rotations[exercise.id] = min(pool, key=lambda item: _get_last_date(week, item)).id
     return rotations
 
@@ -53,12 +56,18 @@ def merge_rotations(earlier: Mapping[str, str], latest: Mapping[str, str]) -> di
 
 
 def _list_equivalents(week: UsualWeek, exercise: Exercise) -> list[Exercise]:
-    """The same muscle and movement, best first. A weighted exercise stays weighted."""
+    """The same muscle and movement, best first.
+
+    A weighted exercise stays weighted. A machine stays on a weight stack, because the free-weight
+    versions take a fraction of its load.
+    """
+    is_machine = exercise.load_type == LoadType.MACHINE
     return [
         other
         for other in list_candidates(exercise.movement_pattern, week.profile)
         if other.primary_muscle == exercise.primary_muscle
         and (other.has_external_load or not exercise.has_external_load)
+        and (other.load_type in (LoadType.MACHINE, LoadType.CABLE) or not is_machine)
         and not is_paused(other, week.profile)
         and not is_below_bar(other, week.profile)
         and _has_suitable_weight(week, other)
@@ -75,6 +84,17 @@ def _is_within_time(week: UsualWeek, day: TemplateDay, rotations: Mapping[str, s
     """Whether `day` fits its time limit after `rotations`, or at least gets no longer."""
     spare_seconds = week.get_spare_seconds(rotate_day(day, rotations, week.profile))
     return spare_seconds >= min(0, week.get_spare_seconds(day))
+
+
+def _is_within_max_volume(week: UsualWeek, rotations: Mapping[str, str]) -> bool:
+    """An equivalent can have other secondary muscles."""
+    days = week.state.template.days
+    return is_within_max_volume(days, [rotate_day(day, rotations, week.profile) for day in days])
+
+
+def _is_last_imported(week: UsualWeek, exercise: Exercise) -> bool:
+    recent = week.state.get_history(exercise.id).recent
+    return bool(recent) and recent[0].is_imported
 
 
 def _get_last_date(week: UsualWeek, exercise: Exercise) -> dt.date:

@@ -5,8 +5,9 @@ from collections.abc import Iterable
 from dataclasses import replace
 
 from loadstar.exercises.types import Muscle
+from loadstar.training.engine.emphasis import apply_emphasis
 from loadstar.training.engine.operations import ExerciseOperation, ModifyExercise, ReplaceExercise
-from loadstar.training.engine.overrides import InjuryCover, SessionEdit, select_overrides
+from loadstar.training.engine.overrides import Emphasis, InjuryCover, SessionEdit, select_overrides
 from loadstar.training.engine.prescribing import prescribe_slot, trim_session
 from loadstar.training.engine.slot_targets import calculate_slot_target
 from loadstar.training.engine.state import PlanState
@@ -50,8 +51,18 @@ class UsualWeek:
 
     def count_trimmed_day(self, day: TemplateDay) -> dict[str, int]:
         """The working sets that remain after trimming, keyed by exercise id."""
-        trimmed = trim_session([self._get_prescription(slot) for slot in day.slots], self.profile)
-        return {item.exercise.id: item.set_count for item in trimmed}
+        return self.count_emphasized_day(day, None)
+
+    def count_emphasized_day(
+        self, day: TemplateDay, emphasis: Emphasis | None, *, is_trimmed: bool = True
+    ) -> dict[str, int]:
+        """The working sets that the user sees during `emphasis`, keyed by exercise id."""
+        prescriptions = [self._get_prescription(slot) for slot in day.slots]
+        if emphasis:
+            prescriptions = apply_emphasis(self.state, emphasis, day, prescriptions)
+        if is_trimmed:
+            prescriptions = trim_session(prescriptions, self.profile)
+        return {item.exercise.id: item.set_count for item in prescriptions}
 
     def count_weekly_sets(self, days: Iterable[TemplateDay]) -> defaultdict[Muscle, float]:
         return count_sets_by_muscle(

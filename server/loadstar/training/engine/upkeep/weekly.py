@@ -1,6 +1,7 @@
 """One week's upkeep of a template."""
 
 import datetime as dt
+from collections import Counter
 from collections.abc import Iterable, Mapping
 from dataclasses import dataclass, replace
 
@@ -15,9 +16,10 @@ from loadstar.training.engine.overrides import (
     select_overrides,
 )
 from loadstar.training.engine.state import PlanState
-from loadstar.training.engine.template import Template, rotate_day
+from loadstar.training.engine.template import Template, TemplateDay, rotate_day
 from loadstar.training.engine.upkeep.additions import MAJOR_MUSCLES, MINOR_MUSCLES, SetAllocator
 from loadstar.training.engine.upkeep.changes import (
+    SetCountsByDay,
     describe_rotation,
     describe_trim,
     describe_volume_changes,
@@ -26,7 +28,12 @@ from loadstar.training.engine.upkeep.changes import (
 from loadstar.training.engine.upkeep.report import UpkeepChange, UpkeepReport
 from loadstar.training.engine.upkeep.rotation import merge_rotations, select_rotations
 from loadstar.training.engine.upkeep.week import UsualWeek
-from loadstar.training.engine.volume import MAX_WEEKLY_SETS, MIN_WEEKLY_SETS, count_sets_by_muscle
+from loadstar.training.engine.volume import (
+    MAX_WEEKLY_SETS,
+    MIN_WEEKLY_SETS,
+    count_direct_sets,
+    count_sets_by_muscle,
+)
 
 ADDED_SET_COUNT = 2
 # A muscle this close to its planned sets has performed its earlier additions.
@@ -57,15 +64,16 @@ def apply_upkeep(
     upkeep = _Upkeep(state, week_start)
     if position.block_number > state.template.upkeep.block_number:
         upkeep.rotate_accessories(position.block_number)
+        if logged and not upkeep.changes:
+            upkeep.notes.append(
+                "A new block starts with the same exercises. The main lifts always stay, and none "
+                "of the smaller ones needs a variation."
+            )
     if logged and _was_scaled(state, week_start):
         upkeep.notes.append("Last week was lighter on purpose, so no sets were added.")
     elif logged:
         upkeep.add_sets(logged)
         upkeep.report_trims()
-        if upkeep.changes and get_emphasis_on(state.overrides, week_start):
-            upkeep.notes.append(
-                "These counts are for your usual plan. Your phase can move a lift by one set."
-            )
 
     if logged and not upkeep.changes and not upkeep.notes:
         upkeep.notes.append("Your sets and your session times need no changes.")
@@ -98,6 +106,7 @@ class _Upkeep:
         self.notes: list[str] = []
         self._week = UsualWeek(state)
         self._week_start = week_start
+        self._emphasis = get_emphasis_on(state.overrides, week_start)
 
     def rotate_accessories(self, block_number: int) -> None:
         days, record = self.template.days, self.template.upkeep
@@ -122,6 +131,7 @@ class _Upkeep:
             surplus_muscles=surplus_muscles - self.template.upkeep.added_set_counts.keys(),
             removable_ids=self._list_removable_ids(logged),
         )
+        allocator.reclaim_sets(self.template.upkeep.added_set_counts)
         without_time, without_exercise = [], []
         for muscle in self._list_under_trained_muscles(logged):
             if muscle in allocator.displaced_muscles:
@@ -139,29 +149,37 @@ class _Upkeep:
             above_range=[muscle for muscle in Muscle if logged.get(muscle, 0) > MAX_WEEKLY_SETS],
         )
 
-        changes = describe_volume_changes(self.template.days, allocator.days, logged)
-        added_counts = dict(self.template.upkeep.added_set_counts)
-        for change in changes:
-            if change.muscle:
-                count = added_counts.pop(change.muscle, 0) + change.set_count_change
-                added_counts |= {change.muscle: count} if count > 0 else {}
-        self.changes = changes + self.changes
-        record = replace(self.template.upkeep, added_set_counts=added_counts)
+        before, after = map(self._count_visible_sets, (self.template.days, allocator.days))
+        self.changes = describe_volume_changes(before, after, logged) + self.changes
+        # Subtraction leaves out the muscles whose count is no longer positive.
+        added_counts = (
+            Counter(self.template.upkeep.added_set_counts)
+            + count_direct_sets(allocator.days)
+            - count_direct_sets(self.template.days)
+        )
+        record = replace(self.template.upkeep, added_set_counts=dict(added_counts))
         self.template = replace(self.template, days=tuple(allocator.days), upkeep=record)
 
     def report_trims(self) -> None:
         """Sessions are trimmed whenever they are resolved. Only a deeper trim is news."""
         reported_counts = dict(self.template.upkeep.reported_trim_counts)
         for day in self.template.days:
-            remaining_counts = self._week.count_trimmed_day(day)
-            trimmed_count = day.set_count - sum(remaining_counts.values())
+            untrimmed = self._week.count_emphasized_day(day, self._emphasis, is_trimmed=False)
+            remaining = self._week.count_emphasized_day(day, self._emphasis)
+            trimmed_count = sum(untrimmed.values()) - sum(remaining.values())
             reported_count = reported_counts.get(day.name, 0)
             if trimmed_count > reported_count:
                 reported_counts[day.name] = trimmed_count
                 minutes = self._week.profile.session_minutes
-                self.changes.append(describe_trim(day, remaining_counts, reported_count, minutes))
+                self.changes.append(
+                    describe_trim(day.name, untrimmed, remaining, reported_count, minutes)
+                )
         record = replace(self.template.upkeep, reported_trim_counts=reported_counts)
         self.template = replace(self.template, upkeep=record)
+
+    def _count_visible_sets(self, days: Iterable[TemplateDay]) -> SetCountsByDay:
+        """After the phase's emphasis and the time limit, as the sessions show them."""
+        return {day.name: self._week.count_emphasized_day(day, self._emphasis) for day in days}
 
     def _list_removable_ids(self, logged: Mapping[Muscle, float]) -> set[str]:
         """A partial week removes no exercise, and no upkeep removes one that it rotated in."""
@@ -174,7 +192,10 @@ class _Upkeep:
     def _list_under_trained_muscles(self, logged: Mapping[Muscle, float]) -> list[Muscle]:
         """Major muscles first, and within each group those that have gained the least."""
         added_counts = self.template.upkeep.added_set_counts
-        planned = self._week.count_weekly_sets(self._week.state.template.days)
+        visible_counts = self._count_visible_sets(self._week.state.template.days)
+        planned = count_sets_by_muscle(
+            item for counts in visible_counts.values() for item in counts.items()
+        )
         injured_muscles = self._find_injured_muscles()
 
         def needs_sets(muscle: Muscle) -> bool:
