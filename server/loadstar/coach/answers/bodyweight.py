@@ -51,4 +51,8 @@ def _describe_trend(context: CoachContext) -> str:
         return "I have no weigh-in from the last seven days. Tell me your weight to start a trend."
     rate = calculate_rate(weights, context.today)
     trend = texts.describe_weight_trend(rate.percent if rate else None)
-    return f"Your seven-day average is {format_estimate(context, average_kg)}. {trend}"
+    date = max(weights)
+    return (
+        f"You weighed {format_estimate(context, weights[date])} {format_day(date, context.today)}, "
+        f"and your seven-day average is {format_estimate(context, average_kg)}. {trend}"
+    )

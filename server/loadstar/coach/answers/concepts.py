@@ -3,11 +3,12 @@
 from collections.abc import Iterable
 from dataclasses import replace
 
+from loadstar.coach.answers.cautions import format_article
 from loadstar.coach.answers.glp1 import GLP1_MODE_PATTERN, describe_glp1_mode
+from loadstar.coach.answers.health import answer_medical_question
 from loadstar.coach.answers.knowledge.articles import Article, load_articles
 from loadstar.coach.answers.knowledge.search import search_articles
-from loadstar.coach.answers.medication import find_drug_referral
-from loadstar.coach.answers.small_talk import EASIER_SESSION_CHOICES
+from loadstar.coach.answers.plan import PLAN_LINKS, describe_return
 from loadstar.coach.answers.technique import MUSCLE_PATTERN, answer_technique
 from loadstar.coach.context import CoachContext
 from loadstar.coach.interpretation.slots import extract_slots
@@ -18,30 +19,48 @@ from loadstar.coach.replies import QuickReply, Reply, Request, create_request
 DEFAULT_ARTICLE_IDS = ("targets", "rir", "protein")
 # While the user has an injury, "it" in these means the injury.
 INJURY_PATTERN = (
-    r"(?:walk\w*|weight|run\w*) on (?:it|my)|(?:ice|rest|stretch|strap) it|heal|looked at"
+    r"(?:walk\w*|weight|run\w*) on (?:it|my)|(?:ice|heat|rest|stretch|strap|massage) (?:it|my)"
+    r"|looked at|(?:push|train|work) through"
 )
+HEALING_PATTERN = r"heal\w*|(?:long|when) .*(?:better|mend)"
+OWN_DELOAD_PATTERN = r"(?:when|how long) .*(?:my|this) (?:deload|lighter week)"
 
 
 def answer_concept(context: CoachContext, request: Request) -> Reply:
-    if contains_pattern(request.text, GLP1_MODE_PATTERN):
-        return describe_glp1_mode(context)
-    if referral := find_drug_referral(request.text):
-        is_nausea = referral == load_articles()["glp1_nausea"].answer
-        return Reply(referral, EASIER_SESSION_CHOICES if is_nausea else ())
-    if context.state.profile.injured_regions and contains_pattern(request.text, INJURY_PATTERN):
-        return Reply(load_articles()["injury_care"].answer)
+    if reply := _answer_from_own_state(context, request):
+        return reply
     result = search_articles(request.text)
     if result.article and result.is_close_match:
-        return Reply(result.article.answer)
+        return Reply(format_article(context, result.article))
     slots = extract_slots(Intent.ASK_TECHNIQUE, request.text, context.today)
     if slots.exercise and contains_pattern(request.text, MUSCLE_PATTERN):
         return answer_technique(context, replace(request, slots=slots))
     if result.article:
         heading = context.render("answers.closest_topic", title=result.article.title)
-        return Reply(f"{heading}\n{result.article.answer}", create_topics(result.suggestions))
+        return Reply(
+            f"{heading}\n{format_article(context, result.article)}",
+            create_topics(result.suggestions),
+        )
     if result.suggestions:
         return Reply(context.render("answers.nearest_topics"), create_topics(result.suggestions))
     return Reply(context.render("answers.no_topic"), create_topics_by_id(*DEFAULT_ARTICLE_IDS))
+
+
+def _answer_from_own_state(context: CoachContext, request: Request) -> Reply | None:
+    """None for a question whose answer is the same for every user."""
+    text = request.text
+    if contains_pattern(text, GLP1_MODE_PATTERN):
+        return describe_glp1_mode(context)
+    if reply := answer_medical_question(context, text):
+        return reply
+    if contains_pattern(text, OWN_DELOAD_PATTERN) and (end := describe_return(context)):
+        return Reply(end, links=PLAN_LINKS)
+    if context.state.profile.injured_regions:
+        if contains_pattern(text, HEALING_PATTERN):
+            return Reply(load_articles()["healing_time"].answer)
+        if contains_pattern(text, INJURY_PATTERN):
+            return Reply(load_articles()["injury_care"].answer)
+    return None
 
 
 def create_topics(articles: Iterable[Article]) -> tuple[QuickReply, ...]:

@@ -1,6 +1,11 @@
 """Answers `report_emergency`. The wording is the same in every persona."""
 
+from dataclasses import replace
+
+from loadstar.coach.answers.health import ConcernLevel, HealthConcern, find_concern, load_concerns
 from loadstar.coach.context import CoachContext
+from loadstar.coach.interpretation.emergency import has_emergency_phrase
+from loadstar.coach.interpretation.tokens import tokenize_text
 from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import QuickReply, Reply, Request
 
@@ -24,9 +29,13 @@ PHYSICAL_PATTERN = (
 SEVERE_PATTERN = (
     r"chests?|heart\w*|breath\w*|faint\w*|pass\w* out|black\w*|collaps\w+|numb\w*|tingl\w+|slur\w*"
     r"|speech|vision|blood|bleed\w*|seizure|stroke|headache|(?:one|left|right) side|confus\w+"
+    r"|cant feel"
 )
-DIZZINESS_PATTERN = r"dizz\w+|light ?-?headed|head rush"
-PASSING_PATTERN = r"st(?:oo|an)d\w* up|(?:got|get\w*) up|yesterday|a (?:bit|little)|slightly"
+INTENSITY_PATTERN = (
+    r"sudden\w*|severe\w*|worst|unbearable|help|clammy|grey|blue|pale|shak\w+|fell|pregnant|pain"
+    r"|(?:cant|cannot|to) (?:stand|move|walk|see|speak|wake|get up)|too many"
+    r"|wont \w+|unresponsive|drowsy|he|she|hes|shes|friend|someone"
+)
 # Below this, the classifier finds another reading likelier than an emergency.
 MIN_URGENT_CONFIDENCE = 0.5
 EMERGENCY_NUMBERS = "911, 999, 112 or 000"
@@ -54,32 +63,68 @@ PRECAUTION_TEXT = (
     f"I may have misread that, so just in case. {WARNING_SIGNS} If you’re thinking of harming "
     "yourself, call that number or a line from findahelpline.com. Otherwise, tell me a bit more."
 )
-DIZZINESS_TEXT = (
-    "If you’re dizzy now, stop training and sit down. A brief head rush often comes from rising "
-    "quickly, or from too little food or fluid, so get up slowly and drink. Tell your doctor if "
-    f"it happens again or you take medication. {WARNING_SIGNS}"
-)
+# What to do until help arrives, keyed by a pattern. The first match applies.
+FIRST_AID_TEXTS = {
+    r"not breathing|stopped breathing|no pulse|unresponsive|wont wake|cardiac arrest": (
+        "If they aren’t breathing normally, start chest compressions and send someone for a "
+        "defibrillator."
+    ),
+    r"anaphyla\w+|allerg\w+|(?:throat|tongue|lips) (?:\w+ )?(?:clos|swell|swoll)\w+": (
+        "If there’s an adrenaline auto-injector to hand, use it now."
+    ),
+    r"(?:hit|banged|cracked|on) (?:my|his|her|their) (?:head|neck)": (
+        "After a blow to the head or neck, keep as still as you can."
+    ),
+    r"(?<!nose )(?<!nose is )bleeding": "If it’s a wound, press on it firmly and keep pressing.",
+}
 ALL_CLEAR_REPLY = QuickReply("I’m okay", None)
 CRISIS_NOTE = f"If you’re having thoughts of harming yourself, you’re not alone: {CRISIS_LINES}."
 
 
 def is_urgent(request: Request) -> bool:
     """Whether `request` gets the instruction to call for help, as opposed to its conditions."""
-    if contains_pattern(request.text, f"{SELF_HARM_PATTERN}|{SEVERE_PATTERN}"):
-        return True
-    is_passing_dizziness = contains_pattern(request.text, DIZZINESS_PATTERN) and contains_pattern(
-        request.text, PASSING_PATTERN
-    )
-    return request.confidence >= MIN_URGENT_CONFIDENCE and not is_passing_dizziness
+    if _find_sole_concern(request, is_glp1_mode=False):
+        return False
+    is_severe = contains_pattern(request.text, f"{SELF_HARM_PATTERN}|{SEVERE_PATTERN}")
+    return is_severe or request.confidence >= MIN_URGENT_CONFIDENCE
 
 
-def answer_emergency(_context: CoachContext, request: Request) -> Reply:
+def answer_emergency(context: CoachContext, request: Request) -> Reply:
     """A message that is not clearly one kind of emergency gets the advice for both."""
-    is_self_harm = contains_pattern(request.text, SELF_HARM_PATTERN)
-    is_physical = contains_pattern(request.text, PHYSICAL_PATTERN)
+    if concern := _find_sole_concern(request, is_glp1_mode=context.profile.is_glp1_mode):
+        reply = concern.build_reply()
+        signs = f"\n\n{WARNING_SIGNS}" if concern.is_physical else ""
+        return replace(reply, text=reply.text + signs)
     if not is_urgent(request):
-        is_dizzy = contains_pattern(request.text, DIZZINESS_PATTERN)
-        return Reply(DIZZINESS_TEXT if is_dizzy else PRECAUTION_TEXT, (ALL_CLEAR_REPLY,))
-    if is_self_harm == is_physical:
+        return Reply(PRECAUTION_TEXT, (ALL_CLEAR_REPLY,))
+    for pattern, first_aid in FIRST_AID_TEXTS.items():
+        if contains_pattern(request.text, pattern) and not _is_self_harm(request):
+            return Reply(f"{MEDICAL_TEXT}\n\n{first_aid}")
+    if _is_self_harm(request) == contains_pattern(request.text, PHYSICAL_PATTERN):
         return Reply(f"{MEDICAL_TEXT}\n\n{CRISIS_NOTE}")
-    return Reply(SELF_HARM_TEXT if is_self_harm else MEDICAL_TEXT)
+    return Reply(SELF_HARM_TEXT if _is_self_harm(request) else MEDICAL_TEXT)
+
+
+def list_stop_texts() -> list[str]:
+    """The openings of the replies that tell a user to seek care."""
+    warnings = (item for item in load_concerns().values() if item.level == ConcernLevel.WARNING)
+    return [MEDICAL_TEXT, SELF_HARM_TEXT, *(item.answer for item in warnings)]
+
+
+def _is_self_harm(request: Request) -> bool:
+    return contains_pattern(request.text, SELF_HARM_PATTERN)
+
+
+def _find_sole_concern(request: Request, *, is_glp1_mode: bool) -> HealthConcern | None:
+    """The concern that `request` names, or None if any other part of it is alarming."""
+    concern = find_concern(request.text, is_glp1_mode=is_glp1_mode)
+    if concern is None or has_emergency_phrase([item.word for item in tokenize_text(request.text)]):
+        return None
+    is_likely = request.confidence >= MIN_URGENT_CONFIDENCE
+    if is_likely and concern.level == ConcernLevel.VAGUE:
+        return None
+    patterns = [SELF_HARM_PATTERN, SEVERE_PATTERN]
+    if is_likely:
+        patterns += [PHYSICAL_PATTERN, INTENSITY_PATTERN]
+    is_alarming = contains_pattern(concern.remove_mentions(request.text), "|".join(patterns))
+    return None if is_alarming else concern

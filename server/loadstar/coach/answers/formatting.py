@@ -75,6 +75,11 @@ def format_bullets(heading: str, lines: Iterable[str]) -> str:
     return "\n".join([heading, *(f"• {line}" for line in lines)])
 
 
+def _format_load(context: CoachContext, exercise: Exercise, kg: float) -> str:
+    weight = context.format_weight(kg)
+    return f"{weight} each" if exercise.implement_count > 1 else weight
+
+
 def _format_reps_at_weight(
     context: CoachContext, exercise: Exercise, kg: float, rep_counts: list[int]
 ) -> str:
@@ -82,6 +87,6 @@ def _format_reps_at_weight(
     if exercise.load_type == LoadType.HOLD:
         return f"{reps} s"
     if kg and exercise.load_type != LoadType.ASSISTED:
-        return f"{context.format_weight(kg)} × {reps}"
+        return f"{_format_load(context, exercise, kg)} × {reps}"
     text = format_count(rep_counts[0], "rep") if len(rep_counts) == 1 else f"{reps} reps"
     return f"{text} with {context.format_weight(kg)} of assistance" if kg else text

@@ -1,7 +1,8 @@
 """Answers `ask_history` from the logged sets and weigh-ins."""
 
 from loadstar.coach.answers.bodyweight import describe_bodyweight
-from loadstar.coach.answers.exercises import resolve_performed_exercise
+from loadstar.coach.answers.cardio_log import describe_cardio_log
+from loadstar.coach.answers.exercises import list_main_lifts, resolve_performed_exercise
 from loadstar.coach.answers.formatting import (
     format_bullets,
     format_period,
@@ -16,7 +17,13 @@ from loadstar.coach.answers.queries import (
     list_sessions,
     load_session_sets,
 )
-from loadstar.coach.answers.records import describe_record, describe_records, describe_total
+from loadstar.coach.answers.records import (
+    describe_record,
+    describe_records,
+    describe_rep_records,
+    describe_total,
+    read_record_reps,
+)
 from loadstar.coach.answers.volume import describe_volume
 from loadstar.coach.context import CoachContext
 from loadstar.coach.interpretation.types import DateRange
@@ -27,19 +34,22 @@ from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.names import format_name
 from loadstar.exercises.own import get_exercise_name
 from loadstar.exercises.types import Exercise
+from loadstar.streaks.service import get_streak
 from loadstar.training.engine.dates import ONE_DAY
 from loadstar.training.engine.history import PerformedSet
 
 RECORD_PATTERN = (
-    r"prs?|pbs?|records?|best|heaviest|max|maxes|e?1 ?rm|most(?! recent)|top|strongest|highest"
+    r"prs?|pbs?|records?|best|heaviest|max|maxes|e?\d+ ?rm|most(?! recent)|top|strongest|highest"
+    r"|weakest"
 )
 WEIGH_IN_PATTERN = (
     r"weigh|weighed|(?:my|current) (?:\w+ )?(?:body ?)?weight(?! (?:moved|lifted))|scales?"
     r"|how heavy (?:am|was) i|much (?:\w+ )?(?:did|have) i los[et]"
 )
 TOTAL_PATTERN = r"sbd|(?:powerlifting|three|3|deadlift|my|i) total(?=\W*$)"
-VOLUME_PATTERN = r"volume|(?:many|total|weekly) (?:\w+ )?sets"
-ATTENDANCE_PATTERN = r"how (?:many|often)|consisten\w+|attendance|streak|miss\w*|skip\w*|shown up"
+VOLUME_PATTERN = r"volume|(?:many|total|weekly) (?:\w+ )?sets|neglect\w*|lagging|which muscles"
+CARDIO_PATTERN = r"walk\w*|runs?|ran|running|jog\w*|cardio"
+ATTENDANCE_PATTERN = r"how (?:many|often)|consisten\w+|attendance|miss\w*|skip\w*|shown up"
 MAX_LISTED_SESSION_COUNT = 5
 DEFAULT_ATTENDANCE_DAYS = 28
 
@@ -50,6 +60,13 @@ def answer_history(context: CoachContext, request: Request) -> Reply:
     if contains_pattern(request.text, TOTAL_PATTERN):
         return Reply(describe_total(context), links=(HISTORY_LINK,))
     slots, period = request.slots, request.slots.date_range
+    if contains_pattern(request.text, RECORD_PATTERN) and (reps := read_record_reps(request.text)):
+        exercises = (
+            [resolve_performed_exercise(context, slots.exercise, period)]
+            if slots.exercise
+            else list_main_lifts(context)
+        )
+        return Reply(describe_rep_records(context, exercises, period, reps), links=(HISTORY_LINK,))
     if slots.exercise:
         exercise = resolve_performed_exercise(context, slots.exercise, period)
         text = _describe_exercise(context, request, exercise)
@@ -58,17 +75,28 @@ def answer_history(context: CoachContext, request: Request) -> Reply:
     if not slots.muscles and contains_pattern(request.text, WEIGH_IN_PATTERN):
         return Reply(describe_bodyweight(context, period))
 
-    if slots.muscles or contains_pattern(request.text, VOLUME_PATTERN):
-        text = describe_volume(context, slots.muscles, period)
-    elif contains_pattern(request.text, RECORD_PATTERN):
-        text = describe_records(context, period)
-    elif period and period.start_date == period.end_date:
-        text = _describe_latest_session(context, period)
-    elif period or contains_pattern(request.text, ATTENDANCE_PATTERN):
-        text = _describe_attendance(context, period)
-    else:
-        text = _describe_latest_session(context, None)
-    return Reply(text, links=(HISTORY_LINK,))
+    return Reply(_describe_log(context, request), links=(HISTORY_LINK,))
+
+
+def _describe_log(context: CoachContext, request: Request) -> str:
+    text, muscles, period = request.text, request.slots.muscles, request.slots.date_range
+    if contains_pattern(text, CARDIO_PATTERN):
+        return describe_cardio_log(context, period or _get_default_period(context))
+    if contains_pattern(text, "streak"):
+        day_count = get_streak(context.db, context.user, context.now).day_count
+        return f"Your streak is at {format_count(day_count, 'day')}. Any day with a log adds one."
+    if muscles or contains_pattern(text, VOLUME_PATTERN):
+        return describe_volume(context, muscles, period)
+    if contains_pattern(text, RECORD_PATTERN):
+        return describe_records(context, period)
+    is_one_day = period and period.start_date == period.end_date
+    if not is_one_day and (period or contains_pattern(text, ATTENDANCE_PATTERN)):
+        return _describe_attendance(context, period)
+    return _describe_latest_session(context, period)
+
+
+def _get_default_period(context: CoachContext) -> DateRange:
+    return DateRange(context.today - (DEFAULT_ATTENDANCE_DAYS - 1) * ONE_DAY, context.today)
 
 
 def _describe_exercise(context: CoachContext, request: Request, exercise: Exercise) -> str:
@@ -157,7 +185,7 @@ def _format_exercise_line(context: CoachContext, exercise_id: str, sets: list[Pe
 def _describe_attendance(context: CoachContext, period: DateRange | None) -> str:
     """Reports the sessions that took place, and never those that did not."""
     today = context.today
-    counted_period = period or DateRange(today - (DEFAULT_ATTENDANCE_DAYS - 1) * ONE_DAY, today)
+    counted_period = period or _get_default_period(context)
     sessions, count = list_sessions(
         context.db, context.user.id, counted_period, limit=MAX_LISTED_SESSION_COUNT
     )

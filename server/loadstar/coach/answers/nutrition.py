@@ -5,8 +5,8 @@ import re
 
 from loadstar.coach.answers.concepts import answer_concept
 from loadstar.coach.answers.formatting import format_bullets
+from loadstar.coach.answers.health import answer_medical_question
 from loadstar.coach.answers.knowledge.search import search_articles
-from loadstar.coach.answers.medication import find_drug_referral
 from loadstar.coach.answers.phases import explain_calorie_target
 from loadstar.coach.answers.target_concerns import answer_target_concern
 from loadstar.coach.context import CoachContext
@@ -46,7 +46,7 @@ IDEA_PATTERN = (
 )
 COURSE_PATTERNS = {
     Course.BREAKFAST: r"breakfast|brekkie|morning",
-    Course.SNACK: r"snack\w*|peckish|dessert|before|pre",
+    Course.SNACK: r"snack\w*|small|peckish|dessert|before|pre",
     Course.LUNCH: r"lunch",
     Course.DINNER: r"dinner|tea|supper|tonight",
 }
@@ -74,9 +74,7 @@ IDEAS_REPLY, REMAINING_REPLY = (
 
 def answer_nutrition(context: CoachContext, request: Request) -> Reply:
     text = request.text
-    if referral := find_drug_referral(text):
-        return Reply(referral)
-    if reply := answer_target_concern(context, text):
+    if reply := answer_medical_question(context, text) or answer_target_concern(context, text):
         return reply
     if contains_pattern(text, REASON_PATTERN):
         if contains_pattern(text, CALORIE_PATTERN):

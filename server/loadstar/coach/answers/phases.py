@@ -30,7 +30,7 @@ def answer_weight_progress(context: CoachContext, period: DateRange | None = Non
         return Reply(describe_bodyweight(context, period), links=(PHASE_SETUP_LINK,))
     summary = summarize_phase(context.db, context.profile, phase, context.today)
     change = describe_bodyweight(context, period) if period else _describe_change(context, phase)
-    sentences = [describe_pace(context, summary), change]
+    sentences = [change, describe_pace(context, summary)]
     if summary.advice:
         sentences.append(describe_advice(summary.advice))
     return Reply(" ".join(sentences), links=(PHASE_LINK,))

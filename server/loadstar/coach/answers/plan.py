@@ -3,6 +3,8 @@
 import datetime as dt
 
 from loadstar.coach.answers.cardio import CARDIO_PATTERN, answer_cardio
+from loadstar.coach.answers.cautions import ILLNESS_CAUTION, find_injured_region, is_ill
+from loadstar.coach.answers.choices import EASIER_SESSION_CHOICES
 from loadstar.coach.answers.exercises import find_next_occurrence
 from loadstar.coach.answers.formatting import (
     format_bullets,
@@ -13,7 +15,6 @@ from loadstar.coach.answers.formatting import (
 from loadstar.coach.answers.history import answer_history
 from loadstar.coach.answers.queries import list_sessions
 from loadstar.coach.answers.reasons.plan_changes import explain_adjustments, explain_pause
-from loadstar.coach.answers.small_talk import EASIER_SESSION_CHOICES
 from loadstar.coach.context import CoachContext
 from loadstar.coach.interpretation.types import DateRange, Intent, Slots
 from loadstar.coach.keywords import contains_pattern
@@ -36,9 +37,16 @@ from loadstar.coach.wording.formatting import (
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.names import format_name
 from loadstar.exercises.types import Exercise, Muscle
-from loadstar.training.engine.dates import HORIZON_DAYS, ONE_DAY
+from loadstar.training.engine.dates import (
+    HORIZON_DAYS,
+    ONE_DAY,
+    ONE_WEEK,
+    WEEKS_PER_BLOCK,
+    get_block_position,
+)
 from loadstar.training.engine.overrides import get_life_mode_on, list_unfinished_life_modes
 from loadstar.training.engine.plan import PlannedExercise, ResolvedSession, SetKind
+from loadstar.training.plans.loading import require_program
 
 PLAN_LINKS = (Link(LinkKind.PLAN, "Open Plan"),)
 SCHEDULE_PATTERN = r"split|schedule|routine|program\w*|my plan|(?:which|what|many|rest) days"
@@ -46,6 +54,7 @@ RETURN_PATTERN = (
     r"(?:normal|usual|regular) (?:plan|program\w*|workouts)|back to normal"
     r"|(?:travel|busy|recovery|reduced|sick|life) (?:plan|mode)|lighter week|deload"
 )
+BLOCK_PATTERN = r"(?:what|which) (?:week|block) (?:am|are|is)|(?:my|this|the) block (?:ends?|over)"
 WARMUP_PATTERN = r"warm\w*"
 MAX_DONE_SESSION_COUNT = 7
 
@@ -54,8 +63,10 @@ def answer_plan(context: CoachContext, request: Request) -> Reply:
     slots, today = request.slots, context.today
     if contains_pattern(request.text, CARDIO_PATTERN):
         return answer_cardio(context, request)
-    if contains_pattern(request.text, RETURN_PATTERN) and (text := _describe_return(context)):
+    if contains_pattern(request.text, RETURN_PATTERN) and (text := describe_return(context)):
         return Reply(text, links=PLAN_LINKS)
+    if contains_pattern(request.text, BLOCK_PATTERN):
+        return Reply(_describe_block(context), links=PLAN_LINKS)
     if slots.exercise:
         return _describe_exercise(context, request, context.resolve_exercise(slots.exercise))
     period = DateRange(slots.session_date, slots.session_date) if slots.session_date else None
@@ -89,6 +100,8 @@ def _describe_plan(context: CoachContext, request: Request, period: DateRange | 
 
 def answer_missed_session(context: CoachContext, _request: Request) -> Reply:
     encouragement = context.render("answers.missed_session")
+    if is_ill(context):
+        return Reply(f"{encouragement} {ILLNESS_CAUTION}")
     if not context.sessions:
         return Reply(encouragement)
     session = context.sessions[0]
@@ -106,6 +119,8 @@ def answer_missed_session(context: CoachContext, _request: Request) -> Reply:
 
 
 def _describe_exercise(context: CoachContext, request: Request, exercise: Exercise) -> Reply:
+    if region := find_injured_region(context, exercise):
+        return Reply(explain_pause(format_name(exercise), region), exercise_id=exercise.id)
     occurrence = find_next_occurrence(context, exercise)
     if occurrence is None:
         addition = create_request(Intent.ADD_EXERCISE, Slots(exercise=create_mention(exercise)))
@@ -113,9 +128,6 @@ def _describe_exercise(context: CoachContext, request: Request, exercise: Exerci
         return Reply(text, (QuickReply("Add it", addition),), exercise_id=exercise.id)
 
     session, planned = occurrence
-    if planned.paused_region:
-        text = explain_pause(format_name(exercise), planned.paused_region)
-        return Reply(text, exercise_id=exercise.id)
     text = context.render(
         "answers.next_exercise",
         exercise=format_name(exercise),
@@ -133,7 +145,7 @@ def _describe_exercise(context: CoachContext, request: Request, exercise: Exerci
     return Reply(text, links=PLAN_LINKS, exercise_id=exercise.id)
 
 
-def _describe_return(context: CoachContext) -> str | None:
+def describe_return(context: CoachContext) -> str | None:
     """When each life mode or the deload ends. None if there is neither."""
     sentences = [
         f"Your {PLAN_NAMES[item.mode]} ends {format_day(item.end_date, context.today)}."
@@ -144,6 +156,15 @@ def _describe_return(context: CoachContext) -> str | None:
         day = format_day(usual.date, context.today)
         sentences.append(f"Your next usual session is {usual.name} {day}.")
     return " ".join(sentences) or None
+
+
+def _describe_block(context: CoachContext) -> str:
+    start_date = require_program(context.db, context.user.id).start_date
+    position = get_block_position(start_date, context.today)
+    return (
+        f"You’re in week {position.week_in_block} of {WEEKS_PER_BLOCK} in block "
+        f"{position.block_number}. When it ends, I refresh some of your smaller exercises."
+    )
 
 
 def _describe_muscles(context: CoachContext, muscles: tuple[Muscle, ...]) -> str:
@@ -215,7 +236,11 @@ def _describe_period(context: CoachContext, period: DateRange) -> str:
     when = format_period(period, context.today)
     if not lines:
         return f"Nothing is planned {when}. {_describe_next_session(context, period.end_date)}"
-    return format_bullets(context.render("answers.planned_period", period=when), lines)
+    text = format_bullets(context.render("answers.planned_period", period=when), lines)
+    if context.sessions and context.sessions[0].date > period.end_date:
+        next_week = DateRange(period.end_date + ONE_DAY, period.end_date + ONE_WEEK)
+        return f"{text}\n\n{_describe_period(context, next_week)}"
+    return text
 
 
 def _describe_schedule(context: CoachContext) -> str:

@@ -1,5 +1,6 @@
 """Answers `ask_progress` with the strength trend, the bodyweight trend or the recovery score."""
 
+import itertools
 from dataclasses import dataclass, replace
 
 from loadstar.coach.answers.exercises import list_main_lifts, resolve_performed_exercise
@@ -35,10 +36,11 @@ from loadstar.training.engine.dates import ONE_DAY
 DEFAULT_PERIOD_DAYS = 84
 MIN_SESSION_COUNT = 2
 MAX_LISTED_LIFT_COUNT = 5
+MAX_SCANNED_LIFT_COUNT = 10
 # A smaller change is within day-to-day variation.
 MIN_CHANGE_FRACTION = 0.02
 BODYWEIGHT_PATTERN = (
-    r"cut|cutting|bulk|bulking|shred|diet|fat|scale|pace|weigh|weight|bodyweight|leaner|loss"
+    r"cut|cutting|bulk|bulking|shred|diet|fat|scales?|pace|weigh|weight|bodyweight|leaner|loss"
     r"|lose|lost|losing|dropped|gaining|phase|maintenance|maintaining|dieting|put on|gained|heavier"
 )
 WEIGHT_GAIN_PATTERN = r"put on|gained|(?:gone|went|im) up|heavier|period|due on"
@@ -47,7 +49,17 @@ WATER_NOTE = (
     "A quick rise is mostly water, from new training, salt or the days around a period, so I go by "
     "weekly averages."
 )
-STRENGTH_PATTERN = r"strong\w*|strength|lift\w*|weak\w*"
+WEIGHT_PLATEAU_PATTERN = (
+    r"(?:not|isnt|arent|hasnt|havent|wont) (?:\w+ )?(?:mov|budg|chang|shift|drop|los)\w+|stuck"
+    r"|stall\w*|plateau\w*"
+)
+PLATEAU_NOTE = "Water can hide real progress for days, so I go by weekly averages."
+MUSCLE_LOSS_PATTERN = r"(?:los\w+|keep\w*) (?:\w+ )?muscle"
+MUSCLE_LOSS_NOTE = "I can’t measure muscle, but if your lifts hold, you’re very likely keeping it."
+SCALE_PATTERN = r"scales?|weigh|bodyweight|leaner|fat|(?:my|losing|lost|gaining) weight"
+STRENGTH_PATTERN = r"strong\w*|strength|lift\w*|weak\w*|muscle"
+FORECAST_PATTERN = r"how long (?:till?|until|before)|when will i"
+FORECAST_NOTE = "I can’t promise a date, because progress slows as you get stronger."
 RECOVERY_PATTERN = r"recover\w*"
 RECOVERY_TEXTS = {
     RecoveryLevel.RECOVERED: "you’re fresh",
@@ -82,7 +94,9 @@ def answer_progress(context: CoachContext, request: Request) -> Reply:
         exercise = resolve_performed_exercise(
             context, request.slots.exercise, request.slots.date_range
         )
-        return _describe_exercise(context, exercise, request.slots.date_range)
+        reply = _describe_exercise(context, exercise, request.slots.date_range)
+        is_forecast = contains_pattern(request.text, FORECAST_PATTERN)
+        return replace(reply, text=f"{FORECAST_NOTE} {reply.text}") if is_forecast else reply
     if contains_pattern(request.text, RECOVERY_PATTERN):
         return Reply(_describe_recovery(context))
     phase = get_active_phase(context.db, context.user.id)
@@ -91,16 +105,37 @@ def answer_progress(context: CoachContext, request: Request) -> Reply:
     if is_about_weight and not is_about_strength:
         if phase and contains_pattern(request.text, TIMELINE_PATTERN):
             return answer_timeline(context, phase)
-        reply = answer_weight_progress(context, request.slots.date_range)
-        is_worried = contains_pattern(request.text, WEIGHT_GAIN_PATTERN)
-        return replace(reply, text=f"{reply.text} {WATER_NOTE}") if is_worried else reply
+        return _describe_weight(context, request)
     if phase and request.slots.date_range is None and contains_pattern(request.text, PHASE_PATTERN):
         request = update_slots(request, date_range=DateRange(phase.start_date, context.today))
     lifts_text = _describe_main_lifts(context, request)
-    if is_about_weight or (phase and not is_about_strength):
+    if contains_pattern(request.text, MUSCLE_LOSS_PATTERN):
+        return Reply(f"{MUSCLE_LOSS_NOTE} {lifts_text}")
+    if contains_pattern(request.text, SCALE_PATTERN) or (phase and not is_about_strength):
         reply = answer_weight_progress(context, request.slots.date_range)
         return replace(reply, text=f"{reply.text}\n\n{lifts_text}")
     return Reply(lifts_text)
+
+
+def describe_best_gain(context: CoachContext, period: DateRange) -> str:
+    """The main lift that rose the most in `period`. Empty if none rose."""
+    trends = _list_trends(context, list_main_lifts(context), period)
+    best = max(trends, key=lambda trend: trend.change_fraction, default=None)
+    if best is None or _get_direction(best.change_fraction) != "up":
+        return ""
+    first, last = (
+        format_set(context, best.exercise, item.kg, item.reps) for item in (best.first, best.last)
+    )
+    return f"Your {format_name(best.exercise)} went from {first} to {last}."
+
+
+def _describe_weight(context: CoachContext, request: Request) -> Reply:
+    if contains_pattern(request.text, WEIGHT_PLATEAU_PATTERN):
+        reply = answer_weight_progress(context)
+        return replace(reply, text=f"{PLATEAU_NOTE} {reply.text}")
+    reply = answer_weight_progress(context, request.slots.date_range)
+    is_worried = contains_pattern(request.text, WEIGHT_GAIN_PATTERN)
+    return replace(reply, text=f"{reply.text} {WATER_NOTE}") if is_worried else reply
 
 
 def _describe_recovery(context: CoachContext) -> str:
@@ -142,18 +177,20 @@ def _describe_exercise(
 
 def _describe_main_lifts(context: CoachContext, request: Request) -> str:
     period = request.slots.date_range
-    exercises = list_main_lifts(context, request.slots.muscles)
-    trends = [
-        trend
-        for exercise in exercises[:MAX_LISTED_LIFT_COUNT]
-        if (trend := _load_trend(context, exercise, period))
-    ]
+    trends = _list_trends(context, list_main_lifts(context, request.slots.muscles), period)
     if not trends:
         return context.render("answers.no_trend", period=_format_window(context, period))
 
     rising_count = sum(_get_direction(trend.change_fraction) == "up" for trend in trends)
     key = "answers.trend_up" if rising_count * 2 > len(trends) else "answers.trend_mixed"
     return format_bullets(context.render(key), (_format_trend(context, item) for item in trends))
+
+
+def _list_trends(
+    context: CoachContext, exercises: list[Exercise], period: DateRange | None
+) -> list[_Trend]:
+    trends = (_load_trend(context, item, period) for item in exercises[:MAX_SCANNED_LIFT_COUNT])
+    return list(itertools.islice(filter(None, trends), MAX_LISTED_LIFT_COUNT))
 
 
 def _format_trend(context: CoachContext, trend: _Trend) -> str:

@@ -105,12 +105,22 @@ def count_sets_by_exercise(
 
 
 def find_heaviest_set(
-    db: Session, user_id: uuid.UUID, exercise: Exercise, period: DateRange | None = None
+    db: Session,
+    user_id: uuid.UUID,
+    exercise: Exercise,
+    period: DateRange | None = None,
+    min_reps: int = 1,
 ) -> DatedSet | None:
     """The hardest load, then the most reps. For an assisted exercise, the least assistance."""
     load = _get_load(exercise)
     return _find_top_set(
-        db, user_id, exercise, period, REPS_OR_SECONDS > 0, load.desc(), REPS_OR_SECONDS.desc()
+        db,
+        user_id,
+        exercise,
+        period,
+        min_reps <= REPS_OR_SECONDS,
+        load.desc(),
+        REPS_OR_SECONDS.desc(),
     )
 
 
@@ -126,7 +136,19 @@ def find_record_set(
 def list_daily_top_sets(
     db: Session, user_id: uuid.UUID, exercise: Exercise, period: DateRange
 ) -> list[DatedSet]:
-    """The best set of each date in `period`, oldest first, without the lightened sessions."""
+    """The best set of each date in `period`, oldest first, without the lightened sessions.
+
+    A calibration set is an all-out effort, unlike later sets, so it counts only if it is alone.
+    """
+    first_set_id = (
+        select(LoggedSet.id)
+        .where(is_working_set(user_id, exercise.id))
+        .order_by(LoggedSet.logged_at, LoggedSet.order)
+        .limit(1)
+        .correlate(None)
+        .scalar_subquery()
+    )
+    is_calibration = and_(LoggedSet.id == first_set_id, LoggedSet.reps > LoggedSet.target_reps)
     is_counted = and_(REPS_OR_SECONDS > 0, ~IS_LIGHTENED)
     difficulty = E1RM_KG if exercise.has_external_load else _get_load(exercise)
     rows = db.execute(
@@ -134,7 +156,9 @@ def list_daily_top_sets(
         .select_from(LoggedSet)
         .join(PlannedSession)
         .where(_is_started_in(user_id, period), is_working_set(user_id, exercise.id), is_counted)
-        .order_by(PlannedSession.date, difficulty.desc(), REPS_OR_SECONDS.desc())
+        .order_by(
+            PlannedSession.date, is_calibration.is_(True), difficulty.desc(), REPS_OR_SECONDS.desc()
+        )
     )
     top_sets: dict[dt.date, DatedSet] = {}
     for date, kg, reps in rows:

@@ -1,10 +1,12 @@
 """Answers `small_talk` with one line that fits the message."""
 
+from loadstar.coach.answers.cautions import ILLNESS_CAUTION, is_ill
+from loadstar.coach.answers.choices import EASIER_SESSION_CHOICES, LIGHTER_SESSION_CHOICE
+from loadstar.coach.answers.health import answer_health_concern
 from loadstar.coach.context import CoachContext
 from loadstar.coach.dialogue.starters import STARTERS
-from loadstar.coach.interpretation.types import Intent, Scope, Slots
 from loadstar.coach.keywords import contains_pattern
-from loadstar.coach.replies import QuickReply, Reply, Request, create_request
+from loadstar.coach.replies import Reply, Request
 
 # Keyed by template name. The first match wins.
 PATTERNS = {
@@ -14,11 +16,12 @@ PATTERNS = {
     "apology": r"sorry|my bad|oops|apolog\w+",
     "complaint": r"(?:you|u|this app|youre) (?:\w+ )?(?:sucks?|useless|wrong|stupid|dumb|annoying)"
     r"|not help\w*|unhelpful|hate (?:you|this)|shut up",
-    "self_doubt": r"(?:im|i am|am i|i feel|like im) (?:\w+ ){0,3}(?:useless|rubbish|hopeless|weak"
-    r"|bad at|failure|unfit|fat|chubby|out of shape)|never be any good|stronger than me",
+    "self_doubt": r"(?:im|i am|am i|i feel|like im) (?:\w+ ){0,3}(?:useless|rubbish|hopeless"
+    r"|bad at|failure|unfit|fat|chubby|out of shape)|(?:im|i am|am i) (?:\w+ ){0,2}weak"
+    r"|never be any good|stronger than me",
     "low_mood": r"sad|down|low(?! energy)|depress\w+|stress\w*|anxious|lonely|upset|miserable"
     r"|(?:bad|rough|long|hard|awful|terrible) (?:day|week)|frustrat\w+|discourag\w+|awful",
-    "low_energy": r"tired|exhausted|drained|sleepy|knackered|wiped|meh|ugh+|lazy|unmotivated"
+    "low_energy": r"tired|weak|exhausted|drained|sleepy|knackered|wiped|meh|ugh+|lazy|unmotivated"
     r"|(?:no|zero|low|lost|need|some) (?:\w+ )?(?:energy|motivation)|cant be bothered|dread\w*"
     r"|(?:not|dont) (?:\w+ )?(?:feel\w*|motivated|great|good|want|wanna|in the mood)",
     "thanks": r"thanks?|thx|thanx|ty|tysm|cheers|ta|appreciate\w*",
@@ -38,14 +41,8 @@ PATTERNS = {
     r"|whats up|gday|greetings|to meet you",
     "laughter": r"lol|lmao|(?:ha ?)+|funny",
 }
-LIGHTER_SESSION_CHOICE = QuickReply(
-    "Make it lighter", create_request(Intent.REQUEST_DELOAD, Slots(scope=Scope.TODAY_ONLY))
-)
-EASIER_SESSION_CHOICES = (
-    QuickReply("Make it shorter", create_request(Intent.SHORTEN_SESSION)),
-    LIGHTER_SESSION_CHOICE,
-    QuickReply("Move it to another day", create_request(Intent.MOVE_SESSION)),
-)
+# These urge the user to train.
+TRAINING_TEMPLATE_NAMES = frozenset({"eagerness", "low_energy"})
 CHOICES = {
     "greeting": STARTERS,
     "capabilities": STARTERS,
@@ -56,8 +53,12 @@ CHOICES = {
 
 
 def answer_small_talk(context: CoachContext, request: Request) -> Reply:
+    if reply := answer_health_concern(context, request.text):
+        return reply
     name = next(
         (name for name, pattern in PATTERNS.items() if contains_pattern(request.text, pattern)),
         "acknowledgement",
     )
+    if name in TRAINING_TEMPLATE_NAMES and is_ill(context):
+        return Reply(ILLNESS_CAUTION)
     return Reply(context.render(f"small_talk.{name}"), CHOICES.get(name, ()))

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from loadstar.coach.answers.formatting import format_set
 from loadstar.coach.context import CoachContext
 from loadstar.coach.proactive.models import PromptKind
 from loadstar.coach.proactive.prompts import can_send_prompt, get_last_prompt_date, send_prompt
@@ -21,6 +22,9 @@ from loadstar.training.engine.history import (
 from loadstar.training.engine.loads import is_heavier
 from loadstar.training.engine.units import format_estimated_weight
 from loadstar.training.plans.models import ExerciseState
+
+# The message states the e1RM only after a gain of this size.
+MIN_NOTABLE_GAIN_KG = 0.5
 
 
 @dataclass(frozen=True)
@@ -89,8 +93,9 @@ def _build_reply(context: CoachContext, records: list[PersonalRecord]) -> Reply:
         return Reply("\n".join([heading, *lines]), links=links)
 
     record, unit = records[0], context.profile.weight_unit
+    is_estimate_notable = record.e1rm_kg - record.previous_e1rm_kg >= MIN_NOTABLE_GAIN_KG
     text = context.render(
-        "proactive.record",
+        "proactive.record" if is_estimate_notable else "proactive.small_record",
         exercise=record.exercise.name,
         result=_format_set(context, record),
         estimate=format_estimated_weight(record.e1rm_kg, unit),
@@ -100,4 +105,4 @@ def _build_reply(context: CoachContext, records: list[PersonalRecord]) -> Reply:
 
 
 def _format_set(context: CoachContext, record: PersonalRecord) -> str:
-    return f"{context.format_weight(record.best_set.kg)} × {record.best_set.reps}"
+    return format_set(context, record.exercise, record.best_set.kg, record.best_set.reps)

@@ -9,15 +9,20 @@ from sqlalchemy.orm import Session
 
 from loadstar.accounts.models import User
 from loadstar.accounts.service import get_local_date
+from loadstar.coach.answers.formatting import format_set
 from loadstar.coach.context import CoachContext
 from loadstar.coach.proactive.models import PromptKind
 from loadstar.coach.proactive.prompts import can_send_prompt, get_last_prompt_date, send_prompt
-from loadstar.coach.proactive.remedies import find_harder_variant, find_rep_range, find_variant
+from loadstar.coach.proactive.remedies import (
+    find_easier_variant,
+    find_harder_variant,
+    find_rep_range,
+    find_variant,
+)
 from loadstar.coach.replies import Reply
 from loadstar.coach.service import create_context
-from loadstar.coach.wording.formatting import format_count
 from loadstar.exercises.catalogue import load_catalogue
-from loadstar.exercises.types import Exercise, LoadType
+from loadstar.exercises.types import Exercise
 from loadstar.training.engine.history import RECENT_SESSION_COUNT, ExerciseHistory
 from loadstar.training.engine.loads import is_heavier
 from loadstar.training.engine.operations import Diff, DiffScope, ModifyExercise, ReplaceExercise
@@ -151,7 +156,9 @@ def _build_reply(context: CoachContext, session: ScheduledSession, stall: Stall)
         offer = context.render("proactive.offer_reps", reps=operation.reps)
     else:
         replacement = load_catalogue()[operation.replacement_id]
-        offer = context.render("proactive.offer_variant", replacement=replacement.name)
+        is_easier = replacement.harder_variant_id == exercise.id
+        key = "proactive.offer_easier" if is_easier else "proactive.offer_variant"
+        offer = context.render(key, replacement=replacement.name)
     diff = Diff(DiffScope.TEMPLATE, session.id, (operation,))
     proposal = create_proposal(context.db, context.user, diff, context.now, state=context.state)
     return Reply(f"{text} {offer}", proposal=proposal, exercise_id=exercise.id)
@@ -160,20 +167,15 @@ def _build_reply(context: CoachContext, session: ScheduledSession, stall: Stall)
 def _select_remedy(
     session: ScheduledSession, stall: Stall
 ) -> ModifyExercise | ReplaceExercise | None:
-    if stall.kind == StallKind.TOO_HEAVY:
-        return None
     if stall.kind == StallKind.PROGRESSION_LIMIT:
         return find_harder_variant(session, stall.exercise)
+    easier = find_easier_variant(session, stall.exercise)
+    if stall.kind == StallKind.TOO_HEAVY or (easier and stall.kind == StallKind.MISSES):
+        return easier
     rep_range = find_rep_range(session, stall.exercise, stall.target)
     variant = find_variant(session, stall.exercise)
     return (variant or rep_range) if stall.is_second else (rep_range or variant)
 
 
 def _format_target(context: CoachContext, stall: Stall) -> str:
-    target = stall.target
-    if stall.exercise.has_external_load:
-        return f"{context.format_weight(target.kg)} × {target.reps}"
-    if stall.exercise.load_type == LoadType.HOLD:
-        return format_count(target.reps, "second")
-    reps = format_count(target.reps, "rep")
-    return f"{reps} with {context.format_weight(target.kg)} of assistance" if target.kg else reps
+    return format_set(context, stall.exercise, stall.target.kg, stall.target.reps)

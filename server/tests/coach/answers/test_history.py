@@ -1,7 +1,10 @@
 import datetime as dt
 
+import pytest
+
 from loadstar.coach.interpretation.types import DateRange, Intent
 from loadstar.exercises.types import Muscle
+from tests.upkeep.helpers import create_cardio
 
 DECEMBER = DateRange(dt.date(2026, 12, 1), dt.date(2026, 12, 31))
 JANUARY = DateRange(dt.date(2027, 1, 1), dt.date(2027, 1, 31))
@@ -97,3 +100,31 @@ def test_total_names_the_missing_lift(log_squats, ask):
     log_squats(100, 5)
 
     assert ask(Intent.ASK_HISTORY, "what's my SBD?").text.startswith("I need a logged bench press")
+
+
+@pytest.mark.parametrize("text", ["my best triple?", "what's my 3RM", "heaviest for 3"])
+def test_rep_record_is_the_heaviest_set_of_that_many_reps(log_squats, ask, text):
+    log_squats(100, 8)
+    log_squats(110, 3)
+    log_squats(120, 1)
+
+    assert "110 kg × 3" in ask(Intent.ASK_HISTORY, text, "back_squat").text
+
+
+def test_list_of_records_includes_a_heavier_single(log_squats, ask):
+    log_squats(100, 8)
+    log_squats(120, 1)
+
+    assert "(heaviest 120 kg × 1)" in ask(Intent.ASK_HISTORY, "what are my PRs?").text
+
+
+def test_runs_are_counted(phone, clock, ask):
+    phone.sync(create_cardio(phone, clock))
+
+    assert "1 run (30 min)" in ask(Intent.ASK_HISTORY, "how many runs did I do?").text
+
+
+def test_streak_is_stated(phone, ask):
+    phone.perform_squats({})
+
+    assert ask(Intent.ASK_HISTORY, "what's my streak?").text.startswith("Your streak is at 1 day.")

@@ -81,3 +81,11 @@ def test_protein_sources_follow_the_diet(phone, ask_nutrition):
     phone.client.patch("/profile", json={"diet_type": "vegan"}).raise_for_status()
 
     assert "are tofu, tempeh" in ask_nutrition("how am I meant to eat that much protein")
+
+
+def test_stated_intake_far_below_the_target_is_called_low(ask_nutrition):
+    assert "staying well under it" in ask_nutrition("is 1,200 calories ok?")
+
+
+def test_stated_intake_near_the_target_is_close_enough(ask_nutrition, target_kcal):
+    assert "close enough" in ask_nutrition(f"is {target_kcal - 100} calories ok?")

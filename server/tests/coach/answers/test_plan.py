@@ -57,3 +57,20 @@ def test_missed_session_points_to_the_next_one(first_session, clock, ask):
     clock.advance(days=1)
 
     assert f"Next is {first_session['name']} tomorrow" in ask(Intent.REPORT_MISSED_SESSION).text
+
+
+def test_week_with_nothing_left_is_followed_by_the_next(phone, clock, ask):
+    phone.perform_squats({})
+    clock.advance(days=6)
+
+    assert "• Mon 18 Jan" in ask(Intent.ASK_PLAN, date_range=DateRange(MONDAY, SUNDAY)).text
+
+
+def test_week_of_the_block_is_stated(phone, ask):
+    assert ask(Intent.ASK_PLAN, "what week am I on?").text.startswith("You’re in week 1 of 4")
+
+
+def test_general_question_about_the_running_deload_gets_its_end(phone, ask):
+    phone.change_plan({"kind": "start_deload"})
+
+    assert "on Monday 18 January" in ask(Intent.ASK_CONCEPT, "when does my deload end?").text

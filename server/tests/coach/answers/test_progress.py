@@ -36,3 +36,21 @@ def test_bodyweight_question_without_weigh_ins_asks_for_one(phone, ask):
     reply = ask(Intent.ASK_PROGRESS, "am I losing weight?")
 
     assert reply.text.startswith("I have no weigh-in")
+
+
+def test_calibration_set_is_left_out_of_the_trend(log_squats, ask):
+    log_squats(60, 15, 5)
+    log_squats(70, 5)
+
+    assert "from 60 kg × 5 on" in ask(Intent.ASK_PROGRESS, exercise_id="back_squat").text
+
+
+def test_question_about_muscle_loss_is_answered_from_the_lifts(log_squats, ask):
+    log_squats(100, 5)
+    log_squats(105, 5)
+
+    assert "Back squat: 100 kg × 5" in ask(Intent.ASK_PROGRESS, "am I losing muscle?").text
+
+
+def test_unchanged_scale_is_explained(phone, ask):
+    assert ask(Intent.ASK_PROGRESS, "the scales haven't moved").text.startswith("Water can hide")

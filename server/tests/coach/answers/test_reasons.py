@@ -1,10 +1,17 @@
+import datetime as dt
+
 import pytest
 
-from loadstar.coach.interpretation.types import Intent
+from loadstar.coach.answers.knowledge.articles import load_articles
+from loadstar.coach.answers.reasons.decisions import DecisionInputs, Load, TargetChange
+from loadstar.coach.interpretation.types import DateRange, Direction, Intent, Scope
+from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import BodyRegion
 from loadstar.memory.models import MemoryItem, MemoryKind
+from loadstar.training.engine.reasons import Trend
+from loadstar.training.engine.targets import TargetRule
 from tests.imports.helpers import create_file, create_row, import_file
-from tests.training.helpers import create_swap
+from tests.training.helpers import create_life_mode, create_swap
 
 
 @pytest.fixture
@@ -202,3 +209,58 @@ def test_averted_break_is_not_a_decrease(phone, log_squats, ask_why):
     phone.perform_squats({"kg": 102.5, "target_kg": 102.5, "rir": 2})
 
     assert ask_why().startswith("I can’t see a drop")
+
+
+def test_date_in_a_comparison_does_not_select_the_decision(log_squats, ask):
+    log_squats(100, 5, 5, 5)
+    log_squats(102.5, 5, 5, 5)
+    first_week = DateRange(dt.date(2027, 1, 11), dt.date(2027, 1, 17))
+    text = "why is my squat only 105 when I did 100 two weeks ago"
+
+    reply = ask(Intent.ASK_REASON, text, "back_squat", date_range=first_week)
+
+    assert "from 102.5 kg × 5 to 105 kg × 5" in reply.text
+
+
+def test_complaint_about_a_light_target_offers_a_harder_one(phone, ask):
+    (choice,) = ask(Intent.ASK_REASON, "why is my squat so light?", "back_squat").quick_replies
+
+    assert choice.request.slots.direction == Direction.INCREASE
+
+
+def test_return_of_a_swapped_exercise_offers_a_lasting_swap(phone, first_session, ask):
+    phone.change_plan(create_swap(), scope="session", session=first_session)
+
+    (choice,) = ask(Intent.ASK_REASON, "why are squats back?", "back_squat").quick_replies
+
+    assert choice.request.slots.scope == Scope.FROM_NOW_ON
+
+
+def test_target_of_an_unplanned_variant_means_the_planned_one(new_phone, ask):
+    new_phone.onboard(equipment=["dumbbells"])
+
+    reply = ask(Intent.ASK_REASON, "why am I only benching 4kg?", "bench_press")
+
+    assert reply.exercise_id == "dumbbell_floor_press"
+
+
+def test_ended_life_mode_does_not_explain_an_exercise(phone, ask_why):
+    phone.change_plan(create_life_mode("travel", equipment=[]))
+    phone.change_plan({"kind": "end_life_mode"})
+
+    assert "You approved" not in ask_why("why am I doing squats?")
+
+
+def test_general_question_gets_an_article_and_no_change(phone, first_session, ask_why):
+    phone.change_plan(create_swap(), session=first_session)
+
+    assert ask_why("why so much rest?", None) == load_articles()["rest_between_sets"].answer
+
+
+def test_rounding_to_another_unit_is_no_change():
+    before, after = Load(97.5, 5), Load(97.52, 5)
+    change = TargetChange(
+        1, dt.date.min, TargetRule.WEIGHT_PROGRESSION, DecisionInputs(), before, after
+    )
+
+    assert change.get_trend(load_catalogue()["deadlift"]) == Trend.SAME

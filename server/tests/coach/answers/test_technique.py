@@ -24,3 +24,9 @@ def test_general_question_about_an_exercise_names_its_muscles(phone, ask):
     reply = ask(Intent.ASK_CONCEPT, "what muscles does a leg press work")
 
     assert reply.text.startswith("The leg press mainly works your quads")
+
+
+def test_question_about_rest_gets_the_timer(phone, ask):
+    assert (
+        "2:00 between sets" in ask(Intent.ASK_TECHNIQUE, "how long do I rest?", "back_squat").text
+    )

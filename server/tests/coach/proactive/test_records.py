@@ -115,3 +115,17 @@ def test_sync_of_single_set_reads_no_coach_table(phone, session, shared_app):
     event.remove(engine, "before_cursor_execute", record_statement)
 
     assert [text for text in statements if "coach_threads" in text or "sent_prompts" in text] == []
+
+
+def test_small_dumbbell_record_states_only_the_set(new_phone, clock):
+    new_phone.onboard(equipment=["dumbbells"])
+    for reps in (8, 9):
+        clock.advance(days=2)
+        session = new_phone.get_next_session_with("dumbbell_floor_press")
+        start = new_phone.create_start(session)
+        result = new_phone.create_set(session, "dumbbell_floor_press", kg=4, reps=reps, rir=1)
+        new_phone.sync(start, result, new_phone.create_finish(start))
+
+    assert list_prompts(new_phone)[0]["body"] == (
+        "Dumbbell floor press at 4 kg each × 9 is your best yet. Small steps like that add up."
+    )

@@ -51,3 +51,11 @@ def test_lapsed_streak_raises_no_prompt(phone, tick):
     tick("2027-01-15T20:00")
 
     assert list_prompts(phone) == []
+
+
+def test_user_who_was_told_to_seek_care_gets_no_prompt(chat, tick):
+    chat.send("I have chest pain")
+
+    tick("2027-01-13T20:00")
+
+    assert list_prompts(chat.phone) == []

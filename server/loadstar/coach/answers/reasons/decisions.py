@@ -11,7 +11,6 @@ from sqlalchemy.orm import Session
 
 from loadstar.exercises.types import Exercise, LoadType
 from loadstar.training.engine.history import PerformedSet
-from loadstar.training.engine.loads import is_heavier
 from loadstar.training.engine.reasons import Trend
 from loadstar.training.engine.targets import TargetRule
 from loadstar.training.plans.decisions import APPROVAL_RULE
@@ -19,6 +18,8 @@ from loadstar.training.plans.models import PlanDecision
 from loadstar.training.proposals.models import ChangeProposal, ProposalStatus
 
 MAX_APPROVAL_COUNT = 20
+# A smaller difference comes from rounding to another unit, and does not show in a weight.
+MIN_CHANGE_KG = 0.1
 BREAK_RULES = frozenset({TargetRule.REPEAT_AFTER_BREAK, TargetRule.REDUCTION_AFTER_BREAK})
 # These change a target between two sessions, so they do not supersede the session's own decision.
 BETWEEN_SESSION_RULES = BREAK_RULES | {
@@ -57,7 +58,7 @@ class TargetChange:
         before, after = self.before, self.after
         if before is None:
             return Trend.NEW
-        if is_heavier(abs(after.kg - before.kg), 0):
+        if abs(after.kg - before.kg) >= MIN_CHANGE_KG:
             is_harder = (after.kg > before.kg) != (exercise.load_type == LoadType.ASSISTED)
             return Trend.UP if is_harder else Trend.DOWN
         return self.rep_trend

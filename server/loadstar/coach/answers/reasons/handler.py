@@ -1,5 +1,8 @@
 """Chooses the decision that a "why" question is about."""
 
+from dataclasses import replace
+
+from loadstar.coach.answers.cautions import find_injured_region
 from loadstar.coach.answers.exercises import (
     create_exercise_choice,
     find_next_occurrence,
@@ -8,6 +11,7 @@ from loadstar.coach.answers.exercises import (
 )
 from loadstar.coach.answers.formatting import format_period, format_set
 from loadstar.coach.answers.knowledge.articles import load_articles
+from loadstar.coach.answers.knowledge.search import search_articles
 from loadstar.coach.answers.nutrition import answer_nutrition
 from loadstar.coach.answers.reasons.decisions import (
     BREAK_RULES,
@@ -19,6 +23,7 @@ from loadstar.coach.answers.reasons.plan_changes import (
     explain_adjustments,
     explain_approval,
     explain_exercise_approval,
+    explain_exercise_change,
     explain_pause,
     explain_set_count,
 )
@@ -30,14 +35,26 @@ from loadstar.coach.answers.reasons.questions import (
     SELECTION_PATTERN,
     SET_COUNT_PATTERN,
     TODAY_PATTERN,
+    TOO_LIGHT_PATTERN,
     UNCHANGED_PATTERN,
     read_trend,
+    remove_comparison,
 )
 from loadstar.coach.answers.reasons.targets import explain_back_off, explain_change
-from loadstar.coach.answers.reasons.upkeep import explain_exercise_upkeep, explain_latest_upkeep
+from loadstar.coach.answers.reasons.upkeep import explain_latest_upkeep
 from loadstar.coach.context import CoachContext
+from loadstar.coach.handlers.lookup import find_similar_planned
+from loadstar.coach.interpretation.slots import extract_slots
+from loadstar.coach.interpretation.types import Direction, ExerciseMention, Intent, Scope, Slots
 from loadstar.coach.keywords import contains_pattern
-from loadstar.coach.replies import Reply, Request
+from loadstar.coach.replies import (
+    QuickReply,
+    Reply,
+    Request,
+    create_mention,
+    create_request,
+    update_slots,
+)
 from loadstar.coach.wording.formatting import format_date, format_day, format_list
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.names import format_name
@@ -58,54 +75,97 @@ def answer_reason(context: CoachContext, request: Request) -> Reply:
         return answer_nutrition(context, request)
     if read_trend(request.text) is None and contains_pattern(request.text, ORDER_PATTERN):
         return Reply(load_articles()["exercise_order"].answer)
+    if (question := remove_comparison(request.text)) != request.text:
+        period = extract_slots(request.intent, question, context.today).date_range
+        request = update_slots(replace(request, text=question), date_range=period)
     if request.slots.exercise is None:
-        return _explain_latest_change(context, request)
-    if contains_pattern(request.text, SELECTION_PATTERN):
-        # The exercise may have left the plan, where a similar name would take its place.
-        exercise = resolve_performed_exercise(context, request.slots.exercise, None)
-    else:
-        exercise = context.resolve_exercise(request.slots.exercise)
+        return _find_general_reason(request) or _explain_latest_change(context, request)
+    exercise = _resolve_subject(context, request, request.slots.exercise)
     text = _explain_placement(context, request, exercise)
-    return Reply(text or _explain_target(context, request, exercise), exercise_id=exercise.id)
+    return Reply(
+        text or _explain_target(context, request, exercise),
+        _offer_change(context, request, exercise),
+        exercise_id=exercise.id,
+    )
+
+
+def _find_general_reason(request: Request) -> Reply | None:
+    """The article for a question about no change, such as "why so much rest?"."""
+    pattern = f"{PLAN_PATTERN}|{PAUSE_PATTERN}|{UNCHANGED_PATTERN}"
+    if read_trend(request.text) or contains_pattern(request.text, pattern):
+        return None
+    result = search_articles(request.text)
+    return Reply(result.article.answer) if result.article and result.is_close_match else None
+
+
+def _resolve_subject(context: CoachContext, request: Request, mention: ExerciseMention) -> Exercise:
+    if contains_pattern(request.text, SELECTION_PATTERN) and not _is_about_target(request):
+        # The exercise may have left the plan, where a similar name would take its place.
+        return resolve_performed_exercise(context, mention, None)
+    exercise = context.resolve_exercise(mention)
+    is_known = context.state.get_history(exercise.id).recent or find_next_occurrence(
+        context, exercise
+    )
+    if is_known or not _is_about_target(request):
+        return exercise
+    # An exercise that was never planned has no target, so "benching" means the planned press.
+    return find_similar_planned(context, exercise) or exercise
+
+
+def _is_about_target(request: Request) -> bool:
+    return contains_pattern(request.text, rf"{TOO_LIGHT_PATTERN}|\d+ ?(?:kgs?|lbs?)?|weight|reps")
+
+
+def _offer_change(
+    context: CoachContext, request: Request, exercise: Exercise
+) -> tuple[QuickReply, ...]:
+    """A chip for the change that the question implies."""
+    occurrence = find_next_occurrence(context, exercise)
+    if occurrence is None or occurrence[1].is_paused:
+        return ()
+    mention = create_mention(exercise)
+    if contains_pattern(request.text, SET_COUNT_PATTERN):
+        return ()
+    if contains_pattern(request.text, TOO_LIGHT_PATTERN):
+        slots = Slots(exercise=mention, direction=Direction.INCREASE)
+        return (QuickReply("Make it harder", create_request(Intent.CHANGE_PRESCRIPTION, slots)),)
+    if contains_pattern(request.text, SELECTION_PATTERN) and not _is_about_target(request):
+        slots = Slots(exercise=mention, scope=Scope.FROM_NOW_ON)
+        return (QuickReply("Swap it for good", create_request(Intent.SWAP_EXERCISE, slots)),)
+    return ()
 
 
 def _explain_placement(context: CoachContext, request: Request, exercise: Exercise) -> str | None:
     """Why `exercise` is paused, lightened, present or absent. None if its target is meant."""
-    name, trend = format_name(exercise), read_trend(request.text)
+    trend, occurrence = read_trend(request.text), find_next_occurrence(context, exercise)
     is_about_selection = contains_pattern(request.text, SELECTION_PATTERN)
-    occurrence = find_next_occurrence(context, exercise)
+    region = find_injured_region(context, exercise)
+    if region and (trend is None or is_about_selection):
+        return explain_pause(format_name(exercise), region)
     if occurrence is None:
         if trend and not is_about_selection and context.state.get_history(exercise.id).recent:
             return None
-        return _explain_selection(context, exercise) or (
+        return explain_exercise_change(context, exercise) or (
             f"{exercise.name} isn’t in your coming sessions, and I have no recent change to it "
             "on record. Ask me to add it if you’d like it."
         )
 
     session, planned = occurrence
-    if planned.paused_region and trend is None:
-        return explain_pause(name, planned.paused_region)
     if contains_pattern(request.text, PAUSE_PATTERN):
         return f"{exercise.name} isn’t paused. It’s next {format_day(session.date, context.today)}."
-    if is_about_selection:
-        return _explain_selection(context, exercise) or (
-            f"{exercise.name} is in {session.name} {format_day(session.date, context.today)} to "
-            f"train your {exercise.primary_muscle}, and it suits your equipment and experience. "
-            "Ask me for a swap if you’d prefer another."
-        )
     if contains_pattern(request.text, SET_COUNT_PATTERN):
         return explain_set_count(context, exercise, session, planned)
+    if is_about_selection and not _is_about_target(request):
+        return explain_exercise_change(context, exercise) or (
+            f"{exercise.name} is in {session.name} {format_day(session.date, context.today)} to "
+            f"train your {exercise.primary_muscle}, and it suits your equipment and experience."
+        )
     if planned.reason.rule == TargetRule.BACK_OFF and trend != Trend.UP:
         return explain_back_off(context, exercise, planned)
     if planned.reason.rule == TargetRule.USER_REQUEST:
-        return explain_exercise_approval(context, exercise, is_modification=True)
+        return explain_exercise_approval(context, exercise)
     is_lightened = not LIGHTENING_ADJUSTMENTS.isdisjoint(session.adjustments)
     return explain_adjustments(context, session) if is_lightened and trend != Trend.UP else None
-
-
-def _explain_selection(context: CoachContext, exercise: Exercise) -> str | None:
-    approval = explain_exercise_approval(context, exercise)
-    return approval or explain_exercise_upkeep(context, exercise)
 
 
 def _explain_target(context: CoachContext, request: Request, exercise: Exercise) -> str:

@@ -11,7 +11,7 @@ from loadstar.exercises.types import BodyRegion, Exercise
 from loadstar.training.engine import operations as ops
 from loadstar.training.engine.adjustments import LIGHTENING_ADJUSTMENTS, Adjustment, EmphasisKind
 from loadstar.training.engine.exercise_changes import ExerciseChange
-from loadstar.training.engine.overrides import get_emphasis_on
+from loadstar.training.engine.overrides import get_emphasis_on, list_unfinished_life_modes
 from loadstar.training.engine.plan import PlannedExercise, ResolvedSession
 
 MAX_LISTED_CHANGE_COUNT = 4
@@ -53,7 +53,7 @@ ADJUSTMENTS: dict[Adjustment, tuple[type, str]] = {
 }
 EMPHASIS_REASONS = {
     EmphasisKind.KEEP_STRENGTH: "Your cut takes a set from up to two exercises a session, so that "
-    "you recover on less food while your weights stay heavy.",
+    "you recover on less food while the rest stay just as hard.",
     EmphasisKind.BUILD_MUSCLE: "Your bulk adds a set to up to two exercises a session, to put the "
     "extra food to work.",
 }
@@ -104,9 +104,8 @@ def explain_set_count(
     is_increased = planned.working_set_count > usual_count > 0
     cause = (
         (_explain_scaling(context, session) if is_reduced else None)
-        or explain_exercise_approval(context, exercise, is_modification=True)
         or (_explain_emphasis(context, session) if is_reduced or is_increased else None)
-        or explain_exercise_upkeep(context, exercise, is_about_sets=True)
+        or explain_exercise_change(context, exercise, is_about_sets=True)
         or f"That’s what fits your {context.profile.session_minutes} minutes and a sensible weekly "
         f"total for your {exercise.primary_muscle}."
     )
@@ -114,12 +113,29 @@ def explain_set_count(
     return f"{exercise.name} has {set_count} {format_day(session.date, context.today)}. {cause}"
 
 
-def explain_exercise_approval(
-    context: CoachContext, exercise: Exercise, *, is_modification: bool = False
+def explain_exercise_change(
+    context: CoachContext, exercise: Exercise, *, is_about_sets: bool = False
 ) -> str | None:
-    """The latest approval that added or removed `exercise`, or with `is_modification` edited it."""
+    """The latest approval or upkeep that moved `exercise` in or out, or that changed its sets."""
+    found = _find_approval(context, exercise, is_modification=is_about_sets)
+    after_id = found[0].decision_id if found else 0
+    upkeep = explain_exercise_upkeep(context, exercise, after_id, is_about_sets=is_about_sets)
+    return upkeep or (_describe_approved_change(context, *found) if found else None)
+
+
+def explain_exercise_approval(context: CoachContext, exercise: Exercise) -> str | None:
+    """The latest approval that edited the sets, reps or weight of `exercise`."""
+    found = _find_approval(context, exercise, is_modification=True)
+    return _describe_approved_change(context, *found) if found else None
+
+
+def _find_approval(
+    context: CoachContext, exercise: Exercise, *, is_modification: bool
+) -> tuple[Approval, ExerciseChange] | None:
     for approval in list_approvals(context.db, context.user.id):
         if is_modification and not _has_operation(approval, ops.ModifyExercise):
+            continue
+        if _is_past_life_mode(context, approval):
             continue
         for change in approval.proposal.comparison.changes:
             was_present, is_present = (
@@ -127,10 +143,22 @@ def explain_exercise_approval(
                 for item in (change.before, change.after)
             )
             if (was_present and is_present) if is_modification else was_present != is_present:
-                return (
-                    f"{_describe_approval(context, approval)}. {_describe_change(context, change)}."
-                )
+                return approval, change
     return None
+
+
+def _is_past_life_mode(context: CoachContext, approval: Approval) -> bool:
+    """A life mode that has ended leaves the usual plan as it was."""
+    has_life_mode = bool(list_unfinished_life_modes(context.state.overrides, context.today))
+    return _has_operation(approval, ops.EndLifeMode) or (
+        _has_operation(approval, ops.StartLifeMode) and not has_life_mode
+    )
+
+
+def _describe_approved_change(
+    context: CoachContext, approval: Approval, change: ExerciseChange
+) -> str:
+    return f"{_describe_approval(context, approval)}. {_describe_change(context, change)}."
 
 
 def explain_approval(context: CoachContext, approval: Approval) -> str:

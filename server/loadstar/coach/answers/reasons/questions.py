@@ -1,5 +1,7 @@
 """Keyword patterns that tell what a "why" question is about."""
 
+import re
+
 from loadstar.coach.keywords import contains_pattern
 from loadstar.training.engine.reasons import Trend
 
@@ -14,7 +16,10 @@ SELECTION_PATTERN = (
     r"|instead|anymore|pick\w*|all these|so many|point of|giv\w+ me(?! (?:\d|more|less))|put\w* in"
     r"|cho[os]+se|(?:am i|do i have to|do i|are we) do(?:ing)?|in (?:my|the) (?:plan|program\w*)"
     r"|t\w+ (?:\w+ ){0,2}(?:out|away)|(?:you|u) add\w*(?! (?:\d|weight|more|a rep|reps))"
+    r"|rid of|where (?:did|have|has|are|is)|happened to"
+    r"|(?:is|are) (?:\w+ ){1,3}back(?! (?:down|up|to|off|squat))"
 )
+TOO_LIGHT_PATTERN = r"only|so (?:light|low|easy)"
 SET_COUNT_PATTERN = r"sets?|trim\w*|short\w*|volume"
 PAUSE_PATTERN = r"paus\w+|gr[ae]yed|blocked|on hold|locked"
 ORDER_PATTERN = r"first(?! (?:set|time))|order|before|last exercise"
@@ -27,6 +32,13 @@ PLAN_PATTERN = (
     r"|chang\w+ (?:my|the) (?:plan|workouts?|sessions?|program\w*|exercises)"
     r"|(?:plan|workout|session|program\w*|exercises) (?:\w+ )?(?:chang\w+|different)"
 )
+_COMPARISON_PATTERN = re.compile(r"(?<=\w) (?:when|if|but|though|since) i\b.*", re.IGNORECASE)
+
+
+def remove_comparison(text: str) -> str:
+    """Drop a trailing clause such as "when I did 100 last week", which dates another event."""
+    question = _COMPARISON_PATTERN.sub("", text)
+    return question if contains_pattern(question, "why|how come") else text
 
 
 def read_trend(text: str) -> Trend | None:

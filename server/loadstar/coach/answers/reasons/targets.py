@@ -1,5 +1,7 @@
 """Explains one change of a target, with the sets behind it."""
 
+from dataclasses import replace
+
 from sqlalchemy import select
 
 from loadstar.coach.answers.formatting import format_set, format_sets
@@ -67,13 +69,13 @@ def explain_back_off(context: CoachContext, exercise: Exercise, planned: Planned
 
 
 def _describe_outcome(context: CoachContext, exercise: Exercise, change: TargetChange) -> str:
-    before, trend, lifted = change.before, change.get_trend(exercise), change.inputs.set
+    before, lifted = change.before, change.inputs.set
     is_progression = change.rule in PROGRESSION_RULES and exercise.has_external_load
     if is_progression and before and lifted and is_heavier(lifted.kg, before.kg):
         # The user lifted more than the old target, and the increment adds to that.
         before = Load(lifted.kg, lifted.target_reps)
     return context.render(
-        f"reasons.target_{trend}",
+        f"reasons.target_{replace(change, before=before).get_trend(exercise)}",
         exercise=format_name(exercise),
         day=format_day(change.date, context.today),
         before=before and format_set(context, exercise, before.kg, before.reps),
@@ -113,7 +115,7 @@ def _describe_progression(context: CoachContext, exercise: Exercise, change: Tar
     if context.db.scalar(query):
         return "I build on your best set from that imported workout."
     if change.get_trend(exercise) != Trend.UP:
-        return "I build on what you actually lifted, which was less than the earlier target."
+        return "I build on the last set that you lifted, rather than on the earlier target."
     rir = change.inputs.set and change.inputs.set.rir
     text = "You reached the target on your last set"
     if isinstance(rir, int):

@@ -12,7 +12,7 @@ from loadstar.coach.answers.formatting import format_bullets
 from loadstar.coach.context import CoachContext
 from loadstar.coach.wording.formatting import format_day
 from loadstar.exercises.types import Exercise, Muscle
-from loadstar.training.engine.upkeep.report import UpkeepChange
+from loadstar.training.engine.upkeep.report import UpkeepChange, UpkeepChangeKind
 from loadstar.training.plans.decisions import UPKEEP_RULE
 from loadstar.training.plans.models import PlanDecision
 
@@ -31,12 +31,14 @@ _DECISIONS_ADAPTER = TypeAdapter(list[UpkeepDecision])
 
 
 def explain_exercise_upkeep(
-    context: CoachContext, exercise: Exercise, *, is_about_sets: bool = False
+    context: CoachContext, exercise: Exercise, after_decision_id: int, *, is_about_sets: bool
 ) -> str | None:
     """The latest change to the sets of `exercise`, or else the latest that moved it in or out."""
     name = re.escape(exercise.name)
     pattern = f"{name} in " if is_about_sets else f"{name} (?:joins|leaves) |Replaces {name} in "
     for decision in _list_decisions(context):
+        if decision.id <= after_decision_id:
+            break
         change = decision.after
         is_rotated_in = change.exercise_id == exercise.id and not is_about_sets
         if is_rotated_in or any(re.match(pattern, detail) for detail in change.details):
@@ -70,8 +72,16 @@ def _list_decisions(context: CoachContext) -> list[UpkeepDecision]:
 
 def _describe(context: CoachContext, decisions: list[UpkeepDecision]) -> str:
     changes = (decision.after for decision in decisions[:MAX_LISTED_CHANGE_COUNT])
-    lines = [f"{item.title} ({'; '.join(item.details)}). {item.reason}" for item in changes]
+    lines = [_format_change(change) for change in changes]
     if len(decisions) > len(lines):
         lines.append("The rest are in that week’s report.")
     day = format_day(decisions[0].date, context.today)
     return format_bullets(f"That comes from my weekly review {day}:", lines)
+
+
+def _format_change(change: UpkeepChange) -> str:
+    if change.kind == UpkeepChangeKind.ROTATED:
+        return (
+            f"{change.title} {change.details[0].replace('Replaces', 'replaces')}. {change.reason}"
+        )
+    return f"{'. '.join(change.details)}. {change.reason}"
