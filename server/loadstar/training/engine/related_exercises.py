@@ -11,6 +11,8 @@ from loadstar.training.engine.targets import RelatedEstimate, Target
 
 # The first set's calibration closes a smaller gap by itself.
 MIN_INCREASE_FRACTION = 0.15
+# Machines differ, and a dumbbell may have been logged as the pair, so the suggestion is bounded.
+MAX_MULTIPLE = 2
 
 
 def estimate_from_related(
@@ -44,7 +46,10 @@ def estimate_from_related(
         related, profile.experience
     )
     kg = get_load_scale(exercise, profile.load_settings).round_down(
-        e1rm_kg * ratio / estimate_one_rep_max(1, first_target.reps)
+        min(
+            e1rm_kg * ratio / estimate_one_rep_max(1, first_target.reps),
+            first_target.kg * MAX_MULTIPLE,
+        )
     )
     if kg < first_target.kg * (1 + MIN_INCREASE_FRACTION):
         return None

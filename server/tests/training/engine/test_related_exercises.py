@@ -15,6 +15,12 @@ def test_first_estimate_names_the_weight_that_a_related_lift_suggests():
     )
 
 
+def test_suggestion_is_at_most_twice_the_estimate():
+    bench_press = resolve_bench_press("floor_press", 300)
+
+    assert bench_press.reason.text.endswith(f"{2 * bench_press.sets[-1].target_kg:g} kg")
+
+
 def test_related_lift_changes_no_planned_set():
     assert resolve_bench_press("floor_press", 60).sets == resolve_bench_press("leg_press", 60).sets
 
