@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { Toast, type ToastOptions } from '@/components/ui/Toast';
@@ -8,11 +8,20 @@ const DURATION_WITH_ACTION_MS = 6000;
 
 type ShowToast = (options: ToastOptions) => void;
 
+/** Registers the views that a toast must not cover. Each function returns its cleanup. */
+interface ToastLayout {
+  registerBar: (height: number) => () => void;
+  registerSheet: () => () => void;
+}
+
 const ToastContext = createContext<ShowToast | null>(null);
+const ToastLayoutContext = createContext<ToastLayout | null>(null);
 
 /** Shows one toast at a time; a new toast replaces the current one. */
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [totalBarHeight, setTotalBarHeight] = useState(0);
+  const [openSheetCount, setOpenSheetCount] = useState(0);
 
   useEffect(() => {
     if (!toast) return;
@@ -22,10 +31,33 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     return () => clearTimeout(timer);
   }, [toast]);
 
+  const layout = useMemo<ToastLayout>(
+    () => ({
+      registerBar(height) {
+        setTotalBarHeight((total) => total + height);
+        return () => setTotalBarHeight((total) => total - height);
+      },
+      registerSheet() {
+        // The toast's action would be drawn over a tall sheet's close button.
+        setToast((current) => (current?.action ? null : current));
+        setOpenSheetCount((count) => count + 1);
+        return () => setOpenSheetCount((count) => count - 1);
+      },
+    }),
+    [],
+  );
+
   return (
     <ToastContext value={setToast}>
-      {children}
-      {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
+      <ToastLayoutContext value={layout}>{children}</ToastLayoutContext>
+      {toast && (
+        <Toast
+          {...toast}
+          edge={openSheetCount > 0 ? 'top' : 'bottom'}
+          bottomBarHeight={totalBarHeight}
+          onDismiss={() => setToast(null)}
+        />
+      )}
     </ToastContext>
   );
 }
@@ -34,4 +66,10 @@ export function useToast(): ShowToast {
   const showToast = useContext(ToastContext);
   if (!showToast) throw new Error('useToast must be called inside ToastProvider.');
   return showToast;
+}
+
+export function useToastLayout(): ToastLayout {
+  const layout = useContext(ToastLayoutContext);
+  if (!layout) throw new Error('useToastLayout must be called inside ToastProvider.');
+  return layout;
 }

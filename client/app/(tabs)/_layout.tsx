@@ -1,7 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 
-import { TabBar } from '@/components/navigation/TabBar';
-import { RunningSessionBar } from '@/components/session/RunningSessionBar';
+import { TabDock } from '@/components/navigation/TabDock';
 import { useTheme } from '@/context/ThemeContext';
 
 export default function TabsLayout() {
@@ -10,12 +9,7 @@ export default function TabsLayout() {
   return (
     <Tabs
       screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.background } }}
-      tabBar={(props) => (
-        <>
-          <RunningSessionBar />
-          <TabBar {...props} />
-        </>
-      )}
+      tabBar={(props) => <TabDock {...props} />}
     />
   );
 }

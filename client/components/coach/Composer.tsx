@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { zSendMessageRequest } from '@/api/generated/zod.gen';
@@ -7,14 +8,14 @@ import { MAX_FONT_SCALE } from '@/constants/typography';
 import { useAccount } from '@/context/AccountContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useDictation } from '@/hooks/useDictation';
+import { useToastClearance } from '@/hooks/useToastClearance';
+import { formatInteger } from '@/utils/formatCount';
 import { joinClassNames } from '@/utils/joinClassNames';
 
 import { StarterChips } from './StarterChips';
 
 const MAX_LENGTH = zSendMessageRequest.shape.body.maxLength ?? Infinity;
 const COUNTER_THRESHOLD = MAX_LENGTH * 0.9;
-
-const formatNumber = (value: number) => value.toLocaleString('en-GB');
 
 interface ComposerProps {
   /** Whether the user can see the screen. Dictation stops otherwise. */
@@ -34,6 +35,8 @@ export function Composer({ isVisible, starters, onSend, onSelectStarter }: Compo
     text,
     onTextChange: (newText) => messageDraft.setText(newText),
   });
+  const [height, setHeight] = useState(0);
+  useToastClearance(height);
   const length = text.trim().length;
   const isTooLong = length > MAX_LENGTH;
 
@@ -46,7 +49,10 @@ export function Composer({ isVisible, starters, onSend, onSelectStarter }: Compo
   }
 
   return (
-    <View className="gap-1 bg-background pb-2 pt-1">
+    <View
+      className="gap-1 bg-background pb-2 pt-1"
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+    >
       {dictation.isListening && <ListeningLabel />}
       {!dictation.isListening && length === 0 && (
         <StarterChips starters={starters} onSelect={onSelectStarter} />
@@ -117,7 +123,7 @@ function ListeningLabel() {
 }
 
 function LengthNotice({ length }: { length: number }) {
-  const error = `Up to ${formatNumber(MAX_LENGTH)} characters`;
+  const error = `Up to ${formatInteger(MAX_LENGTH)} characters`;
   const isTooLong = length > MAX_LENGTH;
   return (
     <View className="flex-row items-end gap-3 px-5 py-1">
@@ -125,7 +131,7 @@ function LengthNotice({ length }: { length: number }) {
         <FieldError message={isTooLong ? error : undefined} />
       </View>
       <Text variant="caption" color={isTooLong ? 'danger' : 'muted'} tabular>
-        {formatNumber(length)} / {formatNumber(MAX_LENGTH)}
+        {formatInteger(length)} / {formatInteger(MAX_LENGTH)}
       </Text>
     </View>
   );

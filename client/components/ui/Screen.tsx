@@ -8,6 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER } from '@/constants/layout';
+import { useToastClearance } from '@/hooks/useToastClearance';
 
 export type ScreenScrollRef = KeyboardAwareScrollViewRef;
 
@@ -39,6 +40,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = hasTabBar ? 0 : insets.bottom;
+  useToastClearance(footer ? footerHeight + bottomInset : 0);
 
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>

@@ -5,13 +5,14 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, RADIUS } from '@/constants/layout';
 import { useTheme } from '@/context/ThemeContext';
+import { useToastLayout } from '@/context/ToastContext';
 import { useBackHandler } from '@/hooks/useBackHandler';
 
 import { IconButton } from './IconButton';
@@ -30,13 +31,22 @@ interface SheetProps {
 
 const DRAG_THRESHOLD = 10;
 
+const styles = StyleSheet.create({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+});
+
 /** A modal bottom sheet, as tall as its content. Content that exceeds the screen scrolls. */
 export function Sheet({ visible, onClose, onOpen, title, subtitle, children }: SheetProps) {
   const insets = useSafeAreaInsets();
+  const { registerSheet } = useToastLayout();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
 
   useBackHandler(visible, onClose, { isOverlay: true });
+
+  useEffect(() => {
+    if (visible) return registerSheet();
+  }, [visible, registerSheet]);
 
   useEffect(() => {
     if (visible === isPresentedRef.current) return;
@@ -68,6 +78,7 @@ export function Sheet({ visible, onClose, onOpen, title, subtitle, children }: S
       // The library labels the content, background and handle as sliders, which they are not.
       accessibilityRole={null}
       accessibilityLabel={null}
+      containerComponent={Container}
       backgroundComponent={Background}
       handleComponent={Handle}
       backdropComponent={Backdrop}
@@ -106,6 +117,15 @@ function BottomSpacer() {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   return <View style={{ height: Math.max(insets.bottom, keyboardHeight) + 4 }} />;
+}
+
+/** Keeps VoiceOver out of the screen below. `accessibilityViewIsModal` hides only sibling views. */
+function Container({ children }: PropsWithChildren) {
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
+  );
 }
 
 function Background({ style, pointerEvents }: BottomSheetBackgroundProps) {

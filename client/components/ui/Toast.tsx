@@ -1,5 +1,6 @@
 import { Pressable, View } from 'react-native';
-import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER } from '@/constants/layout';
@@ -14,6 +15,8 @@ const ICONS = {
   error: { name: 'alert-circle', color: 'overlayDanger' },
 } as const;
 
+const EDGE_MARGIN = 12;
+
 export interface ToastOptions {
   message: string;
   type?: keyof typeof ICONS;
@@ -21,19 +24,36 @@ export interface ToastOptions {
 }
 
 interface ToastProps extends ToastOptions {
+  edge: 'top' | 'bottom';
+  /** The height of the bars at the bottom of the screen, including the safe area. */
+  bottomBarHeight: number;
   onDismiss: () => void;
 }
 
-/** Appears at the top, clear of the keyboard, the tab bar and the rest timer. A tap dismisses it. */
-export function Toast({ message, type = 'success', action, onDismiss }: ToastProps) {
+/** A tap on the message dismisses it. */
+export function Toast({
+  message,
+  type = 'success',
+  action,
+  edge,
+  bottomBarHeight,
+  onDismiss,
+}: ToastProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  // The bars rise with the keyboard, which covers the safe area.
+  const bottomOffset =
+    Math.max(keyboardHeight, insets.bottom) + Math.max(bottomBarHeight - insets.bottom, 0);
+  const position =
+    edge === 'top' ? { top: insets.top + EDGE_MARGIN } : { bottom: bottomOffset + EDGE_MARGIN };
 
   return (
     <Animated.View
-      entering={FadeInUp.duration(180)}
-      exiting={FadeOutUp.duration(140)}
-      style={{ position: 'absolute', top: insets.top + 4, left: GUTTER, right: GUTTER }}
+      testID="toast"
+      entering={FadeIn.duration(180)}
+      exiting={FadeOut.duration(140)}
+      style={{ position: 'absolute', left: GUTTER, right: GUTTER, ...position }}
     >
       <View
         className="flex-row items-center rounded-card border border-overlay-control bg-overlay pr-1.5"
