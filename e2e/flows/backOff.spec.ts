@@ -44,7 +44,7 @@ test('a miss lightens the remaining sets, and not the next session', async ({
   await panel.logSet();
   await panel.getButton('Unlock').click();
   await session.finishEarly();
-  await expect(session.getText(`${missedKg} × 2 · ${backOffKg} × 5`)).toBeVisible();
+  await expect(session.getText(`${missedKg} kg × 2 · ${backOffKg} kg × 5`)).toBeVisible();
 
   await expect.poll(() => getNextSquatKg(user)).toBe(Number(missedKg));
 });

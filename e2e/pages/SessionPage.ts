@@ -15,6 +15,7 @@ export class SessionPage extends Region<Page | Locator> {
   readonly repsField = this.currentSet.getField('Reps');
   readonly logButton = this.currentSet.getButton('Log set');
   readonly restTimer = this.root.getByRole('group', { name: 'Rest timer' }).getByRole('timer');
+  readonly addExerciseSheet = this.getSheet('Add exercise');
 
   /** `setName` is "Set 1" or "Warm-up 1". The row's accessible name lists the set's values. */
   getLoggedSet(setName: string): Locator {
@@ -29,6 +30,13 @@ export class SessionPage extends Region<Page | Locator> {
   /** Opens the sheet of the expanded exercise. */
   async openDetails(exerciseName: string): Promise<void> {
     await this.getButton(new RegExp(`^${exerciseName} `)).click();
+  }
+
+  /** Searches for the exercise, and opens the proposal card that adds it. */
+  async proposeExercise(exerciseName: string): Promise<void> {
+    await this.addExerciseSheet.getField('Search exercises').fill(exerciseName);
+    await this.addExerciseSheet.getText(exerciseName).click();
+    await this.addExerciseSheet.getButton('Approve').waitFor();
   }
 
   async skipWarmups(): Promise<void> {

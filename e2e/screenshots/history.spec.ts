@@ -16,6 +16,12 @@ test('history-empty', async ({ app, capture, device, user }) => {
   await capture('history-empty', app.getText('No sessions yet'));
 });
 
+test('history-loading', async ({ capture, device, page, user }) => {
+  await device.stallRequests('/history*');
+  await device.launchAppAs(user, '/history');
+  await capture('history-loading', page.getByLabel('Loading your history'));
+});
+
 test('history-error', async ({ app, capture, device, user }) => {
   await device.refuseRequests('/history*');
   await device.launchAppAs(user, '/history');

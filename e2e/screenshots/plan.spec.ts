@@ -13,3 +13,9 @@ test('plan-loading', async ({ capture, device, page, user }) => {
   await device.launchAppAs(user, '/plan');
   await capture('plan-loading', page.getByLabel('Loading your plan'));
 });
+
+test('plan-error', async ({ app, capture, device, user }) => {
+  await device.refuseRequests('/plan');
+  await device.launchAppAs(user, '/plan');
+  await capture('plan-error', app.getButton('Retry'));
+});

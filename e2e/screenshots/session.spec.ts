@@ -45,6 +45,30 @@ for (const viewport of VIEWPORTS) {
       await capture('session-confirm-discard', app.getDialog('Discard this session?').root);
     });
 
+    test('session-add-exercise', async ({ app, capture, device, server }) => {
+      await device.launchAppAs(await server.createUserWithHistory());
+      await app.today.startButton.click();
+      const sheet = app.session.addExerciseSheet;
+      await capture('session-footer', app.getButton('Discard session'), { scroll: true });
+
+      await app.getButton('Add exercise').click();
+      await capture('session-add-exercise', sheet.getHeading('From your other sessions'));
+
+      await sheet.getField('Search exercises').fill('xyz');
+      await capture('session-add-exercise-no-match', sheet.getText(/^Nothing by that name/));
+
+      await app.session.proposeExercise('Hammer curl');
+      await capture('session-add-exercise-card', sheet.getButton('Approve'));
+    });
+
+    test('session-too-hard', async ({ app, capture, device, server }) => {
+      await device.launchAppAs(await server.createOnboardedUser({ equipment: [] }));
+      await app.today.startButton.click();
+      await app.session.skipWarmups();
+      await app.session.logSet({ reps: '2' });
+      await capture('session-too-hard', app.getButton('Try an easier version'));
+    });
+
     test('session-first', async ({ app, capture, device, server }) => {
       await device.launchAppAs(await server.createOnboardedUser({ session_minutes: 20 }));
       await app.today.startButton.click();

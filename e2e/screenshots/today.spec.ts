@@ -41,3 +41,15 @@ test('today-error', async ({ app, capture, device, user }) => {
   await device.launchAppAs(user);
   await capture('today-error', app.getButton('Retry'));
 });
+
+test('today-session-left-open', async ({ app, capture, device, user }) => {
+  await device.launchAppAs(user);
+  await app.today.startButton.click();
+  await app.session.skipWarmups();
+  await app.session.logSet();
+
+  await device.killApp();
+  await device.setTime(FIRST_TUESDAY);
+  await device.launchApp();
+  await capture('today-session-left-open', app.getText(/was left open/));
+});

@@ -16,14 +16,15 @@ interface CardioRowProps {
 }
 
 export function CardioRow({ type, title, detail, leading, trailing }: CardioRowProps) {
+  // At a large font scale, `trailing` wraps onto its own line.
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row flex-wrap items-center gap-3">
       {leading ?? (
         <View className="h-12 w-12 items-center justify-center rounded-control bg-info-tint">
           <Icon name={CARDIO_ICONS[type]} size={24} color="info" />
         </View>
       )}
-      <View accessible className="flex-1">
+      <View accessible className="min-w-24 flex-1">
         <Text variant="heading">{title}</Text>
         <Text variant="caption" color="muted">
           {detail}

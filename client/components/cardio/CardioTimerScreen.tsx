@@ -124,7 +124,7 @@ export function CardioTimerScreen({ timer, plannedMinutes, onLogged }: CardioTim
         subtitle="The timer has been going for over three hours."
       >
         <MinutesForm
-          initialMinutes={plannedMinutes ?? MAX_UNCONFIRMED_MINUTES}
+          initialMinutes={plannedMinutes}
           submitLabel={`Log ${timer.type}`}
           isSubmitting={isWriting}
           onSubmit={logMinutes}
@@ -138,6 +138,7 @@ function TimerRing({ timer, plannedMinutes }: Omit<CardioTimerScreenProps, 'onLo
   const elapsedSeconds = useClockValue((now) => getElapsedSeconds(timer, now));
   const isPaused = timer.pausedAtMs !== null;
   const progress = Math.min(1, elapsedSeconds / 60 / (plannedMinutes ?? DEFAULT_RING_MINUTES));
+  const runningCaption = plannedMinutes ? `of ${formatMinutes(plannedMinutes)}` : 'elapsed';
 
   return (
     <ProgressRing
@@ -149,9 +150,7 @@ function TimerRing({ timer, plannedMinutes }: Omit<CardioTimerScreenProps, 'onLo
       <Text role="timer" variant="hero" tabular maxFontSizeMultiplier={1.2}>
         {formatTimer(elapsedSeconds)}
       </Text>
-      <Text color="muted">
-        {isPaused ? 'Paused' : plannedMinutes ? `of ${formatMinutes(plannedMinutes)}` : 'elapsed'}
-      </Text>
+      <Text color="muted">{isPaused ? 'Paused' : runningCaption}</Text>
     </ProgressRing>
   );
 }

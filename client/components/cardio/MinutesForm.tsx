@@ -7,9 +7,10 @@ import { Button, Stepper } from '@/components/ui';
 
 const MINUTES_RANGE = getRange(cardioMinutesSchema);
 const STEP_MINUTES = 5;
+const DEFAULT_MINUTES = 30;
 
 interface MinutesFormProps {
-  initialMinutes: number;
+  initialMinutes?: number;
   submitLabel: string;
   submitVariant?: 'primary' | 'secondary';
   isSubmitting: boolean;
@@ -17,7 +18,7 @@ interface MinutesFormProps {
 }
 
 export function MinutesForm({
-  initialMinutes,
+  initialMinutes = DEFAULT_MINUTES,
   submitLabel,
   submitVariant,
   isSubmitting,

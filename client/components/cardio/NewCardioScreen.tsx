@@ -23,7 +23,6 @@ import { goBack } from '@/utils/goBack';
 import { CARDIO_ICONS } from './cardioText';
 import { MinutesForm } from './MinutesForm';
 
-const DEFAULT_MINUTES = 30;
 const DAY_OPTIONS = [
   { value: 'today', label: 'Today' },
   { value: 'yesterday', label: 'Yesterday' },
@@ -82,7 +81,7 @@ export function NewCardioScreen({ planned, onLogged }: NewCardioScreenProps) {
         </Text>
         <SegmentedControl label="Day" options={DAY_OPTIONS} value={day} onChange={setDay} />
         <MinutesForm
-          initialMinutes={planned?.minutes ?? DEFAULT_MINUTES}
+          initialMinutes={planned?.minutes}
           submitLabel={`Log ${type}`}
           submitVariant="secondary"
           isSubmitting={isWriting}

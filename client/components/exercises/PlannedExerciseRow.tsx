@@ -22,7 +22,8 @@ interface PlannedExerciseRowProps {
   onPress?: () => void;
 }
 
-const ROW_CLASS_NAME = 'flex-row items-center gap-3 py-[5px]';
+// At a large font scale, the badge wraps onto its own line.
+const ROW_CLASS_NAME = 'flex-row flex-wrap items-center gap-x-3 py-[5px]';
 
 export function PlannedExerciseRow({
   plannedExercise,
@@ -40,7 +41,7 @@ export function PlannedExerciseRow({
   ) : (
     <>
       <ExerciseThumbnail exercise={exercise} />
-      <View className="flex-1">
+      <View className="min-w-24 flex-1">
         <Text variant="bodyStrong">{exercise.name}</Text>
         {/* Separate texts, so that a line wraps before the warm-ups and not at their hyphen. */}
         <View className="flex-row flex-wrap gap-x-1">

@@ -25,7 +25,9 @@ function groupByKey<T>(items: readonly T[], getKey: (item: T) => string): [strin
   const groups = new Map<string, T[]>();
   for (const item of items) {
     const key = getKey(item);
-    groups.set(key, [...(groups.get(key) ?? []), item]);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
   }
   return [...groups];
 }

@@ -7,6 +7,9 @@ import { joinClassNames } from '@/utils/joinClassNames';
 
 import { LIFE_MODES } from './lifeModes';
 
+// Three columns leave no room for larger labels.
+const MAX_LABEL_FONT_SCALE = 1.4;
+
 interface ModeFieldProps {
   value: LifeModeKind;
   onChange: (mode: LifeModeKind) => void;
@@ -32,7 +35,11 @@ export function ModeField({ value, onChange }: ModeFieldProps) {
               )}
             >
               <Icon name={icon} size={26} color={isSelected ? 'accent' : 'muted'} />
-              <Text variant="captionStrong" className="text-center">
+              <Text
+                variant="captionStrong"
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                className="text-center"
+              >
                 {label}
               </Text>
             </Pressable>

@@ -4,7 +4,7 @@ import { useCatalogue } from '@/api/exercises';
 import type { Alternative, ExerciseResponse } from '@/api/generated';
 import { useWeightUnit } from '@/api/profile';
 import { ExerciseActionRow } from '@/components/exercises/ExerciseActionRow';
-import { Badge, EmptyState, Icon, Skeleton, SkeletonGroup } from '@/components/ui';
+import { Badge, EmptyState, Icon, RowSkeleton, SkeletonGroup } from '@/components/ui';
 import { formatPrescription } from '@/utils/prescription';
 
 interface AlternativeListProps {
@@ -59,13 +59,7 @@ export function AlternativeListSkeleton() {
   return (
     <SkeletonGroup label="Finding alternatives" className="gap-3 py-1">
       {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
-        <View key={index} className="flex-row items-center gap-3">
-          <Skeleton className="h-11 w-11" />
-          <View className="flex-1 gap-2">
-            <Skeleton className="h-4 w-1/2" />
-            <Skeleton className="h-3 w-3/4" />
-          </View>
-        </View>
+        <RowSkeleton key={index} />
       ))}
     </SkeletonGroup>
   );

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/ui';
 import { useTheme } from '@/context/ThemeContext';
+import { useToastClearance } from '@/hooks/useToastClearance';
 import { useSessionStore, useSessionValue } from '@/session/hooks';
 import { formatExerciseAndSet } from '@/session/setPosition';
 
@@ -27,6 +28,7 @@ export function RestTimerBar() {
   const nextSet = useSessionValue(
     (session) => session.currentSet && formatExerciseAndSet(session, session.currentSet),
   );
+  useToastClearance(rest ? insets.bottom + BAR_MARGIN + BAR_HEIGHT : 0);
   if (!rest) return null;
   const { loggedSetId } = rest;
 

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { getErrorMessage } from '@/api/errors';
 import { useCatalogue } from '@/api/exercises';
 import type { LoggedSetResponse } from '@/api/generated';
 import { usePlanQuery } from '@/api/plan';
 import { useWeightUnit } from '@/api/profile';
-import { Banner, Button, Chip, FieldError, IconButton, Sheet } from '@/components/ui';
+import { Banner, Chip, Sheet, SheetActions } from '@/components/ui';
 import { useAccount } from '@/context/AccountContext';
-import { useToast } from '@/context/ToastContext';
+import { useSheetWrite } from '@/hooks/useSheetWrite';
+import { useUndoToast } from '@/hooks/useUndoToast';
 import { getDefaultLoadScale } from '@/utils/loadScale';
 import { getLoggedExercise, type LoggedExercise } from '@/utils/loggedExercise';
 import { formatSet, getTargetValues } from '@/utils/prescription';
@@ -68,7 +68,8 @@ function SetForm({ set, exercise, onDone }: SetFormProps) {
   const { outbox } = useAccount();
   const { data: plan } = usePlanQuery();
   const unit = useWeightUnit();
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
+  const { submitWrite, isWriting, error } = useSheetWrite(onDone);
   // A failed attempt has no reps, so its fields start from the target.
   const [input, setInput] = useState<SetInput>({
     ...getSetInput(set),
@@ -76,8 +77,6 @@ function SetForm({ set, exercise, onDone }: SetFormProps) {
   });
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
-  const [isWriting, setIsWriting] = useState(false);
-  const [writeError, setWriteError] = useState<string>();
 
   const plannedExercise = plan?.sessions
     .flatMap((session) => session.exercises)
@@ -85,18 +84,6 @@ function SetForm({ set, exercise, onDone }: SetFormProps) {
   const bestKg = hasExternalLoad(exercise)
     ? (plan?.results_by_exercise[exercise.id]?.best_kg ?? null)
     : null;
-
-  async function submitWrite(write: () => Promise<void>) {
-    setIsWriting(true);
-    try {
-      await write();
-      onDone();
-    } catch (error) {
-      setWriteError(getErrorMessage(error));
-    } finally {
-      setIsWriting(false);
-    }
-  }
 
   function saveSet({ isWeightConfirmed }: { isWeightConfirmed: boolean }) {
     setIsSubmitted(true);
@@ -108,15 +95,9 @@ function SetForm({ set, exercise, onDone }: SetFormProps) {
     if (!needsConfirmation) void submitWrite(() => outbox.saveSet({ ...set, ...result }));
   }
 
-  function restoreSet() {
-    outbox.saveSet(set).catch((error) => {
-      showToast({ type: 'error', message: getErrorMessage(error) });
-    });
-  }
-
   async function deleteSet() {
     await outbox.deleteSet(set);
-    showToast({ message: 'Set deleted', action: { label: 'Undo', onPress: restoreSet } });
+    showUndoToast('Set deleted', () => outbox.saveSet(set));
   }
 
   return (
@@ -138,24 +119,13 @@ function SetForm({ set, exercise, onDone }: SetFormProps) {
           onPress={() => setInput({ ...input, is_failed_attempt: !input.is_failed_attempt })}
         />
       </View>
-      <FieldError message={writeError} />
-      <View className="flex-row items-center gap-2">
-        <IconButton
-          icon="trash-outline"
-          label="Delete set"
-          shape="square"
-          color="danger"
-          disabled={isWriting}
-          className="min-h-[52px] min-w-[52px]"
-          onPress={() => void submitWrite(deleteSet)}
-        />
-        <Button
-          label="Save set"
-          className="flex-1"
-          loading={isWriting}
-          onPress={() => saveSet({ isWeightConfirmed: false })}
-        />
-      </View>
+      <SheetActions
+        saveLabel="Save set"
+        loading={isWriting}
+        error={error}
+        onSave={() => saveSet({ isWeightConfirmed: false })}
+        deleteAction={{ label: 'Delete set', onPress: () => void submitWrite(deleteSet) }}
+      />
       {isConfirming && (
         <WeightConfirmDialog
           kg={input.kg ?? 0}

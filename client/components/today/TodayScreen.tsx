@@ -80,6 +80,14 @@ function TodayContent() {
     </View>
   );
   const weekSummary = weekSessions.length > 0 && <WeekSummaryCard weekSessions={weekSessions} />;
+  const restOfDay = (
+    <>
+      {foodCard}
+      {cardioCard}
+      {weekSummary}
+      <TrainingLinks />
+    </>
+  );
 
   if (lifeMode && isFullRest) {
     return (
@@ -99,40 +107,50 @@ function TodayContent() {
         <TrainingDay
           session={state.session}
           above={stripAndBanner}
-          below={
-            <>
-              {foodCard}
-              {cardioCard}
-              {weekSummary}
-              <TrainingLinks />
-            </>
-          }
+          below={restOfDay}
           refreshControl={refreshControl}
         />
       </Screen>
     );
   }
 
-  // Once the session is done, food is the next thing to do.
-  const isFoodFirst = state.kind === 'done';
+  if (state.kind === 'in_progress') {
+    return (
+      <Screen hasTabBar header={header} refreshControl={refreshControl}>
+        {stripAndBanner}
+        <ActiveSessionCard session={state.session} />
+        {restOfDay}
+      </Screen>
+    );
+  }
+
+  const nextSessionCard = state.nextSession ? (
+    <NextSessionCard session={state.nextSession} today={today} />
+  ) : (
+    <NoSessionsState isRefreshing={isFetching} onRefresh={() => void refetch()} />
+  );
+
+  // What is left to do today comes first. Without a walk or run, the cardio card only adds one.
   return (
     <Screen hasTabBar header={header} refreshControl={refreshControl}>
       {stripAndBanner}
-      {state.kind === 'in_progress' && <ActiveSessionCard session={state.session} />}
-      {state.kind === 'done' &&
-        state.finishedSessions.map((session) => (
-          <DoneSessionCard key={session.id} session={session} />
-        ))}
-      {isFoodFirst && foodCard}
-      {state.kind === 'rest' && !hasCardio && <RestDayCard />}
-      {cardioCard}
-      {state.kind !== 'in_progress' &&
-        (state.nextSession ? (
-          <NextSessionCard session={state.nextSession} today={today} />
-        ) : (
-          <NoSessionsState isRefreshing={isFetching} onRefresh={() => void refetch()} />
-        ))}
-      {!isFoodFirst && foodCard}
+      {state.kind === 'done' ? (
+        <>
+          {state.finishedSessions.map((session) => (
+            <DoneSessionCard key={session.id} session={session} />
+          ))}
+          {foodCard}
+          {cardioCard}
+          {nextSessionCard}
+        </>
+      ) : (
+        <>
+          {hasCardio ? cardioCard : state.kind === 'rest' && <RestDayCard />}
+          {nextSessionCard}
+          {foodCard}
+          {!hasCardio && cardioCard}
+        </>
+      )}
       {weekSummary}
       <TrainingLinks />
     </Screen>
