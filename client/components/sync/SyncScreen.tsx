@@ -29,9 +29,9 @@ interface SetEdit {
 }
 
 function getWaitingNote(isOnline: boolean, hasSendFailed: boolean): string {
-  if (!isOnline) return 'Saved on this phone. They sync when you’re back online.';
+  if (!isOnline) return 'Saved on this phone until you’re back online.';
   if (hasSendFailed) return 'Saved on this phone. We can’t reach Loadstar, and will keep trying.';
-  return 'Saved on this phone, and on their way.';
+  return 'Saved on this phone, and syncing now.';
 }
 
 export function SyncScreen() {
@@ -49,7 +49,7 @@ export function SyncScreen() {
   const sections = [
     {
       title: 'Needs attention',
-      note: 'These stay on this phone until you decide.',
+      note: 'Kept on this phone until you decide.',
       data: items.filter((item) => item.problem),
     },
     { title: 'Waiting to sync', note: getWaitingNote(isOnline, hasSendFailed), data: waitingItems },
@@ -90,7 +90,7 @@ export function SyncScreen() {
         }}
         renderSectionHeader={({ section }) => (
           <View className="pb-3 pt-2">
-            <Text role="heading" variant="title">
+            <Text role="heading" variant="heading">
               {section.title}
             </Text>
             <Text variant="caption" color="muted">
@@ -123,7 +123,7 @@ export function SyncScreen() {
             <EmptyState
               icon="cloud-done-outline"
               title="Everything is synced"
-              message="Everything you’ve logged is saved to your account."
+              message="All you’ve logged is saved to your account."
               action={{ label: 'Done', onPress: goBack }}
             />
           )
