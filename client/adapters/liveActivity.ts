@@ -26,7 +26,7 @@ const CONFIG: LiveActivity.LiveActivityConfig = {
   imageSize: { width: 40, height: 40 },
 };
 
-function toState(content: LockScreenContent): LiveActivity.LiveActivityState {
+function buildState(content: LockScreenContent): LiveActivity.LiveActivityState {
   const { heading, title, detail, followingSet, rest, progress } = content;
   const setLine = `${heading} · ${detail}`;
   return {
@@ -53,11 +53,14 @@ export async function showLiveActivity(
   storage: KeyValueStorage,
   content: LockScreenContent,
 ): Promise<void> {
-  const state = toState(content);
+  const state = buildState(content);
   const id = await storage.getItem(ACTIVITY_ID_KEY);
   if (id !== null) {
-    const update = () => LiveActivity.updateActivity(id, state);
-    if (runUnlessRefused('ERR_ACTIVITY_NOT_FOUND', update) !== null) return;
+    const isUpdated = runUnlessRefused('ERR_ACTIVITY_NOT_FOUND', () => {
+      LiveActivity.updateActivity(id, state);
+      return true;
+    });
+    if (isUpdated) return;
   }
 
   // ActivityKit updates an activity from the background, but starts one only in the foreground.
