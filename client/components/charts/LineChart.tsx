@@ -10,18 +10,17 @@ import { joinClassNames } from '@/utils/joinClassNames';
 import {
   calculateChartLayout,
   findNearestIndex,
-  listDateLabels,
   PLOT_INSET,
+  type AxisBounds,
+  type ChartLayout,
   type ChartPoint,
 } from './chartLayout';
 import { LinePlot } from './LinePlot';
 import { useLayoutWidth } from './useLayoutWidth';
 
-interface LineChartProps {
+interface LineChartProps extends AxisBounds {
   /** Oldest first, and not empty. */
   points: ChartPoint[];
-  /** The smallest range of values that the y axis covers. */
-  minSpan: number;
   color: ColorToken;
   /** What a screen reader announces for the whole chart. */
   summary: string;
@@ -33,23 +32,24 @@ interface LineChartProps {
 
 const PLOT_HEIGHT = 124;
 const TICK_LABEL_HEIGHT = 20;
+const DATE_LABEL_WIDTH = 80;
 const MAX_LABEL_FONT_SCALE = 1.2;
 // A drag scrubs if it first moves this far sideways, and scrolls if it first moves this far up or down.
 const DRAG_THRESHOLD = 8;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export function LineChart(props: LineChartProps) {
-  const { points, minSpan, color, summary, valueText, selectedIndex, onSelect } = props;
+  const { points, minSpan, maxValue, color, summary, valueText, selectedIndex, onSelect } = props;
   const { haptics } = useServices();
   const { width, onLayout } = useLayoutWidth();
   const layout = useMemo(
-    () => calculateChartLayout(points, { width, height: PLOT_HEIGHT }, minSpan),
-    [points, width, minSpan],
+    () => calculateChartLayout(points, { width, height: PLOT_HEIGHT }, { minSpan, maxValue }),
+    [points, width, minSpan, maxValue],
   );
   const lastIndex = points.length - 1;
   const currentIndex = selectedIndex ?? lastIndex;
 
-  function selectAt({ x }: { x: number }) {
+  function selectNearestPoint({ x }: { x: number }) {
     const index = findNearestIndex(layout.positions, x);
     if (index === selectedIndex) return;
     haptics.play('selection');
@@ -65,15 +65,15 @@ export function LineChart(props: LineChartProps) {
     .runOnJS(true)
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .onStart(selectAt)
-    .onUpdate(selectAt)
+    .onStart(selectNearestPoint)
+    .onUpdate(selectNearestPoint)
     .onEnd(() => onSelect(null));
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(DRAG_THRESHOLD)
     .onStart((event) => {
       if (findNearestIndex(layout.positions, event.x) === selectedIndex) onSelect(null);
-      else selectAt(event);
+      else selectNearestPoint(event);
     });
 
   return (
@@ -103,7 +103,7 @@ export function LineChart(props: LineChartProps) {
             )}
           </View>
         </GestureDetector>
-        <DateLabels labels={listDateLabels(points)} />
+        <DateLabels ticks={layout.dateTicks} />
       </View>
       <View className="w-8">
         {layout.ticks.map(({ value, y }) => (
@@ -120,18 +120,32 @@ export function LineChart(props: LineChartProps) {
   );
 }
 
-function DateLabels({ labels }: { labels: string[] }) {
+/** The outer labels align with the chart's edges, and a middle one is centred on its date. */
+function DateLabels({ ticks }: { ticks: ChartLayout['dateTicks'] }) {
+  const middleTick = ticks.length > 2 ? ticks[1] : undefined;
+  const outerTicks = ticks.filter((tick) => tick !== middleTick);
+
   return (
-    <View
-      className={joinClassNames(
-        'flex-row',
-        labels.length > 1 ? 'justify-between' : 'justify-center',
+    <View>
+      <View
+        className={joinClassNames(
+          'flex-row',
+          outerTicks.length > 1 ? 'justify-between' : 'justify-center',
+        )}
+        style={{ paddingHorizontal: PLOT_INSET / 2 }}
+      >
+        {outerTicks.map(({ label }) => (
+          <AxisLabel key={label} label={label} />
+        ))}
+      </View>
+      {middleTick && (
+        <View
+          className="absolute items-center"
+          style={{ left: middleTick.x - DATE_LABEL_WIDTH / 2, width: DATE_LABEL_WIDTH }}
+        >
+          <AxisLabel label={middleTick.label} />
+        </View>
       )}
-      style={{ paddingHorizontal: PLOT_INSET / 2 }}
-    >
-      {labels.map((label) => (
-        <AxisLabel key={label} label={label} />
-      ))}
     </View>
   );
 }

@@ -1,8 +1,15 @@
-import { addDaysToDate, countDaysBetween, formatDate } from '@/utils/dates';
+import { addDaysToDate, countDaysBetween, DAYS_PER_WEEK, formatDate } from '@/utils/dates';
 
 export interface ChartPoint {
   date: string;
   value: number;
+}
+
+export interface AxisBounds {
+  /** The smallest range of values, which keeps a negligible change from filling the chart. */
+  minSpan: number;
+  /** The top of a bounded scale. */
+  maxValue?: number;
 }
 
 export interface ChartLayout {
@@ -10,6 +17,7 @@ export interface ChartLayout {
   positions: { x: number; y: number }[];
   /** Ascending round values that enclose every point. */
   ticks: { value: number; y: number }[];
+  dateTicks: { label: string; x: number }[];
 }
 
 /** Room for a marker on the outermost points. */
@@ -17,15 +25,16 @@ export const PLOT_INSET = 9;
 const TARGET_INTERVAL_COUNT = 3;
 const MAX_DAYS_LABELLED_BY_DAY = 300;
 
-/** `minSpan` keeps a negligible change from filling the chart's height. */
-export function calculateTicks(values: number[], minSpan: number): number[] {
+export function calculateTicks(values: number[], bounds: AxisBounds): number[] {
+  const { minSpan, maxValue = Infinity } = bounds;
   const [min, max] = [Math.min(...values), Math.max(...values)];
-  const padding = Math.max(0, minSpan - (max - min)) / 2;
-  const roughStep = (max - min + 2 * padding) / TARGET_INTERVAL_COUNT;
+  const span = Math.max(minSpan, max - min);
+  const top = Math.min(maxValue, (min + max + span) / 2);
+  const roughStep = span / TARGET_INTERVAL_COUNT;
   const magnitude = 10 ** Math.floor(Math.log10(roughStep));
   const step = Math.max(1, magnitude * ([1, 2, 5].find((n) => n * magnitude >= roughStep) ?? 10));
-  const firstIndex = Math.max(0, Math.floor((min - padding) / step));
-  const lastIndex = Math.ceil((max + padding) / step);
+  const firstIndex = Math.max(0, Math.floor((top - span) / step));
+  const lastIndex = Math.ceil(top / step);
   return Array.from({ length: lastIndex - firstIndex + 1 }, (_, i) => (firstIndex + i) * step);
 }
 
@@ -33,15 +42,16 @@ export function calculateTicks(values: number[], minSpan: number): number[] {
 export function calculateChartLayout(
   points: ChartPoint[],
   size: { width: number; height: number },
-  minSpan: number,
+  bounds: AxisBounds,
 ): ChartLayout {
   const tickValues = calculateTicks(
     points.map(({ value }) => value),
-    minSpan,
+    bounds,
   );
   const [bottomValue, topValue] = [Math.min(...tickValues), Math.max(...tickValues)];
   const startDate = points[0]?.date ?? '';
-  const dayCount = countSpannedDays(points);
+  const dayCount = countDaysBetween(startDate, points.at(-1)?.date ?? '');
+  const datePattern = dayCount > MAX_DAYS_LABELLED_BY_DAY ? 'MMM yyyy' : 'd MMM';
 
   function getX(date: string): number {
     const fraction = dayCount === 0 ? 0.5 : countDaysBetween(startDate, date) / dayCount;
@@ -56,6 +66,10 @@ export function calculateChartLayout(
   return {
     positions: points.map(({ date, value }) => ({ x: getX(date), y: getY(value) })),
     ticks: tickValues.map((value) => ({ value, y: getY(value) })),
+    dateTicks: listTickDates(startDate, dayCount).map((date) => ({
+      label: formatDate(date, datePattern),
+      x: getX(date),
+    })),
   };
 }
 
@@ -64,20 +78,9 @@ export function findNearestIndex(positions: ChartLayout['positions'], x: number)
   return distances.indexOf(Math.min(...distances));
 }
 
-/** The first and last dates, and the one halfway between them if there are more points. */
-export function listDateLabels(points: ChartPoint[]): string[] {
-  const dayCount = countSpannedDays(points);
-  const pattern = dayCount > MAX_DAYS_LABELLED_BY_DAY ? 'MMM yyyy' : 'd MMM';
-  const dates = points.map(({ date }) => date);
-  const [startDate] = dates;
-  const labelledDates =
-    startDate && dates.length > 2
-      ? [0, Math.round(dayCount / 2), dayCount].map((offset) => addDaysToDate(startDate, offset))
-      : dates;
-  return labelledDates.map((date) => formatDate(date, pattern));
-}
-
-function countSpannedDays(points: ChartPoint[]): number {
-  const [first, last] = [points[0], points.at(-1)];
-  return first && last ? countDaysBetween(first.date, last.date) : 0;
+/** The first and last dates and, if there is one between them, the week nearest the middle. */
+function listTickDates(startDate: string, dayCount: number): string[] {
+  const middleOffset = Math.round(dayCount / DAYS_PER_WEEK / 2) * DAYS_PER_WEEK;
+  const offsets = new Set([0, middleOffset, dayCount]);
+  return [...offsets].map((offset) => addDaysToDate(startDate, offset));
 }

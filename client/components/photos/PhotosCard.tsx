@@ -6,6 +6,7 @@ import { CardHeader } from '@/components/progress/CardHeader';
 import { CardLink } from '@/components/progress/CardLink';
 import { Button, Card, RetryBanner, Text } from '@/components/ui';
 import { useIsAdult } from '@/hooks/useIsAdult';
+import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { openCapture, openComparison } from './photoRoutes';
 import { PhotoTile, TILES_PER_ROW } from './PhotoTile';
@@ -53,6 +54,8 @@ export function PhotosCard() {
 }
 
 function LatestPhotos({ photos, query }: Gallery) {
+  const isOnline = useIsOnline();
+
   if (photos.length > 0) {
     return (
       <View className="-mx-1 flex-row">
@@ -73,6 +76,13 @@ function LatestPhotos({ photos, query }: Gallery) {
           </Text>
         </View>
       </View>
+    );
+  }
+  if (!isOnline) {
+    return (
+      <Text variant="caption" color="muted">
+        Your photos show when you’re back online. You can still add one.
+      </Text>
     );
   }
   if (query.error) {

@@ -9,7 +9,7 @@ import { useLayoutWidth } from '@/components/charts/useLayoutWidth';
 import type { ColorToken } from '@/constants/colors';
 import { useTheme } from '@/context/ThemeContext';
 
-import { createBodyViews, findMuscleAt, placeViews } from './bodyFigure';
+import { createBodyViews, findMuscleAt, positionViews } from './bodyFigure';
 
 interface MuscleMapProps {
   getColor: (muscle: Muscle) => ColorToken;
@@ -29,7 +29,7 @@ export function MuscleMap({ getColor, summary, onSelect }: MuscleMapProps) {
   const { width, onLayout } = useLayoutWidth();
   const height = Math.min(MAX_HEIGHT, width * HEIGHT_PER_WIDTH);
   const bodyViews = useMemo(() => createBodyViews(figure), [figure]);
-  const views = placeViews(bodyViews, width, height);
+  const views = positionViews(bodyViews, width, height);
 
   const tap = Gesture.Tap()
     .runOnJS(true)

@@ -1,5 +1,5 @@
 /** @jest-environment @shopify/react-native-skia/jestEnv.js */
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { ProgressResponse } from '@/api/generated';
 import { queryKeys } from '@/api/queryKeys';
@@ -27,6 +27,9 @@ async function renderScreen(progress?: ProgressResponse) {
   const { services, account } = await createSignedInServices();
   account.queryClient.setQueryData(queryKeys.progress, progress);
   await renderWithProviders(<ProgressScreen />, services);
+  // Lets the requests of the other cards fail.
+  await act(() => new Promise((resolve) => setTimeout(resolve)));
+  return account;
 }
 
 it('lists the exercises behind a muscle without the server', async () => {
@@ -54,6 +57,39 @@ it('keeps the recent chart when a longer range fails to load', async () => {
 
   expect(await screen.findByText('Showing the last 3 months')).toBeOnTheScreen();
   expect(screen.getByText('81.4 kg')).toBeOnTheScreen();
+});
+
+it('says that a scaled-down week was lighter on purpose', async () => {
+  const weeks = createProgress().volume_weeks.map((week) => ({ ...week, is_scaled_down: true }));
+
+  await renderScreen(createProgress({ volume_weeks: weeks }));
+
+  expect(screen.getByText('A lighter week, on purpose')).toBeOnTheScreen();
+});
+
+it('charts the reps of a lift that has no e1RM', async () => {
+  const points = createWeeklyPoints(12, 15);
+  const lifts = [{ exercise_id: createExercise().id, metric: 'reps' as const, points }];
+
+  await renderScreen(createProgress({ trends: { ...TRENDS, lifts } }));
+
+  expect(screen.getByRole('slider', { name: /^Most reps.*Up 3 reps/ })).toBeOnTheScreen();
+});
+
+it('points to a longer range when every lift is older than the recent one', async () => {
+  const bests = [{ exercise_id: createExercise().id, kg: 100, e1rm_kg: 120 }];
+
+  await renderScreen(createProgress({ has_earlier_data: true, lift_bests: bests }));
+
+  expect(screen.getByText(/^Nothing in this range/)).toBeOnTheScreen();
+});
+
+it('says that the figures may be outdated when a refetch fails', async () => {
+  const account = await renderScreen(createProgress());
+
+  await act(() => account.queryClient.refetchQueries({ queryKey: queryKeys.progress }));
+
+  expect(await screen.findByText(/^Your latest logs may be missing/)).toBeOnTheScreen();
 });
 
 it('still offers a weigh-in when nothing loads', async () => {

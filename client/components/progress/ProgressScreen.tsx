@@ -17,9 +17,11 @@ import {
   ScreenHeader,
   Skeleton,
   SkeletonGroup,
+  Text,
   type ScreenScrollRef,
 } from '@/components/ui';
 import { WeighInButton } from '@/components/weighIns/WeighInButton';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
 import { BodyweightCard } from './BodyweightCard';
@@ -30,6 +32,7 @@ import { VolumeCard } from './VolumeCard';
 
 export function ProgressScreen() {
   const { data: progress, error, isFetching, refetch } = useProgressQuery(useIsFocused());
+  const isOutdated = !useIsOnline() || error !== null;
   const refreshControl = usePullToRefresh(refetch);
   const scrollRef = useRef<ScreenScrollRef>(null);
   useScrollToTop(scrollRef);
@@ -44,13 +47,18 @@ export function ProgressScreen() {
       <SyncBanner />
       {progress && (
         <>
+          {isOutdated && (
+            <Text variant="caption" color="muted" className="px-4 text-center">
+              Your latest logs may be missing here until you reconnect.
+            </Text>
+          )}
           <VolumeCard progress={progress} />
           <BodyweightCard progress={progress} />
           <PhaseCard />
           <PhotosCard />
           <StrengthCard progress={progress} />
           <RecoveryCard progress={progress} />
-          <RecordsCard liftBests={progress.lift_bests} />
+          <RecordsCard progress={progress} />
         </>
       )}
       {!progress && error && (

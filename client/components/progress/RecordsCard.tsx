@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 
-import type { LiftBests } from '@/api/generated';
+import { useCatalogue } from '@/api/exercises';
+import type { LiftBests, LiftTrendResponse, ProgressResponse } from '@/api/generated';
 import { useWeightUnit } from '@/api/profile';
 import { Card } from '@/components/ui';
-import { formatEstimatedWeight, formatWeight } from '@/utils/weight';
+import { formatLoad } from '@/utils/prescription';
+import { formatEstimatedWeight } from '@/utils/weight';
 
 import { CardHeader } from './CardHeader';
 import { CardLink } from './CardLink';
@@ -11,27 +13,46 @@ import { EmptyChart } from './EmptyChart';
 import { ExerciseRow } from './ExerciseRow';
 import { openExerciseHistory } from './openExerciseHistory';
 
-export function RecordsCard({ liftBests }: { liftBests: LiftBests[] }) {
-  const unit = useWeightUnit();
-
+export function RecordsCard({ progress }: { progress: ProgressResponse }) {
   return (
     <Card className="gap-3">
       <CardHeader title="Records">
         <CardLink label="All exercises" onPress={() => router.push('/trends/records')} />
       </CardHeader>
-      {liftBests.length === 0 && (
+      {progress.lift_bests.length === 0 && (
         <EmptyChart icon="trophy-outline" message="The bests of your main lifts appear here." />
       )}
-      {liftBests.map((bests) => (
-        <ExerciseRow
+      {progress.lift_bests.map((bests) => (
+        <LiftRow
           key={bests.exercise_id}
-          exerciseId={bests.exercise_id}
-          subtitle={`Heaviest ${formatWeight(bests.kg, unit)}`}
-          value={formatEstimatedWeight(bests.e1rm_kg, unit)}
-          valueLabel="est. max"
-          onPress={() => openExerciseHistory(bests.exercise_id)}
+          bests={bests}
+          trend={progress.trends.lifts.find(({ exercise_id }) => exercise_id === bests.exercise_id)}
         />
       ))}
     </Card>
+  );
+}
+
+function LiftRow({ bests, trend }: { bests: LiftBests; trend: LiftTrendResponse | undefined }) {
+  const unit = useWeightUnit();
+  const exercise = useCatalogue().get(bests.exercise_id);
+  const load = exercise && formatLoad(bests.kg, exercise, unit);
+
+  function describeBest() {
+    if (trend?.metric === 'reps') {
+      const repCount = Math.max(...trend.points.map(({ value }) => value));
+      return { value: String(repCount), valueLabel: 'most reps' };
+    }
+    if (bests.e1rm_kg === 0) return {};
+    return { value: formatEstimatedWeight(bests.e1rm_kg, unit), valueLabel: 'est. max' };
+  }
+
+  return (
+    <ExerciseRow
+      exerciseId={bests.exercise_id}
+      subtitle={load ? `Heaviest ${load}` : 'In the last 3 months'}
+      {...describeBest()}
+      onPress={() => openExerciseHistory(bests.exercise_id)}
+    />
   );
 }

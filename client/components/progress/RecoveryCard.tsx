@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { ProgressResponse, RecoveryLevel } from '@/api/generated';
-import { Badge, Card, type Tone } from '@/components/ui';
+import { Badge, Card, Text, type Tone } from '@/components/ui';
 import { useToday } from '@/hooks/useToday';
 
 import { CardHeader } from './CardHeader';
@@ -12,10 +12,18 @@ import { TrendChart } from './TrendChart';
 import { SCORE_SCALE, selectRange } from './trends';
 import { useTrendRange } from './useTrendRange';
 
-const LEVELS: Record<RecoveryLevel, { label: string; tone: Tone }> = {
-  recovered: { label: 'fresh', tone: 'accent' },
-  recovering: { label: 'recovering', tone: 'info' },
-  fatigued: { label: 'tired', tone: 'warning' },
+const LEVELS: Record<RecoveryLevel, { label: string; tone: Tone; advice: string }> = {
+  recovered: { label: 'fresh', tone: 'accent', advice: 'You’re ready to train as planned.' },
+  recovering: {
+    label: 'recovering',
+    tone: 'info',
+    advice: 'That’s normal after training. Carry on as planned, and get your sleep.',
+  },
+  fatigued: {
+    label: 'tired',
+    tone: 'warning',
+    advice: 'If you feel it too, take a rest day or tap Adjust on Today.',
+  },
 };
 
 export function RecoveryCard({ progress }: { progress: ProgressResponse }) {
@@ -49,6 +57,7 @@ export function RecoveryCard({ progress }: { progress: ProgressResponse }) {
           message="Finish a session to get a score, from how much you did and how hard it was."
         />
       )}
+      {recovery && <Text variant="caption">{LEVELS[recovery.level].advice}</Text>}
       {control}
       <RecoverySheet
         visible={isSheetOpen}

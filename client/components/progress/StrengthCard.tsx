@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 import { useCatalogue } from '@/api/exercises';
 import type { ProgressResponse } from '@/api/generated';
 import { useWeightUnit } from '@/api/profile';
-import { Card, Chip } from '@/components/ui';
+import { Card, Chip, Text } from '@/components/ui';
 import { useToday } from '@/hooks/useToday';
 import { getExerciseName } from '@/utils/exerciseName';
 
@@ -13,20 +13,28 @@ import { CardLink } from './CardLink';
 import { EmptyChart } from './EmptyChart';
 import { openExerciseHistory } from './openExerciseHistory';
 import { TrendChart } from './TrendChart';
-import { createMetricScale, selectRange } from './trends';
+import { createMetricScale, METRIC_LABELS, selectRange } from './trends';
 import { useTrendRange } from './useTrendRange';
 
 export function StrengthCard({ progress }: { progress: ProgressResponse }) {
   const catalogue = useCatalogue();
   const today = useToday();
-  const scale = createMetricScale('e1rm', useWeightUnit());
+  const unit = useWeightUnit();
   const { range, trends, control } = useTrendRange(progress, 'Strength range');
   const [selectedId, setSelectedId] = useState<string>();
 
   const lifts = trends.lifts
-    .map((lift) => ({ id: lift.exercise_id, points: selectRange(lift.points, range, today) }))
+    .map((lift) => ({
+      id: lift.exercise_id,
+      metric: lift.metric,
+      points: selectRange(lift.points, range, today),
+    }))
     .filter(({ points }) => points.length > 0);
   const lift = lifts.find(({ id }) => id === selectedId) ?? lifts[0];
+  const isLightWeekMissing = progress.volume_weeks.some(
+    (week) =>
+      week.is_scaled_down && !lift?.points.some((point) => point.week_start === week.week_start),
+  );
 
   return (
     <Card className="gap-3">
@@ -53,12 +61,25 @@ export function StrengthCard({ progress }: { progress: ProgressResponse }) {
               />
             ))}
           </ScrollView>
-          <TrendChart label="Estimated max" points={lift.points} scale={scale} />
+          <TrendChart
+            label={METRIC_LABELS[lift.metric]}
+            points={lift.points}
+            scale={createMetricScale(lift.metric, unit)}
+          />
+          {isLightWeekMissing && (
+            <Text variant="caption" color="muted" className="-mt-2">
+              Weeks that were lighter on purpose are left out.
+            </Text>
+          )}
         </>
       ) : (
         <EmptyChart
           icon="barbell-outline"
-          message="Log a weighted squat, press or row of up to 12 reps to see your estimated max here."
+          message={
+            progress.has_earlier_data && progress.lift_bests.length > 0
+              ? 'Nothing in this range. Pick a longer one to see your earlier lifts.'
+              : 'Log a squat, press or row to see your strength grow week by week.'
+          }
         />
       )}
       {control}

@@ -45,14 +45,15 @@ export function TrendChart({ label, points, scale, color = 'accent', badge }: Tr
         <Text variant="caption" color="muted">
           {label} · {week}
         </Text>
-        <View className="flex-row items-center gap-3">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text variant="display">{scale.format(current.value)}</Text>
-          <View className="flex-1 items-end">{badge}</View>
+          {badge}
         </View>
       </View>
       <LineChart
         points={chartPoints}
         minSpan={scale.minSpan}
+        maxValue={scale.maxValue}
         color={color}
         summary={`${label} by week. ${change} ${describeExtremes(chartPoints, scale)}`}
         valueText={`${scale.format(current.value)}, ${week}`}

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
-import type { Muscle, MuscleVolume, ProgressResponse, VolumeWeek } from '@/api/generated';
-import { Badge, Card, IconButton, Text } from '@/components/ui';
+import type { Muscle, MuscleVolume, ProgressResponse } from '@/api/generated';
+import { Badge, Card, Icon, IconButton, Text } from '@/components/ui';
 import { MUSCLE_LABELS } from '@/constants/labels';
 import { useToday } from '@/hooks/useToday';
 
@@ -11,12 +11,16 @@ import { MuscleMap } from './MuscleMap';
 import { MuscleSheet } from './MuscleSheet';
 import { formatWeek } from './trends';
 import {
-  countOnTarget,
   describeMuscle,
-  formatTarget,
+  describeWeek,
   getVolumeStatus,
+  hasSets,
+  sortByStatus,
+  VOLUME_STATUSES,
   type VolumeTarget,
 } from './volumeStatus';
+
+const LEGEND_STATUSES = [VOLUME_STATUSES.under, VOLUME_STATUSES.onTarget, VOLUME_STATUSES.over];
 
 export function VolumeCard({ progress }: { progress: ProgressResponse }) {
   const today = useToday();
@@ -30,9 +34,7 @@ export function VolumeCard({ progress }: { progress: ProgressResponse }) {
 
   const getVolume = (muscle?: Muscle) => week.muscles.find((item) => item.muscle === muscle);
   const sheetVolume = getVolume(sheetMuscle);
-  const summary = hasSets(week)
-    ? `${countOnTarget(week.muscles, progress)} of ${week.muscles.length} muscles on target`
-    : 'Muscles light up as you log sets';
+  const { summary, advice } = describeWeek(week, progress);
 
   function openSheet(muscle: Muscle) {
     setSheetMuscle(muscle);
@@ -60,14 +62,20 @@ export function VolumeCard({ progress }: { progress: ProgressResponse }) {
         </View>
       </CardHeader>
       <Text variant="caption" color="muted" className="-mt-2">
-        {summary} · aim for {formatTarget(progress)}
+        {summary}
       </Text>
       <MuscleMap
         summary={`Muscle map. ${summary}.`}
         getColor={(muscle) => getVolumeStatus(getVolume(muscle)?.set_count ?? 0, progress).color}
         onSelect={openSheet}
       />
+      {hasSets(week) && <Legend />}
       <MuscleButtons muscles={week.muscles} target={progress} onSelect={openSheet} />
+      {advice && (
+        <Text variant="caption" color="muted" className="pb-2">
+          {advice}
+        </Text>
+      )}
       {sheetVolume && (
         <MuscleSheet
           visible={isSheetOpen}
@@ -81,8 +89,19 @@ export function VolumeCard({ progress }: { progress: ProgressResponse }) {
   );
 }
 
-function hasSets(week: VolumeWeek): boolean {
-  return week.muscles.some(({ set_count }) => set_count > 0);
+function Legend() {
+  return (
+    <View aria-hidden className="flex-row flex-wrap justify-center gap-x-3">
+      {LEGEND_STATUSES.map(({ label, color }) => (
+        <View key={label} className="flex-row items-center gap-1">
+          <Icon name="ellipse" size={9} color={color} />
+          <Text variant="label" color="muted">
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
 }
 
 interface MuscleButtonsProps {
@@ -100,7 +119,7 @@ function MuscleButtons({ muscles, target, onSelect }: MuscleButtonsProps) {
       className="-mx-4"
       contentContainerClassName="gap-2 px-4"
     >
-      {muscles.map((volume) => (
+      {sortByStatus(muscles, target).map((volume) => (
         <Pressable
           key={volume.muscle}
           role="button"

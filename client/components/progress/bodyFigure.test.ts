@@ -1,10 +1,10 @@
 /** @jest-environment @shopify/react-native-skia/jestEnv.js */
 import { MUSCLE_LABELS } from '@/constants/labels';
 
-import { createBodyViews, findMuscleAt, placeViews } from './bodyFigure';
+import { createBodyViews, findMuscleAt, positionViews } from './bodyFigure';
 
 describe.each(['male', 'female'] as const)('the %s figure', (figure) => {
-  const createViews = () => placeViews(createBodyViews(figure), 300, 240);
+  const createViews = () => positionViews(createBodyViews(figure), 300, 240);
 
   it('draws every muscle', () => {
     const muscles = createViews().flatMap(({ parts }) => parts.map(({ muscle }) => muscle));

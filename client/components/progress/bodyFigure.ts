@@ -1,4 +1,4 @@
-/** Places the front and back figures side by side, and finds the muscle under a finger. */
+/** Positions the front and back figures side by side, and finds the muscle under a finger. */
 import { Skia, type SkPath } from '@shopify/react-native-skia';
 
 import type { Muscle } from '@/api/generated';
@@ -13,7 +13,7 @@ export interface BodyView {
 }
 
 /** A view with the transform from the units of its paths to points on the canvas. */
-export interface PlacedView extends Pick<BodyView, 'parts'> {
+export interface PositionedView extends Pick<BodyView, 'parts'> {
   translateX: number;
   translateY: number;
   scale: number;
@@ -43,7 +43,7 @@ export function createBodyViews(figure: keyof typeof FIGURES): BodyView[] {
 }
 
 /** Centres each view in an equal share of `width`. */
-export function placeViews(views: BodyView[], width: number, height: number): PlacedView[] {
+export function positionViews(views: BodyView[], width: number, height: number): PositionedView[] {
   return views.map((view, index) => {
     const scale = height / view.height;
     const centerX = ((index + 0.5) * width) / views.length;
@@ -57,7 +57,7 @@ export function placeViews(views: BodyView[], width: number, height: number): Pl
 }
 
 /** Returns the nearest muscle within a finger's width of the point, or null. */
-export function findMuscleAt(views: PlacedView[], x: number, y: number): Muscle | null {
+export function findMuscleAt(views: PositionedView[], x: number, y: number): Muscle | null {
   for (const offset of PROBE_OFFSETS) {
     for (const { parts, translateX, translateY, scale } of views) {
       const pathX = (x + offset.x - translateX) / scale;

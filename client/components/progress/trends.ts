@@ -1,9 +1,9 @@
 /** Converts the API's weekly series to what a chart shows, and describes them in words. */
 import type { TrendMetric, WeeklyPointResponse, WeightUnit } from '@/api/generated';
-import type { ChartPoint } from '@/components/charts/chartLayout';
+import type { AxisBounds, ChartPoint } from '@/components/charts/chartLayout';
 import { addDaysToDate, DAYS_PER_WEEK, formatDate, getWeekStart } from '@/utils/dates';
 import { formatCount } from '@/utils/formatCount';
-import { convertFromKg } from '@/utils/weight';
+import { convertFromKg, roundEstimatedWeight, roundToTenth } from '@/utils/weight';
 
 export const METRIC_LABELS: Record<TrendMetric, string> = {
   e1rm: 'Estimated max',
@@ -25,19 +25,23 @@ export type TrendRange = (typeof RANGES)[number]['value'];
 /** The range that `GET /progress` covers. */
 export const RECENT_RANGE: TrendRange = '3m';
 
-export interface ValueScale {
+/** Its bounds are in the displayed unit. */
+export interface ValueScale extends AxisBounds {
   /** From the API's unit to the displayed one, rounded as displayed. */
   convert: (value: number) => number;
   format: (value: number) => string;
-  /** The smallest range of displayed values that a chart covers. */
-  minSpan: number;
 }
 
-export const SCORE_SCALE: ValueScale = { convert: Math.round, format: String, minSpan: 30 };
+export const SCORE_SCALE: ValueScale = {
+  convert: Math.round,
+  format: String,
+  minSpan: 30,
+  maxValue: 100,
+};
 
 export function createWeightScale(unit: WeightUnit, minSpanKg: number): ValueScale {
   return {
-    convert: (kg) => roundToTenth(convertFromKg(kg, unit)),
+    convert: (kg) => roundToTenth(kg, unit),
     format: (weight) => `${weight} ${unit}`,
     minSpan: convertFromKg(minSpanKg, unit),
   };
@@ -50,7 +54,8 @@ export function createMetricScale(metric: TrendMetric, unit: WeightUnit): ValueS
   if (metric === 'seconds') {
     return { convert: Math.round, format: (seconds) => `${seconds} s`, minSpan: 20 };
   }
-  return createWeightScale(unit, 5);
+  const scale = createWeightScale(unit, 5);
+  return metric === 'e1rm' ? { ...scale, convert: (kg) => roundEstimatedWeight(kg, unit) } : scale;
 }
 
 export function selectRange(
@@ -85,7 +90,7 @@ export function formatWeek(weekStart: string, today: string): string {
 export function describeChange(points: ChartPoint[], scale: ValueScale, today: string): string {
   const [first, last] = [points[0], points.at(-1)];
   if (!first || !last || first === last) return 'One week so far. A second one starts the line.';
-  const change = roundToTenth(last.value - first.value);
+  const change = Number((last.value - first.value).toFixed(1));
   const since = `since ${formatDay(first.date, today)}`;
   if (change === 0) return `No change ${since}.`;
   return `${change > 0 ? 'Up' : 'Down'} ${scale.format(Math.abs(change))} ${since}.`;
@@ -95,8 +100,4 @@ export function describeChange(points: ChartPoint[], scale: ValueScale, today: s
 export function describeExtremes(points: ChartPoint[], scale: ValueScale): string {
   const values = points.map(({ value }) => value);
   return `Low ${scale.format(Math.min(...values))}, high ${scale.format(Math.max(...values))}.`;
-}
-
-function roundToTenth(value: number): number {
-  return Number(value.toFixed(1));
 }
