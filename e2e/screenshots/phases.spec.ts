@@ -19,7 +19,7 @@ test('phase-setup', async ({ app, capture, device, server }) => {
   await capture('phase-recommendation', app.phase.acceptButton);
   await capture('phase-recommendation-training', app.getButton(/^See all/), { scroll: true });
 
-  await app.getRadio('Bulk').click();
+  await app.getRadio(/^Bulk/).click();
   await capture('phase-recommendation-bulk', app.getButton(/^See all/), { scroll: true });
 
   await app.phase.acceptButton.click();
@@ -31,7 +31,7 @@ test('phase-setup-under-18', async ({ app, capture, device, server }) => {
   await logWeights(user, 70, 3, FIRST_MONDAY);
   await device.launchAppAs(user, '/phase/setup');
   await app.phase.recommendationButton.click();
-  await app.getRadio('Cut').click();
+  await app.getRadio(/^Cut/).click();
   await capture('phase-unavailable', app.getText('Not available'));
 });
 

@@ -3,11 +3,12 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
-import type { ActivePhaseResponse, Pace } from '@/api/generated';
+import type { ActivePhaseResponse } from '@/api/generated';
 import { useEndPhaseMutation } from '@/api/phases';
 import { useWeightUnit } from '@/api/profile';
 import { StatTile } from '@/components/exercises/StatTile';
 import { Banner, Button, Card, ConfirmDialog, ListGroup, ListRow, Text } from '@/components/ui';
+import { formatLongDate } from '@/utils/dates';
 import { formatKcal } from '@/utils/nutrients';
 import { formatBodyweight, formatWeightChange } from '@/utils/weight';
 
@@ -15,12 +16,6 @@ import { PaceGauge } from './PaceGauge';
 import { PhaseHeading } from './PhaseHeading';
 import { TargetsSummary } from './TargetsSummary';
 import { WeeklyReports } from './WeeklyReports';
-
-const NO_VERDICT_TEXTS: Partial<Record<Pace, string>> = {
-  too_early: 'Your pace shows on the first Sunday after ten days. Until then, just keep logging.',
-  no_weigh_ins: 'Your pace needs weigh-ins from two weeks in a row. Three a week is plenty.',
-  paused: 'Illness moves the scale, so your pace is paused until you have two well weeks.',
-};
 
 export function ActivePhase({ phase }: { phase: ActivePhaseResponse }) {
   const router = useRouter();
@@ -88,10 +83,23 @@ export function ActivePhase({ phase }: { phase: ActivePhaseResponse }) {
   );
 }
 
+function describeMissingVerdict({ summary, first_verdict_date }: ActivePhaseResponse) {
+  switch (summary.pace) {
+    case 'too_early':
+      return `The first days are mostly water, so your pace shows from ${formatLongDate(first_verdict_date)}. Until then, just keep logging.`;
+    case 'no_weigh_ins':
+      return 'Your pace needs weigh-ins from two weeks in a row. Three a week is plenty.';
+    case 'paused':
+      return 'Illness moves the scale, so your pace is paused until you have two well weeks.';
+    default:
+      return null;
+  }
+}
+
 function PaceCard({ phase }: { phase: ActivePhaseResponse }) {
   const unit = useWeightUnit();
   const { summary } = phase;
-  const noVerdictText = NO_VERDICT_TEXTS[summary.pace];
+  const noVerdictText = describeMissingVerdict(phase);
 
   return (
     <Card className="gap-4">

@@ -74,7 +74,7 @@ function NoPhaseCard() {
         <GoalIcon goal="maintain" />
         <View className="flex-1">
           <Text role="heading" variant="heading">
-            Cut, bulk or maintain?
+            Lose fat or build muscle?
           </Text>
           <Text variant="caption" color="muted">
             You’re eating to maintain. A phase sets your food and training, and checks your pace

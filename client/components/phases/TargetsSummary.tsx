@@ -1,14 +1,9 @@
 import { View } from 'react-native';
 
 import type { DailyTargets } from '@/api/generated';
-import { Text } from '@/components/ui';
+import { MACROS } from '@/components/food/macros';
+import { Icon, Text } from '@/components/ui';
 import { formatKcal } from '@/utils/nutrients';
-
-const MACROS = [
-  { key: 'protein_g', label: 'Protein', dotClassName: 'h-2 w-2 rounded-full bg-protein' },
-  { key: 'carbs_g', label: 'Carbs', dotClassName: 'h-2 w-2 rounded-full bg-carbs' },
-  { key: 'fat_g', label: 'Fat', dotClassName: 'h-2 w-2 rounded-full bg-fat' },
-] as const;
 
 export function TargetsSummary({ targets, caption }: { targets: DailyTargets; caption: string }) {
   return (
@@ -22,15 +17,15 @@ export function TargetsSummary({ targets, caption }: { targets: DailyTargets; ca
         </Text>
       </View>
       <View className="flex-row flex-wrap gap-2">
-        {MACROS.map(({ key, label, dotClassName }) => (
-          <View key={key} accessible className="grow rounded-control bg-inset px-3 py-2">
+        {MACROS.map(({ field, label, color }) => (
+          <View key={field} accessible className="grow rounded-control bg-inset px-3 py-2">
             <View className="flex-row items-center gap-1.5">
-              <View className={dotClassName} />
+              <Icon name="ellipse" size={9} color={color} />
               <Text variant="label" color="muted">
                 {label}
               </Text>
             </View>
-            <Text variant="heading">{targets[key]} g</Text>
+            <Text variant="heading">{targets[field]} g</Text>
           </View>
         ))}
       </View>

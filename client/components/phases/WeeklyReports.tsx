@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { ActivePhaseResponse, ReportResponse, WeightUnit } from '@/api/generated';
 import { useWeightUnit } from '@/api/profile';
 import { Badge, ListGroup, ListRow } from '@/components/ui';
+import { formatLongDate } from '@/utils/dates';
 import { formatKcal } from '@/utils/nutrients';
 import { formatBodyweight } from '@/utils/weight';
 
@@ -24,7 +25,8 @@ function describeReport(report: ReportResponse, unit: WeightUnit): string {
     .join(' · ');
 }
 
-export function WeeklyReports({ phase: { summary, reports } }: { phase: ActivePhaseResponse }) {
+export function WeeklyReports({ phase }: { phase: ActivePhaseResponse }) {
+  const { summary, reports } = phase;
   const unit = useWeightUnit();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleReports = isExpanded ? reports : reports.slice(0, COLLAPSED_REPORT_COUNT);
@@ -34,7 +36,7 @@ export function WeeklyReports({ phase: { summary, reports } }: { phase: ActivePh
       {reports.length === 0 && (
         <ListRow
           icon="calendar-outline"
-          title="Your first report comes on Sunday"
+          title={`First report on ${formatLongDate(phase.first_report_date)}`}
           subtitle="Weigh in three or more times a week and log your food, so that it has something to go on."
         />
       )}

@@ -2,6 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { PhaseSummary, SetupRequest, SetupResponse } from '@/api/generated';
 import { getTargetsOn } from '@/api/nutritionTargets';
+import { queryKeys } from '@/api/queryKeys';
+import { createWeighIn } from '@/api/weighIns';
 import { createProfile } from '@/test/factories';
 import {
   createDailyTargets,
@@ -13,6 +15,7 @@ import { createSignedInServices } from '@/test/signedInServices';
 
 import { PhaseBadge } from './PhaseBadge';
 import { PhaseCard } from './PhaseCard';
+import { getReportWeekNumber } from './phaseText';
 import { PhaseSetupScreen } from './setup/PhaseSetupScreen';
 
 jest.mock('expo-router', () => ({ useRouter: () => ({}) }));
@@ -77,4 +80,24 @@ it('sends a waist in inches as centimetres', async () => {
   await fireEvent.changeText(await screen.findByLabelText('Waist (optional)'), '40');
 
   expect(await screen.findByRole('radio', { name: /^Higher/, checked: true })).toBeOnTheScreen();
+});
+
+it.each([
+  ['2026-03-03', '2026-03-08', 1],
+  ['2026-03-08', '2026-03-15', 1],
+  ['2026-03-02', '2026-03-15', 2],
+])('numbers the report of a phase from %s on %s as week %i', (startDate, date, expected) => {
+  expect(getReportWeekNumber(startDate, date)).toBe(expected);
+});
+
+it('opens the weigh-in sheet on yesterday once today has a weigh-in', async () => {
+  const { account, server, services } = await createSignedInServices();
+  const weighIn = createWeighIn({ kg: 82 }, services.clock.now());
+  account.queryClient.setQueryData(queryKeys.weighIns, [weighIn]);
+  server.on('POST /phases/preview', () => ({ ...SETUP, has_weighed_in_today: true }));
+  await renderWithProviders(<PhaseSetupScreen />, services);
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Add an earlier weigh-in' }));
+
+  expect(screen.getByRole('radio', { name: 'Yesterday' })).toBeChecked();
 });

@@ -9,6 +9,7 @@ export { ErrorState } from './ErrorState';
 export { FieldError } from './FieldError';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
+export { Intro } from './Intro';
 export { ListGroup } from './ListGroup';
 export { ListRow } from './ListRow';
 export { ListSkeleton, RowSkeleton } from './ListSkeleton';

@@ -1,11 +1,11 @@
 import { useController } from 'react-hook-form';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { BandBounds, BodyFatBand } from '@/api/generated';
 import { Card, NumberField, Text } from '@/components/ui';
-import { joinClassNames } from '@/utils/joinClassNames';
 
 import { BANDS } from '../bodyFatBands';
+import { ChoiceTiles } from './ChoiceTiles';
 import type { SetupForm } from './useSetupForm';
 
 interface BodyFatCardProps {
@@ -39,28 +39,16 @@ export function BodyFatCard({ setupForm, estimatedBand, bounds, hasPhoto }: Body
             : `Your pick. The estimate was “${BANDS[estimatedBand].label}”.`}
         </Text>
       </View>
-      <View role="radiogroup" aria-label="Body fat" className="flex-row flex-wrap gap-2">
-        {ranges.map(([band, range]) => (
-          <Pressable
-            key={band}
-            role="radio"
-            aria-label={`${BANDS[band].label}, ${range}`}
-            aria-checked={band === selectedBand}
-            onPress={() => correction.onChange(band === estimatedBand ? null : band)}
-            className={joinClassNames(
-              'grow items-center rounded-control border-[1.5px] px-2 py-2.5 active:opacity-70',
-              band === selectedBand ? 'border-accent bg-accent-tint' : 'border-inset bg-inset',
-            )}
-          >
-            <Text variant="bodyStrong" color={band === selectedBand ? 'accent' : 'text'}>
-              {BANDS[band].label}
-            </Text>
-            <Text variant="label" color="muted">
-              {range}
-            </Text>
-          </Pressable>
-        ))}
-      </View>
+      <ChoiceTiles
+        label="Body fat"
+        options={ranges.map(([band, range]) => ({
+          value: band,
+          label: BANDS[band].label,
+          description: range,
+        }))}
+        value={selectedBand}
+        onChange={(band) => correction.onChange(band === estimatedBand ? null : band)}
+      />
       <Text variant="caption">{BANDS[selectedBand].description}</Text>
       <NumberField
         label="Waist (optional)"

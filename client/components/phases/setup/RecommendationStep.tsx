@@ -13,7 +13,6 @@ import {
   Icon,
   Screen,
   ScreenHeader,
-  SegmentedControl,
   Text,
   type IconName,
 } from '@/components/ui';
@@ -22,6 +21,7 @@ import { createId } from '@/utils/createId';
 
 import { GoalIcon } from '../GoalIcon';
 import { GOALS } from '../phaseText';
+import { ChoiceTiles } from './ChoiceTiles';
 import { GoalPreview } from './GoalPreview';
 
 const REASON_ICONS: Record<ReasonTopic, IconName> = {
@@ -74,11 +74,12 @@ export function RecommendationStep(props: RecommendationStepProps) {
       }
     >
       <RecommendationCard recommendation={recommendation} />
-      <SegmentedControl
+      <ChoiceTiles
         label="Goal"
         options={recommendation.options.map(({ goal }) => ({
           value: goal,
           label: GOALS[goal].label,
+          description: GOALS[goal].description,
         }))}
         value={choice.goal}
         onChange={(goal) => setChoice({ id: createId(), goal })}
@@ -93,6 +94,8 @@ export function RecommendationStep(props: RecommendationStepProps) {
 }
 
 function RecommendationCard({ recommendation }: { recommendation: SetupRecommendation }) {
+  const { label, description } = GOALS[recommendation.goal];
+
   return (
     <Card highlighted className="gap-3">
       <View className="flex-row items-center gap-3">
@@ -101,7 +104,9 @@ function RecommendationCard({ recommendation }: { recommendation: SetupRecommend
           <Text variant="captionStrong" color="accent">
             Recommended
           </Text>
-          <Text variant="title">{GOALS[recommendation.goal].label}</Text>
+          <Text variant="title">
+            {label} <Text color="muted">· {description.toLowerCase()}</Text>
+          </Text>
         </View>
       </View>
       <Text>{recommendation.text}</Text>

@@ -2,8 +2,11 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { SetupResponse } from '@/api/generated';
+import { useWeighInsQuery } from '@/api/weighIns';
 import { Badge, Button, Card, Icon, Text } from '@/components/ui';
 import { WeighInSheet } from '@/components/weighIns/WeighInSheet';
+import { useToday } from '@/hooks/useToday';
+import { addDaysToDate } from '@/utils/dates';
 import { formatCount } from '@/utils/formatCount';
 import { joinClassNames } from '@/utils/joinClassNames';
 
@@ -11,12 +14,21 @@ function describeWeighIns(setup: SetupResponse): string {
   if (setup.missing_weigh_in_count === 0) return 'You have enough from the last 14 days.';
   const need = `${formatCount(setup.missing_weigh_in_count, 'more weigh-in')} to go, one a day.`;
   return setup.has_weighed_in_today
-    ? `${need} Today’s is in, so come back tomorrow.`
+    ? `${need} Today’s is in. Come back tomorrow, or add one from the last 14 days.`
     : `${need} Any day in the last 14 counts.`;
+}
+
+/** The latest date, up to today, that has no weigh-in. */
+function useLatestMissingDate(): string {
+  const weighedDates = new Set(useWeighInsQuery().data?.map(({ date }) => date));
+  let date = useToday();
+  while (weighedDates.has(date)) date = addDaysToDate(date, -1);
+  return date;
 }
 
 export function WeighInsCard({ setup }: { setup: SetupResponse }) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const missingDate = useLatestMissingDate();
   const requiredCount = setup.required_weigh_in_count;
   const doneCount = requiredCount - setup.missing_weigh_in_count;
   const isComplete = doneCount === requiredCount;
@@ -54,14 +66,18 @@ export function WeighInsCard({ setup }: { setup: SetupResponse }) {
       </Text>
       {!isComplete && (
         <Button
-          label="Add a weigh-in"
+          label={setup.has_weighed_in_today ? 'Add an earlier weigh-in' : 'Add a weigh-in'}
           icon="add"
           size="medium"
           variant={setup.has_weighed_in_today ? 'secondary' : 'primary'}
           onPress={() => setIsSheetVisible(true)}
         />
       )}
-      <WeighInSheet visible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+      <WeighInSheet
+        visible={isSheetVisible}
+        initialDate={missingDate}
+        onClose={() => setIsSheetVisible(false)}
+      />
     </Card>
   );
 }
