@@ -6,7 +6,7 @@ import type { DumbbellWeight } from '@/api/generated';
 import { Button, Card, OptionCard, Text } from '@/components/ui';
 import { formatWeight } from '@/utils/weight';
 
-import { findDumbbellExample } from './findDumbbellExample';
+import { findDumbbellExample } from './matches';
 import { DUMBBELL_WEIGHT_LABELS, SOURCE_LABELS } from './importText';
 import { StepScreen } from './StepScreen';
 import type { Draft } from './useImportFlow';

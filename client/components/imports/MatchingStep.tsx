@@ -10,6 +10,7 @@ import { formatCount } from '@/utils/formatCount';
 
 import { ExercisePickerSheet } from './ExercisePickerSheet';
 import { MatchCard } from './MatchCard';
+import { findMatchedExercise } from './matches';
 import { StepScreen } from './StepScreen';
 import type { Draft } from './useImportFlow';
 
@@ -39,10 +40,7 @@ export function MatchingStep({ draft, error, onChange, onImport, onBack }: Match
     },
   ].filter(({ data }) => data.length > 0);
 
-  /** Undefined for an own exercise. */
-  function getExercise({ name, exercise_id }: ImportedName) {
-    return catalogue.get((choices.has(name) ? choices.get(name) : exercise_id) ?? '');
-  }
+  const getExercise = (item: ImportedName) => findMatchedExercise(item, draft, catalogue);
 
   function selectExercise({ name }: ImportedName, exerciseId: string | null) {
     onChange(new Map(choices).set(name, exerciseId));

@@ -5,7 +5,7 @@ import type { ImportPreviewResponse } from '@/api/generated';
 import { Button, ConfirmDialog, EmptyState, ListGroup, ListRow } from '@/components/ui';
 import { formatCount } from '@/utils/formatCount';
 
-import { findDumbbellExample } from './findDumbbellExample';
+import { findDumbbellExample } from './matches';
 import { DUMBBELL_WEIGHT_LABELS, SOURCE_LABELS } from './importText';
 import { ImportTotals } from './ImportTotals';
 import { StepScreen } from './StepScreen';

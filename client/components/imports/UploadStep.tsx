@@ -1,6 +1,6 @@
 import { ActivityIndicator, View } from 'react-native';
 
-import { Button, Card, Icon, ProgressBar, Screen, Text } from '@/components/ui';
+import { Button, Card, Intro, ProgressBar, Screen, Text } from '@/components/ui';
 import { useTheme } from '@/context/ThemeContext';
 import { useBackHandler } from '@/hooks/useBackHandler';
 
@@ -27,19 +27,14 @@ export function UploadStep({ fileName, isImporting, progress, onCancel }: Upload
   return (
     <Screen footer={!isImporting && <Button label="Cancel" variant="ghost" onPress={onCancel} />}>
       <View className="grow justify-center gap-6">
-        <View className="items-center gap-1 px-4">
-          <View className="mb-3 h-20 w-20 items-center justify-center rounded-full bg-accent-tint">
-            <Icon name={isImporting ? 'barbell' : 'document-text'} size={36} color="accent" />
-          </View>
-          <Text role="heading" variant="title" className="text-center">
-            {title}
-          </Text>
-          <Text color="muted" className="text-center">
-            {isImporting
-              ? 'This usually takes a few seconds.'
-              : 'Nothing is saved until you say so.'}
-          </Text>
-        </View>
+        <Intro
+          size="large"
+          icon={isImporting ? 'barbell' : 'document-text'}
+          title={title}
+          message={
+            isImporting ? 'This usually takes a few seconds.' : 'Nothing is saved until you say so.'
+          }
+        />
         <Card className="gap-3">
           <View className="flex-row items-center gap-3">
             <View className="flex-1">

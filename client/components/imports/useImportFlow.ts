@@ -12,7 +12,7 @@ import type {
 import { useCreateImportMutation, usePreviewImportMutation, type Choices } from '@/api/imports';
 import { useServices } from '@/context/ServicesContext';
 
-import { findDumbbellExample } from './findDumbbellExample';
+import { findDumbbellExample } from './matches';
 
 const MAX_FILE_MEGABYTES = 25;
 const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
