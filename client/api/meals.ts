@@ -89,10 +89,10 @@ export function useDayMeals(date: string): DayMeals {
   return { meals, isComplete: fetchedMeals !== undefined, error, refetch };
 }
 
-/** Returns the meals that wait to be confirmed, oldest first. */
+/** Returns the meals that wait to be confirmed, newest first. */
 export function useDraftMeals(): MealResponse[] {
   const meals = useMergedMeals(useRecentMealsQuery().data?.meals);
-  return useMemo(() => meals.filter(({ status }) => status === 'draft'), [meals]);
+  return useMemo(() => meals.filter(({ status }) => status === 'draft').reverse(), [meals]);
 }
 
 export function useRepeatableMeals(): RepeatableMealResponse[] {

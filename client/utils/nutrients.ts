@@ -1,5 +1,7 @@
 import type { MealEntry, MealResponse, Nutrients } from '@/api/generated';
 
+import { formatInteger } from './formatCount';
+
 export const MAX_ENTRY_KCAL = 5000;
 
 function scaleNutrients(nutrients: Nutrients, factor: number): Nutrients {
@@ -38,7 +40,12 @@ export function sumMealNutrients(meals: readonly MealResponse[]): Nutrients {
 
 /** Returns the number alone, such as "1,240". */
 export function formatKcal(kcal: number): string {
-  return Math.round(kcal).toLocaleString('en-US');
+  return formatInteger(Math.round(kcal));
+}
+
+/** Returns "1,200 g". */
+export function formatGrams(grams: number): string {
+  return `${formatInteger(Math.round(grams))} g`;
 }
 
 /** Returns the message with which the server would reject `entry`, or null. */
@@ -51,7 +58,7 @@ export function findEntryError(entry: MealEntry): string | null {
 /** Returns "2 × large · 100 g" or "150 g", and null for an entry that has no weight. */
 export function formatEntryAmount({ grams, quantity, portion_label }: MealEntry): string | null {
   if (grams === null) return null;
-  const weight = `${Math.round(grams)} g`;
+  const weight = formatGrams(grams);
   if (!portion_label) return weight;
   return `${Number(quantity.toFixed(2))} × ${portion_label} · ${weight}`;
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Nutrients } from '@/api/generated';
@@ -5,7 +6,7 @@ import { ProgressRing } from '@/components/today/ProgressRing';
 import { Card, ProgressBar, Skeleton, Text } from '@/components/ui';
 import { formatKcal } from '@/utils/nutrients';
 
-import { formatRemainder, getRemainder, MACROS } from './macros';
+import { formatGramProgress, formatRemainder, getRemainder, MACROS } from './macros';
 
 const RING_SIZE = 124;
 // The ring does not grow with its text.
@@ -14,9 +15,11 @@ const MAX_RING_FONT_SCALE = 1.15;
 interface DaySummaryCardProps {
   eaten: Nutrients;
   targets: Nutrients;
+  /** Shown below the ring and the bars. */
+  children?: ReactNode;
 }
 
-export function DaySummaryCard({ eaten, targets }: DaySummaryCardProps) {
+export function DaySummaryCard({ eaten, targets, children }: DaySummaryCardProps) {
   const kcal = getRemainder(eaten.kcal, targets.kcal);
 
   return (
@@ -45,7 +48,7 @@ export function DaySummaryCard({ eaten, targets }: DaySummaryCardProps) {
                   {label}
                 </Text>
                 <Text variant="captionStrong" tabular>
-                  {Math.round(eaten[field])} / {Math.round(targets[field])} g
+                  {formatGramProgress(eaten[field], targets[field])}
                 </Text>
               </View>
               <ProgressBar
@@ -62,6 +65,7 @@ export function DaySummaryCard({ eaten, targets }: DaySummaryCardProps) {
           One day changes little. It’s the week that counts.
         </Text>
       )}
+      {children}
     </Card>
   );
 }

@@ -50,7 +50,7 @@ export function DraftCardFrame({ meal, entries = meal.entries, children }: Draft
             label="Confirm"
             size="medium"
             className="flex-1"
-            onPress={() => void saveMeal({ ...meal, entries }).catch(showError)}
+            onPress={() => void saveMeal(meal, { entries }).catch(showError)}
           />
         )}
       </View>

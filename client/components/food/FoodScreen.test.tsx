@@ -1,10 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { MealResponse } from '@/api/generated';
+import { queryKeys } from '@/api/queryKeys';
+import { createProfile } from '@/test/factories';
 import { cacheNutrition, createFood, createFoodMeal, OAT_BAR } from '@/test/foodFactories';
+import { createNutritionTargets } from '@/test/phaseFactories';
 import { renderWithProviders } from '@/test/renderWithProviders';
 import { createSignedInServices } from '@/test/signedInServices';
 
+import { EMPTY_ENTRY, UNNAMED_ENTRY_NAME } from './editor/mealInput';
 import { FoodScreen } from './FoodScreen';
 
 jest.mock('expo-router', () => {
@@ -85,6 +89,57 @@ test('a draft counts only once it is confirmed', async () => {
   await pressButton('Confirm');
 
   expect(await screen.findByLabelText('2,450 kcal left')).toBeOnTheScreen();
+});
+
+test('Undo returns a confirmed meal to a draft', async () => {
+  await renderFood([createFoodMeal(OAT_BAR, { status: 'draft' })]);
+  await pressButton('Confirm');
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Undo' }));
+
+  expect(await screen.findByText('Not counted yet')).toBeOnTheScreen();
+});
+
+test('the newest draft comes first', async () => {
+  const olderFields = { date: YESTERDAY, logged_at: `${YESTERDAY}T08:00:00Z` };
+  await renderFood([
+    createFoodMeal(OAT_BAR, { ...olderFields, status: 'draft' }),
+    createFoodMeal(OAT_BAR, { status: 'draft' }),
+  ]);
+
+  expect(screen.getAllByText(/^Draft/)[0]).toHaveTextContent('Draft · Today');
+});
+
+test('an unnamed quick add repeats under its calories', async () => {
+  const nutrients = { kcal: 100, protein_g: 0, carbs_g: 0, fat_g: 0 };
+  const entries = [{ ...EMPTY_ENTRY, name: UNNAMED_ENTRY_NAME, fixed_nutrients: nutrients }];
+
+  await renderFood([createFoodMeal(OAT_BAR, { entries })]);
+
+  expect(screen.getByRole('button', { name: 'Repeat 100 kcal' })).toBeOnTheScreen();
+});
+
+test('quick add refuses macros that far exceed the calories', async () => {
+  await renderFood();
+  await pressButton('Quick add');
+  await fireEvent.changeText(screen.getByLabelText('Calories'), '100');
+  await fireEvent.changeText(screen.getAllByLabelText('Protein').at(-1)!, '400');
+
+  await pressButton('Log it');
+
+  expect(await screen.findByText(/^Those macros come to about 1,600 kcal/)).toBeOnTheScreen();
+});
+
+test('a suggested protein target is set with one tap', async () => {
+  const { account, server } = await renderFood();
+  server.on('PATCH /profile', () => createProfile({ max_protein_g: 130 }));
+  const targets = createNutritionTargets({ suggested_max_protein_g: 130 });
+  await act(async () => account.queryClient.setQueryData(queryKeys.nutritionTargets, targets));
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Use 130 g' }));
+
+  await screen.findByText('Protein target set to 130 g');
+  expect(server.getRequests('PATCH /profile')).toMatchObject([{ body: { max_protein_g: 130 } }]);
 });
 
 test('quick add logs calories alone', async () => {

@@ -16,6 +16,7 @@ import { DraftMealCard } from './DraftMealCard';
 import { EntryModeButtons } from './EntryModeButtons';
 import { MealRow } from './MealRow';
 import { MealShortcuts } from './MealShortcuts';
+import { ProteinOffer } from './ProteinOffer';
 import { useDayNutrition } from './useDayNutrition';
 
 interface FoodScreenProps {
@@ -51,7 +52,11 @@ export function FoodScreen({ date: earlierDate, onDateChange }: FoodScreenProps)
       }
     >
       <SyncBanner />
-      {targets && <DaySummaryCard eaten={eaten} targets={targets} />}
+      {targets && (
+        <DaySummaryCard eaten={eaten} targets={targets}>
+          {date === today && <ProteinOffer targetGrams={targets.protein_g} />}
+        </DaySummaryCard>
+      )}
       {!targets && !error && <DaySummarySkeleton />}
       {!targets && error && (
         <RetryBanner

@@ -1,17 +1,25 @@
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 
-import type { MealEntry, MealMethod } from '@/api/generated';
+import type { MealEntry, MealMethod, MealResponse } from '@/api/generated';
 import { useRepeatableMeals } from '@/api/meals';
 import { Chip } from '@/components/ui';
-import { getMealTitle } from '@/utils/nutrients';
+import { formatKcal, getMealTitle, sumEntryNutrients } from '@/utils/nutrients';
 
 import { ItemSheet } from './editor/ItemSheet';
+import { UNNAMED_ENTRY_NAME } from './editor/mealInput';
 import { QuickAddSheet } from './QuickAddSheet';
 import { useMealActions } from './useMealActions';
 
 const MAX_REPEAT_CHIP_COUNT = 8;
 const MAX_CHIP_LENGTH = 26;
+
+/** An unnamed meal is titled by its calories, since its name is that of the Quick add chip. */
+function getRepeatTitle(meal: MealResponse): string {
+  const title = getMealTitle(meal);
+  if (title !== UNNAMED_ENTRY_NAME) return title;
+  return `${formatKcal(sumEntryNutrients(meal.entries).kcal)} kcal`;
+}
 
 function truncateTitle(title: string): string {
   if (title.length <= MAX_CHIP_LENGTH) return title;
@@ -44,8 +52,8 @@ export function MealShortcuts({ date }: { date: string }) {
           <Chip
             key={meal.id}
             icon="repeat"
-            label={truncateTitle(getMealTitle(meal))}
-            aria-label={`Repeat ${getMealTitle(meal)}`}
+            label={truncateTitle(getRepeatTitle(meal))}
+            aria-label={`Repeat ${getRepeatTitle(meal)}`}
             onPress={() => logEntries('repeat', meal.entries)}
           />
         ))}

@@ -1,5 +1,6 @@
 import type { Nutrients } from '@/api/generated';
-import { formatKcal } from '@/utils/nutrients';
+import { formatInteger } from '@/utils/formatCount';
+import { formatGrams, formatKcal } from '@/utils/nutrients';
 
 export const MACROS = [
   { field: 'protein_g', label: 'Protein', color: 'protein' },
@@ -28,17 +29,22 @@ export function formatRemainder({ amount, isOver }: Remainder): string {
   return `${formatKcal(amount)} kcal ${isOver ? 'over' : 'left'}`;
 }
 
+/** "108 / 164 g" */
+export function formatGramProgress(eatenGrams: number, targetGrams: number): string {
+  return `${formatInteger(Math.round(eatenGrams))} / ${formatGrams(targetGrams)}`;
+}
+
 /** "P 38 · C 62 · F 9" */
 export function formatMacros(nutrients: Nutrients): string {
-  return MACROS.map(({ field, label }) => `${label[0]} ${Math.round(nutrients[field])}`).join(
-    ' · ',
-  );
+  return MACROS.map(
+    ({ field, label }) => `${label[0]} ${formatInteger(Math.round(nutrients[field]))}`,
+  ).join(' · ');
 }
 
 /** "481 kcal, 38 g protein, 62 g carbs, 9 g fat", for a screen reader. */
 export function describeNutrients(nutrients: Nutrients): string {
   const macros = MACROS.map(
-    ({ field, label }) => `${Math.round(nutrients[field])} g ${label.toLowerCase()}`,
+    ({ field, label }) => `${formatGrams(nutrients[field])} ${label.toLowerCase()}`,
   );
   return [`${formatKcal(nutrients.kcal)} kcal`, ...macros].join(', ');
 }

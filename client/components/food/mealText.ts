@@ -16,6 +16,20 @@ export const METHOD_ICONS: Record<MealMethod, IconName> = {
   coach: 'chatbubble-ellipses-outline',
 };
 
+// Comparing the first letters of words makes "egg" match "eggs", and "yoghurt" match "yogurt".
+const STEM_LENGTH = 3;
+
+function listStems(text: string): string[] {
+  const words = text.toLowerCase().match(/[a-z]+/g) ?? [];
+  return words.map((word) => word.slice(0, STEM_LENGTH));
+}
+
+/** Whether the name of `entry` shares no word with the user's text, as for "crisps". */
+export function isNamedDifferently({ name, source_text }: MealEntry): boolean {
+  const sourceStems = listStems(source_text ?? '');
+  return sourceStems.length > 0 && !listStems(name).some((stem) => sourceStems.includes(stem));
+}
+
 /** Returns "1 item not counted", or null if every entry has nutrients. */
 export function describeUnmatchedEntries(entries: MealEntry[]): string | null {
   const unmatchedCount = entries.filter((entry) => !computeEntryNutrients(entry)).length;

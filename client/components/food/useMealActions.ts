@@ -4,21 +4,20 @@ import { createMeal } from '@/api/meals';
 import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
+import { useUndoToast } from '@/hooks/useUndoToast';
 
+import type { MealContent } from './editor/mealInput';
 import { describeLoggedMeal } from './mealText';
 
-/** Each action confirms with a toast, and rejects only if the phone's storage fails. */
+/** Each action confirms with an Undo toast, and rejects only if the phone's storage fails. */
 export function useMealActions() {
   const { outbox, photoOutbox } = useAccount();
   const { clock, haptics } = useServices();
   const showToast = useToast();
+  const showUndoToast = useUndoToast();
 
   function showError(error: unknown) {
     showToast({ type: 'error', message: getErrorMessage(error) });
-  }
-
-  function showUndoToast(message: string, undo: () => Promise<unknown>) {
-    showToast({ message, action: { label: 'Undo', onPress: () => void undo().catch(showError) } });
   }
 
   /** A refused photo is never uploaded, so it leaves the queue when its draft is settled. */
@@ -39,11 +38,13 @@ export function useMealActions() {
       showUndoToast(describeLoggedMeal(meal), () => outbox.deleteMeal(meal));
     },
 
-    /** Saves the changes to `meal`, which confirms it if it is a draft. */
-    async saveMeal(meal: MealResponse) {
-      await outbox.saveMeal({ ...(await dropRefusedPhoto(meal)), status: 'saved' });
+    /** Saves `changes` to `meal`, which confirms it if it is a draft. */
+    async saveMeal(meal: MealResponse, changes: Partial<MealContent & { date: string }>) {
+      const previousMeal = await dropRefusedPhoto(meal);
+      const savedMeal: MealResponse = { ...previousMeal, ...changes, status: 'saved' };
+      await outbox.saveMeal(savedMeal);
       haptics.play('success');
-      showToast({ message: describeLoggedMeal(meal) });
+      showUndoToast(describeLoggedMeal(savedMeal), () => outbox.saveMeal(previousMeal));
     },
 
     async deleteMeal(meal: MealResponse) {

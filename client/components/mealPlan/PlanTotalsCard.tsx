@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import type { Nutrients } from '@/api/generated';
-import { getRemainder, MACROS } from '@/components/food/macros';
+import { formatGramProgress, getRemainder, MACROS } from '@/components/food/macros';
 import { Badge, Card, ProgressBar, Text } from '@/components/ui';
 import { formatKcal } from '@/utils/nutrients';
 
@@ -52,7 +52,7 @@ export function PlanTotalsCard({ total, targets, eatenKcal, isOnTarget }: PlanTo
             />
             <View>
               <Text variant="captionStrong" tabular>
-                {Math.round(total[field])} / {Math.round(targets[field])} g
+                {formatGramProgress(total[field], targets[field])}
               </Text>
               <Text variant="label" color="muted">
                 {label}
@@ -61,6 +61,9 @@ export function PlanTotalsCard({ total, targets, eatenKcal, isOnTarget }: PlanTo
           </View>
         ))}
       </View>
+      <Text variant="caption" color="muted">
+        A plan aims at calories and protein. Carbs and fat can vary.
+      </Text>
     </Card>
   );
 }

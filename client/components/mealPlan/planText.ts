@@ -1,6 +1,6 @@
 import type { MealEntry, MealSlot, Nutrients, Shortfall } from '@/api/generated';
 import type { IconName, Tone } from '@/components/ui';
-import { formatKcal } from '@/utils/nutrients';
+import { formatGrams, formatKcal } from '@/utils/nutrients';
 
 export const SLOTS: Record<MealSlot, { label: string; icon: IconName; tone: Tone }> = {
   breakfast: { label: 'Breakfast', icon: 'sunny', tone: 'warning' },
@@ -15,7 +15,7 @@ const UNITS_WITHOUT_PLURAL = ['tsp', 'tbsp'];
 
 /** "150 g", "2 slices", "1½ tbsp", or "3" for three of "Eggs". */
 export function formatAmount({ name, grams, quantity, portion_label: unit }: MealEntry): string {
-  if (!unit) return `${Math.round(grams ?? 0)} g`;
+  if (!unit) return formatGrams(grams ?? 0);
   const count = `${Math.floor(quantity) || ''}${Number.isInteger(quantity) ? '' : '½'}`;
   if (name.toLowerCase().includes(unit)) return count;
   const isPlural = quantity > 1 && !UNITS_WITHOUT_PLURAL.includes(unit);

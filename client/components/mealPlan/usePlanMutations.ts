@@ -32,7 +32,11 @@ export function usePlanMutations(day: PlanDay, plan?: StoredMealPlan) {
   const { apiClient: client, queryClient } = useAccount();
   const { meals = [], rejectedNames = [] } = plan ?? {};
 
-  function store(response: MealPlanResponse, keptMeals: PlannedMealResponse[], names: string[]) {
+  function storePlan(
+    response: MealPlanResponse,
+    keptMeals: PlannedMealResponse[],
+    names: string[],
+  ) {
     if (!isPlanPermitted(response, day.profile)) {
       // The profile changed on another device. The refetched profile starts a new plan.
       void queryClient.invalidateQueries({ queryKey: queryKeys.profile });
@@ -57,7 +61,7 @@ export function usePlanMutations(day: PlanDay, plan?: StoredMealPlan) {
         kept_names: loggedMeals.map(({ name }) => name),
         logged_slots: loggedMeals.map(({ slot }) => slot),
       };
-      store((await createMealPlan({ client, body })).data, loggedMeals, []);
+      storePlan((await createMealPlan({ client, body })).data, loggedMeals, []);
     },
   });
 
@@ -73,7 +77,7 @@ export function usePlanMutations(day: PlanDay, plan?: StoredMealPlan) {
         rejected_names: rejectedNames,
       };
       const { data } = await swapPlannedMeal({ client, body });
-      store(data, otherMeals, [...rejectedNames, meal.name]);
+      storePlan(data, otherMeals, [...rejectedNames, meal.name]);
     },
   });
 

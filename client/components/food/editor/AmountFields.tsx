@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native-gesture-handler';
 
 import { Chip, Stepper } from '@/components/ui';
 import { GUTTER } from '@/constants/layout';
+import { formatGrams } from '@/utils/nutrients';
 
 import {
   changePortion,
@@ -28,7 +29,7 @@ export function AmountFields({ amount, portions, error, onChange }: AmountFields
     <View className="gap-2">
       <Stepper
         label="Amount"
-        unit={portion.label ? `× ${portion.label}, ${Math.round(portion.grams)} g` : 'grams'}
+        unit={portion.label ? `× ${portion.label}, ${formatGrams(portion.grams)}` : 'grams'}
         value={quantity}
         min={getMinQuantity(portion)}
         max={MAX_ENTRY_GRAMS}

@@ -11,13 +11,13 @@ import { goBack } from '@/utils/goBack';
 import { DaySheet } from '../DaySheet';
 import { useMealActions } from '../useMealActions';
 import { MealEditor } from './MealEditor';
-import { applyContent, type MealContent, type MealInput } from './mealInput';
+import { type MealContent, type MealInput } from './mealInput';
 
 interface FormControls {
   input: MealInput;
   onChange: (input: MealInput) => void;
   /** Calls `navigate` without asking about unsaved changes. */
-  close: (navigate: () => void) => void;
+  closeForm: (navigate: () => void) => void;
 }
 
 interface EditMealFormProps {
@@ -40,7 +40,7 @@ export function EditMealForm({
   const [date, setDate] = useState(meal.date);
   const [isDaySheetVisible, setIsDaySheetVisible] = useState(false);
   const [closing, setClosing] = useState<{ navigate: () => void } | null>(null);
-  const close = (navigate: () => void) => setClosing({ navigate });
+  const closeForm = (navigate: () => void) => setClosing({ navigate });
   const problem = useOutboxItems().find(({ id }) => id === meal.id)?.problem;
   const input = changedInput ?? initialInput;
   const hasChanges = changedInput !== null || date !== meal.date;
@@ -52,8 +52,8 @@ export function EditMealForm({
   }, [closing]);
 
   async function handleSave(content: MealContent) {
-    await saveMeal({ ...applyContent(meal, content), date });
-    close(goBack);
+    await saveMeal(meal, { ...content, text: content.text ?? meal.text, date });
+    closeForm(goBack);
   }
 
   function selectDate(newDate: string) {
@@ -62,7 +62,7 @@ export function EditMealForm({
   }
 
   function handleDelete() {
-    deleteMeal(meal).then(() => close(goBack), showError);
+    deleteMeal(meal).then(() => closeForm(goBack), showError);
   }
 
   return (
@@ -96,7 +96,7 @@ export function EditMealForm({
       onSave={handleSave}
     >
       {problem && <Banner tone="warning" title="Needs attention" message={problem.message} />}
-      {renderFields({ input, onChange: setChangedInput, close })}
+      {renderFields({ input, onChange: setChangedInput, closeForm })}
       <DaySheet
         visible={isDaySheetVisible}
         date={date}

@@ -6,7 +6,7 @@ import { renderWithProviders } from '@/test/renderWithProviders';
 import { createSignedInServices } from '@/test/signedInServices';
 
 import { EditMealScreen } from './EditMealScreen';
-import { createFoodItem } from './mealInput';
+import { createFoodItem, EMPTY_ENTRY } from './mealInput';
 
 jest.mock('expo-router', () => ({ router: { back: jest.fn(), canGoBack: () => true } }));
 jest.mock('@/components/settings/UnsavedChangesDialog', () => ({
@@ -68,4 +68,46 @@ test('a planned meal keeps the name of its recipe when words are added offline',
   expect(account.outbox.getState().items).toMatchObject([
     { data: { method: 'plan', recipe_name: 'Flapjack', text: 'an egg', is_parse_pending: true } },
   ]);
+});
+
+describe('closing an item’s sheet', () => {
+  async function pressButton(name: string | RegExp) {
+    await fireEvent.press(await screen.findByRole('button', { name }));
+  }
+
+  async function changeAndClose(meal: MealResponse, label: string, text: string) {
+    await renderEditor(meal);
+    await fireEvent.press(screen.getByHintText('Changes the food or the amount'));
+    await fireEvent.changeText(screen.getByLabelText(label), text);
+    await fireEvent(screen.getByLabelText('Edit food'), 'accessibilityEscape');
+  }
+
+  it.each([
+    ['Keep it', 300],
+    ['Discard', 150],
+  ])('after a changed amount, "%s" leaves %i kcal', async (answer, expectedKcal) => {
+    await changeAndClose(createFoodMeal(OAT_BAR), 'Amount', '2');
+
+    await pressButton(answer);
+
+    expect(screen.getByLabelText(new RegExp(`^Total: ${expectedKcal} kcal`))).toBeOnTheScreen();
+  });
+
+  it('asks about typed totals', async () => {
+    const nutrients = { kcal: 100, protein_g: 0, carbs_g: 0, fat_g: 0 };
+    const entries = [{ ...EMPTY_ENTRY, name: 'Soup', fixed_nutrients: nutrients }];
+
+    await changeAndClose(createFoodMeal(OAT_BAR, { entries }), 'Calories', '250');
+
+    expect(screen.getByText('Soup · 250 kcal')).toBeOnTheScreen();
+  });
+
+  it('asks nothing without a change', async () => {
+    await renderEditor(createFoodMeal(OAT_BAR));
+    await pressButton(/^Oat bar/);
+
+    await fireEvent(screen.getByLabelText('Edit food'), 'accessibilityEscape');
+
+    expect(screen.queryByText('Keep your change?')).toBeNull();
+  });
 });

@@ -10,6 +10,7 @@ import {
 } from '@/utils/nutrients';
 
 import { formatMacros } from '../macros';
+import { isNamedDifferently } from '../mealText';
 
 interface ItemRowProps {
   entry: MealEntry;
@@ -33,6 +34,11 @@ export function ItemRow({ entry, onPress, onRemove }: ItemRowProps) {
           <Text variant="bodyStrong" numberOfLines={2}>
             {entry.name}
           </Text>
+          {isNamedDifferently(entry) && (
+            <Text variant="caption" color="muted" numberOfLines={1}>
+              For “{entry.source_text}”
+            </Text>
+          )}
           {nutrients ? (
             <Text variant="caption" color={isOverLimit ? 'danger' : 'muted'}>
               {formatEntryAmount(entry) ?? formatMacros(nutrients)}

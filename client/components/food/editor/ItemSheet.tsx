@@ -1,15 +1,16 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { MealEntry } from '@/api/generated';
-import { Button, Sheet, Text } from '@/components/ui';
-import { sumEntryNutrients } from '@/utils/nutrients';
+import { Button, ConfirmDialog, Sheet, Text } from '@/components/ui';
+import { formatEntryAmount, formatKcal, sumEntryNutrients } from '@/utils/nutrients';
 
 import { Alternatives } from './Alternatives';
 import { AmountFields } from './AmountFields';
 import { FoodSearch } from './FoodSearch';
 import { correctItem, createFoodItem, createItem, type MealItem } from './mealInput';
 import { NutrientTotals } from './NutrientTotals';
-import { TotalsForm, useTotalsForm } from './TotalsForm';
+import { applyAmount, findAmountError, type Amount } from './portions';
+import { parseTotals, TotalsForm, useTotalsForm } from './TotalsForm';
 import { useItemAmount } from './useItemAmount';
 
 type Step =
@@ -32,25 +33,70 @@ function getFirstStep(item: MealItem | undefined): Step {
   return { type: 'search', query: item?.entry.name ?? '' };
 }
 
-export function ItemSheet({ visible, onSubmit, onClose, ...props }: ItemSheetProps) {
-  const sourceText = props.item?.entry.source_text;
+/** "Egg · 3 × large · 150 g · 210 kcal" */
+function describeEntry(entry: MealEntry): string {
+  const kcalText = `${formatKcal(sumEntryNutrients([entry]).kcal)} kcal`;
+  return [entry.name, formatEntryAmount(entry), kcalText].filter(Boolean).join(' · ');
+}
+
+/** A drag closes a sheet before it can be stopped, so the question about a change follows it. */
+export function ItemSheet({ visible, item, submitLabel, onSubmit, onClose }: ItemSheetProps) {
+  const [changedItem, setChangedItem] = useState<MealItem | null>(null);
+  const sourceText = item?.entry.source_text;
+
+  function submitItem(submittedItem: MealItem) {
+    setChangedItem(null);
+    onSubmit(submittedItem);
+  }
+
   return (
-    <Sheet
-      visible={visible}
-      title={props.item ? 'Edit food' : 'Add a food'}
-      subtitle={sourceText ? `From “${sourceText}”` : undefined}
-      onClose={onClose}
-    >
-      {/* The button can be pressed again while the sheet slides away. */}
-      <ItemSteps {...props} onSubmit={(item) => visible && onSubmit(item)} />
-    </Sheet>
+    <>
+      <Sheet
+        visible={visible}
+        title={item ? 'Edit food' : 'Add a food'}
+        subtitle={sourceText ? `From “${sourceText}”` : undefined}
+        onClose={onClose}
+      >
+        {/* The controls can still be pressed while the sheet slides away. */}
+        <ItemSteps
+          item={item}
+          submitLabel={submitLabel}
+          onChange={(newItem) => visible && setChangedItem(newItem)}
+          onSubmit={(newItem) => visible && submitItem(newItem)}
+        />
+      </Sheet>
+      {!visible && changedItem && (
+        <ConfirmDialog
+          visible
+          title={item ? 'Keep your change?' : 'Keep this food?'}
+          message={describeEntry(changedItem.entry)}
+          confirmLabel={item ? 'Keep it' : submitLabel}
+          cancelLabel="Discard"
+          onConfirm={() => submitItem(changedItem)}
+          onCancel={() => setChangedItem(null)}
+        />
+      )}
+    </>
   );
 }
 
-function ItemSteps({ item, submitLabel, onSubmit }: Omit<ItemSheetProps, 'visible' | 'onClose'>) {
+interface StepProps<Value> {
+  submitLabel: string;
+  /** Receives the user's unsubmitted change, or null if there is none that is valid. */
+  onChange: (value: Value | null) => void;
+  onSubmit: (value: Value) => void;
+}
+
+function ItemSteps({ item, ...props }: StepProps<MealItem> & { item: MealItem | undefined }) {
+  const { submitLabel, onChange, onSubmit } = props;
   const [step, setStep] = useState(getFirstStep(item));
-  const selectItem = (newItem: MealItem) => setStep({ type: 'amount', item: newItem });
   const applyCorrection = (newItem: MealItem) => (item ? correctItem(item, newItem) : newItem);
+
+  function selectItem(newItem: MealItem) {
+    setStep({ type: 'amount', item: newItem });
+    // Looking at a search result changes nothing, unless it replaces `item`.
+    onChange(item ? newItem : null);
+  }
 
   if (step.type === 'search') {
     return (
@@ -69,6 +115,7 @@ function ItemSteps({ item, submitLabel, onSubmit }: Omit<ItemSheetProps, 'visibl
         name={step.name}
         entry={item?.entry}
         submitLabel={submitLabel}
+        onChange={(entry) => onChange(entry && applyCorrection(createItem(entry)))}
         onSubmit={(entry) => onSubmit(applyCorrection(createItem(entry)))}
       />
     );
@@ -76,12 +123,7 @@ function ItemSteps({ item, submitLabel, onSubmit }: Omit<ItemSheetProps, 'visibl
 
   return (
     <>
-      <AmountStep
-        key={step.item.entry.food_id}
-        item={step.item}
-        submitLabel={submitLabel}
-        onSubmit={onSubmit}
-      />
+      <AmountStep key={step.item.entry.food_id} item={step.item} {...props} />
       <Alternatives item={step.item} onSelect={selectItem} />
       <Button
         label="Search for another food"
@@ -94,16 +136,24 @@ function ItemSteps({ item, submitLabel, onSubmit }: Omit<ItemSheetProps, 'visibl
   );
 }
 
-interface AmountStepProps extends Pick<ItemSheetProps, 'submitLabel' | 'onSubmit'> {
-  item: MealItem;
-}
-
-function AmountStep({ item, submitLabel, onSubmit }: AmountStepProps) {
+function AmountStep({
+  item,
+  submitLabel,
+  onChange,
+  onSubmit,
+}: StepProps<MealItem> & { item: MealItem }) {
   const { entry, fieldProps } = useItemAmount(item);
+
+  function changeAmount(amount: Amount) {
+    fieldProps.onChange(amount);
+    const changedEntry = applyAmount(item.entry, amount);
+    onChange(findAmountError(changedEntry) ? null : { ...item, entry: changedEntry });
+  }
+
   return (
     <>
       <Text variant="value">{entry.name}</Text>
-      <AmountFields {...fieldProps} />
+      <AmountFields {...fieldProps} onChange={changeAmount} />
       <NutrientTotals nutrients={sumEntryNutrients([entry])} />
       <Button
         label={submitLabel}
@@ -114,13 +164,19 @@ function AmountStep({ item, submitLabel, onSubmit }: AmountStepProps) {
   );
 }
 
-interface TotalsStepProps {
+interface TotalsStepProps extends StepProps<MealEntry> {
   name: string;
   entry: MealEntry | undefined;
-  submitLabel: string;
-  onSubmit: (entry: MealEntry) => void;
 }
 
-function TotalsStep({ name, entry, ...formProps }: TotalsStepProps) {
-  return <TotalsForm form={useTotalsForm(name, entry?.fixed_nutrients)} {...formProps} />;
+function TotalsStep({ name, entry, onChange, ...formProps }: TotalsStepProps) {
+  const form = useTotalsForm(name, entry?.fixed_nutrients);
+  const reportChange = useEffectEvent(() => onChange(parseTotals(form.getValues())));
+
+  useEffect(
+    () => form.subscribe({ formState: { values: true }, callback: () => reportChange() }),
+    [form],
+  );
+
+  return <TotalsForm form={form} {...formProps} />;
 }

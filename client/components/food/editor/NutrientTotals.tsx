@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Nutrients } from '@/api/generated';
 import { Text } from '@/components/ui';
 import { useTheme } from '@/context/ThemeContext';
+import { formatInteger } from '@/utils/formatCount';
 import { formatKcal } from '@/utils/nutrients';
 
 import { describeNutrients, MACROS } from '../macros';
@@ -31,7 +32,7 @@ export function NutrientTotals({ nutrients }: { nutrients: Nutrients }) {
       {MACROS.map(({ field, label, color }) => (
         <View key={field} className="flex-1 items-center">
           <Text variant="title" {...TEXT_PROPS}>
-            {Math.round(nutrients[field])}
+            {formatInteger(Math.round(nutrients[field]))}
             <Text variant="caption" color="muted" {...TEXT_PROPS}>
               {' g'}
             </Text>

@@ -4,9 +4,9 @@ import * as z from 'zod';
 import type { MealEntry, Nutrients } from '@/api/generated';
 import { Button, FieldError, TextField } from '@/components/ui';
 import { createResolver } from '@/utils/createResolver';
-import { MAX_ENTRY_KCAL } from '@/utils/nutrients';
+import { formatKcal, MAX_ENTRY_KCAL } from '@/utils/nutrients';
 
-import { EMPTY_ENTRY } from './mealInput';
+import { EMPTY_ENTRY, UNNAMED_ENTRY_NAME } from './mealInput';
 import {
   EMPTY_NUTRIENT_VALUES,
   fillEmptyMacros,
@@ -17,6 +17,10 @@ import {
 
 const MAX_NAME_LENGTH = 80;
 const MIN_KCAL_PER_GRAM = 4;
+const FAT_KCAL_PER_GRAM = 9;
+// Fibre and sweeteners count as carbs, so a true label's macros can exceed its calories.
+const MAX_MACRO_KCAL_RATIO = 2;
+const MACRO_KCAL_MARGIN = 50;
 
 type TotalsValues = NutrientValues & { name: string };
 
@@ -24,19 +28,36 @@ const gramsSchema = z
   .number()
   .min(0)
   .max(MAX_ENTRY_KCAL / MIN_KCAL_PER_GRAM);
-const resolver = createResolver(
-  z.preprocess(
-    (values: TotalsValues) => fillEmptyMacros(values),
-    z.object({
+const totalsSchema = z.preprocess(
+  (values: TotalsValues) => fillEmptyMacros(values),
+  z
+    .object({
       name: z.string().trim(),
       kcal: z.number().min(0).max(MAX_ENTRY_KCAL),
       protein_g: gramsSchema,
       carbs_g: gramsSchema,
       fat_g: gramsSchema,
-    }),
-  ),
-  () => NUTRIENT_MESSAGES,
+    })
+    .superRefine(checkMacroKcal),
 );
+const resolver = createResolver(totalsSchema, () => NUTRIENT_MESSAGES);
+
+function checkMacroKcal({ kcal, protein_g, carbs_g, fat_g }: Nutrients, context: z.RefinementCtx) {
+  const macroKcal = (protein_g + carbs_g) * MIN_KCAL_PER_GRAM + fat_g * FAT_KCAL_PER_GRAM;
+  if (macroKcal <= kcal * MAX_MACRO_KCAL_RATIO + MACRO_KCAL_MARGIN) return;
+  const message = `Those macros come to about ${formatKcal(macroKcal)} kcal. Check the numbers.`;
+  context.addIssue({ code: 'custom', path: ['kcal'], message });
+}
+
+function createEntry({ name, ...nutrients }: z.output<typeof totalsSchema>): MealEntry {
+  return { ...EMPTY_ENTRY, name: name || UNNAMED_ENTRY_NAME, fixed_nutrients: nutrients };
+}
+
+/** Returns null if `values` is not valid. */
+export function parseTotals(values: TotalsValues): MealEntry | null {
+  const totals = totalsSchema.safeParse(values).data;
+  return totals ? createEntry(totals) : null;
+}
 
 export function useTotalsForm(name = '', nutrients: Nutrients | null = null) {
   const defaultValues: TotalsValues = { name, ...(nutrients ?? EMPTY_NUTRIENT_VALUES) };
@@ -67,9 +88,7 @@ export function TotalsForm({ form, submitLabel, onSubmit }: TotalsFormProps) {
       <Button
         label={submitLabel}
         loading={isSubmitting}
-        onPress={form.handleSubmit(({ name, ...nutrients }) =>
-          onSubmit({ ...EMPTY_ENTRY, name: name || 'Quick add', fixed_nutrients: nutrients }),
-        )}
+        onPress={form.handleSubmit((totals) => onSubmit(createEntry(totals)))}
       />
     </FormProvider>
   );

@@ -21,6 +21,9 @@ export type MealContent = Pick<MealResponse, 'entries' | 'text' | 'is_parse_pend
 
 export const mealInputSchema = z.object({ items: z.array(zParsedItemResponse), text: z.string() });
 
+/** The name of typed totals that the user did not name. */
+export const UNNAMED_ENTRY_NAME = 'Quick add';
+
 export const EMPTY_INPUT: MealInput = { items: [], text: '' };
 
 export const EMPTY_ENTRY: Omit<MealEntry, 'name'> = {
@@ -102,10 +105,6 @@ export function createMealContent(input: MealInput, parsedItems: MealItem[] | nu
     text: input.text.trim() || null,
     is_parse_pending: parsedItems === null,
   };
-}
-
-export function applyContent(meal: MealResponse, content: MealContent): MealResponse {
-  return { ...meal, ...content, text: content.text ?? meal.text };
 }
 
 /** Returns the message with which the server would reject `content`, or null. */

@@ -51,7 +51,7 @@ export function PhotoMealForm({ meal }: { meal: PhotoMeal }) {
       meal={meal}
       initialInput={{ text: '', items: status === 'recognised' ? estimate.preselectedItems : [] }}
       renderAction={({ items }) => renderAction(items.length > 0)}
-      renderFields={({ input, onChange, close }) => (
+      renderFields={({ input, onChange, closeForm }) => (
         <>
           <MealPhoto storageKey={meal.photo_storage_key}>
             {!hasTextOrSides(input) && (
@@ -61,7 +61,7 @@ export function PhotoMealForm({ meal }: { meal: PhotoMeal }) {
                 variant="secondary"
                 size="small"
                 className="absolute bottom-2 right-2"
-                onPress={() => void discardDraft().then(() => close(openCamera), showError)}
+                onPress={() => void discardDraft().then(() => closeForm(openCamera), showError)}
               />
             )}
           </MealPhoto>
