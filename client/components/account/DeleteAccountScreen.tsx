@@ -14,11 +14,11 @@ import {
   ScreenHeader,
   Text,
 } from '@/components/ui';
+import { Intro } from '@/components/ui/Intro';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { goBack } from '@/utils/goBack';
 
 import { DeleteAccountDialog } from './DeleteAccountDialog';
-import { ScreenIntro } from './ScreenIntro';
 
 const DELETED_ITEMS = [
   'Your plan, workouts and records',
@@ -50,7 +50,7 @@ export function DeleteAccountScreen() {
         </>
       }
     >
-      <ScreenIntro
+      <Intro
         tone="danger"
         icon="trash-outline"
         title="This can’t be undone"

@@ -11,11 +11,11 @@ import {
   ScreenHeader,
   Text,
 } from '@/components/ui';
+import { Intro } from '@/components/ui/Intro';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { goBack } from '@/utils/goBack';
 
 import { describeUnsynced } from './accountMessages';
-import { ScreenIntro } from './ScreenIntro';
 import { useExport } from './useExport';
 import { useUnsyncedCounts } from './useUnsyncedCounts';
 
@@ -63,7 +63,7 @@ export function ExportScreen() {
       }
       footer={isDownloading ? downloadFooter : idleFooter}
     >
-      <ScreenIntro
+      <Intro
         icon="archive-outline"
         title="It’s all yours"
         message="Get everything you’ve stored as one ZIP file, to keep or to open in a spreadsheet."

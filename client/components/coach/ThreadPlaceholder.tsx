@@ -11,8 +11,8 @@ import {
   Logo,
   Skeleton,
   SkeletonGroup,
-  Text,
 } from '@/components/ui';
+import { Intro } from '@/components/ui/Intro';
 import { RADIUS } from '@/constants/layout';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
@@ -61,17 +61,11 @@ export function ThreadPlaceholder({ query, onSend }: ThreadPlaceholderProps) {
 function Welcome({ starters, onSend }: { starters: string[]; onSend: (body: string) => void }) {
   return (
     <View className="grow justify-center gap-4 px-4">
-      <View className="items-center gap-1">
-        <View className="mb-1 h-16 w-16 items-center justify-center rounded-full bg-accent-tint">
-          <Logo size={44} />
-        </View>
-        <Text role="heading" variant="title" className="text-center">
-          What’s on your mind?
-        </Text>
-        <Text color="muted" className="max-w-xs text-center">
-          Ask anything about your training, or tell me what’s changed. You approve every edit.
-        </Text>
-      </View>
+      <Intro
+        icon={<Logo size={44} />}
+        title="What’s on your mind?"
+        message="Ask anything about your training, or tell me what’s changed. You approve every edit."
+      />
       <ListGroup>
         {starters.slice(0, WELCOME_STARTER_COUNT).map((starter) => (
           <ListRow

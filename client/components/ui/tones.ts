@@ -4,7 +4,7 @@ export const TONES = {
   neutral: { background: 'bg-inset', foreground: 'text' },
   accent: { background: 'bg-accent-tint', foreground: 'accent' },
   warning: { background: 'bg-warning-tint', foreground: 'warning' },
-  danger: { background: 'bg-danger-tint', foreground: 'danger' },
+  danger: { background: 'bg-danger-tint', foreground: 'onDangerTint' },
   info: { background: 'bg-info-tint', foreground: 'info' },
 } as const satisfies Record<string, { background: string; foreground: ColorToken }>;
 
