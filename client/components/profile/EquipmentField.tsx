@@ -1,9 +1,10 @@
-import { Pressable, View, useWindowDimensions } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import type { Equipment } from '@/api/generated';
 import { zEquipment } from '@/api/generated/zod.gen';
 import { Chip, Icon, Text } from '@/components/ui';
 import { EQUIPMENT_LABELS } from '@/constants/labels';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { joinClassNames } from '@/utils/joinClassNames';
 import { toggleItem } from '@/utils/toggleItem';
 
@@ -18,10 +19,8 @@ interface EquipmentFieldProps {
   error?: string;
 }
 
-const MAX_THREE_COLUMN_FONT_SCALE = 1.3;
-
 export function EquipmentField({ value, onChange, error }: EquipmentFieldProps) {
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const selectedPreset = value && findPreset(value);
 
   return (
@@ -53,7 +52,7 @@ export function EquipmentField({ value, onChange, error }: EquipmentFieldProps) 
                 onPress={() => onChange(toggleItem(value ?? [], equipment).sort())}
                 className={joinClassNames(
                   'grow items-center gap-1 rounded-card border-[1.5px] px-1 py-3 active:opacity-70',
-                  fontScale > MAX_THREE_COLUMN_FONT_SCALE ? 'basis-[45%]' : 'basis-[30%]',
+                  isLargeText ? 'basis-[45%]' : 'basis-[30%]',
                   isSelected ? 'border-accent bg-accent-tint' : 'border-track bg-surface',
                 )}
               >

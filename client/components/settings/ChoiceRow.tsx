@@ -1,6 +1,7 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ListRow, SegmentedControl, type IconName } from '@/components/ui';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 interface ChoiceRowProps<Value> {
   title: string;
@@ -11,7 +12,6 @@ interface ChoiceRowProps<Value> {
 }
 
 const MAX_INLINE_OPTION_COUNT = 2;
-const MAX_INLINE_FONT_SCALE = 1.3;
 
 /** A list row with a segmented control, which moves below the title when it needs the width. */
 export function ChoiceRow<Value extends string>({
@@ -21,8 +21,8 @@ export function ChoiceRow<Value extends string>({
   value,
   onChange,
 }: ChoiceRowProps<Value>) {
-  const { fontScale } = useWindowDimensions();
-  const isInline = options.length <= MAX_INLINE_OPTION_COUNT && fontScale <= MAX_INLINE_FONT_SCALE;
+  const isLargeText = useIsLargeText();
+  const isInline = options.length <= MAX_INLINE_OPTION_COUNT && !isLargeText;
   const control = (
     <SegmentedControl
       label={title}

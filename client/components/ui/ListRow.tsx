@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { joinClassNames } from '@/utils/joinClassNames';
 
 import { Icon, type IconName } from './Icon';
@@ -11,7 +12,7 @@ interface ListRowProps {
   title: string;
   subtitle?: string;
   icon?: IconName;
-  /** The current setting, shown at the end of the row. */
+  /** The current setting, shown at the end of the row, or below the title in large text. */
   value?: string;
   /** Replaces the chevron. */
   trailing?: ReactNode;
@@ -30,6 +31,7 @@ export function ListRow({
   destructive = false,
   onPress,
 }: ListRowProps) {
+  const isLargeText = useIsLargeText();
   const { background, foreground } = TONES[destructive ? 'danger' : 'accent'];
   const content = (
     <>
@@ -44,13 +46,14 @@ export function ListRow({
         <Text variant="bodyStrong" color={destructive ? 'danger' : 'text'}>
           {title}
         </Text>
+        {value && isLargeText ? <Text color="muted">{value}</Text> : null}
         {subtitle ? (
           <Text variant="caption" color="muted">
             {subtitle}
           </Text>
         ) : null}
       </View>
-      {value ? (
+      {value && !isLargeText ? (
         <Text color="muted" className="max-w-[50%] text-right">
           {value}
         </Text>

@@ -13,6 +13,9 @@ interface SegmentedControlProps<Value> {
   className?: string;
 }
 
+// With more than two segments, a larger label breaks mid-word on a 360-point screen.
+const MAX_NARROW_SEGMENT_FONT_SCALE = 1.4;
+
 export function SegmentedControl<Value extends string | number>({
   label,
   options,
@@ -20,6 +23,8 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
   className,
 }: SegmentedControlProps<Value>) {
+  const maxFontScale = options.length > 2 ? MAX_NARROW_SEGMENT_FONT_SCALE : undefined;
+
   return (
     <View
       role="radiogroup"
@@ -46,6 +51,7 @@ export function SegmentedControl<Value extends string | number>({
               <Text
                 variant="bodyStrong"
                 color={isSelected ? 'onAccent' : 'muted'}
+                maxFontSizeMultiplier={maxFontScale}
                 className="text-center"
               >
                 {option.label}
