@@ -1,13 +1,1 @@
-import { Stack } from 'expo-router';
-
-import { useTheme } from '@/context/ThemeContext';
-
-export default function MealLayout() {
-  const { colors } = useTheme();
-
-  return (
-    <Stack
-      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-    />
-  );
-}
+export { ThemedStack as default } from '@/components/navigation/ThemedStack';

@@ -1,17 +1,5 @@
-import { Stack } from 'expo-router';
-
-import { useTheme } from '@/context/ThemeContext';
+import { ThemedStack } from '@/components/navigation/ThemedStack';
 
 export default function SessionLayout() {
-  const { colors } = useTheme();
-
-  return (
-    <Stack
-      screenOptions={{
-        headerShown: false,
-        animation: 'fade',
-        contentStyle: { backgroundColor: colors.background },
-      }}
-    />
-  );
+  return <ThemedStack animation="fade" />;
 }

@@ -1,5 +1,1 @@
-import { HealthScreen } from '@/components/health/HealthScreen';
-
-export default function HealthRoute() {
-  return <HealthScreen />;
-}
+export { HealthScreen as default } from '@/components/health/HealthScreen';

@@ -12,7 +12,7 @@ const GROUPS: { kind: MemoryKind; title: string; icon: IconName; footnote?: stri
     footnote: 'Your plan works around an injury until you say it’s better.',
   },
   { kind: 'constraint', title: 'Limits', icon: 'hand-left-outline' },
-  { kind: 'preference', title: 'Likes and dislikes', icon: 'heart-outline' },
+  { kind: 'preference', title: 'Likes and dislikes', icon: 'options-outline' },
   { kind: 'decision', title: 'Decisions', icon: 'git-branch-outline' },
 ];
 

@@ -44,6 +44,12 @@ test('shows the expiry date', async () => {
   expect(screen.getByText(/expires 27 Jan/)).toBeOnTheScreen();
 });
 
+test('an injury past its expiry date is labelled as awaiting a check-in', async () => {
+  await renderMemory([EXPIRED_INJURY]);
+
+  expect(screen.getByText(/check-in due 13 Jan/)).toBeOnTheScreen();
+});
+
 test('explains how things get remembered when it is empty', async () => {
   await renderMemory([]);
 

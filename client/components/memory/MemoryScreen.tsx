@@ -1,18 +1,9 @@
 import { useRouter } from 'expo-router';
 
-import { getErrorMessage } from '@/api/errors';
 import { useMemoryQuery } from '@/api/memory';
-import {
-  EmptyState,
-  ErrorState,
-  ListSkeleton,
-  OfflineBanner,
-  Screen,
-  ScreenHeader,
-} from '@/components/ui';
+import { QueryScreen } from '@/components/navigation/QueryScreen';
+import { EmptyState, ListSkeleton } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { goBack } from '@/utils/goBack';
 
 import { InjuryChecks } from './InjuryChecks';
 import { MemoryGroups } from './MemoryGroups';
@@ -21,47 +12,32 @@ import { useDeleteItem } from './useDeleteItem';
 export function MemoryScreen() {
   const router = useRouter();
   const isOnline = useIsOnline();
-  const { data: memory, error, refetch } = useMemoryQuery();
-  const refreshControl = usePullToRefresh(refetch);
+  const query = useMemoryQuery();
   const { requestDeletion, dialogs } = useDeleteItem();
 
-  function renderItems() {
-    if (!memory) {
-      if (!error) return <ListSkeleton label="Loading memory" rowCount={4} />;
-      return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />;
-    }
-    if (memory.items.length === 0) {
-      return (
-        <EmptyState
-          icon="bookmark-outline"
-          title="Nothing remembered yet"
-          message="Tell your coach things like “my knee hurts”, “I hate lunges” or “never on Fridays”. They’re kept here and shape your plan until you delete them."
-          action={{ label: 'Talk to your coach', onPress: () => router.dismissTo('/coach') }}
-        />
-      );
-    }
-    return (
-      <MemoryGroups items={memory.items} isDeleteDisabled={!isOnline} onDelete={requestDeletion} />
-    );
-  }
-
   return (
-    <Screen
-      refreshControl={refreshControl}
-      header={
-        <ScreenHeader
-          title="Memory"
-          subtitle="Everything your coach remembers"
-          navigation={{ type: 'back', onPress: goBack }}
-        />
-      }
+    <QueryScreen
+      title="Memory"
+      subtitle="Everything your coach remembers"
+      query={query}
+      skeleton={<ListSkeleton label="Loading memory" rowCount={4} />}
     >
-      {!isOnline && memory && memory.items.length > 0 && (
-        <OfflineBanner message="You’re offline. This is the copy on your phone, and changing it needs a connection." />
+      {({ items }) => (
+        <>
+          <InjuryChecks />
+          {items.length > 0 ? (
+            <MemoryGroups items={items} isDeleteDisabled={!isOnline} onDelete={requestDeletion} />
+          ) : (
+            <EmptyState
+              icon="bookmark-outline"
+              title="Nothing remembered yet"
+              message="Tell your coach things like “my knee hurts”, “I hate lunges” or “never on Fridays”. They’re kept here and shape your plan until you delete them."
+              action={{ label: 'Talk to your coach', onPress: () => router.dismissTo('/coach') }}
+            />
+          )}
+          {dialogs}
+        </>
       )}
-      <InjuryChecks />
-      {renderItems()}
-      {dialogs}
-    </Screen>
+    </QueryScreen>
   );
 }

@@ -11,6 +11,6 @@ export function isAwaitingCheck(item: MemoryItemResponse, today: string): boolea
 export function describeDates(item: MemoryItemResponse, today: string): string {
   const notedText = `Noted ${formatDate(item.created_at, 'd MMM')}`;
   if (item.expires_on === null) return `${notedText} · no expiry`;
-  const verb = isAwaitingCheck(item, today) ? 'expired' : 'expires';
-  return `${notedText} · ${verb} ${formatDate(item.expires_on, 'd MMM')}`;
+  const status = isAwaitingCheck(item, today) ? 'check-in due' : 'expires';
+  return `${notedText} · ${status} ${formatDate(item.expires_on, 'd MMM')}`;
 }

@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 
-import { useTheme } from '@/context/ThemeContext';
+import { ThemedStack } from './ThemedStack';
 
 interface AppStackProps {
   area: 'signIn' | 'onboarding' | 'main';
@@ -8,12 +8,8 @@ interface AppStackProps {
 
 /** Every top-level route must be listed in one area. A route that is not listed has no guard. */
 export function AppStack({ area }: AppStackProps) {
-  const { colors } = useTheme();
-
   return (
-    <Stack
-      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-    >
+    <ThemedStack>
       <Stack.Protected guard={area === 'signIn'}>
         <Stack.Screen name="(auth)/sign-in" />
       </Stack.Protected>
@@ -41,6 +37,6 @@ export function AppStack({ area }: AppStackProps) {
       <Stack.Protected guard={area !== 'signIn'}>
         <Stack.Screen name="import" />
       </Stack.Protected>
-    </Stack>
+    </ThemedStack>
   );
 }
