@@ -3,16 +3,16 @@ import * as z from 'zod';
 
 import type { Equipment, ProfileResponse } from '@/api/generated';
 import { zChangeEquipment } from '@/api/generated/zod.gen';
-import { createResolver } from '@/utils/createResolver';
-import { getEffectiveMaxDumbbellKg } from '@/components/profile/equipmentPresets';
 import { EquipmentField } from '@/components/profile/EquipmentField';
-import { MaxDumbbellField } from '@/components/profile/MaxDumbbellField';
-import { WeightField } from '@/components/profile/WeightField';
+import { getEffectiveMaxDumbbellKg } from '@/components/profile/equipmentPresets';
 import {
   BAR_KG_RANGE,
   MAX_DUMBBELL_KG_RANGE,
   describeWeightRange,
 } from '@/components/profile/limits';
+import { MaxDumbbellField } from '@/components/profile/MaxDumbbellField';
+import { WeightField } from '@/components/profile/WeightField';
+import { createResolver } from '@/utils/createResolver';
 
 import { LoadStepsGroup } from './LoadStepsGroup';
 import { SettingFormScreen } from './SettingFormScreen';

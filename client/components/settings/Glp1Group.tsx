@@ -3,39 +3,41 @@ import { ListGroup } from '@/components/ui';
 import { useToast } from '@/context/ToastContext';
 import { useIsAdult } from '@/hooks/useIsAdult';
 
-import { ChoiceRow } from './ChoiceRow';
+import { Glp1Effects } from './Glp1Effects';
+import { OnOffRow } from './OnOffRow';
 import { SettingProposalSheet } from './SettingProposalSheet';
 import { useSettingProposal } from './useSettingProposal';
 
-const OPTIONS = [
-  { value: 'on', label: 'On' },
-  { value: 'off', label: 'Off' },
-] as const;
 const EXPLANATION =
-  'For when you’re taking a GLP-1 medication and want to keep your muscle while you lose weight. ' +
-  'Whenever a session has to be shorter, every big lift stays in and loses sets instead.';
+  'Keep your muscle while you lose weight on a GLP-1 medication: more protein, ' +
+  'a cut of at most 1% a week, and every big lift stays in a shorter session.';
 
 export function Glp1Group({ profile }: { profile: ProfileResponse }) {
   const showToast = useToast();
   const { proposeChange, sheetProps } = useSettingProposal();
   const isAdult = useIsAdult();
   if (!isAdult) return null;
+  const { change } = sheetProps;
 
   return (
     <>
       <ListGroup title="Health" footnote={EXPLANATION}>
-        <ChoiceRow
+        <OnOffRow
           title="GLP-1 mode"
           icon="medical-outline"
-          options={OPTIONS}
-          value={profile.is_glp1_mode ? 'on' : 'off'}
-          onChange={(value) =>
-            proposeChange({ kind: 'change_glp1_mode', is_enabled: value === 'on' })
+          isEnabled={profile.is_glp1_mode}
+          onChange={(isEnabled) =>
+            proposeChange({ kind: 'change_glp1_mode', is_enabled: isEnabled })
           }
         />
       </ListGroup>
       <SettingProposalSheet
         {...sheetProps}
+        header={
+          change?.kind === 'change_glp1_mode' && (
+            <Glp1Effects isEnabled={change.is_enabled} maxProteinG={profile.max_protein_g} />
+          )
+        }
         onApproved={() => showToast({ type: 'success', message: 'GLP-1 mode saved' })}
       />
     </>

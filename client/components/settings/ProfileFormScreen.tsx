@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
@@ -9,6 +8,7 @@ import { useUpdateProfileMutation } from '@/api/profile';
 import { Banner, Button, Screen, ScreenHeader } from '@/components/ui';
 import { useToast } from '@/context/ToastContext';
 
+import { closeSettingScreen } from './closeSettingScreen';
 import { UnsavedChangesDialog } from './UnsavedChangesDialog';
 
 interface ProfileFormScreenProps<Values extends FieldValues, Output extends ProfileUpdateRequest> {
@@ -25,7 +25,6 @@ export function ProfileFormScreen<Values extends FieldValues, Output extends Pro
   form,
   children,
 }: ProfileFormScreenProps<Values, Output>) {
-  const router = useRouter();
   const showToast = useToast();
   const { mutate: updateProfile, error, isPending, isSuccess } = useUpdateProfileMutation();
   const { isDirty } = form.formState;
@@ -34,16 +33,13 @@ export function ProfileFormScreen<Values extends FieldValues, Output extends Pro
   useEffect(() => {
     if (!isSuccess) return;
     showToast({ type: 'success', message: savedMessage });
-    router.dismissTo('/settings');
-  }, [isSuccess, router, savedMessage, showToast]);
+    closeSettingScreen();
+  }, [isSuccess, savedMessage, showToast]);
 
   return (
     <Screen
       header={
-        <ScreenHeader
-          title={title}
-          navigation={{ type: 'back', onPress: () => router.dismissTo('/settings') }}
-        />
+        <ScreenHeader title={title} navigation={{ type: 'back', onPress: closeSettingScreen }} />
       }
       footer={
         <>

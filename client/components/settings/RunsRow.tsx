@@ -3,23 +3,19 @@ import type { ProfileResponse } from '@/api/generated';
 import { useUpdateProfileMutation } from '@/api/profile';
 import { useToast } from '@/context/ToastContext';
 
-import { ChoiceRow } from './ChoiceRow';
-
-const OPTIONS = [
-  { value: 'on', label: 'On' },
-  { value: 'off', label: 'Off' },
-] as const;
+import { OnOffRow } from './OnOffRow';
 
 export function RunsRow({ profile }: { profile: ProfileResponse }) {
   const showToast = useToast();
   const update = useUpdateProfileMutation();
   const isEnabled = (update.isPending ? update.variables : profile).is_running_enabled;
 
-  function saveSetting(value: 'on' | 'off') {
-    const message =
-      value === 'on' ? 'Runs are planned where they suit you' : 'Walks replace your runs';
+  function saveSetting(shouldEnable: boolean) {
+    const message = shouldEnable
+      ? 'Runs are planned where they suit you'
+      : 'Walks replace your runs';
     update.mutate(
-      { is_running_enabled: value === 'on' },
+      { is_running_enabled: shouldEnable },
       {
         onSuccess: () => showToast({ type: 'success', message }),
         onError: (error) => showToast({ type: 'error', message: getErrorMessage(error) }),
@@ -28,11 +24,10 @@ export function RunsRow({ profile }: { profile: ProfileResponse }) {
   }
 
   return (
-    <ChoiceRow
+    <OnOffRow
       title="Plan runs"
       icon="walk-outline"
-      options={OPTIONS}
-      value={isEnabled ? 'on' : 'off'}
+      isEnabled={Boolean(isEnabled)}
       onChange={saveSetting}
     />
   );

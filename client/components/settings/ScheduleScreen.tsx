@@ -3,11 +3,11 @@ import * as z from 'zod';
 
 import type { ProfileResponse } from '@/api/generated';
 import { zChangeSchedule } from '@/api/generated/zod.gen';
-import { createResolver } from '@/utils/createResolver';
+import { SCHEDULE_MESSAGES } from '@/components/profile/limits';
 import { SessionMinutesField } from '@/components/profile/SessionMinutesField';
 import { WeekdaysField } from '@/components/profile/WeekdaysField';
-import { SCHEDULE_MESSAGES } from '@/components/profile/limits';
 import { Text } from '@/components/ui';
+import { createResolver } from '@/utils/createResolver';
 
 import { SettingFormScreen } from './SettingFormScreen';
 

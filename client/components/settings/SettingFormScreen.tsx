@@ -1,5 +1,4 @@
-import { useRouter } from 'expo-router';
-import { useCallback, useEffect, useState, type ReactNode, type RefObject } from 'react';
+import { useEffect, useState, type ReactNode, type RefObject } from 'react';
 import type { FieldErrors, FieldValues, UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -8,6 +7,7 @@ import { Button, OfflineBanner, Screen, ScreenHeader, type ScreenScrollRef } fro
 import { useToast } from '@/context/ToastContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
+import { closeSettingScreen } from './closeSettingScreen';
 import { SettingProposalSheet, type SettingChange } from './SettingProposalSheet';
 import { UnsavedChangesDialog } from './UnsavedChangesDialog';
 import { useSettingProposal } from './useSettingProposal';
@@ -24,7 +24,7 @@ interface SettingFormScreenProps<Values extends FieldValues, Output extends Sett
   renderHeader?: (proposeChange: (change: SettingChange) => void) => ReactNode;
   /** Replaces the toast that confirms the save. */
   onApproved?: (proposal: ProposalResponse) => void;
-  /** Replaces the return to Settings. Its identity must be stable. */
+  /** Leaves the screen. Its identity must be stable. */
   onClose?: () => void;
 }
 
@@ -39,22 +39,18 @@ export function SettingFormScreen<Values extends FieldValues, Output extends Set
   canSubmitUnchanged = false,
   renderHeader,
   onApproved,
-  onClose,
+  onClose = closeSettingScreen,
 }: SettingFormScreenProps<Values, Output>) {
-  const router = useRouter();
   const showToast = useToast();
   const isOnline = useIsOnline();
   const { proposeChange, sheetProps } = useSettingProposal();
   const [isSaved, setIsSaved] = useState(false);
   const { isDirty } = form.formState;
 
-  const returnToSettings = useCallback(() => router.dismissTo('/settings'), [router]);
-  const closeScreen = onClose ?? returnToSettings;
-
   // Navigates after the render that lifts the unsaved-changes guard.
   useEffect(() => {
-    if (isSaved) closeScreen();
-  }, [isSaved, closeScreen]);
+    if (isSaved) onClose();
+  }, [isSaved, onClose]);
 
   function handleApproved(proposal: ProposalResponse) {
     if (onApproved) onApproved(proposal);
@@ -65,7 +61,7 @@ export function SettingFormScreen<Values extends FieldValues, Output extends Set
   return (
     <Screen
       scrollRef={scrollRef}
-      header={<ScreenHeader title={title} navigation={{ type: 'back', onPress: closeScreen }} />}
+      header={<ScreenHeader title={title} navigation={{ type: 'back', onPress: onClose }} />}
       footer={
         <>
           {!isOnline && (

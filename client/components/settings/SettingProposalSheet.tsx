@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import type { ProposalRequest, ProposalResponse } from '@/api/generated';
 import { ProposalReview } from '@/components/proposals/ProposalReview';
 import { Sheet } from '@/components/ui';
@@ -8,6 +10,8 @@ interface SettingProposalSheetProps {
   /** Keep it set while the sheet closes, or the card disappears during the animation. */
   change: SettingChange | null;
   visible: boolean;
+  /** Shown above the card. */
+  header?: ReactNode;
   onApproved: (proposal: ProposalResponse) => void;
   onClose: () => void;
 }
@@ -15,6 +19,7 @@ interface SettingProposalSheetProps {
 export function SettingProposalSheet({
   change,
   visible,
+  header,
   onApproved,
   onClose,
 }: SettingProposalSheetProps) {
@@ -33,6 +38,7 @@ export function SettingProposalSheet({
             onApproved(proposal);
           }}
           onDeclined={onClose}
+          header={header}
         />
       )}
     </Sheet>

@@ -15,6 +15,7 @@ import { ListGroup, ListRow, Logo, Screen, ScreenHeader } from '@/components/ui'
 import { useTheme } from '@/context/ThemeContext';
 import { useToday } from '@/hooks/useToday';
 import { formatWeekdays } from '@/utils/formatWeekdays';
+import { goBack } from '@/utils/goBack';
 
 import { ChoiceRow } from './ChoiceRow';
 import { Glp1Group } from './Glp1Group';
@@ -36,12 +37,7 @@ export function SettingsScreen({ profile }: { profile: ProfileResponse }) {
 
   return (
     <Screen
-      header={
-        <ScreenHeader
-          title="Settings"
-          navigation={{ type: 'back', onPress: () => router.dismissTo('/') }}
-        />
-      }
+      header={<ScreenHeader title="Settings" navigation={{ type: 'back', onPress: goBack }} />}
     >
       <AccountCard />
       <ListGroup title="Training">

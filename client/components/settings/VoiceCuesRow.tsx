@@ -5,12 +5,7 @@ import { useProfileQuery } from '@/api/profile';
 import { useAccount } from '@/context/AccountContext';
 import { useToast } from '@/context/ToastContext';
 
-import { ChoiceRow } from './ChoiceRow';
-
-const OPTIONS = [
-  { value: 'on', label: 'On' },
-  { value: 'off', label: 'Off' },
-] as const;
+import { OnOffRow } from './OnOffRow';
 
 export function VoiceCuesRow() {
   const { voiceSetting } = useAccount();
@@ -18,18 +13,17 @@ export function VoiceCuesRow() {
   const pendingValue = useSyncExternalStore(voiceSetting.subscribe, voiceSetting.getState);
   const savedValue = useProfileQuery().data?.has_voice_cues;
 
-  function changeSetting(value: 'on' | 'off') {
+  function changeSetting(isEnabled: boolean) {
     voiceSetting
-      .setEnabled(value === 'on')
+      .setEnabled(isEnabled)
       .catch((error) => showToast({ type: 'error', message: getErrorMessage(error) }));
   }
 
   return (
-    <ChoiceRow
+    <OnOffRow
       title="Voice cues"
       icon="volume-high-outline"
-      options={OPTIONS}
-      value={(pendingValue ?? savedValue) ? 'on' : 'off'}
+      isEnabled={pendingValue ?? savedValue ?? false}
       onChange={changeSetting}
     />
   );

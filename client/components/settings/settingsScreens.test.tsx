@@ -1,4 +1,5 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ComponentType } from 'react';
 
@@ -9,12 +10,15 @@ import { createProposal } from '@/test/proposalFactories';
 import { renderWithProviders } from '@/test/renderWithProviders';
 import { createSignedInServices } from '@/test/signedInServices';
 
+import { DietScreen } from './DietScreen';
 import { EquipmentScreen } from './EquipmentScreen';
 import { ScheduleScreen } from './ScheduleScreen';
 import { SettingsScreen } from './SettingsScreen';
 
-const mockRouter = { dismissTo: jest.fn(), push: jest.fn() };
-jest.mock('expo-router', () => ({ useRouter: () => mockRouter, useNavigation: jest.fn() }));
+jest.mock('expo-router', () => {
+  const mockRouter = { back: jest.fn(), canGoBack: () => true, push: jest.fn() };
+  return { router: mockRouter, useRouter: () => mockRouter, useNavigation: jest.fn() };
+});
 jest.mock('expo-router/react-navigation', () => ({
   ...jest.requireActual<object>('expo-router/react-navigation'),
   usePreventRemove: jest.fn(),
@@ -23,7 +27,7 @@ jest.mock('expo-router/react-navigation', () => ({
 const PROPOSAL = createProposal({ scope: 'template' });
 
 beforeEach(() => {
-  mockRouter.dismissTo.mockClear();
+  jest.mocked(router.back).mockClear();
 });
 
 async function renderScreen(
@@ -83,7 +87,7 @@ describe('ScheduleScreen', () => {
 
     await pressControl('button', 'Approve');
 
-    await waitFor(() => expect(mockRouter.dismissTo).toHaveBeenCalledWith('/settings'));
+    await waitFor(() => expect(router.back).toHaveBeenCalledTimes(1));
     expect(isLeavingPrevented()).toBe(false);
   });
 
@@ -119,6 +123,18 @@ describe('EquipmentScreen', () => {
   });
 });
 
+describe('DietScreen', () => {
+  test('saving returns to the screen that opened it', async () => {
+    const { server } = await renderScreen(DietScreen);
+    server.on('PATCH /profile', () => createProfile({ diet_type: 'vegan' }));
+    await pressControl('radio', 'Vegan');
+
+    await pressControl('button', 'Save');
+
+    await waitFor(() => expect(router.back).toHaveBeenCalledTimes(1));
+  });
+});
+
 describe('SettingsScreen', () => {
   test('the weight unit changes through a proposal', async () => {
     const { findProposedOperations } = await renderScreen(SettingsScreen);
@@ -126,6 +142,16 @@ describe('SettingsScreen', () => {
     await pressControl('radio', 'lb');
 
     expect(await findProposedOperations()).toEqual([{ kind: 'change_units', weight_unit: 'lb' }]);
+  });
+
+  test('the review of GLP-1 mode names its effect on protein', async () => {
+    await renderScreen(SettingsScreen);
+    const control = within(screen.getByLabelText('GLP-1 mode'));
+
+    await fireEvent.press(control.getByRole('radio', { name: 'On' }));
+
+    await screen.findByText('Your call');
+    expect(screen.getByText('Protein: 2 → 2.2 g per kg')).toBeOnTheScreen();
   });
 
   test('a height unit that fails to save says why and reverts', async () => {

@@ -1,0 +1,5 @@
+import { goBackOrOpen } from '@/utils/goBack';
+
+export function closeSettingScreen(): void {
+  goBackOrOpen('/settings');
+}
