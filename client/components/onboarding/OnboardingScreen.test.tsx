@@ -166,6 +166,14 @@ test('the preview shows what the equipment cannot train', async () => {
   expect(screen.getByText('Nothing to row with.')).toBeOnTheScreen();
 });
 
+test('the preview tells an adult about GLP-1 mode', async () => {
+  await renderOnboarding();
+
+  await advanceToPreview();
+
+  expect(screen.getByText(/turn on GLP-1 mode in Settings/)).toBeOnTheScreen();
+});
+
 test('"Start training" sends the answers in metric units', async () => {
   const { server } = await renderOnboarding();
   await advanceToPreview();

@@ -6,13 +6,12 @@ import { DeleteAccountButton } from '@/components/account/DeleteAccountButton';
 import { Banner, Button, Screen, type ScreenScrollRef } from '@/components/ui';
 import { useBackHandler } from '@/hooks/useBackHandler';
 
-import { ImportOffer } from './ImportOffer';
+import { FirstWeek } from './FirstWeek';
 import { StepContent } from './StepContent';
 import { StepHeader } from './StepHeader';
 import { STEPS } from './steps';
 import { useDraft, type Draft } from './useDraft';
 import { useOnboardingForm } from './useOnboardingForm';
-import { WeekPreview } from './WeekPreview';
 
 export function OnboardingScreen() {
   const { isLoading, initialDraft, saveDraft } = useDraft();
@@ -98,10 +97,7 @@ function OnboardingSteps({ initialDraft, saveDraft }: OnboardingStepsProps) {
         description="New lifts start at a careful guess. They adjust as soon as you log a set."
       >
         {request ? (
-          <>
-            <ImportOffer unit={request.weight_unit} />
-            <WeekPreview request={request} />
-          </>
+          <FirstWeek request={request} />
         ) : (
           <Banner
             tone="warning"

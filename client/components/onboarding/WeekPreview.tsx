@@ -27,9 +27,6 @@ export function WeekPreview({ request }: { request: OnboardingRequest }) {
   return (
     <View className="gap-3">
       <WeekTotals sessions={sessions} />
-      {notices.map((notice) => (
-        <Banner key={notice} message={notice} />
-      ))}
       {sessions.map((session, index) => (
         <SessionPreviewCard
           key={session.date}
@@ -37,6 +34,9 @@ export function WeekPreview({ request }: { request: OnboardingRequest }) {
           unit={request.weight_unit}
           isInitiallyExpanded={index === 0}
         />
+      ))}
+      {notices.map((notice) => (
+        <Banner key={notice} message={notice} />
       ))}
     </View>
   );

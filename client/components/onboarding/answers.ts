@@ -2,9 +2,7 @@ import * as z from 'zod';
 
 import type { OnboardingRequest } from '@/api/generated';
 import { zOnboardingRequest } from '@/api/generated/zod.gen';
-
 import { getEffectiveMaxDumbbellKg } from '@/components/profile/equipmentPresets';
-import { createResolver } from '@/utils/createResolver';
 import {
   BODYWEIGHT_KG_RANGE,
   MAX_DUMBBELL_KG_RANGE,
@@ -15,6 +13,7 @@ import {
   describeWeightRange,
 } from '@/components/profile/limits';
 import { getDefaultWeekdays } from '@/components/profile/weekdays';
+import { createResolver } from '@/utils/createResolver';
 
 const { shape } = zOnboardingRequest;
 

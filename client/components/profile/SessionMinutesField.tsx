@@ -2,8 +2,8 @@ import { View } from 'react-native';
 
 import { Chip, Stepper } from '@/components/ui';
 
-import { SESSION_MINUTES_RANGE } from './limits';
 import { FieldGroup } from './FieldGroup';
+import { SESSION_MINUTES_RANGE } from './limits';
 
 interface SessionMinutesFieldProps {
   value: number | null;
@@ -11,7 +11,7 @@ interface SessionMinutesFieldProps {
   error?: string;
 }
 
-const COMMON_MINUTES = [30, 45, 60, 90];
+const COMMON_MINUTES = [30, 45, 60, 75, 90];
 
 export function SessionMinutesField({ value, onChange, error }: SessionMinutesFieldProps) {
   return (
@@ -31,7 +31,8 @@ export function SessionMinutesField({ value, onChange, error }: SessionMinutesFi
           <Chip
             key={minutes}
             role="radio"
-            label={`${minutes} min`}
+            label={String(minutes)}
+            aria-label={`${minutes} min`}
             selected={value === minutes}
             className="grow"
             onPress={() => onChange(minutes)}

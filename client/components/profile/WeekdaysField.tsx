@@ -5,8 +5,8 @@ import { SHORT_WEEKDAY_LABELS, WEEKDAY_LABELS } from '@/constants/labels';
 import { joinClassNames } from '@/utils/joinClassNames';
 import { toggleItem } from '@/utils/toggleItem';
 
-import { DAY_COUNTS, getDefaultWeekdays } from './weekdays';
 import { FieldGroup } from './FieldGroup';
+import { DAY_COUNTS, getDefaultWeekdays } from './weekdays';
 
 interface WeekdaysFieldProps {
   value: number[];

@@ -6,12 +6,12 @@ import { useCatalogue } from '@/api/exercises';
 import type { ExerciseResponse } from '@/api/generated';
 import { ExerciseOptionCard } from '@/components/exercises/ExerciseOptionCard';
 import { searchExercises } from '@/components/exercises/exerciseSearch';
+import { FieldGroup } from '@/components/profile/FieldGroup';
+import { MAX_DISLIKE_COUNT } from '@/components/profile/limits';
 import { Banner, Chip, Text, TextField } from '@/components/ui';
 import { toggleItem } from '@/utils/toggleItem';
 
 import { listSuggestions } from '../exerciseSuggestions';
-import { FieldGroup } from '@/components/profile/FieldGroup';
-import { MAX_DISLIKE_COUNT } from '@/components/profile/limits';
 import type { StepProps } from './types';
 
 export function AvoidStep({ control, scrollToFields }: StepProps) {

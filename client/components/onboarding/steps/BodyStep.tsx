@@ -1,11 +1,11 @@
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { ImperialHeightField } from '@/components/profile/ImperialHeightField';
+import { HEIGHT_UNIT_OPTIONS, WEIGHT_UNIT_OPTIONS } from '@/components/profile/unitOptions';
+import { WeightField } from '@/components/profile/WeightField';
 import { Card, NumberField, SegmentedControl, Text } from '@/components/ui';
 
-import { ImperialHeightField } from '@/components/profile/ImperialHeightField';
-import { WeightField } from '@/components/profile/WeightField';
-import { HEIGHT_UNIT_OPTIONS, WEIGHT_UNIT_OPTIONS } from '@/components/profile/unitOptions';
 import type { StepProps } from './types';
 
 const HEADER_CLASS_NAME = 'flex-row flex-wrap items-center justify-between gap-2';

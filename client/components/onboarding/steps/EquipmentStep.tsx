@@ -2,6 +2,7 @@ import { useController, useWatch } from 'react-hook-form';
 
 import { EquipmentField } from '@/components/profile/EquipmentField';
 import { MaxDumbbellField } from '@/components/profile/MaxDumbbellField';
+
 import type { StepProps } from './types';
 
 export function EquipmentStep({ control }: StepProps) {

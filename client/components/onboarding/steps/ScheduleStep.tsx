@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 
 import { SessionMinutesField } from '@/components/profile/SessionMinutesField';
 import { WeekdaysField } from '@/components/profile/WeekdaysField';
+
 import type { StepProps } from './types';
 
 export function ScheduleStep({ control }: StepProps) {

@@ -59,7 +59,7 @@ export const STEPS: Step[] = [
   },
   {
     title: 'How do you eat?',
-    description: 'Last one: your diet, and anything you’re allergic to.',
+    description: 'Meal plans keep to your diet, and leave out what you’re allergic to.',
     fieldNames: ['diet_type', 'allergies'],
     Fields: FoodStep,
   },
