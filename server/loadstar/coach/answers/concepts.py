@@ -3,6 +3,8 @@
 from collections.abc import Iterable
 from dataclasses import replace
 
+from loadstar.coach.answers.bodyweight import describe_bodyweight
+from loadstar.coach.answers.cardio import answer_cardio
 from loadstar.coach.answers.cautions import format_article
 from loadstar.coach.answers.glp1 import GLP1_MODE_PATTERN, describe_glp1_mode
 from loadstar.coach.answers.health import answer_medical_question
@@ -23,6 +25,11 @@ INJURY_PATTERN = (
     r"|looked at|(?:push|train|work) through"
 )
 HEALING_PATTERN = r"heal\w*|(?:long|when) .*(?:better|mend)"
+OWN_CARDIO_PATTERN = (
+    r"(?:can|should) i (?:still )?(?:go for a |go |do )?(?:walk|run|jog|cardio)\w*"
+    r"(?=\W*$| today| tonight| tomorrow)"
+)
+OWN_WEIGHT_PATTERN = r"(?:what|how much) do i weigh"
 OWN_DELOAD_PATTERN = r"(?:when|how long) .*(?:my|this) (?:deload|lighter week)"
 
 
@@ -55,10 +62,20 @@ def _answer_from_own_state(context: CoachContext, request: Request) -> Reply | N
         return reply
     if contains_pattern(text, OWN_DELOAD_PATTERN) and (end := describe_return(context)):
         return Reply(end, links=PLAN_LINKS)
-    if context.state.profile.injured_regions:
+    if contains_pattern(text, OWN_CARDIO_PATTERN):
+        slots = extract_slots(Intent.ASK_PLAN, text, context.today)
+        return answer_cardio(context, replace(request, slots=slots))
+    if contains_pattern(text, OWN_WEIGHT_PATTERN):
+        return Reply(describe_bodyweight(context, None))
+    return _answer_about_injury(context, text)
+
+
+def _answer_about_injury(context: CoachContext, text: str) -> Reply | None:
+    if regions := context.state.profile.injured_regions:
         if contains_pattern(text, HEALING_PATTERN):
             return Reply(load_articles()["healing_time"].answer)
-        if contains_pattern(text, INJURY_PATTERN):
+        named_region = extract_slots(Intent.REPORT_INJURY, text, context.today).body_region
+        if named_region in regions or contains_pattern(text, INJURY_PATTERN):
             return Reply(load_articles()["injury_care"].answer)
     return None
 

@@ -29,7 +29,7 @@ PHYSICAL_PATTERN = (
 SEVERE_PATTERN = (
     r"chests?|heart\w*|breath\w*|faint\w*|pass\w* out|black\w*|collaps\w+|numb\w*|tingl\w+|slur\w*"
     r"|speech|vision|blood|bleed\w*|seizure|stroke|headache|(?:one|left|right) side|confus\w+"
-    r"|cant feel"
+    r"|cant feel (?:my|anything)"
 )
 INTENSITY_PATTERN = (
     r"sudden\w*|severe\w*|worst|unbearable|help|clammy|grey|blue|pale|shak\w+|fell|pregnant|pain"

@@ -1,6 +1,7 @@
 """Answers `ask_history` from the logged sets and weigh-ins."""
 
 from loadstar.coach.answers.bodyweight import describe_bodyweight
+from loadstar.coach.answers.cardio import CARDIO_PATTERN
 from loadstar.coach.answers.cardio_log import describe_cardio_log
 from loadstar.coach.answers.exercises import list_main_lifts, resolve_performed_exercise
 from loadstar.coach.answers.formatting import (
@@ -48,7 +49,6 @@ WEIGH_IN_PATTERN = (
 )
 TOTAL_PATTERN = r"sbd|(?:powerlifting|three|3|deadlift|my|i) total(?=\W*$)"
 VOLUME_PATTERN = r"volume|(?:many|total|weekly) (?:\w+ )?sets|neglect\w*|lagging|which muscles"
-CARDIO_PATTERN = r"walk\w*|runs?|ran|running|jog\w*|cardio"
 ATTENDANCE_PATTERN = r"how (?:many|often)|consisten\w+|attendance|miss\w*|skip\w*|shown up"
 MAX_LISTED_SESSION_COUNT = 5
 DEFAULT_ATTENDANCE_DAYS = 28

@@ -6,6 +6,7 @@ import re
 from loadstar.coach.answers.concepts import answer_concept
 from loadstar.coach.answers.formatting import format_bullets
 from loadstar.coach.answers.health import answer_medical_question
+from loadstar.coach.answers.knowledge.articles import load_articles
 from loadstar.coach.answers.knowledge.search import search_articles
 from loadstar.coach.answers.phases import explain_calorie_target
 from loadstar.coach.answers.target_concerns import answer_target_concern
@@ -37,6 +38,7 @@ MACRO_NAMES = {"protein_g": "Protein", "carbs_g": "Carbs", "fat_g": "Fat"}
 
 REASON_PATTERN = r"why|how come|tdee|maintenance|deficit|surplus"
 CALORIE_PATTERN = r"calories?|k?cals?|targets?|macros|tdee|maintenance|deficit|surplus"
+EXERCISE_CALORIE_PATTERN = r"eat back|(?:more|less|same) on (?:training|gym|lifting|rest) days"
 MEAL_PLAN_PATTERN = r"meal ?plans?|plan (?:\w+ ){0,3}(?:meals|food)"
 IDEA_PATTERN = (
     r"ideas?|suggest\w*|recommend\w*|inspire|hungry|starving|peckish|cook|snack"
@@ -76,6 +78,8 @@ def answer_nutrition(context: CoachContext, request: Request) -> Reply:
     text = request.text
     if reply := answer_medical_question(context, text) or answer_target_concern(context, text):
         return reply
+    if contains_pattern(text, EXERCISE_CALORIE_PATTERN):
+        return Reply(load_articles()["exercise_calories"].answer)
     if contains_pattern(text, REASON_PATTERN):
         if contains_pattern(text, CALORIE_PATTERN):
             return Reply(explain_calorie_target(context), (REMAINING_REPLY,))

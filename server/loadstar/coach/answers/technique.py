@@ -5,6 +5,7 @@ from loadstar.coach.answers.exercises import create_exercise_choice, find_next_o
 from loadstar.coach.answers.formatting import format_bullets
 from loadstar.coach.answers.knowledge.articles import load_articles
 from loadstar.coach.answers.knowledge.search import search_articles
+from loadstar.coach.answers.plan import WARMUP_PATTERN, answer_plan
 from loadstar.coach.context import CoachContext
 from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import Link, LinkKind, Question, Reply, Request
@@ -20,16 +21,7 @@ MUSCLE_PATTERN = (
 REST_PATTERN = r"(?:long|much) (?:\w+ ){0,3}rest|rests? (?:between|times?|timer|periods?)"
 # The articles that add to an exercise's cues.
 TECHNIQUE_ARTICLE_IDS = frozenset(
-    {
-        "back_safety",
-        "breathing",
-        "grip",
-        "knees_over_toes",
-        "range_of_motion",
-        "spotting",
-        "tempo",
-        "top_sets",
-    }
+    {"back_safety", "breathing", "grip", "knees_over_toes", "range_of_motion", "spotting", "tempo"}
 )
 
 
@@ -43,6 +35,8 @@ def answer_technique(context: CoachContext, request: Request) -> Reply:
     exercise = context.resolve_exercise(request.slots.exercise)
     if contains_pattern(request.text, REST_PATTERN):
         return Reply(_describe_rest(context, exercise), exercise_id=exercise.id)
+    if contains_pattern(request.text, WARMUP_PATTERN) and find_next_occurrence(context, exercise):
+        return answer_plan(context, request)
     name = format_name(exercise)
     text = format_bullets(context.render("answers.cues", exercise=name), exercise.cues)
     if region := find_injured_region(context, exercise):

@@ -43,3 +43,9 @@ def test_ill_user_is_not_urged_to_train(phone, ask, intent):
     phone.change_plan(create_life_mode("illness"))
 
     assert ask(intent, "too tired today").text.endswith(ILLNESS_CAUTION)
+
+
+def test_question_that_names_the_injured_region_gets_injury_care(covered_knee_injury, ask):
+    reply = ask(Intent.ASK_CONCEPT, "what should I do about my knee?")
+
+    assert reply.text == load_articles()["injury_care"].answer

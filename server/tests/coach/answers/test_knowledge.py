@@ -60,3 +60,11 @@ def test_loose_match_names_the_question_that_it_answers(phone, ask):
     reply = ask(Intent.ASK_CONCEPT, "does smoking hurt gains")
 
     assert reply.text.startswith("The closest thing I know is “")
+
+
+def test_keyword_finds_the_article_of_a_rambling_question():
+    assert search_articles("so sore that the bus steps were an ordeal").article.id == "soreness"
+
+
+def test_number_does_not_hide_the_article():
+    assert search_articles("is 35 minutes enough").article.id == "session_length"

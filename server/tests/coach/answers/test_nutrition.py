@@ -89,3 +89,7 @@ def test_stated_intake_far_below_the_target_is_called_low(ask_nutrition):
 
 def test_stated_intake_near_the_target_is_close_enough(ask_nutrition, target_kcal):
     assert "close enough" in ask_nutrition(f"is {target_kcal - 100} calories ok?")
+
+
+def test_exercise_calories_are_not_added_back(ask_nutrition):
+    assert "already allows for your training" in ask_nutrition("do I eat back my exercise calories")

@@ -6,7 +6,7 @@ from loadstar.coach.answers.knowledge.articles import load_articles
 from loadstar.coach.answers.reasons.decisions import DecisionInputs, Load, TargetChange
 from loadstar.coach.interpretation.types import DateRange, Direction, Intent, Scope
 from loadstar.exercises.catalogue import load_catalogue
-from loadstar.exercises.types import BodyRegion
+from loadstar.exercises.types import BodyRegion, Muscle
 from loadstar.memory.models import MemoryItem, MemoryKind
 from loadstar.training.engine.reasons import Trend
 from loadstar.training.engine.targets import TargetRule
@@ -264,3 +264,9 @@ def test_rounding_to_another_unit_is_no_change():
     )
 
     assert change.get_trend(load_catalogue()["deadlift"]) == Trend.SAME
+
+
+def test_supposedly_missing_muscle_gets_its_next_exercises(phone, ask):
+    reply = ask(Intent.ASK_REASON, "why no chest work?", muscles=(Muscle.CHEST,))
+
+    assert "• Bench press" in reply.text

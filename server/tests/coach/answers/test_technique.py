@@ -30,3 +30,7 @@ def test_question_about_rest_gets_the_timer(phone, ask):
     assert (
         "2:00 between sets" in ask(Intent.ASK_TECHNIQUE, "how long do I rest?", "back_squat").text
     )
+
+
+def test_question_about_warming_up_gets_the_planned_sets(phone, ask):
+    assert "Warm up with" in ask(Intent.ASK_TECHNIQUE, "how do I warm up?", "back_squat").text

@@ -19,6 +19,8 @@ class Article:
     # Ways of asking. The first is also the label of the article's chip.
     questions: tuple[str, ...]
     answer: str
+    # Words that select this article for a question that matches no article confidently.
+    keywords: tuple[str, ...] = ()
     # The answer encourages activity, so an injured user gets a caution with it.
     is_activity: bool = False
 

@@ -48,6 +48,7 @@ class _Entry:
     terms_by_question: tuple[frozenset[str], ...]
     question_terms: frozenset[str]
     answer_terms: frozenset[str]
+    keyword_terms: frozenset[str]
 
 
 class SearchIndex:
@@ -69,9 +70,7 @@ class SearchIndex:
 
     def rank_articles(self, question: str) -> list[tuple[float, Article]]:
         """Return (score from 0 to 1, article) pairs, best first."""
-        terms = extract_terms(
-            [self._correct_spelling(word) for word in list_search_words(question)]
-        )
+        terms = self._extract_question_terms(question)
         topic_terms = terms - load_vocabulary().generic_terms
         ranking = [
             (self._calculate_score(terms, entry), entry.article)
@@ -79,6 +78,15 @@ class SearchIndex:
             if topic_terms & (entry.question_terms | entry.answer_terms)
         ]
         return sorted(ranking, key=lambda item: item[0], reverse=True)
+
+    def find_by_keyword(self, question: str) -> Article | None:
+        terms = self._extract_question_terms(question)
+        return next((item.article for item in self._entries if terms & item.keyword_terms), None)
+
+    def _extract_question_terms(self, question: str) -> frozenset[str]:
+        """A number that no article has says nothing about the topic."""
+        terms = extract_terms([self._correct_spelling(w) for w in list_search_words(question)])
+        return frozenset(term for term in terms if term in self._weights or not term.isdigit())
 
     def _correct_spelling(self, word: str) -> str:
         """Leave a real word as it is, even if no article has it."""
@@ -114,7 +122,8 @@ def _create_entry(article: Article) -> _Entry:
     terms_by_question = tuple(extract_terms(list_search_words(text)) for text in article.questions)
     question_terms = frozenset[str]().union(*terms_by_question)
     answer_terms = extract_terms(list_search_words(article.answer)) - question_terms
-    return _Entry(article, terms_by_question, question_terms, answer_terms)
+    keyword_terms = extract_terms(list(article.keywords))
+    return _Entry(article, terms_by_question, question_terms, answer_terms, keyword_terms)
 
 
 @cache
@@ -127,7 +136,7 @@ def search_articles(question: str) -> SearchResult:
     best_score, second_score, *_ = [*(score for score, _ in ranking), 0.0, 0.0]
     nearest = [article for score, article in ranking if score >= MIN_SUGGESTION_SCORE]
     is_confident = best_score >= MIN_ANSWER_SCORE and best_score - second_score >= MIN_ANSWER_MARGIN
-    article = nearest.pop(0) if is_confident else None
-    return SearchResult(
-        article, tuple(nearest[:MAX_SUGGESTION_COUNT]), best_score >= MIN_CLOSE_MATCH_SCORE
-    )
+    article = nearest[0] if is_confident else load_search_index().find_by_keyword(question)
+    suggestions = [item for item in nearest if item != article][:MAX_SUGGESTION_COUNT]
+    is_close_match = is_confident and best_score >= MIN_CLOSE_MATCH_SCORE
+    return SearchResult(article, tuple(suggestions), is_close_match)

@@ -13,6 +13,7 @@ from loadstar.coach.answers.formatting import format_period, format_set
 from loadstar.coach.answers.knowledge.articles import load_articles
 from loadstar.coach.answers.knowledge.search import search_articles
 from loadstar.coach.answers.nutrition import answer_nutrition
+from loadstar.coach.answers.plan import answer_plan
 from loadstar.coach.answers.reasons.decisions import (
     BREAK_RULES,
     TargetChange,
@@ -28,6 +29,8 @@ from loadstar.coach.answers.reasons.plan_changes import (
     explain_set_count,
 )
 from loadstar.coach.answers.reasons.questions import (
+    ABSENCE_PATTERN,
+    LENGTH_PATTERN,
     NUTRITION_PATTERN,
     ORDER_PATTERN,
     PAUSE_PATTERN,
@@ -79,6 +82,10 @@ def answer_reason(context: CoachContext, request: Request) -> Reply:
         period = extract_slots(request.intent, question, context.today).date_range
         request = update_slots(replace(request, text=question), date_range=period)
     if request.slots.exercise is None:
+        if contains_pattern(request.text, LENGTH_PATTERN):
+            return Reply(load_articles()["time_limit"].answer)
+        if request.slots.muscles and contains_pattern(request.text, ABSENCE_PATTERN):
+            return answer_plan(context, request)
         return _find_general_reason(request) or _explain_latest_change(context, request)
     exercise = _resolve_subject(context, request, request.slots.exercise)
     text = _explain_placement(context, request, exercise)

@@ -19,6 +19,8 @@ SELECTION_PATTERN = (
     r"|rid of|where (?:did|have|has|are|is)|happened to"
     r"|(?:is|are) (?:\w+ ){1,3}back(?! (?:down|up|to|off|squat))"
 )
+ABSENCE_PATTERN = r"no|nothing|never|any"
+LENGTH_PATTERN = r"(?:today|sessions?|workouts?) (?:\w+ )?so long"
 TOO_LIGHT_PATTERN = r"only|so (?:light|low|easy)"
 SET_COUNT_PATTERN = r"sets?|trim\w*|short\w*|volume"
 PAUSE_PATTERN = r"paus\w+|gr[ae]yed|blocked|on hold|locked"
