@@ -3,12 +3,9 @@ import { z } from 'zod';
 import type { KeyValueStorage } from '@/adapters/storage';
 import { reportError } from '@/crashReports/reportError';
 import { createStoredValue, type StoredValue } from '@/storage/storedValue';
+import { joinText } from '@/utils/joinText';
 import { Store } from '@/utils/Store';
 import { TaskQueue } from '@/utils/TaskQueue';
-
-export function joinText(first: string, second: string): string {
-  return first.trim() && second ? `${first.trimEnd()} ${second}` : second || first;
-}
 
 /** The text in the composer. It is stored on every change, so that it survives a restart. */
 export class MessageDraft extends Store<string> {

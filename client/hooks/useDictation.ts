@@ -1,10 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 
 import type { Recognition, RecognitionFailure } from '@/adapters/speechRecognition';
-import { joinText } from '@/coach/MessageDraft';
 import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
 import { reportError } from '@/crashReports/reportError';
+import { joinText } from '@/utils/joinText';
 
 import { usePermission } from './usePermission';
 

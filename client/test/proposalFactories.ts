@@ -59,6 +59,7 @@ export function createProposal(overrides: Partial<ProposalResponse> = {}): Propo
     session_id: null,
     can_change_scope: false,
     can_undo: false,
+    covered_regions: [],
     comparison: createComparison(),
     created_at: '2027-01-13T09:41:00Z',
     ...overrides,

@@ -9,6 +9,7 @@ import { FakeConnectivity } from '@/test/fakeAdapters';
 import { FakeNotifications } from '@/test/FakeNotifications';
 import { FakeSpeechRecognition } from '@/test/FakeSpeechRecognition';
 import { restartApp } from '@/test/outboxSetup';
+import { createProposal } from '@/test/proposalFactories';
 import { renderWithProviders } from '@/test/renderWithProviders';
 import { createSignedInServices } from '@/test/signedInServices';
 
@@ -59,6 +60,23 @@ it('sends a quick reply with the id of the message that offered it', async () =>
   expect(server.getRequests(SEND_ROUTE)).toMatchObject([
     { body: { body: 'Knee', quick_reply_message_id: question.id } },
   ]);
+});
+
+it.each([
+  ['pending', 1],
+  ['approved', 0],
+] as const)('a %s proposal shows %d quick replies', async (status, expectedCount) => {
+  const proposal = createProposal({ status });
+
+  await renderScreen({ messages: [createMessage({ proposal, quick_replies: ['Swap it'] })] });
+
+  expect(screen.queryAllByRole('button', { name: 'Swap it' })).toHaveLength(expectedCount);
+});
+
+it('joins the parts of a prescription with no-break spaces', async () => {
+  await renderScreen({ messages: [createMessage({ body: 'Do 4 × 5 at 215 lb.' })] });
+
+  expect(screen.getByText(/^Do/).children).toEqual(['Do 4\u00A0×\u00A05 at 215\u00A0lb.']);
 });
 
 it('ignores a second tap on a quick reply that is being stored', async () => {

@@ -4,9 +4,14 @@ import { Text } from '@/components/ui';
 
 const BULLET_PREFIX = '• ';
 
+/** Puts no-break spaces in "4 × 5" and "215 lb", so that a line never wraps inside them. */
+function preventFigureWrapping(text: string): string {
+  return text.replace(/ × /g, '\u00A0×\u00A0').replace(/(\d) (kg|lb|kcal|g)\b/g, '$1\u00A0$2');
+}
+
 /** Shows a coach's message, whose lines that start with a bullet get a hanging indent. */
 export function MessageText({ text }: { text: string }) {
-  const lines = text.split('\n').filter(Boolean);
+  const lines = preventFigureWrapping(text).split('\n').filter(Boolean);
 
   return (
     <View accessible role="group" aria-label={`Coach: ${text}`} className="gap-1.5">

@@ -43,9 +43,13 @@ export function isWaitingItem(item: ThreadItem): boolean {
   return item.source === 'queue' && item.message.refusal === null;
 }
 
-/** Returns the message whose quick replies can be tapped: the newest, unless a send is waiting. */
+/**
+ * Returns the message whose quick replies can be tapped: the newest, unless a send is waiting.
+ * The quick replies of a proposal are alternatives to it, so they end with its approval.
+ */
 export function findQuickReplyMessage(items: ThreadItem[]): MessageResponse | undefined {
   if (items.some(isWaitingItem)) return undefined;
   const newestMessage = items.find((item) => item.source === 'server')?.message;
+  if (newestMessage?.proposal?.status === 'approved') return undefined;
   return newestMessage?.quick_replies.length ? newestMessage : undefined;
 }

@@ -10,7 +10,7 @@ import {
   type ComparisonRow,
   type DisplayContext,
 } from './describeChange';
-import { compareSessions } from './describeSchedule';
+import { compareSessions, formatSessionNames } from './describeSchedule';
 import type { ComparedChange } from './WeekComparison';
 
 interface ChangeDetailsSheetProps {
@@ -31,7 +31,7 @@ export function ChangeDetailsSheet({ proposal, context, ...props }: ChangeDetail
           <ChangeRow
             {...describeChange(change, context)}
             exercise={getChangedExercise(change, context)}
-            detail={[...new Set(change.session_names)].join(', ')}
+            detail={formatSessionNames(change)}
           />
           <ComparisonTable rows={compareSets(change, context)} />
         </View>

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
-import type { Comparison } from '@/api/generated';
+import type { Comparison, ExerciseChange } from '@/api/generated';
 import { Banner, Text } from '@/components/ui';
 
 import { ChangeDetailsSheet } from './ChangeDetailsSheet';
 import { ChangeRow } from './ChangeRow';
 import { ComparisonTile } from './ComparisonTile';
 import { describeChange, getChangedExercise, type DisplayContext } from './describeChange';
-import { describeScheduleChanges } from './describeSchedule';
+import { describeScheduleChanges, formatSessionNames } from './describeSchedule';
 import { isWeekScaled, WeekComparison, type ComparedChange } from './WeekComparison';
 
 const MAX_CHANGE_ROW_COUNT = 3;
@@ -32,11 +32,7 @@ export function ComparisonSummary({ proposal, context }: ComparisonProps) {
         <ChangeRow key={index} {...row} />
       ))}
       {changes.slice(0, MAX_CHANGE_ROW_COUNT).map((change, index) => (
-        <ChangeRow
-          key={index}
-          {...describeChange(change, context)}
-          exercise={getChangedExercise(change, context)}
-        />
+        <ExerciseChangeRow key={index} change={change} allChanges={changes} context={context} />
       ))}
       {changes.length === 0 && !isDateChangeOnly && <NoChangesRow comparison={comparison} />}
       <DetailsLink proposal={proposal} context={context} />
@@ -44,6 +40,29 @@ export function ComparisonSummary({ proposal, context }: ComparisonProps) {
         <Banner key={notice} tone="warning" message={notice} />
       ))}
     </View>
+  );
+}
+
+interface ExerciseChangeRowProps {
+  change: ExerciseChange;
+  allChanges: ExerciseChange[];
+  context: DisplayContext;
+}
+
+/** Names the sessions of `change` if another row is about the same exercise. */
+function ExerciseChangeRow({ change, allChanges, context }: ExerciseChangeRowProps) {
+  const { detail, ...description } = describeChange(change, context);
+  const exercise = getChangedExercise(change, context);
+  const isRepeated = allChanges.some(
+    (other) => other !== change && getChangedExercise(other, context) === exercise,
+  );
+
+  return (
+    <ChangeRow
+      {...description}
+      detail={isRepeated ? `${formatSessionNames(change)}: ${detail}` : detail}
+      exercise={exercise}
+    />
   );
 }
 

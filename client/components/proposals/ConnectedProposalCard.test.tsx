@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { ProposalResponse } from '@/api/generated';
 import { queryKeys } from '@/api/queryKeys';
 import { createPlan, createProfile } from '@/test/factories';
+import { createMemoryItem } from '@/test/memoryFactories';
 import { createProposal } from '@/test/proposalFactories';
 import { renderWithProviders } from '@/test/renderWithProviders';
 import { createSignedInServices } from '@/test/signedInServices';
@@ -63,6 +64,23 @@ test('a refused undo says why', async () => {
 
   expect(await screen.findByText('You’ve already logged one of its sets.')).toBeOnTheScreen();
 });
+
+test.each([
+  ['knee', 1],
+  ['wrist', 0],
+] as const)(
+  'with a %s injury, a stale knee cover has %d rebuild buttons',
+  async (region, expectedCount) => {
+    const { services, account } = await createSignedInServices();
+    const items = [createMemoryItem({ body_region: region })];
+    account.queryClient.setQueryData(queryKeys.memory, { items });
+    const proposal = createProposal({ status: 'stale', covered_regions: ['knee'] });
+
+    await renderWithProviders(<ConnectedProposalCard proposal={proposal} />, services);
+
+    expect(screen.queryAllByRole('button', { name: 'Rebuild it' })).toHaveLength(expectedCount);
+  },
+);
 
 test('an answer from another device replaces the last answer from this one', async () => {
   const { server, proposal, getRoute } = await renderCard();

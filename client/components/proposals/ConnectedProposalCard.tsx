@@ -1,6 +1,7 @@
 import { getErrorMessage } from '@/api/errors';
 import { useCatalogue } from '@/api/exercises';
 import type { ProposalResponse } from '@/api/generated';
+import { useMemoryQuery } from '@/api/memory';
 import { useWeightUnit } from '@/api/profile';
 
 import { ProposalCard } from './ProposalCard';
@@ -15,6 +16,10 @@ export function ConnectedProposalCard({ proposal, ...callbacks }: ConnectedPropo
   const catalogue = useCatalogue();
   const unit = useWeightUnit();
   const actions = useProposalActions(proposal, callbacks);
+  const memory = useMemoryQuery().data;
+  const isCoveredInjuryRemoved = proposal.covered_regions.some((region) =>
+    memory?.items.every((item) => item.kind !== 'injury' || item.body_region !== region),
+  );
 
   return (
     <ProposalCard
@@ -22,6 +27,7 @@ export function ConnectedProposalCard({ proposal, ...callbacks }: ConnectedPropo
       context={{ catalogue, units: { before: unit, after: unit } }}
       pendingAction={actions.pendingAction}
       errorMessage={actions.error ? getErrorMessage(actions.error) : undefined}
+      canRebuild={!isCoveredInjuryRemoved}
       onAction={actions.runAction}
     />
   );

@@ -41,6 +41,16 @@ test('lists three changes, and all of them set by set on request', async () => {
   expect(screen.getAllByLabelText('Set 1: 100 kg × 5 before, 30 kg × 10 after')).toHaveLength(5);
 });
 
+test('rows about the same exercise name their sessions', async () => {
+  const changes = ['Upper A', 'Upper B'].map((name) =>
+    createExerciseChange({ session_names: [name] }),
+  );
+
+  await renderCard({ comparison: createComparison({ changes }) });
+
+  expect(screen.getByText('Upper B: 2 × 10 · 30 kg')).toBeOnTheScreen();
+});
+
 test('a proposal that changes no sets says so and can be approved', async () => {
   await renderCard({ comparison: createComparison({ changes: [] }) });
 

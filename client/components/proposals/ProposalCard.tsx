@@ -13,6 +13,8 @@ interface ProposalActionsProps {
   proposal: ProposalResponse;
   /** The action that awaits the server's answer. */
   pendingAction: ProposalAction['type'] | null;
+  /** Pass false if rebuilding a stale proposal is known to fail. */
+  canRebuild?: boolean;
   onAction: (action: ProposalAction) => void;
 }
 
@@ -49,8 +51,8 @@ export function ProposalCard({ context, errorMessage, ...actionProps }: Proposal
       highlighted={isPending}
       className={joinClassNames('gap-3', !isPending && 'border-[1.5px] border-track')}
     >
-      <View className="flex-row items-center gap-3">
-        <Text role="heading" variant="heading" className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <Text role="heading" variant="heading" className="min-w-36 flex-1">
           {proposal.title}
         </Text>
         <Badge {...BADGES[status]} />
@@ -59,12 +61,6 @@ export function ProposalCard({ context, errorMessage, ...actionProps }: Proposal
         aria-busy={isRebuilding}
         className={joinClassNames('gap-3', isRebuilding ? 'opacity-50' : 'opacity-100')}
       >
-        {isPending && proposal.can_change_scope && (
-          <ScopeControl
-            proposal={proposal}
-            onChange={(scope) => !pendingAction && onAction({ type: 'rebuild', scope })}
-          />
-        )}
         {status === 'declined' || status === 'undone' || status === 'stale' ? (
           <>
             <Text color="muted">{OUTCOMES[status]}</Text>
@@ -73,6 +69,12 @@ export function ProposalCard({ context, errorMessage, ...actionProps }: Proposal
         ) : (
           <ComparisonSummary proposal={proposal} context={context} />
         )}
+        {isPending && proposal.can_change_scope && (
+          <ScopeControl
+            proposal={proposal}
+            onChange={(scope) => !pendingAction && onAction({ type: 'rebuild', scope })}
+          />
+        )}
       </View>
       {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
       <ProposalActions {...actionProps} />
@@ -80,7 +82,12 @@ export function ProposalCard({ context, errorMessage, ...actionProps }: Proposal
   );
 }
 
-function ProposalActions({ proposal, pendingAction, onAction }: ProposalActionsProps) {
+function ProposalActions({
+  proposal,
+  pendingAction,
+  canRebuild = true,
+  onAction,
+}: ProposalActionsProps) {
   function getButtonProps(type: ProposalAction['type']) {
     return {
       loading: pendingAction === type,
@@ -102,7 +109,7 @@ function ProposalActions({ proposal, pendingAction, onAction }: ProposalActionsP
       </View>
     );
   }
-  if (proposal.status === 'stale') {
+  if (proposal.status === 'stale' && canRebuild) {
     return <Button label="Rebuild it" icon="refresh" {...getButtonProps('rebuild')} />;
   }
   if (!proposal.can_undo) return null;

@@ -1,4 +1,9 @@
-import type { Comparison, SessionDateChange, SessionSummary } from '@/api/generated';
+import type {
+  Comparison,
+  ExerciseChange,
+  SessionDateChange,
+  SessionSummary,
+} from '@/api/generated';
 import { formatMinutes, formatShortDate } from '@/utils/dates';
 import { formatCount } from '@/utils/formatCount';
 import { formatWeekdays } from '@/utils/formatWeekdays';
@@ -35,6 +40,11 @@ export function describeScheduleChanges(comparison: Comparison): ScheduleDescrip
 /** "13 sets · 44 min" */
 export function formatSessionSummary(session: SessionSummary): string {
   return `${formatCount(session.working_set_count, 'set')} · ${formatMinutes(session.estimated_minutes)}`;
+}
+
+/** "Upper A, Upper B" */
+export function formatSessionNames(change: ExerciseChange): string {
+  return [...new Set(change.session_names)].join(', ');
 }
 
 function formatSession(sessions: SessionSummary[], name: string): string | null {

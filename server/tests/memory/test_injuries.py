@@ -43,6 +43,10 @@ def test_expired_injury_still_pauses_lifts(phone, report, clock):
     assert phone.get_next_exercise("back_squat")["paused_region"] == "knee"
 
 
+def test_cover_names_its_region(report):
+    assert report["proposal"]["covered_regions"] == ["knee"]
+
+
 def test_approved_cover_replaces_paused_lifts(phone, report):
     phone.approve(report["proposal"])
 

@@ -11,9 +11,10 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from loadstar.core.columns import TypedJson, UserId, UuidPrimaryKey, create_enum_type
 from loadstar.core.database import Base
+from loadstar.exercises.types import BodyRegion
 from loadstar.training.engine.choices import AppliedChange
 from loadstar.training.engine.comparison import Comparison
-from loadstar.training.engine.operations import Diff, DiffScope, ExerciseOperation
+from loadstar.training.engine.operations import CoverInjury, Diff, DiffScope, ExerciseOperation
 
 
 class ProposalStatus(StrEnum):
@@ -61,3 +62,7 @@ class ChangeProposal(Base):
     @property
     def can_undo(self) -> bool:
         return self.applied_change is not None
+
+    @property
+    def covered_regions(self) -> list[BodyRegion]:
+        return [item.body_region for item in self.diff.operations if isinstance(item, CoverInjury)]

@@ -7,6 +7,7 @@ from typing import Annotated
 from pydantic import Field
 
 from loadstar.core.schemas import RequestSchema, ResponseSchema
+from loadstar.exercises.types import BodyRegion
 from loadstar.training.engine.comparison import Comparison
 from loadstar.training.engine.operations import DiffScope, RequestableOperation
 from loadstar.training.proposals.models import ProposalStatus
@@ -34,5 +35,6 @@ class ProposalResponse(ResponseSchema):
     session_id: uuid.UUID | None
     can_change_scope: bool
     can_undo: bool
+    covered_regions: list[BodyRegion] = Field(description="The injuries that it works around.")
     comparison: Comparison
     created_at: dt.datetime
