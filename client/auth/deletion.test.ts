@@ -48,16 +48,32 @@ test('deletion erases the token, the cache and everything unsent', async () => {
   expect(auth.getState()).toMatchObject({ status: 'signedOut', isAccountDeleted: true });
 });
 
-test('deletion removes notifications, lock-screen presses and the export', async () => {
-  const { account, auth, server, services, lockScreen } = await setUp();
+test('deletion removes the notifications', async () => {
+  const { account, auth, server, services } = await setUp();
   const cancelAll = jest.spyOn(services.notifications, 'cancelAll');
-  lockScreen.actions = [{ id: 'press', timeMs: 0, payload: `{"accountId":"${account.user.id}"}` }];
   server.on('DELETE /me', () => null);
 
   await auth.deleteAccount(account);
 
   expect(cancelAll).toHaveBeenCalled();
+});
+
+test('deletion removes the lock-screen presses', async () => {
+  const { account, auth, server, lockScreen } = await setUp();
+  lockScreen.actions = [{ id: 'press', timeMs: 0, payload: `{"accountId":"${account.user.id}"}` }];
+  server.on('DELETE /me', () => null);
+
+  await auth.deleteAccount(account);
+
   expect(lockScreen.actions).toEqual([]);
+});
+
+test('deletion removes the export', async () => {
+  const { account, auth, server, services } = await setUp();
+  server.on('DELETE /me', () => null);
+
+  await auth.deleteAccount(account);
+
   expect(services.fileSharing.deleteDownload).toHaveBeenCalled();
 });
 
