@@ -141,3 +141,12 @@ test('diet and allergies are saved from Settings', async ({ app, device, user })
   await expect(app.settings.getRow('Diet and allergies')).toContainText('Vegan · no peanuts');
   expect(await user.getProfile()).toMatchObject({ diet_type: 'vegan', allergies: ['peanuts'] });
 });
+
+test('the offered protein target replaces the one on Food', async ({ app, device, server }) => {
+  const user = await server.createOnboardedUser({ height_cm: 163, bodyweight_kg: 104 });
+  await device.launchAppAs(user, '/food');
+
+  await app.getButton('Use 159 g').click();
+
+  await expect(app.getText('0 / 159 g')).toBeVisible();
+});

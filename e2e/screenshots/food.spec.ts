@@ -56,6 +56,12 @@ test('food-over', async ({ app, capture, device, user }) => {
   await capture('food-pending', app.getText('Saved · macros pending'), { scroll: true });
 });
 
+test('food-protein-offer', async ({ app, capture, device, server }) => {
+  const user = await server.createOnboardedUser({ height_cm: 163, bodyweight_kg: 104 });
+  await device.launchAppAs(user, '/food');
+  await capture('food-protein-offer', app.getButton(/^Use \d+ g$/));
+});
+
 test('food-unavailable', async ({ app, capture, device, user }) => {
   await device.stallRequests('/meals/recent');
   await device.launchAppAs(user, '/food');
@@ -76,12 +82,16 @@ test('food-text', async ({ app, capture, device, user }) => {
   await app.mealEntry.getItem(/latte/i).click();
   await capture('food-item', app.mealEntry.itemSheet.getButton('Done'));
 
+  await app.mealEntry.itemSheet.getField('Amount').fill('2');
   await app.mealEntry.itemSheet.getButton('Search for another food').click();
   await app.getField('Food or brand').fill('greek yog');
   await capture('food-search', app.getHeading('Foods'));
 
   await app.mealEntry.itemSheet.getButton('Close').click();
-  await app.mealEntry.textField.fill('2 kg peanut butter');
+  await capture('food-item-unsaved', app.getHeading('Keep your change?'));
+
+  await app.getButton('Discard').click();
+  await app.mealEntry.textField.fill('crisps and 2 kg peanut butter');
   await capture('food-over-limit', app.getText(/over the 5,000 kcal limit/));
 });
 

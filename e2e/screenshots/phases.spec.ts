@@ -6,6 +6,9 @@ test('phase-setup', async ({ app, capture, device, server }) => {
   const user = await server.createUserWithHistory();
   await device.launchAppAs(user, '/phase/setup');
   await app.phase.addWeighIn('88');
+  await capture('weigh-in-first-distant', app.getHeading('Is 88 kg right?'));
+
+  await app.getButton('Yes, that’s right').click();
   await capture('phase-setup-missing', app.getText(/^2 more weigh-ins/));
 
   await logWeights(user, 88, 14, FIRST_MONDAY);

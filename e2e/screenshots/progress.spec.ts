@@ -1,6 +1,6 @@
 import type { Locator } from '@playwright/test';
 
-import { addWeighIns, importWorkouts } from '../support/progressHistory';
+import { addWeighIns, importPushUps, importWorkouts } from '../support/progressHistory';
 import { test } from './fixtures';
 
 async function scrollToTop(element: Locator): Promise<Locator> {
@@ -55,6 +55,16 @@ for (const weekCount of [1, 2, 250]) {
     await capture(`progress-${weekCount}-weeks`, await scrollToTop(app.getHeading('Bodyweight')));
   });
 }
+
+test('progress-bodyweight-lifts', async ({ app, capture, device, user }) => {
+  await importPushUps(user, 4);
+  await device.launchAppAs(user, '/progress');
+  await capture('progress-reps', await scrollToTop(app.getHeading('Strength')));
+
+  await device.setOffline(true);
+  await device.launchApp('/progress');
+  await capture('progress-offline', app.getText(/^Your latest logs may be missing/));
+});
 
 test('progress-own-exercise', async ({ app, capture, device, user }) => {
   await importWorkouts(user, 30);

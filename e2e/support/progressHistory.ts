@@ -40,13 +40,25 @@ export async function addWeighIns({ client }: User, weekCount: number): Promise<
 }
 
 /** Imports one workout for each Monday. The last of `LIFTS` becomes the user's own exercise. */
-export async function importWorkouts({ client }: User, weekCount: number): Promise<void> {
+export async function importWorkouts(user: User, weekCount: number): Promise<void> {
   const rows = listMondays(weekCount).flatMap((date, index) =>
     LIFTS.flatMap(({ name, startKg }) => {
       const kg = startKg + 2.5 * Math.round(1.5 * Math.sqrt(index) + Math.sin(index / 5));
       return [1, 2, 3].map((order) => `${date} 18:00:00,Monday,${name},${order},${kg},5,0,8`);
     }),
   );
+  await importRows(user, rows);
+}
+
+/** Imports one set of push-ups for each Monday, with one more rep each week. */
+export async function importPushUps(user: User, weekCount: number): Promise<void> {
+  const rows = listMondays(weekCount).map(
+    (date, index) => `${date} 18:00:00,Monday,Push Up,1,0,${10 + index},0,8`,
+  );
+  await importRows(user, rows);
+}
+
+async function importRows({ client }: User, rows: string[]): Promise<void> {
   const file = new File([[CSV_HEADER, ...rows].join('\n')], 'strong.csv');
   await createImport({ client, body: { file, unit: 'kg' } });
 }

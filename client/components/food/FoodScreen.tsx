@@ -30,6 +30,7 @@ export function FoodScreen({ date: earlierDate, onDateChange }: FoodScreenProps)
   const date = earlierDate ?? today;
   const { meals, isComplete, eaten, targets, error, refetch } = useDayNutrition(date);
   const drafts = useDraftMeals();
+  const isEmpty = isComplete && meals.length === 0 && !drafts.some((draft) => draft.date === date);
   const refreshControl = usePullToRefresh(refetch);
 
   return (
@@ -79,7 +80,7 @@ export function FoodScreen({ date: earlierDate, onDateChange }: FoodScreenProps)
           </View>
         </Card>
       )}
-      {meals.length === 0 && isComplete && <EmptyDayCard isToday={date === today} />}
+      {isEmpty && <EmptyDayCard isToday={date === today} />}
       {!isComplete && !error && <ListSkeleton label="Loading your meals" rowCount={2} />}
       {targets && date === today && <MealPlanRow eaten={eaten} targets={targets} />}
     </Screen>

@@ -61,9 +61,11 @@ export function PlanTotalsCard({ total, targets, eatenKcal, isOnTarget }: PlanTo
           </View>
         ))}
       </View>
-      <Text variant="caption" color="muted">
-        A plan aims at calories and protein. Carbs and fat can vary.
-      </Text>
+      {isOnTarget && (
+        <Text variant="caption" color="muted">
+          Calories and protein fit. The rest can vary.
+        </Text>
+      )}
     </Card>
   );
 }

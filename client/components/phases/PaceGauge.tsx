@@ -49,7 +49,7 @@ export function PaceGauge({ phase, ratePercent, tolerancePercent }: PaceGaugePro
         <Text variant="label" color="muted">
           {lowLabel}
         </Text>
-        <Text variant="labelStrong" color="accent">
+        <Text variant="labelStrong" color="accent" className="shrink text-center">
           Target {formatRate(phase.target_rate_percent)}
         </Text>
         <Text variant="label" color="muted">

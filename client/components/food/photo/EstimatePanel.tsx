@@ -67,7 +67,7 @@ function EstimateContent({ estimate, input, onChange }: EstimatePanelProps) {
 
 const ADVICE = {
   offline: 'It waits on the Food tab, and gets its estimate when you’re back online.',
-  unavailable: 'This server isn’t set up for them. Your photo is kept, so just type the meal.',
+  unavailable: 'They aren’t available right now. Your photo is kept, so just type the meal.',
   notFood: 'Retake it with one dish filling the frame, or type the meal.',
   unrecognised: 'Your photo is kept, so just type the meal.',
 };
