@@ -41,6 +41,73 @@ def test_trip_resumes_after_an_illness_within_it(phone):
     assert list_periods(phone) == [("travel", 11, 13), ("illness", 13, 16), ("travel", 16, 25)]
 
 
+def test_trip_resumes_at_once_when_an_illness_within_it_ends_early(phone, clock):
+    phone.change_plan(create_period("travel", 11, 25), create_period("illness", 13, 18))
+    clock.advance(days=4)
+
+    phone.change_plan({"kind": "end_life_mode"})
+
+    assert list_periods(phone) == [("travel", 15, 25)]
+
+
+def test_cancelling_a_life_mode_within_a_trip_restores_the_trip(phone):
+    phone.change_plan(create_period("travel", 11, 25), create_period("busy", 13, 18))
+
+    phone.change_plan({"kind": "end_life_mode", "start_date": "2027-01-13"})
+
+    assert list_periods(phone) == [("travel", 11, 25)]
+
+
+def test_trip_takes_the_days_that_a_shortened_illness_frees(phone):
+    phone.change_plan(create_period("travel", 11, 25), create_period("illness", 11, 18))
+
+    phone.change_plan(create_period("illness", 11, 14, replaced_start_date="2027-01-11"))
+
+    assert list_periods(phone) == [("illness", 11, 14), ("travel", 14, 25)]
+
+
+def test_delayed_trip_resumes_no_earlier_than_its_own_start(phone):
+    phone.change_plan(create_period("travel", 15, 25), create_period("illness", 11, 18))
+
+    phone.change_plan({"kind": "end_life_mode"})
+
+    assert list_periods(phone) == [("travel", 15, 25)]
+
+
+def test_trip_that_only_follows_an_illness_keeps_its_dates(phone):
+    phone.change_plan(create_period("illness", 11, 18), create_period("travel", 18, 25))
+
+    phone.change_plan({"kind": "end_life_mode"})
+
+    assert list_periods(phone) == [("travel", 18, 25)]
+
+
+def test_illness_within_a_trip_keeps_its_equipment(phone):
+    phone.change_plan(create_period("travel", 11, 25, equipment=["bands"]))
+
+    phone.change_plan(create_period("illness", 11, 18))
+
+    assert phone.get("/plan")["life_modes"][0]["equipment"] == ["bands"]
+
+
+def test_full_rest_that_becomes_light_training_has_the_trips_equipment(phone):
+    phone.change_plan(create_period("travel", 11, 25, equipment=["bands"]))
+    phone.change_plan(create_period("illness", 11, 18, is_full_rest=True))
+
+    phone.change_plan(create_period("illness", 11, 18, replaced_start_date="2027-01-11"))
+
+    assert phone.get("/plan")["life_modes"][0]["equipment"] == ["bands"]
+
+
+def test_first_session_after_each_illness_is_lightened(phone):
+    phone.change_plan(create_period("illness", 11, 13), create_period("illness", 18, 20))
+
+    adjustments = [session["adjustments"] for session in phone.list_sessions()[:5]]
+
+    returning = ["return_from_illness"]
+    assert adjustments == [["illness"], returning, [], ["illness"], returning]
+
+
 def test_earlier_end_date_of_the_same_mode_shortens_it(phone):
     phone.change_plan(create_period("travel", 11, 25))
 

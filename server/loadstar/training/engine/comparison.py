@@ -115,9 +115,13 @@ def _restore_usual_sessions(
     scaled_sessions: list[ResolvedSession],
 ) -> list[ResolvedSession]:
     """`scaled_sessions`, with the usual session for each template day that `life_mode` misses."""
+    sessions = schedule_sessions(state)
+    # Beyond the schedule it is not known which days the life mode covers.
+    if sessions[-1].date < life_mode.end_date:
+        return scaled_sessions
     covered_names = {
         session.day.name
-        for session in schedule_sessions(state)
+        for session in sessions
         if life_mode.start_date <= session.date < life_mode.end_date
     }
     usual_by_name = {session.name: session for session in usual_sessions}

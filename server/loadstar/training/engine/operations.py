@@ -126,7 +126,7 @@ class StartLifeMode:
     mode: LifeModeKind
     start_date: dt.date
     end_date: dt.date
-    # None keeps the user's own equipment.
+    # None keeps the user's own equipment, or that of a trip that this interrupts.
     equipment: EquipmentList | None
     is_full_rest: bool
     # The start date of a life mode that this one replaces, whether or not they overlap.

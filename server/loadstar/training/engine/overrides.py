@@ -30,6 +30,8 @@ class Restriction:
 class SessionEdit:
     session_id: UUID
     operation: ExerciseOperation
+    # Whether the session had started when the edit was approved.
+    is_mid_session: bool = False
     kind: Literal["session_edit"] = "session_edit"
 
 
@@ -82,6 +84,8 @@ class LifeMode:
     end_date: dt.date
     is_full_rest: bool
     restriction: Restriction | None
+    # Set if another life mode delayed `start_date`: the date that it can move back to.
+    original_start_date: dt.date | None = None
     kind: Literal["life_mode"] = "life_mode"
 
 

@@ -14,7 +14,7 @@ from loadstar.training.engine.adjustments import Adjustment, LifeModeKind
 from loadstar.training.engine.coverage import can_pull
 from loadstar.training.engine.dates import list_training_dates
 from loadstar.training.engine.errors import PlanError
-from loadstar.training.engine.operations import ExerciseOperation
+from loadstar.training.engine.operations import AddExercise, ExerciseOperation
 from loadstar.training.engine.overrides import (
     DateChange,
     InjuryCover,
@@ -50,6 +50,8 @@ class ScheduledSession:
     # `day` is `unedited_day` with `edits` applied in order.
     unedited_day: TemplateDay
     edits: tuple[ExerciseOperation, ...]
+    # The exercises that the user added after the start. The time limit leaves them out.
+    extra_exercise_ids: frozenset[str]
     # The injuries known to its overrides. Their exercises are the first to go when time is short.
     injured_regions: frozenset[BodyRegion]
 
@@ -105,23 +107,34 @@ def _assign_dates(state: PlanState) -> list[tuple[dt.date, int]]:
 def _mark_return_from_illness(
     state: PlanState, sessions: list[ScheduledSession]
 ) -> list[ScheduledSession]:
-    """Lighten the first session after the latest illness, unless one has been performed since."""
+    """Lighten the first session after each illness, unless one has been performed since."""
     life_modes = select_overrides(state.overrides, LifeMode)
-    end_dates = [item.end_date for item in life_modes if item.mode == LifeModeKind.ILLNESS]
-    if not end_dates:
-        return sessions
-    first = next((session for session in sessions if session.date >= max(end_dates)), None)
-    has_returned = first is None or any(
-        performance.date >= max(end_dates) and performance.session_id != first.id
-        for history in state.histories.values()
-        for performance in history.recent
-    )
+    illnesses = [item for item in life_modes if item.mode == LifeModeKind.ILLNESS]
+    returns = [_find_return_session(state, sessions, item.end_date) for item in illnesses]
+    return_ids = {
+        session.id
+        for session in returns
+        if session and Adjustment.ILLNESS not in session.adjustments
+    }
     return [
         replace(session, adjustments=(*session.adjustments, Adjustment.RETURN_FROM_ILLNESS))
-        if session is first and not has_returned
+        if session.id in return_ids
         else session
         for session in sessions
     ]
+
+
+def _find_return_session(
+    state: PlanState, sessions: list[ScheduledSession], end_date: dt.date
+) -> ScheduledSession | None:
+    """The first session from `end_date`, or None if another has been performed since."""
+    first = next((session for session in sessions if session.date >= end_date), None)
+    has_returned = first is None or any(
+        performance.date >= end_date and performance.session_id != first.id
+        for history in state.histories.values()
+        for performance in history.recent
+    )
+    return None if has_returned else first
 
 
 class _SessionBuilder:
@@ -147,11 +160,9 @@ class _SessionBuilder:
                     day, restricted_profile
                 )
             day = self._restricted_days[day, restrictions]
-        edits = tuple(
-            edit.operation
-            for edit in select_overrides(state.overrides, SessionEdit)
-            if edit.session_id == session_id
-        )
+        session_edits = select_overrides(state.overrides, SessionEdit)
+        session_edits = [edit for edit in session_edits if edit.session_id == session_id]
+        edits = tuple(edit.operation for edit in session_edits)
 
         minute_limits = [limit.max_minutes for limit in limits if limit.max_minutes]
         profile = replace(
@@ -169,6 +180,11 @@ class _SessionBuilder:
             adjustments=self._list_adjustments(date, limits),
             unedited_day=day,
             edits=edits,
+            extra_exercise_ids=frozenset(
+                edit.operation.exercise_id
+                for edit in session_edits
+                if edit.is_mid_session and isinstance(edit.operation, AddExercise)
+            ),
             injured_regions=restricted_profile.injured_regions.union(
                 *(limit.injured_regions for limit in limits)
             ),
