@@ -4,10 +4,14 @@ import datetime as dt
 import random
 import uuid
 
+from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
 from loadstar.accounts.models import User
 from loadstar.accounts.service import get_local_date
+from loadstar.jobs.models import JobRun
+from loadstar.jobs.queue import schedule_run
+from loadstar.jobs.registry import JOBS
 from loadstar.nutrition.targets.service import calculate_formula_kcal, save_calorie_target
 from loadstar.phases.emphasis import save_emphasis
 from loadstar.phases.models import Phase
@@ -51,8 +55,16 @@ def seed_cut(db: Session, user: User, now: dt.datetime) -> None:
     for week_number in range(1, CUT_WEEK_COUNT + 1):
         sunday = start_date + week_number * ONE_WEEK - ONE_DAY
         check_week(db, user, sunday, now - (today - sunday))
+    _reschedule_phase_check(db, user, get_week_start(today) + ONE_WEEK - ONE_DAY)
     update_bodyweight(db, user)
     save_emphasis(db, user, PhaseGoal.CUT, now)
+
+
+def _reschedule_phase_check(db: Session, user: User, sunday: dt.date) -> None:
+    """The overdue run would otherwise check the last seeded week again, and fail."""
+    job = next(job for job in JOBS if job.name == "phase_check")
+    db.execute(delete(JobRun).filter_by(user_id=user.id, job_name=job.name))
+    schedule_run(db, user, job, sunday)
 
 
 def _seed_weigh_ins(db: Session, user: User, phase: Phase, now: dt.datetime) -> None:

@@ -1,7 +1,9 @@
 import pytest
+from sqlalchemy import select
 
 from dev.seed import HISTORY_LOGIN, KEPT_MESSAGE_COUNT, TRAVEL_LOGIN, seed_test_logins
 from dev.seed_photos import WAIST_RATIOS_BY_AGE
+from loadstar.jobs.models import JobRun
 from tests.media.helpers import download_photo
 
 
@@ -31,3 +33,9 @@ def test_history_login_has_distinct_progress_photos(create_seeded_phone):
     jpegs = {download_photo(phone.client, photo["id"]) for photo in phone.get("/progress-photos")}
 
     assert len(jpegs) == len(WAIST_RATIOS_BY_AGE)
+
+
+def test_jobs_that_are_due_after_seeding_succeed(create_seeded_phone, db, run_jobs):
+    run_jobs()
+
+    assert db.scalars(select(JobRun.job_name).where(JobRun.failure_count > 0)).all() == []
