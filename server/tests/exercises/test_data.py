@@ -113,6 +113,8 @@ def test_load_type_requires_its_implement(load_type, equipment):
         ("hip_thrust", {Equipment.BARBELL, Equipment.BENCH}),
         ("bulgarian_split_squat", {Equipment.DUMBBELLS, Equipment.BENCH}),
         ("chest_supported_row", {Equipment.DUMBBELLS, Equipment.BENCH}),
+        ("trap_bar_deadlift", {Equipment.BARBELL, Equipment.MACHINE}),
+        ("decline_crunch", {Equipment.BENCH, Equipment.MACHINE}),
     ],
 )
 def test_required_equipment_includes_supports(exercise_id, expected):
