@@ -102,6 +102,12 @@ export const leftDumbbell: Equipment = ({ body }) => createHeldDumbbell(body.lef
 export const cuppedDumbbell: Equipment = ({ body }) =>
   createDumbbell(offsetPoint(getGripCenter(body), [0, -0.04, 0]), [0, 1, 0]);
 
+export const dumbbellBetweenFeet: Equipment = ({ body }) =>
+  createDumbbell(
+    getPoint(body.left.foot, [0, -0.03, 0.05]).setX(0),
+    getDirection(body.left.foot, [0, 1, 0]),
+  );
+
 /** `direction` points from the handle to the bell. */
 export function createKettlebell(
   handle: Vector3,

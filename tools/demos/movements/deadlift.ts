@@ -2,7 +2,7 @@ import { bandUnderFeet } from '../equipment/bands';
 import { barbell, dumbbells, hangingKettlebell, trapBar } from '../equipment/freeWeights';
 import { smithFrame } from '../equipment/machines';
 import type { Pose } from '../pose/types';
-import { LOADED_ARM, LONG_TEMPO, OVERHAND, plantFoot, STANDING } from './stances';
+import { HANDS_TOGETHER, LOADED_ARM, LONG_TEMPO, OVERHAND, plantFoot, STANDING } from './stances';
 import type { Movement, Movements } from './types';
 
 /** Standing with a bar against the thighs. */
@@ -40,7 +40,7 @@ export const DEADLIFT: Movements = {
     start: {
       ...STANDING,
       position: [0, 0.94, 0],
-      arm: { flex: 19, spread: -13.5, thumb: OVERHAND },
+      arm: HANDS_TOGETHER,
       leg: plantFoot(0.22, -0.02, 20),
     },
     keys: [{ position: [0, 0.645, -0.33], pitch: 64.5, nod: -22, arm: { flex: 58 } }],

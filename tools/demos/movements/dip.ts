@@ -1,7 +1,7 @@
+import { dumbbellBetweenFeet } from '../equipment/freeWeights';
 import { assistPad, handLevers } from '../equipment/machines';
 import { backrest, chair, CHAIR_HEIGHT, dipBars, seat } from '../equipment/supports';
 import type { Leg } from '../pose/types';
-import { dumbbellBetweenFeet } from './kneeFlexion';
 import { plantFoot, plantHand, SEATED, THUMB_FORWARD } from './stances';
 import type { Movement, Movements } from './types';
 

@@ -14,8 +14,8 @@ import { LOCKOUT } from './deadlift';
 import {
   BAR_ON_BACK,
   CROSSED_ARMS,
+  HANDS_TOGETHER,
   LOADED_ARM,
-  OVERHAND,
   plantFoot,
   STANDING,
   THUMB_FORWARD,
@@ -24,7 +24,6 @@ import type { Movement, Movements } from './types';
 
 const BOTTOM: Partial<Pose> = { position: [0, 0.885, -0.26], pitch: 72, curl: -4, nod: -10 };
 const WIDE_STANCE: Pose = { ...STANDING, position: [0, 0.935, 0], leg: plantFoot(0.24, -0.02, 18) };
-const HANDS_TOGETHER: Arm = { flex: 19, spread: -13.5, thumb: OVERHAND };
 
 const createRomanianDeadlift = (
   equipment: Equipment[],

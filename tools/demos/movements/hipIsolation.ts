@@ -32,14 +32,14 @@ const kneePads =
   };
 
 /** The thighs swing between two angles from the midline, and the shins stay vertical. */
-const createHipMachine = (from: number, to: number, padSide: 1 | -1): Movement => ({
+const createHipMachine = (startSpread: number, endSpread: number, padSide: 1 | -1): Movement => ({
   start: {
     ...RECLINED,
     position: [0, 0.66, 0],
     arm: { ...SEAT_GRIP, hand: [0.31, -0.56, 0] },
-    leg: { flex: 82, spread: from, bend: 85 },
+    leg: { flex: 82, spread: startSpread, bend: 85 },
   },
-  keys: [{ leg: { spread: to } }],
+  keys: [{ leg: { spread: endSpread } }],
   equipment: [seat, backrest, seatHandles, kneePads(padSide), weightStack(0, -0.62)],
   view: [22, 20],
 });

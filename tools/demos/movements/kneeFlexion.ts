@@ -1,10 +1,10 @@
 import { anchoredAnkleBand } from '../equipment/bands';
-import { createBarbell, createDumbbell, PLATE_RADIUS } from '../equipment/freeWeights';
 import { handrail } from '../equipment/cables';
+import { createBarbell, dumbbellBetweenFeet, PLATE_RADIUS } from '../equipment/freeWeights';
 import { seatHandles } from '../equipment/machines';
 import { crossbar, type Equipment, pad, post, rod } from '../equipment/shapes';
 import { backrest, chestPad, createBench, seat } from '../equipment/supports';
-import { getDirection, getPoint } from '../pose/frames';
+import { getPoint } from '../pose/frames';
 import type { Arm, Pose } from '../pose/types';
 import { ANKLE_CABLE, HOLDING_RAIL } from './hipIsolation';
 import { BRIDGE_ARM, BRIDGE_TOP } from './hipThrust';
@@ -26,11 +26,6 @@ const proneBench: Equipment = () => [
   crossbar([0, 0.4, 0.62], 0.6, 0.016),
   ...post([0, 0.52, 0.62]),
 ];
-export const dumbbellBetweenFeet: Equipment = ({ body }) =>
-  createDumbbell(
-    getPoint(body.left.foot, [0, -0.03, 0.05]).setX(0),
-    getDirection(body.left.foot, [0, 1, 0]),
-  );
 /** Mounted on the stack, because the ankle roller sweeps the space under it. */
 const thighClamp: Equipment = ({ start }) => {
   const center = getPoint(start.left.thigh, [0, 0.33, 0.12]).setX(0);

@@ -9,7 +9,7 @@ import {
   BAND_AT_SHOULDER,
   BAR_ON_BACK,
   HAND_ON_HIP,
-  HANDS_AT_CHEST,
+  HORNS_AT_CHEST,
   LOADED_ARM,
   plantFoot,
   STANDING,
@@ -94,9 +94,7 @@ const createBulgarianSplitSquat = (arm: Arm, equipment: Equipment[]): Movement =
 export const LUNGE: Movements = {
   bulgarian_split_squat: createBulgarianSplitSquat(LOADED_ARM, [dumbbells, crossBench(-0.76)]),
   dumbbell_lunge: createForwardLunge({ ...LOADED_ARM, flex: 3 }, [dumbbells]),
-  kettlebell_lunge: createReverseLunge({ ...HANDS_AT_CHEST, hand: [0.085, -0.05, 0.27] }, [
-    kettlebellByHorns,
-  ]),
+  kettlebell_lunge: createReverseLunge(HORNS_AT_CHEST, [kettlebellByHorns]),
   barbell_lunge: { ...createForwardLunge(BAR_ON_BACK, [barbell]), view: [46, 10] },
   single_leg_press: {
     ...legPress,

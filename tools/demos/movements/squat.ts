@@ -25,6 +25,7 @@ import {
   CROSSED_ARMS,
   FRONT_RACK,
   HANDS_AT_CHEST,
+  HORNS_AT_CHEST,
   LOADED_ARM,
   plantFoot,
   SEAT_GRIP,
@@ -96,11 +97,7 @@ export const SQUAT: Movements = {
     equipment: [hackSquatSled],
     view: [52, 12],
   },
-  kettlebell_goblet_squat: createSquat(
-    { ...HANDS_AT_CHEST, hand: [0.085, -0.05, 0.27] },
-    UPRIGHT_BOTTOM,
-    [kettlebellByHorns],
-  ),
+  kettlebell_goblet_squat: createSquat(HORNS_AT_CHEST, UPRIGHT_BOTTOM, [kettlebellByHorns]),
   dumbbell_squat: {
     ...createSquat(
       LOADED_ARM,

@@ -28,6 +28,10 @@ export const HANDS_AT_CHEST: Arm = {
   space: 'chest',
   elbow: [0.35, -1, 0],
 };
+/** Both hands on the horns of a kettlebell. */
+export const HORNS_AT_CHEST: Arm = { ...HANDS_AT_CHEST, hand: [0.085, -0.05, 0.27] };
+/** Both hands on the handle of a hanging kettlebell. */
+export const HANDS_TOGETHER: Arm = { flex: 19, spread: -13.5, thumb: OVERHAND };
 export const CROSSED_ARMS = {
   arm: { hand: [-0.1, -0.03, 0.15], space: 'chest', elbow: [0.3, -1, 0.7] },
   rightArm: { hand: [-0.1, -0.07, 0.2], space: 'chest', elbow: [0.3, -1, 0.7] },

@@ -1,5 +1,6 @@
 import { anchoredBand } from '../equipment/bands';
 import { cable, doubleHandle, leftHandle, wideBar } from '../equipment/cables';
+import { dumbbellBetweenFeet } from '../equipment/freeWeights';
 import { assistPad, handLevers } from '../equipment/machines';
 import type { Equipment } from '../equipment/shapes';
 import {
@@ -11,7 +12,6 @@ import {
   thighRoller,
 } from '../equipment/supports';
 import type { Arm, Leg, Point, Pose } from '../pose/types';
-import { dumbbellBetweenFeet } from './kneeFlexion';
 import { hangFromBar, KNEELING, OVERHAND, SEATED, UNDERHAND } from './stances';
 import type { Movement, Movements } from './types';
 
