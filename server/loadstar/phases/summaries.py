@@ -65,6 +65,7 @@ def summarize_phase(db: Session, profile: Profile, phase: Phase, today: dt.date)
     is_ill = was_ill(db, phase.user_id, min(checked_date + ONE_DAY, today), today)
     report = phase.reports[0] if phase.reports and not is_ill else None
     pace_without_report = Pace.PAUSED if is_ill else Pace.TOO_EARLY
+    pace = report.pace if report else pace_without_report
     return PhaseSummary(
         id=phase.id,
         goal=phase.goal,
@@ -72,10 +73,10 @@ def summarize_phase(db: Session, profile: Profile, phase: Phase, today: dt.date)
         start_kg=phase.start_kg,
         planned_week_count=MAX_CUT_WEEK_COUNT if phase.goal == PhaseGoal.CUT else None,
         target_rate_percent=phase.target_rate_percent,
-        pace=report.pace if report else pace_without_report,
+        pace=pace,
         rate_percent=report.rate_percent if report else None,
         is_early_estimate=report.is_early_estimate if report else False,
-        advice=_choose_advice(db, profile, phase, today),
+        advice=_choose_advice(db, profile, phase, pace, today),
     )
 
 
@@ -103,13 +104,13 @@ def load_end_reason(
 
 
 def _choose_advice(
-    db: Session, profile: Profile, phase: Phase, today: dt.date
+    db: Session, profile: Profile, phase: Phase, pace: Pace, today: dt.date
 ) -> PhaseAdvice | None:
     if profile.is_glp1_mode and phase.reports and phase.reports[0].is_losing_too_fast:
         return texts.MORE_FOOD_ADVICE
     if reason := load_end_reason(db, profile, phase, today):
         return texts.write_end_advice(phase.goal, reason, is_glp1_mode=profile.is_glp1_mode)
-    rate_percent = phase.reports[0].rate_percent if phase.reports else None
+    rate_percent = phase.reports[0].rate_percent if phase.reports and pace != Pace.PAUSED else None
     if profile.is_glp1_mode and rate_percent is not None and rate_percent < -GLP1_MAX_LOSS_PERCENT:
         return texts.FAST_WEEK_ADVICE
     return None

@@ -129,6 +129,18 @@ def test_one_fast_week_in_glp1_mode_gets_advice(glp1_lifter):
     assert glp1_lifter.get_summary()["advice"]["title"] == "A little faster than planned"
 
 
+def test_illness_pauses_the_advice_on_one_fast_week(glp1_lifter, clock):
+    glp1_lifter.start("cut")
+    for weight_kg in (80, 79):
+        glp1_lifter.finish_week(weight_kg)
+    clock.advance(days=1)
+
+    illness = create_life_mode("illness", start_date="2027-01-25", end_date="2027-01-30")
+    glp1_lifter.phone.change_plan(illness)
+
+    assert glp1_lifter.get_summary()["advice"] is None
+
+
 def test_illness_pauses_the_verdict_and_any_lower_target(lifter):
     lifter.start("cut")
     lifter.phone.change_plan(create_life_mode("illness"))
