@@ -1,3 +1,5 @@
+"""Acceptance checks 5, 8, 10 and 12 are in tests/coach, tests/phases and e2e/flows."""
+
 from loadstar.exercises.catalogue import load_catalogue
 from tests.coach.proactive.helpers import create_result, list_prompts
 from tests.memory.helpers import list_items, report_injury, request_check

@@ -62,26 +62,26 @@ def run_faults(seed: int, user_count: int) -> dict[str, Any]:
         database = Database(settings)
         exit_stack.callback(database.engine.dispose)
 
-        def create_user(name: object, write_count: int = 1) -> Workload:
+        def create_user_workload(name: object, write_count: int = 1) -> Workload:
             with database.session_factory() as db:
                 now = dt.datetime.now(dt.UTC)
                 user_seed = f"{seed}-{name}"
                 return create_workload(db, settings, now, seed=user_seed, write_count=write_count)
 
-        workloads = [create_user(index, WRITES_PER_USER) for index in range(user_count)]
+        workloads = [create_user_workload(index, WRITES_PER_USER) for index in range(user_count)]
         servers = [exit_stack.enter_context(start_server(settings)) for _ in range(2)]
         first, second = servers
         http = exit_stack.enter_context(create_http_client())
 
-        event_seconds = [measure_event_seconds(http, first, second, create_user("before"))]
+        event_seconds = [measure_event_seconds(http, first, second, create_user_workload("before"))]
         start = time.monotonic()
         result = run_workloads(http, servers, workloads, list_faults(cluster, servers))
         duration_seconds = round(time.monotonic() - start)
         # The restarts closed the connections in this pool.
         database.engine.dispose()
         event_seconds += [
-            measure_event_seconds(http, first, second, create_user("after")),
-            measure_event_seconds(http, second, first, create_user("reverse")),
+            measure_event_seconds(http, first, second, create_user_workload("after")),
+            measure_event_seconds(http, second, first, create_user_workload("reverse")),
         ]
         return {
             "seed": seed,
@@ -93,7 +93,9 @@ def run_faults(seed: int, user_count: int) -> dict[str, Any]:
             "write_count_by_fault": result.write_count_by_fault,
             "counts": dict(sorted(result.counts.items())),
             "event_seconds": event_seconds,
-            "shutdown": asdict(measure_shutdown(http, database, first, create_user("shutdown"))),
+            "shutdown": asdict(
+                measure_shutdown(http, database, first, create_user_workload("shutdown"))
+            ),
             "uncaught_exceptions": [
                 exception for server in servers for exception in server.list_uncaught_exceptions()
             ],

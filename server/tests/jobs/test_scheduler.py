@@ -13,7 +13,8 @@ TIMEOUT_SECONDS = 10
 def wait_for_finished_run(db):
     deadline = time.monotonic() + TIMEOUT_SECONDS
     query = select(JobRun).where(JobRun.finished_at.is_not(None))
-    while (run := db.scalar(query)) is None and time.monotonic() < deadline:
+    while (run := db.scalar(query)) is None:
+        assert time.monotonic() < deadline, f"No job run finished in {TIMEOUT_SECONDS} seconds"
         time.sleep(0.02)
     return run
 
