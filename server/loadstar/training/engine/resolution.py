@@ -43,8 +43,12 @@ def resolve_session(
     state: PlanState, session: ScheduledSession, targets: Mapping[str, Target]
 ) -> ResolvedSession:
     prescriptions = emphasize_session(state, session, prescribe_session(state, session, targets))
-    unpaused = _drop_paused_if_over_time(prescriptions, session)
+    timed = _list_timed(prescriptions, session)
+    unpaused = _drop_paused_if_over_time(timed, session)
     trimmed = trim_session(_limit_to_usual_sets(state, session, targets, unpaused), session.profile)
+    extras = [item for item in prescriptions if item not in timed]
+    exercise_ids = [item.exercise.id for item in prescriptions]
+    planned = sorted(trimmed + extras, key=lambda item: exercise_ids.index(item.exercise.id))
     return ResolvedSession(
         id=session.id,
         sequence=session.sequence,
@@ -53,13 +57,23 @@ def resolve_session(
         is_started=session.is_started,
         adjustments=session.adjustments,
         estimated_minutes=estimate_minutes(
-            item for item in trimmed if not is_paused(item.exercise, state.profile)
+            item for item in planned if not is_paused(item.exercise, state.profile)
         ),
         trimmed_set_count=count_sets(unpaused) - count_sets(trimmed),
-        dropped_paused_set_count=count_sets(prescriptions) - count_sets(unpaused),
-        exercises=tuple(_build_exercise(state, session.id, item) for item in trimmed),
+        dropped_paused_set_count=count_sets(timed) - count_sets(unpaused),
+        exercises=tuple(_build_exercise(state, session.id, item) for item in planned),
         usual_exercise_ids={slot.exercise_id: slot.usual_exercise_id for slot in session.day.slots},
     )
+
+
+def _list_timed(prescriptions: list[Prescription], session: ScheduledSession) -> list[Prescription]:
+    """A user who adds an exercise mid-session has chosen to stay longer."""
+    extra_ids = {
+        slot.exercise_id
+        for slot in session.day.slots
+        if slot.usual_exercise_id in session.extra_exercise_ids
+    }
+    return [item for item in prescriptions if item.exercise.id not in extra_ids]
 
 
 def _limit_to_usual_sets(
@@ -75,8 +89,9 @@ def _limit_to_usual_sets(
     usual = emphasize_session(
         state, usual_session, prescribe_session(state, usual_session, targets)
     )
-    usual = trim_session(_drop_paused_if_over_time(usual, session), session.profile)
-    set_counts = {item.exercise.id: item.set_count for item in usual}
+    unpaused = _drop_paused_if_over_time(_list_timed(usual, session), session)
+    trimmed = trim_session(unpaused, session.profile)
+    set_counts = {item.exercise.id: item.set_count for item in trimmed}
     return [
         replace(item, set_count=min(item.set_count, set_counts[item.exercise.id]))
         for item in prescriptions

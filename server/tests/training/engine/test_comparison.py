@@ -60,6 +60,17 @@ def test_session_after_a_short_trip_keeps_its_sets():
     assert [before == after for before, after in pairs] == [False, False, True]
 
 
+def test_trip_beyond_the_schedule_shows_a_scaled_week():
+    start_date, end_date = MONDAY + 40 * ONE_DAY, MONDAY + 47 * ONE_DAY
+    trip = ops.StartLifeMode(
+        "start_life_mode", LifeModeKind.TRAVEL, start_date, end_date, None, False
+    )
+
+    comparison = compare_template_change(create_state(), trip)
+
+    assert comparison.after.working_set_count == round(0.6 * comparison.before.working_set_count)
+
+
 def test_shorter_rests_are_announced():
     state = create_state(create_profile(session_minutes=75))
     operation = ops.ShortenSession("shorten_session", 45)

@@ -50,6 +50,12 @@ def test_older_novice_gets_no_unsupported_lunge():
     assert "split_squat" not in list_ids(generate_for_novice(age=68, equipment=frozenset()))
 
 
+def test_advanced_user_gets_no_basic_plank():
+    template = generate_template(create_profile(experience=Experience.ADVANCED))
+
+    assert "plank" not in list_ids(template)
+
+
 def test_variation_differs_from_an_exercise_that_is_chosen_after_it():
     template = generate_template(create_profile(weekdays=FIVE_DAYS))
 

@@ -39,7 +39,7 @@ def apply_exercise_operation(
         if isinstance(operation, ModifyExercise):
             # The requested target holds the reps. In the slot they would set later targets too.
             operation = replace(operation, reps=None)
-        return state.add_overrides(SessionEdit(session.id, operation))
+        return state.add_overrides(SessionEdit(session.id, operation, session.is_started))
 
     is_substitute = _is_substitute(state, session, operation.exercise_id)
     edit = _build_template_edit(session, operation, is_substitute=is_substitute)
@@ -87,7 +87,7 @@ def _edit_diverging_sessions(
     """A started or already edited session may not follow the template, and needs an override."""
     return state.add_overrides(
         *(
-            SessionEdit(session.id, operation)
+            SessionEdit(session.id, operation, session.is_started)
             for session in sessions
             if edit_day(session.day, operation, session.profile) != session.day
         )
