@@ -50,8 +50,8 @@ def load_weigh_in_card(db: Session, message: CoachMessage) -> WeighInCardRespons
     return WeighInCardResponse(status=LogCardStatus.PENDING, weigh_in=weigh_in)
 
 
-def list_pending_cards(db: Session, user_id: uuid.UUID) -> list[LogCard]:
-    """The unanswered cards of the coach's latest replies."""
+def list_latest_cards(db: Session, user_id: uuid.UUID, *statuses: LogCardStatus) -> list[LogCard]:
+    """The cards of the coach's latest replies that have one of `statuses`."""
     latest_reply_to_id = (
         select(CoachMessage.reply_to_id)
         .filter_by(user_id=user_id, role=MessageRole.COACH)
@@ -61,7 +61,7 @@ def list_pending_cards(db: Session, user_id: uuid.UUID) -> list[LogCard]:
     )
     messages = db.scalars(select(CoachMessage).filter_by(reply_to_id=latest_reply_to_id)).all()
     cards = (load_meal_card(db, item) or load_weigh_in_card(db, item) for item in messages)
-    return [card for card in cards if card and card.status == LogCardStatus.PENDING]
+    return [card for card in cards if card and card.status in statuses]
 
 
 def answer_card(context: CoachContext, card: LogCard, *, is_discarded: bool) -> None:

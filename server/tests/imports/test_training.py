@@ -141,7 +141,7 @@ def test_coach_answers_from_imported_sets(phone, question, expected_text):
         ("What's my spider curl PR?", "12 kg × 8"),
         ("How are my spider curls going?", "12 kg × 8"),
         ("What's my best snatch?", "70 kg × 2"),
-        ("What's my curl PR?", "20 kg × 10"),
+        ("What's my curl PR?", "20 kg each × 10"),
     ],
 )
 def test_coach_tells_an_own_exercise_from_a_catalogue_one(phone, question, expected_text):

@@ -38,6 +38,7 @@ GUESS_LABELS = {
     Intent.ASK_PROGRESS: "Show my progress",
     Intent.ASK_TECHNIQUE: "How to do {exercise}",
     Intent.ASK_CONCEPT: "Just explain it to me",
+    Intent.LOG_CARDIO: "Log a walk or run",
     Intent.LOG_MEAL: "Log a meal",
     Intent.LOG_WEIGHT: "Log my weight",
     Intent.REPORT_MISSED_SESSION: "I missed a session",
@@ -56,17 +57,21 @@ def offer_guesses(context: CoachContext, guesses: Sequence[Request], text: str) 
     mention = extract_all_slots(text, context.today).exercise
     if mention and normalize_text(mention.text) == normalize_text(text):
         return _offer_exercise_actions(context, mention)
-    options = tuple(
-        QuickReply(_format_label(context, guess), guess)
-        for guess in guesses
-        if guess.intent in GUESS_LABELS
-    )
+    options = list_guess_options(context, guesses)
     if not options:
         return Reply(context.render("dialogue.not_understood"), STARTERS)
     return Reply(
         context.render("dialogue.guesses"),
         (*options, QuickReply("Something else", None)),
         yes_reply=options[0] if len(options) == 1 else None,
+    )
+
+
+def list_guess_options(context: CoachContext, guesses: Sequence[Request]) -> tuple[QuickReply, ...]:
+    return tuple(
+        QuickReply(_format_label(context, guess), guess)
+        for guess in guesses
+        if guess.intent in GUESS_LABELS
     )
 
 

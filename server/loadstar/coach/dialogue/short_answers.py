@@ -10,8 +10,9 @@ from loadstar.coach.dialogue.starters import STARTERS
 from loadstar.coach.dialogue.state import DialogueState, Turn
 from loadstar.coach.handlers.drafts import list_cards
 from loadstar.coach.interpretation.types import Intent, Slots
-from loadstar.coach.log_cards import LogCard, answer_card, list_pending_cards
+from loadstar.coach.log_cards import LogCard, answer_card, list_latest_cards
 from loadstar.coach.replies import MEMORY_LINK, Reply, create_mention, create_request
+from loadstar.coach.schemas import LogCardStatus
 from loadstar.core.errors import InvalidInputError
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.training.proposals.models import ProposalStatus
@@ -19,7 +20,13 @@ from loadstar.training.proposals.service import decline_proposal
 
 # After one of these, "forget that" deletes the note that it stored.
 _NOTE_INTENTS = (Intent.STATE_CONSTRAINT, Intent.STATE_PREFERENCE)
-_CARD_ANSWERS = (DialogueAct.AFFIRM, DialogueAct.DENY, DialogueAct.CANCEL, DialogueAct.UNDO)
+# The meal and weigh-in cards that each act answers.
+_CARD_STATUSES_BY_ACT = {
+    DialogueAct.AFFIRM: (LogCardStatus.PENDING,),
+    DialogueAct.DENY: (LogCardStatus.PENDING,),
+    DialogueAct.CANCEL: (LogCardStatus.PENDING,),
+    DialogueAct.UNDO: (LogCardStatus.PENDING, LogCardStatus.SAVED),
+}
 EMERGENCY_REMINDER = (
     "I can’t judge this from here, and your safety matters more than any session. "
     "Please get help now. Training can wait."
@@ -30,10 +37,10 @@ def answer_dialogue_act(
     context: CoachContext, dialogue: DialogueState, act: DialogueAct, text: str
 ) -> Turn:
     request = dialogue.last_request
-    if request and request.intent == Intent.REPORT_EMERGENCY and is_urgent(request):
-        return _keep_dialogue(dialogue, EMERGENCY_REMINDER)
-    is_card_answer = act in _CARD_ANSWERS and not dialogue.question
-    if is_card_answer and (cards := list_pending_cards(context.db, context.user.id)):
+    if reminder := remind_of_emergency(dialogue):
+        return reminder
+    statuses = () if dialogue.question else _CARD_STATUSES_BY_ACT.get(act, ())
+    if statuses and (cards := list_latest_cards(context.db, context.user.id, *statuses)):
         return _answer_log_cards(context, dialogue, cards, is_discarded=act != DialogueAct.AFFIRM)
     match act:
         case DialogueAct.AFFIRM:
@@ -52,6 +59,14 @@ def answer_dialogue_act(
             if dialogue.quick_replies:
                 return repeat_options(context, dialogue, "dialogue.options")
             return Turn.from_reply(Reply(context.render("dialogue.open_question"), STARTERS))
+
+
+def remind_of_emergency(dialogue: DialogueState) -> Turn | None:
+    """None unless the last request was an urgent emergency."""
+    request = dialogue.last_request
+    if request and request.intent == Intent.REPORT_EMERGENCY and is_urgent(request):
+        return _keep_dialogue(dialogue, EMERGENCY_REMINDER)
+    return None
 
 
 def repeat_options(context: CoachContext, dialogue: DialogueState, template_key: str) -> Turn:

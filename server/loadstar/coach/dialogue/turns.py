@@ -2,8 +2,7 @@
 
 from dataclasses import replace
 
-from loadstar.coach.answers.knowledge.search import search_articles
-from loadstar.coach.answers.medication import DOSE_PATTERN, VOMITING_TEXT, is_vomiting_on_medication
+from loadstar.coach.answers.health import answer_health_warning
 from loadstar.coach.context import CoachContext
 from loadstar.coach.dialogue.acts import (
     DialogueAct,
@@ -17,22 +16,24 @@ from loadstar.coach.dialogue.follow_ups import (
     is_fragment,
     read_adjustment,
 )
-from loadstar.coach.dialogue.guesses import offer_guesses
-from loadstar.coach.dialogue.intent_rules import apply_intent_rules
+from loadstar.coach.dialogue.life_mode_context import (
+    apply_life_mode_context,
+)
 from loadstar.coach.dialogue.references import create_requests
-from loadstar.coach.dialogue.short_answers import answer_dialogue_act, repeat_options
+from loadstar.coach.dialogue.short_answers import answer_dialogue_act, remind_of_emergency
 from loadstar.coach.dialogue.starters import STARTERS
 from loadstar.coach.dialogue.state import DialogueState, Turn
+from loadstar.coach.dialogue.unclear import answer_unclear_message
 from loadstar.coach.handlers.drafts import list_cards
 from loadstar.coach.interpretation.interpreter import interpret_message
 from loadstar.coach.interpretation.types import Intent, Interpretation
 from loadstar.coach.keywords import contains_pattern, normalize_text
-from loadstar.coach.replies import QuickReply, Reply, Request, create_request
+from loadstar.coach.replies import QuickReply, Reply, Request
 from loadstar.training.proposals.models import ProposalStatus
 from loadstar.training.proposals.service import decline_proposal
 
 MAX_ANSWER_WORD_COUNT = 6
-_QUESTION_PATTERN = "^(?:whats?|why|how|when|which|is|are|does|do i|should)"
+_VAGUE_INTENTS = (Intent.SMALL_TALK, Intent.ASK_CONCEPT, Intent.OUT_OF_SCOPE)
 
 
 def take_turn(context: CoachContext, dialogue: DialogueState, text: str) -> Turn:
@@ -47,34 +48,28 @@ def take_turn(context: CoachContext, dialogue: DialogueState, text: str) -> Turn
 
     interpretation = interpret_message(text, context.today)
     requests = create_requests(interpretation.commands, dialogue.exercise_id, context.today)
-    if emergencies := [item for item in requests if item.intent == Intent.REPORT_EMERGENCY]:
-        return run_requests(context, emergencies[:1])
-    if is_vomiting_on_medication(text):
-        return Turn.from_reply(Reply(VOMITING_TEXT))
+    if turn := _answer_safety_concern(context, dialogue, text, requests):
+        return turn
     if option := _match_answer_pattern(dialogue, text):
         return _run_option(context, dialogue, option)
     if follow_up := _find_follow_up(context, dialogue, text, interpretation):
         is_revision = _has_same_subject(dialogue.last_request, follow_up)
         return _run_follow_up(context, dialogue, follow_up, is_revision=is_revision)
-    if requests := apply_intent_rules(context, text, requests):
+    if requests := apply_life_mode_context(context, text, requests):
         return _keep_subject_through_small_talk(dialogue, run_requests(context, requests))
-    return _answer_unclear_message(context, dialogue, text, interpretation)
+    return answer_unclear_message(context, dialogue, text, interpretation.guesses)
 
 
-def _answer_unclear_message(
-    context: CoachContext, dialogue: DialogueState, text: str, interpretation: Interpretation
-) -> Turn:
-    if dialogue.question:
-        return repeat_options(context, dialogue, "dialogue.answer_not_understood")
-    if contains_pattern(text, DOSE_PATTERN):
-        return run_requests(context, [create_request(Intent.OUT_OF_SCOPE, text=text)])
-    search = search_articles(text)
-    is_question = "?" in text or contains_pattern(text, _QUESTION_PATTERN)
-    if is_question and search.article and search.is_close_match:
-        return run_requests(context, [create_request(Intent.ASK_CONCEPT, text=text)])
-    guesses = create_requests(interpretation.guesses, dialogue.exercise_id, context.today)
-    reply = offer_guesses(context, guesses, text)
-    return Turn.from_reply(replace(reply, exercise_id=reply.exercise_id or dialogue.exercise_id))
+def _answer_safety_concern(
+    context: CoachContext, dialogue: DialogueState, text: str, requests: list[Request]
+) -> Turn | None:
+    if emergencies := [item for item in requests if item.intent == Intent.REPORT_EMERGENCY]:
+        return run_requests(context, emergencies[:1])
+    is_vague = all(request.intent in _VAGUE_INTENTS for request in requests)
+    if is_vague and (reminder := remind_of_emergency(dialogue)):
+        return reminder
+    warning = answer_health_warning(context, text)
+    return Turn.from_reply(warning) if warning else None
 
 
 def _find_chosen_option(

@@ -9,10 +9,12 @@ from pathlib import Path
 
 from pydantic import TypeAdapter
 
+from loadstar.coach.answers.cardio import CARDIO_PATTERN
 from loadstar.coach.context import CoachContext
+from loadstar.coach.handlers.cardio import switch_runs
 from loadstar.coach.handlers.drafts import draft_plan_change
 from loadstar.coach.handlers.equipment import change_equipment
-from loadstar.coach.handlers.glp1 import GLP1_MODE_PATTERN, change_glp1_mode
+from loadstar.coach.handlers.glp1 import change_glp1_mode, is_about_own_glp1
 from loadstar.coach.handlers.limits import MIN_DAY_COUNT
 from loadstar.coach.handlers.notes import (
     describe_note_effect,
@@ -69,12 +71,15 @@ def load_movement_constraints() -> tuple[MovementConstraint, ...]:
 
 def state_constraint(context: CoachContext, request: Request) -> Reply:
     text = request.text
-    if contains_pattern(text, GLP1_MODE_PATTERN):
+    if is_about_own_glp1(text):
         return change_glp1_mode(context, request)
     slots = extract_all_slots(text, context.today)
+    exclusions = _read_exclusions(text, slots)
+    if contains_pattern(text, CARDIO_PATTERN) and not exclusions:
+        return switch_runs(context, request)
     if slots.weekdays and not contains_pattern(text, _PART_OF_DAY_PATTERN):
         return _block_weekdays(context, text, set(slots.weekdays))
-    if exclusions := _read_exclusions(text, slots):
+    if exclusions:
         return _exclude_movements(context, exclusions)
     if slots.equipment and contains_pattern(text, f"{_NEGATION_PATTERN}|only"):
         return _limit_equipment(context, text)

@@ -5,6 +5,7 @@ from dataclasses import replace
 from loadstar.accounts.service import get_local_date
 from loadstar.coach import memory_flows
 from loadstar.coach.answers.knowledge.articles import load_articles
+from loadstar.coach.answers.technique import answer_technique
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.drafts import format_names, join_sentences
 from loadstar.coach.handlers.life_modes import end_life_mode
@@ -36,6 +37,9 @@ _COMMON_REGIONS = (
     BodyRegion.HIP,
 )
 _PAINLESS_PATTERN = r"(?:no|not|without) (?:real |any )?pain(?:ful)?|doesnt hurt|painless"
+_PAIN_PATTERN = r"pain\w*|hurt\w*|sore|ach\w+|tweak\w*|pulled|injur\w+|strain\w*|twinge\w*"
+_FORM_PATTERN = r"round(?:s|ing)|cav(?:es?|ing)|arch(?:es|ing)|flar(?:es?|ing) out"
+WORSENING_ADVICE = "As it’s getting worse, please have a doctor or physio look at it soon."
 SAFETY_ADVICE = "If it’s sharp, swollen or getting worse, have a doctor or physio look at it."
 
 
@@ -46,6 +50,13 @@ def report_injury(context: CoachContext, request: Request) -> Reply:
         regions = context.resolve_exercise(mention).body_regions if mention else _COMMON_REGIONS
         return _ask_for_region(request, regions, context.render("injuries.ask_region"))
 
+    is_form_fault = contains_pattern(request.text, _FORM_PATTERN)
+    if (
+        request.slots.exercise
+        and is_form_fault
+        and not contains_pattern(request.text, _PAIN_PATTERN)
+    ):
+        return answer_technique(context, request)
     if contains_pattern(request.text, _PAINLESS_PATTERN) and not request.is_confirmed:
         return _ask_before_pausing(request, region)
 
@@ -57,8 +68,10 @@ def report_injury(context: CoachContext, request: Request) -> Reply:
         region=format_body_region(region),
         date=format_date(context.today + memory.INJURY_DURATION, context.today),
     )
+    is_worse = contains_pattern(request.text, "worse|worsening")
+    advice = WORSENING_ADVICE if is_worse else SAFETY_ADVICE
     return Reply(
-        f"{join_sentences(text, SAFETY_ADVICE)}\n\n{_describe_effect(change)}",
+        f"{join_sentences(text, advice)}\n\n{_describe_effect(change)}",
         _offer_correction(context, request),
         (MEMORY_LINK,),
         proposal=change.proposal,

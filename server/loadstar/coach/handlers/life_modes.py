@@ -30,7 +30,6 @@ from loadstar.training.engine.adjustments import LifeModeKind
 from loadstar.training.engine.operations import EndLifeMode, StartLifeMode
 from loadstar.training.engine.overrides import (
     LifeMode,
-    get_life_mode_on,
     list_unfinished_life_modes,
 )
 
@@ -66,9 +65,6 @@ def start_life_mode(context: CoachContext, request: Request) -> Reply:
     if mode == LifeModeKind.TRAVEL and equipment is None:
         return ask_for_equipment(request, context.render("life_modes.ask_equipment"))
     is_full_rest = mode == LifeModeKind.ILLNESS and bool(request.is_full_rest)
-    if equipment is None and not is_full_rest:
-        # A user who falls ill on a trip still has only the equipment that is there.
-        equipment = _list_equipment(get_life_mode_on(context.state.overrides, start_date))
     operation = StartLifeMode(
         "start_life_mode", mode, start_date, end_date, equipment, is_full_rest
     )
@@ -95,9 +91,22 @@ def end_life_mode(context: CoachContext, request: Request) -> Reply:
         return Reply(text, proposal=proposal)
     has_begun = current.start_date < context.today
     is_eased = current.mode == LifeModeKind.ILLNESS and has_begun
-    text = context.render("life_modes.end", plan=PLAN_NAMES[current.mode])
+    interrupted = next(
+        (item for item in life_modes if _is_resumed(item, current, context.today)), None
+    )
+    if interrupted:
+        ended_name, resumed_name = PLAN_NAMES[current.mode], PLAN_NAMES[interrupted.mode]
+        text = f"This ends your {ended_name}, and your {resumed_name} carries on."
+    else:
+        text = context.render("life_modes.end", plan=PLAN_NAMES[current.mode])
     note = "Your first session back is 10% lighter." if is_eased else ""
     return Reply(join_sentences(text, note), proposal=proposal)
+
+
+def _is_resumed(life_mode: LifeMode, ended: LifeMode, today: dt.date) -> bool:
+    """Whether `life_mode` was interrupted by `ended`, and so takes over as soon as that ends."""
+    original_start_date = life_mode.original_start_date or dt.date.max
+    return life_mode.start_date == ended.end_date and original_start_date <= today
 
 
 def _change_life_mode(context: CoachContext, request: Request, current: LifeMode) -> Reply:

@@ -107,14 +107,22 @@ def find_occurrence(
         for planned in session.exercises
         if planned.exercise_id in mention.candidate_ids
     ]
+    is_exact = _is_exact_name(mention)
     return min(
         occurrences,
         key=lambda item: (
+            is_exact and not date and item.planned.exercise_id != mention.candidate_ids[0],
             item.session.date != date and not item.session.is_started,
             mention.candidate_ids.index(item.planned.exercise_id),
         ),
         default=None,
     )
+
+
+def _is_exact_name(mention: ExerciseMention) -> bool:
+    """Whether `mention` names its best candidate, as "bench" does and "rows" does not."""
+    best = load_catalogue()[mention.candidate_ids[0]]
+    return mention.text.lower() in (name.lower() for name in (best.name, *best.aliases))
 
 
 def find_unscaled_occurrence(context: CoachContext, exercise_id: str) -> Occurrence | None:

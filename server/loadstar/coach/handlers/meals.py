@@ -3,7 +3,6 @@
 import re
 
 from loadstar.coach.context import CoachContext
-from loadstar.coach.handlers.preferences import state_preference
 from loadstar.coach.interpretation.slots import read_past_day
 from loadstar.coach.replies import FOOD_LINK, Reply, Request
 from loadstar.coach.wording.formatting import format_list
@@ -18,20 +17,12 @@ _NO_FOOD_PATTERN = re.compile(
     r"\W*(?:(?:log|track|add|record|a|my|some|meal|food|breakfast|lunch|dinner|snack)\b\W*)*",
     re.IGNORECASE,
 )
-# The classifier reads a long list of foods as a meal, even after "I hate".
-_DISLIKE_PATTERN = re.compile(
-    r"(?:i )?(?:really )?(?:hate|dislike|can['’]?t (?:stand|eat)|don['’]?t (?:like|eat)) "
-    r"(?!to\b|that\b|myself\b)",
-    re.IGNORECASE,
-)
 
 
 def log_meal(context: CoachContext, request: Request) -> Reply:
     db, user_id = context.db, context.user.id
     if _NO_FOOD_PATTERN.fullmatch(request.text):
         return Reply(context.render("nutrition.which_food"), links=(FOOD_LINK,))
-    if _DISLIKE_PATTERN.match(request.text):
-        return state_preference(context, request)
     entries = parse_entries(db, user_id, request.text)
     unmatched_names = [
         f"“{entry.name}”" for entry in entries if compute_entry_nutrients(entry) is None

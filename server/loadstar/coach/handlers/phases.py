@@ -13,6 +13,8 @@ from loadstar.coach.answers.phases import (
     describe_end,
 )
 from loadstar.coach.context import CoachContext
+from loadstar.coach.interpretation.slots import extract_slots
+from loadstar.coach.interpretation.types import Intent
 from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import QuickReply, Reply, Request
 from loadstar.coach.wording.formatting import format_count
@@ -25,6 +27,8 @@ from loadstar.phases.schemas import SetupRequest
 from loadstar.phases.service import end_phase
 from loadstar.phases.setup import assess_user
 from loadstar.phases.summaries import summarize_phase
+from loadstar.training.engine.units import convert_to_kg
+from loadstar.weigh_ins.schemas import MIN_WEIGH_IN_KG
 
 GOAL_DEFINITIONS = {
     PhaseGoal.CUT: "Losing fat takes a spell of eating a little less, which I call a cut.",
@@ -47,8 +51,7 @@ def change_phase(context: CoachContext, request: Request) -> Reply:
     if request.is_confirmed:
         return _end_phase(context, phase) if phase else Reply("That phase has already ended.")
 
-    is_undecided = contains_pattern(request.text, "or")
-    goal = PhaseGoal(request.slots.goal) if request.slots.goal and not is_undecided else None
+    goal = _read_goal(context, request)
     is_continuing = contains_pattern(request.text, CONTINUE_PATTERN)
     is_ending = contains_pattern(request.text, END_PATTERN) and not is_continuing
     if phase and goal in (None, phase.goal):
@@ -67,6 +70,21 @@ def change_phase(context: CoachContext, request: Request) -> Reply:
         text = "You have no phase running, so your targets are already at maintenance."
         return Reply(text, links=(PHASE_SETUP_LINK,))
     return _offer_goal(context, goal)
+
+
+def _read_goal(context: CoachContext, request: Request) -> PhaseGoal | None:
+    """The stated goal, or the one that leads to a stated bodyweight. None for "cut or bulk?"."""
+    slots = request.slots
+    if slots.goal:
+        return None if contains_pattern(request.text, "or") else PhaseGoal(slots.goal)
+    stated = extract_slots(Intent.LOG_WEIGHT, request.text, context.today)
+    if stated.weight is None:
+        return None
+    kg = convert_to_kg(stated.weight, stated.weight_unit or context.profile.weight_unit)
+    if kg < MIN_WEIGH_IN_KG:
+        # It is the amount in "take 10 pounds off".
+        return PhaseGoal.CUT if contains_pattern(request.text, "off") else None
+    return PhaseGoal.CUT if kg < context.profile.bodyweight_kg else PhaseGoal.BULK
 
 
 def _offer_goal(context: CoachContext, goal: PhaseGoal | None) -> Reply:

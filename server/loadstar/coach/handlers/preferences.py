@@ -2,7 +2,9 @@
 
 from dataclasses import replace
 
+from loadstar.coach.answers.cardio import CARDIO_PATTERN
 from loadstar.coach.context import CoachContext
+from loadstar.coach.handlers.cardio import switch_runs
 from loadstar.coach.handlers.lookup import describe_obstacle, list_planned_ids
 from loadstar.coach.handlers.notes import (
     describe_note_effect,
@@ -35,6 +37,9 @@ _REMOVAL_PATTERN = (
 
 def state_preference(context: CoachContext, request: Request) -> Reply:
     slots = request.slots
+    is_cardio = contains_pattern(request.text, CARDIO_PATTERN)
+    if slots.exercise is None and is_cardio and slots.sentiment == Sentiment.DISLIKE:
+        return switch_runs(context, request)
     if slots.exercise is None:
         return _remember_statement(context, request)
     mentions = (slots.exercise, *slots.other_exercises)

@@ -50,7 +50,13 @@ def build_step(context: CoachContext, request: Request, occurrence: Occurrence) 
     if contains_pattern(request.text, "reps?") or exercise.bodyweight_ratios is None:
         step = HOLD_STEP_SECONDS if exercise.load_type == LoadType.HOLD else REP_STEP
         return replace(operation, reps=max(1, get_reps(occurrence) + sign * step))
+    return step_weight(context, occurrence, operation, is_increase=is_increase)
 
+
+def step_weight(
+    context: CoachContext, occurrence: Occurrence, operation: ModifyExercise, *, is_increase: bool
+) -> ModifyExercise:
+    exercise, planned = occurrence.exercise, occurrence.planned
     scale = get_load_scale(exercise, context.state.profile.load_settings)
     kg = planned.sets[-1].target_kg
     # More assistance makes an exercise easier.

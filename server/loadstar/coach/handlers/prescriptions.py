@@ -27,6 +27,7 @@ from loadstar.coach.handlers.prescription_steps import (
     get_reps,
     set_weight,
     step_session,
+    step_weight,
 )
 from loadstar.coach.interpretation.types import Direction, Scope
 from loadstar.coach.keywords import contains_pattern
@@ -116,6 +117,11 @@ def _build_operation(
         kg = convert_to_kg(slots.weight, slots.weight_unit or context.profile.weight_unit)
         kg = apply_amount(planned.sets[-1].target_kg, kg, slots.is_weight_difference)
         operation = set_weight(context, occurrence, operation, kg)
+    elif occurrence.exercise.has_external_load and contains_pattern(
+        request.text, "heavier|lighter"
+    ):
+        is_increase = contains_pattern(request.text, "heavier")
+        operation = step_weight(context, occurrence, operation, is_increase=is_increase)
     is_contradiction = slots.direction == Direction.INCREASE and _is_easier(occurrence, operation)
     return None if is_contradiction and contains_pattern(request.text, "light|easy") else operation
 
@@ -202,7 +208,8 @@ def _propose_change(
         notes.append("That’s as many sets as there’s time for.")
     notes.append(describe_trimming(context, proposal, {exercise.id}))
     chips: tuple[QuickReply, ...] = ()
-    if operation.set_count is not None and not session.is_scaled and describe_delay(context):
+    is_deferred = scope == DiffScope.TEMPLATE and not session.is_scaled and describe_delay(context)
+    if operation.set_count is not None and is_deferred:
         notes.append(describe_delay(context))
         chips = (QuickReply("Just my next session", update_slots(request, scope=Scope.TODAY_ONLY)),)
     return Reply(join_sentences(text, *notes), chips, proposal=proposal, exercise_id=exercise.id)

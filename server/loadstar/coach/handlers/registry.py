@@ -3,6 +3,7 @@
 from loadstar.coach.answers.registry import ANSWER_HANDLERS
 from loadstar.coach.context import Handler
 from loadstar.coach.handlers.additions import add_exercise
+from loadstar.coach.handlers.cardio import log_cardio
 from loadstar.coach.handlers.constraints import state_constraint
 from loadstar.coach.handlers.equipment import change_equipment
 from loadstar.coach.handlers.injuries import report_injury, report_recovery
@@ -40,6 +41,7 @@ HANDLERS: dict[Intent, Handler] = {
     Intent.START_LIFE_MODE: start_life_mode,
     Intent.END_LIFE_MODE: end_life_mode,
     Intent.CHANGE_PHASE: change_phase,
+    Intent.LOG_CARDIO: log_cardio,
     Intent.LOG_MEAL: log_meal,
     Intent.LOG_WEIGHT: log_weight,
     Intent.REPORT_INJURY: report_injury,

@@ -29,12 +29,14 @@ from loadstar.training.engine.profile import TrainingProfile
 
 ALL_WEEKDAYS = frozenset(range(7))
 MINUTE_OPTIONS = (30, 45, 60, 75, 90)
+SPLIT_NAMES = {3: "Full body", 4: "Upper and lower", 5: "A mix", 6: "Push, pull, legs"}
+_SPLIT_PATTERN = r"split|ppl|push,? pull|upper (?:and )?lower|full body"
 
 
 def change_schedule(context: CoachContext, request: Request) -> Reply:
     slots, profile = request.slots, context.state.profile
     if not slots.weekdays and (slots.days_per_week, slots.duration_minutes) == (None, None):
-        return _ask_for_schedule(context, request)
+        return _offer_split(context, request) or _ask_for_schedule(context, request)
     minutes = profile.session_minutes if slots.duration_minutes is None else slots.duration_minutes
     if not MIN_SESSION_MINUTES <= minutes <= MAX_SESSION_MINUTES:
         raise PlanError(
@@ -111,6 +113,21 @@ def _check_day_count(day_count: int) -> None:
             f"I plan at least {MIN_DAY_COUNT} days a week. They can be as short as "
             f"{MIN_SESSION_MINUTES} minutes, and a missed one simply waits for you."
         )
+
+
+def _offer_split(context: CoachContext, request: Request) -> Reply | None:
+    """None unless `request` is about the split, which follows from the number of days."""
+    if not contains_pattern(request.text, _SPLIT_PATTERN):
+        return None
+    chips = tuple(
+        QuickReply(
+            f"{name}, {day_count} days",
+            create_request(Intent.CHANGE_SCHEDULE, Slots(days_per_week=day_count)),
+        )
+        for day_count, name in SPLIT_NAMES.items()
+        if day_count != len(context.state.profile.weekdays)
+    )
+    return Reply("Your split follows how many days you train. Which would suit you?", chips)
 
 
 def _ask_for_schedule(context: CoachContext, request: Request) -> Reply:

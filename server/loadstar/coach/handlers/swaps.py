@@ -35,8 +35,8 @@ from loadstar.coach.replies import (
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.names import format_name
 from loadstar.exercises.types import Exercise
+from loadstar.training.engine.alternatives import rank_swaps
 from loadstar.training.engine.operations import ModifyExercise, Operation, ReplaceExercise
-from loadstar.training.engine.substitution import rank_replacements
 
 MAX_OPTION_COUNT = 3
 _HARDER_PATTERN = "harder|tougher|challenging|too easy"
@@ -112,7 +112,7 @@ def _list_replacements(
     )
     options = [
         option
-        for option in rank_replacements(exercise, context.state.profile, preferred_id)
+        for option in rank_swaps(context.state, exercise, context.state.profile, preferred_id)
         if option.id not in taken_ids and missing.isdisjoint(option.required_equipment)
     ]
     # "Something easier on my back" puts the exercises that spare it first.

@@ -4,12 +4,10 @@ import datetime as dt
 import uuid
 
 from loadstar.coach.context import CoachContext
-from loadstar.coach.handlers.phases import change_phase
 from loadstar.coach.interpretation.slots import read_past_day
-from loadstar.coach.interpretation.types import Goal, Intent, Slots
 from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.log_cards import store_weigh_in
-from loadstar.coach.replies import Question, Reply, Request, create_request
+from loadstar.coach.replies import Question, Reply, Request
 from loadstar.coach.wording.formatting import format_day
 from loadstar.profiles.models import Profile
 from loadstar.training.engine.units import WeightUnit, convert_to_kg
@@ -19,11 +17,6 @@ from loadstar.weigh_ins.schemas import MAX_WEIGH_IN_KG, MIN_WEIGH_IN_KG, WeighIn
 MAX_PLAUSIBLE_CHANGE = 0.15
 # "Log 80.2" is its own confirmation.
 INSTRUCTION_PATTERN = "^(?:please )?(?:log|record|save|track)"
-# Precedes a weight that the user wants to reach.
-GOAL_PATTERN = (
-    r"(?:(?:want|like|need|trying|hoping|aiming) to (?:get|be|reach|hit|weigh)"
-    r"|(?:goal|target)(?: weight)? is)(?: down| up| back)?(?: to| under)?"
-)
 
 
 def log_weight(context: CoachContext, request: Request) -> Reply:
@@ -40,9 +33,6 @@ def log_weight(context: CoachContext, request: Request) -> Reply:
         limits = "67 to 661 lb" if is_lb else f"{MIN_WEIGH_IN_KG} to {MAX_WEIGH_IN_KG} kg"
         return Reply(context.render("nutrition.weight_range", limits=limits), question=question)
 
-    if contains_pattern(request.text, rf"{GOAL_PATTERN} {slots.weight:g}\w*"):
-        goal = Goal.CUT if kg < context.profile.bodyweight_kg else Goal.BULK
-        return change_phase(context, create_request(Intent.CHANGE_PHASE, Slots(goal=goal)))
     if _is_past_day_missing(request, context.today):
         return Reply("Which day was that? Tell me the weight again with its date.")
 

@@ -1,5 +1,6 @@
 """Reads the slots whose values come from the lexicon's phrase tables."""
 
+import re
 from collections.abc import Sequence
 
 import numpy as np
@@ -21,6 +22,10 @@ _WORDS_BEFORE_PARTICLE = frozenset(
     | {"bring", "put", "add", "_exercise", "be", "way", "hold", "holding", "right", "dialed"}
 )
 _WORDS_AFTER_PARTICLE = frozenset({"off", "to", "in", "on", "down", "into", "then", "when"})
+_FAILURE_PATTERN = re.compile(
+    r"\b(?:(?:can|could|i|,) only (?:get|got|do|did|manage)|g[ai]ves? (?:up|out)|too weak"
+    r"|(?:can|could) not (?:do|finish|lift|manage|get through))\b"
+)
 _PHRASES_ENDING_GOAL = frozenset({"is over", "is done", "has been", "is not", "is killing"})
 
 
@@ -62,6 +67,11 @@ def read_direction(words: Sequence[str]) -> Direction | None:
         is_increase_refused = requests[0].key == Direction.INCREASE
         return Direction.DECREASE if is_increase_refused else Direction.INCREASE
     return None
+
+
+def reports_failure(words: Sequence[str]) -> bool:
+    """Whether `words` say that the user cannot complete the reps."""
+    return _FAILURE_PATTERN.search(" ".join(words)) is not None
 
 
 def read_sentiment(words: Sequence[str]) -> Sentiment | None:

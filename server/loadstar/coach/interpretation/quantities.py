@@ -19,6 +19,10 @@ _COMPARATIVE = r"(?:more|extra|additional|fewer|less)"
 _OLD_VALUE = rf"\b(?:instead of|rather than|not|from|was|used to be) {_NUMBER}"
 # The tokenizer turns the pronoun in "an easier one" into a number.
 _PRONOUN_ONE = r"\b(?:the|which|different|new|easy|hard|good|same|(?!under|over)\w+er) 1(?!\S)"
+# In "I only get 6", the number is neither a weight nor a requested rep count.
+_ACHIEVED_REPS = (
+    r"\bonly (?:get|got|do|did|manage\w*) (?:like |about )?1?\d(?: reps?)?(?!\S| kg| lb| sets?)"
+)
 _DIFFERENCE_VERB = (
     r"(?:add|adding|by|another|extra|plus|\+|minus|knock|take|shave|remove|lose|drop|cut|up|down)"
 )
@@ -56,6 +60,8 @@ class Prescription:
 
 def read_prescription(words: Sequence[str], *, is_unweighted: bool) -> Prescription:
     text = _remove_old_values(" ".join(words))
+    if not is_unweighted:
+        text = re.sub(_ACHIEVED_REPS, "_", text)
     set_count = _read_count(text, "set")
     rep_count = _read_count(text, "rep")
     weight = read_weight(words)

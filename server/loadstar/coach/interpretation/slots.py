@@ -10,7 +10,7 @@ from loadstar.coach.interpretation.equipment import read_equipment
 from loadstar.coach.interpretation.exercise_mentions import ExerciseSpan, find_exercise_spans
 from loadstar.coach.interpretation.quantities import Quantity
 from loadstar.coach.interpretation.tokens import Token, tokenize_text
-from loadstar.coach.interpretation.types import DateRange, ExerciseMention, Intent, Slots
+from loadstar.coach.interpretation.types import DateRange, Direction, ExerciseMention, Intent, Slots
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import UNWEIGHTED_LOAD_TYPES
 
@@ -124,6 +124,13 @@ def _fill_body_region(request: _Request, slots: Slots) -> Slots:
 def _fill_direction(request: _Request, slots: Slots) -> Slots:
     direction = quantities.compare_old_and_new_values(request.masked_words)
     return replace(slots, direction=direction or attributes.read_direction(request.masked_words))
+
+
+def _fill_load_direction(request: _Request, slots: Slots) -> Slots:
+    """A complaint of "weak" asks for more volume, but here for less weight."""
+    if attributes.reports_failure(request.words) and "easy" not in request.words:
+        return replace(slots, direction=Direction.DECREASE)
+    return _fill_direction(request, slots)
 
 
 def _fill_sentiment(request: _Request, slots: Slots) -> Slots:
@@ -256,7 +263,7 @@ _FILLERS_BY_INTENT: Mapping[Intent, tuple[_Filler, ...]] = {
     Intent.ADD_EXERCISE: (_fill_exercises, _fill_muscles, _fill_session_date),
     Intent.CHANGE_PRESCRIPTION: (
         _fill_exercises,
-        _fill_direction,
+        _fill_load_direction,
         _fill_prescription,
         _fill_session_date,
     ),

@@ -43,6 +43,7 @@ class Intent(StrEnum):
     REPORT_EMERGENCY = "report_emergency"
     SMALL_TALK = "small_talk"
     OUT_OF_SCOPE = "out_of_scope"
+    LOG_CARDIO = "log_cardio"
 
 
 class Direction(StrEnum):

@@ -22,10 +22,13 @@ from loadstar.training.engine.operations import (
     ChangeGlp1Mode,
     Diff,
     DiffScope,
+    ExcludeExercises,
+    LimitEquipment,
     ModifyExercise,
     RemoveExercise,
     ReplaceExercise,
     SettingsOperation,
+    ShortenSession,
 )
 from loadstar.training.engine.schedule import schedule_sessions
 from loadstar.training.engine.staleness import calculate_fingerprint
@@ -39,6 +42,9 @@ from loadstar.training.proposals.models import ChangeProposal, ProposalStatus
 from loadstar.training.proposals.undo import build_undone_state
 
 ENABLE_GLP1_MODE = ChangeGlp1Mode("change_glp1_mode", is_enabled=True)
+# These are slow to apply, and their fingerprint covers nearly all that can invalidate them. A
+# listing compares only the fingerprint. Approval validates every diff in full.
+_FINGERPRINTED_OPERATIONS = SettingsOperation | ExcludeExercises | ShortenSession | LimitEquipment
 
 
 def find_alternatives(
@@ -188,8 +194,7 @@ def _resolve_proposal(
 def _is_outdated(db: Session, state: PlanState, proposal: ChangeProposal) -> bool:
     """Whether `proposal` offers an Approve or an Undo that is no longer possible."""
     if proposal.status == ProposalStatus.PENDING:
-        # Regenerating the template is too slow for a listing. Approval still validates the diff.
-        if all(isinstance(item, SettingsOperation) for item in proposal.diff.operations):
+        if all(isinstance(item, _FINGERPRINTED_OPERATIONS) for item in proposal.diff.operations):
             return calculate_fingerprint(state, proposal.diff) != proposal.fingerprint
         return _revalidate(state, proposal) is None
     try:

@@ -28,9 +28,12 @@ def test_unplanned_exercise_offers_similar_planned_one(chat):
 
 
 def test_swap_chip_proposes_named_alternative(chat):
-    reply = chat.tap(chat.request(Intent.SWAP_EXERCISE, "back_squat"), "Front squat")
+    card = chat.request(Intent.SWAP_EXERCISE, "back_squat")
+    label = card["quick_replies"][0]
 
-    assert ("back_squat", "front_squat") in list_changes(reply)
+    replacement_id = dict(list_changes(chat.tap(card, label)))["back_squat"]
+
+    assert load_catalogue()[replacement_id].name == label
 
 
 def test_swap_names_missing_equipment(create_chat):
@@ -254,3 +257,10 @@ def test_bringing_back_a_variant_swaps_it_in(chat):
     )
 
     assert ("front_squat", "back_squat") in list_changes(chat.send("bring the squats back in"))
+
+
+def test_exact_name_outranks_a_variant_in_the_running_session(chat):
+    session = chat.phone.get_next_session_with("incline_dumbbell_press")
+    chat.phone.sync(chat.phone.create_start(session))
+
+    assert ("bench_press", "bench_press") in list_changes(chat.send("make bench heavier"))

@@ -172,3 +172,12 @@ def test_illness_on_a_trip_keeps_its_equipment(chat):
     chat.approve(chat.send("Keep training lightly"))
 
     assert chat.get_life_mode()["equipment"] == ["dumbbells"]
+
+
+def test_ending_an_interruption_names_the_period_that_resumes(busy_chat):
+    busy_chat.request(
+        Intent.START_LIFE_MODE, mode=LifeModeKind.ILLNESS, end_date=dt.date(2027, 1, 14)
+    )
+    busy_chat.approve(busy_chat.send("yes"))
+
+    assert "your busy plan carries on" in busy_chat.request(Intent.END_LIFE_MODE)["body"]

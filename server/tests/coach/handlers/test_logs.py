@@ -122,6 +122,14 @@ def test_instruction_saves_a_plausible_weight_at_once(chat, text, expected):
     assert reply["weigh_in_card"]["status"] == expected
 
 
+def test_undo_discards_a_weight_saved_at_once(chat):
+    chat.request(Intent.LOG_WEIGHT, text="log 79.6", weight=79.6)
+
+    chat.send("undo")
+
+    assert list_weights(chat.phone) == []
+
+
 def test_stated_weight_is_not_stored_until_it_is_confirmed(chat):
     card = chat.send("weighed 79.6 today")["weigh_in_card"]
 

@@ -21,6 +21,14 @@ def test_painless_symptom_pauses_nothing_unasked(chat):
     assert chat.list_notes() == []
 
 
+def test_form_fault_is_not_an_injury(chat):
+    chat.request(
+        Intent.REPORT_INJURY, "deadlift", text="my back rounds", body_region=BodyRegion.LOWER_BACK
+    )
+
+    assert chat.list_notes() == []
+
+
 def test_question_about_an_injury_gets_care_advice(chat):
     chat.request(Intent.REPORT_INJURY, body_region=BodyRegion.KNEE)
 
@@ -148,7 +156,14 @@ def test_deleting_everything_needs_confirmation(chat):
     chat.request(Intent.DELETE_MEMORY, text="forget everything")
 
     assert chat.list_notes() == ["No jumping"]
+
+
+def test_confirmed_deletion_removes_everything(chat):
+    chat.request(Intent.STATE_CONSTRAINT, text="no jumping")
+    chat.request(Intent.DELETE_MEMORY, text="forget everything")
+
     chat.send("yes")
+
     assert chat.list_notes() == []
 
 

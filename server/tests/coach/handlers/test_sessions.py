@@ -93,3 +93,11 @@ def test_occupied_equipment_limits_one_session(chat):
     reply = chat.request(Intent.CHANGE_EQUIPMENT, text="the rack is taken", **RACK_LOST)
 
     assert reply["proposal"]["scope"] == "session"
+
+
+def test_split_is_chosen_through_its_day_count(chat):
+    question = chat.request(Intent.CHANGE_SCHEDULE, text="I want an upper lower split")
+
+    chat.approve(chat.tap(question, "Upper and lower, 4 days"))
+
+    assert chat.phone.get_next_session()["name"].startswith(("Upper", "Lower"))

@@ -251,3 +251,11 @@ def test_bench_as_equipment_is_not_the_exercise():
     slots = extract_slots(Intent.ASK_TECHNIQUE, "I don't have a bench, how do I do rows", TODAY)
 
     assert slots.exercise.text == "rows"
+
+
+def test_failed_reps_ask_for_less_and_name_no_weight():
+    text = "I only get 6 on the press before my arms give up, am I weak"
+
+    slots = extract_slots(Intent.CHANGE_PRESCRIPTION, text, TODAY)
+
+    assert (slots.direction, slots.weight, slots.rep_count) == ("decrease", None, None)

@@ -1,7 +1,9 @@
-"""Messages whose intent comes from a rule, sent through the real interpreter."""
+"""Messages about cardio, GLP-1 mode, life modes and food, sent through the real interpreter."""
 
 import pytest
 
+from loadstar.coach.interpretation.types import Intent
+from tests.coach.helpers import create_command
 from tests.training.helpers import create_life_mode
 
 
@@ -25,6 +27,20 @@ def test_cardio_question_mentions_a_leg_injury(chat):
     chat.send("I twisted my knee")
 
     assert "paused for your knee" in chat.send("can I still run?")["body"]
+
+
+def test_runs_are_switched_off_after_a_yes(chat):
+    chat.send("please stop planning runs for me")
+
+    chat.send("yes")
+
+    assert {item["type"] for item in chat.phone.get("/plan")["planned_cardio"]} == {"walk"}
+
+
+def test_runs_stay_on_until_the_user_agrees(chat):
+    chat.send("please stop planning runs for me")
+
+    assert chat.phone.get("/profile")["is_running_enabled"]
 
 
 def test_injury_on_a_run_is_still_recorded(chat):
@@ -125,3 +141,20 @@ def test_request_to_plan_meals_links_to_the_meal_plan(chat):
     reply = chat.send("plan my meals for tomorrow")
 
     assert "meal_plan" in [link["kind"] for link in reply["links"]]
+
+
+def test_equipment_beside_a_trip_belongs_to_the_trip(chat):
+    commands = create_command(Intent.START_LIFE_MODE), create_command(Intent.CHANGE_EQUIPMENT)
+
+    (reply,) = chat.send_interpreted(*commands, body="away until Friday. the hotel has dumbbells")
+    chat.approve(reply)
+
+    assert chat.get_life_mode()["equipment"] == ["dumbbells"]
+
+
+def test_amount_to_take_off_changes_no_lift(chat):
+    assert chat.send("Take 10 pounds off")["proposal"] is None
+
+
+def test_goal_weight_gives_no_weigh_in_card(chat):
+    assert chat.send("I want to get to 80kg")["weigh_in_card"] is None
