@@ -23,7 +23,8 @@ test('acceptance check 2: 100 kg × 5 at RIR 2 gives 102.5 kg and its warm-ups',
   await app.plan.expandSessionOfNextWeek('Full body A');
   const details = await app.plan.openExercise('Back squat');
 
-  await expect(details.getText(/^[\d.]+ kg × \d+$/)).toHaveText([
+  const targets = details.root.getByRole('group', { name: 'Targets' });
+  await expect(targets.getByText(/^[\d.]+ kg × \d+$/)).toHaveText([
     '40 kg × 8',
     '62.5 kg × 5',
     '82.5 kg × 3',
@@ -75,4 +76,15 @@ test('a weight accepts a decimal comma', async ({ app, user }) => {
 
   await expect(app.session.getLoggedSet('Set 1')).toHaveAccessibleName(/62\.5 kg × 5/);
   await expect.poll(() => user.listLoggedSets()).toMatchObject([{ kg: 62.5 }]);
+});
+
+test('an added exercise opens, and its sets are logged', async ({ app, user }) => {
+  await app.session.getButton('Add exercise').click();
+  await app.session.proposeExercise('Hammer curl');
+  await app.session.addExerciseSheet.getButton('Approve').click();
+  await app.session.addExerciseSheet.root.waitFor({ state: 'hidden' });
+
+  await app.session.logSet();
+
+  await expect.poll(() => user.listLoggedSets()).toMatchObject([{ exercise_id: 'hammer_curl' }]);
 });

@@ -51,5 +51,5 @@ test('today-session-left-open', async ({ app, capture, device, user }) => {
   await device.killApp();
   await device.setTime(FIRST_TUESDAY);
   await device.launchApp();
-  await capture('today-session-left-open', app.getText(/was left open/));
+  await capture('today-session-left-open', app.getText(/was saved with/));
 });

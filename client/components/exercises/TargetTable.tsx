@@ -20,7 +20,7 @@ interface TargetTableProps {
 /** Lists each set's target beside the same set of the last performance. */
 export function TargetTable({ plannedExercise, exercise, results, unit }: TargetTableProps) {
   return (
-    <View className="gap-2 rounded-control bg-inset p-3">
+    <View role="group" aria-label="Targets" className="gap-2 rounded-control bg-inset p-3">
       <View className="flex-row gap-2">
         <Text variant="label" color="muted" className="w-1/4">
           Set

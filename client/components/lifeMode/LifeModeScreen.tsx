@@ -105,7 +105,7 @@ function LifeModeForm({ current, newMode, newStartDate, lifeModes, onEdit }: Lif
   };
   const isRunning = current !== undefined && isLifeModeDate(current, today);
   // The new dates overlap a running life mode, which resumes after them if the mode is another.
-  const schema = createLifeModeSchema(today, lifeModes, isRunning ? undefined : current);
+  const schema = createLifeModeSchema(today, isRunning ? undefined : current);
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const { control } = form;
   const mode = useController({ control, name: 'mode' }).field;

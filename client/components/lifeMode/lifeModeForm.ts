@@ -4,8 +4,6 @@ import type { Equipment, LifeModeKind, LifeModeResponse, StartLifeMode } from '@
 import { zStartLifeMode } from '@/api/generated/zod.gen';
 import { addDaysToDate, DAYS_PER_WEEK, getWeekStart } from '@/utils/dates';
 
-import { isLifeModeDate } from './lifeModes';
-
 /** The server's limit on how far ahead the return date can be. */
 export const MAX_LIFE_MODE_DAY_COUNT = 90;
 
@@ -41,18 +39,11 @@ function getEndDateError(values: LifeModeValues, today: string): string | null {
   return null;
 }
 
-/** `replaced` is the element of `lifeModes` that the form's values take the place of. */
+/** `replaced` is the life mode that the form's values replace. */
 export function createLifeModeSchema(
   today: string,
-  lifeModes: readonly LifeModeResponse[],
   replaced?: LifeModeResponse,
 ): z.ZodType<StartLifeMode, LifeModeValues> {
-  // A trip's equipment still applies if the user falls ill there.
-  function getEquipmentOn(date: string): Equipment[] | null {
-    const overlapped = lifeModes.find((item) => item !== replaced && isLifeModeDate(item, date));
-    return overlapped?.equipment ?? null;
-  }
-
   return z
     .custom<LifeModeValues>()
     .superRefine((values, context) => {
@@ -70,7 +61,7 @@ export function createLifeModeSchema(
       zStartLifeMode.parse({
         ...values,
         kind: 'start_life_mode',
-        equipment: values.mode === 'travel' ? values.equipment : getEquipmentOn(values.start_date),
+        equipment: values.mode === 'travel' ? values.equipment : null,
         is_full_rest: values.mode === 'illness' && values.is_full_rest,
         replaced_start_date: replaced?.start_date,
       }),

@@ -41,7 +41,7 @@ export function SessionMonitor() {
     function announceClosedSession(session: ActiveSession | null) {
       if (!session) return;
       showToast({
-        message: `${session.name} was left open, so it’s saved with ${formatSetProgress(session)}`,
+        message: `${session.name} was saved with ${formatSetProgress(session)}`,
         action: { label: 'View', onPress: () => router.push(`/history/${session.id}`) },
       });
     }

@@ -150,7 +150,7 @@ it('says what was saved of a session that was left open', async () => {
   clock.advanceBy(INACTIVITY_TIMEOUT_MS);
   await advanceTimers(ABANDONMENT_POLL_INTERVAL_MS);
 
-  expect(await screen.findByText(/left open, so it’s saved with 1 of 6 sets/)).toBeOnTheScreen();
+  expect(await screen.findByText(/was saved with 1 of 6 sets/)).toBeOnTheScreen();
 });
 
 it('shows a failed save', async () => {
