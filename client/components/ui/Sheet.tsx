@@ -30,6 +30,8 @@ interface SheetProps {
 }
 
 const DRAG_THRESHOLD = 10;
+/** The sheet's only snap point. */
+const OPEN_INDEX = 0;
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
@@ -67,7 +69,7 @@ export function Sheet({ visible, onClose, onOpen, title, subtitle, children }: S
   return (
     <BottomSheetModal
       ref={modalRef}
-      onChange={(index) => index === 0 && onOpen?.()}
+      onChange={(index) => index === OPEN_INDEX && onOpen?.()}
       onDismiss={handleDismiss}
       stackBehavior="push"
       // By default a drag in any direction activates, and cancels a drag along a chart.
@@ -144,11 +146,15 @@ function Handle() {
 
 function Backdrop({ style, ...props }: BottomSheetBackdropProps) {
   const { colors } = useTheme();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   return (
     <BottomSheetBackdrop
       {...props}
       accessibilityLabel="Dismiss"
-      appearsOnIndex={0}
+      // iOS number pads have no return key, so a tap outside must not discard what was typed.
+      pressBehavior={isKeyboardVisible ? OPEN_INDEX : 'close'}
+      onPress={() => Keyboard.dismiss()}
+      appearsOnIndex={OPEN_INDEX}
       disappearsOnIndex={-1}
       opacity={1}
       style={[style, { backgroundColor: colors.scrim }]}
