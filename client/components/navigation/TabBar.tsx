@@ -4,9 +4,10 @@ import { Fragment } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useUnreadCount } from '@/api/coach';
+import { useDraftMeals } from '@/api/meals';
 import { Icon, Text, type IconName } from '@/components/ui';
 
-import { UnreadBadge } from './UnreadBadge';
+import { CountBadge } from './CountBadge';
 
 interface Tab {
   routeName: string;
@@ -38,7 +39,10 @@ const MAX_LABEL_FONT_SCALE = 1.3;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const selectedRouteName = state.routes[state.index]?.name;
-  const unreadCount = useUnreadCount();
+  const badges: Record<string, { count: number; description: string }> = {
+    food: { count: useDraftMeals().length, description: 'to confirm' },
+    coach: { count: useUnreadCount(), description: 'unread' },
+  };
 
   function selectTab(routeName: string) {
     // Lists scroll to the top on this event when their tab is already selected.
@@ -56,20 +60,21 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         {TABS.map(({ routeName, label, icon, selectedIcon }, index) => {
           const isSelected = routeName === selectedRouteName;
           const color = isSelected ? 'accent' : 'muted';
-          const hasBadge = routeName === 'coach' && !isSelected && unreadCount > 0;
+          const badge = badges[routeName];
+          const hasBadge = badge !== undefined && badge.count > 0 && !isSelected;
           return (
             <Fragment key={routeName}>
               {index === CAMERA_BUTTON_INDEX && <View className="flex-1" />}
               <Pressable
                 role="tab"
-                aria-label={hasBadge ? `${label}, ${unreadCount} unread` : label}
+                aria-label={hasBadge ? `${label}, ${badge.count} ${badge.description}` : label}
                 aria-selected={isSelected}
                 onPress={() => selectTab(routeName)}
                 className="flex-1 items-center gap-0.5 pb-1 pt-2 active:opacity-60"
               >
                 <View>
                   <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />
-                  {hasBadge && <UnreadBadge count={unreadCount} />}
+                  {hasBadge && <CountBadge count={badge.count} />}
                 </View>
                 <Text
                   variant="labelStrong"

@@ -1,8 +1,9 @@
 import { useController, useForm } from 'react-hook-form';
 import * as z from 'zod';
 
-import type { ProfileResponse, Sex } from '@/api/generated';
+import type { NutritionTargetsResponse, ProfileResponse, Sex } from '@/api/generated';
 import { zProfileUpdateRequest } from '@/api/generated/zod.gen';
+import { getTargetsOn, useNutritionTargetsQuery } from '@/api/nutritionTargets';
 import { ImperialHeightField } from '@/components/profile/ImperialHeightField';
 import {
   MIN_AGE,
@@ -13,6 +14,7 @@ import {
 import { SexField } from '@/components/profile/SexField';
 import { NumberField, Text } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
+import { useToday } from '@/hooks/useToday';
 import { createResolver } from '@/utils/createResolver';
 
 import { ProfileFormScreen } from './ProfileFormScreen';
@@ -47,8 +49,24 @@ function createBodyResolver({ height_unit }: ProfileResponse, currentYear: numbe
   );
 }
 
+function describeProteinTarget(
+  targets: NutritionTargetsResponse | undefined,
+  today: string,
+): string {
+  const suggestedG = targets?.suggested_max_protein_g;
+  return [
+    targets && `Your target is ${getTargetsOn(targets, today).protein_g} g.`,
+    suggestedG && `${suggestedG} g is plenty for your height.`,
+    'Leave this empty to follow your weight, or set it if you’ve been advised to eat less.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
 export function BodyScreen({ profile }: { profile: ProfileResponse }) {
   const { clock } = useServices();
+  const today = useToday();
+  const targets = useNutritionTargetsQuery().data;
   const form = useForm({
     resolver: createBodyResolver(profile, clock.now().getFullYear()),
     defaultValues: {
@@ -93,7 +111,7 @@ export function BodyScreen({ profile }: { profile: ProfileResponse }) {
       <NumberField
         label="Lower protein target (optional)"
         unit="g a day"
-        hint="Leave it empty to follow your weight. Set it if you’ve been advised to eat less."
+        hint={describeProteinTarget(targets, today)}
         integer
         maxLength={3}
         {...protein}

@@ -4,12 +4,14 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ComponentType } from 'react';
 
 import type { ProfileResponse, ProposalRequest } from '@/api/generated';
+import { queryKeys } from '@/api/queryKeys';
 import { createLoggedSet, createPlan, createProfile } from '@/test/factories';
 import { FakeConnectivity } from '@/test/fakeAdapters';
 import { createProposal } from '@/test/proposalFactories';
 import { renderWithProviders } from '@/test/renderWithProviders';
 import { createSignedInServices } from '@/test/signedInServices';
 
+import { BodyScreen } from './BodyScreen';
 import { DietScreen } from './DietScreen';
 import { EquipmentScreen } from './EquipmentScreen';
 import { ScheduleScreen } from './ScheduleScreen';
@@ -120,6 +122,18 @@ describe('EquipmentScreen', () => {
     await pressControl('button', 'Review changes');
 
     expect(await screen.findByText('Enter a weight from 10 to 77 lb.')).toBeOnTheScreen();
+  });
+});
+
+describe('BodyScreen', () => {
+  test('the protein hint gives the current and the suggested target', async () => {
+    const { account } = await renderScreen(BodyScreen);
+    const maintenance = { kcal: 2600, protein_g: 228, carbs_g: 250, fat_g: 76 };
+    const targets = { maintenance, periods: [], suggested_max_protein_g: 180 };
+
+    await act(() => account.queryClient.setQueryData(queryKeys.nutritionTargets, targets));
+
+    expect(await screen.findByText(/^Your target is 228 g\. 180 g is plenty/)).toBeOnTheScreen();
   });
 });
 

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui';
 const MAX_SHOWN_COUNT = 9;
 
 /** Overlaps the top right corner of a tab's icon. The tab's label announces `count`. */
-export function UnreadBadge({ count }: { count: number }) {
+export function CountBadge({ count }: { count: number }) {
   return (
     <View
       aria-hidden
