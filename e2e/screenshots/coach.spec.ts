@@ -24,6 +24,16 @@ test('coach conversation', async ({ app, capture, device, server }) => {
   await capture('coach-personality', app.getRadio(/^Loud/));
 });
 
+test('coach proposal', async ({ app, capture, device, user }) => {
+  await device.updateSettings({ notificationPermission: 'granted' });
+  await device.launchAppAs(user, '/coach');
+  await app.coach.sendMessage('Swap the back squat');
+  await capture('coach-swap', app.getButton('Approve'));
+
+  await app.getButton('Approve').click();
+  await capture('coach-approved', app.getButton('Undo'));
+});
+
 test('coach composer', async ({ app, capture, device, user }) => {
   await device.launchAppAs(user, '/coach');
   await capture('coach-empty', app.coach.welcomeHeading);

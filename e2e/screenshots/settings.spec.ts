@@ -18,6 +18,12 @@ test('settings', async ({ app, capture }) => {
   await capture('settings-sign-out', app.getDialog('Sign out?').root);
 });
 
+test('settings-glp1', async ({ app, capture }) => {
+  const control = app.root.getByRole('radiogroup', { name: 'GLP-1 mode' });
+  await control.getByRole('radio', { name: 'On' }).click();
+  await capture('settings-glp1-card', app.getButton('Approve'));
+});
+
 test('settings-schedule', async ({ app, capture }) => {
   await app.settings.getRow('Schedule').click();
   await capture('settings-schedule', app.getRadio('4'));

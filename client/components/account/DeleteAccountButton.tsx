@@ -12,7 +12,7 @@ export function DeleteAccountButton() {
     <>
       <Button
         label="Delete my account"
-        variant="ghost"
+        variant="muted"
         size="small"
         onPress={() => setIsConfirming(true)}
       />

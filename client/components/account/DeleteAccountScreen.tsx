@@ -7,6 +7,7 @@ import {
   Button,
   Card,
   Icon,
+  Intro,
   ListGroup,
   ListRow,
   OfflineBanner,
@@ -14,7 +15,6 @@ import {
   ScreenHeader,
   Text,
 } from '@/components/ui';
-import { Intro } from '@/components/ui/Intro';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { goBack } from '@/utils/goBack';
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import {
   Banner,
   Button,
+  Intro,
   ListGroup,
   ListRow,
   OfflineBanner,
@@ -11,7 +12,6 @@ import {
   ScreenHeader,
   Text,
 } from '@/components/ui';
-import { Intro } from '@/components/ui/Intro';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { goBack } from '@/utils/goBack';
 

@@ -6,13 +6,13 @@ import {
   EmptyState,
   ErrorState,
   Icon,
+  Intro,
   ListGroup,
   ListRow,
   Logo,
   Skeleton,
   SkeletonGroup,
 } from '@/components/ui';
-import { Intro } from '@/components/ui/Intro';
 import { RADIUS } from '@/constants/layout';
 import { useIsOnline } from '@/hooks/useIsOnline';
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { ProposalResponse } from '@/api/generated';
 import type { ProposalAction } from '@/api/proposals';
 import { Badge, Banner, Button, Card, Text } from '@/components/ui';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { joinClassNames } from '@/utils/joinClassNames';
 
 import { ComparisonSummary, DetailsLink } from './ComparisonSummary';
@@ -41,6 +42,7 @@ const OUTCOMES = {
 export function ProposalCard({ context, errorMessage, ...actionProps }: ProposalCardProps) {
   const { proposal, pendingAction, onAction } = actionProps;
   const { status } = proposal;
+  const isLargeText = useIsLargeText();
   const isPending = status === 'pending';
   const isRebuilding = pendingAction === 'rebuild';
 
@@ -51,8 +53,8 @@ export function ProposalCard({ context, errorMessage, ...actionProps }: Proposal
       highlighted={isPending}
       className={joinClassNames('gap-3', !isPending && 'border-[1.5px] border-track')}
     >
-      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <Text role="heading" variant="heading" className="min-w-36 flex-1">
+      <View className="flex-row flex-wrap items-center gap-2">
+        <Text role="heading" variant="heading" className={isLargeText ? 'w-full' : 'flex-1'}>
           {proposal.title}
         </Text>
         <Badge {...BADGES[status]} />

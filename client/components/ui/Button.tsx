@@ -10,6 +10,7 @@ const VARIANTS = {
   primary: { background: 'bg-accent', foreground: 'onAccent' },
   secondary: { background: 'bg-inset', foreground: 'text' },
   ghost: { background: 'bg-transparent', foreground: 'accent' },
+  muted: { background: 'bg-transparent', foreground: 'muted' },
   danger: { background: 'bg-danger', foreground: 'onAccent' },
   overlay: { background: 'bg-overlay-control', foreground: 'overlayText' },
 } as const;
