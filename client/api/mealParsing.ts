@@ -14,6 +14,7 @@ export const MAX_MEAL_TEXT_LENGTH = 2000;
 const DEBOUNCE_MS = 250;
 // Save waits for this request, and after it falls back to a parse on sync.
 const TIMEOUT_MS = 3000;
+const RETRY_INTERVAL_MS = 2000;
 
 /** The data is null if the server is unavailable. Unlike an error, it stays between keystrokes. */
 function getParseQueryOptions({ apiClient }: Account, text: string) {
@@ -40,6 +41,8 @@ export function useParsedItems(text: string) {
   const { data, isPlaceholderData } = useQuery({
     ...getParseQueryOptions(account, debouncedText),
     placeholderData: keepPreviousData,
+    // Without this, one slow response would leave the text unparsed until the next keystroke.
+    refetchInterval: ({ state }) => state.data === null && RETRY_INTERVAL_MS,
   });
   const isCurrent = !text || (text === debouncedText && data !== undefined && !isPlaceholderData);
   const items = text ? data : [];

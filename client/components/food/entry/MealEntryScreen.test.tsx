@@ -156,6 +156,17 @@ describe('text', () => {
     expect(await saveMeal(account)).toMatchObject({ text: 'egg', is_parse_pending: true });
   });
 
+  it('parses the text once the server responds again', async () => {
+    const { server } = await renderEntry('text');
+    server.disconnect('POST /meals/parse');
+    await typeMeal('egg');
+    await screen.findByText('No connection');
+
+    server.on('POST /meals/parse', parseWords);
+
+    expect(await screen.findByText('Egg')).toBeOnTheScreen();
+  });
+
   it('refuses an entry over 5,000 kcal and keeps the text', async () => {
     const { account } = await renderEntry('text');
     await typeMeal('crate');
