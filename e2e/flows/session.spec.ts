@@ -80,11 +80,11 @@ test('a weight accepts a decimal comma', async ({ app, user }) => {
 
 test('an added exercise opens, and its sets are logged', async ({ app, user }) => {
   await app.session.getButton('Add exercise').click();
-  await app.session.proposeExercise('Hammer curl');
+  await app.session.proposeExercise('Front squat');
   await app.session.addExerciseSheet.getButton('Approve').click();
   await app.session.addExerciseSheet.root.waitFor({ state: 'hidden' });
 
   await app.session.logSet();
 
-  await expect.poll(() => user.listLoggedSets()).toMatchObject([{ exercise_id: 'hammer_curl' }]);
+  await expect.poll(() => user.listLoggedSets()).toMatchObject([{ exercise_id: 'front_squat' }]);
 });
