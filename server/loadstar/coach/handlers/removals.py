@@ -10,6 +10,7 @@ from loadstar.coach.handlers.drafts import (
 from loadstar.coach.handlers.lookup import (
     Occurrence,
     ask_for_exercise,
+    describe_delay,
     describe_session,
     find_occurrence,
     find_similar_planned,
@@ -39,7 +40,10 @@ def remove_exercise(context: CoachContext, request: Request) -> Reply:
 
     first = occurrences[0]
     if len(occurrences) == 1 and (named := _find_named_occurrence(context, request, first)):
-        text, proposal = _remove_from_session(context, [named])
+        if get_scope(slots) == DiffScope.SESSION:
+            text, proposal = _remove_from_session(context, [named])
+        else:
+            text, proposal = _remove_from_template_day(context, named)
         return Reply(text, proposal=proposal, exercise_id=named.exercise.id)
     if get_scope(slots, first.session) == DiffScope.SESSION:
         text, proposal = _remove_from_session(context, occurrences)
@@ -115,6 +119,18 @@ def _remove_from_session(
         session=describe_session(context, session),
     )
     return text, proposal
+
+
+def _remove_from_template_day(
+    context: CoachContext, occurrence: Occurrence
+) -> tuple[str, ChangeProposal]:
+    session, exercise_id = occurrence.session, occurrence.exercise.id
+    operation = RemoveExercise("remove_exercise", exercise_id)
+    proposal = draft_session_change(context, session, operation, scope=DiffScope.TEMPLATE)
+    text = context.render(
+        "exercises.remove_from_day", exercise=format_names([exercise_id]), session=session.name
+    )
+    return join_sentences(text, describe_delay(context)), proposal
 
 
 def _remove_from_plan(

@@ -33,6 +33,8 @@ class AddExercise:
 
 @dataclass(frozen=True)
 class RemoveExercise:
+    """With template scope, removes the exercise from the template day of the diff's session."""
+
     kind: Literal["remove_exercise"]
     exercise_id: ExerciseId
 

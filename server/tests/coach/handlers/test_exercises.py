@@ -187,15 +187,45 @@ def test_whole_session_gets_one_step_on_each_exercise(chat, first_session):
     assert [before for before, _ in list_changes(reply)] == list_exercise_ids(first_session)
 
 
-def test_removal_from_a_named_session_keeps_the_others(create_chat):
+@pytest.fixture
+def split_chat(create_chat):
+    """A five-day split with the barbell row added to Legs."""
     chat = create_chat(weekdays=[0, 1, 2, 3, 4], session_minutes=90)
     legs = next(item for item in chat.phone.list_sessions() if item["name"] == "Legs")
     addition = {"kind": "add_exercise", "exercise_id": "barbell_row", "set_count": 2}
-    chat.phone.change_plan(addition, session=legs)
+    chat.phone.change_plan(addition, session=legs, scope="template")
+    return chat
 
-    reply = chat.request(Intent.REMOVE_EXERCISE, "barbell_row", text="barbell row off leg day")
+
+def request_removal_from_legs(chat, **slots):
+    text = "barbell row off leg day"
+    return chat.request(Intent.REMOVE_EXERCISE, "barbell_row", text=text, **slots)
+
+
+def test_removal_from_a_named_session_keeps_the_others(split_chat):
+    reply = request_removal_from_legs(split_chat)
 
     assert reply["proposal"]["comparison"]["changes"][0]["session_names"] == ["Legs"]
+
+
+def test_removal_from_a_named_session_lasts(split_chat):
+    split_chat.approve(request_removal_from_legs(split_chat))
+
+    legs = [item for item in split_chat.phone.list_sessions() if item["name"] == "Legs"]
+    assert len(legs) > 1
+    assert not any("barbell_row" in list_exercise_ids(session) for session in legs)
+
+
+def test_removal_from_a_named_session_stores_no_dislike(split_chat):
+    split_chat.approve(request_removal_from_legs(split_chat))
+
+    assert split_chat.list_notes() == []
+
+
+def test_removal_from_a_named_session_can_apply_once(split_chat):
+    reply = request_removal_from_legs(split_chat, scope=Scope.TODAY_ONLY)
+
+    assert reply["proposal"]["scope"] == "session"
 
 
 def test_dropped_family_can_be_ruled_out_whole(create_chat):

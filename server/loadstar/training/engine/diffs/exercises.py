@@ -150,7 +150,8 @@ def _build_template_edit(
     if isinstance(operation, ModifyExercise) and original_id != slot.exercise_id:
         # Only the set count carries over: 60 seconds of a hold are not 60 reps of a squat.
         operation = replace(operation, reps=None)
-    return TemplateEdit(replace(operation, exercise_id=original_id), day_name=None)
+    day_name = session.day.name if isinstance(operation, RemoveExercise) else None
+    return TemplateEdit(replace(operation, exercise_id=original_id), day_name)
 
 
 def _validate_exercise_operation(
