@@ -5,7 +5,7 @@ import type { LifeModeKind, ProposalResponse, SessionResponse } from '@/api/gene
 import { useReportInjuryMutation } from '@/api/memory';
 import { formatWorkload } from '@/components/plan/sessionText';
 import { ProposalReview } from '@/components/proposals/ProposalReview';
-import { useUndoToast } from '@/components/proposals/useUndoToast';
+import { useApprovalToast } from '@/components/proposals/useApprovalToast';
 import { Button, EmptyState, Sheet } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
@@ -36,12 +36,12 @@ export function AdjustSheet({ visible, ...props }: AdjustStepsProps & { visible:
 /** Mounted only while the sheet is open, so each opening starts at the options. */
 function AdjustSteps({ session, onClose }: AdjustStepsProps) {
   const isOnline = useIsOnline();
-  const showUndoToast = useUndoToast();
+  const showApprovalToast = useApprovalToast();
   const injuryReport = useReportInjuryMutation();
   const [adjustment, setAdjustment] = useState<AdjustChoice | null>(null);
 
   function handleApproved(confirmation: string, proposal: ProposalResponse) {
-    showUndoToast(confirmation, proposal);
+    showApprovalToast(confirmation, proposal);
     onClose();
   }
 

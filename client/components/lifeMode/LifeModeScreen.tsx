@@ -8,7 +8,7 @@ import type { LifeModeKind, LifeModeResponse, PlanResponse } from '@/api/generat
 import { usePlanQuery } from '@/api/plan';
 import { useProfileQuery } from '@/api/profile';
 import { EquipmentField } from '@/components/profile/EquipmentField';
-import { useUndoToast } from '@/components/proposals/useUndoToast';
+import { useApprovalToast } from '@/components/proposals/useApprovalToast';
 import { SettingFormScreen } from '@/components/settings/SettingFormScreen';
 import {
   ErrorState,
@@ -94,7 +94,7 @@ interface LifeModeFormProps extends FormTarget {
 
 function LifeModeForm({ current, newMode, newStartDate, lifeModes, onEdit }: LifeModeFormProps) {
   const today = useToday();
-  const showUndoToast = useUndoToast();
+  const showApprovalToast = useApprovalToast();
   const usualEquipment = useProfileQuery().data?.equipment ?? [];
   const defaultValues: LifeModeValues = {
     mode: current?.mode ?? newMode,
@@ -141,7 +141,7 @@ function LifeModeForm({ current, newMode, newStartDate, lifeModes, onEdit }: Lif
       onInvalid={scrollToError}
       submitLabel={current ? undefined : 'See my week'}
       canSubmitUnchanged={mode.value !== current?.mode}
-      onApproved={(proposal) => showUndoToast(proposal.title, proposal)}
+      onApproved={(proposal) => showApprovalToast(proposal.title, proposal)}
       onClose={goBack}
       renderHeader={(proposeChange) => (
         <LifeModeList

@@ -2,7 +2,7 @@ import type { BodyRegion, ProposalResponse } from '@/api/generated';
 import { EmptyState, Sheet } from '@/components/ui';
 
 import { ProposalReview } from './ProposalReview';
-import { useUndoToast } from './useUndoToast';
+import { useApprovalToast } from './useApprovalToast';
 
 interface ReplacementsSheetProps {
   sessionId: string;
@@ -18,10 +18,10 @@ export function ReplacementsSheet({
   bodyRegions,
   ...sheetProps
 }: ReplacementsSheetProps) {
-  const showUndoToast = useUndoToast();
+  const showApprovalToast = useApprovalToast();
 
   function handleApproved(proposal: ProposalResponse) {
-    showUndoToast('Replacements are in', proposal);
+    showApprovalToast('Replacements are in', proposal);
     sheetProps.onClose();
   }
 

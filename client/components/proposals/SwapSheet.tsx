@@ -9,7 +9,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { AlternativeList, AlternativeListSkeleton } from './AlternativeList';
 import { ProposalReview } from './ProposalReview';
-import { useUndoToast } from './useUndoToast';
+import { useApprovalToast } from './useApprovalToast';
 
 interface SwapSheetProps {
   sessionId: string;
@@ -76,10 +76,10 @@ function SwapReview({
   onApproved,
   onClose,
 }: SwapReviewProps) {
-  const showUndoToast = useUndoToast();
+  const showApprovalToast = useApprovalToast();
 
   function handleApproved(proposal: ProposalResponse) {
-    showUndoToast(`Swapped to ${replacement.name}`, proposal);
+    showApprovalToast(`Swapped to ${replacement.name}`, proposal);
     onApproved?.(replacement.id);
     onClose();
   }

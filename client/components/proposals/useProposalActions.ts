@@ -4,7 +4,7 @@ import type { ProposalResponse } from '@/api/generated';
 import { useProposalActionMutation, type ProposalAction } from '@/api/proposals';
 import { useServices } from '@/context/ServicesContext';
 
-import { useUndoToast } from './useUndoToast';
+import { useApprovalToast } from './useApprovalToast';
 
 export interface ProposalCallbacks {
   /** Called once the plan and profile caches contain the change. */
@@ -14,9 +14,9 @@ export interface ProposalCallbacks {
 
 /** Sends actions, and tells the user if the change that they decline is already in their plan. */
 export function useAnswerMutation() {
-  const showUndoToast = useUndoToast();
+  const showApprovalToast = useApprovalToast();
   return useProposalActionMutation((proposal) =>
-    showUndoToast('That change was already approved', proposal),
+    showApprovalToast('That change was already approved', proposal),
   );
 }
 

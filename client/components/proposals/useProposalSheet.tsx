@@ -4,11 +4,11 @@ import type { ProposalResponse } from '@/api/generated';
 import { Sheet } from '@/components/ui';
 
 import { ConnectedProposalCard } from './ConnectedProposalCard';
-import { useUndoToast } from './useUndoToast';
+import { useApprovalToast } from './useApprovalToast';
 
 /** Offers a proposal that the server raised in answer to another request. Render `sheet`. */
 export function useProposalSheet(title: string) {
-  const showUndoToast = useUndoToast();
+  const showApprovalToast = useApprovalToast();
   // Outlives the open sheet, which needs its content while it animates out.
   const [proposal, setProposal] = useState<ProposalResponse | null>(null);
   const [isVisible, setIsVisible] = useState(false);
@@ -20,7 +20,7 @@ export function useProposalSheet(title: string) {
   }
 
   function handleApproved(approvedProposal: ProposalResponse) {
-    showUndoToast('Plan updated', approvedProposal);
+    showApprovalToast('Plan updated', approvedProposal);
     closeSheet();
   }
 

@@ -7,7 +7,7 @@ import { useProfileQuery } from '@/api/profile';
 import { ExerciseActionRow } from '@/components/exercises/ExerciseActionRow';
 import { isAvailable, searchExercises } from '@/components/exercises/exerciseSearch';
 import { ProposalReview } from '@/components/proposals/ProposalReview';
-import { useUndoToast } from '@/components/proposals/useUndoToast';
+import { useApprovalToast } from '@/components/proposals/useApprovalToast';
 import { Button, EmptyState, Icon, Sheet, Text, TextField } from '@/components/ui';
 import { MUSCLE_LABELS } from '@/constants/labels';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -36,11 +36,11 @@ export function AddExerciseSheet({
 /** Mounted only while the sheet is open, so each opening starts at the search. */
 function AddExerciseSteps({ sessionId, onApproved, onClose }: AddExerciseStepsProps) {
   const isOnline = useIsOnline();
-  const showUndoToast = useUndoToast();
+  const showApprovalToast = useApprovalToast();
   const [exercise, setExercise] = useState<ExerciseResponse | null>(null);
 
   function handleApproved({ id, name }: ExerciseResponse, proposal: ProposalResponse) {
-    showUndoToast(`${name} added`, proposal);
+    showApprovalToast(`${name} added`, proposal);
     onApproved(id);
     onClose();
   }

@@ -1,12 +1,12 @@
 import type { ProposalResponse } from '@/api/generated';
 import { useProposalActionMutation } from '@/api/proposals';
 import { useToast } from '@/context/ToastContext';
-import { useUndoToast as useGenericUndoToast } from '@/hooks/useUndoToast';
+import { useUndoToast } from '@/hooks/useUndoToast';
 
 /** Returns a function that confirms an approved proposal in a toast, with Undo if it allows one. */
-export function useUndoToast() {
+export function useApprovalToast() {
   const showToast = useToast();
-  const showUndoToast = useGenericUndoToast();
+  const showUndoToast = useUndoToast();
   const { mutateAsync: sendAction } = useProposalActionMutation();
 
   // The toast outlives the calling component, whose `mutate` callbacks would no longer run.
