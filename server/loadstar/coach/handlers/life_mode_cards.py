@@ -9,6 +9,7 @@ from loadstar.coach.wording.formatting import (
     format_day,
     format_equipment,
 )
+from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import Equipment
 from loadstar.training.engine.adjustments import LifeModeKind
 from loadstar.training.engine.comparison import Comparison
@@ -45,8 +46,9 @@ def propose_life_mode(
     advice = (
         "You can end it early. If it gets worse or lingers, please see a doctor." if is_ill else ""
     )
+    equipment_hint = _describe_unused_equipment(context, operation, proposal.comparison)
     return Reply(
-        join_sentences(text, *replacements, _describe_extra_equipment(context, operation), advice),
+        join_sentences(text, *replacements, equipment_hint, advice),
         proposal=proposal,
         explanation=(
             "Strength holds for weeks on far less than it took to build. Nothing in this stretch "
@@ -79,12 +81,17 @@ def _describe_period(
     )
 
 
-def _describe_extra_equipment(context: CoachContext, operation: StartLifeMode) -> str:
-    """A life mode replaces only the exercises that lack their equipment."""
-    extra = set(operation.equipment or ()) - context.state.profile.equipment
-    return (
-        f"To use {format_equipment(extra)} while you’re there, swap an exercise." if extra else ""
-    )
+def _describe_unused_equipment(
+    context: CoachContext, operation: StartLifeMode, comparison: Comparison
+) -> str:
+    """Names the trip's equipment that neither the usual plan nor a substitute uses."""
+    unused = set(operation.equipment or ()) - context.state.profile.equipment
+    for change in comparison.changes:
+        if change.after:
+            unused -= set(load_catalogue()[change.after.exercise_id].required_equipment)
+    if not unused:
+        return ""
+    return f"To use {format_equipment(unused)} while you’re there, swap an exercise."
 
 
 def _describe_succession(
