@@ -15,12 +15,16 @@ from loadstar.training.engine.loads import get_load_scale, is_heavier
 from loadstar.training.engine.operations import ModifyExercise
 from loadstar.training.engine.plan import ResolvedSession
 from loadstar.training.engine.progression import REPS_AFTER_WEIGHT_INCREASE, progresses_reps_first
+from loadstar.training.engine.reduction import reduce_target
+from loadstar.training.engine.targets import Target, TargetRule
 
 # The changes that "lighter" and "more reps" stand for.
 LIGHTER_RATIO = 0.95
 REP_STEP = 2
 HOLD_STEP_SECONDS = 10
 MAX_KEPT_REPS = 12
+# A step down to less than this fraction of the weight is partly returned as reps.
+MIN_KEPT_REPS_WEIGHT_RATIO = 0.7
 
 
 def step_session(context: CoachContext, request: Request) -> Reply:
@@ -63,6 +67,10 @@ def step_weight(
     if is_increase != (exercise.load_type == LoadType.ASSISTED):
         return set_weight(context, occurrence, operation, scale.get_next_heavier(kg))
     lighter_kg = min(scale.get_next_lighter(kg), scale.round_to_nearest(kg * LIGHTER_RATIO))
+    if operation.reps is None and lighter_kg < kg * MIN_KEPT_REPS_WEIGHT_RATIO:
+        target = Target(kg, get_reps(occurrence), TargetRule.USER_REQUEST)
+        if (reps := reduce_target(exercise, target, scale).reps) > target.reps:
+            return replace(operation, kg=lighter_kg, reps=reps)
     return replace(operation, kg=lighter_kg)
 
 
