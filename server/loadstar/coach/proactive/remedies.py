@@ -30,7 +30,7 @@ def find_rep_range(
     else:
         candidates = lower + higher if target.reps >= HIGH_REP_COUNT else higher
     for reps in candidates:
-        kg = convert_reps(exercise, target, reps, session.profile.load_settings).kg
+        kg = convert_reps(exercise, target, reps, session.profile).kg
         if is_heavier(abs(kg - target.kg), 0):
             return ModifyExercise("modify_exercise", exercise.id, reps=reps)
     return None

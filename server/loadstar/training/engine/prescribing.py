@@ -93,7 +93,7 @@ def _get_session_target(
         history = state.get_history(exercise.id).exclude_sessions({session.id})
         target = calculate_slot_target(state, slot, session.date, history)
     else:
-        target = restore_slot_reps(exercise, targets[exercise.id], slot, settings)
+        target = restore_slot_reps(exercise, targets[exercise.id], slot, state.profile)
     if is_lightened(session.adjustments):
         target = lighten_target(exercise, target, settings, TargetRule.LIGHTENED)
     return apply_session_request(state, session.id, exercise, target)

@@ -10,6 +10,7 @@ from loadstar.training.engine.history import ExerciseHistory, estimate_one_rep_m
 from loadstar.training.engine.loads import LoadSettings, get_load_scale, is_heavier
 from loadstar.training.engine.next_target import calculate_next_target
 from loadstar.training.engine.overrides import InjuryReturn, RequestedTarget, select_overrides
+from loadstar.training.engine.profile import TrainingProfile
 from loadstar.training.engine.progression import progresses_reps_first
 from loadstar.training.engine.reduction import reduce_target
 from loadstar.training.engine.related_exercises import estimate_from_related
@@ -24,7 +25,7 @@ def calculate_slot_target(
     exercise = load_catalogue()[slot.exercise_id]
     settings = state.profile.load_settings
     target = calculate_next_target(exercise, slot.starting_reps, history, state.profile, date)
-    target = restore_slot_reps(exercise, target, slot, settings)
+    target = restore_slot_reps(exercise, target, slot, state.profile)
     if target.rule == TargetRule.FIRST_ESTIMATE:
         estimate = estimate_from_related(exercise, target, state.histories, state.profile)
         target = replace(target, related_estimate=estimate)
@@ -65,18 +66,22 @@ def lighten_target(
     return reduce_target(exercise, replace(target, rule=rule), get_load_scale(exercise, settings))
 
 
-def convert_reps(exercise: Exercise, target: Target, reps: int, settings: LoadSettings) -> Target:
+def convert_reps(exercise: Exercise, target: Target, reps: int, profile: TrainingProfile) -> Target:
     """The target of the same estimated effort at another rep count."""
     if not exercise.has_external_load or reps == target.reps:
         return replace(target, reps=reps)
-    kg = estimate_one_rep_max(target.kg, target.reps) / estimate_one_rep_max(1, reps)
-    return replace(target, kg=get_load_scale(exercise, settings).round_down(kg), reps=reps)
+    bodyweight_kg = profile.bodyweight_kg if exercise.is_added_to_bodyweight else 0
+    e1rm_kg = estimate_one_rep_max(target.kg + bodyweight_kg, target.reps)
+    kg = e1rm_kg / estimate_one_rep_max(1, reps) - bodyweight_kg
+    scale = get_load_scale(exercise, profile.load_settings)
+    return replace(target, kg=scale.round_down(kg), reps=reps)
 
 
 def restore_slot_reps(
-    exercise: Exercise, target: Target, slot: Slot, settings: LoadSettings
+    exercise: Exercise, target: Target, slot: Slot, profile: TrainingProfile
 ) -> Target:
     """A lift that progresses by weight returns to its slot's reps after a session at others."""
+    settings = profile.load_settings
     if (
         target.reps == slot.starting_reps
         or target.rule == TargetRule.USER_REQUEST
@@ -85,7 +90,7 @@ def restore_slot_reps(
         or not is_heavier(target.kg, get_load_scale(exercise, settings).min_kg)
     ):
         return target
-    converted = convert_reps(exercise, target, slot.starting_reps, settings)
+    converted = convert_reps(exercise, target, slot.starting_reps, profile)
     return replace(converted, rule=TargetRule.REP_RANGE_CHANGE)
 
 

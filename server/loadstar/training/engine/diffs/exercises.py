@@ -107,8 +107,7 @@ def _request_target(
     before_session = replace(state, histories={exercise.id: history})
     target = calculate_targets(before_session, [session])[exercise.id]
     target = apply_session_request(state, session.id, exercise, target)
-    settings = state.profile.load_settings
-    target = convert_reps(exercise, target, operation.reps or target.reps, settings)
+    target = convert_reps(exercise, target, operation.reps or target.reps, state.profile)
 
     request = RequestedTarget(
         exercise_id=exercise.id,
