@@ -34,6 +34,7 @@ def estimate_from_related(
         candidates,
         key=lambda other: (
             other.movement_pattern == exercise.movement_pattern,
+            other.load_type == exercise.load_type,
             histories[other.id].recent[0].date,
             other.id,
         ),

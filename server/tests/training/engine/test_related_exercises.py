@@ -15,6 +15,17 @@ def test_first_estimate_names_the_weight_that_a_related_lift_suggests():
     )
 
 
+def test_lift_with_the_same_load_type_is_preferred_to_a_more_recent_one():
+    histories = {
+        "floor_press": create_history([create_working_set(60, 6)], days_ago=5),
+        "machine_chest_press": create_history([create_working_set(20, 6)], days_ago=1),
+    }
+
+    bench_press = resolve_plan(create_state(histories=histories)).sessions[0].exercises[1]
+
+    assert "floor press suggests" in bench_press.reason.text
+
+
 def test_suggestion_is_at_most_twice_the_estimate():
     bench_press = resolve_bench_press("floor_press", 300)
 
