@@ -1,8 +1,11 @@
 """Weight units. Every stored weight is in unrounded kilograms."""
 
+import math
 from enum import StrEnum
 
 KG_PER_LB = 0.45359237
+# From this weight, tenths of a pound in an estimate would be false precision.
+MIN_WHOLE_ESTIMATE_LB = 100
 
 
 class WeightUnit(StrEnum):
@@ -23,5 +26,8 @@ def format_weight(kg: float, unit: WeightUnit) -> str:
 
 
 def format_estimated_weight(kg: float, unit: WeightUnit) -> str:
-    """With at most one decimal, for a calculated weight such as an e1RM."""
-    return f"{round(kg / convert_to_kg(1, unit), 1):g} {unit}"
+    """For a calculated weight such as an e1RM. Rounds as the client does, with halves up."""
+    weight = round(kg / convert_to_kg(1, unit), 1)
+    if unit == WeightUnit.LB and weight >= MIN_WHOLE_ESTIMATE_LB:
+        weight = math.floor(weight + 0.5)
+    return f"{weight:g} {unit}"
