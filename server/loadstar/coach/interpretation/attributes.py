@@ -24,7 +24,9 @@ _WORDS_BEFORE_PARTICLE = frozenset(
 _WORDS_AFTER_PARTICLE = frozenset({"off", "to", "in", "on", "down", "into", "then", "when"})
 _FAILURE_PATTERN = re.compile(
     r"\b(?:(?:can|could|i|,) only (?:get|got|do|did|manage)|g[ai]ves? (?:up|out)|too weak"
-    r"|(?:can|could) not (?:do|finish|lift|manage|get through))\b"
+    r"|(?:can|could) not (?:do|finish|complete|lift|manage|hit|reach|get through|get near)"
+    r"|(?:can|could) (?:barely|hardly) (?:do|finish|complete|lift|manage|move|get through)"
+    r"|fail (?:at|on))\b(?! failure)"
 )
 _PHRASES_ENDING_GOAL = frozenset({"is over", "is done", "has been", "is not", "is killing"})
 

@@ -17,6 +17,13 @@ _INTEGER = r"(?<!\S)(\d+)(?!\S)"
 _COMPARATIVE = r"(?:more|extra|additional|fewer|less)"
 # The old value in "4 sets instead of 3" or "from 100 to 90".
 _OLD_VALUE = rf"\b(?:instead of|rather than|not|from|was|used to be) {_NUMBER}"
+# The current value in "90 minutes is too long" or "3 days a week is not enough".
+_REJECTED_VALUE = (
+    r"(?<!more than )(?<!over )(?<!\S)(?:\d+|an) (?:minutes|hour|days|times|sessions|workouts)"
+    r"(?: (?:a|per) week)? (?:is|are) (?:just |way |far |a bit )?(?:too|not enough)\b"
+)
+# The number in "drop 1 day" or "1 day too many" is not the new frequency.
+_DAY_COUNT_DIFFERENCE = r"\b(?:add|drop|lose|remove) [12] |(?<!\S)[12] days? too many"
 # The tokenizer turns the pronoun in "an easier one" into a number.
 _PRONOUN_ONE = r"\b(?:the|which|different|new|easy|hard|good|same|(?!under|over)\w+er) 1(?!\S)"
 # In "I only get 6", the number is neither a weight nor a requested rep count.
@@ -121,7 +128,7 @@ def read_body_weight(words: Sequence[str]) -> Quantity | None:
 
 
 def read_duration_minutes(words: Sequence[str], *, should_accept_bare: bool) -> int | None:
-    text = _remove_old_values(" ".join(words))
+    text = re.sub(_REJECTED_VALUE, "_", _remove_old_values(" ".join(words)))
     text = re.sub(r"\b(?:instead of|rather than|not|from) (?:an|the full|a full) hour", "", text)
     if match := re.search(rf"(?:{_NUMBER}|an) hour (?:and )?(\d\d)\b", text):
         return round(float(match[1] or 1) * 60) + int(match[2])
@@ -140,6 +147,7 @@ def read_duration_minutes(words: Sequence[str], *, should_accept_bare: bool) -> 
 
 def read_days_per_week(words: Sequence[str], *, should_accept_bare: bool) -> int | None:
     text = _remove_old_values(" ".join(words))
+    text = re.sub(f"{_REJECTED_VALUE}|{_DAY_COUNT_DIFFERENCE}", "_ ", text)
     text = text.replace("twice", "2 times").replace("thrice", "3 times").replace("third", "3rd")
     text = re.sub(r"\bonce (?=a|per)", "1 times ", text)
     unit = r"(?:days?|times|x|sessions?|workouts?|mornings|evenings|nights|a week|per week)"
