@@ -99,7 +99,12 @@ def complete_request(
     request, slot_name = question.request, question.slot_name
     answer_intents = {request.intent, Intent.SMALL_TALK, *_ANSWER_INTENTS.get(slot_name, ())}
     has_other_intent = any(command.intent not in answer_intents for command in commands)
-    if has_other_intent and not is_fragment(text, today):
+    # A complaint about a joint names an exercise too, but must not make it heavier.
+    is_complaint = (
+        request.intent == Intent.CHANGE_PRESCRIPTION
+        and extract_all_slots(text, today).body_region is not None
+    )
+    if (has_other_intent or is_complaint) and not is_fragment(text, today):
         return None
     answer = _extract_follow_up_slots(request, (slot_name,), text, today)
     # A life mode takes several answers, which may come in any order. Starting over would lose them.
