@@ -45,11 +45,13 @@ MAX_UNQUESTIONED_RATIO = 1.3
 # The notation of a training log, as in "315x5x3 @8".
 LOG_ENTRY_PATTERN = r"\d{2,} ?x ?\d+ ?x ?\d+|\d+ ?@ ?(?:rpe ?)?(?:[6-9](?:\.5)?|10)(?! ?(?:kg|lb))"
 
+WHOLE_SESSION_PATTERN = "everything|it all|whole (?:session|workout|thing)"
+
 
 def change_prescription(context: CoachContext, request: Request) -> Reply:
     slots = request.slots
     if slots.exercise is None:
-        if request.is_for_all_exercises:
+        if request.is_for_all_exercises or _is_step_for_whole_session(request):
             return step_session(context, request)
         return ask_for_subject(context, request)
     if contains_pattern(request.text, LOG_ENTRY_PATTERN):
@@ -81,6 +83,13 @@ def change_prescription(context: CoachContext, request: Request) -> Reply:
         if question := _question_weight(context, request, occurrence, operation.kg):
             return question
     return _propose_change(context, request, occurrence, operation)
+
+
+def _is_step_for_whole_session(request: Request) -> bool:
+    slots = request.slots
+    has_amount = (slots.set_count, slots.rep_count, slots.weight) != (None, None, None)
+    is_step = slots.direction is not None and not has_amount
+    return is_step and contains_pattern(request.text, WHOLE_SESSION_PATTERN)
 
 
 def _build_operation(

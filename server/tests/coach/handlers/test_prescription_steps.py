@@ -1,7 +1,8 @@
 import pytest
 
 from loadstar.coach.interpretation.types import Direction, Intent
-from tests.training.helpers import list_sets
+from tests.coach.helpers import list_changes
+from tests.training.helpers import list_exercise_ids, list_sets
 
 
 @pytest.mark.parametrize(("kg", "expected"), [(4, (2, 12)), (10, (8, 6))])
@@ -13,3 +14,13 @@ def test_lighter_dumbbell_adds_reps_only_after_a_large_step(create_chat, kg, exp
 
     first_set = list_sets(reply["proposal"]["comparison"]["changes"][0]["after"])[0]
     assert (first_set["target_kg"], first_set["target_reps"]) == expected
+
+
+def test_step_for_everything_needs_no_question(chat):
+    expected = list_exercise_ids(chat.phone.get_next_session())
+
+    reply = chat.request(
+        Intent.CHANGE_PRESCRIPTION, direction=Direction.INCREASE, text="everything is too easy"
+    )
+
+    assert [before for before, _ in list_changes(reply)] == expected
