@@ -38,7 +38,10 @@ def load_template(db: Session, user_id: uuid.UUID) -> Template:
 
 
 def build_strength_trends(days: Iterable[ExerciseDay], template: Template) -> list[LiftTrend]:
-    """Lifts with an e1RM come first. High-rep and bodyweight compounds fill the rest."""
+    """Lifts with an e1RM are selected first. High-rep and bodyweight compounds fill the rest.
+
+    The e1RM trends also lead the result, unless `template` has no weighted compound.
+    """
     lift_days = defaultdict(list)
     for day in days:
         if day.max_reps > 0 and not day.is_lightened and _is_charted(day.exercise_id):
@@ -50,10 +53,11 @@ def build_strength_trends(days: Iterable[ExerciseDay], template: Template) -> li
     other_ids = sort_by_slot_index(
         (id_ for id_ in most_trained_ids if id_ not in e1rm_ids), template
     )[: MAX_MAIN_LIFT_COUNT - len(e1rm_ids)]
-    return [
-        *(_build_e1rm_trend(id_, lift_days[id_]) for id_ in e1rm_ids),
-        *(_build_best_set_trend(id_, lift_days[id_]) for id_ in other_ids),
-    ]
+    e1rm_trends = [_build_e1rm_trend(id_, lift_days[id_]) for id_ in e1rm_ids]
+    other_trends = [_build_best_set_trend(id_, lift_days[id_]) for id_ in other_ids]
+    if any(is_main_lift(slot.exercise_id) for day in template.days for slot in day.slots):
+        return e1rm_trends + other_trends
+    return other_trends + e1rm_trends
 
 
 def _is_charted(exercise_id: str) -> bool:

@@ -150,6 +150,16 @@ def test_barbell_lift_outside_the_plan_comes_before_a_machine_lift(phone, store_
     assert [lift["exercise_id"] for lift in lifts] == ["front_squat", "lat_pulldown"]
 
 
+def test_bodyweight_lifts_come_first_in_a_plan_without_weights(new_phone, store_session):
+    new_phone.onboard(equipment=[])
+    store_session({"kg": 8}, exercise_id="dumbbell_row")
+    store_session({"kg": 0}, exercise_id="push_up")
+
+    lifts = new_phone.get("/progress")["trends"]["lifts"]
+
+    assert [lift["exercise_id"] for lift in lifts] == ["push_up", "dumbbell_row"]
+
+
 def test_main_lift_has_its_all_time_bests(phone):
     phone.perform_squats({"kg": 100, "reps": 3}, {"kg": 90, "reps": 10})
 
