@@ -63,7 +63,7 @@ MORE_FOOD_ADVICE = PhaseAdvice(
     should_end=False,
 )
 FAST_WEEK_ADVICE = PhaseAdvice(
-    title="A little faster than planned",
+    title="Faster than planned",
     text="GLP-1 mode aims for at most 1% a week, to keep your muscle. Try to reach your calorie "
     "and protein targets this week.",
     should_end=False,

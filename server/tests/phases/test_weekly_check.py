@@ -126,7 +126,7 @@ def test_one_fast_week_in_glp1_mode_gets_advice(glp1_lifter):
     for weight_kg in (80, 79):
         glp1_lifter.finish_week(weight_kg)
 
-    assert glp1_lifter.get_summary()["advice"]["title"] == "A little faster than planned"
+    assert glp1_lifter.get_summary()["advice"]["title"] == "Faster than planned"
 
 
 def test_illness_pauses_the_advice_on_one_fast_week(glp1_lifter, clock):
