@@ -23,7 +23,7 @@ from loadstar.coach.replies import Reply
 from loadstar.coach.service import create_context
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import Exercise
-from loadstar.training.engine.history import RECENT_SESSION_COUNT, ExerciseHistory
+from loadstar.training.engine.history import RECENT_SESSION_COUNT, ExerciseHistory, Performance
 from loadstar.training.engine.loads import is_heavier
 from loadstar.training.engine.operations import Diff, DiffScope, ModifyExercise, ReplaceExercise
 from loadstar.training.engine.overrides import get_life_mode_on
@@ -84,15 +84,21 @@ def _list_new_stalls(db: Session, user: User, today: dt.date) -> list[Stall]:
     )
     for exercise_id, history, target in rows.all():
         kind = _classify_stall(history, target) if target else None
-        if target is None or kind is None or today - history.recent[0].date > MAX_STALL_AGE:
+        stalled_on = next((item.date for item in _list_full_sessions(history)), dt.date.min)
+        if target is None or kind is None or today - stalled_on > MAX_STALL_AGE:
             continue
         prompted_on = get_last_prompt_date(db, user.id, PromptKind.STALL, exercise_id)
         prompted_on = prompted_on or dt.date.min
         is_repeat = target.rule != TargetRule.STALL and today - prompted_on < REPEAT_INTERVAL
-        if prompted_on < history.recent[0].date and not is_repeat:
+        if prompted_on < stalled_on and not is_repeat:
             is_second = today - prompted_on <= SECOND_STALL_INTERVAL
             stalls.append(Stall(kind, load_catalogue()[exercise_id], target, is_second))
     return sorted(stalls, key=lambda stall: not stall.exercise.is_compound)
+
+
+def _list_full_sessions(history: ExerciseHistory) -> list[Performance]:
+    """Newest first. A lightened or life-mode session neither starts nor renews a stall."""
+    return [item for item in history.recent if not item.is_lightened and not item.is_life_mode]
 
 
 def _classify_stall(history: ExerciseHistory, target: Target) -> StallKind | None:
@@ -116,11 +122,7 @@ def _is_too_heavy(history: ExerciseHistory) -> bool:
 
 def _is_plateau(history: ExerciseHistory) -> bool:
     """Whether the last three full sessions each ended at RIR 0, with no gain in weight."""
-    last_sets = [
-        performance.sets[-1]
-        for performance in history.recent
-        if not performance.is_lightened and not performance.is_life_mode
-    ][:PLATEAU_SESSION_COUNT]
+    last_sets = [item.sets[-1] for item in _list_full_sessions(history)[:PLATEAU_SESSION_COUNT]]
     return len(last_sets) == PLATEAU_SESSION_COUNT and all(
         item.rir == 0 and not item.is_miss and not is_heavier(last_sets[0].kg, item.kg)
         for item in last_sets

@@ -52,6 +52,15 @@ def test_stall_is_prompted_once(phone, stall_prompt, clock, run_jobs):
     assert len(list_prompts(phone)) == 1
 
 
+def test_lightened_session_does_not_repeat_a_stall_prompt(phone, stall_prompt, clock):
+    squat_session = phone.get_next_session_with()
+    phone.change_plan({"kind": "lighten_session"}, scope="session", session=squat_session)
+
+    perform_weekly_squats(phone, clock, create_result(80))
+
+    assert len(list_prompts(phone)) == 1
+
+
 def test_second_stall_proposes_variant(phone, stall_prompt, clock):
     lighter_miss = create_result(90, reps=3, rir=0)
 
