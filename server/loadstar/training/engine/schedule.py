@@ -180,11 +180,7 @@ class _SessionBuilder:
             adjustments=self._list_adjustments(date, limits),
             unedited_day=day,
             edits=edits,
-            extra_exercise_ids=frozenset(
-                edit.operation.exercise_id
-                for edit in session_edits
-                if edit.is_mid_session and isinstance(edit.operation, AddExercise)
-            ),
+            extra_exercise_ids=_collect_extra_ids(state, session_id),
             injured_regions=restricted_profile.injured_regions.union(
                 *(limit.injured_regions for limit in limits)
             ),
@@ -217,3 +213,16 @@ class _SessionBuilder:
         }
         adjustments = [adjustment for adjustment, is_applied in applies.items() if is_applied]
         return (*list_period_adjustments(self._state.overrides, date), *adjustments)
+
+
+def _collect_extra_ids(state: PlanState, session_id: UUID) -> frozenset[str]:
+    """The exercises added mid-session since the session's latest requested time limit."""
+    exercise_ids: set[str] = set()
+    for override in state.overrides:
+        match override:
+            case SessionLimit(max_minutes=int()) if override.session_id == session_id:
+                exercise_ids.clear()
+            case SessionEdit(operation=AddExercise() as addition, is_mid_session=True):
+                if override.session_id == session_id:
+                    exercise_ids.add(addition.exercise_id)
+    return frozenset(exercise_ids)

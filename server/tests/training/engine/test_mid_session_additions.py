@@ -1,6 +1,6 @@
 from dataclasses import replace
 
-from loadstar.training.engine.operations import AddExercise, ReplaceExercise
+from loadstar.training.engine.operations import AddExercise, ReplaceExercise, ShortenSession
 from loadstar.training.engine.resolution import resolve_plan
 from loadstar.training.engine.state import StartedSession
 from tests.training.engine.changes import change_session
@@ -38,3 +38,17 @@ def test_addition_from_before_the_start_stays_within_the_time_limit():
     state = start_session(change_session(create_state(), ADDITION))
 
     assert resolve_plan(state).sessions[0].estimated_minutes <= state.profile.session_minutes
+
+
+def test_later_time_limit_includes_the_addition():
+    state = change_session(start_session(create_state()), ADDITION)
+
+    shortened = change_session(state, ShortenSession("shorten_session", 30))
+
+    assert resolve_plan(shortened).sessions[0].estimated_minutes <= 30
+
+
+def test_addition_is_outside_an_earlier_time_limit():
+    state = change_session(start_session(create_state()), ShortenSession("shorten_session", 30))
+
+    assert count_sets_by_exercise(change_session(state, ADDITION))["dumbbell_bench_press"] == 5
