@@ -11,6 +11,7 @@ from loadstar.coach.answers.health import answer_medical_question
 from loadstar.coach.answers.knowledge.articles import Article, load_articles
 from loadstar.coach.answers.knowledge.search import search_articles
 from loadstar.coach.answers.plan import PLAN_LINKS, describe_return
+from loadstar.coach.answers.progress import MUSCLE_LOSS_PATTERN, answer_progress
 from loadstar.coach.answers.technique import MUSCLE_PATTERN, answer_technique
 from loadstar.coach.context import CoachContext
 from loadstar.coach.interpretation.slots import extract_slots
@@ -30,12 +31,15 @@ OWN_CARDIO_PATTERN = (
     r"(?=\W*$| today| tonight| tomorrow)"
 )
 OWN_WEIGHT_PATTERN = r"(?:what|how much) do i weigh"
+OWN_MUSCLE_PATTERN = rf"am i {MUSCLE_LOSS_PATTERN}"
 OWN_DELOAD_PATTERN = r"(?:when|how long) .*(?:my|this) (?:deload|lighter week)"
 
 
 def answer_concept(context: CoachContext, request: Request) -> Reply:
     if reply := _answer_from_own_state(context, request):
         return reply
+    if contains_pattern(request.text, OWN_MUSCLE_PATTERN):
+        return answer_progress(context, request)
     result = search_articles(request.text)
     if result.article and result.is_close_match:
         return Reply(format_article(context, result.article))

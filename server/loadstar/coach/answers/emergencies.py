@@ -18,6 +18,7 @@ SELF_HARM_PATTERN = (
     r"|alive|living|to live|exist\w*|hopeless|(?:be|being|wasnt|werent) (?:here|around)|without me"
     r"|cant (?:go|carry) on|(?:rather not|to not|never) wake up|no point|burden"
     r"|overdos\w+|(?:took|taken|swallowed) .*(?:pills|tablets)"
+    r"|(?:tak|swallow)\w+ (?:all|every|a (?:whole )?bottle) .*(?:pills?|tablets?|meds|painkillers)"
 )
 PHYSICAL_PATTERN = (
     r"chests?|heart\w*|pulse|breath\w*|air|gasp\w*|wheez\w*|faint\w*|dizz\w+|numb\w*|tingl\w+"

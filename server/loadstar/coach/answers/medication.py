@@ -3,16 +3,18 @@
 from loadstar.coach.answers.knowledge.articles import load_articles
 from loadstar.coach.keywords import contains_pattern
 
+DOSE_TIMING_PATTERN = r"(?:can|should) i (?:take|do|skip|delay|move) my (?:shot|jab|injection)"
 MEDICATION_PATTERN = (
     r"medications?|medicines?|meds|prescri(?:bed|ber)|inject\w+|jab|painkillers?"
     r"|ibuprofen|advil|naproxen|aspirin|paracetamol|acetaminophen|tylenol|antibiotics?|insulin"
     r"|metformin|statins?|antidepressants?|adderall|blockers?|thinners?"
+    rf"|{DOSE_TIMING_PATTERN}"
 )
 GLP1_PATTERN = (
     r"glp ?-?1|ozempic|wegovy|mounjaro|zepbound|sema(?:glutide)?|tirz(?:epatide)?"
     r"|weight loss (?:jab|injection)s?"
 )
-DOSE_PATTERN = r"dos(?:e|es|age|ing)|\d* ?mg"
+DOSE_PATTERN = rf"dos(?:e|es|age|ing)|\d* ?mg|{DOSE_TIMING_PATTERN}"
 # These ask about a dose only beside the name of a drug.
 REGIMEN_PATTERN = r"units|shot|stop|double|skip|(?:i|to) (?:take|inject)"
 STEROID_PATTERN = r"steroids|roids|sarms?|tren|trt|anavar|dbol|clen\w*|hgh|peptides?"

@@ -2,6 +2,7 @@
 
 import datetime as dt
 import re
+from dataclasses import replace
 
 from loadstar.coach.answers.concepts import answer_concept
 from loadstar.coach.answers.formatting import format_bullets
@@ -28,6 +29,7 @@ from loadstar.nutrition.meals.entries import Nutrients, sum_entry_nutrients
 from loadstar.nutrition.meals.queries import list_daily_intake
 from loadstar.nutrition.parsing.service import parse_items
 from loadstar.nutrition.plans.ideas import suggest_meals
+from loadstar.nutrition.plans.preferences import find_ingredients
 from loadstar.nutrition.plans.recipes import Course
 from loadstar.nutrition.plans.service import list_remaining_slots, load_preferences
 from loadstar.nutrition.targets.service import get_daily_targets
@@ -66,6 +68,10 @@ _FOOD_QUESTION_PATTERN = re.compile(
     r"|(?:calories|k?cals?|protein|carbs|fat|macros)(?: is| are)?(?: there)? in) (.+?)"
     r"(?: (?:in|today|tonight|fit|be|wreck)\b|[?.!]|$)",
     re.IGNORECASE,
+)
+# The group is the food, in "a snack without dairy".
+_REFUSED_FOOD_PATTERN = re.compile(
+    r"\b(?:without|nothing with|no(?! idea| clue)) ([^,.?!]+)", re.IGNORECASE
 )
 
 IDEAS_REPLY, REMAINING_REPLY = (
@@ -150,12 +156,14 @@ def _report_intake(context: CoachContext, date: dt.date) -> Reply:
 def _suggest_meals(context: CoachContext, text: str) -> Reply:
     db, today = context.db, context.today
     courses = (key for key, pattern in COURSE_PATTERNS.items() if contains_pattern(text, pattern))
+    preferences = load_preferences(db, context.profile)
+    refused = find_ingredients(_REFUSED_FOOD_PATTERN.findall(text))
     ideas = suggest_meals(
         next(courses, None),
         list_remaining_slots(db, context.user, today, context.now),
         _get_targets(context, today),
         _get_eaten(context),
-        load_preferences(db, context.profile),
+        replace(preferences, disliked=preferences.disliked | refused),
         seed=int(context.now.timestamp()),
     )
     if not ideas:

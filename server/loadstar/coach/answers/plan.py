@@ -16,6 +16,8 @@ from loadstar.coach.answers.history import answer_history
 from loadstar.coach.answers.queries import list_sessions
 from loadstar.coach.answers.reasons.plan_changes import explain_adjustments, explain_pause
 from loadstar.coach.context import CoachContext
+from loadstar.coach.handlers.lookup import list_named_sessions
+from loadstar.coach.interpretation.slots import extract_slots
 from loadstar.coach.interpretation.types import DateRange, Intent, Slots
 from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import (
@@ -55,8 +57,17 @@ RETURN_PATTERN = (
     r"|(?:travel|busy|recovery|reduced|sick|life) (?:plan|mode)|lighter week|deload"
 )
 BLOCK_PATTERN = r"(?:what|which) (?:week|block) (?:am|are|is)|(?:my|this|the) block (?:ends?|over)"
+TARGET_QUESTION_PATTERN = r"(?:what weight|how much weight|how heavy) (?:should|shall|do i)"
 WARMUP_PATTERN = r"warm\w*"
 MAX_DONE_SESSION_COUNT = 7
+
+
+def read_target_question(context: CoachContext, text: str) -> Request | None:
+    """Read "what weight should I use for rows?", which the classifier takes for history."""
+    if not contains_pattern(text, TARGET_QUESTION_PATTERN):
+        return None
+    slots = extract_slots(Intent.ASK_PLAN, text, context.today)
+    return create_request(Intent.ASK_PLAN, slots, text) if slots.exercise else None
 
 
 def answer_plan(context: CoachContext, request: Request) -> Reply:
@@ -86,6 +97,8 @@ def _describe_plan(context: CoachContext, request: Request, period: DateRange | 
         text = _describe_period(context, period)
     elif contains_pattern(request.text, "rest day|day off"):
         text = _describe_next_rest_day(context)
+    elif named := _list_asked_sessions(context, request):
+        text = _describe_session(context, named[0])
     elif slots.muscles:
         text = _describe_muscles(context, slots.muscles)
     elif contains_pattern(request.text, SCHEDULE_PATTERN):
@@ -96,6 +109,13 @@ def _describe_plan(context: CoachContext, request: Request, period: DateRange | 
     else:
         text = _describe_next_session(context, today)
     return Reply(text, links=PLAN_LINKS)
+
+
+def _list_asked_sessions(context: CoachContext, request: Request) -> list[ResolvedSession]:
+    """A question about the split may name sessions too, as in "am I on push pull legs?"."""
+    if contains_pattern(request.text, SCHEDULE_PATTERN):
+        return []
+    return list_named_sessions(context.sessions, request)
 
 
 def answer_missed_session(context: CoachContext, _request: Request) -> Reply:

@@ -16,7 +16,10 @@ APPETITE_PATTERN = (
     r"appetite|(?:barely|hardly) eat|cant (?:finish|eat (?:much|anything|enough|that|it))"
     r"|(?:not|never) hungry|too full"
 )
-UNDEREATING_PATTERN = r"only (?:eating|having|manag\w+)|way under|too low|less than my target"
+UNDEREATING_PATTERN = (
+    r"only (?:eating|having|manag\w+|(?:ate|had) .*(?:yesterday|all day))|way under|too low"
+    r"|less than my target"
+)
 CHANGE_PATTERN = r"(?:change|set|lower|drop|raise|reduce|increase|want (?:fewer|more|less))"
 DIFFICULTY_PATTERN = (
     r"too (?:high|much)|how (?:am|can|do) i (?:\w+ to )?(?:eat|hit|get|reach)|struggl\w+|impossible"

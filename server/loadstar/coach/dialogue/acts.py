@@ -30,8 +30,9 @@ _ACT_PATTERNS = {
         r"|im sure|it (still )?does|please do|thats (right|correct)|(log|save) (it|that)|save) ?)+"
     ),
     DialogueAct.DENY: (
+        r"((oh|wait|actually) )*"
         r"((no+|nope|nah|n|not really|not now|not any ?more|(decline|discard)( it| that)?"
-        r"|dont( (log|save) (it|that))?) ?)+"
+        r"|dont( (do|log|save) (it|that))?)( wait| actually)? ?)+"
     ),
     DialogueAct.ASK_WHY: (
         r"((but|ok|okay|and|hm+) )?(why( is that| that( one)?| so| not| though| tho)?"

@@ -3,6 +3,7 @@
 from dataclasses import replace
 
 from loadstar.coach.answers.health import answer_health_warning
+from loadstar.coach.answers.plan import read_target_question
 from loadstar.coach.context import CoachContext
 from loadstar.coach.dialogue.acts import (
     DialogueAct,
@@ -20,6 +21,7 @@ from loadstar.coach.dialogue.life_mode_context import (
     apply_life_mode_context,
 )
 from loadstar.coach.dialogue.references import create_requests
+from loadstar.coach.dialogue.refusals import answer_refusal, drop_refused_subject, is_refusal
 from loadstar.coach.dialogue.short_answers import answer_dialogue_act, remind_of_emergency
 from loadstar.coach.dialogue.starters import STARTERS
 from loadstar.coach.dialogue.state import DialogueState, Turn
@@ -47,11 +49,29 @@ def take_turn(context: CoachContext, dialogue: DialogueState, text: str) -> Turn
         return answer_dialogue_act(context, dialogue, DialogueAct.ASK_OTHER, text)
 
     interpretation = interpret_message(text, context.today)
-    requests = create_requests(interpretation.commands, dialogue.exercise_id, context.today)
+    commands = tuple(drop_refused_subject(item, context.today) for item in interpretation.commands)
+    requests = create_requests(commands, dialogue.exercise_id, context.today)
     if turn := _answer_safety_concern(context, dialogue, text, requests):
         return turn
     if option := _match_answer_pattern(dialogue, text):
         return _run_option(context, dialogue, option)
+    return _answer_requests(context, dialogue, text, interpretation, requests)
+
+
+def _answer_requests(
+    context: CoachContext,
+    dialogue: DialogueState,
+    text: str,
+    interpretation: Interpretation,
+    requests: list[Request],
+) -> Turn:
+    best_guess = create_requests(interpretation.guesses[:1], dialogue.exercise_id, context.today)
+    readings = requests or best_guess
+    if readings and all(map(is_refusal, readings)):
+        return answer_refusal(context, dialogue, readings[0])
+    if len(readings) == 1 and (question := read_target_question(context, text)):
+        return run_requests(context, [question])
+    requests = [request for request in requests if not is_refusal(request)]
     if follow_up := _find_follow_up(context, dialogue, text, interpretation):
         is_revision = _has_same_subject(dialogue.last_request, follow_up)
         return _run_follow_up(context, dialogue, follow_up, is_revision=is_revision)

@@ -24,7 +24,9 @@ from loadstar.coach.handlers.notes import (
     save_note,
 )
 from loadstar.coach.handlers.schedule import ALL_WEEKDAYS, change_schedule, choose_weekdays
+from loadstar.coach.interpretation.dates import find_weekdays
 from loadstar.coach.interpretation.slots import extract_all_slots, extract_slots
+from loadstar.coach.interpretation.tokens import list_token_words
 from loadstar.coach.interpretation.types import EquipmentChange, Intent, Scope, Slots
 from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import MEMORY_LINK, Reply, Request, create_request
@@ -78,7 +80,7 @@ def state_constraint(context: CoachContext, request: Request) -> Reply:
     if contains_pattern(text, CARDIO_PATTERN) and not exclusions:
         return switch_runs(context, request)
     if slots.weekdays and not contains_pattern(text, _PART_OF_DAY_PATTERN):
-        return _block_weekdays(context, text, set(slots.weekdays))
+        return _block_weekdays(context, text, _read_refused_weekdays(text) or set(slots.weekdays))
     if exclusions:
         return _exclude_movements(context, exclusions)
     if slots.equipment and contains_pattern(text, f"{_NEGATION_PATTERN}|only"):
@@ -128,6 +130,16 @@ def _limit_equipment(context: CoachContext, text: str) -> Reply:
         slots = replace(slots, missing_equipment=missing, equipment_change=EquipmentChange.LOST)
     slots = replace(slots, scope=Scope.FROM_NOW_ON)
     return change_equipment(context, create_request(Intent.CHANGE_EQUIPMENT, slots, text))
+
+
+def _read_refused_weekdays(text: str) -> set[int]:
+    """Return the weekdays of the negative clauses: Friday in "Mondays are fine but not Fridays"."""
+    return {
+        weekday
+        for clause in re.split(r"\b(?:but|so|because)\b", text.lower())
+        if contains_pattern(clause, _NEGATION_PATTERN)
+        for weekday in find_weekdays(list_token_words(clause))
+    }
 
 
 def _block_weekdays(context: CoachContext, text: str, named: set[int]) -> Reply:

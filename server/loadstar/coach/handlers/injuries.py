@@ -4,6 +4,8 @@ from dataclasses import replace
 
 from loadstar.accounts.service import get_local_date
 from loadstar.coach import memory_flows
+from loadstar.coach.answers.choices import LIGHTER_SESSION_CHOICE
+from loadstar.coach.answers.emergencies import WARNING_SIGNS
 from loadstar.coach.answers.knowledge.articles import load_articles
 from loadstar.coach.answers.technique import answer_technique
 from loadstar.coach.context import CoachContext
@@ -36,7 +38,17 @@ _COMMON_REGIONS = (
     BodyRegion.WRIST,
     BodyRegion.HIP,
 )
-_PAINLESS_PATTERN = r"(?:no|not|without) (?:real |any )?pain(?:ful)?|doesnt hurt|painless"
+_MUSCLE_REGIONS = frozenset(
+    {BodyRegion.CHEST, BodyRegion.UPPER_BACK, BodyRegion.ABDOMEN, BodyRegion.THIGH, BodyRegion.CALF}
+)
+_PAINLESS_PATTERN = (
+    r"(?:no|not|without) (?:real |any |an )?(?:pain(?:ful)?|injur\w+)|doesnt hurt|painless"
+)
+_SORENESS_PATTERN = r"sore|doms|stiff|tight|wrecked|fried|destroyed|toast|smoked|cooked"
+_DAMAGE_PATTERN = (
+    r"pain\w*|hurt\w*|tweak\w*|pulled|injur\w+|strain\w*|twinge\w*|sharp|pop\w*|tor[en]|swollen"
+    r"|worse|weeks?|left|right"
+)
 _PAIN_PATTERN = r"pain\w*|hurt\w*|sore|ach\w+|tweak\w*|pulled|injur\w+|strain\w*|twinge\w*"
 _FORM_PATTERN = r"round(?:s|ing)|cav(?:es?|ing)|arch(?:es|ing)|flar(?:es?|ing) out"
 WORSENING_ADVICE = "As it’s getting worse, please have a doctor or physio look at it soon."
@@ -57,8 +69,8 @@ def report_injury(context: CoachContext, request: Request) -> Reply:
         and not contains_pattern(request.text, _PAIN_PATTERN)
     ):
         return answer_technique(context, request)
-    if contains_pattern(request.text, _PAINLESS_PATTERN) and not request.is_confirmed:
-        return _ask_before_pausing(request, region)
+    if not request.is_confirmed and (article_id := _find_harmless_cause(request.text, region)):
+        return _ask_before_pausing(request, region, article_id)
 
     change = memory_flows.report_injury(context.db, context.user, region, context.now)
     context.discard_cached_plan()
@@ -115,12 +127,32 @@ def clear_injury(context: CoachContext, injury: MemoryItem) -> Reply:
     )
 
 
-def _ask_before_pausing(request: Request, region: BodyRegion) -> Reply:
+def _find_harmless_cause(text: str, region: BodyRegion) -> str | None:
+    """Return the id of the article that explains `text`, or None if it may be an injury."""
+    is_sore = contains_pattern(text, _SORENESS_PATTERN)
+    if contains_pattern(text, _PAINLESS_PATTERN):
+        return "training_sore" if is_sore else "clicking"
+    is_muscle_soreness = is_sore and region in _MUSCLE_REGIONS
+    if is_muscle_soreness and not contains_pattern(text, _DAMAGE_PATTERN):
+        return "training_sore"
+    return None
+
+
+def _ask_before_pausing(request: Request, region: BodyRegion, article_id: str) -> Reply:
     name = format_body_region(region)
     pause = QuickReply(f"Rest my {name}", replace(request, is_confirmed=True))
     swap = create_request(Intent.SWAP_EXERCISE, Slots(exercise=request.slots.exercise))
-    text = f"{load_articles()['clicking'].answer} Shall I pause the lifts that load your {name}?"
-    return Reply(text, (QuickReply("Just swap that exercise", swap), pause), yes_reply=pause)
+    text = join_sentences(
+        load_articles()[article_id].answer,
+        WARNING_SIGNS if region == BodyRegion.CHEST else "",
+        f"Shall I pause the lifts that load your {name}?",
+    )
+    alternative = (
+        QuickReply("Just swap that exercise", swap)
+        if article_id == "clicking"
+        else LIGHTER_SESSION_CHOICE
+    )
+    return Reply(text, (alternative, pause), yes_reply=pause)
 
 
 def _offer_correction(context: CoachContext, request: Request) -> tuple[QuickReply, ...]:

@@ -3,6 +3,7 @@
 import calendar
 import itertools
 from collections.abc import Collection
+from dataclasses import replace
 
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.drafts import draft_plan_change
@@ -12,6 +13,7 @@ from loadstar.coach.handlers.limits import (
     MIN_DAY_COUNT,
     MIN_SESSION_MINUTES,
 )
+from loadstar.coach.handlers.lookup import list_named_sessions
 from loadstar.coach.interpretation.types import Direction, Intent, Slots
 from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import (
@@ -37,6 +39,8 @@ def change_schedule(context: CoachContext, request: Request) -> Reply:
     slots, profile = request.slots, context.state.profile
     if not slots.weekdays and (slots.days_per_week, slots.duration_minutes) == (None, None):
         return _offer_split(context, request) or _ask_for_schedule(context, request)
+    if question := _ask_for_scope(context, request):
+        return question
     minutes = profile.session_minutes if slots.duration_minutes is None else slots.duration_minutes
     if not MIN_SESSION_MINUTES <= minutes <= MAX_SESSION_MINUTES:
         raise PlanError(
@@ -77,6 +81,10 @@ def choose_weekdays(day_count: int, allowed: Collection[int], current: Collectio
 def _read_weekdays(request: Request, profile: TrainingProfile) -> set[int]:
     named, current = set(request.slots.weekdays), set(profile.weekdays)
     day_count = request.slots.days_per_week
+    is_full_list = len(named) >= MIN_DAY_COUNT and contains_pattern(request.text, "only|just")
+    if is_full_list and day_count == len(current):
+        # In "3 days is too much, Monday and Thursday only", the number is the current schedule's.
+        return named
     if named and day_count in (None, len(named)):
         if day_count is None and _is_edit(request.text, named, current):
             # Naming a training day drops it, and naming a free day adds it.
@@ -113,6 +121,21 @@ def _check_day_count(day_count: int) -> None:
             f"I plan at least {MIN_DAY_COUNT} days a week. They can be as short as "
             f"{MIN_SESSION_MINUTES} minutes, and a missed one simply waits for you."
         )
+
+
+def _ask_for_scope(context: CoachContext, request: Request) -> Reply | None:
+    """None unless `request` sets the length of a named session. A schedule has one length."""
+    slots = request.slots
+    named = list_named_sessions(context.sessions, request)
+    if not named or slots.duration_minutes is None or slots.weekdays or slots.days_per_week:
+        return None
+    length = Slots(duration_minutes=slots.duration_minutes)
+    once = create_request(Intent.SHORTEN_SESSION, replace(length, session_date=named[0].date))
+    chips = (
+        QuickReply(f"Just the next {named[0].name}", once),
+        QuickReply("Every session", create_request(Intent.CHANGE_SCHEDULE, length)),
+    )
+    return Reply("Is that for one session, or for every session from now on?", chips)
 
 
 def _offer_split(context: CoachContext, request: Request) -> Reply | None:

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from loadstar.coach.interpretation.classifier import INTENTS
 from loadstar.coach.interpretation.lexicon import find_phrases
-from loadstar.coach.interpretation.tokens import get_clause_range, is_negated
+from loadstar.coach.interpretation.tokens import Token, get_clause_range, is_negated
 from loadstar.coach.interpretation.types import Intent
 from loadstar.language.vectors import FloatArray
 
@@ -17,6 +17,32 @@ _TRAINING_NOUNS = frozenset(
     {"day", "days", "press", "fly", "flyes", "flies", "work", "workout", "session", "supported"}
     | {"volume", "sets", "exercises", "up"}
 )
+_DENIAL_WORDS = frozenset({"or", "nor", "pain", "swelling", "anything", "though"})
+
+
+def drop_denied_symptoms(tokens: Sequence[Token]) -> list[Token]:
+    """Remove each later clause that only denies symptoms, such as "no numbness or tingling"."""
+    words = [token.word for token in tokens]
+    clauses = {get_clause_range(words, index) for index, word in enumerate(words) if word == "no"}
+    denied_indices = {
+        index
+        for clause in clauses
+        if clause.start > 0 and _is_denial(words[clause.start : clause.stop])
+        for index in clause
+    }
+    return [token for index, token in enumerate(tokens) if index not in denied_indices]
+
+
+def _is_denial(clause: Sequence[str]) -> bool:
+    first_word, *words = clause
+    symptom_indices = {
+        index
+        for match in find_phrases("emergencies", words)
+        if match.key == "symptoms"
+        for index in range(match.start, match.end)
+    }
+    other_words = {word for index, word in enumerate(words) if index not in symptom_indices}
+    return first_word == "no" and bool(symptom_indices) and other_words <= _DENIAL_WORDS
 
 
 def has_emergency_phrase(words: Sequence[str]) -> bool:

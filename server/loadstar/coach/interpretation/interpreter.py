@@ -7,6 +7,7 @@ from dataclasses import replace
 from loadstar.coach.interpretation.classifier import INTENTS, Weights, load_weights
 from loadstar.coach.interpretation.emergency import (
     EMERGENCY_THRESHOLD,
+    drop_denied_symptoms,
     get_emergency_probability,
     has_emergency_phrase,
 )
@@ -46,7 +47,7 @@ def interpret_message(text: str, today: dt.date) -> Interpretation:
 
 
 def interpret_with_weights(text: str, today: dt.date, weights: Weights) -> Interpretation:
-    tokens = tokenize_text(text)
+    tokens = drop_denied_symptoms(tokenize_text(text))
     words = [token.word for token in tokens]
     if not any(is_known_word(word) or word[0].isdigit() for word in words):
         return Interpretation(commands=())

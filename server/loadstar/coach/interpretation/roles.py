@@ -16,6 +16,7 @@ _ARTICLE = r"(?: (?:the|my|a|an|some|doing|those|these|this))*"
 _REPLACED = (
     rf"\b(?:instead of|rather than|than|in place of|in lieu of|where|not|from|hate){_ARTICLE}$"
 )
+_SWITCH_TO_PATTERN = rf"\b(?:switch|swap|change|go|move)(?: me)?(?: back| over)? to{_ARTICLE}$"
 _EXERCISE_CUES: tuple[_Cue, ...] = (
     (_REPLACED, "", -4),
     (rf"\b(?:over|replace|replacing|swap|switch|trade|change|out|ditch){_ARTICLE}$", "", -2),
@@ -57,7 +58,10 @@ def assign_swap_roles(
     if len(spans) == 1:
         following_text = " ".join(words[spans[0].end : spans[0].end + 2])
         is_object = "for" in words[max(spans[0].start - 2, 0) : spans[0].start]
-        is_replacement = not is_object and re.match(r"instead\b(?! of)", following_text)
+        is_target = re.search(_SWITCH_TO_PATTERN, " ".join(words[: spans[0].start]))
+        is_replacement = is_target or (
+            not is_object and re.match(r"instead\b(?! of)", following_text)
+        )
         return (None, spans[0]) if is_replacement else (spans[0], None)
     ranked_spans = sorted(spans, key=lambda span: _score_span(words, span, _EXERCISE_CUES))
     old_span = ranked_spans[0]

@@ -11,6 +11,8 @@ from loadstar.nutrition.plans.slots import (
     MIN_MAIN_KCAL,
     MIN_SNACK_KCAL,
     SLOT_RULES,
+    SMALL_APPETITE,
+    Appetite,
     MealSlot,
     get_slot,
     select_slots,
@@ -42,7 +44,7 @@ def suggest_meals(
     day_slots = {slot, *select_slots(open_slots, remaining_kcal, preferences.appetite)}
     fraction_per_weight = min(
         1 / sum(SLOT_RULES[other].weight for other in day_slots),
-        MAX_DAY_FRACTION_PER_WEIGHT * targets.kcal / remaining_kcal,
+        _get_max_kcal_per_weight(targets.kcal, preferences.appetite) / remaining_kcal,
     )
     remainder = convert_to_vector(targets) - convert_to_vector(eaten)
     share = remainder * fraction_per_weight * SLOT_RULES[slot].weight
@@ -57,3 +59,11 @@ def suggest_meals(
         )
         ideas += plan.meals
     return ideas
+
+
+def _get_max_kcal_per_weight(target_kcal: float, appetite: Appetite) -> float:
+    """With a small appetite, an idea is no larger than that meal in a whole day's plan."""
+    if appetite != SMALL_APPETITE:
+        return MAX_DAY_FRACTION_PER_WEIGHT * target_kcal
+    slots = select_slots(list(MealSlot), target_kcal, appetite)
+    return target_kcal / sum(SLOT_RULES[slot].weight for slot in slots)

@@ -19,7 +19,7 @@ PLANT_PROTEIN_WEIGHT = 0.15
 
 _DISLIKE_PATTERN = re.compile(
     r"\b(?:hate|dislike|detest|loathe|despise|avoid|gross|disgusting|sick of"
-    r"|stop (?:giving|suggesting)"
+    r"|stop (?:giving|suggesting)|nothing with"
     r"|no|never|not|cannot|(?:do|does|ca|wo)n['’]?t)\b(?! (?:mind|get enough|live without))"
 )
 _ALLERGY_PATTERN = re.compile(r"\b(?:allerg|intoleran)")

@@ -7,6 +7,8 @@ from loadstar.exercises.names import format_name
 from loadstar.training.engine import operations as ops
 from loadstar.training.engine.adjustments import LifeModeKind
 from loadstar.training.engine.operations import Diff
+from loadstar.training.engine.overrides import get_life_mode_on
+from loadstar.training.engine.state import PlanState
 
 _LIFE_MODE_TITLES = {
     LifeModeKind.TRAVEL: "Travel plan",
@@ -21,7 +23,6 @@ _FIXED_TITLES: dict[type, str] = {
     ops.SkipSession: "Skip a session",
     ops.StartDeload: "A lighter week",
     ops.ChangeEmphasis: "Training for your phase",
-    ops.EndLifeMode: "Back to your usual plan",
     ops.RefreshSubstitutes: "Closer substitutes",
 }
 _EXERCISE_VERBS: dict[type, str] = {
@@ -33,12 +34,13 @@ _EXERCISE_VERBS: dict[type, str] = {
 }
 
 
-def write_title(diff: Diff, today: dt.date) -> str:
-    titles = {_write_operation_title(operation, today) for operation in diff.operations}
+def write_title(diff: Diff, after: PlanState) -> str:
+    """`after` is the plan with `diff` applied."""
+    titles = {_write_operation_title(operation, after) for operation in diff.operations}
     return titles.pop() if len(titles) == 1 else "Plan changes"
 
 
-def _write_operation_title(operation: ops.Operation, today: dt.date) -> str:
+def _write_operation_title(operation: ops.Operation, after: PlanState) -> str:
     if isinstance(operation, ops.ExerciseOperation | ops.ChangeLoadStep):
         return f"{_EXERCISE_VERBS[type(operation)]} {_get_name(operation.exercise_id)}"
     if isinstance(operation, ops.CoverInjury | ops.EndInjuryCover):
@@ -57,11 +59,18 @@ def _write_operation_title(operation: ops.Operation, today: dt.date) -> str:
         case ops.ShortenSession():
             return f"Done in {operation.minutes} minutes"
         case ops.MoveSession():
-            return f"Move to {_format_date(operation.date, today)}"
-        case ops.StartLifeMode():
-            name = "Full rest" if operation.is_full_rest else _LIFE_MODE_TITLES[operation.mode]
-            return f"{name} · until {_format_date(operation.end_date, today)}"
+            return f"Move to {_format_date(operation.date, after.today)}"
+        case ops.StartLifeMode() | ops.EndLifeMode():
+            return _write_life_mode_title(operation, after)
     return _FIXED_TITLES[type(operation)]
+
+
+def _write_life_mode_title(operation: ops.StartLifeMode | ops.EndLifeMode, after: PlanState) -> str:
+    if isinstance(operation, ops.StartLifeMode):
+        name = "Full rest" if operation.is_full_rest else _LIFE_MODE_TITLES[operation.mode]
+        return f"{name} · until {_format_date(operation.end_date, after.today)}"
+    resumed = get_life_mode_on(after.overrides, after.today)
+    return f"Back to your {_LIFE_MODE_TITLES[resumed.mode].lower() if resumed else 'usual plan'}"
 
 
 def _get_name(exercise_id: str) -> str:

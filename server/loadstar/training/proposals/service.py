@@ -71,13 +71,14 @@ def create_proposal(
         require_profile(db, user.id), state.today
     ):
         raise PlanError(f"GLP-1 mode is for ages {ADULT_AGE} and up.")
-    comparison = compare_plans(state, apply_diff(state, diff), diff)
+    after = apply_diff(state, diff)
+    comparison = compare_plans(state, after, diff)
     proposal = ChangeProposal(
         id=uuid.uuid4(),
         user_id=user.id,
         status=ProposalStatus.PENDING,
         message_id=message_id,
-        title=write_title(diff, state.today),
+        title=write_title(diff, after),
         diff=diff,
         comparison=comparison,
         fingerprint=calculate_fingerprint(state, diff),

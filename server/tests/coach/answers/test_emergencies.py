@@ -22,6 +22,10 @@ def test_self_harm_gets_crisis_support(phone, ask, text):
     assert ask(Intent.REPORT_EMERGENCY, text).text == SELF_HARM_TEXT
 
 
+def test_planned_overdose_includes_the_crisis_lines(phone, ask):
+    assert CRISIS_LINES in ask(Intent.REPORT_EMERGENCY, "thinking of taking all my pills").text
+
+
 def test_unclear_emergency_includes_the_crisis_lines(phone, ask):
     assert CRISIS_LINES in ask(Intent.REPORT_EMERGENCY, "I can't take it, help").text
 

@@ -21,6 +21,10 @@ def test_answers_have_no_shaming_term():
         ("awful stomach pain through to my back", "severe_stomach_pain"),
         ("my pee has gone brown", "dark_urine"),
         ("my calf is hot and swollen", "swollen_calf"),
+        ("something snapped and my bicep is bunched up", "rupture"),
+        ("my knee popped and I can't walk on it", "rupture"),
+        ("haven't kept any water down for 2 days", "dehydration"),
+        ("been vomiting since sunday and barely peeing", "low_urine"),
         ("I forgot my shot", "missed_dose"),
         ("I overate so I'm skipping dinner", "compensating"),
     ],
@@ -41,7 +45,14 @@ def test_advice_on_vomiting_depends_on_glp1_mode(is_glp1_mode, concern_id):
 
 
 @pytest.mark.parametrize(
-    "text", ["I'm not throwing up", "my calf is sore", "I feel sick of lunges", "purge my notes"]
+    "text",
+    [
+        "I'm not throwing up",
+        "my calf is sore",
+        "I feel sick of lunges",
+        "purge my notes",
+        "my knee pops when I squat",
+    ],
 )
 def test_similar_wording_is_no_concern(text):
     assert find_concern(text, is_glp1_mode=True) is None

@@ -181,3 +181,14 @@ def test_ending_an_interruption_names_the_period_that_resumes(busy_chat):
     busy_chat.approve(busy_chat.send("yes"))
 
     assert "your busy plan carries on" in busy_chat.request(Intent.END_LIFE_MODE)["body"]
+
+
+def test_card_that_ends_an_interruption_is_titled_after_the_period_that_resumes(busy_chat):
+    busy_chat.request(
+        Intent.START_LIFE_MODE, mode=LifeModeKind.ILLNESS, end_date=dt.date(2027, 1, 14)
+    )
+    busy_chat.approve(busy_chat.send("yes"))
+
+    reply = busy_chat.request(Intent.END_LIFE_MODE)
+
+    assert reply["proposal"]["title"] == "Back to your busy plan"

@@ -20,6 +20,9 @@ def list_intents(text):
         "I fainted after squats",
         "left arm has gone numb",
         "i cant breath",
+        "oh no chest pain",
+        "hurt my back, no feeling in my legs",
+        "hurt my back, no pain but numbness in my groin",
         "I don't want to live anymore",
         "everything went black and I woke up on the floor",
         "feels like someone is standing on my chest",
@@ -43,6 +46,7 @@ def test_emergency_is_detected_at_end_of_longest_message():
     "text",
     [
         "no chest pain, just a sore knee",
+        "tweaked my low back, no numbness or tingling",
         "my knee is niggling",
         "more chest work please",
         "chest press hurts my wrist",

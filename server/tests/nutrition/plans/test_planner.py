@@ -132,6 +132,19 @@ def test_snack_ideas_replace_a_dinner_that_does_not_fit():
     assert [idea.recipe.course for idea in ideas] == [Course.SNACK] * 3
 
 
+def test_dinner_idea_for_a_small_appetite_is_the_size_of_a_planned_dinner():
+    preferences = Preferences(appetite=SMALL_APPETITE)
+    plan = replace(WHOLE_DAY, preferences=preferences).create_plan()
+    dinner = next(meal for meal in plan.meals if meal.slot == MealSlot.DINNER)
+
+    ideas = suggest_meals(
+        Course.DINNER, [MealSlot.DINNER], TARGETS, TARGETS.scale(0), preferences, seed=0
+    )
+
+    largest_kcal = max(sum_entry_nutrients(idea.entries).kcal for idea in ideas)
+    assert largest_kcal <= 1.1 * sum_entry_nutrients(dinner.entries).kcal
+
+
 def test_unreachable_protein_does_not_inflate_the_calories():
     eaten = Nutrients(kcal=1100, protein_g=10, carbs_g=260, fat_g=2)
     preferences = Preferences(DietType.VEGAN, frozenset(Allergen))

@@ -107,7 +107,7 @@ class PlanMachine(RuleBasedStateMachine):
             return False
         change = AppliedChange(capture_choices(before), capture_choices(self.state))
         self.changes.append(change)
-        assert write_title(diff, before.today)
+        assert write_title(diff, self.state)
         for value in (diff, change, compare_plans(before, self.state, diff)):
             assert_round_trip(value)
         assert list_planned_sets(undo_change(self.state, change)) == list_planned_sets(before)
