@@ -4,7 +4,7 @@ import datetime as dt
 import re
 from collections.abc import Sequence
 
-from loadstar.coach.interpretation.dates import DateSpan
+from loadstar.coach.interpretation.dates import WEEKDAY_NAMES, DateSpan
 from loadstar.coach.interpretation.exercise_mentions import ExerciseSpan
 from loadstar.coach.interpretation.tokens import get_clause_range
 
@@ -108,7 +108,7 @@ def assign_period_roles(
             is_elapsed = not _ELAPSED_WORDS.isdisjoint(words[clause_start : span.start])
             length = length if is_elapsed else span.last_date - span.first_date
         elif preceding_words & _END_WORDS or (start_date and preceding_words & {"to", "and"}):
-            end_date = span.first_date if span.first_date > today else span.last_date
+            end_date = _resolve_end_date(words, span, today)
         elif is_period and not preceding_words & _START_WORDS:
             start_date = start_date or span.first_date
             end_date = end_date or span.last_date + dt.timedelta(days=1)
@@ -126,6 +126,13 @@ def assign_period_roles(
         # In "Monday to Friday", said on a Wednesday, the Friday follows that Monday.
         end_date += dt.timedelta(days=7)
     return start_date, end_date
+
+
+def _resolve_end_date(words: Sequence[str], span: DateSpan, today: dt.date) -> dt.date:
+    if list(words[span.start : span.end]) == [WEEKDAY_NAMES[today.weekday()]]:
+        # "Until Wednesday", said on a Wednesday, is a week away.
+        return today + dt.timedelta(days=7)
+    return span.first_date if span.first_date > today else span.last_date
 
 
 def _score_span(words: Sequence[str], span: ExerciseSpan | DateSpan, cues: Sequence[_Cue]) -> int:

@@ -88,6 +88,7 @@ def test_move_with_only_a_source_has_no_target():
         ("leaving friday for two weeks", ("2027-01-15", "2027-01-29")),
         ("flying tomorrow, back on the 20th", ("2027-01-14", "2027-01-20")),
         ("away for the next fortnight", (None, "2027-01-27")),
+        ("away until wednesday", (None, "2027-01-20")),
         ("away next week", ("2027-01-18", "2027-01-25")),
         ("busy till the end of the month", (None, "2027-01-31")),
         ("been ill for 3 days", (None, None)),
