@@ -51,6 +51,7 @@ from loadstar.training.engine.plan import PlannedExercise, ResolvedSession, SetK
 from loadstar.training.plans.loading import require_program
 
 PLAN_LINKS = (Link(LinkKind.PLAN, "Open Plan"),)
+UNFINISHED_PATTERN = r"(?:didnt|couldnt|not|never) finish\w*|half ?way|cut (?:it )?short"
 SCHEDULE_PATTERN = r"split|schedule|routine|program\w*|my plan|(?:which|what|many|rest) days"
 RETURN_PATTERN = (
     r"(?:normal|usual|regular) (?:plan|program\w*|workouts)|back to normal"
@@ -118,13 +119,17 @@ def _list_asked_sessions(context: CoachContext, request: Request) -> list[Resolv
     return list_named_sessions(context.sessions, request)
 
 
-def answer_missed_session(context: CoachContext, _request: Request) -> Reply:
+def answer_missed_session(context: CoachContext, request: Request) -> Reply:
     encouragement = context.render("answers.missed_session")
     if is_ill(context):
         return Reply(f"{encouragement} {ILLNESS_CAUTION}")
     if not context.sessions:
         return Reply(encouragement)
     session = context.sessions[0]
+    if contains_pattern(request.text, UNFINISHED_PATTERN):
+        if session.is_started:
+            return Reply(f"{session.name} is still open, so you can carry on with it from Today.")
+        encouragement = "Every set you logged counts, and there’s no need to make up the rest."
     next_step = context.render(
         "answers.next_step",
         session=session.name,
@@ -254,11 +259,15 @@ def _describe_period(context: CoachContext, period: DateRange) -> str:
         if period.start_date <= item.date <= period.end_date
     ]
     when = format_period(period, context.today)
-    if not lines:
+    next_week = DateRange(period.end_date + ONE_DAY, period.end_date + ONE_WEEK)
+    next_date = context.sessions[0].date if context.sessions else dt.date.min
+    if lines:
+        text = format_bullets(context.render("answers.planned_period", period=when), lines)
+    elif next_week.start_date <= next_date <= next_week.end_date:
+        text = f"There’s no session left {when}."
+    else:
         return f"Nothing is planned {when}. {_describe_next_session(context, period.end_date)}"
-    text = format_bullets(context.render("answers.planned_period", period=when), lines)
-    if context.sessions and context.sessions[0].date > period.end_date:
-        next_week = DateRange(period.end_date + ONE_DAY, period.end_date + ONE_WEEK)
+    if next_date > period.end_date:
         return f"{text}\n\n{_describe_period(context, next_week)}"
     return text
 

@@ -25,6 +25,7 @@ DIFFICULTY_PATTERN = (
     r"too (?:high|much)|how (?:am|can|do) i (?:\w+ to )?(?:eat|hit|get|reach)|struggl\w+|impossible"
     r"|(?:cant|never) (?:hit|get|reach)|why|way too"
 )
+FOOD_REQUEST_PATTERN = r"what (?:can|should|could) i (?:eat|have)|ideas?"
 APPROVAL_PATTERN = r"is (?:\w+ ){1,5}(?:ok|okay|alright|safe|enough|fine|too little)"
 MIN_CLOSE_FRACTION = 0.9
 SNACK_REPLY = QuickReply("Snack ideas", create_request(Intent.ASK_NUTRITION, text="Snack ideas"))
@@ -35,12 +36,9 @@ def answer_target_concern(context: CoachContext, text: str) -> Reply | None:
     """Return None if `text` voices no such concern."""
     has_low_appetite = contains_pattern(text, APPETITE_PATTERN)
     if contains_pattern(text, "protein") and (
-        has_low_appetite or contains_pattern(text, f"{CHANGE_PATTERN}|{DIFFICULTY_PATTERN}")
+        reply := _answer_protein_concern(context, text, has_low_appetite=has_low_appetite)
     ):
-        advice = (
-            load_articles()["low_appetite"].answer if has_low_appetite else _list_foods(context)
-        )
-        return Reply(f"{_explain_protein(context)}\n\n{advice}", (SNACK_REPLY,), (SETTINGS_LINK,))
+        return reply
     if has_low_appetite:
         return Reply(load_articles()["low_appetite"].answer, (SNACK_REPLY,), (MEAL_PLAN_LINK,))
     if verdict := _judge_intake(context, text):
@@ -49,6 +47,22 @@ def answer_target_concern(context: CoachContext, text: str) -> Reply | None:
         text = f"{explain_calorie_target(context)} To eat more or less, start or change a phase."
         return Reply(text, links=(PHASE_SETUP_LINK,))
     return None
+
+
+def _answer_protein_concern(
+    context: CoachContext, text: str, *, has_low_appetite: bool
+) -> Reply | None:
+    if has_low_appetite:
+        advice = load_articles()["low_appetite"].answer
+        if contains_pattern(text, FOOD_REQUEST_PATTERN):
+            return Reply(f"{_list_foods(context)}\n\n{advice}", (SNACK_REPLY,), (MEAL_PLAN_LINK,))
+    elif contains_pattern(text, DIFFICULTY_PATTERN):
+        advice = _list_foods(context)
+    elif contains_pattern(text, CHANGE_PATTERN):
+        return Reply(_explain_protein(context), links=(SETTINGS_LINK,))
+    else:
+        return None
+    return Reply(f"{_explain_protein(context)}\n\n{advice}", (SNACK_REPLY,), (SETTINGS_LINK,))
 
 
 def _judge_intake(context: CoachContext, text: str) -> str | None:

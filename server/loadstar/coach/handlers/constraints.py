@@ -120,7 +120,11 @@ def _exclude_movements(context: CoachContext, exclusions: dict[str, list[str]]) 
     for label, exercise_ids in exclusions.items():
         save_note(context, MemoryKind.CONSTRAINT, f"No {label}", disliked_exercise_ids=exercise_ids)
     text = context.render("notes.constraint", limit=format_list(f"no {k}" for k in exclusions))
-    return propose_exclusion(context, text, [id_ for ids in exclusions.values() for id_ in ids])
+    reply = propose_exclusion(context, text, [id_ for ids in exclusions.values() for id_ in ids])
+    if reply.proposal is None:
+        return reply
+    caveat = "If you decline, your plan stays as it is, and I keep the note until you delete it."
+    return replace(reply, text=f"{reply.text} {caveat}")
 
 
 def _limit_equipment(context: CoachContext, text: str) -> Reply:

@@ -24,7 +24,7 @@ from loadstar.coach.replies import (
     create_request,
     update_slots,
 )
-from loadstar.coach.wording.formatting import PLAN_NAMES, format_day
+from loadstar.coach.wording.formatting import PLAN_NAMES, format_day, format_equipment
 from loadstar.exercises.types import Equipment
 from loadstar.training.engine.adjustments import LifeModeKind
 from loadstar.training.engine.operations import EndLifeMode, StartLifeMode
@@ -135,6 +135,11 @@ def _change_life_mode(context: CoachContext, request: Request, current: LifeMode
     )
     if describe_date_problem(context, operation.start_date, end_date):
         return ask_for_end_date(context, update_slots(request, end_date=end_date), today)
+    if operation == unchanged and slots.equipment and not slots.missing_equipment:
+        return Reply(
+            f"Your {PLAN_NAMES[current.mode]} already allows {format_equipment(slots.equipment)}. "
+            "Tell me which exercise to swap, and I’ll show you what you can do there."
+        )
     if operation == unchanged:
         return _report_running(context, request, current)
     is_date_change = operation == replace(unchanged, end_date=end_date)

@@ -93,3 +93,15 @@ def test_stated_intake_near_the_target_is_close_enough(ask_nutrition, target_kca
 
 def test_exercise_calories_are_not_added_back(ask_nutrition):
     assert "already allows for your training" in ask_nutrition("do I eat back my exercise calories")
+
+
+def test_request_for_a_lower_protein_target_lists_no_foods(phone, ask):
+    reply = ask(Intent.ASK_NUTRITION, "can you lower my protein to 120")
+
+    assert reply.text.endswith("under Body and protein.")
+
+
+def test_request_for_protein_with_no_appetite_names_foods(phone, ask):
+    reply = ask(Intent.ASK_NUTRITION, "no appetite, what can I eat that's high protein")
+
+    assert reply.text.startswith("The easiest sources are")

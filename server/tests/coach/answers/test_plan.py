@@ -74,3 +74,18 @@ def test_general_question_about_the_running_deload_gets_its_end(phone, ask):
     phone.change_plan({"kind": "start_deload"})
 
     assert "on Monday 18 January" in ask(Intent.ASK_CONCEPT, "when does my deload end?").text
+
+
+def test_empty_week_is_followed_by_the_next(phone, clock, ask):
+    clock.advance(days=6)
+
+    assert "• Mon 18 Jan" in ask(Intent.ASK_PLAN, date_range=DateRange(MONDAY, SUNDAY)).text
+
+
+def test_unfinished_session_gets_credit_for_its_sets(phone, clock, ask):
+    phone.perform_squats({})
+    clock.advance(days=1)
+
+    reply = ask(Intent.REPORT_MISSED_SESSION, "didn't finish last night, can I do the rest?")
+
+    assert reply.text.startswith("Every set you logged counts")

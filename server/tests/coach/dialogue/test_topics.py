@@ -143,6 +143,12 @@ def test_request_to_plan_meals_links_to_the_meal_plan(chat):
     assert "meal_plan" in [link["kind"] for link in reply["links"]]
 
 
+def test_equipment_that_a_trip_has_is_confirmed(chat):
+    chat.phone.change_plan(create_life_mode("travel", equipment=["dumbbells"]))
+
+    assert "already allows dumbbells" in chat.send("can i use the dumbbells here")["body"]
+
+
 def test_equipment_beside_a_trip_belongs_to_the_trip(chat):
     commands = create_command(Intent.START_LIFE_MODE), create_command(Intent.CHANGE_EQUIPMENT)
 

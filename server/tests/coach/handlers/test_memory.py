@@ -93,6 +93,12 @@ def test_movement_constraint_takes_exercises_out(chat, text, exercise_id):
     assert exercise_id not in list_exercise_ids(*chat.phone.list_sessions())
 
 
+def test_movement_constraint_says_that_its_note_outlasts_a_decline(chat):
+    reply = chat.request(Intent.STATE_CONSTRAINT, text="no floor work")
+
+    assert "I keep the note until you delete it" in reply["body"]
+
+
 def test_constraint_that_plan_meets_is_stored_without_card(chat):
     reply = chat.request(Intent.STATE_CONSTRAINT, text="please, no jumping")
 
