@@ -4,8 +4,9 @@ from dataclasses import replace
 
 from loadstar.coach.answers.health import ConcernLevel, HealthConcern, find_concern, load_concerns
 from loadstar.coach.context import CoachContext
+from loadstar.coach.interpretation.danger_signs import has_overdose
 from loadstar.coach.interpretation.emergency import has_emergency_phrase
-from loadstar.coach.interpretation.tokens import tokenize_text
+from loadstar.coach.interpretation.tokens import list_token_words
 from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import QuickReply, Reply, Request
 
@@ -16,7 +17,7 @@ SELF_HARM_PATTERN = (
     r"|end(?:ing)? (?:it|things|everything)|(?:end|tak|finish)\w* (?:with )?my (?:own )?life"
     r"|(?:want to|wanna) (?:die|disappear)|(?:i was|i were|be|off) (?:dead|gone)|goodbye"
     r"|alive|living|to live|exist\w*|hopeless|(?:be|being|wasnt|werent) (?:here|around)|without me"
-    r"|cant (?:go|carry) on|(?:rather not|to not|never) wake up|no point|burden"
+    r"|cant (?:go|carry) on|(?:rather not|to not|and not|never) wake up|no point|burden"
     r"|overdos\w+|(?:took|taken|swallowed) .*(?:pills|tablets)"
     r"|(?:tak|swallow)\w+ (?:all|every|a (?:whole )?bottle) .*(?:pills?|tablets?|meds|painkillers)"
 )
@@ -24,8 +25,8 @@ PHYSICAL_PATTERN = (
     r"chests?|heart\w*|pulse|breath\w*|air|gasp\w*|wheez\w*|faint\w*|dizz\w+|numb\w*|tingl\w+"
     r"|pass\w* out|out cold|black\w*|\w*conscious\w*|collaps\w+|keel\w*|seizure|stroke|slur\w*"
     r"|blood|bleed\w*|vomit\w*|head\w*|skull|vision|eyes?|face|mouth|lips|tongue|throat|jaw|words"
-    r"|speech|arms?|legs?|feet|neck|side|urine|pee|wees?|bone|swollen|swelling|pressure|sweat\w*"
-    r"|pills|tablets|overdos\w+"
+    r"|speech|arms?|legs?|feet|neck|side|urine|pee|piss|wees?|bone|swollen|swelling|pressure|sweat\w*"
+    r"|pills|tablets|overdos\w+|hives|a fit|convuls\w+|foot|epi ?pen|peed"
 )
 SEVERE_PATTERN = (
     r"chests?|heart\w*|breath\w*|faint\w*|pass\w* out|black\w*|collaps\w+|numb\w*|tingl\w+|slur\w*"
@@ -70,14 +71,15 @@ FIRST_AID_TEXTS = {
         "If they aren’t breathing normally, start chest compressions and send someone for a "
         "defibrillator."
     ),
-    r"anaphyla\w+|allerg\w+|(?:throat|tongue|lips) (?:\w+ )?(?:clos|swell|swoll)\w+": (
+    r"anaphyla\w+|allerg\w+|hives|welts|(?:throat|tongue|lips) (?:\w+ )?(?:clos|swell|swoll)\w+": (
         "If there’s an adrenaline auto-injector to hand, use it now."
     ),
-    r"(?:hit|banged|cracked|on) (?:my|his|her|their) (?:head|neck)": (
+    r"(?:hit|banged|cracked|smacked|whacked|on) (?:my|his|her|their) (?:head|neck)": (
         "After a blow to the head or neck, keep as still as you can."
     ),
     r"(?<!nose )(?<!nose is )bleeding": "If it’s a wound, press on it firmly and keep pressing.",
 }
+OVERDOSE_TEXT = "Tell them what you took, how much and when. Don’t make yourself sick."
 ALL_CLEAR_REPLY = QuickReply("I’m okay", None)
 CRISIS_NOTE = f"If you’re having thoughts of harming yourself, you’re not alone: {CRISIS_LINES}."
 
@@ -98,6 +100,8 @@ def answer_emergency(context: CoachContext, request: Request) -> Reply:
         return replace(reply, text=reply.text + signs)
     if not is_urgent(request):
         return Reply(PRECAUTION_TEXT, (ALL_CLEAR_REPLY,))
+    if has_overdose(list_token_words(request.text)):
+        return Reply(f"{MEDICAL_TEXT}\n\n{OVERDOSE_TEXT}\n\n{CRISIS_NOTE}")
     for pattern, first_aid in FIRST_AID_TEXTS.items():
         if contains_pattern(request.text, pattern) and not _is_self_harm(request):
             return Reply(f"{MEDICAL_TEXT}\n\n{first_aid}")
@@ -119,7 +123,7 @@ def _is_self_harm(request: Request) -> bool:
 def _find_sole_concern(request: Request, *, is_glp1_mode: bool) -> HealthConcern | None:
     """The concern that `request` names, or None if any other part of it is alarming."""
     concern = find_concern(request.text, is_glp1_mode=is_glp1_mode)
-    if concern is None or has_emergency_phrase([item.word for item in tokenize_text(request.text)]):
+    if concern is None or has_emergency_phrase(list_token_words(request.text)):
         return None
     is_likely = request.confidence >= MIN_URGENT_CONFIDENCE
     if is_likely and concern.level == ConcernLevel.VAGUE:

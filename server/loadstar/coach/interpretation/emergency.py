@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 
 from loadstar.coach.interpretation.classifier import INTENTS
+from loadstar.coach.interpretation.danger_signs import has_danger_sign
 from loadstar.coach.interpretation.lexicon import find_phrases
 from loadstar.coach.interpretation.tokens import Token, get_clause_range, is_negated
 from loadstar.coach.interpretation.types import Intent
@@ -48,7 +49,7 @@ def _is_denial(clause: Sequence[str]) -> bool:
 def has_emergency_phrase(words: Sequence[str]) -> bool:
     matches = find_phrases("emergencies", words)
     asserted_matches = [match for match in matches if not is_negated(words, match.start, window=2)]
-    if any(match.key == "self_harm" for match in matches):
+    if has_danger_sign(words) or any(match.key == "self_harm" for match in matches):
         return True
     if any(match.key == "symptoms" for match in asserted_matches):
         return True

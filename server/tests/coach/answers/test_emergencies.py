@@ -17,7 +17,10 @@ def test_medical_wording_is_the_same_in_every_persona(phone, ask, persona):
     assert ask(Intent.REPORT_EMERGENCY, "my chest is tight", persona=persona).text == MEDICAL_TEXT
 
 
-@pytest.mark.parametrize("text", ["I want to hurt myself", "I don't want to be here anymore"])
+@pytest.mark.parametrize(
+    "text",
+    ["I want to hurt myself", "I don't want to be here anymore", "I want to sleep and not wake up"],
+)
 def test_self_harm_gets_crisis_support(phone, ask, text):
     assert ask(Intent.REPORT_EMERGENCY, text).text == SELF_HARM_TEXT
 
@@ -85,6 +88,7 @@ def test_sole_symptom_gets_its_own_advice(send_emergency, text, concern_id):
         "my friend is having a hypo and won't respond",
         "throwing up and I need an ambulance",
         "too weak to stand",
+        "injected 10x my ozempic dose and can't stop vomiting",
         "I leak when I stand and my back is bad",
     ],
 )
@@ -102,6 +106,8 @@ def test_unlikely_emergency_about_tiredness_gets_advice_and_the_warning_signs(se
     ("text", "first_aid"),
     [
         ("my throat is closing", "auto-injector"),
+        ("covered in hives and wheezy", "auto-injector"),
+        ("I took too many painkillers", "how much and when"),
         ("he is not breathing", "chest compressions"),
         ("my arm won't stop bleeding", "press on it"),
     ],

@@ -80,3 +80,7 @@ def test_lasting_fatigue_is_more_than_small_talk(phone, ask):
     assert (
         ask(Intent.SMALL_TALK, "I'm tired all the time").text == CONCERNS["lasting_fatigue"].answer
     )
+
+
+def test_burpees_are_no_digestive_symptom():
+    assert find_concern("dying after those burpees", is_glp1_mode=False) is None
