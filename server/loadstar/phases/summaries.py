@@ -107,7 +107,7 @@ def _choose_advice(
     db: Session, profile: Profile, phase: Phase, pace: Pace, today: dt.date
 ) -> PhaseAdvice | None:
     if profile.is_glp1_mode and phase.reports and phase.reports[0].is_losing_too_fast:
-        return texts.MORE_FOOD_ADVICE
+        return texts.ILLNESS_FOOD_ADVICE if pace == Pace.PAUSED else texts.MORE_FOOD_ADVICE
     if reason := load_end_reason(db, profile, phase, today):
         return texts.write_end_advice(phase.goal, reason, is_glp1_mode=profile.is_glp1_mode)
     rate_percent = phase.reports[0].rate_percent if phase.reports and pace != Pace.PAUSED else None

@@ -62,6 +62,12 @@ MORE_FOOD_ADVICE = PhaseAdvice(
     "protein first, and have a word with your prescriber.",
     should_end=False,
 )
+ILLNESS_FOOD_ADVICE = PhaseAdvice(
+    title=MORE_FOOD_ADVICE.title,
+    text="Illness may explain some of it, but losing more than 1% a week for two weeks can cost "
+    "muscle. Add some food as you recover, protein first, and have a word with your prescriber.",
+    should_end=False,
+)
 FAST_WEEK_ADVICE = PhaseAdvice(
     title="Faster than planned",
     text="GLP-1 mode aims for at most 1% a week, to keep your muscle. Try to reach your calorie "

@@ -141,6 +141,18 @@ def test_illness_pauses_the_advice_on_one_fast_week(glp1_lifter, clock):
     assert glp1_lifter.get_summary()["advice"] is None
 
 
+def test_report_on_fast_loss_in_an_illness_does_not_withhold_a_verdict(glp1_lifter):
+    glp1_lifter.start("cut")
+    illness = create_life_mode("illness", start_date="2027-01-25", end_date="2027-01-30")
+    glp1_lifter.phone.change_plan(illness)
+
+    for weight_kg in (80, 79, 78):
+        glp1_lifter.finish_week(weight_kg)
+
+    (report,) = (text for text in glp1_lifter.list_coach_texts() if "Illness may explain" in text)
+    assert report.startswith("Your weight has been falling fast.")
+
+
 def test_illness_pauses_the_verdict_and_any_lower_target(lifter):
     lifter.start("cut")
     lifter.phone.change_plan(create_life_mode("illness"))

@@ -50,6 +50,9 @@ def answer_timeline(context: CoachContext, phase: Phase) -> Reply:
 
 
 def describe_pace(context: CoachContext, summary: PhaseSummary) -> str:
+    if summary.advice == texts.ILLNESS_FOOD_ADVICE:
+        # The text for a paused pace withholds a verdict, which this advice would contradict.
+        return "Your weight has been falling fast."
     text = context.render(f"phases.{summary.pace}", phase=texts.GOAL_NOUNS[summary.goal])
     if summary.rate_percent is None:
         return text
