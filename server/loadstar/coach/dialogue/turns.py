@@ -36,6 +36,8 @@ from loadstar.training.proposals.service import decline_proposal
 
 MAX_ANSWER_WORD_COUNT = 6
 _VAGUE_INTENTS = (Intent.SMALL_TALK, Intent.ASK_CONCEPT, Intent.OUT_OF_SCOPE)
+_SELF_DOUBT_PATTERN = r"am i (?:just |too )?(?:weak|useless|pathetic)"
+_REASSURANCE_TEXT = "Finding it hard is normal. Strength builds from wherever you start."
 
 
 def take_turn(context: CoachContext, dialogue: DialogueState, text: str) -> Turn:
@@ -55,7 +57,18 @@ def take_turn(context: CoachContext, dialogue: DialogueState, text: str) -> Turn
         return turn
     if option := _match_answer_pattern(dialogue, text):
         return _run_option(context, dialogue, option)
-    return _answer_requests(context, dialogue, text, interpretation, requests)
+    return _add_reassurance(
+        _answer_requests(context, dialogue, text, interpretation, requests), text
+    )
+
+
+def _add_reassurance(turn: Turn, text: str) -> Turn:
+    """Answer a self-doubt beside a request, which the interpreter drops as small talk."""
+    *earlier_replies, reply = turn.replies
+    if reply.proposal is None or not contains_pattern(text, _SELF_DOUBT_PATTERN):
+        return turn
+    reply = replace(reply, text=f"{reply.text}\n\n{_REASSURANCE_TEXT}")
+    return replace(turn, replies=(*earlier_replies, reply))
 
 
 def _answer_requests(

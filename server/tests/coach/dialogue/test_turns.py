@@ -260,3 +260,9 @@ def test_likely_lookup_is_answered_with_the_next_guess_as_a_chip(chat):
 
     assert "Back squat" in reply["body"]
     assert reply["quick_replies"] == ["Skip a session"]
+
+
+def test_lighter_weight_reassures_a_user_who_feels_weak(chat):
+    reply = chat.send("squats are too heavy, am i just weak")
+
+    assert "Finding it hard is normal" in reply["body"]
