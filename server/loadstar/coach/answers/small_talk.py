@@ -17,7 +17,7 @@ PATTERNS = {
     "complaint": r"(?:you|u|this app|youre) (?:\w+ )?(?:sucks?|useless|wrong|stupid|dumb|annoying)"
     r"|not help\w*|unhelpful|hate (?:you|this)|shut up",
     "self_doubt": r"(?:im|i am|am i|i feel|like im) (?:\w+ ){0,3}(?:useless|rubbish|hopeless"
-    r"|bad at|failure|unfit|fat|chubby|out of shape)|(?:im|i am|am i) (?:\w+ ){0,2}weak"
+    r"|pathetic|bad at|failure|unfit|fat|chubby|out of shape)|(?:im|i am|am i) (?:\w+ ){0,2}weak"
     r"|never be any good|stronger than me",
     "low_mood": r"sad|down|low(?! energy)|depress\w+|stress\w*|anxious|lonely|upset|miserable"
     r"|(?:bad|rough|long|hard|awful|terrible) (?:day|week)|frustrat\w+|discourag\w+|awful",
@@ -50,6 +50,10 @@ CHOICES = {
     "self_doubt": (LIGHTER_SESSION_CHOICE,),
     "low_energy": EASIER_SESSION_CHOICES,
 }
+
+
+def contains_self_doubt(text: str) -> bool:
+    return contains_pattern(text, PATTERNS["self_doubt"])
 
 
 def answer_small_talk(context: CoachContext, request: Request) -> Reply:

@@ -4,6 +4,7 @@ from dataclasses import replace
 
 from loadstar.coach.answers.health import answer_health_warning
 from loadstar.coach.answers.plan import read_target_question
+from loadstar.coach.answers.small_talk import contains_self_doubt
 from loadstar.coach.context import CoachContext
 from loadstar.coach.dialogue.acts import (
     DialogueAct,
@@ -36,7 +37,6 @@ from loadstar.training.proposals.service import decline_proposal
 
 MAX_ANSWER_WORD_COUNT = 6
 _VAGUE_INTENTS = (Intent.SMALL_TALK, Intent.ASK_CONCEPT, Intent.OUT_OF_SCOPE)
-_SELF_DOUBT_PATTERN = r"am i (?:just |too )?(?:weak|useless|pathetic)"
 _REASSURANCE_TEXT = "Finding it hard is normal. Strength builds from wherever you start."
 
 
@@ -65,7 +65,7 @@ def take_turn(context: CoachContext, dialogue: DialogueState, text: str) -> Turn
 def _add_reassurance(turn: Turn, text: str) -> Turn:
     """Answer a self-doubt beside a request, which the interpreter drops as small talk."""
     *earlier_replies, reply = turn.replies
-    if reply.proposal is None or not contains_pattern(text, _SELF_DOUBT_PATTERN):
+    if reply.proposal is None or not contains_self_doubt(text):
         return turn
     reply = replace(reply, text=f"{reply.text}\n\n{_REASSURANCE_TEXT}")
     return replace(turn, replies=(*earlier_replies, reply))
