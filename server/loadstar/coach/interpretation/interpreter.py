@@ -1,6 +1,7 @@
 """The interpreter's entry point: a message in, typed commands out."""
 
 import datetime as dt
+import re
 from collections.abc import Sequence
 from dataclasses import replace
 
@@ -23,6 +24,8 @@ GUESS_COUNT = 3
 MAX_TOKEN_COUNT = 80
 EMERGENCY_WINDOW_LENGTH = 20
 
+# The amount comes before the exercise, which "add curls at 10 kg to Monday" does not.
+_LOAD_CHANGE_PATTERN = re.compile(r"\b(?:add|put) [\d.,]+ ?[a-z]* (?:to|on|onto)\b", re.IGNORECASE)
 _INTENTS_NEEDING_EXERCISE = frozenset(
     {
         Intent.REMOVE_EXERCISE,
@@ -61,6 +64,7 @@ def interpret_with_weights(text: str, today: dt.date, weights: Weights) -> Inter
         return _create_emergency(text, probability)
 
     segments = _merge_repetitions(words, _drop_small_talk(segments), weights)
+    segments = [_correct_load_change(text, tokens, segment, today) for segment in segments]
     least_certain = min(segments, key=lambda segment: segment.probabilities.max())
     if least_certain.probabilities.max() < CONFIDENCE_THRESHOLD:
         return Interpretation(commands=(), guesses=_list_guesses(text, tokens, segments, today))
@@ -104,6 +108,24 @@ def _merge_repetitions(
         else:
             merged.append(segment)
     return merged
+
+
+def _correct_load_change(
+    text: str, tokens: Sequence[Token], segment: Segment, today: dt.date
+) -> Segment:
+    """A weight difference on an exercise ("add 5 kg to bench") is no addition and no weigh-in."""
+    if _get_intent(segment) not in (Intent.ADD_EXERCISE, Intent.LOG_WEIGHT):
+        return segment
+    intent_index = INTENTS.index(Intent.CHANGE_PRESCRIPTION)
+    command = _create_command(text, tokens, segment, intent_index, today)
+    is_load_change = command.slots.exercise and command.slots.is_weight_difference
+    if not is_load_change or not _LOAD_CHANGE_PATTERN.search(command.text):
+        return segment
+    probabilities = segment.probabilities.copy()
+    top_index = probabilities.argmax()
+    probabilities[intent_index] += probabilities[top_index]
+    probabilities[top_index] = 0
+    return replace(segment, probabilities=probabilities)
 
 
 def _get_intent(segment: Segment) -> Intent:

@@ -105,3 +105,12 @@ def test_any_order_of_slot_words_is_read_without_error(text):
     extract_all_slots(text, TODAY)
     for intent in Intent:
         extract_slots(intent, text, TODAY)
+
+
+@pytest.mark.parametrize("text", ["Add 5 kg to my deadlift", "add 2.5kg to bench"])
+def test_weight_added_to_an_exercise_changes_its_prescription(text):
+    assert list_intents(text) == [Intent.CHANGE_PRESCRIPTION]
+
+
+def test_exercise_added_at_a_weight_is_an_addition():
+    assert list_intents("add 10 kg hammer curls to my plan") == [Intent.ADD_EXERCISE]
