@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 
-import { getErrorMessage } from '@/api/errors';
 import { useAccount } from '@/context/AccountContext';
 import { useTheme } from '@/context/ThemeContext';
-import { useToast } from '@/context/ToastContext';
+
+import { useErrorToast } from './useErrorToast';
 
 /**
  * Returns a `refreshControl` that sends the outbox and then calls `refetch`. Its spinner ignores
@@ -13,7 +13,7 @@ import { useToast } from '@/context/ToastContext';
 export function usePullToRefresh(refetch: () => Promise<{ error: unknown }>) {
   const { outbox } = useAccount();
   const { colors } = useTheme();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshData() {
@@ -21,7 +21,7 @@ export function usePullToRefresh(refetch: () => Promise<{ error: unknown }>) {
     await outbox.flush();
     const { error } = await refetch();
     setIsRefreshing(false);
-    if (error) showToast({ type: 'error', message: getErrorMessage(error) });
+    if (error) showError(error);
   }
 
   return (

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { MealEntry, MealResponse } from '@/api/generated';
 import { Badge, Button, Card, IconButton, Text } from '@/components/ui';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useToday } from '@/hooks/useToday';
 import { formatRelativeDate } from '@/utils/dates';
 import { findEntryError } from '@/utils/nutrients';
@@ -18,7 +19,8 @@ interface DraftCardFrameProps {
 }
 
 export function DraftCardFrame({ meal, entries = meal.entries, children }: DraftCardFrameProps) {
-  const { saveMeal, deleteMeal, showError } = useMealActions();
+  const { saveMeal, deleteMeal } = useMealActions();
+  const showError = useErrorToast();
   const today = useToday();
   const canConfirm = entries.length > 0 && !entries.some(findEntryError);
 

@@ -4,6 +4,7 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 
 import type { MealResponse } from '@/api/generated';
 import { Icon, Text } from '@/components/ui';
+import { useErrorToast } from '@/hooks/useErrorToast';
 
 import { MealSummary } from './MealSummary';
 import { openMealEditor } from './openMealEditor';
@@ -14,7 +15,8 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 /** A tap edits the meal, and a swipe to the left deletes it. */
 export function MealRow({ meal }: { meal: MealResponse }) {
-  const { deleteMeal, showError } = useMealActions();
+  const { deleteMeal } = useMealActions();
+  const showError = useErrorToast();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const hasSwipedRef = useRef(false);
 

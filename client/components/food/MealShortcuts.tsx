@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import type { MealEntry, MealMethod, MealResponse } from '@/api/generated';
 import { useRepeatableMeals } from '@/api/meals';
 import { Chip } from '@/components/ui';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { formatKcal, getMealTitle, sumEntryNutrients } from '@/utils/nutrients';
 
 import { ItemSheet } from './editor/ItemSheet';
@@ -28,7 +29,8 @@ function truncateTitle(title: string): string {
 
 /** Chips that log a meal on `date` without leaving the tab: repeat, quick add and search. */
 export function MealShortcuts({ date }: { date: string }) {
-  const { logMeal, showError } = useMealActions();
+  const { logMeal } = useMealActions();
+  const showError = useErrorToast();
   const [openSheet, setOpenSheet] = useState<'quickAdd' | 'search' | null>(null);
   const repeatableMeals = useRepeatableMeals().slice(0, MAX_REPEAT_CHIP_COUNT);
   const closeSheet = () => setOpenSheet(null);

@@ -1,9 +1,7 @@
-import { getErrorMessage } from '@/api/errors';
 import type { MealResponse } from '@/api/generated';
 import { createMeal } from '@/api/meals';
 import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
-import { useToast } from '@/context/ToastContext';
 import { useUndoToast } from '@/hooks/useUndoToast';
 
 import type { MealContent } from './editor/mealInput';
@@ -13,12 +11,7 @@ import { describeLoggedMeal } from './mealText';
 export function useMealActions() {
   const { outbox, photoOutbox } = useAccount();
   const { clock, haptics } = useServices();
-  const showToast = useToast();
   const showUndoToast = useUndoToast();
-
-  function showError(error: unknown) {
-    showToast({ type: 'error', message: getErrorMessage(error) });
-  }
 
   /** A refused photo is never uploaded, so it leaves the queue when its draft is settled. */
   async function dropRefusedPhoto(meal: MealResponse): Promise<MealResponse> {
@@ -29,8 +22,6 @@ export function useMealActions() {
   }
 
   return {
-    showError,
-
     async logMeal(values: Parameters<typeof createMeal>[0]) {
       const meal = createMeal(values, clock.now());
       await outbox.saveMeal(meal);

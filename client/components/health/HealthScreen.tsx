@@ -3,12 +3,13 @@ import { useRouter } from 'expo-router';
 
 import type { HealthAvailability } from '@/adapters/health';
 import { getErrorMessage } from '@/api/errors';
-import { ChoiceRow } from '@/components/settings/ChoiceRow';
+import { OnOffRow } from '@/components/settings/OnOffRow';
 import { ErrorState, ListGroup, Screen, ScreenHeader, Skeleton } from '@/components/ui';
 import { RADIUS } from '@/constants/layout';
 import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useToday } from '@/hooks/useToday';
 
 import { HealthDataGroups } from './HealthDataGroups';
@@ -16,24 +17,17 @@ import { describeHealthStatus } from './healthStatus';
 import { HealthStatusCard } from './HealthStatusCard';
 import { useHealthAvailabilityQuery, useHealthSyncState } from './useHealthSync';
 
-const OPTIONS = [
-  { value: 'on', label: 'On' },
-  { value: 'off', label: 'Off' },
-] as const;
-
 function HealthControls({ availability }: { availability: HealthAvailability }) {
   const { health } = useServices();
   const { healthSync } = useAccount();
   const showToast = useToast();
+  const showError = useErrorToast();
   const state = useHealthSyncState();
   const status = describeHealthStatus({ health, availability, state, today: useToday() });
   const isOn = state.stored.status === 'on';
 
-  const showError = (error: unknown) =>
-    showToast({ type: 'error', message: getErrorMessage(error) });
   const toggle = useMutation({
-    mutationFn: (value: 'on' | 'off') =>
-      value === 'on' ? healthSync.enable() : healthSync.disable(),
+    mutationFn: (isEnabled: boolean) => (isEnabled ? healthSync.enable() : healthSync.disable()),
     onSuccess: () => {
       // The system shows its prompt only once, so a repeated denial would otherwise be silent.
       if (healthSync.getState().stored.status !== 'denied') return;
@@ -42,12 +36,12 @@ function HealthControls({ availability }: { availability: HealthAvailability }) 
     onError: showError,
   });
 
-  function changeToggle(value: 'on' | 'off') {
-    if (!toggle.isPending) toggle.mutate(value);
+  function setSyncEnabled(isEnabled: boolean) {
+    if (!toggle.isPending) toggle.mutate(isEnabled);
   }
 
   function runAction() {
-    if (status.action?.type === 'enable') changeToggle('on');
+    if (status.action?.type === 'enable') setSyncEnabled(true);
     else if (status.action?.type === 'sync') void healthSync.sync();
     else health.openSettings().catch(showError);
   }
@@ -57,13 +51,7 @@ function HealthControls({ availability }: { availability: HealthAvailability }) 
       <HealthStatusCard status={status} isSyncing={state.isSyncing} onAction={runAction} />
       {(availability === 'available' || isOn) && (
         <ListGroup>
-          <ChoiceRow
-            title="Sync"
-            icon="heart-outline"
-            options={OPTIONS}
-            value={isOn ? 'on' : 'off'}
-            onChange={changeToggle}
-          />
+          <OnOffRow title="Sync" icon="heart-outline" isEnabled={isOn} onChange={setSyncEnabled} />
         </ListGroup>
       )}
     </>

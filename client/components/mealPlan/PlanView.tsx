@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 
 import type { PlannedMealResponse } from '@/api/generated';
 import type { StoredMealPlan } from '@/api/storedMealPlan';
-import { useMealActions } from '@/components/food/useMealActions';
 import { describeDiet } from '@/components/profile/DietFields';
 import { Banner, Button, ListGroup, ListRow, OfflineBanner } from '@/components/ui';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { PlannedMealCard } from './PlannedMealCard';
@@ -21,7 +21,7 @@ interface PlanViewProps {
 
 export function PlanView({ plan, day, isToday }: PlanViewProps) {
   const { create, swap } = usePlanMutations(day, plan);
-  const { showError } = useMealActions();
+  const showError = useErrorToast();
   const isOnline = useIsOnline();
   const total = sumDay(plan.meals, day);
   const isOutdated = isPlanOutdated(plan, day);

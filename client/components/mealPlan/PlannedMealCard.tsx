@@ -5,6 +5,7 @@ import type { PlannedMealResponse } from '@/api/generated';
 import { useMealActions } from '@/components/food/useMealActions';
 import { Button, Card, Icon, Text } from '@/components/ui';
 import { TONES } from '@/components/ui/tones';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { joinClassNames } from '@/utils/joinClassNames';
 import { sumEntryNutrients } from '@/utils/nutrients';
 
@@ -23,7 +24,8 @@ interface PlannedMealCardProps {
 
 export function PlannedMealCard(props: PlannedMealCardProps) {
   const { meal, status, isSwapping, isDisabled, onSwap } = props;
-  const { logMeal, showError } = useMealActions();
+  const { logMeal } = useMealActions();
+  const showError = useErrorToast();
   const [isRecipeVisible, setIsRecipeVisible] = useState(false);
   const [isLogging, setIsLogging] = useState(false);
   const isLogged = status === 'logged';

@@ -1,8 +1,7 @@
 import type { PermissionState } from '@/adapters/permission';
-import { getErrorMessage } from '@/api/errors';
 import { ListGroup, ListRow } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
-import { useToast } from '@/context/ToastContext';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { usePermission } from '@/hooks/usePermission';
 
 import { VoiceCuesRow } from './VoiceCuesRow';
@@ -21,11 +20,11 @@ const PERMISSION_NOTE =
 export function NotificationsGroup() {
   const { notifications } = useServices();
   const { state = 'undetermined', request } = usePermission('notifications');
-  const showToast = useToast();
+  const showError = useErrorToast();
 
   function changePermission() {
     const change = state === 'undetermined' ? request() : notifications.openSettings();
-    change.catch((error) => showToast({ type: 'error', message: getErrorMessage(error) }));
+    change.catch(showError);
   }
 
   return (

@@ -1,12 +1,13 @@
-import { getErrorMessage } from '@/api/errors';
 import type { ProfileResponse } from '@/api/generated';
 import { useUpdateProfileMutation } from '@/api/profile';
 import { useToast } from '@/context/ToastContext';
+import { useErrorToast } from '@/hooks/useErrorToast';
 
 import { OnOffRow } from './OnOffRow';
 
 export function RunsRow({ profile }: { profile: ProfileResponse }) {
   const showToast = useToast();
+  const showError = useErrorToast();
   const update = useUpdateProfileMutation();
   const isEnabled = (update.isPending ? update.variables : profile).is_running_enabled;
 
@@ -18,7 +19,7 @@ export function RunsRow({ profile }: { profile: ProfileResponse }) {
       { is_running_enabled: shouldEnable },
       {
         onSuccess: () => showToast({ type: 'success', message }),
-        onError: (error) => showToast({ type: 'error', message: getErrorMessage(error) }),
+        onError: showError,
       },
     );
   }

@@ -1,9 +1,9 @@
-import { getErrorMessage } from '@/api/errors';
 import type { HeightUnit, ProfileResponse, WeightUnit } from '@/api/generated';
 import { useUpdateProfileMutation } from '@/api/profile';
 import { HEIGHT_UNIT_OPTIONS, WEIGHT_UNIT_OPTIONS } from '@/components/profile/unitOptions';
 import { ListGroup } from '@/components/ui';
 import { useToast } from '@/context/ToastContext';
+import { useErrorToast } from '@/hooks/useErrorToast';
 
 import { ChoiceRow } from './ChoiceRow';
 import { SettingProposalSheet } from './SettingProposalSheet';
@@ -11,6 +11,7 @@ import { useSettingProposal } from './useSettingProposal';
 
 export function UnitsGroup({ profile }: { profile: ProfileResponse }) {
   const showToast = useToast();
+  const showError = useErrorToast();
   const update = useUpdateProfileMutation();
   const { proposeChange, sheetProps } = useSettingProposal();
 
@@ -19,10 +20,7 @@ export function UnitsGroup({ profile }: { profile: ProfileResponse }) {
   }
 
   function saveHeightUnit(unit: HeightUnit) {
-    update.mutate(
-      { height_unit: unit },
-      { onError: (error) => showToast({ type: 'error', message: getErrorMessage(error) }) },
-    );
+    update.mutate({ height_unit: unit }, { onError: showError });
   }
 
   return (

@@ -1,22 +1,19 @@
 import { useSyncExternalStore } from 'react';
 
-import { getErrorMessage } from '@/api/errors';
 import { useProfileQuery } from '@/api/profile';
 import { useAccount } from '@/context/AccountContext';
-import { useToast } from '@/context/ToastContext';
+import { useErrorToast } from '@/hooks/useErrorToast';
 
 import { OnOffRow } from './OnOffRow';
 
 export function VoiceCuesRow() {
   const { voiceSetting } = useAccount();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const pendingValue = useSyncExternalStore(voiceSetting.subscribe, voiceSetting.getState);
   const savedValue = useProfileQuery().data?.has_voice_cues;
 
   function changeSetting(isEnabled: boolean) {
-    voiceSetting
-      .setEnabled(isEnabled)
-      .catch((error) => showToast({ type: 'error', message: getErrorMessage(error) }));
+    voiceSetting.setEnabled(isEnabled).catch(showError);
   }
 
   return (

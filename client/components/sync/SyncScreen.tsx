@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { SectionList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getErrorMessage } from '@/api/errors';
 import type { LoggedSetResponse, WeighInResponse } from '@/api/generated';
 import { openMealEditor } from '@/components/food/openMealEditor';
 import { SetEditorSheet } from '@/components/sets/SetEditorSheet';
@@ -10,7 +9,7 @@ import { Button, Card, EmptyState, Screen, ScreenHeader, Text } from '@/componen
 import { WeighInSheet } from '@/components/weighIns/WeighInSheet';
 import { GUTTER } from '@/constants/layout';
 import { useAccount } from '@/context/AccountContext';
-import { useToast } from '@/context/ToastContext';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getItemSet } from '@/sync/mergeSets';
 import { getItemWeighIn } from '@/sync/mergeWeighIns';
@@ -36,7 +35,7 @@ function getWaitingNote(isOnline: boolean, hasSendFailed: boolean): string {
 
 export function SyncScreen() {
   const insets = useSafeAreaInsets();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const isOnline = useIsOnline();
   const { outbox } = useAccount();
   const { items, isSending, hasSendFailed } = useOutboxState();
@@ -65,9 +64,7 @@ export function SyncScreen() {
   }
 
   function handleResend(item: OutboxItem) {
-    outbox
-      .resendItem(item)
-      .catch((error) => showToast({ message: getErrorMessage(error), type: 'error' }));
+    outbox.resendItem(item).catch(showError);
   }
 
   return (

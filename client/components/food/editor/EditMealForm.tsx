@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import type { MealResponse } from '@/api/generated';
 import { UnsavedChangesDialog } from '@/components/settings/UnsavedChangesDialog';
 import { Banner, IconButton, ScreenHeader } from '@/components/ui';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useToday } from '@/hooks/useToday';
 import { useOutboxItems } from '@/sync/useOutboxState';
 import { formatLongDate } from '@/utils/dates';
@@ -34,7 +35,8 @@ export function EditMealForm({
   renderFields,
   renderAction,
 }: EditMealFormProps) {
-  const { saveMeal, deleteMeal, showError } = useMealActions();
+  const { saveMeal, deleteMeal } = useMealActions();
+  const showError = useErrorToast();
   const [changedInput, setChangedInput] = useState<MealInput | null>(null);
   const today = useToday();
   const [date, setDate] = useState(meal.date);

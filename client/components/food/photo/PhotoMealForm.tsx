@@ -3,12 +3,12 @@ import { useState } from 'react';
 
 import { Button } from '@/components/ui';
 import { useAccount } from '@/context/AccountContext';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { goBack } from '@/utils/goBack';
 
 import { EditMealForm } from '../editor/EditMealForm';
 import type { MealInput } from '../editor/mealInput';
 import { MealTextField } from '../editor/MealTextField';
-import { useMealActions } from '../useMealActions';
 import { EstimatePanel } from './EstimatePanel';
 import { MealPhoto } from './MealPhoto';
 import { usePhotoEstimate, type PhotoMeal } from './usePhotoEstimate';
@@ -21,7 +21,7 @@ function hasTextOrSides({ text, items }: MealInput): boolean {
 /** Confirms a photo's draft: from its candidates, or as text when there are none. */
 export function PhotoMealForm({ meal }: { meal: PhotoMeal }) {
   const { outbox, photoOutbox } = useAccount();
-  const { showError } = useMealActions();
+  const showError = useErrorToast();
   const estimate = usePhotoEstimate(meal.photo_storage_key);
   const [isTyping, setIsTyping] = useState(false);
   const { status } = estimate;
