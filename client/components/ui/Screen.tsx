@@ -39,6 +39,9 @@ export function Screen({
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const canScrollUnderFooter = !scroll || contentHeight - GUTTER > viewportHeight;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   useToastClearance(footer ? footerHeight + bottomInset : 0);
 
@@ -49,9 +52,13 @@ export function Screen({
         <KeyboardAwareScrollView
           ref={scrollRef}
           bottomOffset={(footer ? footerHeight : 0) + 2 * GUTTER}
+          // Restoring the earlier offset would undo a scroll that the screen starts meanwhile.
+          disableScrollOnKeyboardHide
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
           refreshControl={refreshControl}
+          onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+          onContentSizeChange={(_, height) => setContentHeight(height)}
           contentContainerStyle={{
             flexGrow: 1,
             gap: CONTENT_GAP,
@@ -68,6 +75,7 @@ export function Screen({
       {footer && (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
           <View className="bg-background" style={{ paddingBottom: bottomInset }}>
+            {canScrollUnderFooter && <View className="absolute inset-x-0 top-0 h-px bg-track" />}
             <View
               className="gap-2 px-4 pb-3 pt-2"
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}

@@ -49,7 +49,10 @@ export function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? unit}
-          className="min-h-[49px] min-w-0 flex-1 px-0 py-2 text-[17px] text-text"
+          className={joinClassNames(
+            'min-h-[49px] min-w-0 flex-1 px-0 text-[17px] text-text',
+            props.multiline ? 'py-3.5' : 'py-2',
+          )}
           placeholderTextColor={colors.muted}
           selectionColor={colors.accent}
           keyboardAppearance={scheme}

@@ -24,7 +24,6 @@ export function SaveFooter({ entries, error, ...buttonProps }: SaveFooterProps) 
 
   return (
     <>
-      {total && <View className="-mx-4 -mt-2 h-px bg-track" />}
       <FieldError message={error ?? undefined} />
       {total && !isKeyboardVisible && <NutrientTotals nutrients={total} />}
       <View className="flex-row items-center gap-3">
