@@ -31,6 +31,18 @@ test('the combined weight of two dumbbells is halved', async ({ app, device, use
   await expect(app.getText(/^30 kg/)).toBeVisible();
 });
 
+test('Back from reviewing the unit keeps the file', async ({ app, device, user }) => {
+  await device.launchAppAs(user, '/import');
+  await app.imports.chooseFile(SQUAT_EXPORT);
+  await app.imports.answerUnit('Kilograms');
+  await app.getButton(/^Unit/).click();
+  await expect(app.getRadio('Kilograms')).toBeChecked();
+
+  await app.getButton('Back').click();
+
+  await expect(app.imports.importButton).toBeVisible();
+});
+
 test('an import during onboarding sets the first week', async ({ app, device, server }) => {
   await device.launchAppAs(await server.signIn());
   await app.onboarding.answerAllSteps();

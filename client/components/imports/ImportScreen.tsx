@@ -31,7 +31,7 @@ export function ImportScreen({ displayUnit }: { displayUnit: WeightUnit }) {
           draft={draft}
           error={error}
           onAnswer={(unit) => flow.answerUnit(draft, unit)}
-          onBack={draft.choices.size > 0 ? () => openDraftStep('preview') : openStart}
+          onBack={draft.isUnitAnswered ? () => openDraftStep('preview') : openStart}
         />
       );
     case 'dumbbells':

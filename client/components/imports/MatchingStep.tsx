@@ -64,7 +64,7 @@ export function MatchingStep({ draft, error, onChange, onImport, onBack }: Match
         stickySectionHeadersEnabled={false}
         contentContainerStyle={{ gap: 8, paddingHorizontal: GUTTER, paddingBottom: GUTTER }}
         renderSectionHeader={({ section }) => (
-          <View className="px-1 pb-1">
+          <View className="py-1">
             <Text role="heading" variant="heading">
               {section.title} · {section.data.length}
             </Text>

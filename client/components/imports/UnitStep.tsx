@@ -21,8 +21,8 @@ interface UnitStepProps {
 }
 
 export function UnitStep({ draft, error, onAnswer, onBack }: UnitStepProps) {
-  // Nothing is preselected, because a wrong unit changes every weight.
-  const [unit, setUnit] = useState<WeightUnit>();
+  // The default is not preselected, because a wrong unit changes every weight.
+  const [unit, setUnit] = useState(draft.isUnitAnswered ? draft.unit : undefined);
   const { source, unit_example: example } = draft.preview;
 
   return (

@@ -25,7 +25,9 @@ export function UploadStep({ fileName, isImporting, progress, onCancel }: Upload
   useBackHandler(true, () => !isImporting && onCancel());
 
   return (
-    <Screen footer={!isImporting && <Button label="Cancel" variant="ghost" onPress={onCancel} />}>
+    <Screen
+      footer={!isImporting && <Button label="Cancel" variant="secondary" onPress={onCancel} />}
+    >
       <View className="grow justify-center gap-6">
         <Intro
           size="large"

@@ -23,6 +23,8 @@ const PICKER_MESSAGE = 'Your phone couldn’t open that file. Save it to your fi
 export interface Draft {
   document: PickedDocument;
   unit: WeightUnit;
+  /** False while `unit` is only the default. */
+  isUnitAnswered: boolean;
   preview: ImportPreviewResponse;
   choices: Choices;
   /** Null until the user has answered, now or in an earlier import. */
@@ -74,8 +76,9 @@ export function useImportFlow(defaultUnit: WeightUnit) {
             choices: new Map(),
             dumbbellWeight: preview.dumbbell_weight,
           };
-          const draft = { ...answers, document, unit, preview };
-          if (preview.unit_example && !previousDraft) openStep({ step: 'unit', draft });
+          const isUnitAnswered = previousDraft !== undefined;
+          const draft = { ...answers, document, unit, isUnitAnswered, preview };
+          if (preview.unit_example && !isUnitAnswered) openStep({ step: 'unit', draft });
           else openPreview(draft);
         },
         onError: showError,
@@ -91,7 +94,7 @@ export function useImportFlow(defaultUnit: WeightUnit) {
   }
 
   function answerUnit(draft: Draft, unit: WeightUnit) {
-    if (unit === draft.unit) openPreview(draft);
+    if (unit === draft.unit) openPreview({ ...draft, isUnitAnswered: true });
     else readFile(draft.document, unit, draft);
   }
 
