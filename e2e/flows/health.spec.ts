@@ -17,9 +17,9 @@ test('one sample read three times is one labelled weigh-in, and sleep lowers rec
   await device.launchAppAs(user, '/settings/health');
 
   // Turning sync on reads the store from its start.
-  for (const choice of ['On', 'Off', 'On', 'Off', 'On']) {
-    await app.getRadio(choice).click();
-    await app.getText(choice === 'On' ? '5 h 40 min' : 'Sync with Health Connect').waitFor();
+  for (const isEnabled of [true, false, true, false, true]) {
+    await app.getSwitch('Sync').click();
+    await app.getText(isEnabled ? '5 h 40 min' : 'Sync with Health Connect').waitFor();
   }
   await device.launchApp('/trends/weigh-ins');
 
@@ -37,7 +37,7 @@ test('a weigh-in made offline is in the store once after a kill, until it is del
 }) => {
   const listRecords = async () => (await getHealthStore(page)).records;
   await device.launchAppAs(user, '/settings/health');
-  await app.getRadio('On').click();
+  await app.getSwitch('Sync').click();
   await app.getText(/^Last sync: Today/).waitFor();
   await device.launchApp('/progress');
   await app.progress.getMuscleMap().waitFor();
@@ -64,12 +64,12 @@ test('revoked access turns the toggle off at the next launch', async ({
 }) => {
   await device.launchAppAs(user, '/settings');
   await app.settings.getRow('Health sync').click();
-  await app.getRadio('On').filter({ visible: true }).click();
+  await app.getSwitch('Sync').click();
   await app.getText(/^Last sync: Today/).waitFor();
 
   await updateHealthStore(page, { access: 'denied' });
   await device.launchApp('/settings/health');
 
   await expect(app.getText('Access was turned off')).toBeVisible();
-  await expect(app.getRadio('Off')).toBeChecked();
+  await expect(app.getSwitch('Sync')).not.toBeChecked();
 });

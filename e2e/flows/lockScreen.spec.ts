@@ -97,14 +97,12 @@ test('a rest changed in the exercise’s sheet is remembered', async ({ app, dev
 
 test('voice cues turned off offline are saved on reconnecting', async ({ app, device, user }) => {
   await device.launchAppAs(user, '/settings');
-  const offOption = app.root
-    .getByRole('radiogroup', { name: 'Voice cues' })
-    .getByRole('radio', { name: 'Off' });
-  await offOption.waitFor();
+  const voiceSwitch = app.getSwitch('Voice cues');
+  await voiceSwitch.waitFor();
   await device.setOffline(true);
 
-  await offOption.click();
-  await expect(offOption).toBeChecked();
+  await voiceSwitch.click();
+  await expect(voiceSwitch).not.toBeChecked();
   await device.setOffline(false);
 
   await expect.poll(() => user.getProfile()).toMatchObject({ has_voice_cues: false });

@@ -27,6 +27,10 @@ export class Region<Root extends Page | Locator = Page> {
     return this.root.getByRole('radio', { name, exact: true });
   }
 
+  getSwitch(name: Name): Locator {
+    return this.root.getByRole('switch', { name, exact: true });
+  }
+
   /** Ignores the screens that stay mounted behind the current one. */
   getText(text: Name): Locator {
     return this.root.getByText(text, { exact: true }).filter({ visible: true });

@@ -12,7 +12,7 @@ test('health sync: off, on and failing', async ({ app, capture, device, page, us
 
   await updateHealthStore(page, MONDAY_READINGS);
   await device.setOffline(true);
-  await app.getRadio('On').click();
+  await app.getSwitch('Sync').click();
   await capture('health-offline', app.getText('Waiting for a connection'));
 
   await device.setOffline(false);
@@ -30,14 +30,14 @@ test('health sync: off, on and failing', async ({ app, capture, device, page, us
 test('health sync: without access', async ({ app, capture, device, page, user }) => {
   await updateHealthStore(page, { access: 'readOnly' });
   await device.launchAppAs(user, PATH);
-  await app.getRadio('On').click();
+  await app.getSwitch('Sync').click();
   await capture('health-read-only', app.getText('Not allowed').last(), { scroll: true });
 
   await updateHealthStore(page, { access: 'denied' });
   await device.launchApp(PATH);
   await capture('health-revoked', app.getText('Access was turned off'));
 
-  await app.getRadio('On').click();
+  await app.getSwitch('Sync').click();
   await capture('health-denied', app.getText('Access isn’t allowed'));
 
   await updateHealthStore(page, { availability: 'updateRequired' });

@@ -19,8 +19,9 @@ test('settings', async ({ app, capture }) => {
 });
 
 test('settings-glp1', async ({ app, capture }) => {
-  const control = app.root.getByRole('radiogroup', { name: 'GLP-1 mode' });
-  await control.getByRole('radio', { name: 'On' }).click();
+  await capture('settings-glp1', app.getText(/^Keep your muscle/), { scroll: true });
+
+  await app.getSwitch('GLP-1 mode').click();
   await capture('settings-glp1-card', app.getButton('Approve'));
 });
 

@@ -13,7 +13,7 @@ async function renderScreen(data: Partial<HealthStoreData>) {
 }
 
 async function turnOnSync() {
-  await userEvent.press(await screen.findByRole('radio', { name: 'On' }));
+  await userEvent.press(await screen.findByRole('switch', { name: 'Sync' }));
 }
 
 it('shows the latest weight after sync is turned on', async () => {
@@ -38,7 +38,7 @@ it('stays off after a denial, and offers the store’s settings', async () => {
   await turnOnSync();
   await userEvent.press(await screen.findByRole('button', { name: 'Open Health Connect' }));
 
-  expect(screen.getByRole('radio', { name: 'Off' })).toBeChecked();
+  expect(screen.getByRole('switch', { name: 'Sync' })).not.toBeChecked();
   expect(health.openSettings).toHaveBeenCalled();
 });
 

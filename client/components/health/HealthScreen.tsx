@@ -3,7 +3,7 @@ import { useRouter } from 'expo-router';
 
 import type { HealthAvailability } from '@/adapters/health';
 import { getErrorMessage } from '@/api/errors';
-import { OnOffRow } from '@/components/settings/OnOffRow';
+import { SwitchRow } from '@/components/settings/SwitchRow';
 import { ErrorState, ListGroup, Screen, ScreenHeader, Skeleton } from '@/components/ui';
 import { RADIUS } from '@/constants/layout';
 import { useAccount } from '@/context/AccountContext';
@@ -51,7 +51,7 @@ function HealthControls({ availability }: { availability: HealthAvailability }) 
       <HealthStatusCard status={status} isSyncing={state.isSyncing} onAction={runAction} />
       {(availability === 'available' || isOn) && (
         <ListGroup>
-          <OnOffRow title="Sync" icon="heart-outline" isEnabled={isOn} onChange={setSyncEnabled} />
+          <SwitchRow title="Sync" icon="heart-outline" isEnabled={isOn} onChange={setSyncEnabled} />
         </ListGroup>
       )}
     </>

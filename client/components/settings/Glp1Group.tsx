@@ -4,7 +4,7 @@ import { useToast } from '@/context/ToastContext';
 import { useIsAdult } from '@/hooks/useIsAdult';
 
 import { Glp1Effects } from './Glp1Effects';
-import { OnOffRow } from './OnOffRow';
+import { SwitchRow } from './SwitchRow';
 import { SettingProposalSheet } from './SettingProposalSheet';
 import { useSettingProposal } from './useSettingProposal';
 
@@ -22,7 +22,7 @@ export function Glp1Group({ profile }: { profile: ProfileResponse }) {
   return (
     <>
       <ListGroup title="Health" footnote={EXPLANATION}>
-        <OnOffRow
+        <SwitchRow
           title="GLP-1 mode"
           icon="medical-outline"
           isEnabled={profile.is_glp1_mode}

@@ -3,7 +3,7 @@ import { useUpdateProfileMutation } from '@/api/profile';
 import { useToast } from '@/context/ToastContext';
 import { useErrorToast } from '@/hooks/useErrorToast';
 
-import { OnOffRow } from './OnOffRow';
+import { SwitchRow } from './SwitchRow';
 
 export function RunsRow({ profile }: { profile: ProfileResponse }) {
   const showToast = useToast();
@@ -25,7 +25,7 @@ export function RunsRow({ profile }: { profile: ProfileResponse }) {
   }
 
   return (
-    <OnOffRow
+    <SwitchRow
       title="Plan runs"
       icon="walk-outline"
       isEnabled={Boolean(isEnabled)}

@@ -4,7 +4,7 @@ import { useProfileQuery } from '@/api/profile';
 import { useAccount } from '@/context/AccountContext';
 import { useErrorToast } from '@/hooks/useErrorToast';
 
-import { OnOffRow } from './OnOffRow';
+import { SwitchRow } from './SwitchRow';
 
 export function VoiceCuesRow() {
   const { voiceSetting } = useAccount();
@@ -17,7 +17,7 @@ export function VoiceCuesRow() {
   }
 
   return (
-    <OnOffRow
+    <SwitchRow
       title="Voice cues"
       icon="volume-high-outline"
       isEnabled={pendingValue ?? savedValue ?? false}

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ComponentType } from 'react';
@@ -160,9 +160,8 @@ describe('SettingsScreen', () => {
 
   test('the review of GLP-1 mode names its effect on protein', async () => {
     await renderScreen(SettingsScreen);
-    const control = within(screen.getByLabelText('GLP-1 mode'));
 
-    await fireEvent.press(control.getByRole('radio', { name: 'On' }));
+    await fireEvent.press(screen.getByRole('switch', { name: 'GLP-1 mode' }));
 
     await screen.findByText('Your call');
     expect(screen.getByText('Protein: 2 → 2.2 g per kg')).toBeOnTheScreen();
