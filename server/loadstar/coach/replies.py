@@ -20,7 +20,10 @@ class Request(Command):
     is_confirmed: bool = False
     is_full_rest: bool | None = None
     is_for_all_exercises: bool = False
+    is_exchange: bool = False
     memory_item_id: uuid.UUID | None = None
+    # Further changes to the same exercise, such as "lighter" in "bench 4 sets and lighter".
+    further_parts: tuple[Command, ...] = ()
 
 
 def create_request(intent: Intent, slots: Slots | None = None, text: str = "") -> Request:
@@ -29,6 +32,10 @@ def create_request(intent: Intent, slots: Slots | None = None, text: str = "") -
 
 def update_slots(request: Request, **values: Any) -> Request:  # noqa: ANN401 (the fields of Slots)
     return replace(request, slots=replace(request.slots, **values))
+
+
+def has_amount(slots: Slots) -> bool:
+    return (slots.set_count, slots.rep_count, slots.weight) != (None, None, None)
 
 
 def create_mention(exercise: Exercise) -> ExerciseMention:
@@ -44,6 +51,8 @@ class QuickReply:
     request: Request | None
     # A regular expression. A short typed answer that matches it chooses this chip too.
     answer_pattern: str | None = None
+    # A card that `request` raises replaces the open card of the message that offered the chip.
+    is_alternative: bool = True
 
 
 class LinkKind(StrEnum):

@@ -1,6 +1,7 @@
 """Shortens, lightens, moves or skips one session."""
 
 import datetime as dt
+from dataclasses import replace
 
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.drafts import (
@@ -13,6 +14,7 @@ from loadstar.coach.handlers.limits import MAX_SESSION_MINUTES, MIN_SHORTENED_MI
 from loadstar.coach.handlers.lookup import describe_session, find_session, get_scope
 from loadstar.coach.handlers.schedule import change_schedule
 from loadstar.coach.interpretation.types import Intent, Scope, Slots
+from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import (
     Question,
     QuickReply,
@@ -26,6 +28,7 @@ from loadstar.training.engine.dates import HORIZON_DAYS, ONE_DAY
 from loadstar.training.engine.errors import PlanError
 from loadstar.training.engine.operations import (
     DiffScope,
+    ExchangeSessions,
     LightenSession,
     MoveSession,
     ShortenSession,
@@ -37,6 +40,8 @@ from loadstar.training.engine.plan import ResolvedSession
 MINUTE_OPTIONS = (45, 30, 20, 15, 10)
 MAX_OPTION_COUNT = 3
 MAX_SUGGESTED_SHIFT = dt.timedelta(days=6)
+# "Switch today to Friday" is a move.
+_EXCHANGE_PATTERN = r"(?:swap|switch|exchang|trad|flip)\w* .*\b(?:with|and|for|a?round)"
 
 
 def shorten_session(context: CoachContext, request: Request) -> Reply:
@@ -72,12 +77,16 @@ def shorten_session(context: CoachContext, request: Request) -> Reply:
 
 
 def move_session(context: CoachContext, request: Request) -> Reply:
-    session = find_session(_list_unstarted(context), request)
+    unstarted = _list_unstarted(context)
+    session = find_session(unstarted, request)
     if session is None:
         return _report_rest_day(context, request)
     date = request.slots.session_date
     if date is None:
         return _ask_for_date(context, request, session)
+    occupant = next((item for item in unstarted if item.date == date and item is not session), None)
+    if occupant and (request.is_exchange or contains_pattern(request.text, _EXCHANGE_PATTERN)):
+        return _exchange_sessions(context, session, occupant)
     try:
         proposal = draft_session_change(context, session, MoveSession("move_session", date))
     except PlanError as error:
@@ -95,7 +104,21 @@ def move_session(context: CoachContext, request: Request) -> Reply:
         if change.after
     ]
     note = f"That shifts {format_list(moves)}." if moves else ""
-    return Reply(join_sentences(text, note), proposal=proposal)
+    exchange = QuickReply("Swap the two days instead", replace(request, is_exchange=True))
+    return Reply(join_sentences(text, note), (exchange,) if occupant else (), proposal=proposal)
+
+
+def _exchange_sessions(
+    context: CoachContext, session: ResolvedSession, other: ResolvedSession
+) -> Reply:
+    operation = ExchangeSessions("exchange_sessions", other.date)
+    proposal = draft_session_change(context, session, operation)
+    text = context.render(
+        "session_changes.exchange",
+        first=f"{other.name} {format_day(session.date, context.today)}",
+        second=f"{session.name} {format_day(other.date, context.today)}",
+    )
+    return Reply(text, proposal=proposal)
 
 
 def skip_session(context: CoachContext, request: Request) -> Reply:

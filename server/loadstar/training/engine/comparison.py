@@ -29,6 +29,7 @@ from loadstar.training.engine.schedule import (
 )
 from loadstar.training.engine.state import PlanState
 from loadstar.training.engine.timing import get_rest_periods
+from loadstar.training.engine.volume import count_direct_sets
 
 
 @dataclass(frozen=True)
@@ -94,9 +95,7 @@ def compare_plans(before: PlanState, after: PlanState, diff: Diff) -> Comparison
             replace(before, profile=profile), diff, sample_date
         )
 
-    changes_dates = any(
-        isinstance(item, ops.MoveSession | ops.SkipSession) for item in diff.operations
-    )
+    changes_dates = any(isinstance(item, ops.DateOperation) for item in diff.operations)
     return Comparison(
         before=_summarize_sessions(before, summarized_before),
         after=_summarize_sessions(after, sessions_after),
@@ -104,7 +103,10 @@ def compare_plans(before: PlanState, after: PlanState, diff: Diff) -> Comparison
         if sessions_after
         else (),
         date_changes=_list_date_changes(before, after, diff) if changes_dates else (),
-        notices=_list_notices(profile_before, profile_after),
+        notices=(
+            *_list_notices(profile_before, profile_after),
+            *_describe_lost_muscles(before, after, diff),
+        ),
     )
 
 
@@ -138,6 +140,21 @@ def _list_notices(before: TrainingProfile, after: TrainingProfile) -> tuple[str,
     if rests_after.compound_seconds < rests_before.compound_seconds:
         notices.append("Rests between sets get shorter, so that more of your sets fit.")
     return tuple(notices)
+
+
+def _describe_lost_muscles(before: PlanState, after: PlanState, diff: Diff) -> list[str]:
+    """A notice if an exclusion found no replacement for any of a muscle's exercises."""
+    if not any(
+        isinstance(item, ops.ExcludeExercises) and item.should_replace for item in diff.operations
+    ):
+        return []
+    remaining_counts = count_direct_sets(after.template.days)
+    muscles = [
+        item for item in count_direct_sets(before.template.days) if not remaining_counts[item]
+    ]
+    if not muscles:
+        return []
+    return [f"With your equipment, that leaves no direct exercise for your {' or '.join(muscles)}."]
 
 
 def _get_sample_date(before: PlanState, after: PlanState, diff: Diff) -> dt.date | None:

@@ -92,6 +92,14 @@ class MoveSession:
 
 
 @dataclass(frozen=True)
+class ExchangeSessions:
+    """The session and the unstarted one on `date` take each other's dates."""
+
+    kind: Literal["exchange_sessions"]
+    date: dt.date
+
+
+@dataclass(frozen=True)
 class SkipSession:
     kind: Literal["skip_session"]
 
@@ -199,7 +207,8 @@ class ChangeLoadStep:
 ExerciseOperation = AddExercise | RemoveExercise | ReplaceExercise | ModifyExercise
 SettingsOperation = ChangeSchedule | ChangeEquipment | ChangeUnits | ChangeLoadStep | ChangeGlp1Mode
 # Session scope only.
-SessionOperation = ShortenSession | LightenSession | LimitEquipment | MoveSession | SkipSession
+DateOperation = MoveSession | ExchangeSessions | SkipSession
+SessionOperation = ShortenSession | LightenSession | LimitEquipment | DateOperation
 PeriodOperation = StartDeload | CoverInjury | EndInjuryCover | StartLifeMode | EndLifeMode
 RequestableOperation = (
     ExerciseOperation | SessionOperation | SettingsOperation | PeriodOperation | ExcludeExercises

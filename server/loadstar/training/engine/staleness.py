@@ -43,8 +43,10 @@ def _get_touched_state(state: PlanState, diff: Diff, operation: ops.Operation) -
             return _get_injury_state(state, operation.body_region)
         case ops.ExcludeExercises():
             return _list_slots(state.template.days, set(operation.exercise_ids))
-        case ops.MoveSession() | ops.SkipSession():
-            return [(session.day.name, session.date) for session in sessions]
+        case ops.MoveSession() | ops.ExchangeSessions() | ops.SkipSession():
+            other_date = operation.date if isinstance(operation, ops.ExchangeSessions) else None
+            others = [session for session in scheduled if session.date == other_date]
+            return [(session.day.name, session.date) for session in sessions + others]
         case (
             ops.ShortenSession()
             | ops.LightenSession()

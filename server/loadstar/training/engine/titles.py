@@ -20,6 +20,7 @@ _FIXED_TITLES: dict[type, str] = {
     ops.ChangeEquipment: "New equipment",
     ops.LightenSession: "A lighter session",
     ops.LimitEquipment: "Different equipment",
+    ops.ExchangeSessions: "Swap two days",
     ops.SkipSession: "Skip a session",
     ops.StartDeload: "A lighter week",
     ops.ChangeEmphasis: "Training for your phase",

@@ -30,6 +30,40 @@ def test_moved_session_takes_new_date(chat, first_session):
     assert chat.phone.get_session(first_session)["date"] == "2027-01-12"
 
 
+def list_session_ids(chat):
+    return [session["id"] for session in chat.phone.list_sessions()]
+
+
+def test_swap_of_two_days_moves_no_other_session(chat):
+    monday, wednesday, friday, *later = list_session_ids(chat)
+
+    chat.approve(chat.send("swap today with Friday"))
+
+    assert list_session_ids(chat) == [friday, wednesday, monday, *later]
+
+
+def test_swapped_days_hold_after_the_first_is_performed(chat, clock):
+    monday, wednesday, _, *later = list_session_ids(chat)
+    chat.approve(chat.send("swap today with Friday"))
+
+    chat.phone.sync(*chat.phone.create_workout(chat.phone.get_next_session()))
+    clock.advance(days=1)
+
+    assert list_session_ids(chat)[:3] == [wednesday, monday, later[0]]
+
+
+def test_swap_with_a_rest_day_is_a_move(chat):
+    reply = chat.request(Intent.MOVE_SESSION, text="swap today with Tuesday", session_date=TUESDAY)
+
+    assert reply["proposal"]["title"] == "Move to Tue"
+
+
+def test_move_to_a_training_day_offers_the_swap(chat):
+    move = chat.request(Intent.MOVE_SESSION, session_date=dt.date(2027, 1, 15))
+
+    assert chat.tap(move, "Swap the two days instead")["proposal"]["title"] == "Swap two days"
+
+
 def test_move_to_past_date_offers_free_days(chat):
     reply = chat.request(Intent.MOVE_SESSION, session_date=dt.date(2027, 1, 10))
 

@@ -26,6 +26,7 @@ OPERATION_NAMES: dict[type, str] = {
     ops.LightenSession: "a lighter session",
     ops.LimitEquipment: "a session with different equipment",
     ops.MoveSession: "moving a session",
+    ops.ExchangeSessions: "swapping two days",
     ops.SkipSession: "skipping a session",
     ops.StartDeload: "a lighter week",
     ops.CoverInjury: "replacements for paused lifts",

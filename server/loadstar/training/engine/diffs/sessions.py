@@ -7,6 +7,8 @@ from loadstar.training.engine.dates import HORIZON_DAYS
 from loadstar.training.engine.diffs.validation import validate_weekdays
 from loadstar.training.engine.errors import PlanError
 from loadstar.training.engine.operations import (
+    DateOperation,
+    ExchangeSessions,
     LightenSession,
     LimitEquipment,
     MoveSession,
@@ -27,7 +29,7 @@ def apply_session_operation(
     state: PlanState, session_id: UUID | None, operation: SessionOperation
 ) -> PlanState:
     session = get_open_session(state, session_id)
-    if session.is_started and isinstance(operation, MoveSession | SkipSession):
+    if session.is_started and isinstance(operation, DateOperation):
         raise PlanError("That session is under way. Finish it, or discard it first.")
 
     match operation:
@@ -46,6 +48,18 @@ def apply_session_operation(
             return state.add_overrides(DateChange(session.sequence, session.date, None))
         case MoveSession():
             return state.add_overrides(_build_move(state, session, operation.date))
+        case ExchangeSessions():
+            return state.add_overrides(*_build_exchange(state, session, operation.date))
+
+
+def _build_exchange(
+    state: PlanState, session: ScheduledSession, date: dt.date
+) -> tuple[DateChange, DateChange]:
+    others = (item for item in schedule_sessions(state) if item.id != session.id)
+    other = next((item for item in others if item.date == date and not item.is_started), None)
+    if other is None:
+        raise PlanError("There’s no other session waiting on that day.")
+    return DateChange(session.sequence, None, date), DateChange(other.sequence, None, session.date)
 
 
 def _build_move(state: PlanState, session: ScheduledSession, date: dt.date) -> DateChange:
