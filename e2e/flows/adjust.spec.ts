@@ -24,6 +24,17 @@ test('Undo on the toast restores the session', async ({ app, user }) => {
   expect((await user.getFirstSession()).exercises).toEqual(exercises);
 });
 
+test('the toast leaves a pinned Start session uncovered', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.adjust.selectChoice('20 min');
+  await app.adjust.approveProposal();
+
+  const toastBounds = await page.getByTestId('toast').boundingBox();
+  const buttonBounds = await app.today.startButton.boundingBox();
+
+  expect(toastBounds!.y + toastBounds!.height).toBeLessThan(buttonBounds!.y);
+});
+
 test('a card that another device overtakes goes stale and is rebuilt', async ({ app, user }) => {
   await app.adjust.selectChoice('20 min');
   await user.changeFirstSession({ kind: 'remove_exercise', exercise_id: 'back_squat' });

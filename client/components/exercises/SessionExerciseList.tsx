@@ -8,7 +8,7 @@ import { useWeightUnit } from '@/api/profile';
 import { LoadStepSheet } from '@/components/proposals/LoadStepSheet';
 import { ReplacementsSheet } from '@/components/proposals/ReplacementsSheet';
 import { SwapSheet } from '@/components/proposals/SwapSheet';
-import { Button } from '@/components/ui';
+import { Button, Text } from '@/components/ui';
 import { hasWeight } from '@/utils/prescription';
 
 import { isEveryExercisePaused, listPausedRegions } from './pausedExercises';
@@ -64,7 +64,14 @@ export function SessionExerciseList({ session, renderTrailing }: SessionExercise
 
   return (
     <View>
-      {isAllPaused && <View className="pb-2">{replacementsButton}</View>}
+      {isAllPaused && (
+        <View className="gap-2 pb-2">
+          <Text variant="caption" color="muted">
+            Every lift here is paused. Get replacements to train around it, or take the day to rest.
+          </Text>
+          {replacementsButton}
+        </View>
+      )}
       {session.exercises.map((plannedExercise) => {
         const rowExercise = catalogue.get(plannedExercise.exercise_id);
         if (!rowExercise) return null;

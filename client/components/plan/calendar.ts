@@ -8,6 +8,7 @@ import type {
 } from '@/api/generated';
 import {
   addDaysToDate,
+  compareDates,
   DAYS_PER_WEEK,
   getWeekdayIndex,
   getWeekStart,
@@ -105,7 +106,7 @@ export function scheduleSessions(
     .flatMap((period, index) =>
       index === 0 ? schedulePeriod(period, today, hasTrainedToday, weekdays) : period.sessions,
     );
-  return [...started, ...scheduled].sort((left, right) => left.date.localeCompare(right.date));
+  return [...started, ...scheduled].sort((left, right) => compareDates(left.date, right.date));
 }
 
 /** `sessions` must come from `scheduleSessions`. Planned cardio whose date has passed is omitted. */

@@ -7,6 +7,7 @@ import { AdjustmentBadges } from '@/components/plan/AdjustmentBadges';
 import { StartSessionButton } from '@/components/plan/StartSessionButton';
 import { Badge, Card, ProgressBar, Text } from '@/components/ui';
 import { useActiveSession, useSessionExercise } from '@/session/hooks';
+import { getLoggedSets, getPendingSets } from '@/session/sessionSets';
 import { formatSetProgress } from '@/session/setPosition';
 import { getWorkingSets } from '@/utils/totals';
 
@@ -53,8 +54,8 @@ export function ActiveSessionCard({ session }: { session: SessionResponse }) {
 
 function ExerciseProgressBadge({ exerciseId }: { exerciseId: string }) {
   const workingSets = getWorkingSets(useSessionExercise(exerciseId)?.sets ?? []);
-  const loggedCount = workingSets.filter((set) => set.status === 'logged').length;
-  const pendingCount = workingSets.filter((set) => set.status === 'pending').length;
+  const loggedCount = getLoggedSets(workingSets).length;
+  const pendingCount = getPendingSets(workingSets).length;
 
   if (loggedCount === 0) return null;
   if (pendingCount === 0) return <Badge label="Done" icon="checkmark" tone="accent" />;

@@ -3,6 +3,8 @@ import { View } from 'react-native';
 
 import { Text, type IconName } from '@/components/ui';
 import type { ColorToken } from '@/constants/colors';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { joinClassNames } from '@/utils/joinClassNames';
 
 import { ProgressRing } from './ProgressRing';
 
@@ -18,12 +20,14 @@ interface RingStatProps {
 }
 
 export function RingStat({ label, children, caption, ...ringProps }: RingStatProps) {
+  const isLargeText = useIsLargeText();
+
   return (
     <View
       accessible
       role="group"
       aria-label={label}
-      className="min-w-[45%] grow flex-row items-center gap-2.5"
+      className={joinClassNames('flex-row items-center gap-2.5', isLargeText ? 'w-full' : 'flex-1')}
     >
       <ProgressRing {...ringProps} />
       <View>

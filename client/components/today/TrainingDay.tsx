@@ -2,8 +2,10 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View, type RefreshControlProps } from 'react-native';
 
 import type { SessionResponse } from '@/api/generated';
+import { isEveryExercisePaused } from '@/components/exercises/pausedExercises';
 import { StartSessionButton } from '@/components/plan/StartSessionButton';
 import { Card } from '@/components/ui';
+import { useToastClearance } from '@/hooks/useToastClearance';
 
 import { SessionOverview } from './SessionOverview';
 
@@ -22,7 +24,8 @@ export function TrainingDay({ session, above, below, refreshControl }: TrainingD
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [aboveHeight, setAboveHeight] = useState(0);
   const [overviewHeight, setOverviewHeight] = useState(0);
-  const isPinned = aboveHeight + overviewHeight + BUTTON_AND_SPACING_HEIGHT > viewportHeight;
+  const isBelowViewport = aboveHeight + overviewHeight + BUTTON_AND_SPACING_HEIGHT > viewportHeight;
+  const isPinned = isBelowViewport && !isEveryExercisePaused(session.exercises);
   const startButton = <StartSessionButton session={session} label="Start session" />;
 
   return (
@@ -40,7 +43,21 @@ export function TrainingDay({ session, above, below, refreshControl }: TrainingD
         </Card>
         {below}
       </ScrollView>
-      {isPinned && <View className="px-4 pb-3 pt-2">{startButton}</View>}
+      {isPinned && <PinnedFooter>{startButton}</PinnedFooter>}
+    </View>
+  );
+}
+
+function PinnedFooter({ children }: { children: ReactNode }) {
+  const [height, setHeight] = useState(0);
+  useToastClearance(height);
+
+  return (
+    <View
+      className="px-4 pb-3 pt-2"
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+    >
+      {children}
     </View>
   );
 }
