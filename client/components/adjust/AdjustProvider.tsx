@@ -1,7 +1,9 @@
 import { createContext, use, useCallback, useState, type ReactNode } from 'react';
 
 import type { SessionResponse } from '@/api/generated';
+import { useScheduledSessions } from '@/components/plan/useScheduledSessions';
 import { Button } from '@/components/ui';
+import { useToday } from '@/hooks/useToday';
 
 import { AdjustSheet } from './AdjustSheet';
 
@@ -9,13 +11,16 @@ const OpenAdjustContext = createContext<((session: SessionResponse) => void) | n
 
 /** Hosts the sheet outside the session's card, which unmounts when the session is moved or skipped. */
 export function AdjustProvider({ children }: { children: ReactNode }) {
+  const sessions = useScheduledSessions(useToday());
   // Outlives the open sheet, which needs its content while it animates out.
-  const [session, setSession] = useState<SessionResponse | null>(null);
+  const [openedSession, setOpenedSession] = useState<SessionResponse | null>(null);
   const [isVisible, setIsVisible] = useState(false);
   const openAdjust = useCallback((nextSession: SessionResponse) => {
-    setSession(nextSession);
+    setOpenedSession(nextSession);
     setIsVisible(true);
   }, []);
+  // The plan can change while the sheet is open. A skipped session leaves it.
+  const session = sessions.find(({ id }) => id === openedSession?.id) ?? openedSession;
 
   return (
     <OpenAdjustContext value={openAdjust}>

@@ -93,6 +93,16 @@ test('an injury that affects no lift says so', async () => {
   expect(await screen.findByText(/Nothing in your plan loads it/)).toBeOnTheScreen();
 });
 
+test('the workload follows the plan while the sheet is open', async () => {
+  const server = await openAdjust();
+  server.on('POST /memory/injuries', () => createMemoryChange({ item: createMemoryItem() }));
+  server.on('GET /plan', () => createPlan({ sessions: [{ ...SESSION, estimated_minutes: 25 }] }));
+
+  await pressButton('Knee');
+
+  expect(await screen.findByText('Full body A · 3 sets · 25 min')).toBeOnTheScreen();
+});
+
 test('asks for a connection while offline', async () => {
   await openAdjust({ isOnline: false });
 
