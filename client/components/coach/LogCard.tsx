@@ -79,13 +79,13 @@ export function LogCard({
           <Button
             label="Discard"
             variant="secondary"
-            className="grow"
+            className="grow basis-2/5"
             disabled={write.isPending}
             onPress={() => write.mutate(onDiscard)}
           />
           <Button
             label={saveLabel}
-            className="grow"
+            className="grow basis-2/5"
             disabled={write.isPending || validationError !== undefined}
             onPress={() => write.mutate(onSave)}
           />

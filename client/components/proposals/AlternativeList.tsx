@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
 import { useCatalogue } from '@/api/exercises';
-import type { Alternative, ExerciseResponse } from '@/api/generated';
+import type { Alternative, ExerciseResponse, PlannedExercise } from '@/api/generated';
 import { useWeightUnit } from '@/api/profile';
 import { ExerciseActionRow } from '@/components/exercises/ExerciseActionRow';
-import { Badge, EmptyState, Icon, RowSkeleton, SkeletonGroup } from '@/components/ui';
+import { Badge, EmptyState, Icon, RowSkeleton, SkeletonGroup, Text } from '@/components/ui';
 import { formatPrescription } from '@/utils/prescription';
 
 interface AlternativeListProps {
@@ -15,10 +15,8 @@ interface AlternativeListProps {
 
 const SKELETON_ROW_COUNT = 8;
 
+/** Groups the alternatives by their note, such as "Same movement". */
 export function AlternativeList({ alternatives, onSelect }: AlternativeListProps) {
-  const catalogue = useCatalogue();
-  const unit = useWeightUnit();
-
   if (alternatives.length === 0) {
     return (
       <EmptyState
@@ -28,30 +26,51 @@ export function AlternativeList({ alternatives, onSelect }: AlternativeListProps
       />
     );
   }
-  return (
-    <View className="gap-3 py-1">
-      {alternatives.map(({ exercise: planned, note }, index) => {
-        const exercise = catalogue.get(planned.exercise_id);
-        if (!exercise) return null;
-        const target = formatPrescription(planned, exercise, unit);
-        return (
-          <ExerciseActionRow
-            key={exercise.id}
-            exercise={exercise}
-            title={exercise.name}
-            subtitle={`${target} · ${note}`}
-            trailing={
-              index === 0 ? (
-                <Badge label="Closest" tone="accent" />
-              ) : (
-                <Icon name="chevron-forward" size={18} color="muted" />
-              )
-            }
-            onPress={() => onSelect(exercise)}
+
+  const notes = [...new Set(alternatives.map(({ note }) => note))];
+  return notes.map((note) => (
+    <View key={note} role="group" aria-label={note} className="gap-3 pb-1">
+      <Text role="heading" variant="captionStrong" color="muted">
+        {note}
+      </Text>
+      {alternatives
+        .filter((alternative) => alternative.note === note)
+        .map((alternative) => (
+          <AlternativeRow
+            key={alternative.exercise.exercise_id}
+            planned={alternative.exercise}
+            isClosest={alternative === alternatives[0]}
+            onSelect={onSelect}
           />
-        );
-      })}
+        ))}
     </View>
+  ));
+}
+
+interface AlternativeRowProps extends Pick<AlternativeListProps, 'onSelect'> {
+  planned: PlannedExercise;
+  isClosest: boolean;
+}
+
+function AlternativeRow({ planned, isClosest, onSelect }: AlternativeRowProps) {
+  const exercise = useCatalogue().get(planned.exercise_id);
+  const unit = useWeightUnit();
+  if (!exercise) return null;
+
+  return (
+    <ExerciseActionRow
+      exercise={exercise}
+      title={exercise.name}
+      subtitle={formatPrescription(planned, exercise, unit)}
+      trailing={
+        isClosest ? (
+          <Badge label="Closest" tone="accent" />
+        ) : (
+          <Icon name="chevron-forward" size={18} color="muted" />
+        )
+      }
+      onPress={() => onSelect(exercise)}
+    />
   );
 }
 

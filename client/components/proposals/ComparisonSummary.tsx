@@ -66,9 +66,14 @@ function ExerciseChangeRow({ change, allChanges, context }: ExerciseChangeRowPro
   );
 }
 
+/** Renders nothing if neither total changes. */
 function TotalTiles({ proposal }: { proposal: ComparedChange }) {
   const { before, after } = proposal.comparison;
   const isWholePlan = proposal.scope === 'template';
+  const isUnchanged =
+    before.working_set_count === after.working_set_count &&
+    before.minutes_per_session === after.minutes_per_session;
+  if (isUnchanged) return null;
 
   return (
     <View className="flex-row gap-2">

@@ -31,6 +31,14 @@ test('shows the set count before and after', async () => {
   expect(screen.getByLabelText('Sets: from 13 to 12')).toBeOnTheScreen();
 });
 
+test('omits the totals if neither changes', async () => {
+  const comparison = createComparison();
+
+  await renderCard({ comparison: { ...comparison, after: comparison.before } });
+
+  expect(screen.queryByLabelText(/^(Sets|Minutes):/)).toBeNull();
+});
+
 test('lists three changes, and all of them set by set on request', async () => {
   const changes = Array.from({ length: 5 }, () => createExerciseChange());
   await renderCard({ comparison: createComparison({ changes }) });

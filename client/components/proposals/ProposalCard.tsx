@@ -104,10 +104,10 @@ function ProposalActions({
         <Button
           label="Decline"
           variant="secondary"
-          className="grow"
+          className="grow basis-2/5"
           {...getButtonProps('decline')}
         />
-        <Button label="Approve" className="grow" {...getButtonProps('approve')} />
+        <Button label="Approve" className="grow basis-2/5" {...getButtonProps('approve')} />
       </View>
     );
   }

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import type { SessionResponse } from '@/api/generated';
 import { getMergedPlan } from '@/api/plan';
@@ -81,6 +81,15 @@ test('sends waiting sets before it asks for alternatives', async () => {
   await screen.findByText('Nothing else fits');
 
   expect(waitingCounts).toEqual([0]);
+});
+
+test('lists an alternative under its note', async () => {
+  const { openSheet } = await setUpSwap();
+
+  await openSheet();
+
+  const group = await screen.findByLabelText('Same movement');
+  expect(within(group).getByText('Goblet squat')).toBeOnTheScreen();
 });
 
 test('the plan cache holds the replacement by the time the sheet closes', async () => {

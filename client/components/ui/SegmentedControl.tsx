@@ -44,13 +44,13 @@ export function SegmentedControl<Value extends string | number>({
           >
             <View
               className={joinClassNames(
-                'grow items-center justify-center rounded-lg px-1 py-1',
-                isSelected ? 'bg-accent' : 'bg-transparent',
+                'grow items-center justify-center rounded-lg border-[1.5px] px-0.5 py-1',
+                isSelected ? 'border-accent bg-accent-tint' : 'border-transparent bg-transparent',
               )}
             >
               <Text
                 variant="bodyStrong"
-                color={isSelected ? 'onAccent' : 'muted'}
+                color={isSelected ? 'text' : 'muted'}
                 maxFontSizeMultiplier={maxFontScale}
                 className="text-center"
               >
