@@ -27,10 +27,20 @@ test('a running life mode can be extended from its banner', async ({ app, device
   await expect(app.getText('Usual plan returns Fri 13 Mar')).toBeVisible();
 });
 
+test('the banner of a later life mode opens that one', async ({ app, device, user }) => {
+  await user.startLifeMode(TRAVEL);
+  await user.startLifeMode({ ...FULL_REST, start_date: TRAVEL.end_date, end_date: '2026-03-09' });
+  await device.launchAppAs(user, '/plan');
+
+  await app.getButton('Change').nth(1).click();
+
+  await expect(app.getHeading('Editing: Full rest from Fri 6 Mar')).toBeVisible();
+});
+
 test('ending full rest early brings today’s session back', async ({ app, device, user }) => {
   await user.startLifeMode(FULL_REST);
   await device.launchAppAs(user);
-  await app.getButton('Come back sooner or later').click();
+  await app.getButton('Change the return date').click();
   await app.getButton('End it today').click();
 
   await app.lifeMode.approveButton.click();
@@ -62,12 +72,9 @@ test('the weekly upkeep posts its report in the thread', async ({ app, device, s
   await expect(app.getHeading('Your week from 9 March')).toBeVisible();
 });
 
-test('GLP-1 mode is saved by approving its card', async ({ app, device, page, user }) => {
+test('GLP-1 mode is saved by approving its card', async ({ app, device, user }) => {
   await device.launchAppAs(user, '/settings');
-  await page
-    .getByRole('radiogroup', { name: 'GLP-1 mode' })
-    .getByRole('radio', { name: 'On' })
-    .click();
+  await app.getSwitch('GLP-1 mode').click();
 
   await app.getButton('Approve').click();
 

@@ -27,7 +27,7 @@ export function FullRestCard({ lifeMode }: { lifeMode: LifeModeResponse }) {
         </Text>
       </View>
       <Button
-        label="Come back sooner or later"
+        label="Change the return date"
         variant="secondary"
         size="medium"
         onPress={() => router.push('/life-mode')}

@@ -14,7 +14,10 @@ export function LifeModeBanner({ lifeMode, today }: { lifeMode: LifeModeResponse
       icon={LIFE_MODES[lifeMode.mode].icon}
       title={formatLifeModeTitle(lifeMode, today)}
       message={describeLifeModeEnd(lifeMode, lifeModes)}
-      action={{ label: 'Change', onPress: () => router.push('/life-mode') }}
+      action={{
+        label: 'Change',
+        onPress: () => router.push({ pathname: '/life-mode', params: { mode: lifeMode.mode } }),
+      }}
     />
   );
 }

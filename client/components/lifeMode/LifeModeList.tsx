@@ -30,18 +30,21 @@ export function LifeModeList({ lifeModes, edited, today, onEdit, onEnd }: LifeMo
           onEdit={lifeMode === edited ? undefined : () => onEdit(lifeMode)}
         />
       ))}
-      {edited && (
-        <Button
-          label="Plan another"
-          icon="add"
-          variant="ghost"
-          size="medium"
-          onPress={() => onEdit(undefined)}
-        />
-      )}
-      <Text role="heading" variant="title">
-        {edited ? `Editing: ${formatLifeModeTitle(edited, today)}` : 'Plan another'}
-      </Text>
+      <View className="-mb-4 min-h-11 flex-row flex-wrap items-center justify-between">
+        <Text role="heading" variant="heading">
+          {edited ? `Editing: ${formatLifeModeTitle(edited, today)}` : 'Plan another'}
+        </Text>
+        {edited && (
+          <Button
+            label="Plan another"
+            icon="add"
+            variant="ghost"
+            size="small"
+            className="-mx-4"
+            onPress={() => onEdit(undefined)}
+          />
+        )}
+      </View>
     </View>
   );
 }

@@ -10,14 +10,7 @@ import { useProfileQuery } from '@/api/profile';
 import { EquipmentField } from '@/components/profile/EquipmentField';
 import { useApprovalToast } from '@/components/proposals/useApprovalToast';
 import { SettingFormScreen } from '@/components/settings/SettingFormScreen';
-import {
-  ErrorState,
-  ListSkeleton,
-  Screen,
-  ScreenHeader,
-  Text,
-  type ScreenScrollRef,
-} from '@/components/ui';
+import { ErrorState, Screen, ScreenHeader, Text, type ScreenScrollRef } from '@/components/ui';
 import { useToday } from '@/hooks/useToday';
 import { addDaysToDate } from '@/utils/dates';
 import { goBack } from '@/utils/goBack';
@@ -32,6 +25,7 @@ import {
 } from './lifeModeForm';
 import { LifeModeList } from './LifeModeList';
 import { isLifeModeDate, listUnfinishedLifeModes } from './lifeModes';
+import { LifeModeSkeleton } from './LifeModeSkeleton';
 import { ModeField } from './ModeField';
 import { RestField } from './RestField';
 
@@ -50,7 +44,7 @@ export function LifeModeScreen({ initialMode }: LifeModeScreenProps) {
       {error ? (
         <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />
       ) : (
-        <ListSkeleton label="Loading your plan" rowCount={4} />
+        <LifeModeSkeleton />
       )}
     </Screen>
   );
