@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
-import { getErrorMessage } from '@/api/errors';
 import { useAccount } from '@/context/AccountContext';
-import { useToast } from '@/context/ToastContext';
+import { useErrorToast } from '@/hooks/useErrorToast';
 
 import type { CardioTimer } from './timer';
 
@@ -14,10 +13,10 @@ export function useCardioTimer(): CardioTimer | null {
 
 /** Runs a write to the phone's storage, and shows its failure in a toast. */
 export function useCardioWrite() {
-  const showToast = useToast();
+  const showError = useErrorToast();
   const { mutate, isPending } = useMutation({
     mutationFn: (write: () => Promise<void>) => write(),
-    onError: (error) => showToast({ type: 'error', message: getErrorMessage(error) }),
+    onError: showError,
   });
   return { runWrite: mutate, isWriting: isPending };
 }

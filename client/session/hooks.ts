@@ -1,9 +1,8 @@
 import { useRouter } from 'expo-router';
 import { useState, useSyncExternalStore } from 'react';
 
-import { getErrorMessage } from '@/api/errors';
 import { useAccount } from '@/context/AccountContext';
-import { useToast } from '@/context/ToastContext';
+import { useErrorToast } from '@/hooks/useErrorToast';
 
 import type { SessionStore } from './SessionStore';
 import type { SessionSummary } from './summary';
@@ -43,7 +42,7 @@ export function useActiveSession(): ActiveSession | null {
 export function useStartSession() {
   const store = useSessionStore();
   const router = useRouter();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const [isStarting, setIsStarting] = useState(false);
 
   function startSession(sessionId: string): void {
@@ -51,7 +50,7 @@ export function useStartSession() {
     store
       .startSession(sessionId)
       .then(() => router.navigate('/session'))
-      .catch((error) => showToast({ type: 'error', message: getErrorMessage(error) }))
+      .catch(showError)
       .finally(() => setIsStarting(false));
   }
 

@@ -121,7 +121,7 @@ export function CardioTimerScreen({ timer, plannedMinutes, onLogged }: CardioTim
         visible={prompt === 'minutes'}
         onClose={() => setPrompt(null)}
         title={`How long was your ${timer.type}?`}
-        subtitle="The timer has been going for over three hours."
+        subtitle="The timer has run for over 3 hours."
       >
         <MinutesForm
           initialMinutes={plannedMinutes}

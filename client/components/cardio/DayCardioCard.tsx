@@ -25,7 +25,8 @@ export function DayCardioCard({ day, isToday, hasDateTile = false, footer }: Day
   const dateTile = hasDateTile ? (
     <DateTile date={day.date} variant={isToday ? 'today' : 'default'} />
   ) : undefined;
-  const timing = day.sessions.length > 0 ? 'after lifting' : 'easy pace';
+  const isLiftingDay = day.sessions.length > 0;
+  const timing = isLiftingDay ? 'after lifting' : 'easy pace';
 
   return (
     <Card padded={false} className="gap-3 p-3">
@@ -35,7 +36,14 @@ export function DayCardioCard({ day, isToday, hasDateTile = false, footer }: Day
           title={CARDIO_LABELS[plannedCardio.type]}
           detail={`${formatMinutes(plannedCardio.minutes)} · ${timing}`}
           leading={dateTile}
-          trailing={isToday && <StartCardioButton type={plannedCardio.type} />}
+          trailing={
+            isToday && (
+              <StartCardioButton
+                type={plannedCardio.type}
+                variant={isLiftingDay ? 'secondary' : 'primary'}
+              />
+            )
+          }
         />
       )}
       {cardioSessions.map((session, index) => (

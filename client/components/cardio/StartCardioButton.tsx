@@ -5,8 +5,13 @@ import { useCardioTimer, useCardioWrite } from '@/cardio/hooks';
 import { Button } from '@/components/ui';
 import { useAccount } from '@/context/AccountContext';
 
+interface StartCardioButtonProps {
+  type: CardioType;
+  variant: 'primary' | 'secondary';
+}
+
 /** Renders nothing while a walk or run is being timed. */
-export function StartCardioButton({ type }: { type: CardioType }) {
+export function StartCardioButton({ type, variant }: StartCardioButtonProps) {
   const { cardioStore } = useAccount();
   const timer = useCardioTimer();
   const { runWrite, isWriting } = useCardioWrite();
@@ -21,7 +26,7 @@ export function StartCardioButton({ type }: { type: CardioType }) {
     <Button
       label={`Start ${type}`}
       icon="play"
-      variant="secondary"
+      variant={variant}
       size="small"
       loading={isWriting}
       onPress={() => runWrite(startTimer)}

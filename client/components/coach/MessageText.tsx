@@ -1,13 +1,9 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
+import { preventFigureWrapping } from '@/utils/preventFigureWrapping';
 
 const BULLET_PREFIX = '• ';
-
-/** Puts no-break spaces in "4 × 5" and "215 lb", so that a line never wraps inside them. */
-function preventFigureWrapping(text: string): string {
-  return text.replace(/ × /g, '\u00A0×\u00A0').replace(/(\d) (kg|lb|kcal|g)\b/g, '$1\u00A0$2');
-}
 
 /** Shows a coach's message, whose lines that start with a bullet get a hanging indent. */
 export function MessageText({ text }: { text: string }) {

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { getErrorMessage } from '@/api/errors';
 import { useMessageSenderState } from '@/coach/hooks';
 import type { QueuedMessage } from '@/coach/MessageQueue';
 import { Button, ConfirmDialog, Icon, Text, type IconName } from '@/components/ui';
 import type { ColorToken } from '@/constants/colors';
 import { useAccount } from '@/context/AccountContext';
-import { useToast } from '@/context/ToastContext';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { Bubble } from './Bubble';
@@ -29,14 +28,12 @@ function StatusLine({ icon, text, color }: { icon: IconName; text: string; color
 function MessageActions({ message }: { message: QueuedMessage }) {
   const { messageDraft, messageOutbox } = useAccount();
   const { isSending } = useMessageSenderState();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
 
   function discardMessage() {
     setIsDialogVisible(false);
-    messageOutbox
-      .discardMessage(message.id)
-      .catch((error) => showToast({ type: 'error', message: getErrorMessage(error) }));
+    messageOutbox.discardMessage(message.id).catch(showError);
   }
 
   function moveToComposer() {

@@ -3,13 +3,12 @@ import { View } from 'react-native';
 import { disableMaintenanceNotice, GiftedChat } from 'react-native-gifted-chat';
 
 import { useCoachMessagesQuery } from '@/api/coach';
-import { getErrorMessage } from '@/api/errors';
 import { useMessageSenderState, useQueuedMessages } from '@/coach/hooks';
 import { Icon } from '@/components/ui';
 import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
-import { useToast } from '@/context/ToastContext';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { Composer } from './Composer';
@@ -52,7 +51,7 @@ export function Thread({ isVisible }: { isVisible: boolean }) {
   const { haptics } = useServices();
   const { messageOutbox } = useAccount();
   const { colors } = useTheme();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const isOnline = useIsOnline();
   const query = useCoachMessagesQuery();
   const queuedMessages = useQueuedMessages();
@@ -76,7 +75,7 @@ export function Thread({ isVisible }: { isVisible: boolean }) {
     try {
       await messageOutbox.addMessage(body, quickReplyMessageId);
     } catch (error) {
-      showToast({ type: 'error', message: getErrorMessage(error) });
+      showError(error);
       return false;
     }
     haptics.play('selection');

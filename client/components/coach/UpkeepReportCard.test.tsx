@@ -40,5 +40,11 @@ it('expands a long report to every change', async () => {
 
   await fireEvent.press(screen.getByRole('button', { name: 'See all 6 changes' }));
 
-  expect(screen.getAllByText(CHANGE.reason)).toHaveLength(6);
+  expect(screen.getAllByText(CHANGE.title)).toHaveLength(6);
+});
+
+it('gives a reason that consecutive changes share once', async () => {
+  await renderReport([CHANGE, { ...CHANGE, title: 'Back' }]);
+
+  expect(screen.getAllByText(CHANGE.reason)).toHaveLength(1);
 });

@@ -7,11 +7,11 @@ import { ExerciseButton } from '@/components/exercises/ExerciseButton';
 import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
 import { IconTile } from '@/components/exercises/IconTile';
 import { formatBlockPosition } from '@/components/plan/sessionText';
-import { Badge, Banner, Button, Card, Text } from '@/components/ui';
+import { Badge, Button, Card, Text } from '@/components/ui';
 import { formatDate } from '@/utils/dates';
 import { formatCount } from '@/utils/formatCount';
 
-const COLLAPSED_CHANGE_COUNT = 4;
+const COLLAPSED_CHANGE_COUNT = 3;
 
 export function UpkeepReportCard({ report }: { report: UpkeepReport }) {
   const [isExpanded, setIsExpanded] = useState(false);
@@ -30,7 +30,11 @@ export function UpkeepReportCard({ report }: { report: UpkeepReport }) {
         </Text>
       </View>
       {visibleChanges.map((change, index) => (
-        <UpkeepChangeRow key={index} change={change} />
+        <UpkeepChangeRow
+          key={index}
+          change={change}
+          isReasonRepeated={change.reason === changes[index - 1]?.reason}
+        />
       ))}
       {changes.length > COLLAPSED_CHANGE_COUNT && (
         <Button
@@ -41,13 +45,21 @@ export function UpkeepReportCard({ report }: { report: UpkeepReport }) {
         />
       )}
       {notes.map((note) => (
-        <Banner key={note} message={note} />
+        <Text key={note} variant="caption" color="muted">
+          {note}
+        </Text>
       ))}
     </Card>
   );
 }
 
-function UpkeepChangeRow({ change }: { change: UpkeepChange }) {
+interface UpkeepChangeRowProps {
+  change: UpkeepChange;
+  /** Omits the reason, which the previous row gives. */
+  isReasonRepeated: boolean;
+}
+
+function UpkeepChangeRow({ change, isReasonRepeated }: UpkeepChangeRowProps) {
   const exercise = useCatalogue().get(change.exercise_id ?? '');
 
   return (
@@ -72,9 +84,11 @@ function UpkeepChangeRow({ change }: { change: UpkeepChange }) {
             {detail}
           </Text>
         ))}
-        <Text variant="caption" color="muted">
-          {change.reason}
-        </Text>
+        {!isReasonRepeated && (
+          <Text variant="caption" color="muted">
+            {change.reason}
+          </Text>
+        )}
       </View>
     </ExerciseButton>
   );

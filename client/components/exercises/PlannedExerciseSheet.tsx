@@ -9,6 +9,7 @@ import type {
 } from '@/api/generated';
 import { Banner, Text } from '@/components/ui';
 import { formatPrescription, hasWeight } from '@/utils/prescription';
+import { preventFigureWrapping } from '@/utils/preventFigureWrapping';
 
 import { ExerciseSheet } from './ExerciseSheet';
 import { describePause } from './pausedExercises';
@@ -43,7 +44,7 @@ export function PlannedExerciseSheet({
     <ExerciseSheet exercise={exercise} visible={visible} onClose={onClose}>
       <View className="gap-0.5">
         <Text variant="heading">{formatPrescription(plannedExercise, exercise, unit)}</Text>
-        <Text color="muted">{plannedExercise.reason.text}</Text>
+        <Text color="muted">{preventFigureWrapping(plannedExercise.reason.text)}</Text>
       </View>
       {plannedExercise.paused_region && (
         <Banner

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorMessage } from '@/api/errors';
 import { useCardioHistory, useHistoryQuery } from '@/api/history';
 import { SyncBanner } from '@/components/sync/SyncBanner';
-import { EmptyState, ErrorState, ListSkeleton, Screen, ScreenHeader } from '@/components/ui';
+import { EmptyState, ErrorState, Screen, ScreenHeader } from '@/components/ui';
 import { GUTTER } from '@/constants/layout';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { goBack } from '@/utils/goBack';
@@ -14,6 +14,7 @@ import { goBack } from '@/utils/goBack';
 import { CardioSessionCard } from './CardioSessionCard';
 import { FinishedSessionCard } from './FinishedSessionCard';
 import { groupSessionsByMonth, isLiftingSession } from './grouping';
+import { HistorySkeleton } from './HistorySkeleton';
 import { MonthHeader } from './MonthHeader';
 import { OlderSessionsStatus } from './OlderSessionsStatus';
 
@@ -91,5 +92,5 @@ function EmptyHistory({ query }: { query: HistoryQuery }) {
       <ErrorState message={getErrorMessage(query.error)} onRetry={() => void query.refetch()} />
     );
   }
-  return <ListSkeleton label="Loading your history" rowCount={6} className="px-4 pt-2" />;
+  return <HistorySkeleton />;
 }

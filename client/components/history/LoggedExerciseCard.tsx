@@ -8,7 +8,7 @@ import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
 import { RecordMark } from '@/components/sets/RecordMark';
 import { formatRir, getSetName } from '@/components/sets/setLabels';
 import { describeWatchOrigin, WatchMark } from '@/components/sets/WatchMark';
-import { Card, Icon, Text } from '@/components/ui';
+import { Card, Text } from '@/components/ui';
 import { getExerciseName } from '@/utils/exerciseName';
 import { formatCount } from '@/utils/formatCount';
 import { getLoggedExercise } from '@/utils/loggedExercise';
@@ -91,9 +91,9 @@ function LoggedSetRow({ set, exerciseName, result, isRecord, onPress }: LoggedSe
       className="min-h-11 flex-row items-center gap-3 border-t border-inset py-1.5 active:opacity-60"
     >
       <Text tabular variant="captionStrong" color="muted" className="w-11 text-center">
-        {isWarmup ? 'W' : set.order + 1}
+        {isWarmup ? `W${set.order + 1}` : set.order + 1}
       </Text>
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5">
         <Text
           tabular
           variant={isWarmup ? 'body' : 'bodyStrong'}
@@ -104,12 +104,11 @@ function LoggedSetRow({ set, exerciseName, result, isRecord, onPress }: LoggedSe
         {isRecord && <RecordMark />}
         {set.source === 'watch' && <WatchMark set={set} />}
         {note && (
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" className="ml-auto">
             {note}
           </Text>
         )}
       </View>
-      <Icon name="create-outline" size={18} color="muted" />
     </Pressable>
   );
 }

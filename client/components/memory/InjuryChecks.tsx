@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
-import { getErrorMessage } from '@/api/errors';
 import type { MemoryChangeResponse, MemoryItemResponse } from '@/api/generated';
 import { useCheckInjuryMutation, useMemoryQuery } from '@/api/memory';
 import { useProposalSheet } from '@/components/proposals/useProposalSheet';
 import { Button, Card, Icon, Text } from '@/components/ui';
 import { BODY_REGION_LABELS } from '@/constants/labels';
 import { useToast } from '@/context/ToastContext';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useToday } from '@/hooks/useToday';
 import { formatShortDate } from '@/utils/dates';
@@ -17,6 +17,7 @@ import { isAwaitingCheck } from './memoryItems';
 export function InjuryChecks() {
   const today = useToday();
   const showToast = useToast();
+  const showError = useErrorToast();
   const check = useCheckInjuryMutation();
   const { showProposal, sheet } = useProposalSheet('Review changes');
   const items = useMemoryQuery().data?.items.filter((item) => isAwaitingCheck(item, today));
@@ -37,7 +38,7 @@ export function InjuryChecks() {
       { itemId, isStillHurting },
       {
         onSuccess: handleChecked,
-        onError: (error) => showToast({ type: 'error', message: getErrorMessage(error) }),
+        onError: showError,
       },
     );
   }

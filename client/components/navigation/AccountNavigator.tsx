@@ -8,7 +8,7 @@ import { BackgroundRefresh } from '@/components/sync/BackgroundRefresh';
 import { Button, ErrorState, Logo, Screen } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
-import { useToast } from '@/context/ToastContext';
+import { useErrorToast } from '@/hooks/useErrorToast';
 
 import { AppStack } from './AppStack';
 import { NotificationRouter } from './NotificationRouter';
@@ -53,10 +53,10 @@ function AccountLoading() {
 
 function AccountError({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const { auth } = useServices();
-  const showToast = useToast();
+  const showError = useErrorToast();
 
   function handleSignOut() {
-    auth.signOut().catch((cause) => showToast({ message: getErrorMessage(cause), type: 'error' }));
+    auth.signOut().catch(showError);
   }
 
   return (

@@ -1,19 +1,14 @@
 import { useState } from 'react';
 
-import { useCatalogue } from '@/api/exercises';
 import type { ExerciseResponse, ProposalResponse } from '@/api/generated';
-import { usePlanQuery } from '@/api/plan';
-import { useProfileQuery } from '@/api/profile';
-import { ExerciseActionRow } from '@/components/exercises/ExerciseActionRow';
-import { isAvailable, searchExercises } from '@/components/exercises/exerciseSearch';
 import { ProposalReview } from '@/components/proposals/ProposalReview';
 import { useApprovalToast } from '@/components/proposals/useApprovalToast';
-import { Button, EmptyState, Icon, Sheet, Text, TextField } from '@/components/ui';
-import { MUSCLE_LABELS } from '@/constants/labels';
+import { Button, EmptyState, Sheet } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
+import { AddExerciseSearch } from './AddExerciseSearch';
+
 const ADDED_SET_COUNT = 3;
-const MAX_OPTION_COUNT = 8;
 
 interface AddExerciseStepsProps {
   sessionId: string;
@@ -37,6 +32,7 @@ export function AddExerciseSheet({
 function AddExerciseSteps({ sessionId, onApproved, onClose }: AddExerciseStepsProps) {
   const isOnline = useIsOnline();
   const showApprovalToast = useApprovalToast();
+  const [query, setQuery] = useState('');
   const [exercise, setExercise] = useState<ExerciseResponse | null>(null);
 
   function handleApproved({ id, name }: ExerciseResponse, proposal: ProposalResponse) {
@@ -78,70 +74,12 @@ function AddExerciseSteps({ sessionId, onApproved, onClose }: AddExerciseStepsPr
       />
     );
   }
-  return <ExerciseSearch sessionId={sessionId} onSelect={setExercise} />;
-}
-
-interface ExerciseSearchProps {
-  sessionId: string;
-  onSelect: (exercise: ExerciseResponse) => void;
-}
-
-/** Searches what the user's equipment allows. A blank query suggests the other sessions' lifts. */
-function ExerciseSearch({ sessionId, onSelect }: ExerciseSearchProps) {
-  const catalogue = useCatalogue();
-  const equipment = useProfileQuery().data?.equipment ?? [];
-  const sessions = usePlanQuery().data?.sessions ?? [];
-  const [query, setQuery] = useState('');
-
-  const isSearching = query.trim() !== '';
-  const currentExercises = sessions.find(({ id }) => id === sessionId)?.exercises ?? [];
-  const candidates = [...catalogue.values()].filter(
-    (exercise) =>
-      isAvailable(exercise, equipment) &&
-      !currentExercises.some((planned) => planned.exercise_id === exercise.id),
-  );
-  const plannedIds = new Set(
-    sessions
-      .flatMap((session) => session.exercises)
-      .filter((planned) => !planned.paused_region)
-      .map((planned) => planned.exercise_id),
-  );
-  const options = isSearching
-    ? searchExercises(candidates, query, equipment, MAX_OPTION_COUNT)
-    : candidates.filter(({ id }) => plannedIds.has(id)).slice(0, MAX_OPTION_COUNT);
-
   return (
-    <>
-      <TextField
-        label="Search exercises"
-        icon="search"
-        placeholder="Row, curl, RDL…"
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="search"
-        value={query}
-        onChangeText={setQuery}
-      />
-      {!isSearching && options.length > 0 && (
-        <Text role="heading" variant="captionStrong" color="muted">
-          From your other sessions
-        </Text>
-      )}
-      {options.map((exercise) => (
-        <ExerciseActionRow
-          key={exercise.id}
-          exercise={exercise}
-          title={exercise.name}
-          subtitle={MUSCLE_LABELS[exercise.primary_muscle]}
-          trailing={<Icon name="add-circle-outline" size={24} color="accent" />}
-          onPress={() => onSelect(exercise)}
-        />
-      ))}
-      {isSearching && options.length === 0 && (
-        <Text color="muted">
-          Nothing by that name to add with your equipment. Try a single word, like “curl”.
-        </Text>
-      )}
-    </>
+    <AddExerciseSearch
+      sessionId={sessionId}
+      query={query}
+      onQueryChange={setQuery}
+      onSelect={setExercise}
+    />
   );
 }

@@ -11,6 +11,7 @@ import { isImprovement } from '@/session/records';
 import { getPendingSets } from '@/session/sessionSets';
 import type { SessionExercise, SessionSet } from '@/session/types';
 import { getWarmupSets, getWorkingSets } from '@/utils/totals';
+import { preventFigureWrapping } from '@/utils/preventFigureWrapping';
 
 import { CurrentSetEditor } from './CurrentSetEditor';
 import { useRevealExercise } from './SessionScrollView';
@@ -105,7 +106,7 @@ function describeTarget({ planned }: SessionExercise): string {
   if (!planned) return 'Swapped out. These sets still count.';
   return planned.paused_region
     ? `${describePause(planned)}. These sets still count.`
-    : planned.reason.text;
+    : preventFigureWrapping(planned.reason.text);
 }
 
 function ExerciseHeading({ exercise, canSwap }: { exercise: SessionExercise; canSwap: boolean }) {

@@ -1,6 +1,13 @@
 import { getErrorMessage } from '@/api/errors';
 import { usePlanQuery } from '@/api/plan';
-import { EmptyState, ErrorState, Screen, ScreenHeader, Skeleton } from '@/components/ui';
+import {
+  EmptyState,
+  ErrorState,
+  Screen,
+  ScreenHeader,
+  Skeleton,
+  SkeletonGroup,
+} from '@/components/ui';
 import { RADIUS } from '@/constants/layout';
 
 /** Shown when the session ended elsewhere, or a link opened the screen with none running. */
@@ -21,18 +28,18 @@ export function NoSessionScreen({ onClose }: { onClose: () => void }) {
       )}
       {!plan && error && (
         <ErrorState
-          title="Couldn’t load your session"
+          title="Your session didn’t load"
           message={getErrorMessage(error)}
           retrying={isFetching}
           onRetry={() => void refetch()}
         />
       )}
       {!plan && !error && (
-        <>
+        <SkeletonGroup label="Loading your session" className="gap-3">
           <Skeleton className="h-96" radius={RADIUS.card} />
           <Skeleton className="h-[72px]" radius={RADIUS.card} />
           <Skeleton className="h-[72px]" radius={RADIUS.card} />
-        </>
+        </SkeletonGroup>
       )}
     </Screen>
   );

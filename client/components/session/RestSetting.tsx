@@ -1,11 +1,10 @@
 import { useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 
-import { getErrorMessage } from '@/api/errors';
 import type { PlannedExercise } from '@/api/generated';
 import { IconButton, Text } from '@/components/ui';
 import { useAccount } from '@/context/AccountContext';
-import { useToast } from '@/context/ToastContext';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { MAX_REST_SECONDS, MIN_REST_SECONDS } from '@/session/RestPreferences';
 import { formatTimer } from '@/utils/formatTimer';
 
@@ -14,7 +13,7 @@ const STEP_SECONDS = 15;
 /** Changes the rest after the exercise's working sets, from the next one on. */
 export function RestSetting({ plannedExercise }: { plannedExercise: PlannedExercise }) {
   const { restPreferences } = useAccount();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const { exercise_id: exerciseId, rest_seconds: defaultSeconds } = plannedExercise;
   const seconds = useSyncExternalStore(
     restPreferences.subscribe,
@@ -28,7 +27,7 @@ export function RestSetting({ plannedExercise }: { plannedExercise: PlannedExerc
     );
     restPreferences
       .setRestSeconds(exerciseId, newSeconds === defaultSeconds ? undefined : newSeconds)
-      .catch((error) => showToast({ type: 'error', message: getErrorMessage(error) }));
+      .catch(showError);
   }
 
   return (

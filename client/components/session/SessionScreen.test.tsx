@@ -143,6 +143,17 @@ it('offers to add only the exercises that the session lacks', async () => {
   expect(options).toEqual([screen.getByRole('button', { name: 'Watch Plank' })]);
 });
 
+it('keeps the search after going back from an exercise’s card', async () => {
+  await renderSession();
+  await pressButton('Add exercise');
+  await fireEvent.changeText(screen.getByLabelText('Search exercises'), 'plank');
+  await pressButton(/^Plank/);
+
+  await pressButton('Choose another exercise');
+
+  expect(screen.getByLabelText('Search exercises')).toHaveDisplayValue('plank');
+});
+
 it('says what was saved of a session that was left open', async () => {
   const { clock } = await renderSession();
   await pressButton('Log set');

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 
-import { getErrorMessage } from '@/api/errors';
 import { ConfirmDialog } from '@/components/ui';
-import { useToast } from '@/context/ToastContext';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useSessionStore } from '@/session/hooks';
 import type { ActiveSession } from '@/session/types';
 import { formatCount } from '@/utils/formatCount';
@@ -30,7 +29,7 @@ function getDialogText(action: EndAction, session: ActiveSession) {
 /** Finishes or discards the running session, asking first where needed. Render `dialog`. */
 export function useEndSession(onDiscarded: () => void) {
   const store = useSessionStore();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const [request, setRequest] = useState<{ action: EndAction; session: ActiveSession } | null>(
     null,
   );
@@ -41,7 +40,7 @@ export function useEndSession(onDiscarded: () => void) {
       await (action === 'finish' ? store.finishSession() : store.discardSession());
       if (action === 'discard') onDiscarded();
     } catch (error) {
-      showToast({ type: 'error', message: getErrorMessage(error) });
+      showError(error);
     }
   }
 

@@ -1,8 +1,7 @@
 import { Keyboard } from 'react-native';
 
-import { getErrorMessage } from '@/api/errors';
 import { useServices } from '@/context/ServicesContext';
-import { useToast } from '@/context/ToastContext';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useSessionStore } from '@/session/hooks';
 import type { LogOptions, LogOutcome } from '@/session/SessionStore';
 
@@ -10,11 +9,11 @@ import type { LogOptions, LogOutcome } from '@/session/SessionStore';
 export function useSetWrites() {
   const store = useSessionStore();
   const { haptics } = useServices();
-  const showToast = useToast();
+  const showError = useErrorToast();
 
   function reportFailure(error: unknown) {
     haptics.play('warning');
-    showToast({ type: 'error', message: getErrorMessage(error) });
+    showError(error);
   }
 
   async function logSet(setKey: string, options?: LogOptions): Promise<LogOutcome | 'failed'> {
