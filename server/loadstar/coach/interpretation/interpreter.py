@@ -65,14 +65,14 @@ def interpret_with_weights(text: str, today: dt.date, weights: Weights) -> Inter
 
     segments = _merge_repetitions(words, _drop_small_talk(segments), weights)
     segments = [_correct_load_change(text, tokens, segment, today) for segment in segments]
-    least_certain = min(segments, key=lambda segment: segment.probabilities.max())
-    if least_certain.probabilities.max() < CONFIDENCE_THRESHOLD:
-        return Interpretation(commands=(), guesses=_list_guesses(text, tokens, segments, today))
+    unclear_segments = [segment for segment in segments if not _is_confident(segment)]
     commands = [
         _create_command(text, tokens, segment, int(segment.probabilities.argmax()), today)
         for segment in segments
+        if _is_confident(segment)
     ]
-    return Interpretation(_resolve_references(commands))
+    guesses = _list_guesses(text, tokens, unclear_segments, today)
+    return Interpretation(_resolve_references(commands), guesses)
 
 
 def _create_emergency(text: str, confidence: float) -> Interpretation:
@@ -126,6 +126,10 @@ def _correct_load_change(
     probabilities[intent_index] += probabilities[top_index]
     probabilities[top_index] = 0
     return replace(segment, probabilities=probabilities)
+
+
+def _is_confident(segment: Segment) -> bool:
+    return bool(segment.probabilities.max() >= CONFIDENCE_THRESHOLD)
 
 
 def _get_intent(segment: Segment) -> Intent:

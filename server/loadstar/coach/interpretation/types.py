@@ -150,7 +150,7 @@ class Command:
 
 @dataclass(frozen=True)
 class Interpretation:
-    # In message order. Empty when a request is below the confidence threshold.
+    # The requests that reach the confidence threshold, in message order.
     commands: tuple[Command, ...]
-    # The likeliest readings, best first. Empty unless `commands` is empty.
+    # The likeliest readings of the other requests, best first.
     guesses: tuple[Command, ...] = ()
