@@ -1,5 +1,6 @@
 import { getAdapter } from 'axios';
 
+import { nativeAppearance } from './appearance';
 import { nativeBackgroundTask } from './backgroundTask';
 import { systemClock } from './clock';
 import { nativeConnectivity } from './connectivity';
@@ -27,6 +28,7 @@ import { createNativeWatch } from './watch';
 export function createNativeAdapters(apiBaseUrl: string): Adapters {
   return {
     apiBaseUrl,
+    appearance: nativeAppearance,
     backgroundTask: nativeBackgroundTask,
     camera: nativeCamera,
     clock: systemClock,

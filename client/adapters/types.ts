@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 
+import type { Appearance } from './appearance';
 import type { BackgroundTask } from './backgroundTask';
 import type { Camera } from './camera';
 import type { Clock } from './clock';
@@ -26,6 +27,7 @@ import type { Watch } from './watch';
 /** Everything the app needs from the device. Each entry point supplies its own implementations. */
 export interface Adapters {
   apiBaseUrl: string;
+  appearance: Appearance;
   backgroundTask: BackgroundTask;
   camera: Camera;
   clock: Clock;

@@ -25,6 +25,15 @@ test('a preference overrides the system scheme', async () => {
   expect(screen.getByRole('button')).toHaveTextContent('dark');
 });
 
+test('a preference also applies to the views that the system draws', async () => {
+  const adapters = createFakeAdapters();
+  await renderWithProviders(<SchemeButton />, createServices(adapters));
+
+  await fireEvent.press(screen.getByRole('button'));
+
+  expect(adapters.appearance.overrideScheme).toHaveBeenLastCalledWith('dark');
+});
+
 test('a preference survives a restart', async () => {
   const storage = createFakeStorage();
   await renderWithStorage(storage);

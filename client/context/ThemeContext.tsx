@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 
 import { THEME_COLORS, type ColorScheme, type ThemeColors } from '@/constants/colors';
 
@@ -10,6 +10,8 @@ export type ThemePreference = ColorScheme | 'system';
 interface Theme {
   scheme: ColorScheme;
   colors: ThemeColors;
+  /** The system's text size, where 1 is the default. */
+  fontScale: number;
   preference: ThemePreference;
   /** Applies `preference` at once, and resolves when it is stored. */
   setPreference(preference: ThemePreference): Promise<void>;
@@ -21,7 +23,8 @@ const ThemeContext = createContext<Theme | null>(null);
 
 /** Renders nothing until the stored preference is read, so the wrong theme never flashes. */
 export function ThemeProvider({ children }: { children: ReactNode }) {
-  const { storage } = useServices();
+  const { appearance, storage } = useServices();
+  const { fontScale } = useWindowDimensions();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [preference, setPreference] = useState<ThemePreference | null>(null);
 
@@ -32,19 +35,24 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
     );
   }, [storage]);
 
+  useEffect(() => {
+    if (preference) appearance.overrideScheme(preference === 'system' ? null : preference);
+  }, [appearance, preference]);
+
   const theme = useMemo<Theme | null>(() => {
     if (preference === null) return null;
     const scheme = preference === 'system' ? systemScheme : preference;
     return {
       scheme,
       colors: THEME_COLORS[scheme],
+      fontScale,
       preference,
       setPreference(nextPreference) {
         setPreference(nextPreference);
         return storage.setItem(STORAGE_KEY, nextPreference);
       },
     };
-  }, [preference, storage, systemScheme]);
+  }, [fontScale, preference, storage, systemScheme]);
 
   return theme && <ThemeContext value={theme}>{children}</ThemeContext>;
 }

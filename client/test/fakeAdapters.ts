@@ -65,6 +65,7 @@ export class FakeConnectivity implements Connectivity {
 export function createFakeAdapters(overrides: Partial<Adapters> = {}): Adapters {
   return {
     apiBaseUrl: 'https://api.loadstar.test',
+    appearance: { overrideScheme: jest.fn() },
     backgroundTask: { register: jest.fn() },
     camera: new FakeCamera(),
     clock: new FakeClock(),

@@ -1,7 +1,6 @@
 import {
   Platform,
   Text as NativeText,
-  PixelRatio,
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
@@ -22,18 +21,22 @@ export interface TextProps extends NativeTextProps {
   tabular?: boolean;
 }
 
+interface TextSize {
+  fontSize: number;
+  lineHeight: number;
+}
+
+function scaleTextSize({ fontSize, lineHeight }: TextSize, scale: number): TextSize {
+  return { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
+}
+
 /**
  * Baloo 2 is set tighter than its natural line height. Android trims the excess equally above and
  * below the glyphs, but iOS trims it all from above, which leaves them too high by half of it.
  */
-function getCenteringStyle(
-  { fontSize, lineHeight }: { fontSize: number; lineHeight: number },
-  maxFontScale: number,
-): TextStyle | undefined {
+function getCenteringStyle({ fontSize, lineHeight }: TextSize): TextStyle | undefined {
   if (Platform.OS !== 'ios') return undefined;
-  const fontScale = Math.min(PixelRatio.getFontScale(), maxFontScale);
-  const offset = ((fontSize * DISPLAY_FONT_LINE_HEIGHT - lineHeight) / 2) * fontScale;
-  return { transform: [{ translateY: offset }] };
+  return { transform: [{ translateY: (fontSize * DISPLAY_FONT_LINE_HEIGHT - lineHeight) / 2 }] };
 }
 
 export function Text({
@@ -44,18 +47,22 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
   const variantStyle = TEXT_VARIANTS[variant];
   const isDisplayFont = 'fontFamily' in variantStyle;
   const maxFontScale = maxFontSizeMultiplier ?? MAX_FONT_SCALE[isDisplayFont ? 'display' : 'body'];
+  const scaledSize = scaleTextSize(variantStyle, Math.min(fontScale, maxFontScale));
+  // Android applies the native `maxFontSizeMultiplier` to the font size, but not to the line height.
+  const isAboveMaxScale = fontScale > maxFontScale;
 
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScale}
+      allowFontScaling={!isAboveMaxScale}
       style={[
         variantStyle,
+        isAboveMaxScale && scaledSize,
         { color: colors[color] },
-        isDisplayFont && getCenteringStyle(variantStyle, maxFontScale),
+        isDisplayFont && getCenteringStyle(scaledSize),
         tabular && { fontVariant: ['tabular-nums'] },
         style,
       ]}

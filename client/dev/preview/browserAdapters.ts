@@ -77,6 +77,7 @@ const fakeBackgroundTask: BackgroundTask = {
 export function createBrowserAdapters(): Adapters {
   return {
     apiBaseUrl: getDeviceSettings().apiBaseUrl,
+    appearance: { overrideScheme: () => {} },
     backgroundTask: fakeBackgroundTask,
     camera: fakeCamera,
     clock: { now: getDeviceTime },
