@@ -11,6 +11,8 @@ jest.mock(
 );
 jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+  // The library's mock lacks this enum.
+  SCROLLABLE_STATUS: { LOCKED: 0, UNLOCKED: 1 },
   BottomSheetModal: jest.requireActual('./FakeBottomSheetModal').FakeBottomSheetModal,
 }));
 // Icons otherwise load their font after the first render, outside `act`.

@@ -60,6 +60,8 @@ export function SessionScrollView({ children }: { children: ReactNode }) {
     <KeyboardAwareScrollView
       ref={scrollRef}
       bottomOffset={KEYBOARD_OFFSET}
+      // Logging a set hides the keyboard. Restoring the earlier offset would hide the next set.
+      disableScrollOnKeyboardHide
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       onLayout={({ nativeEvent: { layout } }) =>

@@ -31,3 +31,9 @@ test('text that is not a number gets an error', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent('Enter a number.');
 });
+
+test('the number pad has a Done button', async () => {
+  await renderWithProviders(<NumberField label="Weight" value={80} onChange={jest.fn()} />);
+
+  expect(screen.getByLabelText('Weight')).toHaveProp('returnKeyType', 'done');
+});

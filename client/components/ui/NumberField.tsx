@@ -18,6 +18,8 @@ export function NumberField({ value, onChange, integer = false, ...props }: Numb
   return (
     <TextField
       inputMode={integer ? 'numeric' : 'decimal'}
+      // An iOS number pad has no return key. This adds a Done button above it.
+      returnKeyType="done"
       {...inputProps}
       {...props}
       error={error}

@@ -1,14 +1,13 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, RADIUS } from '@/constants/layout';
 import { useTheme } from '@/context/ThemeContext';
@@ -16,6 +15,7 @@ import { useToastLayout } from '@/context/ToastContext';
 import { useBackHandler } from '@/hooks/useBackHandler';
 
 import { IconButton } from './IconButton';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
 /** A modal bottom sheet, as tall as its content. Content that exceeds the screen scrolls. */
 export function Sheet({ visible, onClose, onOpen, title, subtitle, children }: SheetProps) {
   const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
   const { registerSheet } = useToastLayout();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
@@ -74,7 +75,9 @@ export function Sheet({ visible, onClose, onOpen, title, subtitle, children }: S
       stackBehavior="push"
       // By default a drag in any direction activates, and cancels a drag along a chart.
       activeOffsetY={[-DRAG_THRESHOLD, DRAG_THRESHOLD]}
-      topInset={insets.top + GUTTER}
+      // Not `topInset`, which puts a full sheet at position 0. Under reduced motion the library
+      // ignores a move to that position, so a sheet whose content grows would stay cut off.
+      maxDynamicContentSize={frame.height - insets.top - GUTTER}
       // The default merges all the content into one element for VoiceOver.
       accessible={false}
       // The library labels the content, background and handle as sliders, which they are not.
@@ -85,7 +88,7 @@ export function Sheet({ visible, onClose, onOpen, title, subtitle, children }: S
       handleComponent={Handle}
       backdropComponent={Backdrop}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <SheetScrollView>
         <View
           role="dialog"
           aria-modal
@@ -107,18 +110,10 @@ export function Sheet({ visible, onClose, onOpen, title, subtitle, children }: S
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
           {children}
-          <BottomSpacer />
         </View>
-      </BottomSheetScrollView>
+      </SheetScrollView>
     </BottomSheetModal>
   );
-}
-
-/** Grows with the keyboard. The sheet follows its content, so any input stays above the keys. */
-function BottomSpacer() {
-  const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  return <View style={{ height: Math.max(insets.bottom, keyboardHeight) + 4 }} />;
 }
 
 /** Keeps VoiceOver out of the screen below. `accessibilityViewIsModal` hides only sibling views. */
@@ -151,7 +146,7 @@ function Backdrop({ style, ...props }: BottomSheetBackdropProps) {
     <BottomSheetBackdrop
       {...props}
       accessibilityLabel="Dismiss"
-      // iOS number pads have no return key, so a tap outside must not discard what was typed.
+      // A tap outside that is meant to hide the keyboard must not discard what was typed.
       pressBehavior={isKeyboardVisible ? OPEN_INDEX : 'close'}
       onPress={() => Keyboard.dismiss()}
       appearsOnIndex={OPEN_INDEX}
