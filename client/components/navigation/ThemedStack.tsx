@@ -1,5 +1,5 @@
-import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { useMemo, type ReactNode } from 'react';
 
 import { useTheme } from '@/context/ThemeContext';
 
@@ -10,8 +10,16 @@ interface ThemedStackProps {
 
 /** A stack on the theme's background. It has no header, because each screen draws its own. */
 export function ThemedStack({ animation, children }: ThemedStackProps) {
-  const { colors } = useTheme();
-  const contentStyle = { backgroundColor: colors.background };
+  const { scheme, colors } = useTheme();
+  // Unlike `contentStyle`, it also colors the native container, which shows during a transition.
+  const navigationTheme = useMemo(() => {
+    const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [scheme, colors]);
 
-  return <Stack screenOptions={{ headerShown: false, animation, contentStyle }}>{children}</Stack>;
+  return (
+    <ThemeProvider value={navigationTheme}>
+      <Stack screenOptions={{ headerShown: false, animation }}>{children}</Stack>
+    </ThemeProvider>
+  );
 }
