@@ -1,3 +1,6 @@
+import { focusManager } from '@tanstack/react-query';
+
+import type { KeyValueStorage } from '@/adapters/storage';
 import type { SyncRequest } from '@/api/generated';
 import { queryKeys } from '@/api/queryKeys';
 import { createDeferred } from '@/test/createDeferred';
@@ -117,4 +120,35 @@ test('an unreadable secure store is a failure, not a sign-out', async () => {
   const { services } = await startServices({ secureStore });
 
   expect(services.auth.getState()).toEqual({ status: 'restoreFailed' });
+});
+
+test('signing out removes the cache even if a cleanup fails', async () => {
+  const { services, account } = await setUpOutbox();
+  jest.spyOn(services.photos, 'clearImageCache').mockRejectedValue(new Error('No activity'));
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+
+  await services.auth.signOut();
+
+  expect(await account.storage.getAllKeys()).toEqual([]);
+});
+
+test('an account that fails to open leaves no outbox sending', async () => {
+  const { services, account, outbox, set } = await setUpOutbox();
+  const { storage, secureStore } = services;
+  await outbox.saveSet(set);
+  await account.close();
+  const failingStorage: KeyValueStorage = {
+    ...storage,
+    getItem: (key) =>
+      key.endsWith('.message-draft') ? Promise.reject(new Error('I/O')) : storage.getItem(key),
+  };
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const { server } = await startServices({ storage: failingStorage, secureStore });
+  server.on('POST /sync', applyAllItems);
+  const requestCount = server.getRequests('POST /sync').length;
+
+  focusManager.setFocused(true);
+  await new Promise((resolve) => setTimeout(resolve));
+
+  expect(server.getRequests('POST /sync')).toHaveLength(requestCount);
 });

@@ -9,6 +9,7 @@ import { createQueryClient } from '@/api/queryClient';
 import { CardioStore } from '@/cardio/CardioStore';
 import { MessageDraft } from '@/coach/MessageDraft';
 import { MessageOutbox } from '@/coach/MessageOutbox';
+import { reportError } from '@/crashReports/reportError';
 import { CuePlayer } from '@/cues/CuePlayer';
 import { VoiceSetting } from '@/cues/VoiceSetting';
 import { HealthSync } from '@/health/HealthSync';
@@ -63,6 +64,7 @@ export interface Account extends AccountStores {
   liveUpdates: LiveUpdates;
   /** Holds only this user's keys. */
   storage: KeyValueStorage;
+  /** Never rejects. */
   close(): Promise<void>;
 }
 
@@ -105,6 +107,17 @@ function createStores(context: StoreContext): AccountStores {
   } satisfies Record<string, Lifecycle>;
 }
 
+/** Runs `cleanups` in order. A failure is reported, and does not prevent the later ones. */
+async function runCleanups(cleanups: (() => Promise<void> | void)[]): Promise<void> {
+  for (const cleanup of cleanups) {
+    try {
+      await cleanup();
+    } catch (error) {
+      reportError('Closing the account failed', error);
+    }
+  }
+}
+
 /**
  * Loads the account from storage. It never waits for the network. Stored lock-screen presses and
  * watch events are applied first, so that no screen can close their session as abandoned.
@@ -122,13 +135,26 @@ export async function openAccount(
   const liveUpdates = new LiveUpdates({ ...context, outbox: stores.outbox, token, onUnauthorized });
 
   const lifecycles: Lifecycle[] = Object.values(stores);
-  for (const store of lifecycles) await store.open();
+  const openStores: Lifecycle[] = [];
 
   async function close() {
     liveUpdates.stop();
-    for (const store of [...lifecycles].reverse()) await store.close?.();
-    await adapters.fileSharing.deleteDownload();
-    await adapters.documentPicker.deleteCopies();
+    await runCleanups([
+      ...openStores.map((store) => () => store.close?.()).reverse(),
+      () => adapters.fileSharing.deleteDownload(),
+      () => adapters.documentPicker.deleteCopies(),
+    ]);
+  }
+
+  try {
+    for (const store of lifecycles) {
+      await store.open();
+      openStores.push(store);
+    }
+  } catch (error) {
+    // An outbox that stayed open would remove the items that the next attempt's outbox stores.
+    await close();
+    throw error;
   }
 
   return { ...stores, user, token, apiClient, queryClient, liveUpdates, storage, close };
