@@ -29,9 +29,20 @@ it('stays denied after a refusal', async () => {
 });
 
 it('is granted in the settings after a refusal', async () => {
-  const source = createSource(GRANTED);
+  const getResponse = jest.fn(async () => ASKABLE);
+  const source = createPermissionSource(getResponse, async () => ASKABLE);
+  await source.requestPermission();
+
+  getResponse.mockResolvedValue(GRANTED);
+
+  expect(await source.getPermission()).toBe('granted');
+});
+
+it('does not request a permission that is already granted', async () => {
+  const requestResponse = jest.fn(async () => GRANTED);
+  const source = createPermissionSource(async () => GRANTED, requestResponse);
 
   await source.requestPermission();
 
-  expect(await source.getPermission()).toBe('granted');
+  expect(requestResponse).not.toHaveBeenCalled();
 });

@@ -35,9 +35,16 @@ export function createPermissionSource(
     return toPermissionState({ granted, canAskAgain: canAskAgain && !wasRefused });
   }
 
+  async function getPermission(): Promise<PermissionState> {
+    return toState(await getResponse());
+  }
+
   return {
-    getPermission: async () => toState(await getResponse()),
+    getPermission,
     async requestPermission() {
+      const state = await getPermission();
+      // On Android a request can send the app to the background even if it shows no prompt.
+      if (state !== 'undetermined') return state;
       const response = await requestResponse();
       wasRefused = !response.granted;
       return toState(response);
