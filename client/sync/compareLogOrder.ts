@@ -1,3 +1,5 @@
+import { compareDates } from '@/utils/dates';
+
 interface DatedLog {
   date: string;
   logged_at: string;
@@ -6,7 +8,7 @@ interface DatedLog {
 /** Sorts oldest first. The date decides, because a record can be logged for an earlier day. */
 export function compareLogOrder(first: DatedLog, second: DatedLog): number {
   return (
-    first.date.localeCompare(second.date) ||
+    compareDates(first.date, second.date) ||
     Date.parse(first.logged_at) - Date.parse(second.logged_at)
   );
 }

@@ -5,6 +5,7 @@ import type {
   PlanResponse,
   SessionResponse,
 } from '@/api/generated';
+import { compareDates } from '@/utils/dates';
 import { calculateE1rm } from '@/utils/e1rm';
 
 import { mergeCardioSessions } from './mergeCardio';
@@ -39,7 +40,7 @@ function mergeSession(session: SessionResponse, items: readonly OutboxItem[]): S
 }
 
 function sortByDate(sessions: SessionResponse[]): SessionResponse[] {
-  return [...sessions].sort((first, second) => first.date.localeCompare(second.date));
+  return [...sessions].sort((first, second) => compareDates(first.date, second.date));
 }
 
 function getBest(values: (number | null | undefined)[]): number | null {

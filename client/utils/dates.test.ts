@@ -1,4 +1,10 @@
-import { formatMinutes, formatRelativeDate, getDurationMinutes, getWeekStart } from './dates';
+import {
+  compareDates,
+  formatMinutes,
+  formatRelativeDate,
+  getDurationMinutes,
+  getWeekStart,
+} from './dates';
 
 it.each([
   ['2027-01-11', '2027-01-11'],
@@ -28,4 +34,15 @@ it.each([
 
 it('rounds a very short duration up to one minute', () => {
   expect(getDurationMinutes('2027-01-13T09:00:00Z', '2027-01-13T09:00:10Z')).toBe(1);
+});
+
+it('sorts dates oldest first', () => {
+  const dates = ['2027-01-02', '2026-12-31', '2027-01-02', '2027-01-01'];
+
+  expect(dates.sort(compareDates)).toEqual([
+    '2026-12-31',
+    '2027-01-01',
+    '2027-01-02',
+    '2027-01-02',
+  ]);
 });

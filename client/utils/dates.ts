@@ -72,6 +72,12 @@ export function formatRelativeDate(date: string, today: string): string {
   return formatShortDate(date);
 }
 
+/** Sorts oldest first. `localeCompare` is too slow in Hermes on Android for a long list. */
+export function compareDates(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
+
 export function compareNewestFirst(
   first: { started_at: string },
   second: { started_at: string },

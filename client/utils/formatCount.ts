@@ -1,6 +1,9 @@
+// Shared, because `toLocaleString` builds a formatter on each call, which is slow in Hermes.
+const INTEGER_FORMAT = new Intl.NumberFormat('en-GB');
+
 /** "6,935". */
 export function formatInteger(value: number): string {
-  return value.toLocaleString('en-GB');
+  return INTEGER_FORMAT.format(value);
 }
 
 /** "1 set", "3 sets". `noun` must form its plural with "s". */

@@ -1,6 +1,6 @@
 import type { WeightUnit } from '@/api/generated';
 
-import { formatSignedNumber } from './formatCount';
+import { formatInteger, formatSignedNumber } from './formatCount';
 
 export const KG_PER_LB = 0.45359237;
 
@@ -38,14 +38,9 @@ export function formatWeight(kg: number, unit: WeightUnit): string {
   return `${formatWeightNumber(kg, unit)} ${unit}`;
 }
 
-/** "12,480" */
-function formatTotalWeightNumber(kg: number, unit: WeightUnit): string {
-  return Math.round(convertFromKg(kg, unit)).toLocaleString('en-GB');
-}
-
 /** "12,480 kg" */
 export function formatTotalWeight(kg: number, unit: WeightUnit): string {
-  return `${formatTotalWeightNumber(kg, unit)} ${unit}`;
+  return `${formatInteger(Math.round(convertFromKg(kg, unit)))} ${unit}`;
 }
 
 /** Converts `kg` to `unit` with at most one decimal. */

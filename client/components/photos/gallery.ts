@@ -1,6 +1,12 @@
 import type { PhotoCheck, ProgressPhotoResponse, WeighInResponse } from '@/api/generated';
 import type { QueuedPhoto } from '@/media/PhotoQueue';
-import { addDaysToDate, countDaysBetween, DAYS_PER_WEEK, formatFullDate } from '@/utils/dates';
+import {
+  addDaysToDate,
+  compareDates,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  formatFullDate,
+} from '@/utils/dates';
 import { formatCount } from '@/utils/formatCount';
 
 export interface GalleryPhoto {
@@ -28,7 +34,7 @@ export function buildGallery(
     .map((photo) => ({ id: photo.id, date: photo.date, check: null, queued: photo }))
     .reverse();
   return [...pending, ...uploaded]
-    .sort((first, second) => second.date.localeCompare(first.date))
+    .sort((first, second) => compareDates(second.date, first.date))
     .map((photo) => ({ ...photo, weightKg: findNearestWeightKg(weights, photo.date) }));
 }
 
