@@ -2,37 +2,34 @@
 
 import datetime as dt
 import re
-from dataclasses import replace
 
 from loadstar.coach.answers.concepts import answer_concept
+from loadstar.coach.answers.daily_intake import (
+    IDEAS_REPLY,
+    REMAINING_REPLY,
+    get_remaining_kcal,
+    get_targets,
+)
 from loadstar.coach.answers.formatting import format_bullets
 from loadstar.coach.answers.health import answer_medical_question
 from loadstar.coach.answers.knowledge.articles import load_articles
 from loadstar.coach.answers.knowledge.search import search_articles
+from loadstar.coach.answers.meal_ideas import answer_meal_ideas, is_idea_request
 from loadstar.coach.answers.phases import explain_calorie_target
 from loadstar.coach.answers.target_concerns import answer_target_concern
 from loadstar.coach.context import CoachContext
 from loadstar.coach.interpretation.slots import read_past_day
-from loadstar.coach.interpretation.types import Intent
 from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import (
     FOOD_LINK,
-    MEAL_PLAN_LINK,
-    QuickReply,
     Reply,
     Request,
-    create_request,
 )
 from loadstar.coach.wording.formatting import format_day, format_list
-from loadstar.coach.wording.nutrition import format_kcal, format_kcal_and_protein, format_macros
-from loadstar.nutrition.meals.entries import Nutrients, sum_entry_nutrients
+from loadstar.coach.wording.nutrition import format_kcal, format_macros
+from loadstar.nutrition.meals.entries import sum_entry_nutrients
 from loadstar.nutrition.meals.queries import list_daily_intake
 from loadstar.nutrition.parsing.service import parse_items
-from loadstar.nutrition.plans.ideas import suggest_meals
-from loadstar.nutrition.plans.preferences import find_ingredients
-from loadstar.nutrition.plans.recipes import Course
-from loadstar.nutrition.plans.service import list_remaining_slots, load_preferences
-from loadstar.nutrition.targets.service import get_daily_targets
 from loadstar.profiles.models import DietType
 
 ARTICLE_CATEGORIES = ("nutrition", "supplements")
@@ -41,19 +38,6 @@ MACRO_NAMES = {"protein_g": "Protein", "carbs_g": "Carbs", "fat_g": "Fat"}
 REASON_PATTERN = r"why|how come|tdee|maintenance|deficit|surplus"
 CALORIE_PATTERN = r"calories?|k?cals?|targets?|macros|tdee|maintenance|deficit|surplus"
 EXERCISE_CALORIE_PATTERN = r"eat back|(?:more|less|same) on (?:training|gym|lifting|rest) days"
-MEAL_PLAN_PATTERN = r"meal ?plans?|plan (?:\w+ ){0,3}(?:meals|food)"
-IDEA_PATTERN = (
-    r"ideas?|suggest\w*|recommend\w*|inspire|hungry|starving|peckish|cook|snack"
-    rf"|{MEAL_PLAN_PATTERN}"
-    r"|what(?:ll| should| can| could| do| to| i should)(?: i)? (?:eat|have|order)(?! left)"
-    r"|(?:what|that) fits|(?:breakfast|lunch|dinner) be|give me a meal|good (?:\w+ ){0,3}to eat"
-)
-COURSE_PATTERNS = {
-    Course.BREAKFAST: r"breakfast|brekkie|morning",
-    Course.SNACK: r"snack\w*|small|peckish|dessert|before|pre",
-    Course.LUNCH: r"lunch",
-    Course.DINNER: r"dinner|tea|supper|tonight",
-}
 INTAKE_PATTERN = (
     r"left|remain\w*|over|under|hit|so far|enough|short|still|eaten|ate|did i|have i|am i doing"
     r"|exceed\w*|intake|budget|looking|room|missing|where\w*"
@@ -69,15 +53,6 @@ _FOOD_QUESTION_PATTERN = re.compile(
     r"(?: (?:in|today|tonight|fit|be|wreck)\b|[?.!]|$)",
     re.IGNORECASE,
 )
-# The group is the food, in "a snack without dairy".
-_REFUSED_FOOD_PATTERN = re.compile(
-    r"\b(?:without|nothing with|no(?! idea| clue)) ([^,.?!]+)", re.IGNORECASE
-)
-
-IDEAS_REPLY, REMAINING_REPLY = (
-    QuickReply(label, create_request(Intent.ASK_NUTRITION, text=label))
-    for label in ("What should I eat?", "What’s left today?")
-)
 
 
 def answer_nutrition(context: CoachContext, request: Request) -> Reply:
@@ -90,8 +65,8 @@ def answer_nutrition(context: CoachContext, request: Request) -> Reply:
         if contains_pattern(text, CALORIE_PATTERN):
             return Reply(explain_calorie_target(context), (REMAINING_REPLY,))
         return answer_concept(context, request)
-    if contains_pattern(text, IDEA_PATTERN):
-        return _suggest_meals(context, text)
+    if is_idea_request(text):
+        return answer_meal_ideas(context, text)
     if reply := _answer_food_question(context, text):
         return reply
     date = read_past_day(text, context.today)
@@ -105,27 +80,14 @@ def answer_nutrition(context: CoachContext, request: Request) -> Reply:
     return _report_intake(context, date)
 
 
-def _get_targets(context: CoachContext, date: dt.date) -> Nutrients:
-    return Nutrients.model_validate(get_daily_targets(context.db, context.profile, date))
-
-
-def _get_eaten(context: CoachContext) -> Nutrients:
-    days = list_daily_intake(context.db, context.user.id, context.today, context.today)
-    return days[0].nutrients if days else sum_entry_nutrients([])
-
-
-def _get_remaining_kcal(context: CoachContext) -> float:
-    return _get_targets(context, context.today).kcal - _get_eaten(context).kcal
-
-
 def _report_targets(context: CoachContext) -> Reply:
-    targets = format_macros(_get_targets(context, context.today))
+    targets = format_macros(get_targets(context, context.today))
     text = context.render("nutrition.targets", targets=targets)
     return Reply(text, (REMAINING_REPLY, IDEAS_REPLY), (FOOD_LINK,))
 
 
 def _report_intake(context: CoachContext, date: dt.date) -> Reply:
-    targets, day = _get_targets(context, date), format_day(date, context.today)
+    targets, day = get_targets(context, date), format_day(date, context.today)
     quick_replies = (IDEAS_REPLY,) if date == context.today else ()
     intake = next(iter(list_daily_intake(context.db, context.user.id, date, date)), None)
     if intake is None:
@@ -153,33 +115,6 @@ def _report_intake(context: CoachContext, date: dt.date) -> Reply:
     return Reply(text, quick_replies, (FOOD_LINK,))
 
 
-def _suggest_meals(context: CoachContext, text: str) -> Reply:
-    db, today = context.db, context.today
-    courses = (key for key, pattern in COURSE_PATTERNS.items() if contains_pattern(text, pattern))
-    preferences = load_preferences(db, context.profile)
-    refused = find_ingredients(_REFUSED_FOOD_PATTERN.findall(text))
-    ideas = suggest_meals(
-        next(courses, None),
-        list_remaining_slots(db, context.user, today, context.now),
-        _get_targets(context, today),
-        _get_eaten(context),
-        replace(preferences, disliked=preferences.disliked | refused),
-        seed=int(context.now.timestamp()),
-    )
-    if not ideas:
-        return Reply(context.render("nutrition.no_ideas"), (REMAINING_REPLY,), (MEAL_PLAN_LINK,))
-    reply_text = format_bullets(
-        context.render("nutrition.ideas", kcal=format_kcal(_get_remaining_kcal(context))),
-        [
-            f"{idea.recipe.name}: {format_kcal_and_protein(sum_entry_nutrients(idea.entries))}"
-            for idea in ideas
-        ],
-    )
-    if context.profile.allergies:
-        reply_text += "\n" + context.render("nutrition.check_labels")
-    return Reply(reply_text, links=(MEAL_PLAN_LINK,))
-
-
 def _answer_food_question(context: CoachContext, text: str) -> Reply | None:
     """Return None unless `text` asks about foods that are all known."""
     match = _FOOD_QUESTION_PATTERN.search(text)
@@ -197,7 +132,7 @@ def _answer_food_question(context: CoachContext, text: str) -> Reply | None:
         food.is_permitted(context.profile.diet_type, allergies) for food in foods
     ):
         sentences.append(context.render("nutrition.food_restricted"))
-    remaining_kcal = _get_remaining_kcal(context) - nutrients.kcal
+    remaining_kcal = get_remaining_kcal(context) - nutrients.kcal
     key = "nutrition.food_fits" if remaining_kcal >= 0 else "nutrition.food_exceeds"
     sentences.append(context.render(key, kcal=format_kcal(abs(remaining_kcal))))
     return Reply(" ".join(sentences))

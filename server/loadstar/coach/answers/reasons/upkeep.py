@@ -40,7 +40,8 @@ def explain_exercise_upkeep(
         if decision.id <= after_decision_id:
             break
         change = decision.after
-        is_rotated_in = change.exercise_id == exercise.id and not is_about_sets
+        is_rotation = change.kind == UpkeepChangeKind.ROTATED
+        is_rotated_in = is_rotation and change.exercise_id == exercise.id and not is_about_sets
         if is_rotated_in or any(re.match(pattern, detail) for detail in change.details):
             return _describe(context, [decision])
     return None
