@@ -18,6 +18,8 @@ from loadstar.weigh_ins.schemas import WeighInData, WeighInDraft, WeighInRespons
 from loadstar.weigh_ins.writer import update_bodyweight, write_weigh_in
 
 LogCard = MealCardResponse | WeighInCardResponse
+# A message that corrects the open card.
+CORRECTION_PATTERN = r"^(?:no|nope|oops|sorry|wait)|actually|meant?|make (?:it|that)"
 
 
 def load_meal_card(db: Session, message: CoachMessage) -> MealCardResponse | None:
@@ -62,6 +64,11 @@ def list_latest_cards(db: Session, user_id: uuid.UUID, *statuses: LogCardStatus)
     messages = db.scalars(select(CoachMessage).filter_by(reply_to_id=latest_reply_to_id)).all()
     cards = (load_meal_card(db, item) or load_weigh_in_card(db, item) for item in messages)
     return [card for card in cards if card and card.status in statuses]
+
+
+def find_open_card(context: CoachContext) -> LogCard | None:
+    """The unanswered card of the last reply."""
+    return next(iter(list_latest_cards(context.db, context.user.id, LogCardStatus.PENDING)), None)
 
 
 def answer_card(context: CoachContext, card: LogCard, *, is_discarded: bool) -> None:

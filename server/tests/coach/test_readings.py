@@ -85,3 +85,12 @@ def test_length_of_a_named_session_asks_for_its_scope(create_chat):
 
 def test_question_about_the_timing_of_a_dose_gets_the_referral(chat):
     assert chat.send("can i take my shot a day early")["body"] == MEDICATION_TEXT
+
+
+def test_session_under_way_lists_the_sets_to_go(chat, first_session):
+    phone = chat.phone
+    phone.sync(phone.create_start(first_session), phone.create_set(first_session))
+
+    lines = chat.send("what's my next session?")["body"].splitlines()
+
+    assert [line.endswith("sets to go") for line in lines[1:3]] == [True, False]

@@ -5,19 +5,21 @@ from dataclasses import replace
 
 from loadstar.coach.answers.bodyweight import describe_bodyweight
 from loadstar.coach.answers.cardio import answer_cardio
-from loadstar.coach.answers.cautions import format_article
+from loadstar.coach.answers.cautions import find_injured_region, format_article
 from loadstar.coach.answers.glp1 import GLP1_MODE_PATTERN, describe_glp1_mode
 from loadstar.coach.answers.health import answer_medical_question
 from loadstar.coach.answers.knowledge.articles import Article, load_articles
 from loadstar.coach.answers.knowledge.search import search_articles
 from loadstar.coach.answers.plan import PLAN_LINKS, describe_return
 from loadstar.coach.answers.progress import MUSCLE_LOSS_PATTERN, answer_progress
+from loadstar.coach.answers.reasons.plan_changes import explain_pause
 from loadstar.coach.answers.technique import MUSCLE_PATTERN, answer_technique
 from loadstar.coach.context import CoachContext
 from loadstar.coach.interpretation.slots import extract_slots
 from loadstar.coach.interpretation.types import Intent
 from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import QuickReply, Reply, Request, create_request
+from loadstar.exercises.names import format_name
 
 DEFAULT_ARTICLE_IDS = ("targets", "rir", "protein")
 # While the user has an injury, "it" in these means the injury.
@@ -78,8 +80,11 @@ def _answer_about_injury(context: CoachContext, text: str) -> Reply | None:
     if regions := context.state.profile.injured_regions:
         if contains_pattern(text, HEALING_PATTERN):
             return Reply(load_articles()["healing_time"].answer)
-        named_region = extract_slots(Intent.REPORT_INJURY, text, context.today).body_region
-        if named_region in regions or contains_pattern(text, INJURY_PATTERN):
+        slots = extract_slots(Intent.REPORT_INJURY, text, context.today)
+        exercise = context.resolve_exercise(slots.exercise) if slots.exercise else None
+        if exercise and (region := find_injured_region(context, exercise)):
+            return Reply(explain_pause(format_name(exercise), region), exercise_id=exercise.id)
+        if slots.body_region in regions or contains_pattern(text, INJURY_PATTERN):
             return Reply(load_articles()["injury_care"].answer)
     return None
 

@@ -38,14 +38,20 @@ def find_next_occurrence(
     context: CoachContext, exercise: Exercise
 ) -> tuple[ResolvedSession, PlannedExercise] | None:
     """Return the first open session in which `exercise` has working sets left to perform."""
-    history = context.state.get_history(exercise.id)
     for session in context.sessions:
-        performance = history.get_performance(session.id)
-        logged_count = len(performance.sets) if performance else 0
         for planned in session.exercises:
-            if planned.exercise_id == exercise.id and planned.working_set_count > logged_count:
+            if planned.exercise_id == exercise.id and count_remaining_sets(
+                context, session, planned
+            ):
                 return session, planned
     return None
+
+
+def count_remaining_sets(
+    context: CoachContext, session: ResolvedSession, planned: PlannedExercise
+) -> int:
+    performance = context.state.get_history(planned.exercise_id).get_performance(session.id)
+    return max(0, planned.working_set_count - (len(performance.sets) if performance else 0))
 
 
 def create_exercise_choice(request: Request, exercise: Exercise) -> QuickReply:

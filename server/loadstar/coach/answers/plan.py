@@ -5,7 +5,7 @@ import datetime as dt
 from loadstar.coach.answers.cardio import CARDIO_PATTERN, answer_cardio
 from loadstar.coach.answers.cautions import ILLNESS_CAUTION, find_injured_region, is_ill
 from loadstar.coach.answers.choices import EASIER_SESSION_CHOICES
-from loadstar.coach.answers.exercises import find_next_occurrence
+from loadstar.coach.answers.exercises import count_remaining_sets, find_next_occurrence
 from loadstar.coach.answers.formatting import (
     format_bullets,
     format_period,
@@ -31,6 +31,7 @@ from loadstar.coach.replies import (
 )
 from loadstar.coach.wording.formatting import (
     PLAN_NAMES,
+    format_count,
     format_date,
     format_day,
     format_list,
@@ -196,7 +197,7 @@ def _describe_muscles(context: CoachContext, muscles: tuple[Muscle, ...]) -> str
     catalogue = load_catalogue()
     for session in context.sessions:
         lines = [
-            _format_exercise(context, planned)
+            _format_exercise(context, session, planned)
             for planned in session.exercises
             if catalogue[planned.exercise_id].primary_muscle in muscles
         ]
@@ -241,7 +242,9 @@ def _describe_session(context: CoachContext, session: ResolvedSession) -> str:
         day=format_day(session.date, context.today),
         minutes=session.estimated_minutes,
     )
-    text = format_bullets(heading, (_format_exercise(context, item) for item in session.exercises))
+    text = format_bullets(
+        heading, (_format_exercise(context, session, item) for item in session.exercises)
+    )
     return f"{text}\n{explain_adjustments(context, session)}" if session.adjustments else text
 
 
@@ -276,7 +279,16 @@ def _describe_schedule(context: CoachContext) -> str:
     return f"You usually train on {format_weekdays(context.profile.weekdays)}."
 
 
-def _format_exercise(context: CoachContext, planned: PlannedExercise) -> str:
+def _format_exercise(
+    context: CoachContext, session: ResolvedSession, planned: PlannedExercise
+) -> str:
     exercise = load_catalogue()[planned.exercise_id]
-    detail = "paused" if planned.is_paused else format_prescription(context, exercise, planned)
-    return f"{exercise.name}: {detail}"
+    if planned.is_paused:
+        return f"{exercise.name}: paused"
+    remaining_count = count_remaining_sets(context, session, planned)
+    if remaining_count == 0:
+        return f"{exercise.name}: done"
+    line = f"{exercise.name}: {format_prescription(context, exercise, planned)}"
+    if remaining_count < planned.working_set_count:
+        return f"{line}, {format_count(remaining_count, 'set')} to go"
+    return line

@@ -20,7 +20,7 @@ class DialogueAct(Enum):
 _ACT_PATTERNS = {
     DialogueAct.CANCEL: (
         r"((no|nah|actually|oh|ok|okay) )*(never ?mind|nvm|cancel( that| it)?|scrap that"
-        r"|forget (about )?(it|that)|leave it( as it is| as is)?|keep it( as it is| as is)?"
+        r"|forget (about )?(it|that)|(leave|keep) (it|them)( in| as it is| as is)?"
         r"|none( of (these|those|them))?|neither|i changed my mind)"
     ),
     DialogueAct.AFFIRM: (

@@ -1,9 +1,11 @@
 """Offers the likeliest readings of a message that the classifier is unsure of."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 
 from loadstar.coach.context import CoachContext
 from loadstar.coach.dialogue.starters import STARTERS
+from loadstar.coach.dialogue.state import Turn
 from loadstar.coach.interpretation.slots import extract_all_slots
 from loadstar.coach.interpretation.types import ExerciseMention, Intent, Slots
 from loadstar.coach.keywords import normalize_text
@@ -65,6 +67,15 @@ def offer_guesses(context: CoachContext, guesses: Sequence[Request], text: str) 
         (*options, QuickReply("Something else", None)),
         yes_reply=options[0] if len(options) == 1 else None,
     )
+
+
+def append_guess(context: CoachContext, turn: Turn, guesses: Sequence[Request]) -> Turn:
+    """Offer the best of `guesses` under the last reply, in case `turn` missed it."""
+    reply, options = turn.replies[-1], list_guess_options(context, guesses)
+    if reply.is_question or not options:
+        return turn
+    chips = (*reply.quick_replies, replace(options[0], is_alternative=False))
+    return turn.replace_last_reply(replace(reply, quick_replies=chips))
 
 
 def list_guess_options(context: CoachContext, guesses: Sequence[Request]) -> tuple[QuickReply, ...]:

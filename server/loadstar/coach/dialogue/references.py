@@ -4,9 +4,10 @@ import datetime as dt
 import re
 from dataclasses import replace
 
+from loadstar.coach.handlers.prescriptions import WHOLE_SESSION_PATTERN
 from loadstar.coach.interpretation.slots import extract_all_slots
 from loadstar.coach.interpretation.types import Command, ExerciseMention, Intent
-from loadstar.coach.keywords import normalize_text
+from loadstar.coach.keywords import contains_pattern, normalize_text
 from loadstar.coach.replies import Request, create_mention, update_slots
 from loadstar.exercises.catalogue import load_catalogue
 
@@ -33,7 +34,9 @@ _DETAIL_SLOTS = {
     Intent.END_LIFE_MODE: ("end_date", "mode"),
     Intent.STATE_PREFERENCE: ("muscles",),
 }
-_PRONOUN_PATTERN = re.compile(r"\b(?:it|them|those|these|that|this)\b(?! (?:week|month|year))")
+_PRONOUN_PATTERN = re.compile(
+    r"\b(?:it|them|those|these|that|this|one|version|variation)\b(?! (?:week|month|year|of|rep))"
+)
 # In "swap it for leg press" and "leg press instead", the only exercise named is the replacement.
 _REPLACEMENT_PATTERN = re.compile(
     r"\b(?:it|them|those|these|that|this)(?: out)? (?:for|with|to)\b|\binstead\b(?! of)"
@@ -65,7 +68,7 @@ def _insert_subject(request: Request, subject: ExerciseMention) -> Request:
         is_subject = not set(subject.candidate_ids).isdisjoint(slots.exercise.candidate_ids)
         if not is_subject and _REPLACEMENT_PATTERN.search(words):
             slots = replace(slots, exercise=subject, replacement=slots.exercise)
-    elif slots.exercise is None and slots.muscle is None:
+    elif not (slots.exercise or slots.muscle or contains_pattern(words, WHOLE_SESSION_PATTERN)):
         is_implied = request.intent == Intent.CHANGE_PRESCRIPTION or slots.replacement is not None
         if is_implied or _PRONOUN_PATTERN.search(words):
             slots = replace(slots, exercise=subject)

@@ -6,6 +6,7 @@ from loadstar.coach.answers.emergencies import is_urgent
 from loadstar.coach.context import CoachContext
 from loadstar.coach.dialogue.acts import DialogueAct
 from loadstar.coach.dialogue.execution import run_requests
+from loadstar.coach.dialogue.meal_ideas import find_idea_request
 from loadstar.coach.dialogue.starters import STARTERS
 from loadstar.coach.dialogue.state import DialogueState, Turn
 from loadstar.coach.handlers.drafts import list_cards
@@ -56,9 +57,7 @@ def answer_dialogue_act(
         case DialogueAct.ASK_WHY:
             return _answer_why(context, dialogue, text)
         case DialogueAct.ASK_OTHER | DialogueAct.DEFER_TO_COACH:
-            if dialogue.quick_replies:
-                return repeat_options(context, dialogue, "dialogue.options")
-            return Turn.from_reply(Reply(context.render("dialogue.open_question"), STARTERS))
+            return _offer_options(context, dialogue)
 
 
 def remind_of_emergency(dialogue: DialogueState) -> Turn | None:
@@ -116,6 +115,14 @@ def _answer_undo(context: CoachContext, dialogue: DialogueState) -> Turn:
     if list_cards(context, dialogue.proposal_ids, ProposalStatus.PENDING):
         return _answer_no(context, dialogue)
     return Turn.from_reply(Reply(context.render("dialogue.tap_undo"), links=(MEMORY_LINK,)))
+
+
+def _offer_options(context: CoachContext, dialogue: DialogueState) -> Turn:
+    if request := find_idea_request(dialogue):
+        return run_requests(context, [request])
+    if dialogue.quick_replies:
+        return repeat_options(context, dialogue, "dialogue.options")
+    return Turn.from_reply(Reply(context.render("dialogue.open_question"), STARTERS))
 
 
 def _answer_why(context: CoachContext, dialogue: DialogueState, text: str) -> Turn:

@@ -4,7 +4,7 @@ from loadstar.coach.interpretation.types import Intent
 from loadstar.coach.replies import QuickReply, create_request
 
 STARTERS = tuple(
-    QuickReply(label, create_request(intent, text=label))
+    QuickReply(label, create_request(intent, text=label), is_alternative=False)
     for label, intent in {
         "What’s my next session?": Intent.ASK_PLAN,
         "I’m short on time": Intent.SHORTEN_SESSION,

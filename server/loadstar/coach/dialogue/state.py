@@ -59,3 +59,8 @@ class Turn:
     @classmethod
     def from_reply(cls, reply: Reply) -> Self:
         return cls((reply,), DialogueState.from_reply(reply))
+
+    def replace_last_reply(self, reply: Reply) -> Self:
+        """`reply` differs from the last one in its text or its chips."""
+        dialogue = replace(self.dialogue, quick_replies=reply.quick_replies)
+        return replace(self, replies=(*self.replies[:-1], reply), dialogue=dialogue)

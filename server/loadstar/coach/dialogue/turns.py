@@ -4,13 +4,10 @@ from dataclasses import replace
 
 from loadstar.coach.answers.health import answer_health_warning
 from loadstar.coach.answers.plan import read_target_question
-from loadstar.coach.answers.small_talk import contains_self_doubt
 from loadstar.coach.context import CoachContext
-from loadstar.coach.dialogue.acts import (
-    DialogueAct,
-    parse_dialogue_act,
-    parse_option_index,
-)
+from loadstar.coach.dialogue.acts import DialogueAct, parse_dialogue_act, parse_option_index
+from loadstar.coach.dialogue.asides import answer_asides
+from loadstar.coach.dialogue.compounds import regroup_requests
 from loadstar.coach.dialogue.execution import run_requests
 from loadstar.coach.dialogue.follow_ups import (
     amend_request,
@@ -18,9 +15,8 @@ from loadstar.coach.dialogue.follow_ups import (
     is_fragment,
     read_adjustment,
 )
-from loadstar.coach.dialogue.life_mode_context import (
-    apply_life_mode_context,
-)
+from loadstar.coach.dialogue.life_mode_context import apply_life_mode_context
+from loadstar.coach.dialogue.meal_ideas import refine_meal_ideas
 from loadstar.coach.dialogue.references import create_requests
 from loadstar.coach.dialogue.refusals import answer_refusal, drop_refused_subject, is_refusal
 from loadstar.coach.dialogue.short_answers import answer_dialogue_act, remind_of_emergency
@@ -37,7 +33,6 @@ from loadstar.training.proposals.service import decline_proposal
 
 MAX_ANSWER_WORD_COUNT = 6
 _VAGUE_INTENTS = (Intent.SMALL_TALK, Intent.ASK_CONCEPT, Intent.OUT_OF_SCOPE)
-_REASSURANCE_TEXT = "Finding it hard is normal. Strength builds from wherever you start."
 
 
 def take_turn(context: CoachContext, dialogue: DialogueState, text: str) -> Turn:
@@ -57,18 +52,7 @@ def take_turn(context: CoachContext, dialogue: DialogueState, text: str) -> Turn
         return turn
     if option := _match_answer_pattern(dialogue, text):
         return _run_option(context, dialogue, option)
-    return _add_reassurance(
-        _answer_requests(context, dialogue, text, interpretation, requests), text
-    )
-
-
-def _add_reassurance(turn: Turn, text: str) -> Turn:
-    """Answer a self-doubt beside a request, which the interpreter drops as small talk."""
-    *earlier_replies, reply = turn.replies
-    if reply.proposal is None or not contains_self_doubt(text):
-        return turn
-    reply = replace(reply, text=f"{reply.text}\n\n{_REASSURANCE_TEXT}")
-    return replace(turn, replies=(*earlier_replies, reply))
+    return _answer_requests(context, dialogue, text, interpretation, requests)
 
 
 def _answer_requests(
@@ -78,18 +62,22 @@ def _answer_requests(
     interpretation: Interpretation,
     requests: list[Request],
 ) -> Turn:
-    best_guess = create_requests(interpretation.guesses[:1], dialogue.exercise_id, context.today)
-    readings = requests or best_guess
+    guesses = create_requests(interpretation.guesses[:1], dialogue.exercise_id, context.today)
+    readings = requests or guesses
     if readings and all(map(is_refusal, readings)):
         return answer_refusal(context, dialogue, readings[0])
     if len(readings) == 1 and (question := read_target_question(context, text)):
         return run_requests(context, [question])
     requests = [request for request in requests if not is_refusal(request)]
+    if turn := refine_meal_ideas(context, dialogue, text, requests):
+        return turn
     if follow_up := _find_follow_up(context, dialogue, text, interpretation):
         is_revision = _has_same_subject(dialogue.last_request, follow_up)
         return _run_follow_up(context, dialogue, follow_up, is_revision=is_revision)
     if requests := apply_life_mode_context(context, text, requests):
-        return _keep_subject_through_small_talk(dialogue, run_requests(context, requests))
+        turn = run_requests(context, regroup_requests(requests, context.today))
+        turn = _keep_subject_through_small_talk(dialogue, turn)
+        return answer_asides(context, turn, text, guesses if interpretation.commands else ())
     return answer_unclear_message(context, dialogue, text, interpretation.guesses)
 
 
@@ -146,9 +134,7 @@ def _match_answer_pattern(dialogue: DialogueState, text: str) -> QuickReply | No
 
 def _run_option(context: CoachContext, dialogue: DialogueState, option: QuickReply) -> Turn:
     if option.request:
-        # The chips under a card are alternatives to it.
-        is_revision = option not in STARTERS
-        return _run_follow_up(context, dialogue, option.request, is_revision=is_revision)
+        return _run_follow_up(context, dialogue, option.request, is_revision=option.is_alternative)
     if dialogue.deferred_requests:
         return run_requests(context, dialogue.deferred_requests)
     return Turn.from_reply(Reply(context.render("dialogue.cancelled"), STARTERS))

@@ -8,7 +8,7 @@ from loadstar.coach.answers.knowledge.search import search_articles
 from loadstar.coach.answers.medication import DOSE_PATTERN
 from loadstar.coach.context import CoachContext
 from loadstar.coach.dialogue.execution import run_requests
-from loadstar.coach.dialogue.guesses import list_guess_options, offer_guesses
+from loadstar.coach.dialogue.guesses import append_guess, offer_guesses
 from loadstar.coach.dialogue.life_mode_context import create_life_mode_request
 from loadstar.coach.dialogue.references import create_requests
 from loadstar.coach.dialogue.short_answers import repeat_options
@@ -37,7 +37,7 @@ def answer_unclear_message(
     context: CoachContext, dialogue: DialogueState, text: str, commands: tuple[Command, ...]
 ) -> Turn:
     """`commands` are the interpreter's guesses, best first."""
-    if dialogue.question:
+    if dialogue.question and not contains_pattern(text, _QUESTION_PATTERN):
         return repeat_options(context, dialogue, "dialogue.answer_not_understood")
     if contains_pattern(text, DOSE_PATTERN):
         return run_requests(context, [create_request(Intent.OUT_OF_SCOPE, text=text)])
@@ -51,7 +51,7 @@ def answer_unclear_message(
     ]
     if request := _find_answerable_request(text, guesses):
         others = [guess for guess in guesses if guess.intent != request.intent]
-        return _append_guesses(context, run_requests(context, [request]), others)
+        return append_guess(context, run_requests(context, [request]), others)
     reply = offer_guesses(context, guesses, text)
     return Turn.from_reply(replace(reply, exercise_id=reply.exercise_id or dialogue.exercise_id))
 
@@ -86,13 +86,3 @@ def _has_support(guess: Request, text: str) -> bool:
         case Intent.LOG_WEIGHT:
             return guess.slots.weight is not None and contains_pattern(text, r"weigh(?:ed)? \d+\w*")
     return False
-
-
-def _append_guesses(context: CoachContext, turn: Turn, guesses: list[Request]) -> Turn:
-    """Offer the best of `guesses` under the answer, in case the answer missed."""
-    *earlier_replies, reply = turn.replies
-    if reply.is_question:
-        return turn
-    chips = (*reply.quick_replies, *list_guess_options(context, guesses)[:1])
-    replies = (*earlier_replies, replace(reply, quick_replies=chips))
-    return Turn(replies, replace(turn.dialogue, quick_replies=chips))

@@ -17,13 +17,14 @@ from loadstar.coach.handlers.equipment import change_equipment
 from loadstar.coach.handlers.glp1 import change_glp1_mode, is_about_own_glp1
 from loadstar.coach.handlers.limits import MIN_DAY_COUNT
 from loadstar.coach.handlers.notes import (
-    describe_note_effect,
     format_family,
     list_family_ids,
     propose_exclusion,
+    remember_statement,
     save_note,
 )
 from loadstar.coach.handlers.schedule import ALL_WEEKDAYS, change_schedule, choose_weekdays
+from loadstar.coach.handlers.sessions import skip_session
 from loadstar.coach.interpretation.dates import find_weekdays
 from loadstar.coach.interpretation.slots import extract_all_slots, extract_slots
 from loadstar.coach.interpretation.tokens import list_token_words
@@ -41,6 +42,7 @@ DATA_PATH = Path(__file__).parent / "data" / "constraints.toml"
 _NEGATION_PATTERN = "no|not|never|cant|cannot|dont|wont|except|off|busy|out|free|rest|avoid|without"
 # These make a weekday unavailable only in part, which a plan of whole days cannot express.
 _PART_OF_DAY_PATTERN = r"(?:before|after|by) \d+\w*|minutes?|mins?"
+_ONE_DAY_PATTERN = r"(?:this|next) \w+day"
 _MEDICAL_PATTERN = (
     r"pregnan\w+|postpartum|surgery|hernia|blood pressure|heart|diabet\w+|asthma|epilep\w+"
     r"|osteoporosis|arthritis|scoliosis"
@@ -77,8 +79,13 @@ def state_constraint(context: CoachContext, request: Request) -> Reply:
         return change_glp1_mode(context, request)
     slots = extract_all_slots(text, context.today)
     exclusions = _read_exclusions(text, slots)
-    if contains_pattern(text, CARDIO_PATTERN) and not exclusions:
+    # In "I run on Tuesdays, so no lifting then", the run is only the reason.
+    is_about_lifting = bool(exclusions) or contains_pattern(text, r"lift\w*|gym|train\w*")
+    if contains_pattern(text, CARDIO_PATTERN) and not is_about_lifting:
         return switch_runs(context, request)
+    if slots.session_date and contains_pattern(text, _ONE_DAY_PATTERN) and not exclusions:
+        day = Slots(session_date=slots.session_date)
+        return skip_session(context, create_request(Intent.SKIP_SESSION, day))
     if slots.weekdays and not contains_pattern(text, _PART_OF_DAY_PATTERN):
         return _block_weekdays(context, text, _read_refused_weekdays(text) or set(slots.weekdays))
     if exclusions:
@@ -89,11 +96,10 @@ def state_constraint(context: CoachContext, request: Request) -> Reply:
         limit = Slots(duration_minutes=slots.duration_minutes, days_per_week=slots.days_per_week)
         return change_schedule(context, create_request(Intent.CHANGE_SCHEDULE, limit, text))
 
-    save_note(context, MemoryKind.CONSTRAINT, text)
-    reply_text = describe_note_effect(context, text)
-    if contains_pattern(text, _MEDICAL_PATTERN):
-        reply_text += " Please ask your doctor what to avoid. Tell me, and I’ll leave it out."
-    return Reply(reply_text, links=(MEMORY_LINK,))
+    reply = remember_statement(context, MemoryKind.CONSTRAINT, text)
+    advice = "Please ask your doctor what to avoid. Tell me, and I’ll leave it out."
+    is_medical = contains_pattern(text, _MEDICAL_PATTERN)
+    return replace(reply, text=f"{reply.text} {advice}") if is_medical else reply
 
 
 def _read_exclusions(text: str, slots: Slots) -> dict[str, list[str]]:

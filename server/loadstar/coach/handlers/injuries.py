@@ -1,5 +1,6 @@
 """Records an injury, and the recovery from one."""
 
+import re
 from dataclasses import replace
 
 from loadstar.accounts.service import get_local_date
@@ -9,8 +10,10 @@ from loadstar.coach.answers.emergencies import WARNING_SIGNS
 from loadstar.coach.answers.knowledge.articles import load_articles
 from loadstar.coach.answers.technique import answer_technique
 from loadstar.coach.context import CoachContext
+from loadstar.coach.dialogue.state import MAX_REQUEST_AGE
 from loadstar.coach.handlers.drafts import format_names, join_sentences
 from loadstar.coach.handlers.life_modes import end_life_mode
+from loadstar.coach.interpretation.slots import extract_slots
 from loadstar.coach.interpretation.types import Intent, Slots
 from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.memory_flows import MemoryChange
@@ -84,7 +87,7 @@ def report_injury(context: CoachContext, request: Request) -> Reply:
     advice = WORSENING_ADVICE if is_worse else SAFETY_ADVICE
     return Reply(
         f"{join_sentences(text, advice)}\n\n{_describe_effect(change)}",
-        _offer_correction(context, request),
+        _offer_corrections(context, request) or _offer_further_regions(context, request),
         (MEMORY_LINK,),
         proposal=change.proposal,
         explanation=(
@@ -155,15 +158,38 @@ def _ask_before_pausing(request: Request, region: BodyRegion, article_id: str) -
     return Reply(text, (alternative, pause), yes_reply=pause)
 
 
-def _offer_correction(context: CoachContext, request: Request) -> tuple[QuickReply, ...]:
-    """After "actually it's my hip", the region that was reported first may be a mistake."""
-    previous = context.thread.dialogue.last_request
-    region = previous.slots.body_region if previous else None
-    is_correction = contains_pattern(request.text, "actually|meant?|sorry|no|not")
-    if region is None or region == request.slots.body_region or not is_correction:
+def _offer_corrections(context: CoachContext, request: Request) -> tuple[QuickReply, ...]:
+    """After "actually it's my hip", another injury that was just reported may be a mistake."""
+    if not contains_pattern(request.text, "actually|meant?|sorry|no|not"):
         return ()
-    recovery = create_request(Intent.REPORT_RECOVERY, Slots(body_region=region))
-    return (QuickReply(f"My {format_body_region(region)} is fine", recovery),)
+    return tuple(
+        QuickReply(
+            f"My {format_body_region(item.body_region)} is fine",
+            create_request(Intent.REPORT_RECOVERY, Slots(body_region=item.body_region)),
+            is_alternative=False,
+        )
+        for item in memory.list_items(context.db, context.user.id)
+        if item.body_region
+        and item.body_region != request.slots.body_region
+        and context.now - item.created_at <= MAX_REQUEST_AGE
+    )
+
+
+def _offer_further_regions(context: CoachContext, request: Request) -> tuple[QuickReply, ...]:
+    """The request holds one region, also for "a sore elbow and a dodgy knee"."""
+    regions = dict.fromkeys(
+        extract_slots(Intent.REPORT_INJURY, clause, context.today).body_region
+        for clause in re.split(r",|\band\b", request.text)
+    )
+    return tuple(
+        QuickReply(
+            f"My {format_body_region(region)} hurts too",
+            create_request(Intent.REPORT_INJURY, Slots(body_region=region)),
+            is_alternative=False,
+        )
+        for region in regions
+        if region and region not in context.state.profile.injured_regions
+    )
 
 
 def _describe_effect(change: MemoryChange) -> str:

@@ -43,6 +43,11 @@ _EXTENSION_PATTERN = (
 )
 _MOVE_PATTERN = r"moved?|postponed|pushed|delayed|rescheduled|instead"
 _FURTHER_PERIOD_PATTERN = r"(?:another|second) (?:trip|holiday|vacation)"
+_DUMBBELL_LIMIT_PATTERN = r"(?:dumbbells?|dbs) (?:\w+ ){0,3}(?:to|max) \d+\w*"
+DUMBBELL_LIMIT_NOTE = (
+    "I can’t cap the dumbbells for a trip. Where a target is too heavy for them, use the heaviest "
+    "pair and add reps."
+)
 
 
 def start_life_mode(context: CoachContext, request: Request) -> Reply:
@@ -68,7 +73,10 @@ def start_life_mode(context: CoachContext, request: Request) -> Reply:
     operation = StartLifeMode(
         "start_life_mode", mode, start_date, end_date, equipment, is_full_rest
     )
-    return propose_life_mode(context, operation)
+    reply = propose_life_mode(context, operation)
+    if contains_pattern(request.text, _DUMBBELL_LIMIT_PATTERN):
+        return replace(reply, text=f"{reply.text} {DUMBBELL_LIMIT_NOTE}")
+    return reply
 
 
 def end_life_mode(context: CoachContext, request: Request) -> Reply:

@@ -4,10 +4,18 @@ import re
 
 from loadstar.coach.context import CoachContext
 from loadstar.coach.interpretation.slots import read_past_day
+from loadstar.coach.keywords import contains_pattern
+from loadstar.coach.log_cards import CORRECTION_PATTERN, answer_card, find_open_card
 from loadstar.coach.replies import FOOD_LINK, Reply, Request
+from loadstar.coach.schemas import MealCardResponse
 from loadstar.coach.wording.formatting import format_list
 from loadstar.coach.wording.nutrition import format_kcal_and_protein
-from loadstar.nutrition.meals.entries import compute_entry_nutrients, sum_entry_nutrients
+from loadstar.nutrition.meals.entries import (
+    MAX_ENTRY_KCAL,
+    MealEntry,
+    compute_entry_nutrients,
+    sum_entry_nutrients,
+)
 from loadstar.nutrition.meals.models import MealMethod
 from loadstar.nutrition.meals.writer import create_draft
 from loadstar.nutrition.parsing.service import parse_entries
@@ -17,6 +25,9 @@ _NO_FOOD_PATTERN = re.compile(
     r"\W*(?:(?:log|track|add|record|a|my|some|meal|food|breakfast|lunch|dinner|snack)\b\W*)*",
     re.IGNORECASE,
 )
+_ADDITION_PATTERN = r"^(?:oh,? )?(?:and|plus|also)|(?:too|as well)\W*$"
+# "And pasta for dinner" is a meal of its own.
+_MEAL_PATTERN = r"breakfast|lunch|dinner|supper|snack|later|earlier|yesterday"
 
 
 def log_meal(context: CoachContext, request: Request) -> Reply:
@@ -30,17 +41,36 @@ def log_meal(context: CoachContext, request: Request) -> Reply:
     if len(unmatched_names) == len(entries):
         return Reply(context.render("nutrition.no_food_matched"), links=(FOOD_LINK,))
 
+    date = read_past_day(request.text, context.today)
+    card = find_open_card(context)
+    if isinstance(card, MealCardResponse) and (
+        amended := _amend_entries(card, entries, request.text)
+    ):
+        answer_card(context, card, is_discarded=True)
+        entries, date = amended, card.meal.date
     meal = create_draft(
-        db,
-        user_id,
-        entries,
-        method=MealMethod.COACH,
-        text=request.text,
-        date=read_past_day(request.text, context.today),
-        now=context.now,
+        db, user_id, entries, method=MealMethod.COACH, text=request.text, date=date, now=context.now
     )
+    if oversized := next(filter(_is_over_limit, entries), None):
+        text = f"{oversized.name} is over the {MAX_ENTRY_KCAL:,} kcal limit for one item."
+        return Reply(f"{text} Tap Edit to check the amount.", meal_draft_id=meal.id)
     nutrients = format_kcal_and_protein(sum_entry_nutrients(entries))
     text = context.render("nutrition.meal_draft", nutrients=nutrients)
     if unmatched_names:
         text += " " + context.render("nutrition.unmatched", names=format_list(unmatched_names))
     return Reply(text, meal_draft_id=meal.id)
+
+
+def _amend_entries(card: MealCardResponse, entries: list[MealEntry], text: str) -> list[MealEntry]:
+    """The card's foods with `entries` added or corrected. Empty if `text` is another meal."""
+    if contains_pattern(text, _ADDITION_PATTERN) and not contains_pattern(text, _MEAL_PATTERN):
+        return [*card.meal.entries, *entries]
+    food_ids = {entry.food_id for entry in entries} - {None}
+    kept = [entry for entry in card.meal.entries if entry.food_id not in food_ids]
+    is_correction = contains_pattern(text, CORRECTION_PATTERN)
+    return [*kept, *entries] if is_correction and len(kept) < len(card.meal.entries) else []
+
+
+def _is_over_limit(entry: MealEntry) -> bool:
+    nutrients = compute_entry_nutrients(entry)
+    return nutrients is not None and nutrients.kcal > MAX_ENTRY_KCAL

@@ -6,7 +6,8 @@ from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.drafts import describe_replacements, draft_plan_change, format_names
 from loadstar.coach.handlers.lookup import list_planned_ids
 from loadstar.coach.interpretation.types import ExerciseMention
-from loadstar.coach.replies import MEMORY_LINK, Reply
+from loadstar.coach.keywords import contains_pattern
+from loadstar.coach.replies import MEMORY_LINK, SETTINGS_LINK, Reply
 from loadstar.coach.wording.formatting import format_list
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.memory.models import MemoryKind
@@ -16,6 +17,16 @@ from loadstar.training.engine.errors import PlanError
 from loadstar.training.engine.operations import ExcludeExercises
 
 MAX_NAMED_FOOD_COUNT = 3
+_ALLERGY_PATTERN = r"allerg\w+|intoleran\w+|co?eliac"
+_DIET_PATTERN = r"vegan|vegetarian|veggie|pesc[ae]tarian|plant.based"
+ALLERGY_TEXT = (
+    "I’ve noted that, but I can’t filter meals by it from here. If it’s listed in Settings, under "
+    "Diet and allergies, add it there. Always read the label too."
+)
+DIET_TEXT = (
+    "Meal plans and ideas follow the diet in Settings. Change it there, under Diet and allergies, "
+    "and they’ll switch straight away."
+)
 
 
 def save_note(
@@ -41,13 +52,20 @@ def save_note(
     context.discard_cached_plan()
 
 
-def describe_note_effect(context: CoachContext, text: str) -> str:
-    """For a note that changes no training."""
+def remember_statement(context: CoachContext, kind: MemoryKind, text: str) -> Reply:
+    """Store `text`, which changes no training, and say what it does change."""
+    save_note(context, kind, text)
     labels = sorted({item.label.lower() for item in find_disliked_ingredients([text])})
-    if not labels:
-        return context.render("notes.not_actionable")
-    foods = format_list(labels) if len(labels) <= MAX_NAMED_FOOD_COUNT else "those foods"
-    return context.render("notes.food_dislike", foods=foods)
+    if labels:
+        foods = format_list(labels) if len(labels) <= MAX_NAMED_FOOD_COUNT else "those foods"
+        return Reply(
+            context.render("notes.food_dislike", foods=foods), links=(MEMORY_LINK, SETTINGS_LINK)
+        )
+    if contains_pattern(text, _ALLERGY_PATTERN):
+        return Reply(ALLERGY_TEXT, links=(SETTINGS_LINK,))
+    if contains_pattern(text, _DIET_PATTERN):
+        return Reply(DIET_TEXT, links=(SETTINGS_LINK,))
+    return Reply(context.render("notes.not_actionable"), links=(MEMORY_LINK,))
 
 
 def propose_exclusion(context: CoachContext, text: str, exercise_ids: Collection[str]) -> Reply:

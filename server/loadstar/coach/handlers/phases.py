@@ -95,7 +95,7 @@ def _offer_goal(context: CoachContext, goal: PhaseGoal | None) -> Reply:
     if limit := assessment.limits.get(goal):
         return Reply(texts.LIMIT_TEXTS[limit])
     if assessment.missing_weigh_in_count:
-        weigh_ins = format_count(assessment.missing_weigh_in_count, "weigh-in")
+        weigh_ins = format_count(assessment.missing_weigh_in_count, "more weigh-in")
         text = context.render("phases.weigh_ins_missing", weigh_ins=weigh_ins)
         return Reply(text, links=(PHASE_SETUP_LINK,))
 

@@ -7,10 +7,10 @@ from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.cardio import switch_runs
 from loadstar.coach.handlers.lookup import describe_obstacle, list_planned_ids
 from loadstar.coach.handlers.notes import (
-    describe_note_effect,
     format_family,
     list_family_ids,
     propose_exclusion,
+    remember_statement,
     save_note,
 )
 from loadstar.coach.interpretation.types import Direction, ExerciseMention, Intent, Sentiment, Slots
@@ -55,7 +55,6 @@ def _remember_statement(context: CoachContext, request: Request) -> Reply:
     if contains_pattern(text, _REMOVAL_PATTERN) and find_ingredients([text]):
         # Meal plans find a dislike by the negative wording of its note.
         text = text if find_disliked_ingredients([text]) else f"Avoid: {text}"
-    save_note(context, MemoryKind.PREFERENCE, text)
     chips: tuple[QuickReply, ...] = ()
     if slots.muscles and slots.sentiment:
         is_liked = slots.sentiment == Sentiment.LIKE
@@ -65,7 +64,7 @@ def _remember_statement(context: CoachContext, request: Request) -> Reply:
         )
         label = f"{'More' if is_liked else 'Less'} work for {format_list(slots.muscles)}"
         chips = (QuickReply(label, change),)
-    return Reply(describe_note_effect(context, text), chips, (MEMORY_LINK,))
+    return replace(remember_statement(context, MemoryKind.PREFERENCE, text), quick_replies=chips)
 
 
 def _remember_likes(context: CoachContext, mentions: tuple[ExerciseMention, ...]) -> Reply:

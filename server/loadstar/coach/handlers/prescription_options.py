@@ -6,7 +6,14 @@ from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.limits import MAX_SET_COUNT
 from loadstar.coach.handlers.lookup import Occurrence, ask_for_exercise
 from loadstar.coach.interpretation.types import Direction, Goal, Intent, Slots
-from loadstar.coach.replies import QuickReply, Reply, Request, create_request, update_slots
+from loadstar.coach.replies import (
+    QuickReply,
+    Reply,
+    Request,
+    create_request,
+    has_amount,
+    update_slots,
+)
 from loadstar.exercises.types import LoadType
 from loadstar.training.engine.diffs.exercises import MAX_REQUESTED_REPS
 from loadstar.training.engine.units import convert_to_kg
@@ -22,7 +29,7 @@ def ask_for_subject(context: CoachContext, request: Request) -> Reply:
         goal = Goal.CUT if slots.direction == Direction.DECREASE else Goal.BULK
         phase_change = create_request(Intent.CHANGE_PHASE, Slots(goal=goal))
         chip = QuickReply("I mean my bodyweight", phase_change, "body ?weight|my weight|myself")
-    elif slots.direction and (slots.set_count, slots.rep_count, slots.weight) == (None, None, None):
+    elif slots.direction and not has_amount(slots):
         everything = replace(request, is_for_all_exercises=True)
         chip = QuickReply("The whole session", everything, "all|everything|whole")
     else:

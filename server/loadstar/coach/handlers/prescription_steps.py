@@ -25,6 +25,7 @@ HOLD_STEP_SECONDS = 10
 MAX_KEPT_REPS = 12
 # A step down to less than this fraction of the weight is partly returned as reps.
 MIN_KEPT_REPS_WEIGHT_RATIO = 0.7
+WEIGHT_STEP_PATTERN = "heavier|lighter"
 
 
 def step_session(context: CoachContext, request: Request) -> Reply:
@@ -49,9 +50,11 @@ def build_step(context: CoachContext, request: Request, occurrence: Occurrence) 
     is_increase = request.slots.direction == Direction.INCREASE
     sign = 1 if is_increase else -1
     operation = ModifyExercise("modify_exercise", exercise.id)
-    if contains_pattern(request.text, "sets?|volume"):
+    # In "lighter, I can't finish the sets", the sets are only the reason.
+    text = "" if contains_pattern(request.text, WEIGHT_STEP_PATTERN) else request.text
+    if contains_pattern(text, "sets?|volume"):
         return replace(operation, set_count=planned.working_set_count + sign)
-    if contains_pattern(request.text, "reps?") or exercise.bodyweight_ratios is None:
+    if contains_pattern(text, "reps?") or exercise.bodyweight_ratios is None:
         step = HOLD_STEP_SECONDS if exercise.load_type == LoadType.HOLD else REP_STEP
         return replace(operation, reps=max(1, get_reps(occurrence) + sign * step))
     return step_weight(context, occurrence, operation, is_increase=is_increase)

@@ -23,15 +23,17 @@ from loadstar.coach.handlers.lookup import (
 )
 from loadstar.coach.handlers.prescription_options import ask_for_subject, list_change_options
 from loadstar.coach.handlers.prescription_steps import (
+    WEIGHT_STEP_PATTERN,
     build_step,
     get_reps,
     set_weight,
     step_session,
     step_weight,
 )
+from loadstar.coach.handlers.workout_logs import log_sets
 from loadstar.coach.interpretation.types import Direction, Scope
 from loadstar.coach.keywords import contains_pattern
-from loadstar.coach.replies import QuickReply, Reply, Request, update_slots
+from loadstar.coach.replies import QuickReply, Reply, Request, has_amount, update_slots
 from loadstar.coach.wording.formatting import format_day
 from loadstar.exercises.names import format_name
 from loadstar.exercises.types import LoadType
@@ -44,7 +46,6 @@ from loadstar.training.engine.units import convert_to_kg
 MAX_UNQUESTIONED_RATIO = 1.3
 # The notation of a training log, as in "315x5x3 @8".
 LOG_ENTRY_PATTERN = r"\d{2,} ?x ?\d+ ?x ?\d+|\d+ ?@ ?(?:rpe ?)?(?:[6-9](?:\.5)?|10)(?! ?(?:kg|lb))"
-
 WHOLE_SESSION_PATTERN = "everything|it all|whole (?:session|workout|thing)"
 
 
@@ -55,8 +56,7 @@ def change_prescription(context: CoachContext, request: Request) -> Reply:
             return step_session(context, request)
         return ask_for_subject(context, request)
     if contains_pattern(request.text, LOG_ENTRY_PATTERN):
-        choice = QuickReply("Make it my target", replace(request, text=""))
-        return Reply("If you lifted that, log it in a session from Today, so it counts.", (choice,))
+        return log_sets(context, request)
     occurrence = find_occurrence(context, slots.exercise, slots)
     if occurrence is None:
         return report_not_planned(context, request, slots.exercise)
@@ -87,15 +87,30 @@ def change_prescription(context: CoachContext, request: Request) -> Reply:
 
 def _is_step_for_whole_session(request: Request) -> bool:
     slots = request.slots
-    has_amount = (slots.set_count, slots.rep_count, slots.weight) != (None, None, None)
-    is_step = slots.direction is not None and not has_amount
+    is_step = slots.direction is not None and not has_amount(slots)
     return is_step and contains_pattern(request.text, WHOLE_SESSION_PATTERN)
 
 
 def _build_operation(
     context: CoachContext, request: Request, occurrence: Occurrence
 ) -> ModifyExercise | None:
-    """Return None if the request does not say what to change."""
+    """Return None if the request does not say what to change. An earlier part takes precedence."""
+    further = (replace(request, slots=part.slots, text=part.text) for part in request.further_parts)
+    built = (_build_part(context, part, occurrence) for part in (request, *further))
+    operations = [operation for operation in built if operation]
+    if not operations:
+        return None
+    return replace(
+        operations[0],
+        set_count=next((item.set_count for item in operations if item.set_count is not None), None),
+        reps=next((item.reps for item in operations if item.reps is not None), None),
+        kg=next((item.kg for item in operations if item.kg is not None), None),
+    )
+
+
+def _build_part(
+    context: CoachContext, request: Request, occurrence: Occurrence
+) -> ModifyExercise | None:
     slots, planned = request.slots, occurrence.planned
     if occurrence.exercise.bodyweight_ratios is None and slots.weight and not slots.weight_unit:
         # A bare number for an exercise with no weights is reps, or seconds for a hold.
@@ -105,7 +120,7 @@ def _build_operation(
             rep_count=round(slots.weight),
             is_rep_count_difference=slots.is_weight_difference,
         )
-    if (slots.set_count, slots.rep_count, slots.weight) == (None, None, None):
+    if not has_amount(slots):
         return build_step(context, request, occurrence) if slots.direction else None
 
     def apply_amount(current: float, amount: float, is_difference: bool) -> float:
@@ -127,7 +142,7 @@ def _build_operation(
         kg = apply_amount(planned.sets[-1].target_kg, kg, slots.is_weight_difference)
         operation = set_weight(context, occurrence, operation, kg)
     elif occurrence.exercise.has_external_load and contains_pattern(
-        request.text, "heavier|lighter"
+        request.text, WEIGHT_STEP_PATTERN
     ):
         is_increase = contains_pattern(request.text, "heavier")
         operation = step_weight(context, occurrence, operation, is_increase=is_increase)

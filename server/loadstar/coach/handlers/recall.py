@@ -61,7 +61,10 @@ def delete_memory(context: CoachContext, request: Request) -> Reply:
         choice = QuickReply("Yes, forget everything", replace(request, is_confirmed=True))
         text = context.render("notes.confirm_delete_all", count=format_count(len(items), "note"))
         return Reply(text, (choice,), yes_reply=choice)
-    return _ask_for_item(context, request, matches or items)
+    if matches or not _list_keywords(request.text):
+        return _ask_for_item(context, request, matches or items)
+    chips = _list_item_choices(request, items)
+    return Reply("I have no note like that. Did you mean one of these?", chips, (MEMORY_LINK,))
 
 
 def _find_matches(
@@ -130,11 +133,15 @@ def _delete_all(context: CoachContext, items: Sequence[MemoryItem]) -> Reply:
     return Reply(f"{text} This brings your usual lifts back.", proposal=proposal)
 
 
-def _ask_for_item(context: CoachContext, request: Request, items: Sequence[MemoryItem]) -> Reply:
-    chips = tuple(
+def _list_item_choices(request: Request, items: Sequence[MemoryItem]) -> tuple[QuickReply, ...]:
+    return tuple(
         QuickReply(_format_label(item), replace(request, memory_item_id=item.id))
         for item in items[:MAX_CHOICE_COUNT]
     )
+
+
+def _ask_for_item(context: CoachContext, request: Request, items: Sequence[MemoryItem]) -> Reply:
+    chips = _list_item_choices(request, items)
     if len(items) == 1:
         text = f"Shall I forget “{_get_quotable_text(items[0])}”?"
         return Reply(text, chips, (MEMORY_LINK,), yes_reply=chips[0])

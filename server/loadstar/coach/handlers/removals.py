@@ -22,6 +22,7 @@ from loadstar.coach.handlers.lookup import (
 from loadstar.coach.handlers.notes import format_family, list_family_ids
 from loadstar.coach.interpretation.types import ExerciseMention, Intent, Sentiment, Slots
 from loadstar.coach.replies import QuickReply, Reply, Request, create_mention, create_request
+from loadstar.exercises.catalogue import load_catalogue
 from loadstar.training.engine.operations import DiffScope, ExcludeExercises, RemoveExercise
 from loadstar.training.proposals.models import ChangeProposal
 
@@ -88,12 +89,18 @@ def _find_named_occurrence(
 def _find_removable(
     context: CoachContext, request: Request, mention: ExerciseMention
 ) -> Occurrence | None:
-    """A family name such as "lunges" also covers a planned exercise of the same movement."""
+    """A family name such as "lunges" also covers a planned exercise of the same movement.
+
+    The family must have its kind of load, since "push-ups" does not mean a dumbbell press.
+    """
     occurrence = find_occurrence(context, mention, request.slots)
     if occurrence or len(mention.candidate_ids) == 1:
         return occurrence
     similar = find_similar_planned(context, context.resolve_exercise(mention))
-    return find_occurrence(context, create_mention(similar), request.slots) if similar else None
+    load_types = {load_catalogue()[exercise_id].load_type for exercise_id in mention.candidate_ids}
+    if similar is None or similar.load_type not in load_types:
+        return None
+    return find_occurrence(context, create_mention(similar), request.slots)
 
 
 def _describe_mismatch(

@@ -11,7 +11,12 @@ from loadstar.coach.handlers.drafts import (
     join_sentences,
 )
 from loadstar.coach.handlers.limits import MAX_SESSION_MINUTES, MIN_SHORTENED_MINUTES
-from loadstar.coach.handlers.lookup import describe_session, find_session, get_scope
+from loadstar.coach.handlers.lookup import (
+    describe_session,
+    find_session,
+    get_scope,
+    list_named_sessions,
+)
 from loadstar.coach.handlers.schedule import change_schedule
 from loadstar.coach.interpretation.types import Intent, Scope, Slots
 from loadstar.coach.keywords import contains_pattern
@@ -82,10 +87,14 @@ def move_session(context: CoachContext, request: Request) -> Reply:
     if session is None:
         return _report_rest_day(context, request)
     date = request.slots.session_date
+    is_exchange = request.is_exchange or contains_pattern(request.text, _EXCHANGE_PATTERN)
     if date is None:
+        other = _find_other_named_session(unstarted, request, session) if is_exchange else None
+        if other:
+            return _exchange_sessions(context, session, other)
         return _ask_for_date(context, request, session)
     occupant = next((item for item in unstarted if item.date == date and item is not session), None)
-    if occupant and (request.is_exchange or contains_pattern(request.text, _EXCHANGE_PATTERN)):
+    if occupant and is_exchange:
         return _exchange_sessions(context, session, occupant)
     try:
         proposal = draft_session_change(context, session, MoveSession("move_session", date))
@@ -106,6 +115,14 @@ def move_session(context: CoachContext, request: Request) -> Reply:
     note = f"That shifts {format_list(moves)}." if moves else ""
     exchange = QuickReply("Swap the two days instead", replace(request, is_exchange=True))
     return Reply(join_sentences(text, note), (exchange,) if occupant else (), proposal=proposal)
+
+
+def _find_other_named_session(
+    sessions: list[ResolvedSession], request: Request, first: ResolvedSession
+) -> ResolvedSession | None:
+    """The next session of the second kind in "swap leg day and upper day"."""
+    named = list_named_sessions(sessions, request)
+    return next((item for item in named if item.name.split()[0] != first.name.split()[0]), None)
 
 
 def _exchange_sessions(

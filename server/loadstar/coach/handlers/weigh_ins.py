@@ -4,10 +4,11 @@ import datetime as dt
 import uuid
 
 from loadstar.coach.context import CoachContext
-from loadstar.coach.interpretation.slots import read_past_day
+from loadstar.coach.interpretation.slots import extract_all_slots, read_past_day
 from loadstar.coach.keywords import contains_pattern
-from loadstar.coach.log_cards import store_weigh_in
+from loadstar.coach.log_cards import CORRECTION_PATTERN, answer_card, find_open_card, store_weigh_in
 from loadstar.coach.replies import Question, Reply, Request
+from loadstar.coach.schemas import WeighInCardResponse
 from loadstar.coach.wording.formatting import format_day
 from loadstar.profiles.models import Profile
 from loadstar.training.engine.units import WeightUnit, convert_to_kg
@@ -36,9 +37,14 @@ def log_weight(context: CoachContext, request: Request) -> Reply:
     if _is_past_day_missing(request, context.today):
         return Reply("Which day was that? Tell me the weight again with its date.")
 
-    draft = WeighInDraft(uuid.uuid4(), read_past_day(request.text, context.today), kg)
+    date = read_past_day(request.text, context.today)
+    card = find_open_card(context)
+    if isinstance(card, WeighInCardResponse) and contains_pattern(request.text, CORRECTION_PATTERN):
+        answer_card(context, card, is_discarded=True)
+        date = card.weigh_in.date if request.slots.date_range is None else date
+    draft = WeighInDraft(uuid.uuid4(), date, kg)
     facts = {"weight": context.format_weight(kg), "day": format_day(draft.date, context.today)}
-    if contains_pattern(request.text, INSTRUCTION_PATTERN) and _is_plausible(kg, context.profile):
+    if _is_instruction(request.text, context.today) and _is_plausible(kg, context.profile):
         store_weigh_in(context, draft)
         return Reply(context.render("nutrition.weigh_in_saved", **facts), weigh_in_draft=draft)
     text = context.render("nutrition.weigh_in_draft", **facts)
@@ -46,6 +52,12 @@ def log_weight(context: CoachContext, request: Request) -> Reply:
         last_weight = context.format_weight(context.profile.bodyweight_kg)
         text += " " + context.render("nutrition.unusual_weight", weight=last_weight)
     return Reply(text, weigh_in_draft=draft)
+
+
+def _is_instruction(text: str, today: dt.date) -> bool:
+    """Beside an exercise, as in "log 80 kg for bench", the weight may not be a bodyweight."""
+    has_exercise = extract_all_slots(text, today).exercise is not None
+    return contains_pattern(text, INSTRUCTION_PATTERN) and not has_exercise
 
 
 def _is_past_day_missing(request: Request, today: dt.date) -> bool:

@@ -262,7 +262,36 @@ def test_likely_lookup_is_answered_with_the_next_guess_as_a_chip(chat):
     assert reply["quick_replies"] == ["Skip a session"]
 
 
-def test_lighter_weight_reassures_a_user_who_feels_weak(chat):
-    reply = chat.send("squats are too heavy, am i just weak")
+def test_easier_one_refers_to_exercise_of_last_reply(chat):
+    chat.request(Intent.ASK_TECHNIQUE, "bench_press")
 
-    assert "Finding it hard is normal" in reply["body"]
+    reply = chat.request(Intent.SWAP_EXERCISE, text="is there an easier one")
+
+    assert reply["proposal"]["title"] == "Swap bench press"
+
+
+def test_change_to_everything_is_not_about_exercise_of_last_reply(chat):
+    chat.request(Intent.ASK_TECHNIQUE, "bench_press")
+
+    reply = chat.request(
+        Intent.CHANGE_PRESCRIPTION, text="everything lighter", direction=Direction.DECREASE
+    )
+
+    assert len(list_changes(reply)) > 1
+
+
+def test_keep_them_declines_open_card(chat):
+    card = chat.request(Intent.REMOVE_EXERCISE, "back_squat")
+
+    chat.send("actually keep them")
+
+    assert chat.get_status(card) == "declined"
+
+
+def test_unclear_question_is_no_answer_to_open_question(chat):
+    chat.request(Intent.REPORT_INJURY)
+
+    guess = create_command(Intent.SKIP_SESSION)
+    (reply,) = chat.send_interpreted(guesses=(guess,), body="what about the other thing")
+
+    assert "Skip a session" in reply["quick_replies"]

@@ -294,3 +294,9 @@ def test_exact_name_outranks_a_variant_in_the_running_session(chat):
     chat.phone.sync(chat.phone.create_start(session))
 
     assert ("bench_press", "bench_press") in list_changes(chat.send("make bench heavier"))
+
+
+def test_dropping_push_ups_does_not_drop_a_dumbbell_press(create_chat):
+    chat = create_chat(equipment=["dumbbells"], experience="new", session_minutes=40)
+
+    assert chat.send("drop the push ups")["proposal"] is None

@@ -192,3 +192,9 @@ def test_card_that_ends_an_interruption_is_titled_after_the_period_that_resumes(
     reply = busy_chat.request(Intent.END_LIFE_MODE)
 
     assert reply["proposal"]["title"] == "Back to your busy plan"
+
+
+def test_trip_says_that_its_dumbbells_are_not_capped(chat):
+    reply = chat.send("I'm away until next Monday, the hotel has dumbbells up to 20")
+
+    assert "can’t cap the dumbbells" in reply["body"]

@@ -175,3 +175,13 @@ def test_weight_out_of_range_gets_the_limits_and_no_card(chat):
 
     assert reply["weigh_in_card"] is None
     assert "30 to 300 kg" in reply["body"]
+
+
+def test_weight_beside_an_exercise_is_not_logged_unconfirmed(chat):
+    reply = chat.request(Intent.LOG_WEIGHT, text="log 80 kg for bench", weight=80)
+
+    assert reply["weigh_in_card"]["status"] == "pending"
+
+
+def test_food_over_the_limit_asks_for_an_edit(chat):
+    assert "Tap Edit" in chat.request(Intent.LOG_MEAL, text="I ate 9 kg of rice")["body"]

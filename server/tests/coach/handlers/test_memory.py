@@ -212,3 +212,47 @@ def test_deleting_note_withdraws_its_card(chat, text):
     chat.request(Intent.DELETE_MEMORY, text=f"forget {text}")
 
     assert chat.get_status(card) == "declined"
+
+
+@pytest.mark.parametrize("text", ["I've gone vegan", "I'm allergic to sesame", "I'm coeliac"])
+def test_diet_or_allergy_links_to_settings(chat, text):
+    reply = chat.request(Intent.STATE_CONSTRAINT, text=text)
+
+    assert "settings" in [link["kind"] for link in reply["links"]]
+
+
+def test_one_unavailable_day_is_skipped_and_not_remembered(chat):
+    reply = chat.request(Intent.STATE_CONSTRAINT, text="I can't train this Friday")
+
+    assert (reply["proposal"]["title"], chat.list_notes()) == ("Skip a session", [])
+
+
+def test_day_given_to_running_is_blocked_for_lifting(chat):
+    chat.request(Intent.STATE_CONSTRAINT, text="I run on Tuesdays so no lifting on Tuesdays")
+
+    assert chat.list_notes() == ["Never on Tuesdays"]
+
+
+def test_deletion_of_an_unknown_note_says_that_none_matches(chat):
+    chat.request(Intent.STATE_CONSTRAINT, text="I train alone")
+
+    reply = chat.request(Intent.DELETE_MEMORY, text="forget the arthritis thing")
+
+    assert "no note like that" in reply["body"]
+
+
+def test_question_about_a_paused_lift_gets_the_pause(chat):
+    chat.request(Intent.REPORT_INJURY, body_region=BodyRegion.ELBOW)
+
+    reply = chat.request(Intent.ASK_CONCEPT, text="is it ok to bench still")
+
+    assert "I paused bench press" in reply["body"]
+
+
+def test_second_region_of_an_injury_report_is_offered(chat):
+    text = "a sore elbow and a dodgy knee"
+    reply = chat.request(Intent.REPORT_INJURY, text=text, body_region=BodyRegion.ELBOW)
+
+    chat.tap(reply, "My knee hurts too")
+
+    assert sorted(chat.list_notes()) == ["Elbow hurts", "Knee hurts"]

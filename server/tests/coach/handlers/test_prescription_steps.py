@@ -24,3 +24,17 @@ def test_step_for_everything_needs_no_question(chat):
     )
 
     assert [before for before, _ in list_changes(reply)] == expected
+
+
+def test_lighter_changes_the_weight_when_the_sets_are_the_reason(chat):
+    expected_kg = chat.phone.get_next_weight("bench_press") - 2.5
+
+    reply = chat.request(
+        Intent.CHANGE_PRESCRIPTION,
+        "bench_press",
+        text="lighter, I can't finish the sets",
+        direction=Direction.DECREASE,
+    )
+
+    first_set = list_sets(reply["proposal"]["comparison"]["changes"][0]["after"])[0]
+    assert first_set["target_kg"] == expected_kg

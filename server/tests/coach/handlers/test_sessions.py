@@ -52,6 +52,15 @@ def test_swapped_days_hold_after_the_first_is_performed(chat, clock):
     assert list_session_ids(chat)[:3] == [wednesday, monday, later[0]]
 
 
+def test_swap_of_two_named_sessions_exchanges_the_next_of_each(create_chat):
+    chat = create_chat(weekdays=[0, 1, 3, 4])
+    upper, lower, *later = list_session_ids(chat)
+
+    chat.approve(chat.request(Intent.MOVE_SESSION, text="swap leg day and upper day"))
+
+    assert list_session_ids(chat) == [lower, upper, *later]
+
+
 def test_swap_with_a_rest_day_is_a_move(chat):
     reply = chat.request(Intent.MOVE_SESSION, text="swap today with Tuesday", session_date=TUESDAY)
 
