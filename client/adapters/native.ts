@@ -2,13 +2,13 @@ import { getAdapter } from 'axios';
 
 import { nativeAppearance } from './appearance';
 import { nativeBackgroundTask } from './backgroundTask';
-import { systemClock } from './clock';
 import { nativeConnectivity } from './connectivity';
 import { createNativeCrashReporter } from './crashReporter';
 import { nativeDocumentPicker } from './documentPicker';
 import { nativeHaptics } from './haptics';
 import { nativeKeepAwake } from './keepAwake';
 import { nativeCamera } from './nativeCamera';
+import { createNativeClock } from './nativeClock';
 import { createNativeEntitlements } from './nativeEntitlements';
 import { nativeFileSharing } from './nativeFileSharing';
 import { createNativeHealth } from './nativeHealth';
@@ -26,12 +26,13 @@ import type { Adapters } from './types';
 import { createNativeWatch } from './watch';
 
 export function createNativeAdapters(apiBaseUrl: string): Adapters {
+  const clock = createNativeClock();
   return {
     apiBaseUrl,
     appearance: nativeAppearance,
     backgroundTask: nativeBackgroundTask,
     camera: nativeCamera,
-    clock: systemClock,
+    clock,
     connectivity: nativeConnectivity,
     crashReporter: createNativeCrashReporter(),
     DatePicker: NativeDatePicker,
@@ -42,7 +43,7 @@ export function createNativeAdapters(apiBaseUrl: string): Adapters {
     health: createNativeHealth(),
     httpTransport: getAdapter('xhr'),
     keepAwake: nativeKeepAwake,
-    lockScreen: createNativeLockScreen(nativeStorage, systemClock),
+    lockScreen: createNativeLockScreen(nativeStorage, clock),
     LoopView: NativeLoopView,
     notifications: createNativeNotifications(),
     photos: nativePhotos,
