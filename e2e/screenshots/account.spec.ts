@@ -116,3 +116,10 @@ test('crash', async ({ app, capture, device, page, user }) => {
   await app.getButton('Reopen Loadstar').click();
   await app.getHeading('Today').waitFor();
 });
+
+test('delete-account-offline', async ({ app, capture, device, user }) => {
+  await device.launchAppAs(user, '/settings/delete-account');
+  await app.getButton('Delete my account').waitFor();
+  await device.setOffline(true);
+  await capture('delete-account-offline', app.getText(/^You’re offline/));
+});

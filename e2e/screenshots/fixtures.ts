@@ -52,6 +52,8 @@ export const test = base.extend<{ capture: Capture; captureViewports: ViewportSi
   capture: ({ page, captureViewports }, provide) =>
     provide(async (name, element, { scroll = false } = {}) => {
       await element.waitFor();
+      // A sheet that is still opening would keep its position for the previous size.
+      await waitForStableLayout(page);
       for (const { width, height } of captureViewports) {
         await page.setViewportSize({ width, height });
         for (const colorScheme of COLOR_SCHEMES) {

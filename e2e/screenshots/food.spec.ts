@@ -127,6 +127,9 @@ test('food-barcode', async ({ app, capture, device, user }) => {
 
   await app.getButton('Type the label').click();
   await capture('food-label', app.getButton('Save label'));
+
+  await app.getButton('Save label').click();
+  await capture('food-label-invalid', app.getText('Give it a short name.'));
 });
 
 test('food-denied', async ({ app, capture, device, user }) => {
@@ -136,7 +139,4 @@ test('food-denied', async ({ app, capture, device, user }) => {
 
   await app.getRadio('Barcode').click();
   await capture('food-camera-denied', app.getHeading('The camera is off'));
-
-  await device.launchApp('/settings/diet');
-  await capture('food-diet', app.getRadio('Vegan'));
 });

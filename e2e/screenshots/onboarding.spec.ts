@@ -19,3 +19,18 @@ test('onboarding-errors', async ({ app, capture, device }) => {
   await app.onboarding.answerAllSteps();
   await capture('onboarding-week-error', app.getText('Your week didn’t load'));
 });
+
+test('onboarding-imperial', async ({ app, capture }) => {
+  await app.onboarding.answerAbout();
+  await app.onboarding.continueTo('Your body');
+  await app.onboarding.answerBody();
+  await app.getRadio('ft, in').click();
+  await app.getRadio('lb').click();
+  await capture('onboarding-imperial', app.getField('Feet'));
+});
+
+test('onboarding-loading', async ({ app, capture, device, page }) => {
+  await device.stallRequests('/onboarding/preview');
+  await app.onboarding.answerAllSteps();
+  await capture('onboarding-week-loading', page.getByLabel('Building your week'));
+});

@@ -73,15 +73,15 @@ test('phase-paused', async ({ app, capture, device, server, user }) => {
   await user.startLifeMode(FULL_REST);
   await device.launchAppAs(user, '/phase');
   await capture('phase-paused', app.getText(/^Illness moves the scale/));
+
+  await device.setOffline(true);
+  await capture('phase-offline', app.getText(/^You’re offline/));
 });
 
 test('phase-loading', async ({ capture, device, page, user }) => {
-  await device.stallRequests('/phases{,/preview}');
+  await device.stallRequests('/phases');
   await device.launchAppAs(user, '/phase');
   await capture('phase-loading', page.getByLabel('Loading your phase').last());
-
-  await device.launchApp('/phase/setup');
-  await capture('phase-setup-loading', page.getByLabel('Loading phase setup'));
 });
 
 test('phase-error', async ({ app, capture, device, user }) => {
@@ -90,7 +90,9 @@ test('phase-error', async ({ app, capture, device, user }) => {
   await capture('phase-error', app.getButton('Retry'));
 });
 
-test('settings-body', async ({ app, capture, device, user }) => {
-  await device.launchAppAs(user, '/settings/body');
-  await capture('settings-body', app.getField('Birth year'));
+test('phase-setup-offline', async ({ app, capture, device, user }) => {
+  await device.launchAppAs(user, '/phase/setup');
+  await app.phase.recommendationButton.waitFor();
+  await device.setOffline(true);
+  await capture('phase-setup-offline', app.getText(/^You’re offline/));
 });

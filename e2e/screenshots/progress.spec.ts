@@ -70,6 +70,10 @@ test('progress-own-exercise', async ({ app, capture, device, user }) => {
   await importWorkouts(user, 30);
   await device.launchAppAs(user, '/trends/records');
   await capture('progress-records-imported', app.getButton(/sandbag/));
+  await app.getField('Search exercises').fill('snatch');
+  await capture('progress-records-no-match', app.getHeading('No match'));
+
+  await app.getField('Search exercises').clear();
   await app.getButton(/sandbag/).click();
   await capture('progress-own-exercise', app.getText('Heaviest set'));
 });

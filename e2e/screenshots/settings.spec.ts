@@ -43,3 +43,24 @@ test('settings-equipment', async ({ app, capture }) => {
   await app.getButton('Back').click();
   await capture('settings-unsaved', app.getDialog('Discard your changes?').root);
 });
+
+test('settings-body', async ({ app, capture }) => {
+  await app.settings.getRow('Body and protein').click();
+  await capture('settings-body', app.getField('Birth year'));
+});
+
+test('settings-diet', async ({ app, capture, device }) => {
+  await app.settings.getRow('Diet and allergies').click();
+  await capture('settings-diet', app.getRadio('Vegan'));
+
+  await app.getRadio('Vegan').click();
+  await device.setOffline(true);
+  await app.getButton('Save').click();
+  await capture('settings-diet-error', app.getText(/^We can’t reach/));
+});
+
+test('settings-offline', async ({ app, capture, device }) => {
+  await app.settings.getRow('Schedule').click();
+  await device.setOffline(true);
+  await capture('settings-schedule-offline', app.getText(/^You’re offline/));
+});

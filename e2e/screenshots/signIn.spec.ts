@@ -34,3 +34,9 @@ test('account-error', async ({ app, capture, device, user }) => {
   await device.launchAppAs(user);
   await capture('account-error', app.getText('Your account didn’t load'));
 });
+
+test('sign-in-offline', async ({ app, capture, device }) => {
+  await device.setOffline(true);
+  await device.launchApp();
+  await capture('sign-in-offline', app.getText(/^You’re offline/));
+});

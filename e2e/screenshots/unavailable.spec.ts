@@ -11,6 +11,18 @@ const SCREENS = [
     loadingLabel: 'Loading the session',
   },
   {
+    name: 'food-edit',
+    path: `/meal/edit?id=${UNKNOWN_ID}`,
+    requestGlob: '/meals/recent',
+    loadingLabel: 'Loading the meal',
+  },
+  {
+    name: 'phase-setup',
+    path: '/phase/setup',
+    requestGlob: '/phases/preview',
+    loadingLabel: 'Loading phase setup',
+  },
+  {
     name: 'progress-records',
     path: '/trends/records',
     requestGlob: '/progress/records',
@@ -42,24 +54,15 @@ for (const { name, path, requestGlob, loadingLabel } of SCREENS) {
   });
 }
 
-test('history-loading', async ({ capture, device, page, user }) => {
-  await device.stallRequests('/history*');
-  await device.launchAppAs(user, '/history');
-  await capture('history-loading', page.getByLabel('Loading your history'));
-});
-
-test('plan-error', async ({ app, capture, device, user }) => {
-  await device.refuseRequests('/plan');
-  await device.launchAppAs(user, '/plan');
-  await capture('plan-error', app.getButton('Retry'));
-});
-
 test('missing-records', async ({ app, capture, device, user }) => {
   await device.launchAppAs(user, `/history/${UNKNOWN_ID}`);
   await capture('history-detail-missing', app.getHeading('Session not found'));
 
   await device.launchApp(`/meal/edit?id=${UNKNOWN_ID}`);
   await capture('food-edit-missing', app.getHeading('We can’t find that meal'));
+
+  await device.launchApp(`/photos/view?id=${UNKNOWN_ID}`);
+  await capture('photos-view-missing', app.getHeading('This photo was deleted'));
 
   await device.launchApp('/trends/exercise?id=back_squat');
   await capture('progress-exercise-empty', app.getHeading('No sets yet'));
@@ -79,16 +82,23 @@ test('food-search-unavailable', async ({ app, capture, device, page, user }) => 
 test('food-search-empty', async ({ app, capture, device, user }) => {
   await device.launchAppAs(user, '/food');
   await app.getButton('Search').click();
+  await capture('food-search-first', app.getHeading('Search any food'));
+
   await app.getField('Food or brand').fill('zzqx');
   await capture('food-search-empty', app.getText(/^Nothing matches/));
 });
 
-test('food-barcode-error', async ({ app, capture, device, user }) => {
-  await device.refuseRequests('/products/*');
+test('food-barcode-unavailable', async ({ app, capture, device, page, user }) => {
+  await device.stallRequests('/products/*');
   await device.launchAppAs(user, '/meal?mode=barcode');
   await app.getButton('Type the digits').click();
   await app.getField('Barcode digits').fill('2000000000008');
   await app.getButton('Look it up').click();
+  await capture('food-barcode-loading', page.getByLabel('Looking up the barcode'));
+
+  await device.refuseRequests('/products/*');
+  await device.updateSettings({ barcode: '2000000000015' });
+  await app.getButton('Scan again').click();
   await capture('food-barcode-error', app.getButton('Retry'));
 });
 

@@ -50,12 +50,14 @@ export function DeleteAccountScreen() {
         </>
       }
     >
-      <Intro
-        tone="danger"
-        icon="trash-outline"
-        title="This can’t be undone"
-        message="It all goes, from Loadstar and this phone."
-      />
+      <View className="grow justify-center">
+        <Intro
+          tone="danger"
+          icon="trash-outline"
+          title="This can’t be undone"
+          message="It all goes, from Loadstar and this phone."
+        />
+      </View>
       <Card className="gap-2.5">
         {DELETED_ITEMS.map((item) => (
           <View key={item} className="flex-row items-center gap-2.5">

@@ -63,11 +63,13 @@ export function ExportScreen() {
       }
       footer={isDownloading ? downloadFooter : idleFooter}
     >
-      <Intro
-        icon="archive-outline"
-        title="It’s all yours"
-        message="Get everything you’ve stored as one ZIP file, to keep or to open in a spreadsheet."
-      />
+      <View className="grow justify-center">
+        <Intro
+          icon="archive-outline"
+          title="It’s all yours"
+          message="Get everything you’ve stored as one ZIP file, to keep or to open in a spreadsheet."
+        />
+      </View>
       {unsyncedText && (
         <Banner tone="warning" message={`${unsyncedText} The export holds only what has synced.`} />
       )}

@@ -71,10 +71,11 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
         <Text role="heading" variant="display">
           Check your email
         </Text>
-        <Text color="muted">
-          Enter the code we sent to <Text variant="bodyStrong">{email}</Text>. It works for 10
-          minutes.
-        </Text>
+        <View>
+          <Text color="muted">Enter the code we just sent to</Text>
+          <Text variant="bodyStrong">{email}</Text>
+          <Text color="muted">It works for 10 minutes.</Text>
+        </View>
       </View>
       <Controller
         control={control}

@@ -48,7 +48,7 @@ export function EmailStep({
       {hasExpired && (
         <Banner
           title="Please sign in again"
-          message="Any sets that haven’t synced are kept on this phone, and sync once you’re back in."
+          message="Anything that hasn’t synced is kept on this phone, and syncs once you’re back in."
         />
       )}
       {isAccountDeleted && (

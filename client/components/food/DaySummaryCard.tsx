@@ -62,7 +62,7 @@ export function DaySummaryCard({ eaten, targets, children }: DaySummaryCardProps
       </View>
       {kcal.isOver && (
         <Text variant="caption" color="muted">
-          One day changes little. It’s the week that counts.
+          One day changes little. The week counts.
         </Text>
       )}
       {children}

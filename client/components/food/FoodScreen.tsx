@@ -5,7 +5,7 @@ import { useDraftMeals } from '@/api/meals';
 import { MealPlanRow } from '@/components/mealPlan/MealPlanRow';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { StatusHeading } from '@/components/today/StatusHeading';
-import { Card, ListSkeleton, RetryBanner, Screen, ScreenHeader } from '@/components/ui';
+import { Card, RetryBanner, RowSkeleton, Screen, ScreenHeader } from '@/components/ui';
 import { WeighInButton } from '@/components/weighIns/WeighInButton';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useToday } from '@/hooks/useToday';
@@ -81,9 +81,18 @@ export function FoodScreen({ date: earlierDate, onDateChange }: FoodScreenProps)
         </Card>
       )}
       {isEmpty && <EmptyDayCard isToday={date === today} />}
-      {!isComplete && !error && <ListSkeleton label="Loading your meals" rowCount={2} />}
+      {!isComplete && !error && <MealsSkeleton />}
       {targets && date === today && <MealPlanRow eaten={eaten} targets={targets} />}
     </Screen>
+  );
+}
+
+function MealsSkeleton() {
+  return (
+    <Card accessible role="progressbar" aria-label="Loading your meals" className="gap-4">
+      <RowSkeleton />
+      <RowSkeleton />
+    </Card>
   );
 }
 
@@ -94,7 +103,7 @@ function EmptyDayCard({ isToday }: { isToday: boolean }) {
         icon="restaurant"
         tone="accent"
         title={isToday ? 'Nothing logged yet' : 'Nothing logged'}
-        message="Scan a pack, or tell us what you ate in your own words."
+        message="Scan a pack, or say what you ate."
       />
     </Card>
   );

@@ -48,7 +48,7 @@ export function PlanView({ plan, day, isToday }: PlanViewProps) {
         isOnTarget={!plan.shortfall && !isOutdated}
       />
       {!isOnline && (
-        <OfflineBanner message="You’re offline. Recipes and logging work, and swaps need a connection." />
+        <OfflineBanner message="You’re offline. You can still read recipes and log meals. Swaps need a connection." />
       )}
       {isOutdated && nextMeal && (
         <Banner

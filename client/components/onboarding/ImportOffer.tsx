@@ -16,7 +16,7 @@ export function ImportOffer({ unit }: { unit: WeightUnit }) {
           ? {
               icon: 'checkmark-circle',
               title: `${formatCount(workoutCount, 'workout')} imported`,
-              subtitle: 'Your weights build on it',
+              subtitle: 'Your weights start from there',
             }
           : {
               icon: 'download-outline',

@@ -50,7 +50,7 @@ function WeekTotals({ sessions }: { sessions: SessionContent[] }) {
     <View className="flex-row flex-wrap gap-2">
       <StatTile label="Sessions" value={String(sessions.length)} />
       <StatTile label="Sets" value={String(setCount)} />
-      <StatTile label="A session" value={`${Math.round(totalMinutes / sessions.length)} min`} />
+      <StatTile label="Per session" value={`${Math.round(totalMinutes / sessions.length)} min`} />
     </View>
   );
 }

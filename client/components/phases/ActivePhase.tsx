@@ -90,7 +90,7 @@ function describeMissingVerdict({ summary, first_verdict_date }: ActivePhaseResp
     case 'no_weigh_ins':
       return 'Your pace needs weigh-ins from two weeks in a row. Three a week is plenty.';
     case 'paused':
-      return 'Illness moves the scale, so your pace is paused until you have two well weeks.';
+      return 'Illness moves the scale, so your pace is paused until you’ve been well for two weeks.';
     default:
       return null;
   }

@@ -2,7 +2,6 @@ import { View, type DimensionValue } from 'react-native';
 
 import type { PhaseSummary } from '@/api/generated';
 import { Text } from '@/components/ui';
-import { joinClassNames } from '@/utils/joinClassNames';
 
 import { formatRate } from './phaseText';
 
@@ -38,10 +37,7 @@ export function PaceGauge({ phase, ratePercent, tolerancePercent }: PaceGaugePro
           <View className="h-2 flex-1 rounded-full bg-track" />
         </View>
         <View
-          className={joinClassNames(
-            'absolute -ml-2.5 h-5 w-5 rounded-full border-[3px] border-surface',
-            phase.pace === 'on_pace' ? 'bg-text' : 'bg-warning',
-          )}
+          className="absolute -ml-2.5 h-5 w-5 rounded-full border-[3px] border-surface bg-text"
           style={{ left }}
         />
       </View>

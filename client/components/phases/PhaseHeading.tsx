@@ -7,7 +7,7 @@ import { DAYS_PER_WEEK, countDaysBetween, formatDate } from '@/utils/dates';
 import { joinClassNames } from '@/utils/joinClassNames';
 
 import { GoalIcon } from './GoalIcon';
-import { GOALS, PACES, formatWeek } from './phaseText';
+import { GOALS, PACES, formatPhaseWeek } from './phaseText';
 
 /** The goal, the pace verdict and the progress through the planned weeks. */
 export function PhaseHeading({ phase }: { phase: PhaseSummary }) {
@@ -25,7 +25,7 @@ export function PhaseHeading({ phase }: { phase: PhaseSummary }) {
             <Badge {...PACES[phase.pace]} />
           </View>
           <Text variant="caption" color="muted">
-            {formatWeek(phase, today)} · since {formatDate(phase.start_date, 'd MMM')}
+            {formatPhaseWeek(phase, today)} · since {formatDate(phase.start_date, 'd MMM')}
           </Text>
         </View>
       </View>

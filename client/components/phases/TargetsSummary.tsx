@@ -18,7 +18,11 @@ export function TargetsSummary({ targets, caption }: { targets: DailyTargets; ca
       </View>
       <View className="flex-row flex-wrap gap-2">
         {MACROS.map(({ field, label, color }) => (
-          <View key={field} accessible className="grow rounded-control bg-inset px-3 py-2">
+          <View
+            key={field}
+            accessible
+            className="min-w-[31%] grow rounded-control bg-inset px-3 py-2"
+          >
             <View className="flex-row items-center gap-1.5">
               <Icon name="ellipse" size={9} color={color} />
               <Text variant="label" color="muted">

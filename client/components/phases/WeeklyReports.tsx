@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { ActivePhaseResponse, ReportResponse, WeightUnit } from '@/api/generated';
 import { useWeightUnit } from '@/api/profile';
-import { Badge, ListGroup, ListRow } from '@/components/ui';
+import { Badge, Icon, ListGroup, ListRow } from '@/components/ui';
 import { formatLongDate } from '@/utils/dates';
 import { formatKcal } from '@/utils/nutrients';
 import { formatBodyweight } from '@/utils/weight';
@@ -15,7 +15,7 @@ function describeReport(report: ReportResponse, unit: WeightUnit): string {
   const { average_kg: averageKg, kcal_change: kcalChange } = report;
   const target = formatKcal(report.kcal);
   return [
-    averageKg !== null && `${formatBodyweight(averageKg, unit)} average`,
+    averageKg !== null && formatBodyweight(averageKg, unit),
     report.is_early_estimate && 'early estimate',
     kcalChange === 0
       ? `${target} kcal`
@@ -54,7 +54,11 @@ export function WeeklyReports({ phase }: { phase: ActivePhaseResponse }) {
         );
       })}
       {visibleReports.length < reports.length && (
-        <ListRow title={`Show all ${reports.length} weeks`} onPress={() => setIsExpanded(true)} />
+        <ListRow
+          title={`Show all ${reports.length} weeks`}
+          trailing={<Icon name="chevron-down" size={18} color="muted" />}
+          onPress={() => setIsExpanded(true)}
+        />
       )}
     </ListGroup>
   );

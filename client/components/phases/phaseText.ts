@@ -30,7 +30,7 @@ export function getReportWeekNumber(startDate: string, date: string): number {
 }
 
 /** "Week 3 of 12" */
-export function formatWeek(
+export function formatPhaseWeek(
   { start_date, planned_week_count }: PhaseSummary,
   today: string,
 ): string {

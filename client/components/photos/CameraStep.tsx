@@ -134,7 +134,7 @@ function PoseGuide({ remainingSeconds }: { remainingSeconds: number | null }) {
     <View className="pointer-events-none absolute inset-0">
       <PoseFigure color="overlayAccent" strokeWidth={5} />
       {remainingSeconds !== null && (
-        <View className="absolute left-3 top-3 h-24 w-24 items-center justify-center rounded-full bg-overlay">
+        <View className="absolute left-2 top-2 h-20 w-20 items-center justify-center rounded-full bg-overlay">
           <Text role="timer" aria-live="assertive" variant="hero" color="overlayText">
             {remainingSeconds}
           </Text>

@@ -20,7 +20,7 @@ export function CompareScreen() {
         <GalleryPlaceholder
           query={query}
           title="It takes two photos"
-          message="Add another in a few weeks to see them side by side."
+          message="Take them a few weeks apart to see the change side by side."
         />
       )}
     </Screen>

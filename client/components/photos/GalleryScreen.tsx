@@ -37,7 +37,16 @@ export function GalleryScreen() {
           }
         />
       }
-      footer={isAdult && <Button label="Add a photo" icon="camera" onPress={openCapture} />}
+      footer={
+        isAdult && (
+          <Button
+            label="Add a photo"
+            icon="camera"
+            variant={query.isLoadingError ? 'secondary' : 'primary'}
+            onPress={openCapture}
+          />
+        )
+      }
     >
       <FlatList
         data={photos}

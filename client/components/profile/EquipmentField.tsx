@@ -51,7 +51,7 @@ export function EquipmentField({ value, onChange, error }: EquipmentFieldProps) 
                 aria-checked={isSelected}
                 onPress={() => onChange(toggleItem(value ?? [], equipment).sort())}
                 className={joinClassNames(
-                  'grow items-center gap-1 rounded-card border-[1.5px] px-1 py-3 active:opacity-70',
+                  'grow items-center gap-1 rounded-card border-[1.5px] px-1 py-2 active:opacity-70',
                   isLargeText ? 'basis-[45%]' : 'basis-[30%]',
                   isSelected ? 'border-accent bg-accent-tint' : 'border-track bg-surface',
                 )}

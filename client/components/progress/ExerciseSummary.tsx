@@ -81,7 +81,7 @@ interface RecordTileProps {
 
 function RecordTile({ icon, label, value, detail }: RecordTileProps) {
   return (
-    <Card accessible padded={false} className="flex-1 gap-0.5 p-3">
+    <Card accessible padded={false} className="flex-1 gap-0.5 py-3 pl-4 pr-2">
       <View className="flex-row items-center gap-1.5">
         <Icon name={icon} size={14} color="warning" />
         <Text variant="caption" color="muted" className="flex-1">

@@ -84,12 +84,13 @@ it('points to a longer range when every lift is older than the recent one', asyn
   expect(screen.getByText(/^Nothing in this range/)).toBeOnTheScreen();
 });
 
-it('says that the figures may be outdated when a refetch fails', async () => {
+it('offers Retry above the outdated figures when a refetch fails', async () => {
   const account = await renderScreen(createProgress());
 
   await act(() => account.queryClient.refetchQueries({ queryKey: queryKeys.progress }));
 
   expect(await screen.findByText(/^Your latest logs may be missing/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
 it('still offers a weigh-in when nothing loads', async () => {

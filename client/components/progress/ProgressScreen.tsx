@@ -13,6 +13,7 @@ import {
   ErrorState,
   ListGroup,
   ListRow,
+  RetryBanner,
   Screen,
   ScreenHeader,
   Skeleton,
@@ -30,9 +31,11 @@ import { RecoveryCard } from './RecoveryCard';
 import { StrengthCard } from './StrengthCard';
 import { VolumeCard } from './VolumeCard';
 
+const OUTDATED_MESSAGE = 'Your latest logs may be missing here.';
+
 export function ProgressScreen() {
   const { data: progress, error, isFetching, refetch } = useProgressQuery(useIsFocused());
-  const isOutdated = !useIsOnline() || error !== null;
+  const isOnline = useIsOnline();
   const refreshControl = usePullToRefresh(refetch);
   const scrollRef = useRef<ScreenScrollRef>(null);
   useScrollToTop(scrollRef);
@@ -47,17 +50,20 @@ export function ProgressScreen() {
       <SyncBanner />
       {progress && (
         <>
-          {isOutdated && (
+          {isOnline && error && (
+            <RetryBanner message={OUTDATED_MESSAGE} onRetry={() => void refetch()} />
+          )}
+          {!isOnline && (
             <Text variant="caption" color="muted" className="px-4 text-center">
-              Your latest logs may be missing here until you reconnect.
+              {OUTDATED_MESSAGE}
             </Text>
           )}
           <VolumeCard progress={progress} />
           <BodyweightCard progress={progress} />
           <PhaseCard />
-          <PhotosCard />
           <StrengthCard progress={progress} />
           <RecoveryCard progress={progress} />
+          <PhotosCard />
           <RecordsCard progress={progress} />
         </>
       )}

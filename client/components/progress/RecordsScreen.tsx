@@ -50,7 +50,9 @@ export function RecordsScreen() {
       header={
         <ScreenHeader
           title="Records"
-          subtitle={exerciseCount > 0 && formatCount(exerciseCount, 'exercise')}
+          subtitle={
+            exerciseCount > 0 && `${formatCount(exerciseCount, 'exercise')} · last trained first`
+          }
           navigation={{ type: 'back', onPress: goBack }}
         />
       }
@@ -69,7 +71,7 @@ export function RecordsScreen() {
               returnKeyType="search"
               value={searchText}
               onChangeText={setSearchText}
-              className="pb-1"
+              className="py-1"
             />
           ) : null
         }

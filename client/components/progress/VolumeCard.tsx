@@ -61,7 +61,7 @@ export function VolumeCard({ progress }: { progress: ProgressResponse }) {
           />
         </View>
       </CardHeader>
-      <Text variant="caption" color="muted" className="-mt-2">
+      <Text variant="caption" color="muted" className="-mt-2 mb-1">
         {summary}
       </Text>
       <MuscleMap

@@ -51,7 +51,7 @@ export function describeWeek(week: VolumeWeek, target: VolumeTarget) {
   const statuses = week.muscles.map(({ set_count }) => getVolumeStatus(set_count, target));
   const onTargetCount = statuses.filter((status) => status === VOLUME_STATUSES.onTarget).length;
   return {
-    summary: `${onTargetCount} of ${statuses.length} muscles on target · ${goal}`,
+    summary: `${onTargetCount} of ${statuses.length} muscles on target · ${goal} sets`,
     advice: statuses.includes(VOLUME_STATUSES.under)
       ? 'Fewer sets still build muscle. Each Sunday your plan adds what your sessions have time for.'
       : null,

@@ -57,7 +57,7 @@ function describeProteinTarget(
   return [
     targets && `Your target is ${getTargetsOn(targets, today).protein_g} g.`,
     suggestedG && `${suggestedG} g is plenty for your height.`,
-    'Leave this empty to follow your weight, or set it if you’ve been advised to eat less.',
+    'Leave this empty to follow your weight, or set it if you’ve been advised to eat less protein.',
   ]
     .filter(Boolean)
     .join(' ');

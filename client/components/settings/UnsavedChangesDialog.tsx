@@ -20,7 +20,7 @@ export function UnsavedChangesDialog({ hasUnsavedChanges }: { hasUnsavedChanges:
     <ConfirmDialog
       visible={blockedAction !== null}
       title="Discard your changes?"
-      message="They haven’t been saved, so everything will stay as it is."
+      message="They haven’t been saved yet."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       destructive

@@ -1,12 +1,13 @@
 import { useWindowDimensions, View } from 'react-native';
 
 import type { EntitlementStatus } from '@/adapters/entitlements';
+import { LogoPlate } from '@/components/auth/LogoPlate';
 import { Card, ListRow, Logo, Text } from '@/components/ui';
 import { joinClassNames } from '@/utils/joinClassNames';
 
 const HEADINGS: Record<EntitlementStatus, { title: string; message: string }> = {
   active: { title: 'You have Plus', message: 'Thanks for backing Loadstar.' },
-  ending: { title: 'Plus is ending', message: 'It all works until then.' },
+  ending: { title: 'Plus is ending', message: 'It all works until its last day.' },
   inactive: { title: 'Food, made faster', message: 'Training and your coach stay free.' },
 };
 
@@ -22,7 +23,7 @@ export function PlusCard({ status }: { status: EntitlementStatus | undefined }) 
     <Card padded={false} className={joinClassNames('pb-1.5', hasHero && 'grow')}>
       {hasHero ? (
         <View className="mb-1.5 grow items-center justify-center gap-1 rounded-t-card bg-accent-tint p-4">
-          <Logo size={112} />
+          <LogoPlate size={168} />
           <Text role="heading" variant="display" className="mt-2 text-center">
             {title}
           </Text>

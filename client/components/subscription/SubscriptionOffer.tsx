@@ -81,22 +81,12 @@ export function SubscriptionOffer() {
     <SubscriptionFrame
       notice={notice}
       footer={
-        <>
-          <Button
-            label={`Subscribe for ${formatPrice(selectedProduct)}`}
-            loading={purchase.isPending}
-            disabled={restore.isPending}
-            onPress={() => purchaseProduct(selectedProduct.id)}
-          />
-          <Button
-            label="Restore purchase"
-            variant="ghost"
-            size="medium"
-            loading={restore.isPending}
-            disabled={purchase.isPending}
-            onPress={restorePurchase}
-          />
-        </>
+        <Button
+          label={`Subscribe for ${formatPrice(selectedProduct)}`}
+          loading={purchase.isPending}
+          disabled={restore.isPending}
+          onPress={() => purchaseProduct(selectedProduct.id)}
+        />
       }
     >
       <View role="radiogroup" aria-label="Plan" className="flex-row gap-2">
@@ -114,6 +104,15 @@ export function SubscriptionOffer() {
       <Text variant="caption" color="muted" className="px-4 text-center">
         Renews every {selectedProduct.period} until you cancel.
       </Text>
+      <Button
+        label="Restore purchase"
+        variant="ghost"
+        size="medium"
+        className="-my-2"
+        loading={restore.isPending}
+        disabled={purchase.isPending}
+        onPress={restorePurchase}
+      />
     </SubscriptionFrame>
   );
 }

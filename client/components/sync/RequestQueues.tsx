@@ -40,7 +40,7 @@ export function useRequestQueues(): RequestQueueSummary[] {
 
 export function RequestQueues({ queues }: { queues: RequestQueueSummary[] }) {
   return (
-    <ListGroup title="Photos and messages">
+    <ListGroup>
       {queues.map(({ noun, icon, href, requests }) => {
         const refusal = requests.find((request) => request.refusal)?.refusal;
         return (

@@ -86,14 +86,7 @@ export function SyncScreen() {
           paddingBottom: GUTTER + insets.bottom,
         }}
         renderSectionHeader={({ section }) => (
-          <View className="pb-3 pt-2">
-            <Text role="heading" variant="heading">
-              {section.title}
-            </Text>
-            <Text variant="caption" color="muted">
-              {section.note}
-            </Text>
-          </View>
+          <SectionHeader title={section.title} note={section.note} />
         )}
         renderItem={({ item }) => (
           <View className="pb-2">
@@ -113,7 +106,15 @@ export function SyncScreen() {
           </View>
         )}
         ListFooterComponent={
-          requestQueues.length > 0 ? <RequestQueues queues={requestQueues} /> : null
+          requestQueues.length > 0 ? (
+            <>
+              <SectionHeader
+                title="Photos and messages"
+                note="Saved on this phone until they’re sent."
+              />
+              <RequestQueues queues={requestQueues} />
+            </>
+          ) : null
         }
         ListEmptyComponent={
           requestQueues.length > 0 ? null : (
@@ -140,5 +141,18 @@ export function SyncScreen() {
         <DiscardItemDialog item={itemToDiscard} onClose={() => setItemToDiscard(null)} />
       )}
     </Screen>
+  );
+}
+
+function SectionHeader({ title, note }: { title: string; note: string }) {
+  return (
+    <View className="pb-3 pt-2">
+      <Text role="heading" variant="heading">
+        {title}
+      </Text>
+      <Text variant="caption" color="muted">
+        {note}
+      </Text>
+    </View>
   );
 }

@@ -11,6 +11,8 @@ import { Text } from './Text';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
+  /** For a field directly below a heading that names it. Screen readers still get `label`. */
+  isLabelHidden?: boolean;
   unit?: string;
   icon?: IconName;
   /** Shown below the field while there is no `error`. */
@@ -21,6 +23,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 
 export function TextField({
   label,
+  isLabelHidden = false,
   unit,
   icon,
   hint,
@@ -36,9 +39,11 @@ export function TextField({
 
   return (
     <View className={joinClassNames('gap-1.5', className)}>
-      <Text aria-hidden variant="captionStrong" color="muted">
-        {label}
-      </Text>
+      {!isLabelHidden && (
+        <Text aria-hidden variant="captionStrong" color="muted">
+          {label}
+        </Text>
+      )}
       <View
         className={joinClassNames(
           'flex-row items-center gap-2 rounded-control border-[1.5px] bg-inset px-3.5',

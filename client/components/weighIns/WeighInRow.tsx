@@ -17,7 +17,7 @@ export function WeighInRow({ entry, onPress }: { entry: WeighInEntry; onPress: (
   const items = useOutboxItems().filter(({ id }) => id === weighIn.id);
   const notes = [
     weighIn.source === 'health' && 'From your health app',
-    !isCounted && 'Another one counts for this day',
+    !isCounted && 'Another one counts instead',
   ].filter(Boolean);
 
   return (
@@ -30,7 +30,7 @@ export function WeighInRow({ entry, onPress }: { entry: WeighInEntry; onPress: (
         <Text variant="bodyStrong">{formatRelativeDate(weighIn.date, today)}</Text>
         {notes.length > 0 && (
           <Text variant="caption" color="muted">
-            {notes.join(' · ')}
+            {notes.join('\n')}
           </Text>
         )}
         <OutboxStatusLabel items={items} />

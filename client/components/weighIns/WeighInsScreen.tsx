@@ -37,7 +37,14 @@ export function WeighInsScreen() {
     <Screen
       scroll={false}
       header={<ScreenHeader title="Weigh-ins" navigation={{ type: 'back', onPress: goBack }} />}
-      footer={<Button label="Weigh in" icon="add" onPress={() => openSheet()} />}
+      footer={
+        <Button
+          label="Weigh in"
+          icon="add"
+          variant={query.error && !query.data ? 'secondary' : 'primary'}
+          onPress={() => openSheet()}
+        />
+      }
     >
       <SectionList
         sections={sections}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { ApiError, getErrorMessage } from '@/api/errors';
 import { useProductQuery } from '@/api/foods';
@@ -45,16 +46,26 @@ export function BarcodeLookup({ barcode, renderInvalid, ...props }: BarcodeLooku
     <Screen
       header={header}
       footer={
-        <>
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            label="Scan again"
+            icon="scan-outline"
+            variant="secondary"
+            size="medium"
+            className="grow"
+            onPress={onScan}
+          />
           {error && (
             <Button
-              label="Describe it instead"
+              label="Describe it"
+              icon="create-outline"
               variant="secondary"
+              size="medium"
+              className="grow"
               onPress={() => onContinueAsText()}
             />
           )}
-          <Button label="Scan again" variant="ghost" size="medium" onPress={onScan} />
-        </>
+        </View>
       }
     >
       {!error && <ListSkeleton label="Looking up the barcode" rowCount={2} />}

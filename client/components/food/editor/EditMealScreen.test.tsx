@@ -111,3 +111,11 @@ describe('closing an item’s sheet', () => {
     expect(screen.queryByText('Keep your change?')).toBeNull();
   });
 });
+
+test('a failed request offers Retry instead of calling the meal deleted', async () => {
+  const { services } = await createSignedInServices();
+
+  await renderWithProviders(<EditMealScreen mealId={PLANNED_MEAL.id} />, services);
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
+import { getErrorMessage } from '@/api/errors';
 import type { MealResponse } from '@/api/generated';
 import { useMeal, useRecentMealsQuery } from '@/api/meals';
-import { EmptyState, ListSkeleton, Screen, ScreenHeader } from '@/components/ui';
+import { EmptyState, ErrorState, ListSkeleton, Screen, ScreenHeader } from '@/components/ui';
 import { goBack } from '@/utils/goBack';
 
 import { MealPhoto } from '../photo/MealPhoto';
@@ -16,25 +17,30 @@ const CLOSE_BUTTON = { type: 'close', onPress: goBack } as const;
 
 export function EditMealScreen({ mealId }: { mealId: string | undefined }) {
   const meal = useMeal(mealId);
-  const { isFetching } = useRecentMealsQuery();
+  const { error, isFetching, refetch } = useRecentMealsQuery();
   // The form keeps the meal that it opened with, whatever a sync or a deletion does meanwhile.
   const [openedMeal, setOpenedMeal] = useState(meal);
   if (meal && !openedMeal) setOpenedMeal(meal);
 
   if (openedMeal && isPhotoDraft(openedMeal)) return <PhotoMealForm meal={openedMeal} />;
   if (openedMeal) return <TextMealForm meal={openedMeal} />;
+  function renderPlaceholder() {
+    if (isFetching) return <ListSkeleton label="Loading the meal" rowCount={3} />;
+    if (error)
+      return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />;
+    return (
+      <EmptyState
+        icon="restaurant-outline"
+        title="We can’t find that meal"
+        message="It may have been deleted. Older meals are on the Food tab, under their day."
+        action={{ label: 'Go back', onPress: goBack }}
+      />
+    );
+  }
+
   return (
     <Screen header={<ScreenHeader title="Edit meal" navigation={CLOSE_BUTTON} />}>
-      {isFetching ? (
-        <ListSkeleton label="Loading the meal" rowCount={3} />
-      ) : (
-        <EmptyState
-          icon="restaurant-outline"
-          title="We can’t find that meal"
-          message="It may have been deleted. Older meals are on the Food tab, under their day."
-          action={{ label: 'Go back', onPress: goBack }}
-        />
-      )}
+      {renderPlaceholder()}
     </Screen>
   );
 }

@@ -1,7 +1,12 @@
 import { Pressable, View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { computeEntryNutrients, formatEntryAmount, formatKcal } from '@/utils/nutrients';
+import {
+  computeEntryNutrients,
+  formatEntryAmount,
+  formatGrams,
+  formatKcal,
+} from '@/utils/nutrients';
 
 import type { MealItem } from './mealInput';
 
@@ -12,6 +17,8 @@ interface FoodRowProps {
 
 /** A food on offer: a search result, or another match for a parsed item. */
 export function FoodRow({ item: { entry, food }, onPress }: FoodRowProps) {
+  const nutrients = computeEntryNutrients(entry);
+
   return (
     <Pressable
       role="button"
@@ -26,9 +33,16 @@ export function FoodRow({ item: { entry, food }, onPress }: FoodRowProps) {
           {[food?.brand, formatEntryAmount(entry)].filter(Boolean).join(' · ')}
         </Text>
       </View>
-      <Text variant="caption" color="muted" tabular>
-        {formatKcal(computeEntryNutrients(entry)?.kcal ?? 0)} kcal
-      </Text>
+      {nutrients && (
+        <View className="items-end">
+          <Text variant="bodyStrong" tabular>
+            {formatKcal(nutrients.kcal)} kcal
+          </Text>
+          <Text variant="caption" color="muted" tabular>
+            {formatGrams(nutrients.protein_g)} protein
+          </Text>
+        </View>
+      )}
     </Pressable>
   );
 }

@@ -4,7 +4,15 @@ import { useWindowDimensions, View } from 'react-native';
 import { getErrorMessage } from '@/api/errors';
 import { MAX_SEARCH_LENGTH, useFoodSearchQuery } from '@/api/foods';
 import type { FoodResponse } from '@/api/generated';
-import { Button, RetryBanner, RowSkeleton, SkeletonGroup, Text, TextField } from '@/components/ui';
+import {
+  Button,
+  Intro,
+  RetryBanner,
+  Skeleton,
+  SkeletonGroup,
+  Text,
+  TextField,
+} from '@/components/ui';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
 import { FoodRow } from './FoodRow';
@@ -18,6 +26,18 @@ const SECTIONS = [
 ] as const;
 /** A fixed share of the window, so that the sheet does not resize with each result. */
 const MIN_HEIGHT_RATIO = 0.8;
+
+const SKELETON_ROW_COUNT = 4;
+const FIRST_SEARCH_INTRO = {
+  icon: 'restaurant-outline',
+  title: 'Search any food',
+  message: 'The foods you log are listed here for next time.',
+} as const;
+const NO_MATCH_INTRO = {
+  icon: 'search',
+  title: 'Nothing matches',
+  message: 'Try a simpler name.',
+} as const;
 
 interface FoodSearchProps {
   initialQuery: string;
@@ -54,21 +74,14 @@ export function FoodSearch({
         onChangeText={setQuery}
       />
       {query === initialQuery && suggestions}
-      {!data && !error && (
-        <SkeletonGroup label="Searching" className="gap-3">
-          <RowSkeleton />
-          <RowSkeleton />
-        </SkeletonGroup>
-      )}
+      {!data && !error && <SearchSkeleton />}
       {!data && error && (
         <RetryBanner message={getErrorMessage(error)} onRetry={() => void refetch()} />
       )}
       {data && sections.length === 0 && (
-        <Text color="muted" className="px-4 pt-4 text-center">
-          {debouncedQuery
-            ? 'Nothing matches that. Try a simpler name.'
-            : 'Search by name or brand. The foods you log will be listed here.'}
-        </Text>
+        <View className="pt-4">
+          <Intro {...(debouncedQuery ? NO_MATCH_INTRO : FIRST_SEARCH_INTRO)} />
+        </View>
       )}
       {sections.map(({ title, foods }) => (
         <View key={title}>
@@ -87,5 +100,21 @@ export function FoodSearch({
         onPress={() => onEnterTotals(query.trim())}
       />
     </View>
+  );
+}
+
+function SearchSkeleton() {
+  return (
+    <SkeletonGroup label="Searching">
+      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+        <View key={index} className="h-14 flex-row items-center gap-3">
+          <View className="flex-1 gap-2">
+            <Skeleton className="h-4 w-3/5" />
+            <Skeleton className="h-3 w-2/5" />
+          </View>
+          <Skeleton className="h-4 w-16" />
+        </View>
+      ))}
+    </SkeletonGroup>
   );
 }

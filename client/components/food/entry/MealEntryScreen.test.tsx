@@ -233,7 +233,7 @@ describe('barcode', () => {
     server.refuse(`GET /products/${BARCODE}`, 404);
     await scanBarcode(camera);
 
-    await pressButton('Describe it instead');
+    await pressButton('Describe it');
 
     expect(screen.getByLabelText('What did you eat?')).toBeOnTheScreen();
   });

@@ -16,7 +16,7 @@ export function ModeSwitcher({ value, onChange }: ModeSwitcherProps) {
     <View role="radiogroup" aria-label="Log by" className="flex-row rounded-full bg-inset">
       {useEntryModes().map(({ mode, label }) => {
         const isSelected = mode === value;
-        const color = isSelected ? 'onAccent' : 'muted';
+        const color = isSelected ? 'text' : 'muted';
         return (
           <Pressable
             key={mode}
@@ -28,8 +28,8 @@ export function ModeSwitcher({ value, onChange }: ModeSwitcherProps) {
           >
             <View
               className={joinClassNames(
-                'grow flex-row items-center justify-center gap-1 rounded-full',
-                isSelected ? 'bg-accent' : 'bg-transparent',
+                'grow flex-row items-center justify-center gap-1 rounded-full border-[1.5px]',
+                isSelected ? 'border-accent bg-accent-tint' : 'border-transparent bg-transparent',
               )}
             >
               <Icon name={METHOD_ICONS[mode]} size={17} color={color} />

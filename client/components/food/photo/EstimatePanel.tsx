@@ -48,7 +48,7 @@ function EstimateContent({ estimate, input, onChange }: EstimatePanelProps) {
           <Text variant="caption" color="muted">
             {estimate.isSample
               ? 'A fixed example, not read from your photo.'
-              : 'A photo can’t show weight, so check the portion.'}
+              : 'The portion is a guess. Tap the food to change it.'}
           </Text>
         </>
       );

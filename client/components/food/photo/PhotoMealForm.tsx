@@ -58,7 +58,7 @@ export function PhotoMealForm({ meal }: { meal: PhotoMeal }) {
               <Button
                 label="Retake"
                 icon="camera-outline"
-                variant="secondary"
+                variant="overlay"
                 size="small"
                 className="absolute bottom-2 right-2"
                 onPress={() => void discardDraft().then(() => closeForm(openCamera), showError)}

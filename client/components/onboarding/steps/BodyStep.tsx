@@ -18,7 +18,7 @@ export function BodyStep({ control }: StepProps) {
 
   return (
     <View className="gap-3">
-      <Card className="gap-1">
+      <Card className="gap-2">
         <View className={HEADER_CLASS_NAME}>
           <Text variant="heading">Height</Text>
           <SegmentedControl
@@ -32,6 +32,7 @@ export function BodyStep({ control }: StepProps) {
         {heightUnit.value === 'cm' ? (
           <NumberField
             label="Your height"
+            isLabelHidden
             unit="cm"
             maxLength={5}
             {...height.field}
@@ -45,7 +46,7 @@ export function BodyStep({ control }: StepProps) {
           />
         )}
       </Card>
-      <Card className="gap-1">
+      <Card className="gap-2">
         <View className={HEADER_CLASS_NAME}>
           <Text variant="heading">Weight</Text>
           <SegmentedControl
@@ -58,6 +59,7 @@ export function BodyStep({ control }: StepProps) {
         </View>
         <WeightField
           label="Your weight"
+          isLabelHidden
           unit={weightUnit.value}
           hint={`Your lifts will be in ${weightUnit.value} too.`}
           {...bodyweight.field}

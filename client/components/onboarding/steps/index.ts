@@ -23,25 +23,25 @@ interface Step {
 export const STEPS: Step[] = [
   {
     title: 'First, about you',
-    description: 'A few quick questions, and your first week is ready to lift.',
+    description: 'A few questions, and your first week is ready.',
     fieldNames: ['sex', 'birth_year'],
     Fields: AboutStep,
   },
   {
     title: 'Your body',
-    description: 'This sets safe starting weights. Your first sets fine-tune them.',
+    description: 'For your starting weights and food targets.',
     fieldNames: ['height_cm', 'bodyweight_kg'],
     Fields: BodyStep,
   },
   {
     title: 'Lifted before?',
-    description: 'Not sure? Pick the lower one. Your weights catch up quickly.',
+    description: 'In between? Pick the easier level. Your weights catch up quickly.',
     fieldNames: ['experience'],
     Fields: ExperienceStep,
   },
   {
     title: 'When do you train?',
-    description: 'Pick a week you can keep. If a day slips, that session simply comes next.',
+    description: 'If a day slips, that session simply comes next.',
     fieldNames: ['weekdays', 'session_minutes'],
     Fields: ScheduleStep,
   },
@@ -59,7 +59,7 @@ export const STEPS: Step[] = [
   },
   {
     title: 'How do you eat?',
-    description: 'Meal plans keep to your diet, and leave out what you’re allergic to.',
+    description: 'Meal plans keep to your diet and allergies.',
     fieldNames: ['diet_type', 'allergies'],
     Fields: FoodStep,
   },

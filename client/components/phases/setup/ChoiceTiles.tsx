@@ -25,7 +25,7 @@ export function ChoiceTiles<Value extends string>(props: ChoiceTilesProps<Value>
             aria-checked={isSelected}
             onPress={() => props.onChange(value)}
             className={joinClassNames(
-              'grow items-center rounded-control border-[1.5px] px-2 py-2.5 active:opacity-70',
+              'min-w-[31%] grow items-center rounded-control border-[1.5px] px-2 py-2.5 active:opacity-70',
               isSelected ? 'border-accent bg-accent-tint' : 'border-inset bg-inset',
             )}
           >

@@ -12,10 +12,10 @@ import { joinClassNames } from '@/utils/joinClassNames';
 
 function describeWeighIns(setup: SetupResponse): string {
   if (setup.missing_weigh_in_count === 0) return 'You have enough from the last 14 days.';
-  const need = `${formatCount(setup.missing_weigh_in_count, 'more weigh-in')} to go, one a day.`;
+  const need = `${formatCount(setup.missing_weigh_in_count, 'more weigh-in')} to go`;
   return setup.has_weighed_in_today
-    ? `${need} Today’s is in. Come back tomorrow, or add one from the last 14 days.`
-    : `${need} Any day in the last 14 counts.`;
+    ? `${need}. Come back tomorrow, or add one from the last 14 days.`
+    : `${need}, one a day. You can add any from the last 14 days.`;
 }
 
 /** The latest date, up to today, that has no weigh-in. */
