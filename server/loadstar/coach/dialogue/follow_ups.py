@@ -158,7 +158,7 @@ def _is_independent(slots: Slots, slot_names: tuple[str, ...]) -> bool:
         is_usable = "muscle" in slot_names or "body_region" in slot_names
     else:
         return False
-    has_amount = any(_has_value(slots, name) for name in (*_AMOUNT_SLOTS, "direction"))
+    has_amount = any(_has_value(slots, name) for name in (*_AMOUNT_SLOTS, "number", "direction"))
     return has_amount or not is_usable
 
 

@@ -35,7 +35,8 @@ _DETAIL_SLOTS = {
     Intent.STATE_PREFERENCE: ("muscles",),
 }
 _PRONOUN_PATTERN = re.compile(
-    r"\b(?:it|them|those|these|that|this|one|version|variation)\b(?! (?:week|month|year|of|rep))"
+    r"\b(?:it|them|those|these|that|this)\b(?! (?:week|month|year))"
+    r"|\b(?:easier|harder|simpler|different|another) (?:one|version|variation)\b"
 )
 # In "swap it for leg press" and "leg press instead", the only exercise named is the replacement.
 _REPLACEMENT_PATTERN = re.compile(

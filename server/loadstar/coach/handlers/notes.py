@@ -55,7 +55,10 @@ def save_note(
 def remember_statement(context: CoachContext, kind: MemoryKind, text: str) -> Reply:
     """Store `text`, which changes no training, and say what it does change."""
     save_note(context, kind, text)
-    labels = sorted({item.label.lower() for item in find_disliked_ingredients([text])})
+    # A label may end in its state, as in "Pork tenderloin (raw)".
+    labels = sorted(
+        {item.label.split(" (")[0].lower() for item in find_disliked_ingredients([text])}
+    )
     if labels:
         foods = format_list(labels) if len(labels) <= MAX_NAMED_FOOD_COUNT else "those foods"
         return Reply(

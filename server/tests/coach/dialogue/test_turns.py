@@ -295,3 +295,11 @@ def test_unclear_question_is_no_answer_to_open_question(chat):
     (reply,) = chat.send_interpreted(guesses=(guess,), body="what about the other thing")
 
     assert "Skip a session" in reply["quick_replies"]
+
+
+def test_lifts_with_their_own_numbers_do_not_amend_the_last_request(chat):
+    chat.request(Intent.CHANGE_PRESCRIPTION, "bench_press", weight=45)
+
+    replies = chat.post("squat 60 and bench 45").json()["replies"]
+
+    assert list_weights(replies[0]["proposal"]["comparison"]["changes"][0]["after"])[0] == 60

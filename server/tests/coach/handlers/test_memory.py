@@ -256,3 +256,7 @@ def test_second_region_of_an_injury_report_is_offered(chat):
     chat.tap(reply, "My knee hurts too")
 
     assert sorted(chat.list_notes()) == ["Elbow hurts", "Knee hurts"]
+
+
+def test_disliked_food_is_named_without_its_state(chat):
+    assert "(raw)" not in chat.request(Intent.STATE_CONSTRAINT, text="I never eat pork")["body"]
