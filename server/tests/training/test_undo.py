@@ -82,6 +82,33 @@ def test_undo_is_allowed_after_an_unrelated_set(phone, first_session):
     assert request_undo(phone, proposal).status_code == 200
 
 
+def test_move_can_be_undone_after_a_set_of_another_session(phone, first_session):
+    move = {"kind": "move_session", "date": "2027-01-19"}
+    proposal = approve_operation(phone, move, scope="session", session=phone.list_sessions()[3])
+    phone.sync(phone.create_set(first_session))
+
+    assert request_undo(phone, proposal).status_code == 200
+
+
+def test_move_cannot_be_undone_after_a_set_of_its_session(phone, first_session):
+    move = {"kind": "move_session", "date": "2027-01-12"}
+    proposal = approve_operation(phone, move, scope="session", session=first_session)
+    phone.sync(phone.create_set(first_session))
+
+    assert request_undo(phone, proposal).status_code == 422
+
+
+@pytest.mark.parametrize(("exercise_id", "expected_status"), [("deadlift", 200), ("plank", 422)])
+def test_removal_can_be_undone_until_a_session_that_had_the_exercise_is_trained(
+    phone, first_session, exercise_id, expected_status
+):
+    removal = {"kind": "remove_exercise", "exercise_id": exercise_id}
+    proposal = approve_operation(phone, removal, session=phone.get_next_session_with(exercise_id))
+    phone.sync(phone.create_set(first_session))
+
+    assert request_undo(phone, proposal).status_code == expected_status
+
+
 def test_undo_is_refused_when_the_template_has_changed_since(phone, first_session):
     proposal = approve_operation(phone, create_swap(), session=first_session)
     approve_operation(phone, create_schedule_change(weekdays=(1, 3)))

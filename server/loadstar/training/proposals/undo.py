@@ -24,7 +24,7 @@ def build_undone_state(db: Session, state: PlanState, proposal: ChangeProposal) 
 
 
 def _has_logged_set(db: Session, proposal: ChangeProposal, approved_at: dt.datetime) -> bool:
-    """Whether a set that the proposal planned has been logged. With no such sets, any counts."""
+    """Whether a set that the proposal planned, or of a session that it changed, was logged."""
     query = (
         select(LoggedSet.id)
         .join(PlannedSession)
@@ -36,9 +36,14 @@ def _has_logged_set(db: Session, proposal: ChangeProposal, approved_at: dt.datet
             ~LoggedSet.is_deleted,
         )
     )
-    changes = proposal.comparison.changes
+    changes, date_changes = proposal.comparison.changes, proposal.comparison.date_changes
     if exercise_ids := [change.after.exercise_id for change in changes if change.after]:
         query = query.where(LoggedSet.exercise_id.in_(exercise_ids))
-    if proposal.scope == DiffScope.SESSION and changes:
-        query = query.where(LoggedSet.session_id == proposal.diff.session_id)
+    elif session_names := [name for change in changes for name in change.session_names]:
+        query = query.where(PlannedSession.name.in_(session_names))
+    if proposal.scope == DiffScope.SESSION:
+        new_dates = [change.after for change in date_changes if change.after]
+        query = query.where(
+            (PlannedSession.id == proposal.diff.session_id) | PlannedSession.date.in_(new_dates)
+        )
     return bool(db.scalar(select(exists(query))))
