@@ -136,6 +136,16 @@ def test_locked_user_is_skipped(job, db, user, create_user):
     assert job.runs == [(other_user.id, MONDAY)]
 
 
+def test_run_of_locked_user_waits_for_next_tick(job, db, user):
+    job.schedule(user)
+    lock_user(db, user.id)
+    job.run_due_at("2027-01-11T20:00")
+
+    db.commit()
+
+    assert job.run_due_at("2027-01-11T20:00:30") == 1
+
+
 def test_failure_stops_no_other_user(job, user, create_user):
     other_user = create_user()
     job.schedule(user, other_user)
