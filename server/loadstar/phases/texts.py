@@ -39,8 +39,8 @@ STRENGTH_TEXTS = {
     StrengthTrend.UNKNOWN: "There isn’t enough recent lifting to show a trend.",
 }
 EMPHASIS_TEXTS = {
-    PhaseGoal.CUT: "Your sets stay just as hard to keep muscle, with up to two fewer a session so "
-    "that you recover on less food.",
+    PhaseGoal.CUT: "To keep your muscle, your sets stay just as hard. You do up to two fewer a "
+    "session, to recover on less food.",
     PhaseGoal.MAINTAIN: "You train on your usual plan.",
     PhaseGoal.BULK: "Up to two more sets a session go to your least-trained muscles. Rests get "
     "a little shorter where time is tight.",

@@ -6,6 +6,7 @@ from loadstar.training.engine.operations import (
     ChangeSchedule,
     ReplaceExercise,
 )
+from tests.training.engine.changes import update_profile
 from tests.training.factories import (
     MONDAY,
     PROGRAM_ID,
@@ -62,6 +63,22 @@ def test_machine_accessory_never_rotates_to_a_free_weight():
     result = run_upkeep(state, week_number=BLOCK_END_WEEK)
 
     assert {"dumbbell_leg_curl", "dumbbell_calf_raise"}.isdisjoint(list_rotations(result))
+
+
+def test_accessory_never_rotates_to_a_much_lighter_one():
+    state = create_state(create_profile(weekdays=(0, 1, 3, 4), session_minutes=90))
+
+    result = run_upkeep(state, week_number=BLOCK_END_WEEK)
+
+    assert {"seated_leg_curl", "lying_leg_curl"} <= set(list_ids(result.state))
+
+
+def test_accessory_that_the_time_limit_trims_away_does_not_rotate():
+    state = update_profile(create_state(), session_minutes=45)
+
+    rotations = run_upkeep(state, week_number=BLOCK_END_WEEK).state.template.upkeep.rotations
+
+    assert "standing_calf_raise" not in rotations
 
 
 def test_rotation_prefers_an_exercise_with_an_imported_history():

@@ -1,15 +1,18 @@
 import datetime as dt
 from dataclasses import replace
 
+from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import BodyRegion, Equipment, Experience, Muscle
 from loadstar.training.engine.adjustments import EmphasisKind, LifeModeKind
 from loadstar.training.engine.operations import (
     ChangeEmphasis,
+    CoverInjury,
     ModifyExercise,
 )
 from loadstar.training.engine.overrides import LifeMode
 from loadstar.training.engine.template import Slot, Template, TemplateDay
 from loadstar.training.engine.upkeep.record import UpkeepRecord
+from tests.training.engine.changes import update_profile
 from tests.training.factories import (
     MONDAY,
     create_calibrated_history,
@@ -72,7 +75,7 @@ def test_report_says_when_no_exercise_can_take_more_sets():
 
     notes = run_upkeep(state, week_number=3).report.notes
 
-    assert "can’t usefully take more sets" in " ".join(notes)
+    assert "no useful way to add sets" in " ".join(notes)
 
 
 def test_stalled_exercise_gains_no_set():
@@ -189,3 +192,31 @@ def test_sets_added_after_a_missed_session_are_not_traded_back():
 
     assert "Hamstrings" in get_changes(first, "sets_added")
     assert "Hamstrings" not in get_changes(second, "sets_removed")
+
+
+def test_muscle_that_regains_trimmed_sets_is_not_reported_as_having_no_room():
+    slots = (Slot("bodyweight_good_morning", 5, 20), Slot("prone_y_raise", 2, 20))
+    record = UpkeepRecord(added_set_counts={Muscle.HAMSTRINGS: 2})
+    template = Template((TemplateDay("Full body A", slots),), upkeep=record)
+    state = replace(create_state(create_profile(session_minutes=15)), template=template)
+
+    report = run_upkeep(state, logged=[("chair_squat", 3)]).report
+
+    assert report.changes[0].title == "Back"
+    assert "back" not in " ".join(report.notes)
+
+
+def test_report_names_the_substitute_of_a_paused_exercise():
+    profile = create_profile(injured_regions=frozenset({BodyRegion.KNEE}))
+    state = apply_operation(create_state(profile), CoverInjury("cover_injury", BodyRegion.KNEE))
+
+    changes = run_upkeep(update_profile(state, session_minutes=40)).report.changes
+
+    details = [detail for change in changes for detail in change.details]
+    assert "Machine crunch leaves Full body B" in details
+
+
+def test_change_of_a_muscle_has_the_exercise_of_its_first_detail():
+    chest = run_upkeep(create_state()).report.changes[0]
+
+    assert chest.details[0].startswith(load_catalogue()[chest.exercise_id].name)

@@ -9,6 +9,7 @@ from loadstar.training.engine.coverage import describe_equipment_gaps
 from loadstar.training.engine.dates import ONE_DAY
 from loadstar.training.engine.diffs.periods import DELOAD_DURATION
 from loadstar.training.engine.exercise_changes import ExerciseChange, list_exercise_changes
+from loadstar.training.engine.formatting import format_list
 from loadstar.training.engine.operations import Diff, DiffScope
 from loadstar.training.engine.overrides import (
     Deload,
@@ -154,7 +155,7 @@ def _describe_lost_muscles(before: PlanState, after: PlanState, diff: Diff) -> l
     ]
     if not muscles:
         return []
-    return [f"With your equipment, that leaves no direct exercise for your {' or '.join(muscles)}."]
+    return [f"With your equipment, that leaves no direct exercise for your {format_list(muscles)}."]
 
 
 def _get_sample_date(before: PlanState, after: PlanState, diff: Diff) -> dt.date | None:

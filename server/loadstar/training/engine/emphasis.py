@@ -1,7 +1,8 @@
 """Applies a phase's training emphasis to the set counts of a session.
 
 The exercises that it changes are chosen from the days as they were when the emphasis began, so a
-later edit of one exercise changes no other.
+later edit of one exercise changes no other. It applies to a session that is already trimmed to its
+time limit, so the time that it frees brings back no trimmed set.
 """
 
 from collections.abc import Iterable, Sequence
@@ -58,16 +59,13 @@ def apply_emphasis(
             state, _select_slots(candidates, initial_day, day, fixed_ids), prescriptions
         )
 
-    # Only a day with no third set anywhere takes an exercise down to one.
-    has_spare_set = any(slot.set_count > MIN_SET_COUNT for slot in initial_day.slots)
-    min_set_count = MIN_SET_COUNT if has_spare_set else 1
-    candidates = _rank_for_cut(initial_day, min_set_count, is_glp1_mode=state.profile.is_glp1_mode)
+    candidates = _rank_for_cut(initial_day, is_glp1_mode=state.profile.is_glp1_mode)
     exercise_ids = {
         slot.exercise_id for slot in _select_slots(candidates, initial_day, day, fixed_ids)
     }
     return [
         replace(item, set_count=item.set_count - 1)
-        if item.exercise.id in exercise_ids and item.set_count > min_set_count
+        if item.exercise.id in exercise_ids and item.set_count > MIN_SET_COUNT
         else item
         for item in prescriptions
     ]
@@ -85,17 +83,16 @@ def _select_slots(
     return [slot for slot in successors if slot and slot.exercise_id not in fixed_ids]
 
 
-def _rank_for_cut(day: TemplateDay, min_set_count: int, *, is_glp1_mode: bool) -> list[Slot]:
+def _rank_for_cut(day: TemplateDay, *, is_glp1_mode: bool) -> list[Slot]:
     """The last exercises first.
 
     The first exercise, or a compound in GLP-1 mode, is chosen only if no other has a spare set.
     """
-    reducible = [slot for slot in reversed(day.slots) if slot.set_count > min_set_count]
+    reducible = [slot for slot in reversed(day.slots) if slot.set_count > MIN_SET_COUNT]
     candidates = [
         slot
         for slot in reducible
         if slot != day.slots[0]
-        and slot.set_count > MIN_SET_COUNT
         and not (is_glp1_mode and load_catalogue()[slot.exercise_id].is_compound)
     ]
     return candidates or reducible[:1]

@@ -67,6 +67,10 @@ class RequestedTarget:
     session_id: UUID | None
     # The exercise's latest session that was not lightened, at the time of the request.
     last_performed_session_id: UUID | None
+    # The working sets of the session in progress that were logged before the request.
+    earlier_set_count: int = 0
+    # Set if `kg` was carried over from the exercise that this one replaced.
+    predecessor_id: str | None = None
     kind: Literal["requested_target"] = "requested_target"
 
 

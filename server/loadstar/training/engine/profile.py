@@ -60,10 +60,14 @@ def is_above_experience(exercise: Exercise, profile: TrainingProfile) -> bool:
     return _EXPERIENCE_RANKS[exercise.min_experience] > _EXPERIENCE_RANKS[profile.experience]
 
 
-def suits_ability(exercise: Exercise, profile: TrainingProfile) -> bool:
-    """Whether `exercise` is neither too hard nor too easy to offer unprompted."""
+def is_too_hard(exercise: Exercise, profile: TrainingProfile) -> bool:
     is_heavy_novice = profile.experience == Experience.NEW and profile.bmi >= HIGH_BMI
     if exercise.is_hard_at_high_bmi and (is_heavy_novice or profile.is_older_novice):
-        return False
+        return True
+    return is_above_experience(exercise, profile)
+
+
+def suits_ability(exercise: Exercise, profile: TrainingProfile) -> bool:
+    """Whether `exercise` is neither too hard nor too easy to offer unprompted."""
     is_too_easy = _EXPERIENCE_RANKS[profile.experience] > _EXPERIENCE_RANKS[exercise.max_experience]
-    return not is_too_easy and not is_above_experience(exercise, profile)
+    return not is_too_easy and not is_too_hard(exercise, profile)

@@ -52,6 +52,9 @@ def explain_target(exercise: Exercise, target: Target, unit: WeightUnit) -> Reas
         return Reason(
             target.rule, "Lighter on purpose: your usual target will be waiting", Trend.SAME, None
         )
+    if target.source_set is None and target.predecessor_id:
+        name = format_name(load_catalogue()[target.predecessor_id])
+        return Reason(target.rule, f"First time: carried over from your {name}", Trend.NEW, None)
     if target.source_set is None and target.rule == TargetRule.USER_REQUEST:
         return Reason(target.rule, "First time: the target you asked for", Trend.NEW, None)
     if target.source_set is None:

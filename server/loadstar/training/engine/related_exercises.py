@@ -26,7 +26,7 @@ def estimate_from_related(
     candidates = [
         catalogue[exercise_id]
         for exercise_id, history in histories.items()
-        if history.recent and _is_related(exercise, catalogue[exercise_id])
+        if history.recent and is_related(exercise, catalogue[exercise_id])
     ]
     if not candidates:
         return None
@@ -43,9 +43,7 @@ def estimate_from_related(
         estimate_one_rep_max(item.kg, min(item.reps, MAX_RECORD_REPS)) if item.reps else 0
         for item in histories[related.id].recent[0].sets
     )
-    ratio = _get_e1rm_ratio(exercise, profile.experience) / _get_e1rm_ratio(
-        related, profile.experience
-    )
+    ratio = calculate_strength_ratio(exercise, related, profile.experience)
     kg = get_load_scale(exercise, profile.load_settings).round_down(
         min(
             e1rm_kg * ratio / estimate_one_rep_max(1, first_target.reps),
@@ -57,7 +55,12 @@ def estimate_from_related(
     return RelatedEstimate(related.id, kg)
 
 
-def _is_related(exercise: Exercise, other: Exercise) -> bool:
+def calculate_strength_ratio(exercise: Exercise, other: Exercise, experience: Experience) -> float:
+    """The typical e1RM of `exercise` over that of `other`."""
+    return _get_e1rm_ratio(exercise, experience) / _get_e1rm_ratio(other, experience)
+
+
+def is_related(exercise: Exercise, other: Exercise) -> bool:
     return (
         other.primary_muscle == exercise.primary_muscle
         and other.is_compound == exercise.is_compound

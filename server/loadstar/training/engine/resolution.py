@@ -42,13 +42,14 @@ def resolve_plan(state: PlanState) -> ResolvedPlan:
 def resolve_session(
     state: PlanState, session: ScheduledSession, targets: Mapping[str, Target]
 ) -> ResolvedSession:
-    prescriptions = emphasize_session(state, session, prescribe_session(state, session, targets))
+    prescriptions = prescribe_session(state, session, targets)
     timed = _list_timed(prescriptions, session)
     unpaused = _drop_paused_if_over_time(timed, session)
     trimmed = trim_session(_limit_to_usual_sets(state, session, targets, unpaused), session.profile)
     extras = [item for item in prescriptions if item not in timed]
     exercise_ids = [item.exercise.id for item in prescriptions]
-    planned = sorted(trimmed + extras, key=lambda item: exercise_ids.index(item.exercise.id))
+    emphasized = emphasize_session(state, session, trimmed)
+    planned = sorted(emphasized + extras, key=lambda item: exercise_ids.index(item.exercise.id))
     return ResolvedSession(
         id=session.id,
         sequence=session.sequence,
@@ -85,10 +86,7 @@ def _limit_to_usual_sets(
     """Easier targets take less time, which must not bring back sets that are usually trimmed."""
     if not is_lightened(session.adjustments) or is_scaled(session.adjustments):
         return prescriptions
-    usual_session = replace(session, adjustments=())
-    usual = emphasize_session(
-        state, usual_session, prescribe_session(state, usual_session, targets)
-    )
+    usual = prescribe_session(state, replace(session, adjustments=()), targets)
     unpaused = _drop_paused_if_over_time(_list_timed(usual, session), session)
     trimmed = trim_session(unpaused, session.profile)
     set_counts = {item.exercise.id: item.set_count for item in trimmed}
@@ -125,17 +123,24 @@ def _build_exercise(
     working_targets = [target] * prescription.set_count
 
     performance = state.get_history(exercise.id).get_performance(session_id)
-    if is_calibration and performance:
-        first_set = performance.sets[0]
+    performed_sets = performance.sets if performance else ()
+    # A weight requested mid-exercise replaces what the sets before it would have led to.
+    earlier_sets = performed_sets[: target.earlier_set_count]
+    later_sets = performed_sets[target.earlier_set_count :]
+    for item in earlier_sets:
+        if item.order < len(working_targets):
+            working_targets[item.order] = replace(target, kg=item.target_kg, reps=item.target_reps)
+    if is_calibration and later_sets and not earlier_sets:
+        first_set = later_sets[0]
         target = calibrate_target(first_set, target.reps, scale)
         working_targets = [
             original if order == first_set.order else target
             for order, original in enumerate(working_targets)
         ]
-    elif performance and (
-        back_off := calculate_back_off_target(exercise, target, performance.sets, scale)
+    elif not is_calibration and (
+        back_off := calculate_back_off_target(exercise, target, later_sets, scale)
     ):
-        for order in range(performance.sets[-1].order + 1, len(working_targets)):
+        for order in range(later_sets[-1].order + 1, len(working_targets)):
             target = working_targets[order] = back_off
 
     def build_set(kind: SetKind, order: int, kg: float, reps: int) -> PlannedSet:

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import Exercise
+from loadstar.training.engine.calibration import MAX_ROUNDING_FRACTION
 from loadstar.training.engine.history import ExerciseHistory, estimate_one_rep_max
 from loadstar.training.engine.loads import LoadSettings, get_load_scale, is_heavier
 from loadstar.training.engine.next_target import calculate_next_target
@@ -74,7 +75,11 @@ def convert_reps(exercise: Exercise, target: Target, reps: int, profile: Trainin
     e1rm_kg = estimate_one_rep_max(target.kg + bodyweight_kg, target.reps)
     kg = e1rm_kg / estimate_one_rep_max(1, reps) - bodyweight_kg
     scale = get_load_scale(exercise, profile.load_settings)
-    return replace(target, kg=scale.round_down(kg), reps=reps)
+    lower_kg, nearest_kg = scale.round_down(kg), scale.round_to_nearest(kg)
+    # With a coarse step, rounding down would halve a light dumbbell for three more reps.
+    tolerance_kg = MAX_ROUNDING_FRACTION * (kg + bodyweight_kg)
+    is_nearest_needed = nearest_kg - kg <= tolerance_kg < kg - lower_kg
+    return replace(target, kg=nearest_kg if is_nearest_needed else lower_kg, reps=reps)
 
 
 def restore_slot_reps(
@@ -107,4 +112,11 @@ def _apply_request(
     exercise: Exercise, target: Target, request: RequestedTarget, settings: LoadSettings
 ) -> Target:
     kg = get_load_scale(exercise, settings).round_to_nearest(request.kg)
-    return Target(kg, request.reps, TargetRule.USER_REQUEST, target.source_set)
+    return Target(
+        kg,
+        request.reps,
+        TargetRule.USER_REQUEST,
+        target.source_set,
+        earlier_set_count=request.earlier_set_count,
+        predecessor_id=request.predecessor_id,
+    )

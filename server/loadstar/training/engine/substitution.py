@@ -4,9 +4,15 @@ from collections.abc import Iterable
 from dataclasses import replace
 
 from loadstar.exercises.catalogue import load_catalogue
-from loadstar.exercises.types import LEG_MUSCLES, Exercise, MovementPattern, Muscle
+from loadstar.exercises.types import LEG_MUSCLES, Exercise, LoadType, MovementPattern, Muscle
 from loadstar.training.engine.overrides import Restriction
-from loadstar.training.engine.profile import TrainingProfile, is_eligible, is_paused, suits_ability
+from loadstar.training.engine.profile import (
+    TrainingProfile,
+    is_eligible,
+    is_paused,
+    is_too_hard,
+    suits_ability,
+)
 from loadstar.training.engine.selection import is_below_bar, list_candidates, select_exercise
 from loadstar.training.engine.splits import FALLBACK_ROLES, ROW
 from loadstar.training.engine.template import (
@@ -67,6 +73,29 @@ def find_substitute(
         and (exercise.is_compound or not other.is_compound)
     )
     return next(substitutes, None)
+
+
+def find_distant_substitute(
+    exercise: Exercise, profile: TrainingProfile, taken_ids: set[str], planned_ids: set[str]
+) -> Exercise | None:
+    """For when `find_substitute` has none: an easier exercise, or a compound for an accessory.
+
+    An accessory never becomes a barbell lift, which would add a main lift to the day.
+    """
+    substitutes = (
+        other
+        for other in rank_replacements(exercise, profile)
+        if other.id not in taken_ids
+        and other.primary_muscle == exercise.primary_muscle
+        and not is_too_hard(other, profile)
+        and not is_below_bar(other, profile)
+        and (exercise.is_compound or other.load_type != LoadType.BARBELL)
+    )
+    return min(
+        substitutes,
+        key=lambda other: (not suits_ability(other, profile), other.id in planned_ids),
+        default=None,
+    )
 
 
 def restrict_profile(

@@ -43,3 +43,6 @@ class Target:
     source_set: PerformedSet | None = None
     # Advice that accompanies a first estimate. It never changes `kg`.
     related_estimate: RelatedEstimate | None = None
+    # These two are copied from a RequestedTarget.
+    earlier_set_count: int = 0
+    predecessor_id: str | None = None

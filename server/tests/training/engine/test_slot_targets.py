@@ -14,3 +14,19 @@ def test_rep_conversion_of_added_weight_counts_bodyweight(reps, expected_kg):
     converted = convert_reps(load_catalogue()["weighted_pull_up"], target, reps, profile)
 
     assert converted.kg == expected_kg
+
+
+@pytest.mark.parametrize(
+    ("kg", "reps", "expected_kg"),
+    [
+        pytest.param(4, 15, 4, id="lower weight is far too light"),
+        pytest.param(20, 15, 18, id="lower weight is close"),
+        pytest.param(6, 5, 6, id="higher weight is too heavy"),
+    ],
+)
+def test_rep_conversion_rounds_up_only_across_a_coarse_step(kg, reps, expected_kg):
+    target = Target(kg=kg, reps=12, rule=TargetRule.STALL)
+
+    converted = convert_reps(load_catalogue()["dumbbell_lunge"], target, reps, create_profile())
+
+    assert converted.kg == expected_kg

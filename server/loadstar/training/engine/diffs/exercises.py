@@ -22,7 +22,7 @@ from loadstar.training.engine.profile import TrainingProfile, is_eligible, is_pa
 from loadstar.training.engine.schedule import ScheduledSession, get_open_session, schedule_sessions
 from loadstar.training.engine.slot_targets import apply_session_request, convert_reps
 from loadstar.training.engine.state import PlanState
-from loadstar.training.engine.substitution import find_substitute
+from loadstar.training.engine.substitution import find_distant_substitute, find_substitute
 from loadstar.training.engine.template import TemplateDay, TemplateEdit, edit_day, edit_template
 
 MAX_REQUESTED_REPS = 30
@@ -63,11 +63,14 @@ def apply_exclusion(state: PlanState, operation: ExcludeExercises) -> PlanState:
 
     for exercise in exercises:
         days = [*state.template.days, *(session.day for session in schedule_sessions(state))]
+        planned_ids = {slot.exercise_id for day in days for slot in day.slots}
         days = [day for day in days if day.get_slot(exercise.id)]
         if not days:
             continue
         taken_ids = {slot.exercise_id for day in days for slot in day.slots}
         substitute = find_substitute(exercise, state.profile, taken_ids)
+        if substitute is None:
+            substitute = find_distant_substitute(exercise, state.profile, taken_ids, planned_ids)
         is_only_exercise = any(len(day.slots) == 1 for day in days)
         removal: ExerciseOperation = RemoveExercise("remove_exercise", exercise.id)
         if substitute and (operation.should_replace or is_only_exercise):
@@ -109,12 +112,18 @@ def _request_target(
     target = apply_session_request(state, session.id, exercise, target)
     target = convert_reps(exercise, target, operation.reps or target.reps, state.profile)
 
+    if operation.kg is not None:
+        performance = state.get_history(exercise.id).get_performance(session.id)
+        logged_count = len(performance.sets) if performance else 0
+        target = replace(target, kg=operation.kg, earlier_set_count=logged_count)
+
     request = RequestedTarget(
         exercise_id=exercise.id,
-        kg=target.kg if operation.kg is None else operation.kg,
+        kg=target.kg,
         reps=target.reps,
         session_id=session.id if scope == DiffScope.SESSION else None,
         last_performed_session_id=history.last_unlightened_session_id,
+        earlier_set_count=target.earlier_set_count,
     )
     superseded = (
         other

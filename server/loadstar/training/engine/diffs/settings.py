@@ -2,6 +2,7 @@
 
 from dataclasses import replace
 
+from loadstar.training.engine.carry_over import carry_over_weights
 from loadstar.training.engine.diffs.periods import restart_emphasis
 from loadstar.training.engine.diffs.validation import require_exercise, validate_weekdays
 from loadstar.training.engine.errors import PlanError
@@ -30,7 +31,8 @@ def apply_settings_operation(state: PlanState, operation: SettingsOperation) -> 
         # A new template would have only the compounds that fit, and GLP-1 mode keeps them all.
         if after.is_glp1_mode and after.session_minutes < before.session_minutes:
             return restart_emphasis(replace(state, template=trim_template(state)))
-    return restart_emphasis(replace(state, template=regenerate_template(state)))
+    regenerated = replace(state, template=regenerate_template(state))
+    return restart_emphasis(carry_over_weights(regenerated, state.template))
 
 
 def _update_profile(profile: TrainingProfile, operation: SettingsOperation) -> TrainingProfile:

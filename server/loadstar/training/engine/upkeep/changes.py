@@ -4,6 +4,7 @@ from collections.abc import Iterable, Mapping, Sequence
 
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import Muscle
+from loadstar.training.engine.formatting import format_list
 from loadstar.training.engine.template import TemplateDay
 from loadstar.training.engine.upkeep.additions import MAJOR_MUSCLES
 from loadstar.training.engine.upkeep.report import UpkeepChange, UpkeepChangeKind
@@ -20,7 +21,7 @@ def describe_rotation(old_id: str, new_id: str, days: Iterable[TemplateDay]) -> 
     return UpkeepChange(
         kind=UpkeepChangeKind.ROTATED,
         title=new.name,
-        details=(f"Replaces {old.name} in {_format_list(day_names)}",),
+        details=(f"Replaces {old.name} in {format_list(day_names)}",),
         reason=f"New block, fresh variation: the same movement for your {new.primary_muscle}.",
         set_count_change=0,
         muscle=new.primary_muscle,
@@ -34,11 +35,13 @@ def describe_volume_changes(
     """One net change for each muscle, additions first."""
     details: dict[Muscle, list[str]] = {muscle: [] for muscle in Muscle}
     net_counts = dict.fromkeys(Muscle, 0)
+    first_ids: dict[Muscle, str] = {}
     for day_name, old_counts in before.items():
         for exercise_id, old, new in _list_resizes(old_counts, after[day_name]):
             muscle = load_catalogue()[exercise_id].primary_muscle
             details[muscle].append(_describe_resize((exercise_id, old, new), day_name))
             net_counts[muscle] += new - old
+            first_ids.setdefault(muscle, exercise_id)
 
     gained = [muscle for muscle, count in net_counts.items() if count > 0]
     lost = [muscle for muscle, count in net_counts.items() if count < 0]
@@ -52,7 +55,7 @@ def describe_volume_changes(
             else _explain_removal(muscle, logged.get(muscle, 0), gained),
             set_count_change=net_counts[muscle],
             muscle=muscle,
-            exercise_id=None,
+            exercise_id=first_ids[muscle],
         )
         for muscle in (*gained, *lost)
     ]
@@ -69,16 +72,15 @@ def describe_volume_limits(
     if without_time:
         notes.append(
             "Your usual sessions are as full as your time and recovery allow, so there was no room "
-            f"for more sets for your {_format_list(without_time)}."
+            f"for more sets for your {format_list(without_time)}."
         )
     if without_exercise:
         notes.append(
-            f"The exercises for your {_format_list(without_exercise)} can’t usefully take more "
-            "sets for now, so none were added."
+            f"There’s no useful way to add sets for your {format_list(without_exercise)} for now."
         )
     if above_range:
         notes.append(
-            f"Your {_format_list(above_range)} had more than {MAX_WEEKLY_SETS} sets. "
+            f"Your {format_list(above_range)} had more than {MAX_WEEKLY_SETS} sets. "
             "Ask me for fewer if you’re slow to recover."
         )
     return notes
@@ -135,17 +137,12 @@ def _explain_addition(logged_count: float) -> str:
 
 
 def _explain_removal(muscle: Muscle, logged_count: float, gained: list[Muscle]) -> str:
-    reason = f"Makes room for your {_format_list(gained) if gained else 'other exercises'}."
+    reason = f"Makes room for your {format_list(gained) if gained else 'other exercises'}."
     if logged_count > MIN_WEEKLY_SETS:
         return f"{_format_sets(logged_count)} last week left some to spare. {reason}"
     if muscle in MAJOR_MUSCLES:
         return f"Your sets take longer now. {reason}"
     return f"When time is short, the big muscles come first. {reason}"
-
-
-def _format_list(names: Iterable[str]) -> str:
-    *others, last = names
-    return f"{', '.join(others)} and {last}" if others else last
 
 
 def _format_sets(count: float) -> str:

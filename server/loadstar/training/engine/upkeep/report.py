@@ -25,7 +25,7 @@ class UpkeepChange:
     # Working sets a week. Negative for a removal, 0 for a rotation.
     set_count_change: int
     muscle: Muscle | None
-    # For a rotation, the new exercise.
+    # For a rotation, the new exercise. For a muscle, the exercise of the first detail.
     exercise_id: str | None
 
 

@@ -18,6 +18,8 @@ from loadstar.training.engine.volume import is_within_max_volume
 ALTERNATIVE_COUNT = 2
 # An exercise whose expected weight is fewer steps than this is too light or too heavy.
 MIN_STEP_COUNT = 2
+# A never-performed replacement must typically take this fraction of the present weight.
+MIN_WEIGHT_FRACTION = 0.5
 
 
 def select_rotations(week: UsualWeek, week_start: dt.date) -> dict[str, str]:
@@ -25,11 +27,13 @@ def select_rotations(week: UsualWeek, week_start: dt.date) -> dict[str, str]:
     catalogue, days = load_catalogue(), week.state.template.days
     block_start = week_start - dt.timedelta(weeks=WEEKS_PER_BLOCK)
     exercise_ids = list(dict.fromkeys(slot.exercise_id for day in days for slot in day.slots))
+    untrimmed_ids = {exercise_id for day in days for exercise_id in week.count_trimmed_day(day)}
     rotations: dict[str, str] = {}
     for exercise in (catalogue[exercise_id] for exercise_id in exercise_ids):
         if (
             exercise.is_compound
             or exercise.id in week.kept_ids
+            or exercise.id not in untrimmed_ids
             or is_paused(exercise, week.profile)
             or _get_last_date(week, exercise) < block_start
         ):
@@ -71,7 +75,17 @@ def _list_equivalents(week: UsualWeek, exercise: Exercise) -> list[Exercise]:
         and not is_paused(other, week.profile)
         and not is_below_bar(other, week.profile)
         and _has_suitable_weight(week, other)
+        and (week.state.get_history(other.id).recent or not _is_much_lighter(week, other, exercise))
     ]
+
+
+def _is_much_lighter(week: UsualWeek, exercise: Exercise, reference: Exercise) -> bool:
+    """Compares the weight of one set: both dumbbells, but one side of a unilateral exercise."""
+    kg, reference_kg = (
+        estimate_unrounded_kg(item, week.profile) * item.implement_count
+        for item in (exercise, reference)
+    )
+    return kg < MIN_WEIGHT_FRACTION * reference_kg
 
 
 def _has_suitable_weight(week: UsualWeek, exercise: Exercise) -> bool:

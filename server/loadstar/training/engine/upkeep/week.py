@@ -1,7 +1,7 @@
 """Measures template days, and tells which exercises upkeep must leave alone."""
 
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from dataclasses import replace
 
 from loadstar.exercises.types import Muscle
@@ -11,6 +11,7 @@ from loadstar.training.engine.overrides import Emphasis, InjuryCover, SessionEdi
 from loadstar.training.engine.prescribing import prescribe_slot, trim_session
 from loadstar.training.engine.slot_targets import calculate_slot_target
 from loadstar.training.engine.state import PlanState
+from loadstar.training.engine.substitution import restrict_day, restrict_profile
 from loadstar.training.engine.targets import TargetRule
 from loadstar.training.engine.template import Slot, TemplateDay
 from loadstar.training.engine.timing import Prescription, estimate_seconds
@@ -38,6 +39,7 @@ class UsualWeek:
         }
         # Exercises that upkeep neither rotates nor displaces.
         self.kept_ids = self.edited_ids | state.profile.liked_exercise_ids
+        self._restrictions = [cover.restriction for cover in covers]
         self._prescriptions: dict[Slot, Prescription] = {}
 
     def get_spare_seconds(self, day: TemplateDay) -> int:
@@ -53,16 +55,19 @@ class UsualWeek:
         """The working sets that remain after trimming, keyed by exercise id."""
         return self.count_emphasized_day(day, None)
 
-    def count_emphasized_day(
-        self, day: TemplateDay, emphasis: Emphasis | None, *, is_trimmed: bool = True
-    ) -> dict[str, int]:
+    def count_emphasized_day(self, day: TemplateDay, emphasis: Emphasis | None) -> dict[str, int]:
         """The working sets that the user sees during `emphasis`, keyed by exercise id."""
-        prescriptions = [self._get_prescription(slot) for slot in day.slots]
+        prescriptions = trim_session(list(map(self._get_prescription, day.slots)), self.profile)
         if emphasis:
             prescriptions = apply_emphasis(self.state, emphasis, day, prescriptions)
-        if is_trimmed:
-            prescriptions = trim_session(prescriptions, self.profile)
         return {item.exercise.id: item.set_count for item in prescriptions}
+
+    def apply_substitutes(self, day: TemplateDay, counts: Mapping[str, int]) -> dict[str, int]:
+        """`counts` keyed by the exercises that replace those of `day` during an injury."""
+        if self._restrictions:
+            day = restrict_day(day, restrict_profile(self.state.profile, self._restrictions))
+        ids = {slot.usual_exercise_id: slot.exercise_id for slot in day.slots}
+        return {ids.get(usual_id, usual_id): count for usual_id, count in counts.items()}
 
     def count_weekly_sets(self, days: Iterable[TemplateDay]) -> defaultdict[Muscle, float]:
         return count_sets_by_muscle(

@@ -141,16 +141,22 @@ class _Upkeep:
             elif allocator.add_sets(muscle, ADDED_SET_COUNT) == 0:
                 without_time.append(muscle)
         planned = self._week.count_weekly_sets(allocator.days)
+        before, after = map(self._count_visible_sets, (self.template.days, allocator.days))
+        changes = describe_volume_changes(before, after, logged)
+        self.changes = changes + self.changes
+        # A muscle also gains sets when time freed from another brings back its trimmed ones.
+        gained_muscles = {change.muscle for change in changes if change.set_count_change > 0}
+        short_muscles = {
+            item for item in Muscle if planned[item] < MIN_WEEKLY_SETS
+        } - gained_muscles
         self.notes += describe_volume_limits(
-            without_time=[muscle for muscle in without_time if planned[muscle] < MIN_WEEKLY_SETS],
+            without_time=[muscle for muscle in without_time if muscle in short_muscles],
             without_exercise=[
-                muscle for muscle in without_exercise if 0 < planned[muscle] < MIN_WEEKLY_SETS
+                muscle for muscle in without_exercise if muscle in short_muscles and planned[muscle]
             ],
             above_range=[muscle for muscle in Muscle if logged.get(muscle, 0) > MAX_WEEKLY_SETS],
         )
 
-        before, after = map(self._count_visible_sets, (self.template.days, allocator.days))
-        self.changes = describe_volume_changes(before, after, logged) + self.changes
         # Subtraction leaves out the muscles whose count is no longer positive.
         added_counts = (
             Counter(self.template.upkeep.added_set_counts)
@@ -164,12 +170,14 @@ class _Upkeep:
         """Sessions are trimmed whenever they are resolved. Only a deeper trim is news."""
         reported_counts = dict(self.template.upkeep.reported_trim_counts)
         for day in self.template.days:
-            untrimmed = self._week.count_emphasized_day(day, self._emphasis, is_trimmed=False)
-            remaining = self._week.count_emphasized_day(day, self._emphasis)
-            trimmed_count = sum(untrimmed.values()) - sum(remaining.values())
+            trimmed = Counter({slot.exercise_id: slot.set_count for slot in day.slots})
+            trimmed.subtract(self._week.count_trimmed_day(day))
+            trimmed_count = trimmed.total()
             reported_count = reported_counts.get(day.name, 0)
             if trimmed_count > reported_count:
                 reported_counts[day.name] = trimmed_count
+                remaining = self._count_visible_sets([day])[day.name]
+                untrimmed = Counter(self._week.apply_substitutes(day, trimmed)) + Counter(remaining)
                 minutes = self._week.profile.session_minutes
                 self.changes.append(
                     describe_trim(day.name, untrimmed, remaining, reported_count, minutes)
@@ -178,8 +186,12 @@ class _Upkeep:
         self.template = replace(self.template, upkeep=record)
 
     def _count_visible_sets(self, days: Iterable[TemplateDay]) -> SetCountsByDay:
-        """After the phase's emphasis and the time limit, as the sessions show them."""
-        return {day.name: self._week.count_emphasized_day(day, self._emphasis) for day in days}
+        """After the time limit, the emphasis and injury substitutes, as the sessions show them."""
+        week = self._week
+        return {
+            day.name: week.apply_substitutes(day, week.count_emphasized_day(day, self._emphasis))
+            for day in days
+        }
 
     def _list_removable_ids(self, logged: Mapping[Muscle, float]) -> set[str]:
         """A partial week removes no exercise, and no upkeep removes one that it rotated in."""
