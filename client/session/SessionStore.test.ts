@@ -108,6 +108,27 @@ describe('rest', () => {
   });
 });
 
+describe('added exercise', () => {
+  it('waits for the pending exercises before it', async () => {
+    const { store, getSession, getCurrentSet } = await startTestSession();
+    const { exercises } = getSession();
+
+    store.dispatch({ type: 'openAddedExercise', exerciseId: BENCH.id, exercises });
+
+    expect(getCurrentSet().exerciseId).toBe(SQUAT.id);
+  });
+
+  it('opens if it comes before every other pending exercise', async () => {
+    const { store, getSession, getCurrentSet } = await startTestSession();
+    store.dispatch({ type: 'openExercise', exerciseId: BENCH.id });
+    const { exercises } = getSession();
+
+    store.dispatch({ type: 'openAddedExercise', exerciseId: SQUAT.id, exercises });
+
+    expect(getCurrentSet().exerciseId).toBe(SQUAT.id);
+  });
+});
+
 describe('restart', () => {
   it('restores the sets, the current set, its edits and the rest deadline', async () => {
     const { store, services, getSession, getCurrentSet } = await startTestSession();

@@ -11,6 +11,8 @@ const MAX_SETS_PER_EXERCISE = 50;
 /** The changes that write nothing to the server. */
 export type SessionAction =
   | { type: 'openExercise'; exerciseId: string }
+  /** Opens it only if no earlier exercise is pending, so that the session keeps its order. */
+  | { type: 'openAddedExercise'; exerciseId: string; exercises: SessionExercise[] }
   /** Also restores a skipped set. */
   | { type: 'selectSet'; set: SessionSet }
   | { type: 'editSet'; setKey: string; changes: Partial<SetInput> }
@@ -68,6 +70,11 @@ export function applyAction(state: SessionState, action: SessionAction, now: Dat
   switch (action.type) {
     case 'openExercise':
       return openExercise(state, action.exerciseId);
+    case 'openAddedExercise': {
+      const [firstSet] = getPendingSets(action.exercises.flatMap(({ sets }) => sets));
+      const isNext = firstSet?.exerciseId === action.exerciseId;
+      return isNext ? openExercise(state, action.exerciseId) : state;
+    }
     case 'selectSet':
       return {
         ...openExercise(restoreSets(state, [action.set]), action.set.exerciseId),

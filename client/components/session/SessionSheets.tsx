@@ -44,6 +44,11 @@ export function SessionSheets({ sessionId, children }: SessionSheetsProps) {
     store.dispatch({ type: 'openExercise', exerciseId });
   }
 
+  function openAddedExercise(exerciseId: string) {
+    const exercises = store.getState().session?.exercises ?? [];
+    store.dispatch({ type: 'openAddedExercise', exerciseId, exercises });
+  }
+
   return (
     <OpenSheetContext value={openSheet}>
       {children}
@@ -59,7 +64,7 @@ export function SessionSheets({ sessionId, children }: SessionSheetsProps) {
         />
       )}
       {request?.type === 'add_exercise' && (
-        <AddExerciseSheet sessionId={sessionId} onApproved={openExercise} {...sheetProps} />
+        <AddExerciseSheet sessionId={sessionId} onApproved={openAddedExercise} {...sheetProps} />
       )}
       {request?.type === 'replacements' && (
         <ReplacementsSheet
