@@ -78,7 +78,7 @@ def convert_reps(exercise: Exercise, target: Target, reps: int, profile: Trainin
     lower_kg, nearest_kg = scale.round_down(kg), scale.round_to_nearest(kg)
     # With a coarse step, rounding down would halve a light dumbbell for three more reps.
     tolerance_kg = MAX_ROUNDING_FRACTION * (kg + bodyweight_kg)
-    is_nearest_needed = nearest_kg - kg <= tolerance_kg < kg - lower_kg
+    is_nearest_needed = reps > target.reps and nearest_kg - kg <= tolerance_kg < kg - lower_kg
     return replace(target, kg=nearest_kg if is_nearest_needed else lower_kg, reps=reps)
 
 
