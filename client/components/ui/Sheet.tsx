@@ -5,9 +5,9 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, RADIUS } from '@/constants/layout';
 import { useTheme } from '@/context/ThemeContext';
@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
 /** A modal bottom sheet, as tall as its content. Content that exceeds the screen scrolls. */
 export function Sheet({ visible, onClose, onOpen, title, subtitle, children }: SheetProps) {
   const insets = useSafeAreaInsets();
-  const frame = useSafeAreaFrame();
+  const { height: windowHeight } = useWindowDimensions();
   const { registerSheet } = useToastLayout();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
@@ -77,7 +77,7 @@ export function Sheet({ visible, onClose, onOpen, title, subtitle, children }: S
       activeOffsetY={[-DRAG_THRESHOLD, DRAG_THRESHOLD]}
       // Not `topInset`, which puts a full sheet at position 0. Under reduced motion the library
       // ignores a move to that position, so a sheet whose content grows would stay cut off.
-      maxDynamicContentSize={frame.height - insets.top - GUTTER}
+      maxDynamicContentSize={windowHeight - insets.top - GUTTER}
       // The default merges all the content into one element for VoiceOver.
       accessible={false}
       // The library labels the content, background and handle as sliders, which they are not.
