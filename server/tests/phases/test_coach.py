@@ -25,7 +25,7 @@ def test_request_for_a_cut_shows_its_targets_and_starts_nothing(lifter, chat):
 def test_request_says_how_many_weigh_ins_are_missing(lifter, chat):
     lifter.log_weights(80)
 
-    assert "2 weigh-ins" in chat.request(Intent.CHANGE_PHASE, goal=Goal.BULK)["body"]
+    assert "2 more weigh-ins" in chat.request(Intent.CHANGE_PHASE, goal=Goal.BULK)["body"]
 
 
 def test_request_for_an_unavailable_goal_gives_the_limit(lifter, chat):
