@@ -13,6 +13,14 @@ test('the second tap after launch logs the first set', async ({ app, user }) => 
   await expect.poll(() => user.listLoggedSets()).toMatchObject([{ kg: 22.5, reps: 8 }]);
 });
 
+test('on a small phone the header names the current exercise', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+
+  await app.session.openExercise('Bench press');
+
+  await expect(app.getHeading('Bench press')).toBeInViewport();
+});
+
 test('acceptance check 2: 100 kg × 5 at RIR 2 gives 102.5 kg and its warm-ups', async ({ app }) => {
   await app.session.skipWarmups();
   await app.session.logSet({ weight: '100', reps: '5', rir: '2' });
@@ -78,12 +86,13 @@ test('a weight accepts a decimal comma', async ({ app, user }) => {
   await expect.poll(() => user.listLoggedSets()).toMatchObject([{ kg: 62.5 }]);
 });
 
-test('an added exercise opens, and its sets are logged', async ({ app, user }) => {
+test('an added exercise joins the session, and its sets are logged', async ({ app, user }) => {
   await app.session.getButton('Add exercise').click();
   await app.session.proposeExercise('Front squat');
   await app.session.addExerciseSheet.getButton('Approve').click();
   await app.session.addExerciseSheet.root.waitFor({ state: 'hidden' });
 
+  await app.session.openExercise('Front squat');
   await app.session.logSet();
 
   await expect.poll(() => user.listLoggedSets()).toMatchObject([{ exercise_id: 'front_squat' }]);

@@ -10,6 +10,7 @@ import { formatBlockPosition } from '@/components/plan/sessionText';
 import { Badge, Button, Card, Text } from '@/components/ui';
 import { formatDate } from '@/utils/dates';
 import { formatCount } from '@/utils/formatCount';
+import { preventFigureWrapping } from '@/utils/preventFigureWrapping';
 
 const COLLAPSED_CHANGE_COUNT = 3;
 
@@ -81,7 +82,7 @@ function UpkeepChangeRow({ change, isReasonRepeated }: UpkeepChangeRowProps) {
         </View>
         {change.details.map((detail, index) => (
           <Text key={index} variant="caption">
-            {detail}
+            {preventFigureWrapping(detail)}
           </Text>
         ))}
         {!isReasonRepeated && (

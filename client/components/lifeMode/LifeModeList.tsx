@@ -30,7 +30,7 @@ export function LifeModeList({ lifeModes, edited, today, onEdit, onEnd }: LifeMo
           onEdit={lifeMode === edited ? undefined : () => onEdit(lifeMode)}
         />
       ))}
-      <View className="-mb-4 min-h-11 flex-row flex-wrap items-center justify-between">
+      <View className="-mb-4 min-h-11 flex-row flex-wrap content-center items-center justify-between">
         <Text role="heading" variant="heading">
           {edited ? `Editing: ${formatLifeModeTitle(edited, today)}` : 'Plan another'}
         </Text>

@@ -11,7 +11,7 @@ export function NoSessionsState({ isRefreshing, onRefresh }: NoSessionsStateProp
     <EmptyState
       icon="cloud-download-outline"
       title="Ready for more"
-      message="You’ve done every session saved on this phone. Connect to get the next ones."
+      message="You’ve done every session saved on this phone. Connect to get more."
       action={{ label: 'Get my sessions', loading: isRefreshing, onPress: onRefresh }}
     />
   );

@@ -1,11 +1,13 @@
 import { View } from 'react-native';
 
 import type { ExerciseResponse, WeightUnit } from '@/api/generated';
-import { Badge, Card, Icon, Text } from '@/components/ui';
+import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
+import { ThumbnailBadge } from '@/components/exercises/ThumbnailBadge';
+import { Badge, Card, Text } from '@/components/ui';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { isImprovement, type PersonalRecord } from '@/session/records';
 import type { ExerciseSummary } from '@/session/summary';
 import { MAX_RECORD_REPS } from '@/utils/e1rm';
-import { joinClassNames } from '@/utils/joinClassNames';
 import { formatSet } from '@/utils/prescription';
 import { formatEstimatedWeight } from '@/utils/weight';
 
@@ -48,16 +50,14 @@ interface RecordRowProps {
 function RecordRow({ exercise, record, unit }: RecordRowProps) {
   const { set, e1rmKg, previousE1rmKg } = record;
   const isFirst = previousE1rmKg === null;
+  const isLargeText = useIsLargeText();
+  const badge = <RecordBadge record={record} unit={unit} />;
 
   return (
     <View accessible className="flex-row items-center gap-3">
-      <View
-        className={joinClassNames(
-          'h-11 w-11 items-center justify-center rounded-control',
-          isFirst ? 'bg-accent-tint' : 'bg-warning-tint',
-        )}
-      >
-        <Icon name={isFirst ? 'flag' : 'trophy'} size={22} color={isFirst ? 'accent' : 'warning'} />
+      <View>
+        <ExerciseThumbnail exercise={exercise} />
+        <ThumbnailBadge name={isFirst ? 'flag' : 'trophy'} color={isFirst ? 'accent' : 'warning'} />
       </View>
       <View className="flex-1">
         <Text variant="bodyStrong">{exercise.name}</Text>
@@ -67,18 +67,16 @@ function RecordRow({ exercise, record, unit }: RecordRowProps) {
         <Text variant="caption" color="muted">
           Estimated max {formatEstimatedWeight(e1rmKg, unit)}
         </Text>
+        {isLargeText && <View className="flex-row pt-1">{badge}</View>}
       </View>
-      {isFirst ? (
-        <Badge label="First record" tone="accent" className="max-w-[40%]" />
-      ) : (
-        <Badge
-          label={formatEstimatedWeight(e1rmKg - previousE1rmKg, unit)}
-          aria-label={`Up ${formatEstimatedWeight(e1rmKg - previousE1rmKg, unit)}`}
-          icon="arrow-up"
-          tone="warning"
-          className="max-w-[40%]"
-        />
-      )}
+      {!isLargeText && badge}
     </View>
   );
+}
+
+function RecordBadge({ record, unit }: Omit<RecordRowProps, 'exercise'>) {
+  if (record.previousE1rmKg === null) return <Badge label="First record" tone="accent" />;
+
+  const gain = formatEstimatedWeight(record.e1rmKg - record.previousE1rmKg, unit);
+  return <Badge label={gain} aria-label={`Up ${gain}`} icon="arrow-up" tone="warning" />;
 }

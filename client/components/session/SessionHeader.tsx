@@ -1,13 +1,16 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Button, Icon, ScreenHeader, Text } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSessionValue } from '@/session/hooks';
-import { formatSetProgress } from '@/session/setPosition';
+import { findExercise, formatSetProgress } from '@/session/setPosition';
 import { useOutboxState } from '@/sync/useOutboxState';
 
 import { ElapsedDigits } from './TimerDigits';
+
+/** In a shorter window, revealing the current set scrolls its exercise's name out of view. */
+const MIN_TALL_WINDOW_HEIGHT = 740;
 
 interface SessionHeaderProps {
   onMinimize: () => void;
@@ -15,15 +18,20 @@ interface SessionHeaderProps {
 }
 
 export function SessionHeader({ onMinimize, onFinish }: SessionHeaderProps) {
-  const name = useSessionValue((session) => session.name);
+  const isWindowShort = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
+  const title = useSessionValue((session) =>
+    isWindowShort && session.currentSet
+      ? findExercise(session, session.currentSet).details.name
+      : session.name,
+  );
   const startedAt = useSessionValue((session) => session.startedAt);
   const isComplete = useSessionValue((session) => session.currentSet === null);
-  if (name === null || startedAt === null) return null;
+  if (title === null || startedAt === null) return null;
 
   return (
     <>
       <ScreenHeader
-        title={name}
+        title={title}
         navigation={{ type: 'minimize', onPress: onMinimize }}
         subtitle={
           <>

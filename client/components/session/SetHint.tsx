@@ -31,8 +31,9 @@ export function SetHint({ hint, exerciseId }: { hint: Hint; exerciseId: string }
       <Button
         label="Try an easier version"
         icon="swap-horizontal"
-        variant="secondary"
+        variant="ghost"
         size="medium"
+        className="-my-2"
         onPress={() => openSheet({ type: 'swap', exerciseId })}
       />
     );

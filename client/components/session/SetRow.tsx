@@ -26,6 +26,7 @@ const COLUMNS = {
 };
 // The columns have fixed widths. A row's label and its editor carry the same values at full scale.
 const MAX_CELL_FONT_SCALE = 1.3;
+const MAX_HEADER_FONT_SCALE = 1.1;
 
 const STATUS_BUTTONS = {
   pending: { verb: 'Log', icon: 'checkmark', variant: 'secondary', color: 'muted' },
@@ -38,7 +39,9 @@ interface TableProps {
   unit: WeightUnit;
 }
 
-function Cell({ column, ...props }: TextProps & { column: keyof typeof COLUMNS }) {
+type CellProps = TextProps & { column: keyof typeof COLUMNS };
+
+function Cell({ column, ...props }: CellProps) {
   return (
     <Text
       tabular
@@ -52,21 +55,27 @@ function Cell({ column, ...props }: TextProps & { column: keyof typeof COLUMNS }
   );
 }
 
+function HeaderCell(props: CellProps) {
+  return <Cell maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} {...props} />;
+}
+
 export function SetTableHeader({ exercise, unit }: TableProps) {
   const countLabel = getCountUnitLabel(exercise);
   return (
     <View aria-hidden className="flex-row pb-0.5 pl-1 pr-[52px]">
-      <Cell column="number">Set</Cell>
-      <Cell column="previous">Last time</Cell>
+      <HeaderCell column="number">Set</HeaderCell>
+      <HeaderCell column="previous">Last time</HeaderCell>
       {hasWeight(exercise) ? (
         <>
-          <Cell column="weight">{getWeightUnitLabel(exercise, unit)}</Cell>
-          <Cell column="count">Reps</Cell>
+          <HeaderCell column="weight">{getWeightUnitLabel(exercise, unit)}</HeaderCell>
+          <HeaderCell column="count">Reps</HeaderCell>
         </>
       ) : (
-        <Cell column="wideCount">{countLabel.charAt(0).toUpperCase() + countLabel.slice(1)}</Cell>
+        <HeaderCell column="wideCount">
+          {countLabel.charAt(0).toUpperCase() + countLabel.slice(1)}
+        </HeaderCell>
       )}
-      <Cell column="rir">{exercise.load_type === 'hold' ? '' : 'Spare'}</Cell>
+      <HeaderCell column="rir">{exercise.load_type === 'hold' ? '' : 'Spare'}</HeaderCell>
     </View>
   );
 }
@@ -109,17 +118,12 @@ function ValueCells({ set, exercise, unit }: TableProps & { set: SessionSet }) {
 
 /** The set's result last time. A record, or a log from the watch, is noted in its place. */
 function NoteCell({ set, exercise, unit, isRecord }: Omit<SetRowProps, 'onPress' | 'onToggle'>) {
-  if (set.loggedSet?.source === 'watch') {
+  const watchSet = set.loggedSet?.source === 'watch' ? set.loggedSet : null;
+  if (isRecord || watchSet) {
     return (
       <View className={COLUMNS.previous}>
-        <WatchMark set={set.loggedSet} maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} />
-      </View>
-    );
-  }
-  if (isRecord) {
-    return (
-      <View className={COLUMNS.previous}>
-        <RecordMark maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} />
+        {isRecord && <RecordMark maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} />}
+        {watchSet && <WatchMark set={watchSet} maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} />}
       </View>
     );
   }

@@ -54,7 +54,7 @@ function PinnedFooter({ children }: { children: ReactNode }) {
 
   return (
     <View
-      className="px-4 pb-3 pt-2"
+      className="border-t border-track px-4 pb-3 pt-2"
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
     >
       {children}
