@@ -23,3 +23,6 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 /** Display text starts large, so it grows less with the system font scale than body text. */
 export const MAX_FONT_SCALE = { display: 1.5, body: 2 } as const;
+
+/** For a bar that never scrolls away, which would otherwise leave little room for the content. */
+export const MAX_PINNED_FONT_SCALE = 1.3;

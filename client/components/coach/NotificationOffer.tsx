@@ -2,7 +2,8 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 
 import { useCoachMessagesQuery } from '@/api/coach';
-import { Button, IconButton, Text } from '@/components/ui';
+import { Button, FontScaleLimit, IconButton, Text } from '@/components/ui';
+import { MAX_PINNED_FONT_SCALE } from '@/constants/typography';
 import { useAccount } from '@/context/AccountContext';
 import { reportError } from '@/crashReports/reportError';
 import { usePermission } from '@/hooks/usePermission';
@@ -36,25 +37,27 @@ export function NotificationOffer() {
   }
 
   return (
-    <View className="mx-4 mb-1 flex-row items-center rounded-control bg-accent-tint pl-3.5">
-      <Text variant="caption" className="flex-1 py-2">
-        Get notified about records and streaks.
-      </Text>
-      <Button
-        label="Turn on"
-        aria-label="Turn on notifications"
-        variant="ghost"
-        size="small"
-        className="-mr-2"
-        onPress={acceptOffer}
-      />
-      <IconButton
-        icon="close"
-        label="Not now"
-        variant="ghost"
-        color="muted"
-        onPress={() => dismiss()}
-      />
-    </View>
+    <FontScaleLimit value={MAX_PINNED_FONT_SCALE}>
+      <View className="mx-4 mb-1 flex-row items-center rounded-control bg-accent-tint pl-3.5">
+        <Text variant="caption" className="flex-1 py-2">
+          Get notified about records and streaks.
+        </Text>
+        <Button
+          label="Turn on"
+          aria-label="Turn on notifications"
+          variant="ghost"
+          size="small"
+          className="-mr-2"
+          onPress={acceptOffer}
+        />
+        <IconButton
+          icon="close"
+          label="Not now"
+          variant="ghost"
+          color="muted"
+          onPress={() => dismiss()}
+        />
+      </View>
+    </FontScaleLimit>
   );
 }

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import type { ExerciseResponse, PlannedExercise, WeightUnit } from '@/api/generated';
 import { Icon, Text } from '@/components/ui';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatCount } from '@/utils/formatCount';
 import { formatPrescription } from '@/utils/prescription';
 import { getWarmupSets } from '@/utils/totals';
@@ -22,8 +23,7 @@ interface PlannedExerciseRowProps {
   onPress?: () => void;
 }
 
-// At a large font scale, the badge wraps onto its own line.
-const ROW_CLASS_NAME = 'flex-row flex-wrap items-center gap-x-3 py-[5px]';
+const ROW_CLASS_NAME = 'flex-row items-center gap-x-3 py-[5px]';
 
 export function PlannedExerciseRow({
   plannedExercise,
@@ -32,6 +32,7 @@ export function PlannedExerciseRow({
   trailing = <TrendBadge reason={plannedExercise.reason} />,
   onPress,
 }: PlannedExerciseRowProps) {
+  const isLargeText = useIsLargeText();
   const warmupCount = getWarmupSets(plannedExercise.sets).length;
   const content = plannedExercise.paused_region ? (
     <>
@@ -41,7 +42,7 @@ export function PlannedExerciseRow({
   ) : (
     <>
       <ExerciseThumbnail exercise={exercise} />
-      <View className="min-w-24 flex-1">
+      <View className="flex-1">
         <Text variant="bodyStrong">{exercise.name}</Text>
         {/* Separate texts, so that a line wraps before the warm-ups and not at their hyphen. */}
         <View className="flex-row flex-wrap gap-x-1">
@@ -54,8 +55,9 @@ export function PlannedExerciseRow({
             </Text>
           )}
         </View>
+        {isLargeText && <View className="items-start">{trailing}</View>}
       </View>
-      {trailing}
+      {!isLargeText && trailing}
     </>
   );
 

@@ -7,6 +7,8 @@ import { joinClassNames } from '@/utils/joinClassNames';
 import { formatPrice } from './subscriptionText';
 
 const PERIOD_TITLES = { year: 'Yearly', month: 'Monthly' };
+// At a larger scale, "Monthly" does not fit beside its icon on a 360-point screen.
+const MAX_TITLE_FONT_SCALE = 1.5;
 
 interface PlanTileProps {
   product: Product;
@@ -33,7 +35,7 @@ export function PlanTile({ product, savingPercent, selected, disabled, onPress }
       )}
     >
       <View className="flex-row items-center justify-between gap-1">
-        <Text variant="bodyStrong" className="shrink">
+        <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE} className="shrink">
           {title}
         </Text>
         <Icon

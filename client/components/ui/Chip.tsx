@@ -44,7 +44,7 @@ export function Chip({
         )}
       >
         {icon && <Icon name={icon} size={15} color={foreground} />}
-        <Text variant="captionStrong" color={foreground} className="shrink">
+        <Text variant="captionStrong" color={foreground} className="shrink text-center">
           {label}
         </Text>
       </View>

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { MAX_PINNED_FONT_SCALE } from '@/constants/typography';
+
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { FontScaleLimit, Text } from './Text';
 
 const NAVIGATION_BUTTONS = {
   back: { icon: 'chevron-back', label: 'Back' },
@@ -30,23 +32,25 @@ export function ScreenHeader({ title, subtitle, navigation, actions }: ScreenHea
   ) : null;
 
   return (
-    <View className="min-h-14 flex-row items-center gap-3 pt-1">
-      {navigation && (
-        <IconButton {...NAVIGATION_BUTTONS[navigation.type]} onPress={navigation.onPress} />
-      )}
-      <View className="flex-1">
-        {!navigation && subtitleText}
-        <Text
-          role="heading"
-          variant={navigation ? 'heading' : 'display'}
-          numberOfLines={2}
-          maxFontSizeMultiplier={navigation ? undefined : MAX_LARGE_TITLE_FONT_SCALE}
-        >
-          {title}
-        </Text>
-        {navigation && subtitleText}
+    <FontScaleLimit value={MAX_PINNED_FONT_SCALE}>
+      <View className="min-h-14 flex-row items-center gap-3 pt-1">
+        {navigation && (
+          <IconButton {...NAVIGATION_BUTTONS[navigation.type]} onPress={navigation.onPress} />
+        )}
+        <View className="flex-1">
+          {!navigation && subtitleText}
+          <Text
+            role="heading"
+            variant={navigation ? 'heading' : 'display'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={navigation ? undefined : MAX_LARGE_TITLE_FONT_SCALE}
+          >
+            {title}
+          </Text>
+          {navigation && subtitleText}
+        </View>
+        {actions && <View className="flex-row items-center gap-2">{actions}</View>}
       </View>
-      {actions && <View className="flex-row items-center gap-2">{actions}</View>}
-    </View>
+    </FontScaleLimit>
   );
 }

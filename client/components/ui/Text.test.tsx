@@ -3,14 +3,16 @@ import { Dimensions } from 'react-native';
 
 import { renderWithProviders } from '@/test/renderWithProviders';
 
-import { Text } from './Text';
+import { FontScaleLimit, Text } from './Text';
 
-async function renderLabel(fontScale: number) {
+async function renderLabel(fontScale: number, limit = Infinity) {
   jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 360, height: 640, scale: 2, fontScale });
   await renderWithProviders(
-    <Text variant="label" maxFontSizeMultiplier={1.5}>
-      Rest
-    </Text>,
+    <FontScaleLimit value={limit}>
+      <Text variant="label" maxFontSizeMultiplier={1.5}>
+        Rest
+      </Text>
+    </FontScaleLimit>,
   );
   return screen.getByText('Rest');
 }
@@ -29,4 +31,10 @@ test('the maximum font scale limits both the font size and the line height', asy
 
   expect(label).toHaveProp('allowFontScaling', false);
   expect(label).toHaveStyle({ fontSize: 18, lineHeight: 24 });
+});
+
+test('a lower limit of an ancestor replaces the maximum font scale', async () => {
+  const label = await renderLabel(2, 1.25);
+
+  expect(label).toHaveStyle({ fontSize: 15, lineHeight: 20 });
 });

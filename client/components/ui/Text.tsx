@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import {
   Platform,
   Text as NativeText,
@@ -20,6 +21,9 @@ export interface TextProps extends NativeTextProps {
   /** Gives all digits the same width, for timers and columns. */
   tabular?: boolean;
 }
+
+/** Its value limits the font scale of every `Text` inside it. */
+export const FontScaleLimit = createContext(Infinity);
 
 interface TextSize {
   fontSize: number;
@@ -50,7 +54,10 @@ export function Text({
   const { colors, fontScale } = useTheme();
   const variantStyle = TEXT_VARIANTS[variant];
   const isDisplayFont = 'fontFamily' in variantStyle;
-  const maxFontScale = maxFontSizeMultiplier ?? MAX_FONT_SCALE[isDisplayFont ? 'display' : 'body'];
+  const maxFontScale = Math.min(
+    maxFontSizeMultiplier ?? MAX_FONT_SCALE[isDisplayFont ? 'display' : 'body'],
+    use(FontScaleLimit),
+  );
   const scaledSize = scaleTextSize(variantStyle, Math.min(fontScale, maxFontScale));
   // Android applies the native `maxFontSizeMultiplier` to the font size, but not to the line height.
   const isAboveMaxScale = fontScale > maxFontScale;

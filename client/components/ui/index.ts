@@ -27,6 +27,6 @@ export { SheetActions } from './SheetActions';
 export { Skeleton } from './Skeleton';
 export { SkeletonGroup } from './SkeletonGroup';
 export { Stepper } from './Stepper';
-export { Text, type TextProps } from './Text';
+export { FontScaleLimit, Text, type TextProps } from './Text';
 export { TextField } from './TextField';
 export type { Tone } from './tones';
