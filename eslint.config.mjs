@@ -69,7 +69,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['client/constants/colors.ts', 'client/adapters/clock.ts', 'client/app.config.ts'],
+    files: ['client/constants/colors.ts', 'client/adapters/nativeClock.ts', 'client/app.config.ts'],
     rules: { 'no-restricted-syntax': 'off' },
   },
   { files: ['client/crashReports/reportError.ts'], rules: { 'no-console': 'off' } },
