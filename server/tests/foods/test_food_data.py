@@ -107,3 +107,8 @@ def test_british_and_american_names_give_one_food(british_name, american_name):
 )
 def test_food_is_permitted_only_by_known_tags(name, diet, allergies, expected):
     assert get_food_by_name(name).is_permitted(diet, frozenset(allergies)) is expected
+
+
+@pytest.mark.parametrize("name", ["paneer", "halloumi"])
+def test_pressed_cheese_is_low_in_carbohydrate(name):
+    assert get_food_by_name(name).carbs_g < 5

@@ -58,6 +58,7 @@ def test_reads_number_of_cups(text, expected_quantity):
         ("2 eggs 120g", 120),
         ("93/7 ground beef 200g", 200),
         ("500ml water", 500),
+        ("240ml egg whites", 245),
         ("a pint of water", 568),
         ("2 12 fl oz bottles of water", 720),
     ],
