@@ -30,7 +30,7 @@ class NumberParser:
         )
         self._decimal_separator = max(counts, key=lambda item: counts[item], default=None)
 
-    def parse(self, text: str, label: str, maximum: float) -> float:
+    def parse(self, text: str, label: str, maximum: float, unit: str = "") -> float:
         """A number from 0 to `maximum`. An empty `text` is 0."""
         if not text:
             return 0
@@ -44,7 +44,8 @@ class NumberParser:
                 raise RowError(f"{label} {quote_value(text)} could be a decimal or thousands.")
             number = int(text.replace(match[1], ""))
         if not 0 <= number <= maximum:
-            raise RowError(f"{label} {quote_value(text)} is out of range (0 to {maximum:,.0f}).")
+            limit = f"{maximum:,.0f} {unit}".rstrip()
+            raise RowError(f"{label} {quote_value(text)} is out of range (0 to {limit}).")
         return number
 
     def parse_optional(self, text: str, maximum: float) -> float | None:

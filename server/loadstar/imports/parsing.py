@@ -156,7 +156,7 @@ class _RowParser:
             raise RowError(f"Weight unit {quote_value(unit_name)} isn’t kg or lbs.")
         unit = stated_unit or self._assumed_unit
         maximum = MAX_KG / convert_to_kg(1, unit)
-        weight = self._numbers.parse(self._get_cell(row, Column.WEIGHT), "Weight", maximum)
+        weight = self._numbers.parse(self._get_cell(row, Column.WEIGHT), "Weight", maximum, unit)
         return convert_to_kg(weight, unit), weight > 0 and not stated_unit
 
     def _parse_rir(self, row: Row, set_type: str) -> int | None:

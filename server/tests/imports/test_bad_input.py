@@ -38,7 +38,7 @@ def test_spreadsheet_copy_gives_the_same_sets(text):
 @pytest.mark.parametrize(
     ("row", "expected_reason"),
     [
-        (create_row(weight=2956), "Weight “2956” is out of range (0 to 500)."),
+        (create_row(weight=2956), "Weight “2956” is out of range (0 to 500 kg)."),
         (create_row(weight=-5), "Weight “-5” is out of range"),
         (create_row(weight="NaN"), "Weight “NaN” isn’t a number."),
         (create_row(weight="82,5"), "more cells than the header"),
