@@ -24,12 +24,12 @@ const TRENDS = { bodyweight: createWeeklyPoints(82, 81.4), lifts: [], recovery: 
 
 /** The server is unreachable, so the screen has only `progress` from the cache. */
 async function renderScreen(progress?: ProgressResponse) {
-  const { services, account } = await createSignedInServices();
+  const { services, account, server } = await createSignedInServices();
   account.queryClient.setQueryData(queryKeys.progress, progress);
   await renderWithProviders(<ProgressScreen />, services);
   // Lets the requests of the other cards fail.
   await act(() => new Promise((resolve) => setTimeout(resolve)));
-  return account;
+  return { account, server };
 }
 
 it('lists the exercises behind a muscle without the server', async () => {
@@ -84,13 +84,24 @@ it('points to a longer range when every lift is older than the recent one', asyn
   expect(screen.getByText(/^Nothing in this range/)).toBeOnTheScreen();
 });
 
-it('offers Retry above the outdated figures when a refetch fails', async () => {
-  const account = await renderScreen(createProgress());
+it('says that the figures may be outdated when a refetch fails', async () => {
+  const { account } = await renderScreen(createProgress());
 
   await act(() => account.queryClient.refetchQueries({ queryKey: queryKeys.progress }));
 
   expect(await screen.findByText(/^Your latest logs may be missing/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+it('refetches the outdated figures on Retry', async () => {
+  const { account, server } = await renderScreen(createProgress());
+  await act(() => account.queryClient.refetchQueries({ queryKey: queryKeys.progress }));
+  await screen.findByText(/^Your latest logs may be missing/);
+  server.on('GET /progress', () => createProgress({ trends: TRENDS }));
+
+  // The phase and photo cards have their own, further down.
+  await fireEvent.press(screen.getAllByRole('button', { name: 'Retry' })[0]!);
+
+  expect(await screen.findByText('81.4 kg')).toBeOnTheScreen();
 });
 
 it('still offers a weigh-in when nothing loads', async () => {
