@@ -32,6 +32,13 @@ def get_last_prompt_date(
     )
 
 
+def list_prompted_subjects(
+    db: Session, user_id: uuid.UUID, kind: PromptKind, start_date: dt.date
+) -> set[str]:
+    query = select(SentPrompt.subject).filter_by(user_id=user_id, kind=kind)
+    return set(db.scalars(query.where(SentPrompt.date >= start_date)))
+
+
 def send_prompt(
     context: CoachContext, kind: PromptKind, subject: str, reply: Reply
 ) -> CoachMessage:

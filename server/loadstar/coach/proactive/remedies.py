@@ -1,5 +1,7 @@
 """Chooses the change to propose for a stalled lift. Each function returns None if none fits."""
 
+from collections.abc import Collection
+
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import UNWEIGHTED_LOAD_TYPES, Exercise
 from loadstar.training.engine.loads import is_heavier
@@ -49,9 +51,11 @@ def find_easier_variant(session: ScheduledSession, exercise: Exercise) -> Replac
     return _build_replacement(exercise, replacement) if replacement else None
 
 
-def find_variant(session: ScheduledSession, exercise: Exercise) -> ReplaceExercise | None:
-    """Never the harder variant, which would not help with a lift that is already too hard."""
-    excluded_ids = {slot.exercise_id for slot in session.day.slots}
+def find_variant(
+    session: ScheduledSession, exercise: Exercise, stalled_ids: Collection[str]
+) -> ReplaceExercise | None:
+    """Never the harder variant or one of `stalled_ids`, neither of which would help."""
+    excluded_ids = {slot.exercise_id for slot in session.day.slots}.union(stalled_ids)
     if exercise.harder_variant_id:
         excluded_ids.add(exercise.harder_variant_id)
     substitute = find_substitute(exercise, session.profile, excluded_ids)

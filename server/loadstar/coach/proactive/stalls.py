@@ -12,7 +12,12 @@ from loadstar.accounts.service import get_local_date
 from loadstar.coach.answers.formatting import format_set
 from loadstar.coach.context import CoachContext
 from loadstar.coach.proactive.models import PromptKind
-from loadstar.coach.proactive.prompts import can_send_prompt, get_last_prompt_date, send_prompt
+from loadstar.coach.proactive.prompts import (
+    can_send_prompt,
+    get_last_prompt_date,
+    list_prompted_subjects,
+    send_prompt,
+)
 from loadstar.coach.proactive.remedies import (
     find_easier_variant,
     find_harder_variant,
@@ -145,7 +150,7 @@ def _find_next_session(context: CoachContext, exercise: Exercise) -> ScheduledSe
 
 def _build_reply(context: CoachContext, session: ScheduledSession, stall: Stall) -> Reply | None:
     exercise = stall.exercise
-    operation = _select_remedy(session, stall)
+    operation = _select_remedy(context, session, stall)
     if operation is None and stall.kind == StallKind.PROGRESSION_LIMIT:
         return None
     text = context.render(
@@ -167,7 +172,7 @@ def _build_reply(context: CoachContext, session: ScheduledSession, stall: Stall)
 
 
 def _select_remedy(
-    session: ScheduledSession, stall: Stall
+    context: CoachContext, session: ScheduledSession, stall: Stall
 ) -> ModifyExercise | ReplaceExercise | None:
     if stall.kind == StallKind.PROGRESSION_LIMIT:
         return find_harder_variant(session, stall.exercise)
@@ -175,7 +180,9 @@ def _select_remedy(
     if stall.kind == StallKind.TOO_HEAVY or (easier and stall.kind == StallKind.MISSES):
         return easier
     rep_range = find_rep_range(session, stall.exercise, stall.target)
-    variant = find_variant(session, stall.exercise)
+    start_date = context.today - SECOND_STALL_INTERVAL
+    stalled_ids = list_prompted_subjects(context.db, context.user.id, PromptKind.STALL, start_date)
+    variant = find_variant(session, stall.exercise, stalled_ids)
     return (variant or rep_range) if stall.is_second else (rep_range or variant)
 
 

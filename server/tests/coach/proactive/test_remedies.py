@@ -1,6 +1,6 @@
 import pytest
 
-from loadstar.coach.proactive.remedies import find_easier_variant, find_rep_range
+from loadstar.coach.proactive.remedies import find_easier_variant, find_rep_range, find_variant
 from loadstar.coach.service import create_context
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.training.engine.schedule import schedule_sessions
@@ -38,3 +38,10 @@ def test_bodyweight_exercise_has_an_easier_variant(session):
     operation = find_easier_variant(session, load_catalogue()["incline_push_up"])
 
     assert operation.replacement_id == "wall_push_up"
+
+
+def test_variant_that_stalled_is_not_offered(session):
+    bench_press = load_catalogue()["bench_press"]
+    closest_id = find_variant(session, bench_press, ()).replacement_id
+
+    assert find_variant(session, bench_press, {closest_id}).replacement_id != closest_id
