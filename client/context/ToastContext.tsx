@@ -3,15 +3,19 @@ import { AccessibilityInfo } from 'react-native';
 
 import { Toast, type ToastOptions } from '@/components/ui/Toast';
 
+import { useTopSheetId } from './OpenSheetsContext';
+
 const DURATION_MS = 3500;
 const DURATION_WITH_ACTION_MS = 6000;
 
 type ShowToast = (options: ToastOptions) => void;
 
-/** Registers the views that a toast must not cover. Each function returns its cleanup. */
+/** Keeps toasts from covering other views. */
 interface ToastLayout {
+  /** Returns its cleanup. */
   registerBar: (height: number) => () => void;
-  registerSheet: () => () => void;
+  /** Dismisses the current toast if it has an action. */
+  dismissActionToast: () => void;
 }
 
 const ToastContext = createContext<ShowToast | null>(null);
@@ -21,7 +25,7 @@ const ToastLayoutContext = createContext<ToastLayout | null>(null);
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<ToastOptions | null>(null);
   const [totalBarHeight, setTotalBarHeight] = useState(0);
-  const [openSheetCount, setOpenSheetCount] = useState(0);
+  const isSheetOpen = useTopSheetId() !== null;
 
   useEffect(() => {
     if (!toast) return;
@@ -37,12 +41,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
         setTotalBarHeight((total) => total + height);
         return () => setTotalBarHeight((total) => total - height);
       },
-      registerSheet() {
-        // The toast's action would be drawn over a tall sheet's close button.
-        setToast((current) => (current?.action ? null : current));
-        setOpenSheetCount((count) => count + 1);
-        return () => setOpenSheetCount((count) => count - 1);
-      },
+      dismissActionToast: () => setToast((current) => (current?.action ? null : current)),
     }),
     [],
   );
@@ -53,7 +52,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
       {toast && (
         <Toast
           {...toast}
-          edge={openSheetCount > 0 ? 'top' : 'bottom'}
+          edge={isSheetOpen ? 'top' : 'bottom'}
           bottomBarHeight={totalBarHeight}
           onDismiss={() => setToast(null)}
         />

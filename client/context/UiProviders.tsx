@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { AccessibilityLayer } from '@/components/ui/AccessibilityLayer';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 
+import { OpenSheetsProvider } from './OpenSheetsContext';
 import { ThemeProvider } from './ThemeContext';
 import { ToastProvider } from './ToastContext';
 
@@ -18,9 +20,15 @@ export function UiProviders({ children }: { children: ReactNode }) {
       <KeyboardProvider>
         <ThemeProvider>
           <ThemeScope>
-            <ToastProvider>
-              <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-            </ToastProvider>
+            <OpenSheetsProvider>
+              <ToastProvider>
+                <BottomSheetModalProvider>
+                  <AccessibilityLayer sheetId={null} className="flex-1">
+                    {children}
+                  </AccessibilityLayer>
+                </BottomSheetModalProvider>
+              </ToastProvider>
+            </OpenSheetsProvider>
           </ThemeScope>
         </ThemeProvider>
       </KeyboardProvider>

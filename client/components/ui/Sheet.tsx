@@ -4,16 +4,18 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useId, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, RADIUS } from '@/constants/layout';
+import { useRegisterSheet } from '@/context/OpenSheetsContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useToastLayout } from '@/context/ToastContext';
 import { useBackHandler } from '@/hooks/useBackHandler';
 
+import { AccessibilityLayer } from './AccessibilityLayer';
 import { IconButton } from './IconButton';
 import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
@@ -41,15 +43,20 @@ const styles = StyleSheet.create({
 export function Sheet({ visible, onClose, onOpen, title, subtitle, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
-  const { registerSheet } = useToastLayout();
+  const { dismissActionToast } = useToastLayout();
+  const registerSheet = useRegisterSheet();
+  const sheetId = useId();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
 
   useBackHandler(visible, onClose, { isOverlay: true });
 
   useEffect(() => {
-    if (visible) return registerSheet();
-  }, [visible, registerSheet]);
+    if (!visible) return;
+    // The toast's action would be drawn over a tall sheet's close button.
+    dismissActionToast();
+    return registerSheet(sheetId);
+  }, [visible, sheetId, dismissActionToast, registerSheet]);
 
   useEffect(() => {
     if (visible === isPresentedRef.current) return;
@@ -89,7 +96,8 @@ export function Sheet({ visible, onClose, onOpen, title, subtitle, children }: S
       backdropComponent={Backdrop}
     >
       <SheetScrollView>
-        <View
+        <AccessibilityLayer
+          sheetId={sheetId}
           role="dialog"
           aria-modal
           aria-label={title}
@@ -110,7 +118,7 @@ export function Sheet({ visible, onClose, onOpen, title, subtitle, children }: S
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
           {children}
-        </View>
+        </AccessibilityLayer>
       </SheetScrollView>
     </BottomSheetModal>
   );
