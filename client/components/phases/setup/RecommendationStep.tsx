@@ -17,6 +17,7 @@ import {
   type IconName,
 } from '@/components/ui';
 import { useBackHandler } from '@/hooks/useBackHandler';
+import { useBackSwipeHandler } from '@/hooks/useBackSwipeHandler';
 import { createId } from '@/utils/createId';
 
 import { GoalIcon } from '../GoalIcon';
@@ -49,6 +50,7 @@ export function RecommendationStep(props: RecommendationStepProps) {
   }));
   const option = recommendation.options.find(({ goal }) => goal === choice.goal);
   useBackHandler(true, onBack);
+  useBackSwipeHandler(onBack);
 
   return (
     <Screen
