@@ -6,8 +6,8 @@ import { useDraftText } from '@/coach/hooks';
 import { FieldError, Icon, IconButton, Text } from '@/components/ui';
 import { MAX_FONT_SCALE } from '@/constants/typography';
 import { useAccount } from '@/context/AccountContext';
-import { useTheme } from '@/context/ThemeContext';
 import { useDictation } from '@/hooks/useDictation';
+import { useInputColors } from '@/hooks/useInputColors';
 import { useToastClearance } from '@/hooks/useToastClearance';
 import { formatInteger } from '@/utils/formatCount';
 import { joinClassNames } from '@/utils/joinClassNames';
@@ -27,7 +27,7 @@ interface ComposerProps {
 }
 
 export function Composer({ isVisible, starters, onSend, onSelectStarter }: ComposerProps) {
-  const { colors, scheme } = useTheme();
+  const inputColors = useInputColors();
   const { messageDraft } = useAccount();
   const text = useDraftText();
   const dictation = useDictation({
@@ -73,9 +73,7 @@ export function Composer({ isVisible, starters, onSend, onSelectStarter }: Compo
           readOnly={dictation.isListening}
           multiline
           className="max-h-36 min-w-0 flex-1 px-0 py-3 text-[16px] leading-[22px] text-text"
-          placeholderTextColor={colors.muted}
-          selectionColor={colors.accent}
-          keyboardAppearance={scheme}
+          {...inputColors}
           maxFontSizeMultiplier={MAX_FONT_SCALE.body}
         />
         <View className="flex-row py-px">

@@ -3,7 +3,7 @@ import { Pressable, TextInput, View } from 'react-native';
 
 import { DISPLAY_FONT, TEXT_VARIANTS } from '@/constants/typography';
 import { useServices } from '@/context/ServicesContext';
-import { useTheme } from '@/context/ThemeContext';
+import { useInputColors } from '@/hooks/useInputColors';
 import { useNumberInput } from '@/hooks/useNumberInput';
 import { joinClassNames } from '@/utils/joinClassNames';
 
@@ -44,7 +44,7 @@ export function Stepper({
   className,
 }: StepperProps) {
   const { haptics } = useServices();
-  const { colors, scheme } = useTheme();
+  const inputColors = useInputColors();
   const [isFocused, setIsFocused] = useState(false);
   const inputProps = useNumberInput(value, onChange);
   const validBorder = isFocused ? 'border-accent' : 'border-transparent';
@@ -88,8 +88,7 @@ export function Stepper({
             inputMode={integer ? 'numeric' : 'decimal'}
             returnKeyType="done"
             selectTextOnFocus
-            selectionColor={colors.accent}
-            keyboardAppearance={scheme}
+            {...inputColors}
             maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}

@@ -2,7 +2,7 @@ import { useState, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { MAX_FONT_SCALE } from '@/constants/typography';
-import { useTheme } from '@/context/ThemeContext';
+import { useInputColors } from '@/hooks/useInputColors';
 import { joinClassNames } from '@/utils/joinClassNames';
 
 import { FieldError } from './FieldError';
@@ -33,7 +33,7 @@ export function TextField({
   onBlur,
   ...props
 }: TextFieldProps) {
-  const { colors, scheme } = useTheme();
+  const inputColors = useInputColors();
   const [isFocused, setIsFocused] = useState(false);
   const validBorder = isFocused ? 'border-accent' : 'border-transparent';
 
@@ -58,9 +58,7 @@ export function TextField({
             'min-h-[49px] min-w-0 flex-1 px-0 text-[17px] text-text',
             props.multiline ? 'py-3.5' : 'py-2',
           )}
-          placeholderTextColor={colors.muted}
-          selectionColor={colors.accent}
-          keyboardAppearance={scheme}
+          {...inputColors}
           maxFontSizeMultiplier={MAX_FONT_SCALE.body}
           onFocus={(event) => {
             setIsFocused(true);

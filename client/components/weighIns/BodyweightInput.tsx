@@ -5,7 +5,7 @@ import type { WeightUnit } from '@/api/generated';
 import { FieldError, IconButton, Text } from '@/components/ui';
 import { DISPLAY_FONT, MAX_FONT_SCALE, TEXT_VARIANTS } from '@/constants/typography';
 import { useServices } from '@/context/ServicesContext';
-import { useTheme } from '@/context/ThemeContext';
+import { useInputColors } from '@/hooks/useInputColors';
 import { useNumberInput } from '@/hooks/useNumberInput';
 import { joinClassNames } from '@/utils/joinClassNames';
 
@@ -26,7 +26,7 @@ const STEPS: Record<WeightUnit, number> = { kg: 0.1, lb: 0.2 };
 export function BodyweightInput(props: BodyweightInputProps) {
   const { value, previousValue, unit, error, inputRef, onChange, onSubmit } = props;
   const { haptics } = useServices();
-  const { colors, scheme } = useTheme();
+  const inputColors = useInputColors();
   const inputProps = useNumberInput(value, onChange);
 
   function stepValue(direction: 1 | -1) {
@@ -59,9 +59,7 @@ export function BodyweightInput(props: BodyweightInputProps) {
             maxLength={6}
             selectTextOnFocus
             placeholder={String(previousValue)}
-            placeholderTextColor={colors.muted}
-            selectionColor={colors.accent}
-            keyboardAppearance={scheme}
+            {...inputColors}
             maxFontSizeMultiplier={MAX_FONT_SCALE.display}
             onSubmitEditing={onSubmit}
             className="w-full p-0 text-text"
