@@ -5,8 +5,13 @@ export interface Connectivity {
   subscribe(listener: (isOnline: boolean) => void): () => void;
 }
 
-export const nativeConnectivity: Connectivity = {
-  // `isConnected` is null while unknown. Count that as online, so that requests are attempted.
-  subscribe: (listener) =>
-    NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
-};
+export function createNativeConnectivity(): Connectivity {
+  // On iOS the default requests a Google URL every minute, for a field that the app does not read.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
+  return {
+    // `isConnected` is null while unknown. Count that as online, so that requests are attempted.
+    subscribe: (listener) =>
+      NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
+  };
+}

@@ -2,7 +2,7 @@ import { getAdapter } from 'axios';
 
 import { nativeAppearance } from './appearance';
 import { nativeBackgroundTask } from './backgroundTask';
-import { nativeConnectivity } from './connectivity';
+import { createNativeConnectivity } from './connectivity';
 import { createNativeCrashReporter } from './crashReporter';
 import { nativeDocumentPicker } from './documentPicker';
 import { nativeHaptics } from './haptics';
@@ -33,7 +33,7 @@ export function createNativeAdapters(apiBaseUrl: string): Adapters {
     backgroundTask: nativeBackgroundTask,
     camera: nativeCamera,
     clock,
-    connectivity: nativeConnectivity,
+    connectivity: createNativeConnectivity(),
     crashReporter: createNativeCrashReporter(),
     DatePicker: NativeDatePicker,
     documentPicker: nativeDocumentPicker,
