@@ -2,10 +2,11 @@ import { View } from 'react-native';
 
 import type { Allergen, DietType } from '@/api/generated';
 import { zAllergen } from '@/api/generated/zod.gen';
-import { Chip, OptionCard, type IconName } from '@/components/ui';
+import { Chip, Icon, type IconName } from '@/components/ui';
 import { toggleItem } from '@/utils/toggleItem';
 
 import { FieldGroup } from './FieldGroup';
+import { OptionTile } from './OptionTile';
 
 const DIET_OPTIONS: { value: DietType; title: string; icon: IconName }[] = [
   { value: 'omnivore', title: 'A bit of everything', icon: 'restaurant-outline' },
@@ -48,12 +49,15 @@ export function DietFields({
 }: DietFieldsProps) {
   return (
     <>
-      <View role="radiogroup" aria-label="Diet" className="gap-2">
-        {DIET_OPTIONS.map(({ value, ...option }) => (
-          <OptionCard
+      <View role="radiogroup" aria-label="Diet" className="flex-row flex-wrap gap-2">
+        {DIET_OPTIONS.map(({ value, title, icon }) => (
+          <OptionTile
             key={value}
-            {...option}
+            role="radio"
+            label={title}
+            renderIcon={(color) => <Icon name={icon} size={28} color={color} />}
             selected={dietType === value}
+            className="basis-[45%]"
             onPress={() => onDietTypeChange(value)}
           />
         ))}

@@ -31,7 +31,7 @@ const SKELETON_ROW_COUNT = 4;
 const FIRST_SEARCH_INTRO = {
   icon: 'restaurant-outline',
   title: 'Search any food',
-  message: 'The foods you log are listed here for next time.',
+  message: 'The ones you log will be listed here.',
 } as const;
 const NO_MATCH_INTRO = {
   icon: 'search',
