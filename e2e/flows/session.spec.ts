@@ -13,12 +13,12 @@ test('the second tap after launch logs the first set', async ({ app, user }) => 
   await expect.poll(() => user.listLoggedSets()).toMatchObject([{ kg: 22.5, reps: 8 }]);
 });
 
-test('on a small phone the header names the current exercise', async ({ app, page }) => {
+test('the header names an exercise whose card has scrolled past it', async ({ app, page }) => {
   await page.setViewportSize({ width: 360, height: 640 });
 
-  await app.session.openExercise('Bench press');
+  await app.session.skipWarmups();
 
-  await expect(app.getHeading('Bench press')).toBeInViewport();
+  await expect(app.getHeading('Back squat')).toBeInViewport();
 });
 
 test('acceptance check 2: 100 kg × 5 at RIR 2 gives 102.5 kg and its warm-ups', async ({ app }) => {

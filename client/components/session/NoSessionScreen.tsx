@@ -1,14 +1,17 @@
+import { View } from 'react-native';
+
 import { getErrorMessage } from '@/api/errors';
 import { usePlanQuery } from '@/api/plan';
 import {
+  Card,
   EmptyState,
   ErrorState,
+  RowSkeleton,
   Screen,
   ScreenHeader,
   Skeleton,
   SkeletonGroup,
 } from '@/components/ui';
-import { RADIUS } from '@/constants/layout';
 
 /** Shown when the session ended elsewhere, or a link opened the screen with none running. */
 export function NoSessionScreen({ onClose }: { onClose: () => void }) {
@@ -34,13 +37,29 @@ export function NoSessionScreen({ onClose }: { onClose: () => void }) {
           onRetry={() => void refetch()}
         />
       )}
-      {!plan && !error && (
-        <SkeletonGroup label="Loading your session" className="gap-3">
-          <Skeleton className="h-96" radius={RADIUS.card} />
-          <Skeleton className="h-[72px]" radius={RADIUS.card} />
-          <Skeleton className="h-[72px]" radius={RADIUS.card} />
-        </SkeletonGroup>
-      )}
+      {!plan && !error && <SessionSkeleton />}
     </Screen>
+  );
+}
+
+function SessionSkeleton() {
+  return (
+    <SkeletonGroup label="Loading your session" className="gap-3">
+      <Card className="gap-3">
+        <RowSkeleton />
+        <Skeleton className="h-11" />
+        <View className="flex-row gap-2">
+          <Skeleton className="h-14 flex-1" />
+          <Skeleton className="h-14 flex-1" />
+        </View>
+        <Skeleton className="h-[52px]" />
+      </Card>
+      <Card>
+        <RowSkeleton />
+      </Card>
+      <Card>
+        <RowSkeleton />
+      </Card>
+    </SkeletonGroup>
   );
 }

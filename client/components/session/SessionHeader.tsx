@@ -1,29 +1,26 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Button, Icon, ScreenHeader, Text } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSessionValue } from '@/session/hooks';
-import { findExercise, formatSetProgress } from '@/session/setPosition';
+import { formatSetProgress } from '@/session/setPosition';
 import { useOutboxState } from '@/sync/useOutboxState';
 
 import { ElapsedDigits } from './TimerDigits';
 
-/** In a shorter window, revealing the current set scrolls its exercise's name out of view. */
-const MIN_TALL_WINDOW_HEIGHT = 740;
-
 interface SessionHeaderProps {
+  /** Replaces the session's name with that of the expanded exercise. */
+  isExerciseNameHidden: boolean;
   onMinimize: () => void;
   onFinish: () => void;
 }
 
-export function SessionHeader({ onMinimize, onFinish }: SessionHeaderProps) {
-  const isWindowShort = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
-  const title = useSessionValue((session) =>
-    isWindowShort && session.currentSet
-      ? findExercise(session, session.currentSet).details.name
-      : session.name,
-  );
+export function SessionHeader({ isExerciseNameHidden, onMinimize, onFinish }: SessionHeaderProps) {
+  const title = useSessionValue(({ name, exercises, expandedExerciseId }) => {
+    const exercise = exercises.find(({ id }) => id === expandedExerciseId);
+    return isExerciseNameHidden && exercise ? exercise.details.name : name;
+  });
   const startedAt = useSessionValue((session) => session.startedAt);
   const isComplete = useSessionValue((session) => session.currentSet === null);
   if (title === null || startedAt === null) return null;
@@ -32,6 +29,7 @@ export function SessionHeader({ onMinimize, onFinish }: SessionHeaderProps) {
     <>
       <ScreenHeader
         title={title}
+        maxTitleLineCount={1}
         navigation={{ type: 'minimize', onPress: onMinimize }}
         subtitle={
           <>

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { Screen } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
@@ -22,6 +22,7 @@ interface SessionScreenProps {
 export function SessionScreen({ sessionId, onClose }: SessionScreenProps) {
   const { keepAwake } = useServices();
   const { requestFinish, requestDiscard, dialog } = useEndSession(onClose);
+  const [isExerciseNameHidden, setIsExerciseNameHidden] = useState(false);
 
   useEffect(() => {
     keepAwake.activate();
@@ -33,9 +34,15 @@ export function SessionScreen({ sessionId, onClose }: SessionScreenProps) {
       <DoubleTapGuard>
         <Screen
           scroll={false}
-          header={<SessionHeader onMinimize={onClose} onFinish={requestFinish} />}
+          header={
+            <SessionHeader
+              isExerciseNameHidden={isExerciseNameHidden}
+              onMinimize={onClose}
+              onFinish={requestFinish}
+            />
+          }
         >
-          <SessionScrollView>
+          <SessionScrollView onExerciseNameHiddenChange={setIsExerciseNameHidden}>
             <ExerciseList />
             <SessionFooter onFinish={requestFinish} onDiscard={requestDiscard} />
           </SessionScrollView>

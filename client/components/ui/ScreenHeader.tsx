@@ -22,9 +22,17 @@ interface ScreenHeaderProps {
   /** Selects the compact header with a leading button. Without it the title is large. */
   navigation?: { type: keyof typeof NAVIGATION_BUTTONS; onPress: () => void };
   actions?: ReactNode;
+  /** Pass 1 for a title that changes, so that the header keeps its height. */
+  maxTitleLineCount?: number;
 }
 
-export function ScreenHeader({ title, subtitle, navigation, actions }: ScreenHeaderProps) {
+export function ScreenHeader({
+  title,
+  subtitle,
+  navigation,
+  actions,
+  maxTitleLineCount = 2,
+}: ScreenHeaderProps) {
   const subtitleText = subtitle ? (
     <Text variant="caption" color="muted">
       {subtitle}
@@ -42,7 +50,7 @@ export function ScreenHeader({ title, subtitle, navigation, actions }: ScreenHea
           <Text
             role="heading"
             variant={navigation ? 'heading' : 'display'}
-            numberOfLines={2}
+            numberOfLines={maxTitleLineCount}
             maxFontSizeMultiplier={navigation ? undefined : MAX_LARGE_TITLE_FONT_SCALE}
           >
             {title}
