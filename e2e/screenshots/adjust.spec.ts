@@ -85,3 +85,19 @@ test('adjust-other-sessions', async ({ app, capture, device, user }) => {
   await app.session.minimize();
   await capture('adjust-running', app.today.resumeButton);
 });
+
+test('adjust-loading', async ({ app, capture, device, page, user }) => {
+  await device.stallRequests('/proposals');
+  await device.launchAppAs(user);
+  await app.adjust.open();
+  await app.adjust.getButton('20 min').click();
+  await capture('adjust-loading', page.getByLabel('Working out the changes'));
+});
+
+test('adjust-injury-error', async ({ app, capture, device, user }) => {
+  await device.refuseRequests('/memory/injuries');
+  await device.launchAppAs(user);
+  await app.adjust.open();
+  await app.adjust.getButton('Knee').click();
+  await capture('adjust-injury-error', app.getButton('Retry'));
+});

@@ -7,6 +7,8 @@ test('cardio-planned', async ({ app, capture, device, server }) => {
   await capture('cardio-planned', app.getButton(/^Start (walk|run)$/));
 
   await app.getButton(/^Start (walk|run)$/).click();
+  await app.getButton('Pause').waitFor();
+  await device.setTime(addSeconds(FIRST_SATURDAY, 12 * 60));
   await app.getButton('Pause').click();
   await capture('cardio-paused', app.getButton('Resume'));
 });
@@ -17,6 +19,10 @@ test('cardio', async ({ app, capture, device, server }) => {
 
   await app.getButton('Add a walk or run').click();
   await capture('cardio-new', app.getButton('Start timer'));
+
+  await app.getField('Minutes').fill('0');
+  await app.getButton('Log walk').click();
+  await capture('cardio-invalid', app.getText(/^Enter whole minutes/));
 
   await app.getButton('Start timer').click();
   await app.getButton('Pause').waitFor();

@@ -32,6 +32,9 @@ test('coach proposal', async ({ app, capture, device, user }) => {
 
   await app.getButton('Approve').click();
   await capture('coach-approved', app.getButton('Undo'));
+
+  await app.getButton('Undo').click();
+  await capture('coach-undone', app.getText('Undone'));
 });
 
 test('coach composer', async ({ app, capture, device, user }) => {
@@ -82,4 +85,7 @@ test('coach loading', async ({ app, capture, device, page, user }) => {
   await device.refuseRequests('/coach/messages*');
   await device.launchApp('/coach');
   await capture('coach-error', app.getHeading('Your messages didn’t load'));
+
+  await device.setOffline(true);
+  await capture('coach-offline-empty', app.getHeading('You’re offline'));
 });

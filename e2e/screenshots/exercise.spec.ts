@@ -30,3 +30,17 @@ test('swap', async ({ app, capture, device }) => {
   await app.swap.getButton(/^See /).click();
   await capture('swap-card-details', app.getSheet('Set by set').root);
 });
+
+test('swap-loading', async ({ app, capture, device, page }) => {
+  await device.stallRequests('/**/alternatives');
+  const details = await app.today.openExercise('Back squat');
+  await details.getButton('Swap').click();
+  await capture('swap-loading', page.getByLabel('Finding alternatives'));
+});
+
+test('swap-error', async ({ app, capture, device }) => {
+  await device.refuseRequests('/**/alternatives');
+  const details = await app.today.openExercise('Back squat');
+  await details.getButton('Swap').click();
+  await capture('swap-error', app.swap.getButton('Retry'));
+});

@@ -9,6 +9,15 @@ test('history', async ({ app, capture, device, server }) => {
 
   const editor = await app.history.openSetEditor('Back squat', 'Set 1');
   await capture('history-edit-set', editor.root);
+
+  await device.setOffline(true);
+  await editor.getField('Weight').fill('87.5');
+  await editor.getButton('Save set').click();
+  await editor.root.waitFor({ state: 'hidden' });
+  await capture('history-detail-offline', app.getText('Saved on this phone'));
+
+  await app.getButton('Back').click();
+  await capture('history-offline', app.getHeading('February 2026'));
 });
 
 test('history-empty', async ({ app, capture, device, user }) => {

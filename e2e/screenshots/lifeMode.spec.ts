@@ -6,6 +6,8 @@ test('life-mode-travel', async ({ app, capture, device, server }) => {
   // An overdue upkeep would make the proposal stale.
   await server.runDueJobs();
   await device.launchAppAs(user, '/life-mode');
+  await capture('life-mode', app.lifeMode.reviewButton);
+
   await app.lifeMode.reviewButton.click();
   await capture('life-mode-missing-date', app.getText(/^Pick the day/));
 
@@ -62,6 +64,9 @@ test('life-mode-proposal-error', async ({ app, capture, device, user }) => {
   await app.getRadio('1 week').click();
   await app.lifeMode.reviewButton.click();
   await capture('life-mode-proposal-error', app.getButton('Retry'));
+
+  await device.setOffline(true);
+  await capture('life-mode-offline', app.getHeading('You’re offline'));
 });
 
 test('upkeep-report', async ({ app, capture, device, server }) => {
@@ -69,16 +74,5 @@ test('upkeep-report', async ({ app, capture, device, server }) => {
   const user = await server.createUserWithHistory();
   await server.runDueJobs();
   await device.launchAppAs(user, '/coach');
-  await capture('upkeep-report', app.getHeading(/^Your week from/));
-});
-
-test('settings-glp1', async ({ app, capture, device, page, user }) => {
-  await device.launchAppAs(user, '/settings');
-  await capture('settings-glp1', app.getText(/^For when you’re taking/), { scroll: true });
-
-  await page
-    .getByRole('radiogroup', { name: 'GLP-1 mode' })
-    .getByRole('radio', { name: 'On' })
-    .click();
-  await capture('settings-glp1-proposal', app.getButton('Approve'));
+  await capture('upkeep-report', app.getHeading(/^Your week from/), { scroll: true });
 });

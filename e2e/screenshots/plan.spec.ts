@@ -6,6 +6,9 @@ test('plan', async ({ app, capture, device, server }) => {
 
   await app.plan.expandSessionOfNextWeek('Full body A');
   await capture('plan-expanded', app.plan.getExercise('Back squat'));
+
+  await device.setOffline(true);
+  await capture('plan-offline', app.getText(/^Offline/));
 });
 
 test('plan-loading', async ({ capture, device, page, user }) => {

@@ -54,11 +54,25 @@ for (const viewport of VIEWPORTS) {
       await app.getButton('Add exercise').click();
       await capture('session-add-exercise', sheet.getHeading('From your other sessions'));
 
+      await device.setOffline(true);
+      await capture('session-add-exercise-offline', sheet.getText('Adding needs a connection'));
+      await device.setOffline(false);
+
       await sheet.getField('Search exercises').fill('xyz');
       await capture('session-add-exercise-no-match', sheet.getText(/^Nothing by that name/));
 
       await app.session.proposeExercise('Hammer curl');
       await capture('session-add-exercise-card', sheet.getButton('Approve'));
+    });
+
+    test('session-unweighted', async ({ app, capture, device, user }) => {
+      await device.launchAppAs(user);
+      await app.today.startButton.click();
+      await app.session.openExercise('Plank');
+      await capture('session-hold', app.session.logButton);
+
+      await app.getButton('Skip exercise').click();
+      await capture('session-long-name', app.getButton('Restore Plank'));
     });
 
     test('session-too-hard', async ({ app, capture, device, server }) => {
@@ -96,4 +110,14 @@ for (const viewport of VIEWPORTS) {
 test('session-none', async ({ app, capture, device, user }) => {
   await device.launchAppAs(user, '/session');
   await capture('session-none', app.getText('No session running'));
+});
+
+test('session-unavailable', async ({ app, capture, device, page, user }) => {
+  await device.stallRequests('/plan');
+  await device.launchAppAs(user, '/session');
+  await capture('session-loading', page.getByLabel('Loading your session'));
+
+  await device.refuseRequests('/plan');
+  await device.launchApp('/session');
+  await capture('session-error', app.getButton('Retry'));
 });

@@ -1,4 +1,4 @@
-import { FIRST_TUESDAY } from '../support/scenario';
+import { FIRST_MONDAY, FIRST_TUESDAY } from '../support/scenario';
 import { test } from './fixtures';
 
 test('today-first-session', async ({ app, capture, device, user }) => {
@@ -7,7 +7,9 @@ test('today-first-session', async ({ app, capture, device, user }) => {
 });
 
 test('today', async ({ app, capture, device, server }) => {
-  await device.launchAppAs(await server.createUserWithHistory());
+  const user = await server.createUserWithHistory();
+  await user.logMeal('3 eggs, 2 slices of toast and 250 g Greek yogurt', FIRST_MONDAY);
+  await device.launchAppAs(user);
   await capture('today', app.today.startButton);
 
   await device.setOffline(true);
@@ -52,4 +54,22 @@ test('today-session-left-open', async ({ app, capture, device, user }) => {
   await device.setTime(FIRST_TUESDAY);
   await device.launchApp();
   await capture('today-session-left-open', app.getText(/was saved with/));
+});
+
+test('today-food-error', async ({ app, capture, device, user }) => {
+  await device.refuseRequests('/nutrition/targets');
+  await device.launchAppAs(user);
+  await capture('today-food-error', app.getButton('Reload'), { scroll: true });
+});
+
+test('today-no-sessions', async ({ app, capture, device, page, server, user }) => {
+  await page.route(`${server.url}/plan`, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), sessions: [] } });
+  });
+  await device.launchAppAs(user);
+  await capture('today-no-sessions', app.getButton('Get my sessions'));
+
+  await app.plan.open();
+  await capture('plan-empty', app.getHeading('Plan'));
 });
