@@ -15,6 +15,8 @@ export interface HealthStoreData {
   access: 'undetermined' | 'granted' | 'readOnly' | 'denied';
   isLocked: boolean;
   isFailing: boolean;
+  /** The availability check never resolves. */
+  isStalled: boolean;
   /** Other apps' additions, updates and deletions, oldest first. A cursor is an index into it. */
   weightChanges: (WeightSample & { isDeleted?: boolean })[];
   sleep: TimeRange[];
@@ -29,6 +31,7 @@ export const EMPTY_HEALTH_STORE: HealthStoreData = {
   access: 'undetermined',
   isLocked: false,
   isFailing: false,
+  isStalled: false,
   weightChanges: [],
   sleep: [],
   heartRates: [],
@@ -63,6 +66,7 @@ export abstract class SimulatedHealth implements Health {
   }
 
   async getAvailability() {
+    if (this.getData().isStalled) await new Promise(() => {});
     return this.getData().availability;
   }
 

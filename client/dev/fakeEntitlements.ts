@@ -10,6 +10,8 @@ import {
 export const storeSettingsSchema = z.object({
   entitlementStatus: entitlementStatusSchema.default('active'),
   isStoreReachable: z.boolean().default(true),
+  /** The list of products never resolves. */
+  isStoreStalled: z.boolean().default(false),
   /** How a purchase ends. `failed` and `timeout` also apply to restoring. */
   purchaseResult: z
     .enum(['purchased', 'pending', 'cancelled', 'failed', 'timeout'])
@@ -67,6 +69,7 @@ export function createFakeEntitlements(source = createMemorySettings()): Entitle
     },
     async listProducts() {
       checkReachable();
+      if (source.get().isStoreStalled) await new Promise(() => {});
       return PRODUCTS;
     },
     async purchase() {

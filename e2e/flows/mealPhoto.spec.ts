@@ -64,3 +64,15 @@ test('retaking a photo with no food leaves no draft', async ({ app, device, user
   await expect(app.getHeading('Food')).toBeVisible();
   await expect(app.getButton('Review')).toBeHidden();
 });
+
+test('Retry starts a camera that failed to start', async ({ app, device, user }) => {
+  await device.updateSettings({ cameraScene: 'failure' });
+  await device.launchAppAs(user, '/food');
+  await app.mealEntry.cameraButton.click();
+  await app.getHeading('The camera didn’t start').waitFor();
+
+  await device.updateSettings({ cameraScene: 'meal' });
+  await app.getButton('Retry').click();
+
+  await expect(app.getButton('Take photo')).toBeEnabled();
+});

@@ -22,6 +22,12 @@ test('subscription-offer', async ({ app, capture, device, user }) => {
   }
 });
 
+test('subscription-loading', async ({ capture, device, page, user }) => {
+  await device.updateSettings({ entitlementStatus: 'inactive', isStoreStalled: true });
+  await device.launchAppAs(user, '/settings/subscription');
+  await capture('subscription-loading', page.getByLabel('Loading plans'));
+});
+
 test('subscription-status', async ({ app, capture, device, user }) => {
   await device.updateSettings({ isStoreReachable: false });
   await device.launchAppAs(user, '/settings/subscription');

@@ -27,6 +27,12 @@ test('health sync: off, on and failing', async ({ app, capture, device, page, us
   await capture('health-weigh-ins', app.getText(/^From your health app/));
 });
 
+test('health sync: loading', async ({ capture, device, page, user }) => {
+  await updateHealthStore(page, { isStalled: true });
+  await device.launchAppAs(user, PATH);
+  await capture('health-loading', page.getByLabel('Loading health sync'));
+});
+
 test('health sync: without access', async ({ app, capture, device, page, user }) => {
   await updateHealthStore(page, { access: 'readOnly' });
   await device.launchAppAs(user, PATH);

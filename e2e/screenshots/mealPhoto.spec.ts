@@ -21,6 +21,13 @@ async function failEstimates(page: Page, code: string, message: string): Promise
   });
 }
 
+test('meal-photo-camera-failure', async ({ app, capture, device, user }) => {
+  await device.updateSettings({ cameraScene: 'failure' });
+  await device.launchAppAs(user, '/food');
+  await app.mealEntry.cameraButton.click();
+  await capture('meal-photo-camera-failure', app.getHeading('The camera didn’t start'));
+});
+
 test('meal-photo', async ({ app, capture, device, page, user }) => {
   await device.launchAppAs(user, '/food');
   await app.mealEntry.cameraButton.click();

@@ -88,6 +88,14 @@ test('progress-unavailable', async ({ app, capture, device, page, user }) => {
   await capture('progress-error', app.getButton('Retry'));
 });
 
+test('progress-outdated', async ({ app, capture, device, user }) => {
+  await device.launchAppAs(user, '/progress');
+  await app.getHeading('Bodyweight').waitFor();
+  await device.refuseRequests('/progress');
+  await app.progress.weighIn('81');
+  await capture('progress-outdated', app.getText(/^Your latest logs may be missing/));
+});
+
 test('progress-weigh-ins', async ({ app, capture, device, user }) => {
   await device.launchAppAs(user, '/trends/weigh-ins');
   await capture('weigh-ins-empty', app.getText('No weigh-ins yet'));

@@ -16,7 +16,7 @@ interface DeviceSettings extends StoreSettings {
   microphonePermission: PermissionState;
   cameraPermission: PermissionState;
   barcode: string;
-  cameraScene: 'automatic' | 'person' | 'landscape' | 'meal' | 'blank';
+  cameraScene: 'automatic' | 'person' | 'landscape' | 'meal' | 'blank' | 'failure';
   transcript: string;
 }
 

@@ -4,7 +4,14 @@ import { useRouter } from 'expo-router';
 import type { HealthAvailability } from '@/adapters/health';
 import { getErrorMessage } from '@/api/errors';
 import { SwitchRow } from '@/components/settings/SwitchRow';
-import { ErrorState, ListGroup, Screen, ScreenHeader, Skeleton } from '@/components/ui';
+import {
+  ErrorState,
+  ListGroup,
+  Screen,
+  ScreenHeader,
+  Skeleton,
+  SkeletonGroup,
+} from '@/components/ui';
 import { RADIUS } from '@/constants/layout';
 import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
@@ -66,7 +73,11 @@ export function HealthScreen() {
     if (availability) return <HealthControls availability={availability} />;
     if (error)
       return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />;
-    return <Skeleton className="h-48" radius={RADIUS.card} />;
+    return (
+      <SkeletonGroup label="Loading health sync">
+        <Skeleton className="h-48" radius={RADIUS.card} />
+      </SkeletonGroup>
+    );
   }
 
   return (

@@ -68,7 +68,7 @@ export function SubscriptionOffer() {
 
   if (statusQuery.isPending || !selectedProduct) {
     return (
-      <SubscriptionFrame>
+      <SubscriptionFrame footer={<Skeleton className="h-[52px]" />}>
         <SkeletonGroup label="Loading plans" className="flex-row gap-2">
           <Skeleton className="h-24 flex-1" />
           <Skeleton className="h-24 flex-1" />

@@ -30,7 +30,7 @@ const deviceSettingsSchema = z.object({
   cameraPermission: permissionSchema,
   /** The digits of the barcode that the camera sees. Empty for none. */
   barcode: z.string().default(''),
-  /** What the camera and the library return: a name in scenes.ts, or a data URL. */
+  /** What the camera and the library return: a name in scenes.ts, or a data URL. Any other value fails. */
   cameraScene: z.string().default('automatic'),
   transcript: z.string().default('I only have 30 minutes today'),
   notifications: z.array(notificationSchema).default([]),

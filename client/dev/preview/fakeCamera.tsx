@@ -22,7 +22,13 @@ function drawSurface(isTorchOn: boolean): string {
   return canvas.toDataURL('image/jpeg');
 }
 
-function FakeCameraPreview({ ref, isTorchOn = false, onReady, onBarcode }: CameraPreviewProps) {
+function FakeCameraPreview({
+  ref,
+  isTorchOn = false,
+  onReady,
+  onError,
+  onBarcode,
+}: CameraPreviewProps) {
   const sceneUri = useSyncExternalStore(subscribeToDeviceSettings, getSceneUri);
   useImperativeHandle(ref, () => ({ takePicture: () => renderPicture(sceneUri) }));
 
@@ -42,6 +48,7 @@ function FakeCameraPreview({ ref, isTorchOn = false, onReady, onBarcode }: Camer
       source={{ uri: ref ? sceneUri : drawSurface(isTorchOn) }}
       style={StyleSheet.absoluteFill}
       onLoad={onReady}
+      onError={onError}
     />
   );
 }

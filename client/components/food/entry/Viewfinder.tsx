@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { CameraPreviewProps } from '@/adapters/camera';
@@ -25,40 +25,29 @@ export function Viewfinder({ children, fallback, ...previewProps }: ViewfinderPr
   const [hasFailed, setHasFailed] = useState(false);
 
   useEffect(() => {
-    if (state === 'undetermined') request().catch(() => setHasFailed(true));
-  }, [state, request]);
+    if (state === 'undetermined' && !hasFailed) request().catch(() => setHasFailed(true));
+  }, [state, hasFailed, request]);
 
   if (state === 'denied') {
     return (
-      <View className="grow justify-center">
-        <View>
-          <EmptyState
-            icon="videocam-off-outline"
-            tone="neutral"
-            title="The camera is off"
-            message="To use it, allow the camera in your phone’s settings."
-            action={fallback}
-          />
-        </View>
-        <Button
-          label="Open settings"
-          variant="ghost"
-          size="medium"
-          className="-mt-6"
-          onPress={() => void camera.openSettings()}
-        />
-      </View>
+      <CameraNotice
+        tone="neutral"
+        title="The camera is off"
+        message="To use it, allow the camera in your phone’s settings."
+        action={fallback}
+        remedy={{ label: 'Open settings', onPress: () => void camera.openSettings() }}
+      />
     );
   }
 
   if (hasFailed) {
     return (
-      <EmptyState
-        icon="videocam-off-outline"
+      <CameraNotice
         tone="warning"
         title="The camera didn’t start"
         message="Another app may be using it."
         action={fallback}
+        remedy={{ label: 'Retry', onPress: () => setHasFailed(false) }}
       />
     );
   }
@@ -82,6 +71,21 @@ export function Viewfinder({ children, fallback, ...previewProps }: ViewfinderPr
           onPress={() => setIsTorchOn(!isTorchOn)}
         />
       )}
+    </View>
+  );
+}
+
+interface CameraNoticeProps extends Omit<ComponentProps<typeof EmptyState>, 'icon'> {
+  remedy: { label: string; onPress: () => void };
+}
+
+function CameraNotice({ remedy, ...props }: CameraNoticeProps) {
+  return (
+    <View className="grow justify-center">
+      <View>
+        <EmptyState icon="videocam-off-outline" {...props} />
+      </View>
+      <Button variant="ghost" size="medium" className="-mt-6" {...remedy} />
     </View>
   );
 }
