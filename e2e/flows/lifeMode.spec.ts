@@ -27,6 +27,16 @@ test('a running life mode can be extended from its banner', async ({ app, device
   await expect(app.getText('Usual plan returns Fri 13 Mar')).toBeVisible();
 });
 
+test('the banner of a second trip opens that trip', async ({ app, device, user }) => {
+  await user.startLifeMode(TRAVEL);
+  await user.startLifeMode({ ...TRAVEL, start_date: '2026-03-07', end_date: '2026-03-10' });
+  await device.launchAppAs(user, '/plan');
+
+  await app.getButton('Change').nth(1).click();
+
+  await expect(app.getHeading(/^Editing: .* from Sat 7 Mar$/)).toBeVisible();
+});
+
 test('the banner of a later life mode opens that one', async ({ app, device, user }) => {
   await user.startLifeMode(TRAVEL);
   await user.startLifeMode({ ...FULL_REST, start_date: TRAVEL.end_date, end_date: '2026-03-09' });

@@ -38,6 +38,15 @@ test('swap-loading', async ({ app, capture, device, page }) => {
   await capture('swap-loading', page.getByLabel('Finding alternatives'));
 });
 
+test('swap-empty', async ({ app, capture, page }) => {
+  await page.route('**/alternatives', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: [] }),
+  );
+  const details = await app.today.openExercise('Back squat');
+  await details.getButton('Swap').click();
+  await capture('swap-empty', app.swap.getText('Nothing else fits'));
+});
+
 test('swap-error', async ({ app, capture, device }) => {
   await device.refuseRequests('/**/alternatives');
   const details = await app.today.openExercise('Back squat');

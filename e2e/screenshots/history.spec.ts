@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { test } from './fixtures';
 
 test('history', async ({ app, capture, device, server }) => {
@@ -18,6 +20,18 @@ test('history', async ({ app, capture, device, server }) => {
 
   await app.getButton('Back').click();
   await capture('history-offline', app.getHeading('February 2026'));
+});
+
+test('history-older-error', async ({ app, capture, device, page, server }) => {
+  await device.launchAppAs(await server.createUserWithHistory(), '/history');
+  await app.getHeading('February 2026').hover();
+  await device.refuseRequests('/history*');
+  const notice = app.getText('Older sessions didn’t load');
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await notice.waitFor({ timeout: 500 });
+  }).toPass();
+  await capture('history-older-error', app.getButton('Retry'), { scroll: true });
 });
 
 test('history-empty', async ({ app, capture, device, user }) => {

@@ -16,7 +16,8 @@ export function LifeModeBanner({ lifeMode, today }: { lifeMode: LifeModeResponse
       message={describeLifeModeEnd(lifeMode, lifeModes)}
       action={{
         label: 'Change',
-        onPress: () => router.push({ pathname: '/life-mode', params: { mode: lifeMode.mode } }),
+        onPress: () =>
+          router.push({ pathname: '/life-mode', params: { startDate: lifeMode.start_date } }),
       }}
     />
   );

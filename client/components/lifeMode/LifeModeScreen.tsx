@@ -33,11 +33,13 @@ const TITLE = 'Life mode';
 
 interface LifeModeScreenProps {
   initialMode?: LifeModeKind;
+  /** Identifies the life mode to edit. */
+  initialStartDate?: string;
 }
 
-export function LifeModeScreen({ initialMode }: LifeModeScreenProps) {
+export function LifeModeScreen(props: LifeModeScreenProps) {
   const { data: plan, error, refetch } = usePlanQuery();
-  if (plan) return <LifeModeEditor plan={plan} initialMode={initialMode} />;
+  if (plan) return <LifeModeEditor plan={plan} {...props} />;
 
   return (
     <Screen header={<ScreenHeader title={TITLE} navigation={{ type: 'back', onPress: goBack }} />}>
@@ -50,12 +52,18 @@ export function LifeModeScreen({ initialMode }: LifeModeScreenProps) {
   );
 }
 
-function LifeModeEditor({ plan, initialMode }: LifeModeScreenProps & { plan: PlanResponse }) {
+function LifeModeEditor({
+  plan,
+  initialMode,
+  initialStartDate,
+}: LifeModeScreenProps & { plan: PlanResponse }) {
   const today = useToday();
   // Approval changes the plan while this screen is still showing.
   const [lifeModes] = useState(listUnfinishedLifeModes(plan, today));
   const [target, setTarget] = useState<FormTarget>({
-    current: lifeModes.find(({ mode }) => !initialMode || mode === initialMode),
+    current:
+      lifeModes.find(({ start_date }) => start_date === initialStartDate) ??
+      lifeModes.find(({ mode }) => !initialMode || mode === initialMode),
     newMode: initialMode ?? 'travel',
     newStartDate: today,
   });
