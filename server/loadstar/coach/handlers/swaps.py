@@ -44,7 +44,7 @@ _EASIER_PATTERN = r"easier(?! on)|simpler|beginner|too (?:hard|difficult)|cant (
 
 
 def swap_exercise(context: CoachContext, request: Request) -> Reply:
-    request = _infer_replaced_exercise(context, request)
+    request = _infer_replaced_exercise(context, _orient_substitution(context, request))
     slots = request.slots
     if slots.exercise is None:
         return ask_for_exercise(context, request, "swap")
@@ -72,6 +72,19 @@ def swap_exercise(context: CoachContext, request: Request) -> Reply:
         question = Question(request, "replacement", chips[0])
         return Reply(f"{obstacle} Would one of these do?", chips, question=question)
     return _propose_swap(context, request, occurrence, replacement, chips)
+
+
+def _orient_substitution(context: CoachContext, request: Request) -> Request:
+    """People say "sub A for B" in both directions, so the planned lift is the one to go."""
+    slots = request.slots
+    if not (slots.exercise and slots.replacement and contains_pattern(request.text, r"sub\w*")):
+        return request
+    is_reversed = not find_occurrence(context, slots.exercise, slots) and find_occurrence(
+        context, slots.replacement, slots
+    )
+    if not is_reversed:
+        return request
+    return update_slots(request, exercise=slots.replacement, replacement=slots.exercise)
 
 
 def _infer_replaced_exercise(context: CoachContext, request: Request) -> Request:

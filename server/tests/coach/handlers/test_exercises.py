@@ -300,3 +300,10 @@ def test_dropping_push_ups_does_not_drop_a_dumbbell_press(create_chat):
     chat = create_chat(equipment=["dumbbells"], experience="new", session_minutes=40)
 
     assert chat.send("drop the push ups")["proposal"] is None
+
+
+@pytest.mark.parametrize("names", [("hack squat", "back squat"), ("back squat", "hack squat")])
+def test_substitution_replaces_the_planned_lift(chat, names):
+    reply = chat.send(f"sub {names[0]} for {names[1]}")
+
+    assert ("back_squat", "hack_squat") in list_changes(reply)
