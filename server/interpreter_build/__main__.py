@@ -19,6 +19,7 @@ from interpreter_build.linear import train_linear_model
 from interpreter_build.network import merge_networks, train_network
 from interpreter_build.remarks import Remarks, load_remarks, sample_with_remarks
 from interpreter_build.splitter import list_split_examples, train_splitter
+from interpreter_build.variations import sample_variations
 from loadstar.coach.interpretation.classifier import (
     CLASSIFIER_PATH,
     INTENTS,
@@ -37,6 +38,7 @@ from loadstar.language.vectors import FloatArray
 FOLD_COUNT = 4
 NETWORK_COUNT = 3
 REMARK_EXAMPLE_RATIO = 0.25
+VARIATION_RATIO = 0.6
 REPORTED_THRESHOLDS = (0.4, 0.5, 0.6, 0.7)
 
 
@@ -78,7 +80,9 @@ def submit_training(
     executor: Executor, examples: Sequence[Example], remarks: Remarks, network_count: int
 ) -> ClassifierJob:
     messages = [example.message for example in examples]
-    augmented = sample_with_remarks(messages, remarks, REMARK_EXAMPLE_RATIO, random.Random(0))
+    rng = random.Random(0)
+    augmented = sample_with_remarks(messages, remarks, REMARK_EXAMPLE_RATIO, rng)
+    augmented += sample_variations(messages, VARIATION_RATIO, rng)
     examples = [*examples, *encode_messages(augmented)]
     requests = [example.request for example in examples]
     labels = np.array([example.label for example in examples])

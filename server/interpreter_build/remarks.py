@@ -28,6 +28,7 @@ _INTENTS_BY_TOPIC = {
     "goal": (Intent.CHANGE_PHASE,),
     "injury": (Intent.REPORT_INJURY,),
     "recovery": (Intent.REPORT_RECOVERY, Intent.END_LIFE_MODE),
+    "life": (Intent.START_LIFE_MODE,),
     "memory": (Intent.DELETE_MEMORY, Intent.LIST_MEMORY),
     "question": (
         Intent.ASK_REASON,

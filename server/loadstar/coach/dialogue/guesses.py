@@ -41,6 +41,7 @@ GUESS_LABELS = {
     Intent.ASK_TECHNIQUE: "How to do {exercise}",
     Intent.ASK_CONCEPT: "Just explain it to me",
     Intent.LOG_CARDIO: "Log a walk or run",
+    Intent.LOG_SETS: "Log sets I did",
     Intent.LOG_MEAL: "Log a meal",
     Intent.LOG_WEIGHT: "Log my weight",
     Intent.REPORT_MISSED_SESSION: "I missed a session",

@@ -24,6 +24,7 @@ from loadstar.coach.handlers.sessions import (
 from loadstar.coach.handlers.swaps import swap_exercise
 from loadstar.coach.handlers.volume import change_volume
 from loadstar.coach.handlers.weigh_ins import log_weight
+from loadstar.coach.handlers.workout_logs import log_sets
 from loadstar.coach.interpretation.types import Intent
 
 HANDLERS: dict[Intent, Handler] = {
@@ -42,6 +43,7 @@ HANDLERS: dict[Intent, Handler] = {
     Intent.END_LIFE_MODE: end_life_mode,
     Intent.CHANGE_PHASE: change_phase,
     Intent.LOG_CARDIO: log_cardio,
+    Intent.LOG_SETS: log_sets,
     Intent.LOG_MEAL: log_meal,
     Intent.LOG_WEIGHT: log_weight,
     Intent.REPORT_INJURY: report_injury,

@@ -5,7 +5,12 @@ from collections.abc import Sequence
 
 import numpy as np
 
-from loadstar.coach.interpretation.lexicon import PhraseMatch, find_phrases, load_lexicon
+from loadstar.coach.interpretation.lexicon import (
+    PhraseMatch,
+    find_phrases,
+    get_word_set,
+    load_lexicon,
+)
 from loadstar.coach.interpretation.tokens import get_clause_range, is_negated
 from loadstar.coach.interpretation.types import Direction, Goal, Scope, Sentiment
 from loadstar.exercises.types import BodyRegion, Muscle
@@ -24,16 +29,21 @@ _WORDS_BEFORE_PARTICLE = frozenset(
 _WORDS_AFTER_PARTICLE = frozenset({"off", "to", "in", "on", "down", "into", "then", "when"})
 _FAILURE_PATTERN = re.compile(
     r"\b(?:(?:can|could|i|,) only (?:get|got|do|did|manage)|g[ai]ves? (?:up|out)|too weak"
-    r"|(?:can|could) not (?:do|finish|complete|lift|manage|hit|reach|get through|get near)"
+    r"|(?:can|could) not (?:do|finish|complete|lift|manage|hit|reach|get through|get near"
+    r"|keep up|handle|sustain|fit in|commit to)"
     r"|(?:can|could) (?:barely|hardly) (?:do|finish|complete|lift|manage|move|get through)"
     r"|fail (?:at|on))\b(?! failure)"
 )
-_PHRASES_ENDING_GOAL = frozenset({"is over", "is done", "has been", "is not", "is killing"})
+_PHRASES_ENDING_GOAL = frozenset(
+    {"is over", "is done", "has been", "has gone", "is not", "is killing"}
+)
 
 
 def read_body_region(words: Sequence[str]) -> BodyRegion | None:
-    matches = find_phrases("body_regions", words) or _find_back(words, BodyRegion.LOWER_BACK)
-    # "Not my knee, my hip."
+    matches = find_phrases("body_regions", words)
+    # "Not my knee, just the back."
+    if all("not" in words[max(match.start - 2, 0) : match.start] for match in matches):
+        matches += _find_back(words, BodyRegion.LOWER_BACK)
     asserted_matches = [match for match in matches if not is_negated(words, match.start, window=2)]
     return next((BodyRegion(match.key) for match in asserted_matches or matches), None)
 
@@ -52,6 +62,7 @@ def read_direction(words: Sequence[str]) -> Direction | None:
         match
         for match in find_phrases("direction_requests", words)
         if words[match.start : match.end + 1] not in (["lower", "body"], ["lower", "back"])
+        and words[max(match.start - 1, 0) : match.end] != ["any", "more"]
     ]
     asserted_requests = [match for match in requests if not is_negated(words, match.start)]
     complaints = find_phrases("direction_complaints", words)
@@ -77,13 +88,14 @@ def reports_failure(words: Sequence[str]) -> bool:
 
 
 def read_sentiment(words: Sequence[str]) -> Sentiment | None:
-    sentiments = {
-        (match.key == Sentiment.LIKE) != is_negated(words, match.start, window=4)
-        for match in find_phrases("sentiments", words)
-    }
-    if not sentiments:
+    matches = find_phrases("sentiments", words)
+    if not matches:
         return Sentiment.DISLIKE if "not" in words or "no" in words else None
-    return Sentiment.LIKE if sentiments == {True} else Sentiment.DISLIKE
+    readings = {(match.key, is_negated(words, match.start, window=4)) for match in matches}
+    if readings & {(Sentiment.DISLIKE, False), (Sentiment.LIKE, True)}:
+        return Sentiment.DISLIKE
+    # "I don't hate squats" states neither sentiment.
+    return Sentiment.LIKE if (Sentiment.LIKE, False) in readings else None
 
 
 def read_scope(words: Sequence[str]) -> Scope | None:
@@ -97,9 +109,9 @@ def read_mode(words: Sequence[str]) -> LifeModeKind | None:
     matches = find_phrases("modes", words)
     modes = {match.key for match in matches if not is_negated(words, match.start, window=2)}
     by_precedence = (LifeModeKind.ILLNESS, LifeModeKind.TRAVEL, LifeModeKind.BUSY)
-    return next((mode for mode in by_precedence if mode in modes), None) or _find_nearest_mode(
-        words
-    )
+    named_mode = next((mode for mode in by_precedence if mode in modes), None)
+    implied_mode = LifeModeKind.BUSY if get_word_set("obligations").intersection(words) else None
+    return named_mode or _find_nearest_mode(words) or implied_mode
 
 
 def read_goal(words: Sequence[str]) -> Goal | None:
@@ -110,7 +122,9 @@ def read_goal(words: Sequence[str]) -> Goal | None:
     ]
     if named_matches:
         return Goal(named_matches[-1].key)
-    return Goal(matches[0].key) if matches else None
+    return next(
+        (Goal(match.key) for match in matches or find_phrases("implied_goals", words)), None
+    )
 
 
 def _find_nearest_mode(words: Sequence[str]) -> LifeModeKind | None:
@@ -129,6 +143,9 @@ def _find_nearest_mode(words: Sequence[str]) -> LifeModeKind | None:
 
 
 def _is_goal_ended(words: Sequence[str], match: PhraseMatch) -> bool:
+    if match.key == Goal.MAINTAIN and "or" in words[match.start : match.end]:
+        # The negation belongs to the phrase: "I don't want to gain or lose".
+        return False
     if " ".join(words[match.end : match.end + 2]) in _PHRASES_ENDING_GOAL:
         return True
     start = max(get_clause_range(words, match.start).start, match.start - 4)
@@ -144,6 +161,7 @@ def _find_back(words: Sequence[str], key: str) -> list[PhraseMatch]:
         PhraseMatch(key, index, index + 1)
         for index, word in enumerate(words)
         if word in {"back", "backs"}
+        and padded_words[index + 2] != "seat"
         and (
             padded_words[index] in {"my", "the", "more", "less", "enough", "much", "for"}
             or (

@@ -20,7 +20,7 @@ _ORDINAL = r"\d{1,2}(?:st|nd|rd|th)"
 _DAY = rf"(?:{_ORDINAL}|\d{{1,2}})"
 _LENGTH = (
     r"(?:(?P<count>\d{1,3}|a couple(?: of)?|couple(?: of)?|a few|few|a|another(?! day)"
-    r"|(?:next|coming)(?= fortnight)) )(?:more )?"
+    r"|(?:next|coming)(?= fortnight)|(?<=for the )next) )(?:more )?"
     r"(?P<unit>day|night|week|fortnight|month|year)s?"
 )
 _DAYS_BY_UNIT = {"day": 1, "night": 1, "week": 7, "fortnight": 14, "month": 30, "year": 365}

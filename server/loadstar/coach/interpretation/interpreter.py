@@ -1,7 +1,6 @@
 """The interpreter's entry point: a message in, typed commands out."""
 
 import datetime as dt
-import re
 from collections.abc import Sequence
 from dataclasses import replace
 
@@ -19,13 +18,12 @@ from loadstar.coach.interpretation.tokens import Token, tokenize_text
 from loadstar.coach.interpretation.types import Command, Intent, Interpretation, Slots
 
 CONFIDENCE_THRESHOLD = 0.7
+SUPPORTED_CONFIDENCE_THRESHOLD = 0.5
 GUESS_COUNT = 3
 # Requests are read from this many tokens. Emergencies are detected in the whole message.
 MAX_TOKEN_COUNT = 80
 EMERGENCY_WINDOW_LENGTH = 20
 
-# The amount comes before the exercise, which "add curls at 10 kg to Monday" does not.
-_LOAD_CHANGE_PATTERN = re.compile(r"\b(?:add|put) [\d.,]+ ?[a-z]* (?:to|on|onto)\b", re.IGNORECASE)
 _INTENTS_NEEDING_EXERCISE = frozenset(
     {
         Intent.REMOVE_EXERCISE,
@@ -64,12 +62,11 @@ def interpret_with_weights(text: str, today: dt.date, weights: Weights) -> Inter
         return _create_emergency(text, probability)
 
     segments = _merge_repetitions(words, _drop_small_talk(segments), weights)
-    segments = [_correct_load_change(text, tokens, segment, today) for segment in segments]
-    unclear_segments = [segment for segment in segments if not _is_confident(segment)]
+    unclear_segments = [segment for segment in segments if not _is_clear(segment, segments)]
     commands = [
         _create_command(text, tokens, segment, int(segment.probabilities.argmax()), today)
         for segment in segments
-        if _is_confident(segment)
+        if _is_clear(segment, segments)
     ]
     guesses = _list_guesses(text, tokens, unclear_segments, today)
     return Interpretation(_resolve_references(commands), guesses)
@@ -110,26 +107,13 @@ def _merge_repetitions(
     return merged
 
 
-def _correct_load_change(
-    text: str, tokens: Sequence[Token], segment: Segment, today: dt.date
-) -> Segment:
-    """A weight difference on an exercise ("add 5 kg to bench") is no addition and no weigh-in."""
-    if _get_intent(segment) not in (Intent.ADD_EXERCISE, Intent.LOG_WEIGHT):
-        return segment
-    intent_index = INTENTS.index(Intent.CHANGE_PRESCRIPTION)
-    command = _create_command(text, tokens, segment, intent_index, today)
-    is_load_change = command.slots.exercise and command.slots.is_weight_difference
-    if not is_load_change or not _LOAD_CHANGE_PATTERN.search(command.text):
-        return segment
-    probabilities = segment.probabilities.copy()
-    top_index = probabilities.argmax()
-    probabilities[intent_index] += probabilities[top_index]
-    probabilities[top_index] = 0
-    return replace(segment, probabilities=probabilities)
-
-
-def _is_confident(segment: Segment) -> bool:
-    return bool(segment.probabilities.max() >= CONFIDENCE_THRESHOLD)
+def _is_clear(segment: Segment, segments: Sequence[Segment]) -> bool:
+    """A confident request supports another of its intent, as in "squat 60 and bench 45"."""
+    intent = _get_intent(segment)
+    return segment.probabilities.max() >= SUPPORTED_CONFIDENCE_THRESHOLD and any(
+        _get_intent(item) == intent and item.probabilities.max() >= CONFIDENCE_THRESHOLD
+        for item in segments
+    )
 
 
 def _get_intent(segment: Segment) -> Intent:

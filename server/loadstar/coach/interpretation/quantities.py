@@ -9,6 +9,7 @@ from loadstar.training.engine.units import WeightUnit
 
 MAX_SET_COUNT = 10
 MAX_REP_COUNT = 30
+MAX_UNSTATED_DIFFERENCE = 20
 MIN_BARE_MINUTES = 10
 LB_PER_STONE = 14
 
@@ -18,9 +19,24 @@ _COMPARATIVE = r"(?:more|extra|additional|fewer|less)"
 # The old value in "4 sets instead of 3" or "from 100 to 90".
 _OLD_VALUE = rf"\b(?:instead of|rather than|not|from|was|used to be) {_NUMBER}"
 # The current value in "90 minutes is too long" or "3 days a week is not enough".
-_REJECTED_VALUE = (
-    r"(?<!more than )(?<!over )(?<!\S)(?:\d+|an) (?:minutes|hour|days|times|sessions|workouts)"
-    r"(?: (?:a|per) week)? (?:is|are) (?:just |way |far |a bit )?(?:too|not enough)\b"
+_EXCESSIVE_VALUE = (
+    r"(?<!more than )(?<!over )(?<!\S)(?:\d+|an)"
+    r"(?: (?:minutes|hour|days|times|sessions|workouts|sets|reps|kg|lb))?"
+    r"(?: (?:a|per) week| (?:of|on|for) (?:the )?_exercise)? "
+    r"(?:is|are|was|has been) (?:just |way |far |a bit |1 )?(?:too|not enough|not going to)\b"
+    r"|(?<=too )(?:easy|light|hard|heavy) at [\d.]+(?: kg| lb)?"
+)
+# The current value in "I can't do 4 days" or "I never make the 4th session".
+_REFUSED_VALUE = (
+    r"\b(?:not|never|no longer) (?:really )?(?:do|have|manage|make|handle|sustain|train|hit|fit in"
+    r"|keep up(?: with)?|keep doing|commit to|stick to) "
+    r"(?:the |my |all )?(?:\d+(?:th)?|an hour)(?!\S)"
+)
+_REJECTED_VALUE = f"{_EXCESSIVE_VALUE}|{_REFUSED_VALUE}"
+# Neither "15 minutes late" nor "they take 80 minutes and I have 60" is the requested duration.
+_OTHER_DURATION = (
+    r"(?<!\S)\d+ minutes (?:off|late|shorter|longer|less|more|early)\b"
+    r"|\b(?:takes?|taking|runs?|lasts?) (?:about |like |over )?\d+ minutes(?=.* \d\d)"
 )
 # The number in "drop 1 day" or "1 day too many" is not the new frequency.
 _DAY_COUNT_DIFFERENCE = r"\b(?:add|drop|lose|remove) [12] |(?<!\S)[12] days? too many"
@@ -30,6 +46,14 @@ _PRONOUN_ONE = r"\b(?:the|which|different|new|easy|hard|good|same|(?!under|over)
 _ACHIEVED_REPS = (
     r"\bonly (?:get|got|do|did|manage\w*) (?:like |about )?1?\d(?: reps?)?(?!\S| kg| lb| sets?)"
 )
+# "I did 100 for 10, go up" and "I had 5 in the tank" report a set and request no value.
+_REPORTED_SET = (
+    r"(?:^|(?<=i )|(?<=only ))(?:did|got|managed) (?:all |like |about )?\d[^,;!?]*?"
+    r"(?= (?:[,.;!?]|and|but|so) )"
+    r"|\d+ (?:more )?(?:reps )?(?:left )?in (?:the tank|reserve)|could have (?:done|got) \d+"
+)
+# In "80 kg is a grind, can we try 70", the second number replaces the weight.
+_COUNTERPROPOSAL = r"[,.;] .*\b(?:try|make it|it be|to) (\d{2,}(?:\.\d+)?)(?: please| [.?!])*$"
 _DIFFERENCE_VERB = (
     r"(?:add|adding|by|another|extra|plus|\+|minus|knock|take|shave|remove|lose|drop|cut|up|down)"
 )
@@ -44,6 +68,7 @@ _REP_COUNTS_BY_WORD = {
 }
 _MINUTES_BY_PHRASE = {
     "hour and a half": 90,
+    "hour and a quarter": 75,
     "3 quarters of an hour": 45,
     "quarter of an hour": 15,
     "half an hour": 30,
@@ -65,18 +90,22 @@ class Prescription:
     weight: Quantity | None
 
 
-def read_prescription(words: Sequence[str], *, is_unweighted: bool) -> Prescription:
-    text = _remove_old_values(" ".join(words))
-    if not is_unweighted:
-        text = re.sub(_ACHIEVED_REPS, "_", text)
+def read_prescription(
+    words: Sequence[str], *, is_unweighted: bool, is_report: bool = False
+) -> Prescription:
+    """Return the requested values, or with `is_report` the values that were lifted."""
+    text = re.sub(_REJECTED_VALUE, "_", _remove_old_values(" ".join(words)))
+    if not is_unweighted and not is_report:
+        text = re.sub(f"{_REPORTED_SET}|{_ACHIEVED_REPS}", "_", text)
     set_count = _read_count(text, "set")
     rep_count = _read_count(text, "rep")
-    weight = read_weight(words)
+    weight = read_weight(text.split())
 
     scheme = re.search(
-        rf"{_NUMBER} (?:kg |lb )?(?:x|sets? of|lots of|by|for) {_INTEGER}(?! kg| lb)", text
+        rf"{_NUMBER} (?:kg |lb )?(?:x|sets? of|lots of|by|for) {_INTEGER}(?! kg| lb| sets? of)",
+        text,
     )
-    if scheme and float(scheme[1]) <= MAX_SET_COUNT:
+    if scheme and float(scheme[1]) <= MAX_SET_COUNT and not re.search("kg|lb", scheme.group()):
         set_count, rep_count = Quantity(float(scheme[1])), Quantity(int(scheme[2]))
     elif scheme and "by" not in scheme.group():
         weight, rep_count = weight or Quantity(float(scheme[1])), Quantity(int(scheme[2]))
@@ -95,7 +124,11 @@ def read_prescription(words: Sequence[str], *, is_unweighted: bool) -> Prescript
     if bare_number is None or weight is not None:
         return Prescription(set_count, rep_count, weight)
     # A number without a unit takes the unit that the message talks about.
-    if not scheme and re.search(r"\breps?\b|\d s\b", text) and bare_number.value <= MAX_REP_COUNT:
+    if (
+        not scheme
+        and re.search(r"\b(?:reps?|repetitions|range|sets of \d+|\d+ s)\b", text)
+        and bare_number.value <= MAX_REP_COUNT
+    ):
         return Prescription(set_count, bare_number, None)
     if not scheme and re.search(r"\bsets\b", text) and bare_number.value <= MAX_SET_COUNT:
         return Prescription(bare_number, rep_count, None)
@@ -105,12 +138,14 @@ def read_prescription(words: Sequence[str], *, is_unweighted: bool) -> Prescript
 
 
 def read_weight(words: Sequence[str]) -> Quantity | None:
-    """Return the last weight that has a unit."""
+    """Return the last weight that has a unit, or the bare number that is proposed instead."""
     text = _remove_old_values(" ".join(words))
     matches = list(re.finditer(rf"{_NUMBER} (?:{_COMPARATIVE} )?(kg|lb)\b", text))
     if not matches:
         return None
     match = matches[-1]
+    if proposal := re.search(_COUNTERPROPOSAL, text[match.end() :]):
+        return Quantity(float(proposal[1]), unit=WeightUnit(match[2]))
     return Quantity(float(match[1]), _is_difference(text, match), WeightUnit(match[2]))
 
 
@@ -119,8 +154,16 @@ def read_body_weight(words: Sequence[str]) -> Quantity | None:
     text = re.sub(r"(\d+) and a half", r"\1.5", _remove_old_values(text))
     if match := re.search(rf"{_NUMBER} (?:stone|st)\b(?: {_NUMBER})?", text):
         return Quantity(float(match[1]) * LB_PER_STONE + float(match[2] or 0), unit=WeightUnit.LB)
-    # Smaller numbers are differences and times of day.
-    match = max(re.finditer(_NUMBER, text), key=lambda match: float(match[1]) >= 30, default=None)
+    # Smaller numbers are differences and times of day. "The 70s" and "under 90" are ranges.
+    match = max(
+        re.finditer(_NUMBER, text),
+        key=lambda match: (
+            float(match[1]) >= 30,
+            not text.startswith(" s ", match.end())
+            and not text.endswith(("under ", "below ", "over ", "broke "), 0, match.start()),
+        ),
+        default=None,
+    )
     if match is None:
         return None
     unit = re.search(r"\b(kg|lb)\b", text[match.end() :])
@@ -128,13 +171,13 @@ def read_body_weight(words: Sequence[str]) -> Quantity | None:
 
 
 def read_duration_minutes(words: Sequence[str], *, should_accept_bare: bool) -> int | None:
-    text = re.sub(_REJECTED_VALUE, "_", _remove_old_values(" ".join(words)))
+    text = re.sub(f"{_REJECTED_VALUE}|{_OTHER_DURATION}", "_", _remove_old_values(" ".join(words)))
     text = re.sub(r"\b(?:instead of|rather than|not|from) (?:an|the full|a full) hour", "", text)
     if match := re.search(rf"(?:{_NUMBER}|an) hour (?:and )?(\d\d)\b", text):
         return round(float(match[1] or 1) * 60) + int(match[2])
     if minutes := re.findall(rf"{_INTEGER} (?:ish )?(?:minutes|m)\b", text):
         return int(minutes[-1])
-    if match := re.search(rf"{_NUMBER} hour\b(?! and a half)", text):
+    if match := re.search(rf"{_NUMBER} hour\b(?! and a)", text):
         return round(float(match[1]) * 60)
     for phrase, minute_count in _MINUTES_BY_PHRASE.items():
         if re.search(rf"\b{phrase}\b", text):
@@ -184,7 +227,8 @@ def _read_count(text: str, noun: str) -> Quantity | None:
     adjective = rf"(?:{_COMPARATIVE} |working |work |heavy |hard |_exercise )?"
     if matches := list(re.finditer(rf"{_INTEGER} {adjective}{noun}s?\b", text)):
         return Quantity(int(matches[-1][1]), _is_difference(text, matches[-1]))
-    if re.search(rf"\b(?:another|an extra|an additional|a|the last) {noun}\b", text):
+    determiner = r"another|an extra|an additional|a|(?:drop|cut|remove|lose|skip|take) the last"
+    if re.search(rf"\b(?:{determiner}) {noun}\b", text):
         return Quantity(1, is_difference=True)
     return None
 
@@ -192,7 +236,7 @@ def _read_count(text: str, noun: str) -> Quantity | None:
 def _read_bare_number(text: str) -> Quantity | None:
     """Return the last number that no unit follows."""
     units = (
-        "sets?|reps?|working|_exercise sets?|kg|lb|plates?|%|percent|"
+        "sets?|reps?|working|heavy|hard|_exercise sets?|kg|lb|plates?|%|percent|"
         "minutes|hour|days?|weeks?|times|x|am|pm"
     )
     pattern = (
@@ -209,7 +253,14 @@ def _is_difference(text: str, match: re.Match[str]) -> bool:
     prefix = (
         rf"(?:(?<!\S){_DIFFERENCE_VERB}|(?:bump|up|drop|raise|lower) (?:my |the )?(?:_exercise|it))"
     )
+    # "Put 5 kg on my squat" adds weight, and "put 100 kg on the bar" sets it.
+    is_loaded_on = (
+        re.search(r"\b(?:put|stick|throw|slap|chuck) $", preceding_text)
+        and re.match(r"\S+ (?:kg |lb )?on(?:to)? (?:my |the )?_exercise", following_text)
+        and float(match[1]) <= MAX_UNSTATED_DIFFERENCE
+    )
     return bool(
-        re.match(suffix, following_text)
+        is_loaded_on
+        or re.match(suffix, following_text)
         or re.search(rf"{prefix} (?:like |about )?$", preceding_text)
     )

@@ -12,9 +12,11 @@ from loadstar.coach.interpretation.tokens import get_clause_range
 # A positive score marks the new value.
 _Cue = tuple[str, str, int]
 
-_ARTICLE = r"(?: (?:the|my|a|an|some|doing|those|these|this))*"
+_ARTICLE = r"(?: (?:the|my|a|an|some|doing|those|these|this|regular|normal|usual))*"
 _REPLACED = (
-    rf"\b(?:instead of|rather than|than|in place of|in lieu of|where|not|from|hate){_ARTICLE}$"
+    rf"\b(?:instead of|rather than|than|in place of|in lieu of|where(?: \w+){{0,3}}|not|from|hate"
+    rf"|(?:step|stand|fill|sub) in for|(?:spot|place|slot) of|until i can(?: actually)?(?: do)?)"
+    rf"{_ARTICLE}$"
 )
 _SWITCH_TO_PATTERN = rf"\b(?:switch|swap|change|go|move)(?: me)?(?: back| over)? to{_ARTICLE}$"
 _EXERCISE_CUES: tuple[_Cue, ...] = (
@@ -26,6 +28,7 @@ _EXERCISE_CUES: tuple[_Cue, ...] = (
         -4,
     ),
     (rf"\b(?:in|rather do|prefer|give me){_ARTICLE}$", "", 2),
+    (rf"\b(?:sub|substitute|use){_ARTICLE}$", r"^for\b", 2),
     (rf"\b(?:with|to|into){_ARTICLE}$", "", 1),
     ("", r"^(?:instead|in for|in place|replace|could replace|can replace|take the place)\b", 3),
     ("", r"^(?:out|s? ?(?:slot|spot|place))\b", -2),
@@ -33,7 +36,8 @@ _EXERCISE_CUES: tuple[_Cue, ...] = (
 _MOVE_CUES: tuple[_Cue, ...] = (
     (_REPLACED, "", -4),
     (rf"\b(?:to|until|onto|into){_ARTICLE}$", "", 4),
-    (rf"\b(?:move|push|shift|bump|swap|reschedule|postpone){_ARTICLE}$", "", -2),
+    (rf"\b(?:move|push|shift|bump|swap|postpone){_ARTICLE}$", "", -2),
+    (rf"\b(?:reschedul\w+|rearrang\w+|moving|postponing|delay\w*){_ARTICLE}$", "", -2),
     (r"\b(?:not|no|busy|working|closed)\b", "", -2),
     ("", r"^(?:s|session|workout)\b", -2),
     ("", r"^(?:is|does|will) (?:not|no|out|packed|busy)\b", -3),
@@ -41,7 +45,7 @@ _MOVE_CUES: tuple[_Cue, ...] = (
     (r"\b(?:do|make) it(?: up)?(?: on)?$", "", 1),
 )
 _START_WORDS = frozenset({"from", "starting", "start", "starts", "leave", "leaving", "between"})
-_EARLIER_WORDS = frozenset({"early", "earlier", "sooner", "forward"})
+_EARLIER_WORDS = frozenset({"early", "earlier", "sooner", "forward", "pull"})
 _ELAPSED_WORDS = frozenset({"been", "had", "last", "past"})
 _END_WORDS = frozenset(
     {"until", "through", "back", "return", "returning", "home", "by", "ends", "extended"}

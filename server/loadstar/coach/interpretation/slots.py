@@ -3,11 +3,13 @@
 import datetime as dt
 from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass, replace
+from functools import partial
 
 from loadstar.coach.interpretation import attributes, quantities, roles
 from loadstar.coach.interpretation.dates import DateSpan, find_date_spans, find_weekdays
 from loadstar.coach.interpretation.equipment import read_equipment
 from loadstar.coach.interpretation.exercise_mentions import ExerciseSpan, find_exercise_spans
+from loadstar.coach.interpretation.lexicon import get_word_set
 from loadstar.coach.interpretation.quantities import Quantity
 from loadstar.coach.interpretation.tokens import Token, tokenize_text
 from loadstar.coach.interpretation.types import DateRange, Direction, ExerciseMention, Intent, Slots
@@ -127,10 +129,22 @@ def _fill_direction(request: _Request, slots: Slots) -> Slots:
 
 
 def _fill_load_direction(request: _Request, slots: Slots) -> Slots:
-    """A complaint of "weak" asks for more volume, but here for less weight."""
+    """A complaint of "weak" asks for more volume, but here for less weight or fewer days."""
     if attributes.reports_failure(request.words) and "easy" not in request.words:
         return replace(slots, direction=Direction.DECREASE)
-    return _fill_direction(request, slots)
+    slots = _fill_direction(request, slots)
+    if slots.direction is None and slots.is_weight_difference and "on" in request.words:
+        return replace(slots, direction=Direction.INCREASE)
+    return slots
+
+
+def _fill_volume_direction(request: _Request, slots: Slots) -> Slots:
+    """A remark on a muscle that has no cue for less, such as "my calves are sad", asks for more."""
+    slots = _fill_direction(request, slots)
+    is_remark = len(request.words) > 2 and get_word_set("neutral_changes").isdisjoint(request.words)
+    if slots.direction is None and slots.muscle and is_remark:
+        return replace(slots, direction=Direction.INCREASE)
+    return slots
 
 
 def _fill_sentiment(request: _Request, slots: Slots) -> Slots:
@@ -155,11 +169,13 @@ def _fill_equipment(request: _Request, slots: Slots) -> Slots:
     )
 
 
-def _fill_prescription(request: _Request, slots: Slots) -> Slots:
+def _fill_prescription(request: _Request, slots: Slots, *, is_report: bool = False) -> Slots:
     is_unweighted = slots.exercise is not None and (
         load_catalogue()[slots.exercise.candidate_ids[0]].load_type in UNWEIGHTED_LOAD_TYPES
     )
-    prescription = quantities.read_prescription(request.masked_words, is_unweighted=is_unweighted)
+    prescription = quantities.read_prescription(
+        request.masked_words, is_unweighted=is_unweighted, is_report=is_report
+    )
     if set_count := prescription.set_count:
         slots = replace(
             slots, set_count=round(set_count.value), is_set_count_difference=set_count.is_difference
@@ -263,15 +279,15 @@ _FILLERS_BY_INTENT: Mapping[Intent, tuple[_Filler, ...]] = {
     Intent.ADD_EXERCISE: (_fill_exercises, _fill_muscles, _fill_session_date),
     Intent.CHANGE_PRESCRIPTION: (
         _fill_exercises,
-        _fill_load_direction,
         _fill_prescription,
+        _fill_load_direction,
         _fill_session_date,
     ),
-    Intent.CHANGE_VOLUME: (_fill_muscles, _fill_direction),
+    Intent.CHANGE_VOLUME: (_fill_muscles, _fill_volume_direction),
     Intent.SHORTEN_SESSION: (_fill_duration, _fill_session_date),
     Intent.MOVE_SESSION: (_fill_move,),
     Intent.SKIP_SESSION: (_fill_session_date,),
-    Intent.CHANGE_SCHEDULE: (_fill_days_per_week, _fill_duration, _fill_direction),
+    Intent.CHANGE_SCHEDULE: (_fill_days_per_week, _fill_duration, _fill_load_direction),
     Intent.CHANGE_EQUIPMENT: (_fill_equipment, _fill_session_date),
     Intent.START_LIFE_MODE: (_fill_mode, _fill_period, _fill_equipment),
     Intent.CHANGE_PHASE: (_fill_goal,),
@@ -286,6 +302,11 @@ _FILLERS_BY_INTENT: Mapping[Intent, tuple[_Filler, ...]] = {
     Intent.ASK_PROGRESS: (_fill_exercises, _fill_past_range),
     Intent.ASK_TECHNIQUE: (_fill_exercises,),
     Intent.LOG_WEIGHT: (_fill_body_weight, _fill_past_range),
+    Intent.LOG_SETS: (
+        _fill_exercises,
+        partial(_fill_prescription, is_report=True),
+        _fill_past_range,
+    ),
     Intent.REPORT_MISSED_SESSION: (_fill_past_range,),
 }
 _ANSWER_FILLERS = (

@@ -44,6 +44,7 @@ class Intent(StrEnum):
     SMALL_TALK = "small_talk"
     OUT_OF_SCOPE = "out_of_scope"
     LOG_CARDIO = "log_cardio"
+    LOG_SETS = "log_sets"
 
 
 class Direction(StrEnum):

@@ -117,5 +117,21 @@ def test_weight_added_to_an_exercise_changes_its_prescription(text):
     assert list_intents(text) == [Intent.CHANGE_PRESCRIPTION]
 
 
-def test_exercise_added_at_a_weight_is_an_addition():
-    assert list_intents("add 10 kg hammer curls to my plan") == [Intent.ADD_EXERCISE]
+@pytest.mark.parametrize(
+    "text", ["add 10 kg hammer curls to my plan", "add dumbbell curls at 10 kg"]
+)
+def test_exercise_added_at_a_weight_is_an_addition(text):
+    assert list_intents(text) == [Intent.ADD_EXERCISE]
+
+
+def test_rescheduling_is_a_move():
+    assert list_intents("rescheduling today's workout") == [Intent.MOVE_SESSION]
+
+
+@pytest.mark.parametrize("text", ["benched 80 for 8 today", "new PR on bench 100kg!"])
+def test_finished_set_is_a_log(text):
+    assert list_intents(text) == [Intent.LOG_SETS]
+
+
+def test_terse_requests_of_one_intent_are_all_commands():
+    assert list_intents("squat 60 and bench 45") == [Intent.CHANGE_PRESCRIPTION] * 2

@@ -58,6 +58,10 @@ def test_ordinary_word_is_not_an_exercise(text):
         "I'd rather do leg press than squats",
         "sub in leg press for squats",
         "squats out, leg press in",
+        "could leg press take the place of my usual squats",
+        "can I sub leg press for squats",
+        "substitute squats with leg press",
+        "do leg press where we normally do squats",
     ],
 )
 def test_swap_distinguishes_exercise_from_replacement(text):
@@ -83,6 +87,9 @@ def test_equipment_names_the_replacement():
         ("bring the reps on rows up to 15", (None, 15, None)),
         ("deadlift 140 for 5", (None, 5, 140)),
         ("let me use the 12s on curls", (None, None, 12)),
+        ("make lateral raises 4 kg for 12 reps", (None, 12, 4)),
+        ("80 kg on squats is a grind, can we try 70", (None, None, 70)),
+        ("sets of 15 on leg press are awful, can we do 10", (None, 10, None)),
     ],
 )
 def test_prescription_numbers_are_assigned(text, expected):
@@ -97,6 +104,8 @@ def test_prescription_numbers_are_assigned(text, expected):
         ("add 5 kg to my squat", True),
         ("take 10 lbs off bench", True),
         ("drop my squat by 5", True),
+        ("put 5 kg on my squat", True),
+        ("put 100 kg on my squat", False),
         ("drop my squat to 80 kg", False),
     ],
 )
@@ -110,6 +119,7 @@ def test_weight_difference_is_detected(text, expected):
         ("weighed in at 81.4kg", (81.4, "kg")),
         ("down 2 lbs, 178 lbs today", (178, "lb")),
         ("scale says 81,5", (81.5, None)),
+        ("finally under 200! 199.4", (199.4, None)),
         ("12 stone 4", (172, "lb")),
     ],
 )
@@ -127,6 +137,8 @@ def test_body_weight_keeps_typed_unit(text, expected):
         ("forty five minutes", 45),
         ("30 minutes instead of an hour", 30),
         ("out the door in 20", 20),
+        ("an hour and a quarter", 75),
+        ("running 15 minutes late", None),
     ],
 )
 def test_duration_is_read_in_minutes(text, expected):
@@ -148,6 +160,8 @@ def test_days_per_week_is_the_new_value(text, expected):
         ("cut back on triceps", ("triceps", "decrease")),
         ("not enough hammies", ("hamstrings", "increase")),
         ("way too much ab work", ("core", "decrease")),
+        ("my calves look like toothpicks", ("calves", "increase")),
+        ("change my chest volume", ("chest", None)),
     ],
 )
 def test_volume_request_has_muscle_and_direction(text, expected):
@@ -164,6 +178,7 @@ def test_volume_request_has_muscle_and_direction(text, expected):
         ("pain by my shoulder blade", "upper_back"),
         ("shoulder press hurt my wrist", "wrist"),
         ("not my knee, my hip", "hip"),
+        ("it's not my knee, just the back", "lower_back"),
     ],
 )
 def test_body_region_is_read(text, expected):
@@ -196,6 +211,8 @@ def test_missing_equipment_is_a_subset_of_named_equipment():
         ("done bulking, time to lean out", "cut"),
         ("switch from a cut to a bulk", "bulk"),
         ("stop cutting", None),
+        ("I don't want to gain or lose", "maintain"),
+        ("tired of being scrawny", "bulk"),
     ],
 )
 def test_goal_is_not_the_phase_being_left(text, expected):
@@ -204,7 +221,12 @@ def test_goal_is_not_the_phase_being_left(text, expected):
 
 @pytest.mark.parametrize(
     ("text", "expected"),
-    [("I love dips", "like"), ("not a fan of dips", "dislike"), ("can't stand dips", "dislike")],
+    [
+        ("I love dips", "like"),
+        ("not a fan of dips", "dislike"),
+        ("can't stand dips", "dislike"),
+        ("I don't hate dips", None),
+    ],
 )
 def test_sentiment_respects_negation(text, expected):
     assert extract_slots(Intent.STATE_PREFERENCE, text, TODAY).sentiment == expected
@@ -259,3 +281,29 @@ def test_failed_reps_ask_for_less_and_name_no_weight():
     slots = extract_slots(Intent.CHANGE_PRESCRIPTION, text, TODAY)
 
     assert (slots.direction, slots.weight, slots.rep_count) == ("decrease", None, None)
+
+
+def test_logged_set_keeps_its_numbers():
+    slots = extract_slots(Intent.LOG_SETS, "I did 100 for 5 on squats, felt good", TODAY)
+
+    assert (slots.weight, slots.rep_count) == (100, 5)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [("chained to my desk for a month", "busy"), ("in Lisbon for work", "travel")],
+)
+def test_work_means_busy_unless_another_mode_fits(text, expected):
+    assert extract_slots(Intent.START_LIFE_MODE, text, TODAY).mode == expected
+
+
+def test_rescheduled_day_is_the_source():
+    slots = extract_slots(Intent.MOVE_SESSION, "rescheduling tonight", TODAY)
+
+    assert (slots.source_date, slots.session_date) == (TODAY, None)
+
+
+def test_next_week_after_for_is_a_length():
+    slots = extract_slots(Intent.START_LIFE_MODE, "busy for the next week", TODAY)
+
+    assert slots.end_date == TODAY + dt.timedelta(days=7)
