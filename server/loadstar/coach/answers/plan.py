@@ -17,7 +17,6 @@ from loadstar.coach.answers.queries import list_sessions
 from loadstar.coach.answers.reasons.plan_changes import explain_adjustments, explain_pause
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.lookup import list_named_sessions
-from loadstar.coach.interpretation.slots import extract_slots
 from loadstar.coach.interpretation.types import DateRange, Intent, Slots
 from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import (
@@ -59,17 +58,8 @@ RETURN_PATTERN = (
     r"|(?:travel|busy|recovery|reduced|sick|life) (?:plan|mode)|lighter week|deload"
 )
 BLOCK_PATTERN = r"(?:what|which) (?:week|block) (?:am|are|is)|(?:my|this|the) block (?:ends?|over)"
-TARGET_QUESTION_PATTERN = r"(?:what weight|how much weight|how heavy) (?:should|shall|do i)"
 WARMUP_PATTERN = r"warm\w*"
 MAX_DONE_SESSION_COUNT = 7
-
-
-def read_target_question(context: CoachContext, text: str) -> Request | None:
-    """Read "what weight should I use for rows?", which the classifier takes for history."""
-    if not contains_pattern(text, TARGET_QUESTION_PATTERN):
-        return None
-    slots = extract_slots(Intent.ASK_PLAN, text, context.today)
-    return create_request(Intent.ASK_PLAN, slots, text) if slots.exercise else None
 
 
 def answer_plan(context: CoachContext, request: Request) -> Reply:

@@ -3,7 +3,6 @@
 from dataclasses import replace
 
 from loadstar.coach.answers.health import answer_health_warning
-from loadstar.coach.answers.plan import read_target_question
 from loadstar.coach.context import CoachContext
 from loadstar.coach.dialogue.acts import DialogueAct, parse_dialogue_act, parse_option_index
 from loadstar.coach.dialogue.asides import answer_asides
@@ -66,8 +65,6 @@ def _answer_requests(
     readings = requests or guesses
     if readings and all(map(is_refusal, readings)):
         return answer_refusal(context, dialogue, readings[0])
-    if len(readings) == 1 and (question := read_target_question(context, text)):
-        return run_requests(context, [question])
     requests = [request for request in requests if not is_refusal(request)]
     if turn := refine_meal_ideas(context, dialogue, text, requests):
         return turn
