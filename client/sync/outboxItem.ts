@@ -52,7 +52,6 @@ export const outboxItemSchema = z.discriminatedUnion('entity', [
 
 export type OutboxItem = z.infer<typeof outboxItemSchema>;
 export type OutboxSetItem = Extract<OutboxItem, { entity: 'logged_set' }>;
-export type OutboxSessionItem = Extract<OutboxItem, { entity: 'session' }>;
 export type OutboxCardioItem = Extract<OutboxItem, { entity: 'cardio_session' }>;
 export type OutboxMealItem = Extract<OutboxItem, { entity: 'meal' }>;
 export type OutboxWeighInItem = Extract<OutboxItem, { entity: 'weigh_in' }>;
