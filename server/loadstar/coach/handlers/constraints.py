@@ -3,6 +3,7 @@
 import calendar
 import re
 import tomllib
+from collections.abc import Collection
 from dataclasses import dataclass, replace
 from functools import cache
 from pathlib import Path
@@ -30,7 +31,7 @@ from loadstar.coach.interpretation.slots import extract_all_slots, extract_slots
 from loadstar.coach.interpretation.tokens import list_token_words
 from loadstar.coach.interpretation.types import EquipmentChange, Intent, Scope, Slots
 from loadstar.coach.keywords import contains_pattern
-from loadstar.coach.replies import MEMORY_LINK, Reply, Request, create_request
+from loadstar.coach.replies import MEMORY_LINK, QuickReply, Reply, Request, create_request
 from loadstar.coach.wording.formatting import format_list, format_weekdays
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import MovementPattern
@@ -43,6 +44,11 @@ _NEGATION_PATTERN = "no|not|never|cant|cannot|dont|wont|except|off|busy|out|free
 # These make a weekday unavailable only in part, which a plan of whole days cannot express.
 _PART_OF_DAY_PATTERN = r"(?:before|after|by) \d+\w*|minutes?|mins?"
 _ONE_DAY_PATTERN = r"(?:this|next) \w+day"
+# "Move today to Saturday" names a weekday too, but does not choose it.
+_DAY_CHOICE_PATTERN = (
+    "^(?:(?:no|how|what|about|can|could|i|id|we|do|make|it|prefer|rather|maybe) )*{day}s?"
+    "(?: (?:would|be|is|are|works?|suits?|me|better|best|instead|please))*$"
+)
 _MEDICAL_PATTERN = (
     r"pregnan\w+|postpartum|surgery|hernia|blood pressure|heart|diabet\w+|asthma|epilep\w+"
     r"|osteoporosis|arthritis|scoliosis"
@@ -174,6 +180,23 @@ def _block_weekdays(context: CoachContext, text: str, named: set[int]) -> Reply:
     effect = context.render("notes.new_weekdays", weekdays=format_weekdays(weekdays))
     return Reply(
         f"{reply_text} {effect}",
+        _list_replacement_days(profile.weekdays, allowed),
         links=(MEMORY_LINK,),
         proposal=draft_plan_change(context, operation),
     )
+
+
+def _list_replacement_days(
+    current: Collection[int], allowed: frozenset[int]
+) -> tuple[QuickReply, ...]:
+    """A chip for each free weekday, if one of the `current` days is lost and there is a choice."""
+    kept, free = allowed.intersection(current), sorted(allowed.difference(current))
+    if len(kept) != len(current) - 1 or len(free) <= 1:
+        return ()
+    chips = []
+    for weekday in free:
+        name = calendar.day_name[weekday]
+        slots = Slots(weekdays=tuple(sorted({*kept, weekday})), days_per_week=len(current))
+        pattern = _DAY_CHOICE_PATTERN.format(day=name.lower())
+        chips.append(QuickReply(f"{name}s", create_request(Intent.CHANGE_SCHEDULE, slots), pattern))
+    return tuple(chips)

@@ -33,6 +33,14 @@ ALL_WEEKDAYS = frozenset(range(7))
 MINUTE_OPTIONS = (30, 45, 60, 75, 90)
 SPLIT_NAMES = {3: "Full body", 4: "Upper and lower", 5: "A mix", 6: "Push, pull, legs"}
 _SPLIT_PATTERN = r"split|ppl|push,? pull|upper (?:and )?lower|full body"
+_DAY_PATTERN = r"(?:mon|tue|wed|thu|fri|sat|sun)\w*"
+_DAY_ADDITION_PATTERN = rf"add|also (?:\w+ ){{0,2}}{_DAY_PATTERN}|{_DAY_PATTERN} (?:too|as well)"
+# "Drop to Monday and Friday" lists the days that stay.
+_DAY_REMOVAL_PATTERN = rf"(?:drop|remove|stop|cut|no more) (?:(?!to )\w+ ){{0,2}}{_DAY_PATTERN}"
+_DAY_EXCHANGE_PATTERN = (
+    rf"(?:instead of|swap|replace|change|move|switch) (?:my |the |on )?{_DAY_PATTERN}"
+    rf"|(?:change|move|switch) (?:\w+ ){{0,4}}from {_DAY_PATTERN}"
+)
 
 
 def change_schedule(context: CoachContext, request: Request) -> Reply:
@@ -86,7 +94,8 @@ def _read_weekdays(request: Request, profile: TrainingProfile) -> set[int]:
         # In "3 days is too much, Monday and Thursday only", the number is the current schedule's.
         return named
     if named and day_count in (None, len(named)):
-        if day_count is None and _is_edit(request.text, named, current):
+        # The interpreter counts two or more weekdays as `days_per_week`, also in an edit.
+        if day_count != 1 and _is_edit(request.text, named, current):
             # Naming a training day drops it, and naming a free day adds it.
             return current ^ named
         return named
@@ -104,13 +113,11 @@ def _is_edit(text: str, named: set[int], current: set[int]) -> bool:
     if len(named) == 1:
         return True
     if named.isdisjoint(current):
-        return contains_pattern(text, "add|also|too|as well")
+        return contains_pattern(text, _DAY_ADDITION_PATTERN)
     if named <= current:
-        return contains_pattern(text, "drop|remove|stop|cut|no more")
+        return contains_pattern(text, _DAY_REMOVAL_PATTERN)
     is_one_for_one = len(named) == 2 * len(named & current)
-    return is_one_for_one and contains_pattern(
-        text, r"instead of|swap|replace|\w+days? to \w+days?"
-    )
+    return is_one_for_one and contains_pattern(text, _DAY_EXCHANGE_PATTERN)
 
 
 def _check_day_count(day_count: int) -> None:
