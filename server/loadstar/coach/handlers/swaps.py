@@ -21,7 +21,7 @@ from loadstar.coach.handlers.lookup import (
     get_scope,
     report_not_planned,
 )
-from loadstar.coach.interpretation.types import ExerciseMention
+from loadstar.coach.interpretation.types import Direction, ExerciseMention, Intent, Slots
 from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import (
     SETTINGS_LINK,
@@ -30,6 +30,7 @@ from loadstar.coach.replies import (
     Reply,
     Request,
     create_mention,
+    create_request,
     update_slots,
 )
 from loadstar.exercises.catalogue import load_catalogue
@@ -37,6 +38,7 @@ from loadstar.exercises.names import format_name
 from loadstar.exercises.types import Exercise
 from loadstar.training.engine.alternatives import rank_swaps
 from loadstar.training.engine.operations import ModifyExercise, Operation, ReplaceExercise
+from loadstar.training.engine.profile import is_too_hard
 
 MAX_OPTION_COUNT = 3
 _HARDER_PATTERN = "harder|tougher|challenging|too easy"
@@ -58,8 +60,7 @@ def swap_exercise(context: CoachContext, request: Request) -> Reply:
     elif options:
         replacement = options[0]
     else:
-        text = context.render("exercises.no_swap", exercise=format_name(occurrence.exercise))
-        return Reply(text, links=(SETTINGS_LINK,), exercise_id=occurrence.exercise.id)
+        return _report_no_replacement(context, request, occurrence.exercise)
 
     chips = tuple(
         QuickReply(option.name, update_slots(request, replacement=create_mention(option)))
@@ -72,6 +73,17 @@ def swap_exercise(context: CoachContext, request: Request) -> Reply:
         question = Question(request, "replacement", chips[0])
         return Reply(f"{obstacle} Would one of these do?", chips, question=question)
     return _propose_swap(context, request, occurrence, replacement, chips)
+
+
+def _report_no_replacement(context: CoachContext, request: Request, exercise: Exercise) -> Reply:
+    name = format_name(exercise)
+    if not contains_pattern(request.text, _EASIER_PATTERN):
+        text = context.render("exercises.no_swap", exercise=name)
+        return Reply(text, links=(SETTINGS_LINK,), exercise_id=exercise.id)
+    slots = Slots(exercise=create_mention(exercise), direction=Direction.DECREASE)
+    choice = QuickReply("Lower the target", create_request(Intent.CHANGE_PRESCRIPTION, slots))
+    text = f"Your plan has {name}, and I have no easier swap for it. Shall I lower its target?"
+    return Reply(text, (choice,), yes_reply=choice, exercise_id=exercise.id)
 
 
 def _orient_substitution(context: CoachContext, request: Request) -> Request:
@@ -136,7 +148,11 @@ def _list_replacements(
     options.sort(key=lambda option: spared_region in option.body_regions)
     if contains_pattern(request.text, _EASIER_PATTERN):
         harder_ids = _list_harder_ids(exercise)
-        options = [option for option in options if option.id not in harder_ids]
+        options = [
+            option
+            for option in options
+            if option.id not in harder_ids and not is_too_hard(option, context.state.profile)
+        ]
         options.sort(key=lambda option: exercise.id not in _list_harder_ids(option))
     return options
 

@@ -1,6 +1,7 @@
 """Changes the weekly sets of a muscle."""
 
 from collections.abc import Iterable
+from dataclasses import dataclass
 
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.drafts import (
@@ -17,6 +18,7 @@ from loadstar.coach.handlers.lookup import (
     offer_exchange,
 )
 from loadstar.coach.interpretation.types import Direction, Slots
+from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import Question, QuickReply, Reply, Request, update_slots
 from loadstar.coach.wording.formatting import format_list
 from loadstar.exercises.catalogue import load_catalogue
@@ -40,6 +42,26 @@ MAX_SETS_PER_EXERCISE = 5
 HIGH_WEEKLY_SET_COUNT = 20
 
 
+@dataclass(frozen=True)
+class _Target:
+    """A muscle, or the part of it that `movement_pattern` trains."""
+
+    name: str
+    muscle: Muscle
+    movement_pattern: MovementPattern | None = None
+
+    def is_trained_by(self, exercise: Exercise) -> bool:
+        is_match = self.movement_pattern in (None, exercise.movement_pattern)
+        return exercise.primary_muscle == self.muscle and is_match
+
+
+# Keyed by the pattern of the words that name each.
+_DELTOID_TARGETS = {
+    "rear|posterior": _Target("rear delts", Muscle.SHOULDERS, MovementPattern.REAR_DELT),
+    "side|lateral|medial": _Target("side delts", Muscle.SHOULDERS, MovementPattern.LATERAL_RAISE),
+}
+
+
 def change_volume(context: CoachContext, request: Request) -> Reply:
     slots = request.slots
     muscles = slots.muscles or ((slots.muscle,) if slots.muscle else ())
@@ -49,15 +71,16 @@ def change_volume(context: CoachContext, request: Request) -> Reply:
     if difference == 0:
         return Reply(f"You already get about {slots.set_count} sets a week for your {muscles[0]}.")
     sign = 1 if difference > 0 else -1
+    targets = [_read_target(request.text, muscle) for muscle in muscles]
 
     drafts = [
         draft_session_change(context, session, *operations, scope=DiffScope.TEMPLATE)
         for session in list_rotation(context)
-        if (operations := _build_operations(context, session, muscles, difference))
+        if (operations := _build_operations(context, session, targets, difference))
     ]
     effective = [item for item in drafts if sign * sum(_count_changes(item, muscles)) > 0]
     if not effective:
-        return _report_no_change(context, muscles, is_increase=sign > 0, has_drafts=bool(drafts))
+        return _report_no_change(context, targets, is_increase=sign > 0, has_drafts=bool(drafts))
     proposal = min(
         effective,
         key=lambda item: (
@@ -68,6 +91,16 @@ def change_volume(context: CoachContext, request: Request) -> Reply:
     return _describe_proposal(
         context, proposal, muscles, is_partial=(slots.set_count or 0) > MAX_SET_DIFFERENCE
     )
+
+
+def _read_target(text: str, muscle: Muscle) -> _Target:
+    parts = (
+        target
+        for pattern, target in _DELTOID_TARGETS.items()
+        if target.muscle == muscle
+        and contains_pattern(text, rf"(?:{pattern}) (?:delt|shoulder)\w*")
+    )
+    return next(parts, _Target(muscle, muscle))
 
 
 def _read_difference(context: CoachContext, slots: Slots, muscle: Muscle) -> int:
@@ -98,23 +131,23 @@ def _ask_for_muscle(context: CoachContext, request: Request) -> Reply:
 
 
 def _build_operations(
-    context: CoachContext, session: ResolvedSession, muscles: Iterable[Muscle], difference: int
+    context: CoachContext, session: ResolvedSession, targets: Iterable[_Target], difference: int
 ) -> list[ExerciseOperation]:
-    operations = (_build_operation(context, session, muscle, difference) for muscle in muscles)
+    operations = (_build_operation(context, session, target, difference) for target in targets)
     built = [operation for operation in operations if operation]
     removal_count = sum(isinstance(operation, RemoveExercise) for operation in built)
     return built if removal_count < len(session.exercises) else []
 
 
 def _build_operation(
-    context: CoachContext, session: ResolvedSession, muscle: Muscle, difference: int
+    context: CoachContext, session: ResolvedSession, target: _Target, difference: int
 ) -> ExerciseOperation | None:
-    """Change the session's last exercise for `muscle`, or add one."""
+    """Change the session's last exercise for `target`, or add one."""
     catalogue = load_catalogue()
     direct = [
         item
         for item in session.exercises
-        if catalogue[item.exercise_id].primary_muscle == muscle and not item.is_paused
+        if target.is_trained_by(catalogue[item.exercise_id]) and not item.is_paused
     ]
     if direct:
         exercise_id, set_count = direct[-1].exercise_id, direct[-1].working_set_count + difference
@@ -122,18 +155,18 @@ def _build_operation(
             return RemoveExercise("remove_exercise", exercise_id)
         if set_count <= MAX_SETS_PER_EXERCISE or difference < 0:
             return ModifyExercise("modify_exercise", exercise_id, min(set_count, MAX_SET_COUNT))
-    addition = _select_addition(context, muscle) if difference > 0 else None
+    addition = _select_addition(context, target) if difference > 0 else None
     return AddExercise("add_exercise", addition.id, difference) if addition else None
 
 
-def _select_addition(context: CoachContext, muscle: Muscle) -> Exercise | None:
+def _select_addition(context: CoachContext, target: _Target) -> Exercise | None:
     profile, template = context.state.profile, context.state.template
     taken_ids = {slot.exercise_id for day in template.days for slot in day.slots}
     taken_ids.update(list_planned_ids(context))
     candidates = (
         exercise
         for exercise in load_catalogue().values()
-        if exercise.primary_muscle == muscle
+        if target.is_trained_by(exercise)
         and exercise.id not in taken_ids
         and exercise.movement_pattern != MovementPattern.OLYMPIC_LIFT
         and is_eligible(exercise, profile)
@@ -193,9 +226,9 @@ def _describe_proposal(
 
 
 def _report_no_change(
-    context: CoachContext, muscles: tuple[Muscle, ...], *, is_increase: bool, has_drafts: bool
+    context: CoachContext, targets: list[_Target], *, is_increase: bool, has_drafts: bool
 ) -> Reply:
-    names = format_list(muscles)
+    names = format_list(target.name for target in targets)
     if not is_increase:
         return Reply(f"Your plan has no direct work for your {names}, so there’s nothing to cut.")
     if not has_drafts:
@@ -205,6 +238,6 @@ def _report_no_change(
         addition=f"more work for your {names}",
         minutes=context.profile.session_minutes,
     )
-    addition = _select_addition(context, muscles[0])
+    addition = _select_addition(context, targets[0])
     exchanges = (offer_exchange(list_rotation(context)[0], addition),) if addition else ()
     return Reply(text, (*exchanges, *offer_longer_sessions(context)))

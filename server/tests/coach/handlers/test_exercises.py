@@ -307,3 +307,26 @@ def test_substitution_replaces_the_planned_lift(chat, names):
     reply = chat.send(f"sub {names[0]} for {names[1]}")
 
     assert ("back_squat", "hack_squat") in list_changes(reply)
+
+
+def test_easier_swap_with_no_easier_exercise_offers_a_lower_target(create_chat):
+    chat = create_chat(
+        experience="new", bodyweight_kg=120, equipment=[], weekdays=[0, 3], session_minutes=30
+    )
+
+    reply = chat.request(Intent.SWAP_EXERCISE, "incline_push_up", text="I can't do push-ups")
+
+    assert list_changes(chat.tap(reply, "Lower the target")) == [("incline_push_up",) * 2]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"), [("more rear delts", "rear_delt"), ("more side delts", "lateral_raise")]
+)
+def test_volume_for_part_of_the_shoulder_trains_that_part(chat, text, expected):
+    reply = chat.request(
+        Intent.CHANGE_VOLUME, muscle=Muscle.SHOULDERS, direction=Direction.INCREASE, text=text
+    )
+
+    assert expected in {
+        load_catalogue()[id_].movement_pattern for _, id_ in list_changes(reply) if id_
+    }
