@@ -30,7 +30,7 @@ _DETAIL_SLOTS = {
     Intent.ADD_EXERCISE: ("set_count", "rep_count"),
     Intent.CHANGE_VOLUME: ("set_count", "is_set_count_difference"),
     Intent.CHANGE_EQUIPMENT: ("weight", "weight_unit"),
-    Intent.REQUEST_DELOAD: ("session_date",),
+    Intent.REQUEST_DELOAD: ("session_date", "date_range"),
     Intent.END_LIFE_MODE: ("end_date", "mode"),
     Intent.STATE_PREFERENCE: ("muscles",),
 }

@@ -135,6 +135,15 @@ def find_unscaled_occurrence(context: CoachContext, exercise_id: str) -> Occurre
     return next(occurrences, None)
 
 
+def find_exercise_in_progress(context: CoachContext, session: ResolvedSession) -> Exercise | None:
+    """The first exercise of `session` that has both logged and remaining working sets."""
+    for planned in session.exercises:
+        performance = context.state.get_history(planned.exercise_id).get_performance(session.id)
+        if performance and len(performance.sets) < planned.working_set_count:
+            return load_catalogue()[planned.exercise_id]
+    return None
+
+
 def find_similar_planned(context: CoachContext, exercise: Exercise) -> Exercise | None:
     planned = (load_catalogue()[exercise_id] for exercise_id in list_planned_ids(context))
     return next((e for e in planned if e.movement_pattern == exercise.movement_pattern), None)
