@@ -20,7 +20,7 @@ class DialogueAct(Enum):
 _ACT_PATTERNS = {
     DialogueAct.CANCEL: (
         r"((no|nah|actually|oh|ok|okay) )*(never ?mind|nvm|cancel( that| it)?|scrap that"
-        r"|forget (about )?(it|that)|(leave|keep) (it|them)( in| as it is| as is)?"
+        r"|forget (about )?(it|that)|(ill |lets )?(just )?(leave|keep) (it|them)( in| as (it )?is)?"
         r"|none( of (these|those|them))?|neither|i changed my mind)"
     ),
     DialogueAct.AFFIRM: (
@@ -45,7 +45,7 @@ _ACT_PATTERNS = {
     DialogueAct.ASK_OTHER: (
         r"((no|nah|not that( one)?|got|give me|show me|is there|are there|any|can i (do|have)) )*"
         r"(something (else|different)|anything else|what else|(an)?other (one|options?)"
-        r"|a different one|alternatives)"
+        r"|a different one|alternatives)( is there| are there| have you got| do you have)?"
     ),
     DialogueAct.DEFER_TO_COACH: (
         r"((im )?not sure( yet)?|(i )?(dont know|dunno)( yet)?|idk|no idea|up to you|whatever"

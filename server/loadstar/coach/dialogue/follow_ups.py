@@ -8,7 +8,7 @@ from typing import Any
 
 from loadstar.coach.interpretation.slots import extract_all_slots, extract_slots
 from loadstar.coach.interpretation.types import Command, EquipmentChange, Intent, Slots
-from loadstar.coach.keywords import normalize_text
+from loadstar.coach.keywords import contains_pattern, normalize_text
 from loadstar.coach.replies import Question, Request, create_mention, create_request
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import BodyRegion, Equipment, Muscle
@@ -61,8 +61,11 @@ _ANSWER_INTENTS = {
 _COUNT_SLOTS = ("set_count", "rep_count", "duration_minutes", "days_per_week")
 _AMOUNT_SLOTS = frozenset({"set_count", "rep_count", "weight"})
 # Handlers read the wording around these.
-_WORDED_SLOTS = frozenset({"direction", "end_date", "body_region"})
+_WORDED_SLOTS = frozenset({"direction", "end_date", "body_region", "weekdays"})
 _MAX_DAYS_PER_WEEK = 7
+_SAME_SESSION_PATTERN = "(?:do|move|push|shift|reschedule) (?:it|that)"
+# A request of its own, although each word is in `_FRAGMENT_WORDS`.
+_DELOAD_PATTERN = "(?:lighter|easier) week"
 _FRAGMENT_WORDS = frozenset(
     """
     a about actually after also an and around as at back be by can could do for from go hmm how i
@@ -84,6 +87,8 @@ _FRAGMENT_WORDS = frozenset(
 
 def is_fragment(text: str, today: dt.date) -> bool:
     """Whether `text` holds slot values and filler alone, and so has no intent of its own."""
+    if contains_pattern(text, _DELOAD_PATTERN):
+        return False
     slots = extract_all_slots(text, today)
     mention_words = normalize_text(slots.exercise.text).split() if slots.exercise else []
     return all(
@@ -139,6 +144,18 @@ def amend_request(request: Request, text: str, today: dt.date) -> Request | None
         text=text if is_reworded else request.text,
         is_confirmed=False,
     )
+
+
+def convert_skip_to_move(request: Request, commands: tuple[Command, ...]) -> Request | None:
+    """After a skip, the session in "can I do it tomorrow instead?" is the skipped one."""
+    intents = [request.intent, *(command.intent for command in commands)]
+    if intents != [Intent.SKIP_SESSION, Intent.MOVE_SESSION]:
+        return None
+    (move,) = commands
+    if move.slots.source_date or not contains_pattern(move.text, _SAME_SESSION_PATTERN):
+        return None
+    slots = replace(move.slots, source_date=request.slots.session_date)
+    return replace(request, intent=Intent.MOVE_SESSION, slots=slots)
 
 
 def read_adjustment(exercise_id: str, text: str, today: dt.date) -> Request | None:
