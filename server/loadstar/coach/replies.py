@@ -109,6 +109,8 @@ class Reply:
     exercise_id: str | None = None
     # The answer to a following "why?". It is stored, so it must not quote a memory item.
     explanation: str | None = None
+    # The answer to a following "is that enough?".
+    assessment: str | None = None
 
     @property
     def is_question(self) -> bool:

@@ -31,7 +31,7 @@ def _describe_period(context: CoachContext, period: DateRange) -> str:
     if not weights:
         return f"I have no weigh-in {period_text}."
     first, last = (
-        f"{format_estimate(context, item.kg)} {format_day(item.date, context.today)}"
+        f"{context.format_weight(item.kg)} {format_day(item.date, context.today)}"
         for item in (weights[0], weights[-1])
     )
     if len(weights) == 1:
@@ -53,6 +53,6 @@ def _describe_trend(context: CoachContext) -> str:
     trend = texts.describe_weight_trend(rate.percent if rate else None)
     date = max(weights)
     return (
-        f"You weighed {format_estimate(context, weights[date])} {format_day(date, context.today)}, "
+        f"You weighed {context.format_weight(weights[date])} {format_day(date, context.today)}, "
         f"and your seven-day average is {format_estimate(context, average_kg)}. {trend}"
     )

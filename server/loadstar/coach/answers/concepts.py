@@ -10,6 +10,7 @@ from loadstar.coach.answers.glp1 import GLP1_MODE_PATTERN, describe_glp1_mode
 from loadstar.coach.answers.health import answer_medical_question
 from loadstar.coach.answers.knowledge.articles import Article, load_articles
 from loadstar.coach.answers.knowledge.search import search_articles
+from loadstar.coach.answers.log_edits import answer_log_edit
 from loadstar.coach.answers.plan import PLAN_LINKS, describe_return
 from loadstar.coach.answers.progress import MUSCLE_LOSS_PATTERN, answer_progress
 from loadstar.coach.answers.reasons.plan_changes import explain_pause
@@ -64,7 +65,7 @@ def _answer_from_own_state(context: CoachContext, request: Request) -> Reply | N
     text = request.text
     if contains_pattern(text, GLP1_MODE_PATTERN):
         return describe_glp1_mode(context)
-    if reply := answer_medical_question(context, text):
+    if reply := answer_medical_question(context, text) or answer_log_edit(text):
         return reply
     if contains_pattern(text, OWN_DELOAD_PATTERN) and (end := describe_return(context)):
         return Reply(end, links=PLAN_LINKS)

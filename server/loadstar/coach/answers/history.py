@@ -1,5 +1,6 @@
 """Answers `ask_history` from the logged sets and weigh-ins."""
 
+from loadstar.accounts.service import get_local_date
 from loadstar.coach.answers.bodyweight import describe_bodyweight
 from loadstar.coach.answers.cardio import CARDIO_PATTERN
 from loadstar.coach.answers.cardio_log import describe_cardio_log
@@ -11,6 +12,8 @@ from loadstar.coach.answers.formatting import (
     format_sets,
     format_short_date,
 )
+from loadstar.coach.answers.knowledge.articles import load_articles
+from loadstar.coach.answers.log_edits import answer_log_edit
 from loadstar.coach.answers.own_exercises import answer_own_exercise
 from loadstar.coach.answers.queries import (
     LoggedSession,
@@ -47,15 +50,20 @@ WEIGH_IN_PATTERN = (
     r"weigh|weighed|(?:my|current) (?:\w+ )?(?:body ?)?weight(?! (?:moved|lifted))|scales?"
     r"|how heavy (?:am|was) i|much (?:\w+ )?(?:did|have) i los[et]"
 )
+START_PATTERN = r"started|starting|began|at the (?:start|beginning)"
 TOTAL_PATTERN = r"sbd|(?:powerlifting|three|3|deadlift|my|i) total(?=\W*$)"
 VOLUME_PATTERN = r"volume|(?:many|total|weekly) (?:\w+ )?sets|neglect\w*|lagging|which muscles"
 ATTENDANCE_PATTERN = r"how (?:many|often)|consisten\w+|attendance|miss\w*|skip\w*|shown up"
+LIFT_ASSESSMENT = (
+    "I only compare you with your own log. If the weight or the reps go up over the weeks, it’s "
+    "working."
+)
 MAX_LISTED_SESSION_COUNT = 5
 DEFAULT_ATTENDANCE_DAYS = 28
 
 
 def answer_history(context: CoachContext, request: Request) -> Reply:
-    if reply := answer_own_exercise(context, request):
+    if reply := answer_log_edit(request.text) or answer_own_exercise(context, request):
         return reply
     if contains_pattern(request.text, TOTAL_PATTERN):
         return Reply(describe_total(context), links=(HISTORY_LINK,))
@@ -70,12 +78,27 @@ def answer_history(context: CoachContext, request: Request) -> Reply:
     if slots.exercise:
         exercise = resolve_performed_exercise(context, slots.exercise, period)
         text = _describe_exercise(context, request, exercise)
-        return Reply(text, links=(HISTORY_LINK,), exercise_id=exercise.id)
+        return Reply(
+            text, links=(HISTORY_LINK,), exercise_id=exercise.id, assessment=LIFT_ASSESSMENT
+        )
 
     if not slots.muscles and contains_pattern(request.text, WEIGH_IN_PATTERN):
+        if period is None and contains_pattern(request.text, START_PATTERN):
+            period = DateRange(get_local_date(context.user, context.user.created_at), context.today)
         return Reply(describe_bodyweight(context, period))
 
-    return Reply(_describe_log(context, request), links=(HISTORY_LINK,))
+    text = _describe_log(context, request)
+    return Reply(text, links=(HISTORY_LINK,), assessment=_get_log_assessment(request))
+
+
+def _get_log_assessment(request: Request) -> str:
+    if contains_pattern(request.text, CARDIO_PATTERN):
+        return load_articles()["steps"].answer
+    if request.slots.muscles or contains_pattern(request.text, VOLUME_PATTERN):
+        return load_articles()["volume"].answer
+    if contains_pattern(request.text, RECORD_PATTERN):
+        return LIFT_ASSESSMENT
+    return load_articles()["frequency"].answer
 
 
 def _describe_log(context: CoachContext, request: Request) -> str:

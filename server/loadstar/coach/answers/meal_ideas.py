@@ -27,6 +27,7 @@ IDEA_PATTERN = (
     rf"|{MEAL_PLAN_PATTERN}|what(?:s| is) for (?:breakfast|lunch|dinner|tea)"
     r"|what(?:ll| should| can| could| do| to| i should)(?: i)? (?:eat|have|order)(?! left)"
     r"|(?:what|that) fits|(?:breakfast|lunch|dinner) be|give me a meal|good (?:\w+ ){0,3}to eat"
+    r"|what(?:s| is) a good (?:\w+ ){0,2}(?:breakfast|lunch|dinner)"
 )
 COURSE_PATTERNS = {
     Course.BREAKFAST: r"breakfast|brekkie|morning",
@@ -44,8 +45,12 @@ def is_idea_request(text: str) -> bool:
     return contains_pattern(text, IDEA_PATTERN)
 
 
+def list_refused_foods(text: str) -> list[str]:
+    return _REFUSED_FOOD_PATTERN.findall(text)
+
+
 def find_refused_ingredients(text: str) -> frozenset[Ingredient]:
-    return find_ingredients(_REFUSED_FOOD_PATTERN.findall(text))
+    return find_ingredients(list_refused_foods(text))
 
 
 def answer_meal_ideas(context: CoachContext, text: str) -> Reply:

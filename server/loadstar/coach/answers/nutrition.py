@@ -2,6 +2,7 @@
 
 import datetime as dt
 import re
+from dataclasses import replace
 
 from loadstar.coach.answers.concepts import answer_concept
 from loadstar.coach.answers.daily_intake import (
@@ -14,9 +15,10 @@ from loadstar.coach.answers.formatting import format_bullets
 from loadstar.coach.answers.health import answer_medical_question
 from loadstar.coach.answers.knowledge.articles import load_articles
 from loadstar.coach.answers.knowledge.search import search_articles
+from loadstar.coach.answers.log_edits import answer_log_edit
 from loadstar.coach.answers.meal_ideas import answer_meal_ideas, is_idea_request
 from loadstar.coach.answers.phases import explain_calorie_target
-from loadstar.coach.answers.target_concerns import answer_target_concern
+from loadstar.coach.answers.target_concerns import MIN_CLOSE_FRACTION, answer_target_concern
 from loadstar.coach.context import CoachContext
 from loadstar.coach.interpretation.slots import read_past_day
 from loadstar.coach.keywords import contains_pattern
@@ -27,8 +29,9 @@ from loadstar.coach.replies import (
 )
 from loadstar.coach.wording.formatting import format_day, format_list
 from loadstar.coach.wording.nutrition import format_kcal, format_macros
-from loadstar.nutrition.meals.entries import sum_entry_nutrients
-from loadstar.nutrition.meals.queries import list_daily_intake
+from loadstar.nutrition.meals.entries import Nutrients, sum_entry_nutrients
+from loadstar.nutrition.meals.models import Meal, MealStatus
+from loadstar.nutrition.meals.queries import list_daily_intake, list_meals
 from loadstar.nutrition.parsing.service import parse_items
 from loadstar.profiles.models import DietType
 
@@ -46,6 +49,10 @@ TARGET_PATTERN = (
     r"targets?|goals?|limit|allow\w*|meant to|supposed to|should i (?:be )?(?:eat|hav|get)\w*"
     r"|do i (?:need|get)|(?:per|a) day|daily|my (?:\w+ )?(?:macros|calories|numbers|protein)"
 )
+FOOD_LIST_PATTERN = r"what (?:did|have) i (?:eat|eaten|had|have|log|logged)(?! left)"
+LATEST_MEAL_PATTERN = (
+    r"(?:calories|k?cals?|protein|carbs|fat|macros)(?: (?:was|were|in))+ (?:that|it)\W*$"
+)
 # The group is the food, in "can I fit a pizza in", "room for dessert" or "calories in a banana".
 _FOOD_QUESTION_PATTERN = re.compile(
     r"\b(?:can i (?:still )?(?:fit|have|eat|afford|get away with)|(?:room|space) for|would"
@@ -57,7 +64,11 @@ _FOOD_QUESTION_PATTERN = re.compile(
 
 def answer_nutrition(context: CoachContext, request: Request) -> Reply:
     text = request.text
-    if reply := answer_medical_question(context, text) or answer_target_concern(context, text):
+    if (
+        reply := answer_medical_question(context, text)
+        or answer_target_concern(context, text)
+        or answer_log_edit(text)
+    ):
         return reply
     if contains_pattern(text, EXERCISE_CALORIE_PATTERN):
         return Reply(load_articles()["exercise_calories"].answer)
@@ -67,9 +78,16 @@ def answer_nutrition(context: CoachContext, request: Request) -> Reply:
         return answer_concept(context, request)
     if is_idea_request(text):
         return answer_meal_ideas(context, text)
-    if reply := _answer_food_question(context, text):
-        return reply
+    if contains_pattern(text, LATEST_MEAL_PATTERN):
+        return _report_latest_meal(context)
+    return _answer_food_question(context, text) or _answer_day_question(context, text)
+
+
+def _answer_day_question(context: CoachContext, text: str) -> Reply:
+    """A question that matches no pattern and no article gets the day's totals."""
     date = read_past_day(text, context.today)
+    if contains_pattern(text, FOOD_LIST_PATTERN):
+        return _report_foods(context, date)
     if contains_pattern(text, INTAKE_PATTERN):
         return _report_intake(context, date)
     if contains_pattern(text, TARGET_PATTERN):
@@ -83,7 +101,38 @@ def answer_nutrition(context: CoachContext, request: Request) -> Reply:
 def _report_targets(context: CoachContext) -> Reply:
     targets = format_macros(get_targets(context, context.today))
     text = context.render("nutrition.targets", targets=targets)
-    return Reply(text, (REMAINING_REPLY, IDEAS_REPLY), (FOOD_LINK,))
+    assessment = (
+        "Your targets are worked out from your size, your training and your goal, so they’re a "
+        "sound place to be. Within about 10% of them on most days is close enough."
+    )
+    return Reply(text, (REMAINING_REPLY, IDEAS_REPLY), (FOOD_LINK,), assessment=assessment)
+
+
+def _report_latest_meal(context: CoachContext) -> Reply:
+    meals = list_meals(context.db, context.user.id, context.today, context.today)
+    if not meals or not meals[-1].entries:
+        return _report_intake(context, context.today)
+    meal = meals[-1]
+    text = f"{_format_foods(meal)}: about {format_macros(sum_entry_nutrients(meal.entries))}."
+    if meal.status == MealStatus.DRAFT:
+        text += " It counts once you log it on its card."
+    return Reply(text, (REMAINING_REPLY,), (FOOD_LINK,))
+
+
+def _report_foods(context: CoachContext, date: dt.date) -> Reply:
+    reply = _report_intake(context, date)
+    lines = [
+        _format_foods(meal)
+        for meal in list_meals(context.db, context.user.id, date, date)
+        if meal.status == MealStatus.SAVED
+    ]
+    if not lines:
+        return reply
+    return replace(reply, text=f"{reply.text}\n\n{format_bullets('Your meals:', lines)}")
+
+
+def _format_foods(meal: Meal) -> str:
+    return ", ".join(entry.name for entry in meal.entries)
 
 
 def _report_intake(context: CoachContext, date: dt.date) -> Reply:
@@ -92,7 +141,8 @@ def _report_intake(context: CoachContext, date: dt.date) -> Reply:
     intake = next(iter(list_daily_intake(context.db, context.user.id, date, date)), None)
     if intake is None:
         text = context.render("nutrition.nothing_logged", day=day, targets=format_macros(targets))
-        return Reply(text, quick_replies, (FOOD_LINK,))
+        assessment = "I can only tell from your log. Tell me what you ate and I’ll add it up."
+        return Reply(text, quick_replies, (FOOD_LINK,), assessment=assessment)
 
     eaten = intake.nutrients
     remaining_kcal = targets.kcal - eaten.kcal
@@ -112,7 +162,21 @@ def _report_intake(context: CoachContext, date: dt.date) -> Reply:
     text = format_bullets(heading, lines)
     if intake.has_unmatched_entry:
         text += "\n" + context.render("nutrition.incomplete_day")
-    return Reply(text, quick_replies, (FOOD_LINK,))
+    return Reply(text, quick_replies, (FOOD_LINK,), assessment=_assess_intake(eaten, targets))
+
+
+def _assess_intake(eaten: Nutrients, targets: Nutrients) -> str:
+    shortfalls = []
+    if eaten.kcal < MIN_CLOSE_FRACTION * targets.kcal:
+        shortfalls.append(format_kcal(targets.kcal - eaten.kcal))
+    if eaten.protein_g < MIN_CLOSE_FRACTION * targets.protein_g:
+        shortfalls.append(f"{round(targets.protein_g) - round(eaten.protein_g)} g protein")
+    verdict = (
+        f"That’s {format_list(shortfalls)} under the day’s targets."
+        if shortfalls
+        else "That covers the day’s calories and protein."
+    )
+    return f"{verdict} Within about 10% of them on most days is close enough."
 
 
 def _answer_food_question(context: CoachContext, text: str) -> Reply | None:

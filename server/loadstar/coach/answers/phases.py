@@ -30,10 +30,10 @@ def answer_weight_progress(context: CoachContext, period: DateRange | None = Non
         return Reply(describe_bodyweight(context, period), links=(PHASE_SETUP_LINK,))
     summary = summarize_phase(context.db, context.profile, phase, context.today)
     change = describe_bodyweight(context, period) if period else _describe_change(context, phase)
-    sentences = [change, describe_pace(context, summary)]
+    assessment = describe_pace(context, summary)
     if summary.advice:
-        sentences.append(describe_advice(summary.advice))
-    return Reply(" ".join(sentences), links=(PHASE_LINK,))
+        assessment += f" {describe_advice(summary.advice)}"
+    return Reply(f"{change} {assessment}", links=(PHASE_LINK,), assessment=assessment)
 
 
 def answer_timeline(context: CoachContext, phase: Phase) -> Reply:

@@ -13,6 +13,7 @@ from loadstar.coach.answers.formatting import (
     format_short_date,
 )
 from loadstar.coach.answers.history import answer_history
+from loadstar.coach.answers.knowledge.articles import load_articles
 from loadstar.coach.answers.queries import list_sessions
 from loadstar.coach.answers.reasons.plan_changes import explain_adjustments, explain_pause
 from loadstar.coach.context import CoachContext
@@ -68,6 +69,10 @@ def answer_plan(context: CoachContext, request: Request) -> Reply:
         return answer_cardio(context, request)
     if contains_pattern(request.text, RETURN_PATTERN) and (text := describe_return(context)):
         return Reply(text, links=PLAN_LINKS)
+    if contains_pattern(request.text, "deload") and not any(
+        session.is_scaled for session in context.sessions
+    ):
+        return Reply(f"You have no deload planned. {load_articles()['deload'].answer}")
     if contains_pattern(request.text, BLOCK_PATTERN):
         return Reply(_describe_block(context), links=PLAN_LINKS)
     if slots.exercise:
@@ -100,7 +105,7 @@ def _describe_plan(context: CoachContext, request: Request, period: DateRange | 
         text = _describe_session(context, context.sessions[0])
     else:
         text = _describe_next_session(context, today)
-    return Reply(text, links=PLAN_LINKS)
+    return Reply(text, links=PLAN_LINKS, assessment=load_articles()["session_length"].answer)
 
 
 def _list_asked_sessions(context: CoachContext, request: Request) -> list[ResolvedSession]:

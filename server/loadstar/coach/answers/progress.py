@@ -11,6 +11,7 @@ from loadstar.coach.answers.formatting import (
     format_set,
     format_short_date,
 )
+from loadstar.coach.answers.knowledge.articles import load_articles
 from loadstar.coach.answers.own_exercises import answer_own_exercise
 from loadstar.coach.answers.phases import TIMELINE_PATTERN, answer_timeline, answer_weight_progress
 from loadstar.coach.answers.queries import DatedSet, list_daily_top_sets
@@ -60,6 +61,7 @@ SCALE_PATTERN = r"scales?|weigh|bodyweight|leaner|fat|(?:my|losing|lost|gaining)
 STRENGTH_PATTERN = r"strong\w*|strength|lift\w*|weak\w*|muscle"
 FORECAST_PATTERN = r"how long (?:till?|until|before)|when will i"
 FORECAST_NOTE = "I can’t promise a date, because progress slows as you get stronger."
+RESULTS_PATTERN = rf"(?:{FORECAST_PATTERN}) .*(?:results|difference|gains)"
 RECOVERY_PATTERN = r"recover\w*"
 RECOVERY_TEXTS = {
     RecoveryLevel.RECOVERED: "you’re fresh",
@@ -97,6 +99,8 @@ def answer_progress(context: CoachContext, request: Request) -> Reply:
         reply = _describe_exercise(context, exercise, request.slots.date_range)
         is_forecast = contains_pattern(request.text, FORECAST_PATTERN)
         return replace(reply, text=f"{FORECAST_NOTE} {reply.text}") if is_forecast else reply
+    if contains_pattern(request.text, RESULTS_PATTERN):
+        return Reply(load_articles()["results_timeline"].answer)
     if contains_pattern(request.text, RECOVERY_PATTERN):
         return Reply(_describe_recovery(context))
     phase = get_active_phase(context.db, context.user.id)

@@ -14,7 +14,7 @@ from loadstar.profiles.models import DietType
 
 APPETITE_PATTERN = (
     r"appetite|(?:barely|hardly) eat|cant (?:finish|eat (?:much|anything|enough|that|it))"
-    r"|(?:not|never) hungry|too full"
+    r"|(?:not|never) (?:very |that |really )?hungry|too full"
 )
 UNDEREATING_PATTERN = (
     r"only (?:eating|having|manag\w+|(?:ate|had) .*(?:yesterday|all day))|way under|too low"
@@ -42,7 +42,7 @@ def answer_target_concern(context: CoachContext, text: str) -> Reply | None:
     if has_low_appetite:
         return Reply(load_articles()["low_appetite"].answer, (SNACK_REPLY,), (MEAL_PLAN_LINK,))
     if verdict := _judge_intake(context, text):
-        return Reply(verdict, links=(MEAL_PLAN_LINK,))
+        return Reply(verdict, links=(MEAL_PLAN_LINK,), assessment=verdict)
     if contains_pattern(text, rf"^(?!why).*\b{CHANGE_PATTERN} (?:my )?(?:calories?|k?cals?)"):
         text = f"{explain_calorie_target(context)} To eat more or less, start or change a phase."
         return Reply(text, links=(PHASE_SETUP_LINK,))

@@ -11,6 +11,7 @@ from loadstar.coach.dialogue.starters import STARTERS
 from loadstar.coach.dialogue.state import DialogueState, Turn
 from loadstar.coach.handlers.drafts import list_cards
 from loadstar.coach.interpretation.types import Intent, Slots
+from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.log_cards import LogCard, answer_card, list_latest_cards
 from loadstar.coach.replies import MEMORY_LINK, Reply, create_mention, create_request
 from loadstar.coach.schemas import LogCardStatus
@@ -28,6 +29,9 @@ _CARD_STATUSES_BY_ACT = {
     DialogueAct.CANCEL: (LogCardStatus.PENDING,),
     DialogueAct.UNDO: (LogCardStatus.PENDING, LogCardStatus.SAVED),
 }
+NO_OPEN_CARD_TEXT = (
+    "I haven’t logged anything new. If a card further up is still waiting, tap its Log button."
+)
 EMERGENCY_REMINDER = (
     "I can’t judge this from here, and your safety matters more than any session. "
     "Please get help now. Training can wait."
@@ -45,7 +49,7 @@ def answer_dialogue_act(
         return _answer_log_cards(context, dialogue, cards, is_discarded=act != DialogueAct.AFFIRM)
     match act:
         case DialogueAct.AFFIRM:
-            return _answer_yes(context, dialogue)
+            return _answer_yes(context, dialogue, text)
         case DialogueAct.DENY | DialogueAct.CANCEL:
             is_note = request and request.intent in _NOTE_INTENTS and not dialogue.question
             if request and is_note and "forget" in text.lower():
@@ -88,12 +92,14 @@ def _answer_log_cards(
     return Turn((Reply(text),), DialogueState(proposal_ids=dialogue.proposal_ids))
 
 
-def _answer_yes(context: CoachContext, dialogue: DialogueState) -> Turn:
+def _answer_yes(context: CoachContext, dialogue: DialogueState, text: str) -> Turn:
     """Only the Approve button changes the plan."""
     if dialogue.question:
         return repeat_options(context, dialogue, "dialogue.which_option")
     if list_cards(context, dialogue.proposal_ids, ProposalStatus.PENDING):
         return _keep_dialogue(dialogue, context.render("dialogue.tap_approve"))
+    if contains_pattern(text, "log"):
+        return _keep_dialogue(dialogue, NO_OPEN_CARD_TEXT)
     if dialogue.is_asking and dialogue.quick_replies:
         return repeat_options(context, dialogue, "dialogue.which_option")
     return _keep_dialogue(dialogue, context.render("dialogue.acknowledged"))

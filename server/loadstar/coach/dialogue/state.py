@@ -30,6 +30,7 @@ class DialogueState:
     no_reply: QuickReply | None = None
     exercise_id: str | None = None
     explanation: str | None = None
+    assessment: str | None = None
 
     @classmethod
     def from_reply(cls, reply: Reply) -> Self:
@@ -42,6 +43,7 @@ class DialogueState:
             no_reply=reply.no_reply,
             exercise_id=reply.exercise_id,
             explanation=reply.explanation,
+            assessment=reply.assessment,
         )
 
     def drop_expired_request(self, now: dt.datetime) -> Self:

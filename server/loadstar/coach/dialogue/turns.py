@@ -3,14 +3,17 @@
 from dataclasses import replace
 
 from loadstar.coach.answers.health import answer_health_warning
+from loadstar.coach.answers.registry import ANSWER_HANDLERS
 from loadstar.coach.context import CoachContext
 from loadstar.coach.dialogue.acts import DialogueAct, parse_dialogue_act, parse_option_index
 from loadstar.coach.dialogue.asides import answer_asides
+from loadstar.coach.dialogue.back_references import answer_back_reference
 from loadstar.coach.dialogue.compounds import regroup_requests
 from loadstar.coach.dialogue.execution import run_requests
 from loadstar.coach.dialogue.follow_ups import (
     amend_request,
     complete_request,
+    convert_skip_to_move,
     is_fragment,
     read_adjustment,
 )
@@ -66,7 +69,10 @@ def _answer_requests(
     if readings and all(map(is_refusal, readings)):
         return answer_refusal(context, dialogue, readings[0])
     requests = [request for request in requests if not is_refusal(request)]
-    if turn := refine_meal_ideas(context, dialogue, text, requests):
+    if turn := (
+        refine_meal_ideas(context, dialogue, text, requests)
+        or answer_back_reference(context, dialogue, text, requests)
+    ):
         return turn
     if follow_up := _find_follow_up(context, dialogue, text, interpretation):
         is_revision = _has_same_subject(dialogue.last_request, follow_up)
@@ -146,11 +152,13 @@ def _find_follow_up(
         )
         if completed:
             return completed
-    if not is_fragment(text, context.today):
+    request = dialogue.question.request if dialogue.question else dialogue.last_request
+    if request and (move := convert_skip_to_move(request, interpretation.commands)):
+        return move
+    if not is_fragment(text, context.today) or _is_weigh_in(dialogue, interpretation):
         return None
     exercise_id = dialogue.exercise_id
     adjustment = read_adjustment(exercise_id, text, context.today) if exercise_id else None
-    request = dialogue.question.request if dialogue.question else dialogue.last_request
     # Once a swap or an addition is approved, what is left to change is the new exercise.
     is_new_exercise = request and request.intent in (Intent.SWAP_EXERCISE, Intent.ADD_EXERCISE)
     if (
@@ -160,6 +168,16 @@ def _find_follow_up(
     ):
         return adjustment
     return (amend_request(request, text, context.today) if request else None) or adjustment
+
+
+def _is_weigh_in(dialogue: DialogueState, interpretation: Interpretation) -> bool:
+    """A read-only request takes no weight, so "88.6 today" cannot amend it."""
+    request = dialogue.last_request
+    return (
+        request is not None
+        and request.intent in ANSWER_HANDLERS
+        and any(command.intent == Intent.LOG_WEIGHT for command in interpretation.commands)
+    )
 
 
 def _run_follow_up(

@@ -5,6 +5,7 @@ from dataclasses import replace
 from loadstar.coach.answers.cardio import CARDIO_PATTERN
 from loadstar.coach.answers.health import answer_health_concern
 from loadstar.coach.answers.knowledge.search import search_articles
+from loadstar.coach.answers.log_edits import answer_log_edit
 from loadstar.coach.answers.medication import DOSE_PATTERN
 from loadstar.coach.context import CoachContext
 from loadstar.coach.dialogue.execution import run_requests
@@ -13,6 +14,7 @@ from loadstar.coach.dialogue.life_mode_context import create_life_mode_request
 from loadstar.coach.dialogue.references import create_requests
 from loadstar.coach.dialogue.short_answers import repeat_options
 from loadstar.coach.dialogue.state import DialogueState, Turn
+from loadstar.coach.handlers.meals import is_meal_correction
 from loadstar.coach.interpretation.types import Command, Intent
 from loadstar.coach.keywords import contains_pattern, normalize_text
 from loadstar.coach.replies import Request, create_request
@@ -41,8 +43,10 @@ def answer_unclear_message(
         return repeat_options(context, dialogue, "dialogue.answer_not_understood")
     if contains_pattern(text, DOSE_PATTERN):
         return run_requests(context, [create_request(Intent.OUT_OF_SCOPE, text=text)])
-    if advice := answer_health_concern(context, text):
-        return Turn.from_reply(advice)
+    if reply := answer_health_concern(context, text) or answer_log_edit(text):
+        return Turn.from_reply(reply)
+    if is_meal_correction(context, text):
+        return run_requests(context, [create_request(Intent.LOG_MEAL, text=text)])
 
     guesses = [
         # The dates and the equipment of a trip may be in different segments of the message.

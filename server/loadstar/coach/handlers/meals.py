@@ -2,9 +2,10 @@
 
 import re
 
+from loadstar.coach.answers.log_edits import answer_log_edit
 from loadstar.coach.context import CoachContext
 from loadstar.coach.interpretation.slots import read_past_day
-from loadstar.coach.keywords import contains_pattern
+from loadstar.coach.keywords import contains_pattern, normalize_text
 from loadstar.coach.log_cards import CORRECTION_PATTERN, answer_card, find_open_card
 from loadstar.coach.replies import FOOD_LINK, Reply, Request
 from loadstar.coach.schemas import MealCardResponse
@@ -28,21 +29,31 @@ _NO_FOOD_PATTERN = re.compile(
 _ADDITION_PATTERN = r"^(?:oh,? )?(?:and|plus|also)|(?:too|as well)\W*$"
 # "And pasta for dinner" is a meal of its own.
 _MEAL_PATTERN = r"breakfast|lunch|dinner|supper|snack|later|earlier|yesterday"
+_RESTATEMENT_PATTERN = r"(?:it|that) was|meant|make (?:it|that)|\d+ ?(?:g|grams?|ml|oz)"
+# The groups are the number and the unit, in "actually it was three slices".
+_AMOUNT_PATTERN = re.compile(r"\b(\d+(?:\.\d+)?|one|two|three|four|five|six) ?([a-z]*)$")
 
 
 def log_meal(context: CoachContext, request: Request) -> Reply:
     db, user_id = context.db, context.user.id
     if _NO_FOOD_PATTERN.fullmatch(request.text):
         return Reply(context.render("nutrition.which_food"), links=(FOOD_LINK,))
+    if reply := answer_log_edit(request.text):
+        return reply
+    card = find_open_card(context)
+    is_correction = contains_pattern(request.text, CORRECTION_PATTERN)
     entries = parse_entries(db, user_id, request.text)
+    if isinstance(card, MealCardResponse) and is_correction and not _has_match(entries):
+        entries = _parse_amount_correction(context, card, request.text)
+        if not _has_match(entries):
+            return _repeat_card(context, card)
     unmatched_names = [
         f"“{entry.name}”" for entry in entries if compute_entry_nutrients(entry) is None
     ]
-    if len(unmatched_names) == len(entries):
+    if not _has_match(entries):
         return Reply(context.render("nutrition.no_food_matched"), links=(FOOD_LINK,))
 
     date = read_past_day(request.text, context.today)
-    card = find_open_card(context)
     if isinstance(card, MealCardResponse) and (
         amended := _amend_entries(card, entries, request.text)
     ):
@@ -58,6 +69,59 @@ def log_meal(context: CoachContext, request: Request) -> Reply:
     text = context.render("nutrition.meal_draft", nutrients=nutrients)
     if unmatched_names:
         text += " " + context.render("nutrition.unmatched", names=format_list(unmatched_names))
+    return Reply(text, meal_draft_id=meal.id)
+
+
+def is_meal_correction(context: CoachContext, text: str) -> bool:
+    """Whether `text` corrects an open meal card, as "actually it was 200 g" does."""
+    return (
+        contains_pattern(text, _RESTATEMENT_PATTERN)
+        and contains_pattern(text, CORRECTION_PATTERN)
+        and not contains_pattern(text, r"weigh\w*|scales?")
+        and isinstance(find_open_card(context), MealCardResponse)
+    )
+
+
+def _has_match(entries: list[MealEntry]) -> bool:
+    return any(compute_entry_nutrients(entry) for entry in entries)
+
+
+def _parse_amount_correction(
+    context: CoachContext, card: MealCardResponse, text: str
+) -> list[MealEntry]:
+    """The one food of `card` that the amount in `text` can mean, at that amount. Else empty."""
+    match = _AMOUNT_PATTERN.search(normalize_text(text))
+    if match is None:
+        return []
+    candidates, unit = card.meal.entries, match[2].removesuffix("s")
+    if len(candidates) > 1:
+        candidates = [
+            entry
+            for entry in candidates
+            if unit and contains_pattern(entry.source_text or "", rf"\d*{unit}s?")
+        ]
+    if len(candidates) != 1:
+        return []
+    entries = parse_entries(context.db, context.user.id, f"{match[0]} {candidates[0].name}")
+    return entries if [entry.food_id for entry in entries] == [candidates[0].food_id] else []
+
+
+def _repeat_card(context: CoachContext, card: MealCardResponse) -> Reply:
+    """Replace `card` with a copy, because a typed answer reaches only the last reply's card."""
+    answer_card(context, card, is_discarded=True)
+    meal = create_draft(
+        context.db,
+        context.user.id,
+        card.meal.entries,
+        method=MealMethod.COACH,
+        text=card.meal.text,
+        date=card.meal.date,
+        now=context.now,
+    )
+    text = (
+        "I couldn’t tell what to change, so this is as it was. Name the food with its amount, like "
+        "“actually it was 3 eggs”, or tap Edit."
+    )
     return Reply(text, meal_draft_id=meal.id)
 
 

@@ -7,6 +7,7 @@ from rapidfuzz import fuzz
 
 from loadstar.coach import memory_flows
 from loadstar.coach.answers.formatting import format_bullets
+from loadstar.coach.answers.log_edits import answer_log_edit
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.drafts import discard_proposal, draft_plan_change, join_sentences
 from loadstar.coach.handlers.injuries import clear_injury
@@ -45,6 +46,8 @@ def list_memory(context: CoachContext, _request: Request) -> Reply:
 
 
 def delete_memory(context: CoachContext, request: Request) -> Reply:
+    if reply := answer_log_edit(request.text):
+        return reply
     items = list_items(context.db, context.user.id)
     if request.memory_item_id:
         chosen = next((item for item in items if item.id == request.memory_item_id), None)

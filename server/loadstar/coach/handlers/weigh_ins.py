@@ -3,7 +3,9 @@
 import datetime as dt
 import uuid
 
+from loadstar.coach.answers.log_edits import answer_log_edit
 from loadstar.coach.context import CoachContext
+from loadstar.coach.handlers.meals import is_meal_correction, log_meal
 from loadstar.coach.interpretation.slots import extract_all_slots, read_past_day
 from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.log_cards import CORRECTION_PATTERN, answer_card, find_open_card, store_weigh_in
@@ -21,6 +23,10 @@ INSTRUCTION_PATTERN = "^(?:please )?(?:log|record|save|track)"
 
 
 def log_weight(context: CoachContext, request: Request) -> Reply:
+    if is_meal_correction(context, request.text):
+        return log_meal(context, request)
+    if reply := answer_log_edit(request.text):
+        return reply
     slots, question = request.slots, Question(request, "weight")
     if slots.weight is None:
         unit = context.profile.weight_unit

@@ -128,3 +128,22 @@ def test_streak_is_stated(phone, ask):
     phone.perform_squats({})
 
     assert ask(Intent.ASK_HISTORY, "what's my streak?").text.startswith("Your streak is at 1 day.")
+
+
+def test_weigh_in_in_pounds_keeps_its_decimal(create_chat):
+    chat = create_chat(weight_unit="lb")
+    chat.request(Intent.LOG_WEIGHT, text="log 175.4", weight=175.4)
+
+    reply = chat.request(Intent.ASK_HISTORY, text="what do I weigh")
+
+    assert reply["body"].startswith("You weighed 175.4 lb today")
+
+
+def test_question_about_the_starting_weight_names_the_first_weigh_in(chat, clock):
+    chat.request(Intent.LOG_WEIGHT, text="log 81.5", weight=81.5)
+    clock.advance(days=10)
+    chat.request(Intent.LOG_WEIGHT, text="log 80.2", weight=80.2)
+
+    reply = chat.request(Intent.ASK_HISTORY, text="what did I weigh when I started")
+
+    assert "from 81.5 kg" in reply["body"]

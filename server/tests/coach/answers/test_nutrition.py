@@ -105,3 +105,20 @@ def test_request_for_protein_with_no_appetite_names_foods(phone, ask):
     reply = ask(Intent.ASK_NUTRITION, "no appetite, what can I eat that's high protein")
 
     assert reply.text.startswith("The easiest sources are")
+
+
+def test_question_about_what_was_eaten_lists_the_saved_foods(phone, ask_nutrition):
+    entry = create_quick_add(300) | {"name": "Porridge"}
+    phone.sync(create_meal(phone, entries=[entry]), create_meal(phone, status="draft"))
+
+    assert ask_nutrition("what have I eaten today").endswith("Your meals:\n• Porridge")
+
+
+def test_question_about_that_meal_states_the_latest_one(phone, ask_nutrition):
+    phone.sync(create_meal(phone))
+
+    assert "about 200 kcal, 20 g protein" in ask_nutrition("how many calories was that")
+
+
+def test_mild_loss_of_appetite_gets_advice(ask_nutrition):
+    assert "Small, frequent meals" in ask_nutrition("I'm not very hungry today")

@@ -89,3 +89,7 @@ def test_unfinished_session_gets_credit_for_its_sets(phone, clock, ask):
     reply = ask(Intent.REPORT_MISSED_SESSION, "didn't finish last night, can I do the rest?")
 
     assert reply.text.startswith("Every set you logged counts")
+
+
+def test_question_about_the_next_deload_says_that_none_is_planned(phone, ask):
+    assert ask(Intent.ASK_PLAN, "when is my next deload").text.startswith("You have no deload")

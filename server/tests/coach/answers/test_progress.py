@@ -54,3 +54,7 @@ def test_question_about_muscle_loss_is_answered_from_the_lifts(log_squats, ask):
 
 def test_unchanged_scale_is_explained(phone, ask):
     assert ask(Intent.ASK_PROGRESS, "the scales haven't moved").text.startswith("Water can hide")
+
+
+def test_question_about_when_results_show_gets_the_usual_timeline(phone, ask):
+    assert "2 to 4 weeks" in ask(Intent.ASK_PROGRESS, "when will I start seeing results").text

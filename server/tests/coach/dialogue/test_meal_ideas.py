@@ -2,7 +2,7 @@ import pytest
 
 from loadstar.coach.interpretation.types import Intent
 from loadstar.nutrition.plans.preferences import find_ingredients
-from loadstar.nutrition.plans.recipes import load_recipes
+from loadstar.nutrition.plans.recipes import Course, load_recipes
 from tests.coach.helpers import create_command
 
 
@@ -54,5 +54,34 @@ def test_request_for_others_gets_ideas_again(answer_ideas, text):
 
 def test_question_about_dinner_gets_ideas(chat):
     reply = chat.request(Intent.ASK_NUTRITION, text="what's for dinner")
+
+    assert len(list_suggested_recipes(reply)) == 3
+
+
+def test_further_food_is_refused_along_with_the_first(chat, answer_ideas):
+    answer_ideas("no eggs")
+
+    recipes = list_suggested_recipes(chat.send_interpreted(body="or dairy")[-1])
+
+    refused = find_ingredients(["eggs", "dairy"])
+    assert [refused.isdisjoint(recipe.amounts) for recipe in recipes] == [True] * 3
+
+
+def test_request_for_something_smaller_gets_snacks(chat):
+    chat.request(Intent.ASK_NUTRITION, text="breakfast ideas")
+
+    recipes = list_suggested_recipes(chat.send("something smaller"))
+
+    assert [recipe.course for recipe in recipes] == [Course.SNACK] * 3
+
+
+def test_request_for_the_recipe_points_to_the_meal_plan(answer_ideas):
+    reply = answer_ideas("how do I make the first one", Intent.ASK_CONCEPT)
+
+    assert [link["kind"] for link in reply["links"]] == ["meal_plan"]
+
+
+def test_question_about_a_good_breakfast_gets_ideas(chat):
+    reply = chat.request(Intent.ASK_NUTRITION, text="what's a good breakfast")
 
     assert len(list_suggested_recipes(reply)) == 3

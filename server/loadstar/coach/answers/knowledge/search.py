@@ -131,6 +131,11 @@ def load_search_index() -> SearchIndex:
     return SearchIndex(load_articles().values())
 
 
+def has_topic(question: str) -> bool:
+    """False for a question of stop words and generic terms alone, such as "how much?"."""
+    return not extract_terms(list_search_words(question)) <= load_vocabulary().generic_terms
+
+
 def search_articles(question: str) -> SearchResult:
     ranking = load_search_index().rank_articles(question)
     best_score, second_score, *_ = [*(score for score, _ in ranking), 0.0, 0.0]
