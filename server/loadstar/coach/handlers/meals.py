@@ -62,9 +62,9 @@ def log_meal(context: CoachContext, request: Request) -> Reply:
     meal = create_draft(
         db, user_id, entries, method=MealMethod.COACH, text=request.text, date=date, now=context.now
     )
-    if oversized := next(filter(_is_over_limit, entries), None):
-        text = f"{oversized.name} is over the {MAX_ENTRY_KCAL:,} kcal limit for one item."
-        return Reply(f"{text} Tap Edit to check the amount.", meal_draft_id=meal.id)
+    if any(map(_is_over_limit, entries)):
+        # The card names the food and the limit.
+        return Reply("I can’t log that as it stands. Tap Edit to fix it.", meal_draft_id=meal.id)
     nutrients = format_kcal_and_protein(sum_entry_nutrients(entries))
     text = context.render("nutrition.meal_draft", nutrients=nutrients)
     if unmatched_names:

@@ -2,6 +2,7 @@
 
 import calendar
 import itertools
+import re
 from collections.abc import Collection
 from dataclasses import replace
 
@@ -33,13 +34,17 @@ ALL_WEEKDAYS = frozenset(range(7))
 MINUTE_OPTIONS = (30, 45, 60, 75, 90)
 SPLIT_NAMES = {3: "Full body", 4: "Upper and lower", 5: "A mix", 6: "Push, pull, legs"}
 _SPLIT_PATTERN = r"split|ppl|push,? pull|upper (?:and )?lower|full body"
-_DAY_PATTERN = r"(?:mon|tue|wed|thu|fri|sat|sun)\w*"
+_DAY_ABBREVIATIONS = ("mon", "tue", "wed", "thu", "fri", "sat", "sun")
+_DAY_PATTERN = rf"(?:{'|'.join(_DAY_ABBREVIATIONS)})\w*"
 _DAY_ADDITION_PATTERN = rf"add|also (?:\w+ ){{0,2}}{_DAY_PATTERN}|{_DAY_PATTERN} (?:too|as well)"
 # "Drop to Monday and Friday" lists the days that stay.
 _DAY_REMOVAL_PATTERN = rf"(?:drop|remove|stop|cut|no more) (?:(?!to )\w+ ){{0,2}}{_DAY_PATTERN}"
 _DAY_EXCHANGE_PATTERN = (
     rf"(?:instead of|swap|replace|change|move|switch) (?:my |the |on )?{_DAY_PATTERN}"
     rf"|(?:change|move|switch) (?:\w+ ){{0,4}}from {_DAY_PATTERN}"
+)
+_DAY_RANGE_PATTERN = re.compile(
+    rf"\b({_DAY_PATTERN}) ?(?:to|through|thru|[-\u2013]) ?({_DAY_PATTERN})", re.IGNORECASE
 )
 
 
@@ -89,6 +94,9 @@ def choose_weekdays(day_count: int, allowed: Collection[int], current: Collectio
 def _read_weekdays(request: Request, profile: TrainingProfile) -> set[int]:
     named, current = set(request.slots.weekdays), set(profile.weekdays)
     day_count = request.slots.days_per_week
+    day_range = _read_day_range(request.text)
+    if named < day_range and day_count in (len(named), len(day_range)):
+        return day_range
     is_full_list = len(named) >= MIN_DAY_COUNT and contains_pattern(request.text, "only|just")
     if is_full_list and day_count == len(current):
         # In "3 days is too much, Monday and Thursday only", the number is the current schedule's.
@@ -106,6 +114,15 @@ def _read_weekdays(request: Request, profile: TrainingProfile) -> set[int]:
     if day_count > len(allowed):
         raise PlanError(f"The days you’ve ruled out leave only {format_weekdays(allowed)}.")
     return choose_weekdays(day_count, allowed, current | named)
+
+
+def _read_day_range(text: str) -> set[int]:
+    """The days of "Monday to Thursday". Empty for "change Monday to Thursday"."""
+    match = _DAY_RANGE_PATTERN.search(text)
+    if match is None or contains_pattern(text, _DAY_EXCHANGE_PATTERN):
+        return set()
+    first, last = (_DAY_ABBREVIATIONS.index(name[:3].lower()) for name in match.groups())
+    return {(first + offset) % 7 for offset in range((last - first) % 7 + 1)}
 
 
 def _is_edit(text: str, named: set[int], current: set[int]) -> bool:

@@ -47,6 +47,19 @@ def test_list_replaces_the_weekdays(chat, clock, text, expected):
     assert change_weekdays(chat, clock, text) == expected
 
 
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("change my training days to Monday to Thursday", [0, 1, 2, 3]),
+        ("mon-fri works for me", [0, 1, 2, 3, 4]),
+        ("3 days, Saturday through Monday", [0, 5, 6]),
+        ("change Mondays to Thursdays from now on", [2, 3, 4]),
+    ],
+)
+def test_range_includes_the_days_between_unless_it_is_an_exchange(chat, clock, text, expected):
+    assert change_weekdays(chat, clock, text) == expected
+
+
 def test_day_named_after_a_constraint_replaces_the_blocked_one(chat):
     chat.request(Intent.STATE_CONSTRAINT, text="never on Fridays")
 
