@@ -65,13 +65,17 @@ def _find_answerable_request(text: str, guesses: list[Request]) -> Request | Non
     if not guesses:
         return None
     best = guesses[0]
+    is_question = "?" in text or contains_pattern(text, _QUESTION_PATTERN)
+    supported = next((guess for guess in guesses[:2] if _has_support(guess, text)), None)
+    # "I weighed 83 last month" resembles a question about history, but states its own answer.
+    if supported and supported.intent == Intent.LOG_WEIGHT and not is_question:
+        return supported
     is_likely = best.intent in _LOOKUP_INTENTS and best.confidence >= MIN_ANSWERED_CONFIDENCE
     if is_likely and normalize_text(best.text) == normalize_text(text):
         return best
-    if supported := next((guess for guess in guesses[:2] if _has_support(guess, text)), None):
+    if supported:
         return supported
     search = search_articles(text)
-    is_question = "?" in text or contains_pattern(text, _QUESTION_PATTERN)
     if is_question and search.article and search.is_close_match:
         return create_request(Intent.ASK_CONCEPT, text=text)
     return None
