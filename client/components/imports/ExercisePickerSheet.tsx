@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import { useCatalogue } from '@/api/exercises';
 import type { ExerciseResponse, ImportedName } from '@/api/generated';
 import { zEquipment } from '@/api/generated/zod.gen';
+import { ExerciseSearchField } from '@/components/exercises/ExerciseSearchField';
 import { ExerciseOptionCard } from '@/components/exercises/ExerciseOptionCard';
 import { searchExercises } from '@/components/exercises/exerciseSearch';
 import { ExerciseThumbnail } from '@/components/exercises/ExerciseThumbnail';
-import { OptionCard, Sheet, Text, TextField } from '@/components/ui';
+import { OptionCard, Sheet, Text } from '@/components/ui';
 
 interface ExercisePickerSheetProps {
   /** The sheet is open while this is not null. */
@@ -57,13 +58,8 @@ function ExerciseOptions({ item, selectedId, onSelect }: ExerciseOptionsProps) {
 
   return (
     <>
-      <TextField
-        label="Search exercises"
-        icon="search"
+      <ExerciseSearchField
         placeholder={item.is_timed ? 'Plank, wall sit…' : 'Row, curl, squat…'}
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="search"
         value={query}
         onChangeText={setQuery}
       />

@@ -1,7 +1,8 @@
 import { ScrollView, View } from 'react-native';
 
 import { zMuscle } from '@/api/generated/zod.gen';
-import { Chip, TextField } from '@/components/ui';
+import { ExerciseSearchField } from '@/components/exercises/ExerciseSearchField';
+import { Chip } from '@/components/ui';
 import { MUSCLE_LABELS } from '@/constants/labels';
 
 import type { LibraryFilter } from './filterExercises';
@@ -14,14 +15,9 @@ interface LibraryFiltersProps {
 export function LibraryFilters({ filter, onChange }: LibraryFiltersProps) {
   return (
     <View className="gap-1 pb-1">
-      <TextField
-        label="Search exercises"
-        icon="search"
+      <ExerciseSearchField
         placeholder="Row, curl, RDL…"
-        autoCapitalize="none"
-        autoCorrect={false}
         clearButtonMode="while-editing"
-        returnKeyType="search"
         value={filter.query}
         onChangeText={(query) => onChange({ ...filter, query })}
         className="px-4"

@@ -8,15 +8,8 @@ import { useCatalogue } from '@/api/exercises';
 import type { ExerciseRecords } from '@/api/generated';
 import { useWeightUnit } from '@/api/profile';
 import { useRecordsQuery } from '@/api/progress';
-import {
-  Card,
-  EmptyState,
-  ErrorState,
-  ListSkeleton,
-  Screen,
-  ScreenHeader,
-  TextField,
-} from '@/components/ui';
+import { ExerciseSearchField } from '@/components/exercises/ExerciseSearchField';
+import { Card, EmptyState, ErrorState, ListSkeleton, Screen, ScreenHeader } from '@/components/ui';
 import { GUTTER } from '@/constants/layout';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useToday } from '@/hooks/useToday';
@@ -63,12 +56,8 @@ export function RecordsScreen() {
         renderItem={({ item }) => <RecordRow records={item} />}
         ListHeaderComponent={
           exerciseCount > 0 ? (
-            <TextField
-              label="Search exercises"
+            <ExerciseSearchField
               placeholder="Squat, row, curl…"
-              icon="search"
-              autoCorrect={false}
-              returnKeyType="search"
               value={searchText}
               onChangeText={setSearchText}
               className="py-1"

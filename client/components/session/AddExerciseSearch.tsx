@@ -2,9 +2,10 @@ import { useCatalogue } from '@/api/exercises';
 import type { ExerciseResponse } from '@/api/generated';
 import { usePlanQuery } from '@/api/plan';
 import { useProfileQuery } from '@/api/profile';
+import { ExerciseSearchField } from '@/components/exercises/ExerciseSearchField';
 import { ExerciseActionRow } from '@/components/exercises/ExerciseActionRow';
 import { isAvailable, searchExercises } from '@/components/exercises/exerciseSearch';
-import { Icon, Text, TextField } from '@/components/ui';
+import { Icon, Text } from '@/components/ui';
 import { MUSCLE_LABELS } from '@/constants/labels';
 
 const MAX_OPTION_COUNT = 8;
@@ -46,13 +47,8 @@ export function AddExerciseSearch({
 
   return (
     <>
-      <TextField
-        label="Search exercises"
-        icon="search"
+      <ExerciseSearchField
         placeholder="Row, curl, RDL…"
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="search"
         value={query}
         onChangeText={onQueryChange}
       />

@@ -4,11 +4,12 @@ import { ScrollView, View } from 'react-native';
 
 import { useCatalogue } from '@/api/exercises';
 import type { ExerciseResponse } from '@/api/generated';
+import { ExerciseSearchField } from '@/components/exercises/ExerciseSearchField';
 import { ExerciseOptionCard } from '@/components/exercises/ExerciseOptionCard';
 import { searchExercises } from '@/components/exercises/exerciseSearch';
 import { FieldGroup } from '@/components/profile/FieldGroup';
 import { MAX_DISLIKE_COUNT } from '@/components/profile/limits';
-import { Banner, Chip, Text, TextField } from '@/components/ui';
+import { Banner, Chip, Text } from '@/components/ui';
 import { toggleItem } from '@/utils/toggleItem';
 
 import { listSuggestions } from '../exerciseSuggestions';
@@ -35,14 +36,9 @@ export function AvoidStep({ control, scrollToFields }: StepProps) {
   return (
     <>
       <View className="-mb-3 gap-1">
-        <TextField
-          label="Search exercises"
-          icon="search"
+        <ExerciseSearchField
           placeholder="Lunge, dip, RDL…"
-          autoCapitalize="none"
-          autoCorrect={false}
           clearButtonMode="while-editing"
-          returnKeyType="search"
           value={query}
           onChangeText={(text) => {
             setQuery(text);
