@@ -5,8 +5,9 @@ from sqlalchemy import func, select
 from loadstar.coach.answers.formatting import format_period
 from loadstar.coach.context import CoachContext
 from loadstar.coach.interpretation.types import DateRange
-from loadstar.coach.wording.formatting import format_count, format_list
+from loadstar.coach.wording.formatting import format_count
 from loadstar.training.cardio.models import CardioSession
+from loadstar.training.engine.formatting import format_list
 
 
 def describe_cardio_log(context: CoachContext, period: DateRange) -> str:

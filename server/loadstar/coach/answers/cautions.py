@@ -2,9 +2,10 @@
 
 from loadstar.coach.answers.knowledge.articles import Article
 from loadstar.coach.context import CoachContext
-from loadstar.coach.wording.formatting import format_body_region, format_list
+from loadstar.coach.wording.formatting import format_body_region
 from loadstar.exercises.types import BodyRegion, Exercise
 from loadstar.training.engine.adjustments import LifeModeKind
+from loadstar.training.engine.formatting import format_list
 from loadstar.training.engine.overrides import get_life_mode_on
 
 ILLNESS_CAUTION = "While you’re unwell, rest comes first. Train only if you feel up to it."

@@ -7,9 +7,10 @@ from collections.abc import Iterable
 
 from loadstar.coach.context import CoachContext
 from loadstar.coach.interpretation.types import DateRange
-from loadstar.coach.wording.formatting import format_count, format_date, format_day, format_list
+from loadstar.coach.wording.formatting import format_count, format_date, format_day
 from loadstar.exercises.types import Exercise, LoadType
 from loadstar.training.engine.dates import get_week_start
+from loadstar.training.engine.formatting import format_list
 from loadstar.training.engine.history import PerformedSet
 from loadstar.training.engine.plan import PlannedExercise, SetKind
 from loadstar.training.engine.units import format_estimated_weight

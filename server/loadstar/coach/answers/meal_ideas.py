@@ -6,7 +6,6 @@ from dataclasses import replace
 from loadstar.coach.answers.daily_intake import (
     REMAINING_REPLY,
     get_eaten,
-    get_remaining_kcal,
     get_targets,
 )
 from loadstar.coach.answers.formatting import format_bullets
@@ -58,18 +57,19 @@ def answer_meal_ideas(context: CoachContext, text: str) -> Reply:
     courses = (key for key, pattern in COURSE_PATTERNS.items() if contains_pattern(text, pattern))
     preferences = load_preferences(db, context.profile)
     refused = find_refused_ingredients(text)
+    targets, eaten = get_targets(context, today), get_eaten(context)
     ideas = suggest_meals(
         next(courses, None),
         list_remaining_slots(db, context.user, today, context.now),
-        get_targets(context, today),
-        get_eaten(context),
+        targets,
+        eaten,
         replace(preferences, disliked=preferences.disliked | refused),
         seed=int(context.now.timestamp()),
     )
     if not ideas:
         return Reply(context.render("nutrition.no_ideas"), (REMAINING_REPLY,), (MEAL_PLAN_LINK,))
     reply_text = format_bullets(
-        context.render("nutrition.ideas", kcal=format_kcal(get_remaining_kcal(context))),
+        context.render("nutrition.ideas", kcal=format_kcal(targets.kcal - eaten.kcal)),
         [
             f"{idea.recipe.name}: {format_kcal_and_protein(sum_entry_nutrients(idea.entries))}"
             for idea in ideas

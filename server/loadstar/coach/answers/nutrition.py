@@ -27,13 +27,14 @@ from loadstar.coach.replies import (
     Reply,
     Request,
 )
-from loadstar.coach.wording.formatting import format_day, format_list
+from loadstar.coach.wording.formatting import format_day
 from loadstar.coach.wording.nutrition import format_kcal, format_macros
 from loadstar.nutrition.meals.entries import Nutrients, sum_entry_nutrients
 from loadstar.nutrition.meals.models import Meal, MealStatus
 from loadstar.nutrition.meals.queries import list_daily_intake, list_meals
 from loadstar.nutrition.parsing.service import parse_items
 from loadstar.profiles.models import DietType
+from loadstar.training.engine.formatting import format_list
 
 ARTICLE_CATEGORIES = ("nutrition", "supplements")
 MACRO_NAMES = {"protein_g": "Protein", "carbs_g": "Carbs", "fat_g": "Fat"}

@@ -34,7 +34,6 @@ from loadstar.coach.wording.formatting import (
     format_count,
     format_date,
     format_day,
-    format_list,
     format_weekdays,
 )
 from loadstar.exercises.catalogue import load_catalogue
@@ -47,6 +46,7 @@ from loadstar.training.engine.dates import (
     WEEKS_PER_BLOCK,
     get_block_position,
 )
+from loadstar.training.engine.formatting import format_list
 from loadstar.training.engine.overrides import get_life_mode_on, list_unfinished_life_modes
 from loadstar.training.engine.plan import PlannedExercise, ResolvedSession, SetKind
 from loadstar.training.plans.loading import require_program

@@ -9,10 +9,11 @@ from loadstar.coach.answers.plan import WARMUP_PATTERN, answer_plan
 from loadstar.coach.context import CoachContext
 from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import Link, LinkKind, Question, Reply, Request
-from loadstar.coach.wording.formatting import format_body_region, format_list
+from loadstar.coach.wording.formatting import format_body_region
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.names import format_name
 from loadstar.exercises.types import Exercise
+from loadstar.training.engine.formatting import format_list
 
 MAX_CHOICE_COUNT = 4
 MUSCLE_PATTERN = (

@@ -6,9 +6,10 @@ from loadstar.coach.answers.formatting import format_bullets, format_period
 from loadstar.coach.answers.queries import count_sets_by_exercise
 from loadstar.coach.context import CoachContext
 from loadstar.coach.interpretation.types import DateRange
-from loadstar.coach.wording.formatting import format_count, format_list
+from loadstar.coach.wording.formatting import format_count
 from loadstar.exercises.types import Muscle
 from loadstar.training.engine.dates import ONE_DAY, get_week_start
+from loadstar.training.engine.formatting import format_list
 from loadstar.training.engine.volume import count_sets_by_muscle
 
 COUNTING_NOTE = "A set counts as half for a muscle that only helps."

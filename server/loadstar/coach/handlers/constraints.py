@@ -32,11 +32,12 @@ from loadstar.coach.interpretation.tokens import list_token_words
 from loadstar.coach.interpretation.types import EquipmentChange, Intent, Scope, Slots
 from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import MEMORY_LINK, QuickReply, Reply, Request, create_request
-from loadstar.coach.wording.formatting import format_list, format_weekdays
+from loadstar.coach.wording.formatting import format_weekdays
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import MovementPattern
 from loadstar.memory.models import MemoryKind
 from loadstar.training.engine.errors import PlanError
+from loadstar.training.engine.formatting import format_list
 from loadstar.training.engine.operations import ChangeSchedule
 
 DATA_PATH = Path(__file__).parent / "data" / "constraints.toml"

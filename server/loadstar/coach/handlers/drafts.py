@@ -7,10 +7,10 @@ from sqlalchemy import select
 
 from loadstar.coach.answers.formatting import format_prescription
 from loadstar.coach.context import CoachContext
-from loadstar.coach.wording.formatting import format_list
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.names import format_name
 from loadstar.training.engine.exercise_changes import ExerciseChange
+from loadstar.training.engine.formatting import format_list
 from loadstar.training.engine.operations import Diff, DiffScope, Operation
 from loadstar.training.engine.plan import PlannedExercise, ResolvedSession
 from loadstar.training.engine.schedule import get_open_session

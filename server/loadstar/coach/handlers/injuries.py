@@ -26,11 +26,12 @@ from loadstar.coach.replies import (
     create_request,
     update_slots,
 )
-from loadstar.coach.wording.formatting import format_body_region, format_date, format_list
+from loadstar.coach.wording.formatting import format_body_region, format_date
 from loadstar.exercises.types import BodyRegion
 from loadstar.memory import service as memory
 from loadstar.memory.models import MemoryItem
 from loadstar.training.engine.adjustments import LifeModeKind
+from loadstar.training.engine.formatting import format_list
 from loadstar.training.engine.overrides import get_life_mode_on
 
 _COMMON_REGIONS = (

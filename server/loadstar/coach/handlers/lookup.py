@@ -6,7 +6,7 @@ from dataclasses import dataclass
 
 from sqlalchemy import select
 
-from loadstar.coach.answers.exercises import create_exercise_choice
+from loadstar.coach.answers.exercises import count_remaining_sets, create_exercise_choice
 from loadstar.coach.context import CoachContext
 from loadstar.coach.handlers.drafts import find_change
 from loadstar.coach.interpretation.types import ExerciseMention, Intent, Scope, Slots
@@ -138,8 +138,7 @@ def find_unscaled_occurrence(context: CoachContext, exercise_id: str) -> Occurre
 def find_exercise_in_progress(context: CoachContext, session: ResolvedSession) -> Exercise | None:
     """The first exercise of `session` that has both logged and remaining working sets."""
     for planned in session.exercises:
-        performance = context.state.get_history(planned.exercise_id).get_performance(session.id)
-        if performance and len(performance.sets) < planned.working_set_count:
+        if 0 < count_remaining_sets(context, session, planned) < planned.working_set_count:
             return load_catalogue()[planned.exercise_id]
     return None
 

@@ -9,7 +9,6 @@ from loadstar.coach.keywords import contains_pattern, normalize_text
 from loadstar.coach.log_cards import CORRECTION_PATTERN, answer_card, find_open_card
 from loadstar.coach.replies import FOOD_LINK, Reply, Request
 from loadstar.coach.schemas import MealCardResponse
-from loadstar.coach.wording.formatting import format_list
 from loadstar.coach.wording.nutrition import format_kcal_and_protein
 from loadstar.nutrition.meals.entries import (
     MAX_ENTRY_KCAL,
@@ -20,6 +19,7 @@ from loadstar.nutrition.meals.entries import (
 from loadstar.nutrition.meals.models import MealMethod
 from loadstar.nutrition.meals.writer import create_draft
 from loadstar.nutrition.parsing.service import parse_entries
+from loadstar.training.engine.formatting import format_list
 
 # "Log a meal" and "track my lunch" name no food.
 _NO_FOOD_PATTERN = re.compile(

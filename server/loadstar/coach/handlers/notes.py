@@ -8,12 +8,12 @@ from loadstar.coach.handlers.lookup import list_planned_ids
 from loadstar.coach.interpretation.types import ExerciseMention
 from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import MEMORY_LINK, SETTINGS_LINK, Reply
-from loadstar.coach.wording.formatting import format_list
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.memory.models import MemoryKind
 from loadstar.memory.service import add_note
 from loadstar.nutrition.plans.preferences import find_disliked_ingredients
 from loadstar.training.engine.errors import PlanError
+from loadstar.training.engine.formatting import format_list
 from loadstar.training.engine.operations import ExcludeExercises
 
 MAX_NAMED_FOOD_COUNT = 3

@@ -24,11 +24,11 @@ from loadstar.coach.replies import (
     create_request,
     update_slots,
 )
-from loadstar.coach.wording.formatting import format_list
 from loadstar.exercises.names import format_name
 from loadstar.memory.models import MemoryKind
 from loadstar.memory.service import list_items, remove_item
 from loadstar.nutrition.plans.preferences import find_disliked_ingredients, find_ingredients
+from loadstar.training.engine.formatting import format_list
 
 _REMOVAL_PATTERN = (
     r"(?:take|leave) .* out|remove|drop|rid of|stop|quit|enough with|(?:fed up|tired) of"

@@ -5,22 +5,19 @@ from loadstar.coach.context import Handler
 from loadstar.coach.handlers.additions import add_exercise
 from loadstar.coach.handlers.cardio import log_cardio
 from loadstar.coach.handlers.constraints import state_constraint
+from loadstar.coach.handlers.deloads import request_deload
 from loadstar.coach.handlers.equipment import change_equipment
 from loadstar.coach.handlers.injuries import report_injury, report_recovery
 from loadstar.coach.handlers.life_modes import end_life_mode, start_life_mode
 from loadstar.coach.handlers.meals import log_meal
+from loadstar.coach.handlers.moves import move_session
 from loadstar.coach.handlers.phases import change_phase
 from loadstar.coach.handlers.preferences import state_preference
 from loadstar.coach.handlers.prescriptions import change_prescription
 from loadstar.coach.handlers.recall import delete_memory, list_memory
 from loadstar.coach.handlers.removals import remove_exercise
 from loadstar.coach.handlers.schedule import change_schedule
-from loadstar.coach.handlers.sessions import (
-    move_session,
-    request_deload,
-    shorten_session,
-    skip_session,
-)
+from loadstar.coach.handlers.sessions import shorten_session, skip_session
 from loadstar.coach.handlers.swaps import swap_exercise
 from loadstar.coach.handlers.volume import change_volume
 from loadstar.coach.handlers.weigh_ins import log_weight

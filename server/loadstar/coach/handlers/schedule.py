@@ -15,6 +15,7 @@ from loadstar.coach.handlers.limits import (
     MIN_SESSION_MINUTES,
 )
 from loadstar.coach.handlers.lookup import list_named_sessions
+from loadstar.coach.interpretation.dates import WEEKDAY_NAMES
 from loadstar.coach.interpretation.types import Direction, Intent, Slots
 from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import (
@@ -34,7 +35,7 @@ ALL_WEEKDAYS = frozenset(range(7))
 MINUTE_OPTIONS = (30, 45, 60, 75, 90)
 SPLIT_NAMES = {3: "Full body", 4: "Upper and lower", 5: "A mix", 6: "Push, pull, legs"}
 _SPLIT_PATTERN = r"split|ppl|push,? pull|upper (?:and )?lower|full body"
-_DAY_ABBREVIATIONS = ("mon", "tue", "wed", "thu", "fri", "sat", "sun")
+_DAY_ABBREVIATIONS = tuple(name[:3] for name in WEEKDAY_NAMES)
 _DAY_PATTERN = rf"(?:{'|'.join(_DAY_ABBREVIATIONS)})\w*"
 _DAY_ADDITION_PATTERN = rf"add|also (?:\w+ ){{0,2}}{_DAY_PATTERN}|{_DAY_PATTERN} (?:too|as well)"
 # "Drop to Monday and Friday" lists the days that stay.

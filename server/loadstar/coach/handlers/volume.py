@@ -20,9 +20,9 @@ from loadstar.coach.handlers.lookup import (
 from loadstar.coach.interpretation.types import Direction, Slots
 from loadstar.coach.keywords import contains_pattern
 from loadstar.coach.replies import Question, QuickReply, Reply, Request, update_slots
-from loadstar.coach.wording.formatting import format_list
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.types import Exercise, MovementPattern, Muscle
+from loadstar.training.engine.formatting import format_list
 from loadstar.training.engine.operations import (
     AddExercise,
     DiffScope,

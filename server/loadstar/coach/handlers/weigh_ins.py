@@ -62,8 +62,10 @@ def log_weight(context: CoachContext, request: Request) -> Reply:
 
 def _is_instruction(text: str, today: dt.date) -> bool:
     """Beside an exercise, as in "log 80 kg for bench", the weight may not be a bodyweight."""
-    has_exercise = extract_all_slots(text, today).exercise is not None
-    return contains_pattern(text, INSTRUCTION_PATTERN) and not has_exercise
+    return (
+        contains_pattern(text, INSTRUCTION_PATTERN)
+        and extract_all_slots(text, today).exercise is None
+    )
 
 
 def _is_past_day_missing(request: Request, today: dt.date) -> bool:

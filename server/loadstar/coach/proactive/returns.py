@@ -13,9 +13,10 @@ from loadstar.coach.proactive.models import PromptKind
 from loadstar.coach.proactive.prompts import can_send_prompt, get_last_prompt_date, send_prompt
 from loadstar.coach.replies import Link, LinkKind, Reply
 from loadstar.coach.service import create_context
-from loadstar.coach.wording.formatting import format_count, format_list
+from loadstar.coach.wording.formatting import format_count
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.training.engine.adjustments import Adjustment
+from loadstar.training.engine.formatting import format_list
 from loadstar.training.engine.next_target import REDUCE_AFTER_DAYS
 from loadstar.training.engine.operations import EndLifeMode
 from loadstar.training.engine.overrides import LifeMode, get_life_mode_on, select_overrides

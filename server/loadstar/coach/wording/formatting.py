@@ -6,6 +6,7 @@ from collections.abc import Iterable
 
 from loadstar.exercises.types import BodyRegion, Equipment
 from loadstar.training.engine.adjustments import LifeModeKind
+from loadstar.training.engine.formatting import format_list
 
 PLAN_NAMES = {
     LifeModeKind.TRAVEL: "travel plan",
@@ -45,12 +46,6 @@ def format_bare_day(date: dt.date, today: dt.date) -> str:
 def format_count(count: float, noun: str) -> str:
     """For example "1 set" or "3 sets"."""
     return f"{count:g} {noun}" if count == 1 else f"{count:g} {noun}s"
-
-
-def format_list(items: Iterable[str], conjunction: str = "and") -> str:
-    """For example "a, b and c". `items` must not be empty."""
-    *others, last = items
-    return f"{', '.join(others)} {conjunction} {last}" if others else last
 
 
 def format_weekdays(weekdays: Iterable[int]) -> str:

@@ -3,6 +3,7 @@
 from collections.abc import Iterable
 
 
-def format_list(names: Iterable[str]) -> str:
-    *others, last = names
-    return f"{', '.join(others)} and {last}" if others else last
+def format_list(items: Iterable[str], conjunction: str = "and") -> str:
+    """For example "a, b and c". `items` must not be empty."""
+    *others, last = items
+    return f"{', '.join(others)} {conjunction} {last}" if others else last

@@ -30,10 +30,10 @@ from loadstar.coach.replies import (
     Reply,
     Request,
 )
-from loadstar.coach.wording.formatting import format_list
 from loadstar.exercises.catalogue import load_catalogue
 from loadstar.exercises.names import format_name
 from loadstar.exercises.types import Exercise
+from loadstar.training.engine.formatting import format_list
 from loadstar.training.engine.reasons import Trend
 from loadstar.training.engine.targets import TargetRule
 

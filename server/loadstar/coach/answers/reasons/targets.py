@@ -9,10 +9,11 @@ from loadstar.coach.answers.queries import list_sessions, load_session_sets
 from loadstar.coach.answers.reasons.decisions import BETWEEN_SESSION_RULES, Load, TargetChange
 from loadstar.coach.context import CoachContext
 from loadstar.coach.interpretation.types import DateRange
-from loadstar.coach.wording.formatting import format_count, format_day, format_list
+from loadstar.coach.wording.formatting import format_count, format_day
 from loadstar.exercises.names import format_name
 from loadstar.exercises.types import Exercise
 from loadstar.training.engine.dates import ONE_DAY
+from loadstar.training.engine.formatting import format_list
 from loadstar.training.engine.history import OPEN_ENDED_RIR, RECENT_SESSION_COUNT
 from loadstar.training.engine.loads import is_heavier
 from loadstar.training.engine.next_target import (
